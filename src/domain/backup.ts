@@ -1,0 +1,13 @@
+import type { BillRecord } from './bill';
+import type { Payment } from './payment';
+import type { Split } from './split';
+
+/** Everything that an export holds, or that an import adds. */
+export interface Backup {
+  bills: BillRecord[];
+  payments: Payment[];
+  splits: Split[];
+}
+
+/** Hears how much of a long job is done, from 0 to 1. Awaiting it lets the screen draw. */
+export type ReportProgress = (fraction: number) => Promise<void> | void;

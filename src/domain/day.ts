@@ -1,0 +1,83 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { memoize } from './memoize';
+
+dayjs.extend(utc);
+
+/** A calendar day, `YYYY-MM-DD`. It is never an instant, and compares correctly as a string. */
+export type Day = string;
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+export const FIRST_DAY: Day = '1970-01-01';
+export const LAST_DAY: Day = '2199-12-31';
+export const DAY_MS = 86_400_000;
+
+interface MonthFacts {
+  month: Month;
+  firstDayNumber: number;
+  length: number;
+}
+
+// dayjs is asked once for each month. Date objects are too slow on Hermes for the loops over bills.
+const factsOf = memoize((monthNumber: number): MonthFacts => {
+  const first = dayjs.utc(0).add(monthNumber, 'month');
+  return {
+    month: first.format('YYYY-MM'),
+    firstDayNumber: first.valueOf() / DAY_MS,
+    length: first.daysInMonth(),
+  };
+});
+
+const dayIn = ({ month }: MonthFacts, date: number): Day => `${month}-${date < 10 ? '0' : ''}${date}`;
+
+export const monthNumberOf = (day: Day | Month): number =>
+  (Number(day.slice(0, 4)) - 1970) * 12 + Number(day.slice(5, 7)) - 1;
+
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+/** Whether the text names a day that exists and that the app supports. */
+export function isDay(text: string): boolean {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text) || text < FIRST_DAY || text > LAST_DAY) return false;
+  const facts = factsOf(monthNumberOf(text));
+  return facts.month === monthOf(text) && dayOfMonth(text) >= 1 && dayOfMonth(text) <= facts.length;
+}
+
+/** Days since 1 January 1970. */
+export const toDayNumber = memoize(
+  (day: Day): number => factsOf(monthNumberOf(day)).firstDayNumber + dayOfMonth(day) - 1,
+);
+
+export const fromDayNumber = memoize((dayNumber: number): Day => {
+  let monthNumber = Math.floor(dayNumber / 30.436875) + 1;
+  while (factsOf(monthNumber).firstDayNumber > dayNumber) monthNumber -= 1;
+  const facts = factsOf(monthNumber);
+  return dayIn(facts, dayNumber - facts.firstDayNumber + 1);
+});
+
+export const addDays = (day: Day, days: number): Day => fromDayNumber(toDayNumber(day) + days);
+
+export const daysBetween = (from: Day, to: Day): number => toDayNumber(to) - toDayNumber(from);
+
+/** The given date of a month, or the month's last day when it is too short. */
+export function clampedDay(monthNumber: number, date: number): Day {
+  const facts = factsOf(monthNumber);
+  return dayIn(facts, Math.min(date, facts.length));
+}
+
+export const shiftMonth = (month: Month, months: number): Month =>
+  factsOf(monthNumberOf(month) + months).month;
+
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+
+export const lastDayOf = (month: Month): Day => clampedDay(monthNumberOf(month), 31);
+
+/** The twelve months that end with the month of `today`, oldest first. */
+export const lastTwelveMonths = (today: Day): Month[] =>
+  Array.from({ length: 12 }, (_, index) => shiftMonth(monthOf(today), index - 11));
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);

@@ -1,0 +1,119 @@
+import { apportion, divideHalfUp, sumOf } from './rounding';
+
+export const SPLIT_METHODS = ['equal', 'percent', 'custom'] as const;
+export type SplitMethod = (typeof SPLIT_METHODS)[number];
+
+export const MIN_PEOPLE = 2;
+export const MAX_PEOPLE = 20;
+export const MAX_TITLE_LENGTH = 60;
+export const MAX_PERSON_NAME_LENGTH = 30;
+export const TIP_PRESETS = [0, 10, 12, 15, 18, 20, 25] as const;
+
+/** Percentages are whole basis points, hundredths of a percent. */
+export const HUNDRED_PERCENT = 10_000;
+
+export interface SplitPerson {
+  name: string;
+  /** Set only for the percent method. */
+  basisPoints: number | null;
+  /** Set only for the custom method. */
+  customAmount: number | null;
+}
+
+export interface SplitInput {
+  /** May be empty. */
+  title: string;
+  currency: string;
+  subtotal: number;
+  tax: number;
+  tipBasisPoints: number;
+  tipOnPreTax: boolean;
+  method: SplitMethod;
+  people: SplitPerson[];
+}
+
+export interface Split extends SplitInput {
+  id: string;
+  /** ISO 8601, in UTC. */
+  createdAt: string;
+}
+
+export interface Breakdown {
+  tip: number;
+  grand: number;
+  people: { name: string; share: number; tip: number; total: number }[];
+}
+
+export type SplitProblem = 'peopleCount' | 'noTotal' | 'percentSum' | 'customSum';
+
+type Figures = Omit<SplitInput, 'title' | 'currency'>;
+
+const percentsOf = ({ people }: Pick<Figures, 'people'>): number[] =>
+  people.map(({ basisPoints }) => basisPoints ?? 0);
+const amountsOf = ({ people }: Pick<Figures, 'people'>): number[] =>
+  people.map(({ customAmount }) => customAmount ?? 0);
+
+export const remainingBasisPoints = (split: Pick<Figures, 'people'>): number =>
+  HUNDRED_PERCENT - sumOf(percentsOf(split));
+
+export const remainingAmount = (split: Pick<Figures, 'people' | 'subtotal' | 'tax'>): number =>
+  split.subtotal + split.tax - sumOf(amountsOf(split));
+
+export function findSplitProblem(split: Figures): SplitProblem | null {
+  if (split.people.length < MIN_PEOPLE || split.people.length > MAX_PEOPLE) return 'peopleCount';
+  if (split.subtotal <= 0) return 'noTotal';
+  if (split.method === 'percent' && Math.abs(remainingBasisPoints(split)) > 1) return 'percentSum';
+  if (split.method === 'custom' && remainingAmount(split) !== 0) return 'customSum';
+  return null;
+}
+
+export function tipAndGrand(split: Omit<Figures, 'method' | 'people'>): { tip: number; grand: number } {
+  const tip = divideHalfUp(
+    split.subtotal + (split.tipOnPreTax ? 0 : split.tax),
+    split.tipBasisPoints,
+    HUNDRED_PERCENT,
+  );
+  return { tip, grand: split.subtotal + split.tax + tip };
+}
+
+/** The residue goes to the largest percentage, and moves on to the next rather than go below zero. */
+function byPercent(grand: number, percents: number[]): number[] {
+  const parts = percents.map((percent, index) => ({
+    index,
+    percent,
+    total: divideHalfUp(grand, percent, HUNDRED_PERCENT),
+  }));
+  let residue = grand - sumOf(parts.map(({ total }) => total));
+  for (const part of [...parts].sort((a, b) => b.percent - a.percent || a.index - b.index)) {
+    const change = Math.max(residue, -part.total);
+    part.total += change;
+    residue -= change;
+  }
+  return parts.map(({ total }) => total);
+}
+
+function totalsAndTips(split: Figures, tip: number, grand: number): [number[], number[]] {
+  if (split.method === 'custom') {
+    const tips = apportion(tip, amountsOf(split));
+    return [amountsOf(split).map((amount, index) => amount + (tips[index] ?? 0)), tips];
+  }
+  const totals =
+    split.method === 'percent'
+      ? byPercent(grand, percentsOf(split))
+      : apportion(
+          grand,
+          split.people.map(() => 1),
+        );
+  return [totals, apportion(tip, totals)];
+}
+
+/** For a split in which `findSplitProblem` finds nothing. */
+export function breakDown(split: Figures): Breakdown {
+  const { tip, grand } = tipAndGrand(split);
+  const [totals, tips] = totalsAndTips(split, tip, grand);
+  const people = split.people.map(({ name }, index) => {
+    const [total, ownTip] = [totals[index] ?? 0, tips[index] ?? 0];
+    return { name, share: total - ownTip, tip: ownTip, total };
+  });
+  return { tip, grand, people };
+}

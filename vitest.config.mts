@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const resolve = { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } };
+
+const project = (name: string, include: string[], setupFiles: string[] = []) => ({
+  resolve,
+  test: { name, include, setupFiles: ['tests/support/seed.ts', ...setupFiles], testTimeout: 180_000 },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('unit', ['src/**/*.test.ts', 'tests/simulation/*.test.ts']),
+      project('hermes-intl', ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderText}.test.ts'], ['tests/support/hermesIntl.ts']),
+      project('cases', ['tests/cases/*.test.ts']),
+      project('native', ['tests/native/*.test.ts']),
+    ],
+  },
+});
