@@ -1,0 +1,91 @@
+import type { Day } from '@/domain/day';
+import type { PaymentFilter } from '@/domain/history';
+import type { Money } from '@/domain/money';
+import type { Payment } from '@/domain/payment';
+import type { Database } from './database';
+import { conditionFor } from './paymentFilter';
+import { fromPaymentRow, PAYMENT_COLUMNS, type PaymentRow } from './paymentRows';
+
+export interface Punctuality {
+  currentStreak: number;
+  bestStreak: number;
+  /** Over the late payments only. Null when there are none. */
+  averageDaysLate: number | null;
+}
+
+export interface LateBill {
+  billId: string;
+  name: string;
+  categoryId: number;
+  lateCount: number;
+  paidCount: number;
+}
+
+export interface AmountChange {
+  before: Money;
+  after: Money;
+  /** The first due date that was paid at the new amount. */
+  since: Day;
+}
+
+export interface InsightRepository {
+  getPunctuality: (filter: PaymentFilter) => Promise<Punctuality>;
+  listMostOftenLate: (filter: PaymentFilter, limit: number) => Promise<LateBill[]>;
+  /** A bill's latest settled dates, oldest first. */
+  listLatestDates: (billId: string, limit: number) => Promise<Payment[]>;
+  /** The latest time that the amount paid differed from the one before. */
+  getLatestAmountChange: (billId: string) => Promise<AmountChange | null>;
+}
+
+export const createInsightRepository = ({ read }: Database): InsightRepository => ({
+  getPunctuality: (filter) =>
+    read(async (sql) => {
+      const { where, values } = conditionFor(filter);
+      // Each late payment starts a new run. On a shared due date the late ones come last, so the streak is never flattered.
+      const [row] = await sql.all<Punctuality>(
+        `WITH runs AS (
+           SELECT run, sum(on_time) AS length, sum(days_late) AS days_late FROM (
+             SELECT on_time, max(0, julianday(paid_date) - julianday(due_date)) AS days_late,
+               sum(1 - on_time) OVER (ORDER BY due_date, on_time DESC ROWS UNBOUNDED PRECEDING) AS run
+             FROM payments WHERE state = 'paid' AND ${where})
+           GROUP BY run)
+         SELECT coalesce((SELECT length FROM runs ORDER BY run DESC LIMIT 1), 0) AS currentStreak,
+           coalesce(max(length), 0) AS bestStreak, sum(days_late) / nullif(max(run), 0) AS averageDaysLate
+         FROM runs`,
+        values,
+      );
+      return row ?? { currentStreak: 0, bestStreak: 0, averageDaysLate: null };
+    }),
+
+  listMostOftenLate: (filter, limit) =>
+    read((sql) => {
+      const { where, values } = conditionFor(filter);
+      return sql.all<LateBill>(
+        `SELECT billId, name, category_id AS categoryId, lateCount, paidCount
+         FROM (SELECT bill_id AS billId, sum(1 - on_time) AS lateCount, count(*) AS paidCount
+               FROM payments WHERE state = 'paid' AND ${where} GROUP BY bill_id)
+         JOIN bills ON id = billId WHERE lateCount > 0 ORDER BY lateCount DESC, paidCount, search_name, id LIMIT ?`,
+        [...values, limit],
+      );
+    }),
+
+  listLatestDates: (billId, limit) =>
+    read(async (sql) => {
+      const rows = await sql.all<PaymentRow>(`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE bill_id = ? ORDER BY due_date DESC LIMIT ?`, [billId, limit]);
+      return rows.map(fromPaymentRow).reverse();
+    }),
+
+  getLatestAmountChange: (billId) =>
+    read(async (sql) => {
+      const [row] = await sql.all<Money & { since: Day; oldAmount: number; oldCurrency: string }>(
+        `SELECT * FROM (
+           SELECT due_date AS since, amount_paid AS amount, currency,
+             lag(amount_paid) OVER earlier AS oldAmount, lag(currency) OVER earlier AS oldCurrency
+           FROM payments WHERE bill_id = ? AND state = 'paid' WINDOW earlier AS (ORDER BY due_date))
+         WHERE amount != oldAmount OR currency != oldCurrency ORDER BY since DESC LIMIT 1`,
+        [billId],
+      );
+      if (!row) return null;
+      return { before: { amount: row.oldAmount, currency: row.oldCurrency }, after: { amount: row.amount, currency: row.currency }, since: row.since };
+    }),
+});

@@ -1,0 +1,26 @@
+import { createBackupRepository, type BackupRepository } from './backups';
+import { createBillRepository, type BillRepository } from './bills';
+import type { Database } from './database';
+import { createHistoryRepository, type HistoryRepository } from './history';
+import { createInsightRepository, type InsightRepository } from './insights';
+import { createPaymentRepository, type PaymentRepository } from './payments';
+import { createReminderRepository, type ReminderRepository } from './reminderRecords';
+import { createSplitRepository, type SplitRepository } from './splits';
+import type { Stamps } from './stamps';
+
+/** Everything that the app stores. Each call that writes is one transaction. */
+export interface Repository
+  extends BillRepository, PaymentRepository, HistoryRepository, InsightRepository, ReminderRepository, SplitRepository, BackupRepository {
+  open: Database['open'];
+}
+
+export const createRepository = (database: Database, stamps: Stamps): Repository => ({
+  open: database.open,
+  ...createBillRepository(database, stamps),
+  ...createPaymentRepository(database, stamps),
+  ...createHistoryRepository(database),
+  ...createInsightRepository(database),
+  ...createReminderRepository(database, stamps),
+  ...createSplitRepository(database, stamps),
+  ...createBackupRepository(database),
+});

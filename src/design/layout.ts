@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { CONTENT_WIDTH, SPACE } from './tokens';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  /** Takes the room left in a row, and moves to its own line rather than get narrow. */
+  flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  /** Two things at opposite ends, or on two lines when they do not fit. */
+  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.sm },
+  tightStack: { gap: SPACE.xxs },
+  stack: { gap: SPACE.sm },
+  looseStack: { gap: SPACE.lg },
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

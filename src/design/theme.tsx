@@ -1,0 +1,57 @@
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { useSetting } from '@/data/settings';
+import { memoize } from '@/domain/memoize';
+import { LANGUAGES } from '@/i18n/languages';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useTextScale } from '@/platform/textScale';
+import { CONTENT_WIDTH, DARK, LIGHT, SPACE, type Colors } from './tokens';
+import { createTypography, type Typography } from './typography';
+
+export interface Theme {
+  colors: Colors;
+  isDark: boolean;
+  type: Typography;
+  /** The width inside a screen's gutters. */
+  contentWidth: number;
+  /** Large text on a narrow screen: rows give up their icons, and stack what was side by side. */
+  isCramped: boolean;
+}
+
+const ThemeContext = createContext<Theme | null>(null);
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const choice = useSetting('theme');
+  const systemScheme = useColorScheme();
+  const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
+  const { language, isRtl } = useLocale();
+  const isTall = LANGUAGES[language].isTall ?? false;
+  const textScale = useTextScale();
+  const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
+
+  const theme = useMemo(
+    () => ({
+      colors: isDark ? DARK : LIGHT,
+      isDark,
+      type: createTypography(textScale, isRtl, isTall),
+      contentWidth: width - 2 * SPACE.md,
+      isCramped: width / textScale < 290,
+    }),
+    [isDark, textScale, isRtl, isTall, width],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) throw new Error('useTheme needs a ThemeProvider');
+  return theme;
+}
+
+/** Makes a hook for styles that depend on the colours. Each palette's are created once. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles): () => Styles {
+  const stylesFor = memoize((colors: Colors) => StyleSheet.create(build(colors)));
+  return function useStyles() {
+    return stylesFor(useTheme().colors);
+  };
+}

@@ -1,0 +1,34 @@
+import { loadSettings, settingsStore } from '@/data/settings';
+import { currencyOfRegion, isCurrency } from '@/domain/currency';
+import { readDeviceLocale } from '@/platform/deviceLocale';
+import { createStore } from '@/platform/store';
+import { LANGUAGES, systemLanguage } from './languages';
+import { createLocale, type Locale } from './locale';
+
+/** Null until the settings are read, so that the first frame is already in the chosen language. */
+export const localeStore = createStore<Locale | null>(null);
+
+export function currentLocale(): Locale {
+  const locale = localeStore.get();
+  if (!locale) throw new Error('The language is not known before the settings are read');
+  return locale;
+}
+
+let appliedInputs = '';
+
+export function refreshLocale(): void {
+  const [choice, device] = [settingsStore.get().language, readDeviceLocale()];
+  const inputs = JSON.stringify([choice, device]);
+  if (inputs === appliedInputs) return;
+  appliedInputs = inputs;
+  localeStore.set(createLocale(choice, device));
+}
+
+/** Reads the settings, and keeps the locale in step with them from then on. */
+export async function loadLocale(): Promise<void> {
+  const { currency, region, languageTags } = readDeviceLocale();
+  const fromRegion = currencyOfRegion(region ?? LANGUAGES[systemLanguage(languageTags)].homeRegion);
+  await loadSettings(currency && isCurrency(currency) ? currency : fromRegion);
+  refreshLocale();
+  settingsStore.subscribe(refreshLocale);
+}

@@ -1,0 +1,41 @@
+// Hermes has no PluralRules, and without them i18next would silently use English plurals everywhere.
+import 'intl-pluralrules';
+import { createInstance, type i18n, type TFunction } from 'i18next';
+import type { DeviceLocale } from '@/platform/deviceLocale';
+import { CATALOGUES } from './catalogues';
+import { createFormat, type Format } from './format';
+import { formatLocale, LANGUAGES, resolveLanguage, type Language } from './languages';
+
+/** Everything that depends on the language and region. A change of either makes a new one. */
+export interface Locale {
+  language: Language;
+  isRtl: boolean;
+  uses24HourClock: boolean | null;
+  i18next: i18n;
+  t: TFunction;
+  format: Format;
+}
+
+export function createLocale(choice: string, device: DeviceLocale): Locale {
+  const language = resolveLanguage(choice, device.languageTags);
+  const { uses24HourClock } = device;
+  const isRtl = LANGUAGES[language].isRtl ?? false;
+  const format = createFormat({ locale: formatLocale(language, device.region), isRtl, uses24HourClock });
+
+  const i18next = createInstance().use({
+    type: 'formatter',
+    init: () => undefined,
+    add: () => undefined,
+    addCached: () => undefined,
+    // Every placeholder passes through here: counts get the region's digits, and text keeps its own direction.
+    format: (value: unknown) => (typeof value === 'number' ? format.number(value) : format.userText(String(value))),
+  });
+  void i18next.init({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: CATALOGUES.en() }, [language]: { translation: CATALOGUES[language]() } },
+    initAsync: false,
+    interpolation: { escapeValue: false, alwaysFormat: true },
+  });
+  return { language, isRtl, uses24HourClock, i18next, t: i18next.getFixedT(language), format };
+}

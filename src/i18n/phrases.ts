@@ -1,0 +1,40 @@
+import { MAX_AMOUNT, type AmountProblem } from '@/domain/amount';
+import type { ReminderOffset } from '@/domain/bill';
+import { categoryOf } from '@/domain/categories';
+import { decimalsOf } from '@/domain/currency';
+import { daysBetween, type Day } from '@/domain/day';
+import { daysLate, statusOf, type Payment } from '@/domain/payment';
+import type { Repeat } from '@/domain/schedule';
+import type { Locale } from './locale';
+
+// Wording that several screens share.
+
+export const categoryName = ({ t }: Locale, id: number): string => t(`category.${categoryOf(id).key}`);
+
+export function relativeDue({ t }: Locale, dueDate: Day, today: Day): string {
+  const days = daysBetween(today, dueDate);
+  if (days === 0) return t('due.today');
+  return days > 0 ? t('due.inDays', { count: days }) : t('due.daysOverdue', { count: -days });
+}
+
+export const repeatName = ({ t }: Locale, { repeatUnit, repeatEvery }: Repeat): string =>
+  repeatEvery === 1 ? t(`repeat.once.${repeatUnit}`) : t(`repeat.every.${repeatUnit}`, { count: repeatEvery });
+
+export function offsetName({ t }: Locale, offsetDays: ReminderOffset): string {
+  return offsetDays === 7 ? t('reminders.weekBefore') : t('reminders.daysBefore', { count: offsetDays });
+}
+
+export function paymentStatusName({ t }: Locale, payment: Pick<Payment, 'dueDate' | 'paidDate'>): string {
+  const status = statusOf(payment);
+  return status === 'late' ? t('status.daysLate', { count: daysLate(payment) }) : t(`status.${status}`);
+}
+
+export const percentOrDash = ({ format }: Locale, percent: number | null): string => (percent === null ? '—' : format.percent(percent));
+
+/** Without a currency, the number is a percentage. */
+export function amountProblemText({ t }: Locale, problem: AmountProblem, currency?: string): string {
+  if (problem === 'tooLarge') return t('problem.tooLarge', { max: currency ? MAX_AMOUNT : 100 });
+  if (problem !== 'tooManyDecimals') return t(`problem.${problem}`);
+  const decimals = currency ? decimalsOf(currency) : 2;
+  return decimals === 0 ? t('problem.noDecimals') : t('problem.tooManyDecimals', { count: decimals });
+}

@@ -1,0 +1,36 @@
+import { getCalendars } from 'expo-localization';
+import type { Day } from '@/domain/day';
+import { wallClockAt } from '@/domain/zone';
+import { onForeground } from './foreground';
+import { createStore, useStore } from './store';
+
+const MINUTE_MS = 60_000;
+
+export const now = (): number => Date.now();
+
+/** Asked of the system each time, because Date keeps the old zone until the process restarts. */
+export const timeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+export const today = (): Day => wallClockAt(now(), timeZone()).day;
+
+export const todayStore = createStore(today());
+export const timeZoneStore = createStore(timeZone());
+
+export const useToday = (): Day => useStore(todayStore);
+
+/** Keeps both stores current. Midnight and a new zone are noticed on the minute, and on return to the app. */
+export function followClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = (): void => {
+    clearTimeout(timer);
+    timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
+    timeZoneStore.set(timeZone());
+    todayStore.set(today());
+  };
+  tick();
+  const stopListening = onForeground(tick);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}

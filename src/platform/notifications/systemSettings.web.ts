@@ -1,0 +1,8 @@
+import type * as Phone from './systemSettings';
+
+export const remindsWhenClosed: typeof Phone.remindsWhenClosed = false;
+
+/** A page cannot open the browser's settings. */
+export const openNotificationSettings: typeof Phone.openNotificationSettings = async () => false;
+
+export const hasExactAlarmSetting: typeof Phone.hasExactAlarmSetting = false;
