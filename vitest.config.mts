@@ -12,7 +12,11 @@ export default defineConfig({
   test: {
     projects: [
       project('unit', ['src/**/*.test.ts', 'tests/simulation/*.test.ts']),
-      project('hermes-intl', ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderText}.test.ts'], ['tests/support/hermesIntl.ts']),
+      project(
+        'hermes-intl',
+        ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderText}.test.ts'],
+        ['tests/support/hermesIntl.ts'],
+      ),
       project('cases', ['tests/cases/*.test.ts']),
       project('native', ['tests/native/*.test.ts']),
     ],

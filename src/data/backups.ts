@@ -16,7 +16,11 @@ export const createBackupRepository = ({ read, write }: Database): BackupReposit
   readEverything: () =>
     read(async (sql) => ({
       bills: await selectBills(sql),
-      payments: (await sql.all<PaymentRow>(`SELECT ${PAYMENT_COLUMNS} FROM payments ORDER BY listed_on, due_date, bill_id`)).map(fromPaymentRow),
+      payments: (
+        await sql.all<PaymentRow>(
+          `SELECT ${PAYMENT_COLUMNS} FROM payments ORDER BY listed_on, due_date, bill_id`,
+        )
+      ).map(fromPaymentRow),
       splits: await selectSplits(sql),
     })),
 
@@ -24,7 +28,8 @@ export const createBackupRepository = ({ read, write }: Database): BackupReposit
     write(async (sql) => {
       const touchedIds = new Set([...bills.map(({ id }) => id), ...payments.map(({ billId }) => billId)]);
       let done = 0;
-      const advance = (count: number): Promise<void> | void => report?.((done += count) / (payments.length + touchedIds.size));
+      const advance = (count: number): Promise<void> | void =>
+        report?.((done += count) / (payments.length + touchedIds.size));
 
       await insertRows(sql, 'bills', bills.map(toBillRow));
       await insertRows(sql, 'periods', bills.flatMap(toPeriodRows));

@@ -59,8 +59,14 @@ export const toPeriodRows = ({ id, periods }: BillRecord): Record<string, SqlVal
   }));
 
 /** Every write that changes a bill's periods or payments ends with this. */
-export async function refreshNextDueDate(sql: SqlConnection, bill: Timeline & { id: string }): Promise<Day | null> {
-  const [row] = await sql.all<{ settled: string | null }>('SELECT group_concat(due_date) AS settled FROM payments WHERE bill_id = ?', [bill.id]);
+export async function refreshNextDueDate(
+  sql: SqlConnection,
+  bill: Timeline & { id: string },
+): Promise<Day | null> {
+  const [row] = await sql.all<{ settled: string | null }>(
+    'SELECT group_concat(due_date) AS settled FROM payments WHERE bill_id = ?',
+    [bill.id],
+  );
   const nextDueDate = earliestOpenDate(bill, row?.settled?.split(',') ?? []);
   await sql.run('UPDATE bills SET next_due_date = ? WHERE id = ?', [nextDueDate, bill.id]);
   return nextDueDate;

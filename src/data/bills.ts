@@ -40,12 +40,20 @@ export function createBillRepository(database: Database, stamps: Stamps): BillRe
     addBill: (details, terms) =>
       database.write(async (sql) => {
         const createdAt = timestamp(stamps);
-        const bill = { id: stamps.newId(), ...details, ...startTimeline(terms, stamps.today()), createdAt, updatedAt: createdAt };
+        const bill = {
+          id: stamps.newId(),
+          ...details,
+          ...startTimeline(terms, stamps.today()),
+          createdAt,
+          updatedAt: createdAt,
+        };
         await insertRows(sql, 'bills', [toBillRow(bill)]);
         return storePeriods(sql, bill);
       }),
-    editBill: (id, details, terms) => change(id, (bill) => ({ ...details, ...editTimeline(bill, terms, stamps.today()) })),
+    editBill: (id, details, terms) =>
+      change(id, (bill) => ({ ...details, ...editTimeline(bill, terms, stamps.today()) })),
     setPaused: (id, paused) => change(id, (bill) => (paused ? pause : resume)(bill, stamps.today())),
-    deleteBill: (id) => database.write(async (sql) => void (await sql.run('DELETE FROM bills WHERE id = ?', [id]))),
+    deleteBill: (id) =>
+      database.write(async (sql) => void (await sql.run('DELETE FROM bills WHERE id = ?', [id]))),
   };
 }

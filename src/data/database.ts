@@ -6,7 +6,10 @@ export type OpenProblem = 'openElsewhere' | 'tooNew' | 'migrationFailed' | 'unre
 
 /** The database could not be made ready, and has been left as it was. */
 export class OpenFailure extends Error {
-  constructor(readonly problem: OpenProblem, cause?: unknown) {
+  constructor(
+    readonly problem: OpenProblem,
+    cause?: unknown,
+  ) {
     super(problem, { cause });
   }
 }
@@ -35,12 +38,16 @@ async function inTransaction<Result>(sql: SqlConnection, work: Work<Result>): Pr
 }
 
 async function migrate(sql: SqlConnection, migrations: readonly string[]): Promise<void> {
-  const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>('PRAGMA user_version');
+  const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(
+    'PRAGMA user_version',
+  );
   if (version > migrations.length) throw new OpenFailure('tooNew');
   for (let next = version; next < migrations.length; next += 1) {
-    await inTransaction(sql, () => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`)).catch((error) => {
-      throw new OpenFailure('migrationFailed', error);
-    });
+    await inTransaction(sql, () => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`)).catch(
+      (error) => {
+        throw new OpenFailure('migrationFailed', error);
+      },
+    );
   }
 }
 
@@ -58,7 +65,10 @@ export function createDatabase(connect: () => Promise<SqlConnection>, migrations
     } catch (error) {
       if (error instanceof OpenFailure) throw error;
       // This is how a browser says that another tab holds the file.
-      throw new OpenFailure(String(error).includes('NoModificationAllowedError') ? 'openElsewhere' : 'unreadable', error);
+      throw new OpenFailure(
+        String(error).includes('NoModificationAllowedError') ? 'openElsewhere' : 'unreadable',
+        error,
+      );
     }
   }
 

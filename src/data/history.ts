@@ -12,7 +12,10 @@ export interface CategorySpending extends Money {
 
 export interface HistoryRepository {
   /** Newest first, from after the given payment. With no `limit`, all of them. */
-  listPayments: (filter: PaymentFilter, page?: { limit: number; after?: Payment }) => Promise<ListedPayment[]>;
+  listPayments: (
+    filter: PaymentFilter,
+    page?: { limit: number; after?: Payment },
+  ) => Promise<ListedPayment[]>;
   /** Oldest month first. */
   tallyPayments: (filter: PaymentFilter) => Promise<MonthTally[]>;
   /** The two counts behind the on-time figure of all payments. */
@@ -21,7 +24,8 @@ export interface HistoryRepository {
   spendingByCategory: (month: Month, currency: string) => Promise<CategorySpending[]>;
 }
 
-const COUNTS = "count(*) FILTER (WHERE state = 'paid') AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount";
+const COUNTS =
+  "count(*) FILTER (WHERE state = 'paid') AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount";
 
 export const createHistoryRepository = ({ read }: Database): HistoryRepository => ({
   listPayments: (filter, page) =>
@@ -52,7 +56,9 @@ export const createHistoryRepository = ({ read }: Database): HistoryRepository =
 
   countOnTime: () =>
     read(async (sql) => {
-      const [counts] = await sql.all<{ paidCount: number; onTimeCount: number }>(`SELECT ${COUNTS} FROM payments`);
+      const [counts] = await sql.all<{ paidCount: number; onTimeCount: number }>(
+        `SELECT ${COUNTS} FROM payments`,
+      );
       return counts ?? { paidCount: 0, onTimeCount: 0 };
     }),
 

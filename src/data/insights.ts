@@ -71,7 +71,10 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
 
   listLatestDates: (billId, limit) =>
     read(async (sql) => {
-      const rows = await sql.all<PaymentRow>(`SELECT ${PAYMENT_COLUMNS} FROM payments WHERE bill_id = ? ORDER BY due_date DESC LIMIT ?`, [billId, limit]);
+      const rows = await sql.all<PaymentRow>(
+        `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE bill_id = ? ORDER BY due_date DESC LIMIT ?`,
+        [billId, limit],
+      );
       return rows.map(fromPaymentRow).reverse();
     }),
 
@@ -86,6 +89,10 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
         [billId],
       );
       if (!row) return null;
-      return { before: { amount: row.oldAmount, currency: row.oldCurrency }, after: { amount: row.amount, currency: row.currency }, since: row.since };
+      return {
+        before: { amount: row.oldAmount, currency: row.oldCurrency },
+        after: { amount: row.amount, currency: row.currency },
+        since: row.since,
+      };
     }),
 });

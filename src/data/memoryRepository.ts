@@ -49,7 +49,10 @@ export async function createMemoryRepository(stamps: Stamps, file?: Uint8Array):
     if (isDue) throw new Error('database or disk is full');
   }
 
-  const repository = createRepository(createDatabase(async () => connectTo(sqlite, failIfDue)), stamps);
+  const repository = createRepository(
+    createDatabase(async () => connectTo(sqlite, failIfDue)),
+    stamps,
+  );
   await repository.open();
   return { ...repository, sqlite, failNextWrite: (statement) => void (failAt = statement ?? 'commit') };
 }

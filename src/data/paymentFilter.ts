@@ -30,7 +30,9 @@ export function conditionFor(filter: PaymentFilter, { byMonth = false } = {}): C
   ];
   const used = candidates.filter((pair): pair is [string, SqlValue] => pair[1] !== undefined);
   return {
-    where: [status ? STATUS_CONDITIONS[status] : 'true', ...used.map(([condition]) => condition)].join(' AND '),
+    where: [status ? STATUS_CONDITIONS[status] : 'true', ...used.map(([condition]) => condition)].join(
+      ' AND ',
+    ),
     values: used.map(([, value]) => value),
   };
 }

@@ -7,7 +7,8 @@ export const PAYMENT_COLUMNS = `payments.id, bill_id AS billId, due_date AS dueD
 
 export type PaymentRow<Shape extends Payment = Payment> = Omit<Shape, 'onTime'> & { onTime: number };
 
-export const fromPaymentRow = <Shape extends Payment>(row: PaymentRow<Shape>): Shape => ({ ...row, onTime: row.onTime === 1 }) as Shape;
+export const fromPaymentRow = <Shape extends Payment>(row: PaymentRow<Shape>): Shape =>
+  ({ ...row, onTime: row.onTime === 1 }) as Shape;
 
 export const toPaymentRow = (payment: Payment): Record<string, SqlValue> => ({
   id: payment.id,

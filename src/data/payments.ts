@@ -29,7 +29,8 @@ export interface PaymentRepository {
 export function createPaymentRepository(database: Database, stamps: Stamps): PaymentRepository {
   function refuseFuture(paidDates: (Day | null)[]): void {
     const today = stamps.today();
-    if (paidDates.some((paidDate) => paidDate !== null && paidDate > today)) throw new Refusal('paidInFuture');
+    if (paidDates.some((paidDate) => paidDate !== null && paidDate > today))
+      throw new Refusal('paidInFuture');
   }
 
   return {
@@ -55,20 +56,27 @@ export function createPaymentRepository(database: Database, stamps: Stamps): Pay
         if (!row) throw new Refusal('paymentGone');
         refuseFuture([paidDate]);
         await sql.run('DELETE FROM payments WHERE id = ?', [id]);
-        await insertRows(sql, 'payments', [toPaymentRow({ ...fromPaymentRow(row), ...outcomeOf(row.dueDate, paidDate, amount) })]);
+        await insertRows(sql, 'payments', [
+          toPaymentRow({ ...fromPaymentRow(row), ...outcomeOf(row.dueDate, paidDate, amount) }),
+        ]);
       }),
 
     deletePayments: (billId, ids) =>
       database.write(async (sql) => {
         const bill = await requireBill(sql, billId);
-        await sql.run('DELETE FROM payments WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+        await sql.run('DELETE FROM payments WHERE id IN (SELECT value FROM json_each(?))', [
+          JSON.stringify(ids),
+        ]);
         await refreshNextDueDate(sql, bill);
       }),
 
     restorePayment: (payment) =>
       database.write(async (sql) => {
         const bill = await requireBill(sql, payment.billId);
-        const taken = await sql.all('SELECT 1 FROM payments WHERE bill_id = ? AND due_date = ?', [bill.id, payment.dueDate]);
+        const taken = await sql.all('SELECT 1 FROM payments WHERE bill_id = ? AND due_date = ?', [
+          bill.id,
+          payment.dueDate,
+        ]);
         if (taken.length > 0) throw new Refusal('notOwed');
         await insertRows(sql, 'payments', [toPaymentRow(payment)]);
         await refreshNextDueDate(sql, bill);

@@ -31,7 +31,9 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
       );
       return {
         bills: await selectBills(sql),
-        snoozes: await sql.all<Snooze>('SELECT bill_id AS billId, due_date AS dueDate, remind_on AS remindOn FROM snoozes'),
+        snoozes: await sql.all<Snooze>(
+          'SELECT bill_id AS billId, due_date AS dueDate, remind_on AS remindOn FROM snoozes',
+        ),
         records: records.map((record) => ({ ...record, delivered: record.delivered === 1 })),
       };
     }),
@@ -60,6 +62,10 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
       if (!openDateOn(await requireBill(sql, billId), dueDate)) throw new Refusal('notOwed');
       const today = stamps.today();
       await sql.run('DELETE FROM snoozes WHERE remind_on < ?', [addDays(today, -DAYS_KEPT_AFTER_DELIVERY)]);
-      await sql.run('REPLACE INTO snoozes (bill_id, due_date, remind_on) VALUES (?, ?, ?)', [billId, dueDate, addDays(today, 1)]);
+      await sql.run('REPLACE INTO snoozes (bill_id, due_date, remind_on) VALUES (?, ?, ?)', [
+        billId,
+        dueDate,
+        addDays(today, 1),
+      ]);
     }),
 });

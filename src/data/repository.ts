@@ -10,7 +10,14 @@ import type { Stamps } from './stamps';
 
 /** Everything that the app stores. Each call that writes is one transaction. */
 export interface Repository
-  extends BillRepository, PaymentRepository, HistoryRepository, InsightRepository, ReminderRepository, SplitRepository, BackupRepository {
+  extends
+    BillRepository,
+    PaymentRepository,
+    HistoryRepository,
+    InsightRepository,
+    ReminderRepository,
+    SplitRepository,
+    BackupRepository {
   open: Database['open'];
 }
 

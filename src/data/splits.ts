@@ -17,7 +17,9 @@ export async function selectSplits(sql: SqlConnection): Promise<Split[]> {
     `SELECT id, title, currency, subtotal, tax, tip_basis_points AS tipBasisPoints, tip_on_pre_tax AS tipOnPreTax,
        method, created_at AS createdAt FROM splits ORDER BY created_at DESC, id`,
   );
-  const splits = new Map(rows.map((row): [string, Split] => [row.id, { ...row, tipOnPreTax: row.tipOnPreTax === 1, people: [] }]));
+  const splits = new Map(
+    rows.map((row): [string, Split] => [row.id, { ...row, tipOnPreTax: row.tipOnPreTax === 1, people: [] }]),
+  );
   const people = await sql.all<SplitPerson & { splitId: string }>(
     `SELECT split_id AS splitId, name, basis_points AS basisPoints, custom_amount AS customAmount
      FROM split_people ORDER BY split_id, position`,

@@ -11,7 +11,13 @@ export const layout = StyleSheet.create({
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   /** Two things at opposite ends, or on two lines when they do not fit. */
-  spread: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.sm },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   tightStack: { gap: SPACE.xxs },
   stack: { gap: SPACE.sm },
   looseStack: { gap: SPACE.lg },

@@ -49,7 +49,9 @@ export function useTheme(): Theme {
 }
 
 /** Makes a hook for styles that depend on the colours. Each palette's are created once. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Colors) => Styles): () => Styles {
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
   const stylesFor = memoize((colors: Colors) => StyleSheet.create(build(colors)));
   return function useStyles() {
     return stylesFor(useTheme().colors);

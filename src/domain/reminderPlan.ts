@@ -132,14 +132,12 @@ export function planReminders(input: PlanInput): Plan {
     instantAt(fromDayNumber(dayNumber), input.reminderTime, input.timeZone),
   );
   return {
-    reminders: kept
-      .slice(0, limit)
-      .map(({ billId, dueDate, offsetDays, dayNumber }) => ({
-        billId,
-        dueDate,
-        offsetDays,
-        fireAt: fireAtOn(dayNumber),
-      })),
+    reminders: kept.slice(0, limit).map(({ billId, dueDate, offsetDays, dayNumber }) => ({
+      billId,
+      dueDate,
+      offsetDays,
+      fireAt: fireAtOn(dayNumber),
+    })),
     firstDayLeftOut: leftOut ? fromDayNumber(leftOut.dayNumber) : null,
   };
 }

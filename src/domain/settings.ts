@@ -34,9 +34,18 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 const isBoolean = (value: unknown): boolean => typeof value === 'boolean';
-const isText = (check: (text: string) => boolean = () => true) => (value: unknown): boolean => typeof value === 'string' && check(value);
-const isOneOf = (choices: readonly unknown[]) => (value: unknown): boolean => choices.includes(value);
-const isListOf = (check: (value: unknown) => boolean) => (value: unknown): boolean => Array.isArray(value) && value.every(check);
+const isText =
+  (check: (text: string) => boolean = () => true) =>
+  (value: unknown): boolean =>
+    typeof value === 'string' && check(value);
+const isOneOf =
+  (choices: readonly unknown[]) =>
+  (value: unknown): boolean =>
+    choices.includes(value);
+const isListOf =
+  (check: (value: unknown) => boolean) =>
+  (value: unknown): boolean =>
+    Array.isArray(value) && value.every(check);
 
 // Plain checks rather than a schema library, because settings are read before the first frame.
 const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { useDeviceLocales } from '@/platform/deviceLocale';
 import { onForeground } from '@/platform/foreground';
 import { useStore } from '@/platform/store';
@@ -19,10 +20,11 @@ export function LocaleProvider({ children }: { children: ReactNode }): ReactElem
     locale && (
       <LocaleContext value={locale}>
         <DeviceFollower />
-        {children}
+        <I18nextProvider i18n={locale.i18next}>{children}</I18nextProvider>
       </LocaleContext>
     )
   );
 }
 
+/** For parts that format dates or amounts. Those that only need words use react-i18next's `useTranslation`. */
 export const useLocale = (): Locale => useContext(LocaleContext) ?? currentLocale();

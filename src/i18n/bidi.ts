@@ -12,5 +12,5 @@ export const isolate = (text: string, isRtl: boolean): string =>
 export const isolateLatinSign = (amount: string): string =>
   amount.replace(/[A-Z]+[$£¥€]/, `${LEFT_TO_RIGHT_ISOLATE}$&${POP_ISOLATE}`);
 
-/** For text that other apps show: they take a line's direction from its first letter. */
+/** Android, and other apps that show our text, take a line's direction from its first letter. */
 export const asLine = (text: string, isRtl: boolean): string => (isRtl ? RIGHT_TO_LEFT_MARK + text : text);

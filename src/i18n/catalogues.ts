@@ -1,7 +1,7 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- a catalogue is evaluated only when its language is used */
 import type { ResourceKey } from 'i18next';
 import type { Language } from './languages';
 
+/** Required on demand, so that only the language in use and English are evaluated. */
 export const CATALOGUES: Record<Language, () => ResourceKey> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),

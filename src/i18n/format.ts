@@ -3,7 +3,7 @@ import { DAY_MS, firstDayOf, toDayNumber, type Day, type Month } from '@/domain/
 import { memoize } from '@/domain/memoize';
 import { toDecimalString, type Money } from '@/domain/money';
 import { minutesOf, type WallTime } from '@/domain/zone';
-import { isolate, isolateLatinSign } from './bidi';
+import { asLine, isolate, isolateLatinSign } from './bidi';
 
 export interface Format {
   locale: string;
@@ -43,15 +43,20 @@ function lazy<Value>(create: () => Value): () => Value {
   return () => (value ??= create());
 }
 
-const decimal = (units: number, decimals: number): Intl.StringNumericLiteral => toDecimalString(units, decimals) as Intl.StringNumericLiteral;
+const decimal = (units: number, decimals: number): Intl.StringNumericLiteral =>
+  toDecimalString(units, decimals) as Intl.StringNumericLiteral;
 
-const fixed = (decimals: number): Intl.NumberFormatOptions => ({ minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+const fixed = (decimals: number): Intl.NumberFormatOptions => ({
+  minimumFractionDigits: decimals,
+  maximumFractionDigits: decimals,
+});
 
 /** Some languages write months in lower case, which looks wrong as a heading. */
 const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions): Format {
-  const numbers = (options: Intl.NumberFormatOptions): (() => Intl.NumberFormat) => lazy(() => new Intl.NumberFormat(locale, options));
+  const numbers = (options: Intl.NumberFormatOptions): (() => Intl.NumberFormat) =>
+    lazy(() => new Intl.NumberFormat(locale, options));
   const dates = (options: Intl.DateTimeFormatOptions): (() => Intl.DateTimeFormat) =>
     lazy(() => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, { ...options, timeZone: 'UTC' }));
 
@@ -77,7 +82,10 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
   const dayWithWeekday = days({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
   const month = days({ month: 'long', year: 'numeric' });
   const shortMonth = days({ month: 'short' });
-  const clock = dates({ timeStyle: 'short', ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }) });
+  const clock = dates({
+    timeStyle: 'short',
+    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
+  });
   const collator = lazy(() => new Intl.Collator(locale));
 
   return {
@@ -98,10 +106,12 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
     // Hermes has no DisplayNames, so the name is taken from an amount that spells it out.
     currencyName: memoize((currency: string) => {
       const options = { style: 'currency', currency, currencyDisplay: 'name', ...fixed(0) } as const;
-      return capitalize(new Intl.NumberFormat(locale, options).format(1).replace(plain().format(1), '').trim());
+      return capitalize(
+        new Intl.NumberFormat(locale, options).format(1).replace(plain().format(1), '').trim(),
+      );
     }),
     userText: (text) => isolate(text, isRtl),
-    facts: (...parts) => parts.map((part) => isolate(part, isRtl)).join(' · '),
+    facts: (...parts) => asLine(parts.map((part) => isolate(part, isRtl)).join(' · '), isRtl),
     compareNames: (a, b) => collator().compare(a, b),
   };
 }

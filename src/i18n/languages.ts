@@ -30,7 +30,8 @@ const baseOf = (tag: string): string | undefined => tag.toLowerCase().split(/[-_
 
 /** The first of the phone's languages that the app has, else English. */
 export const systemLanguage = (deviceTags: readonly string[]): Language =>
-  deviceTags.flatMap((tag) => LANGUAGE_TAGS.filter((language) => baseOf(language) === baseOf(tag)))[0] ?? 'en';
+  deviceTags.flatMap((tag) => LANGUAGE_TAGS.filter((language) => baseOf(language) === baseOf(tag)))[0] ??
+  'en';
 
 export const resolveLanguage = (choice: string, deviceTags: readonly string[]): Language =>
   LANGUAGE_TAGS.find((language) => language === choice) ?? systemLanguage(deviceTags);

@@ -28,7 +28,8 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     add: () => undefined,
     addCached: () => undefined,
     // Every placeholder passes through here: counts get the region's digits, and text keeps its own direction.
-    format: (value: unknown) => (typeof value === 'number' ? format.number(value) : format.userText(String(value))),
+    format: (value: unknown) =>
+      typeof value === 'number' ? format.number(value) : format.userText(String(value)),
   });
   void i18next.init({
     lng: language,

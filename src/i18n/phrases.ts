@@ -18,7 +18,9 @@ export function relativeDue({ t }: Locale, dueDate: Day, today: Day): string {
 }
 
 export const repeatName = ({ t }: Locale, { repeatUnit, repeatEvery }: Repeat): string =>
-  repeatEvery === 1 ? t(`repeat.once.${repeatUnit}`) : t(`repeat.every.${repeatUnit}`, { count: repeatEvery });
+  repeatEvery === 1
+    ? t(`repeat.once.${repeatUnit}`)
+    : t(`repeat.every.${repeatUnit}`, { count: repeatEvery });
 
 export function offsetName({ t }: Locale, offsetDays: ReminderOffset): string {
   return offsetDays === 7 ? t('reminders.weekBefore') : t('reminders.daysBefore', { count: offsetDays });
@@ -29,7 +31,8 @@ export function paymentStatusName({ t }: Locale, payment: Pick<Payment, 'dueDate
   return status === 'late' ? t('status.daysLate', { count: daysLate(payment) }) : t(`status.${status}`);
 }
 
-export const percentOrDash = ({ format }: Locale, percent: number | null): string => (percent === null ? '—' : format.percent(percent));
+export const percentOrDash = ({ format }: Locale, percent: number | null): string =>
+  percent === null ? '—' : format.percent(percent);
 
 /** Without a currency, the number is a percentage. */
 export function amountProblemText({ t }: Locale, problem: AmountProblem, currency?: string): string {

@@ -16,9 +16,14 @@ export const today = (): Day => wallClockAt(now(), timeZone()).day;
 export const todayStore = createStore(today());
 export const timeZoneStore = createStore(timeZone());
 
+const minuteStore = createStore(now());
+
 export const useToday = (): Day => useStore(todayStore);
 
-/** Keeps both stores current. Midnight and a new zone are noticed on the minute, and on return to the app. */
+/** The time, as of the start of this minute at the earliest. */
+export const useMinute = (): number => useStore(minuteStore);
+
+/** Keeps the stores current. Midnight and a new zone are noticed on the minute, and on return to the app. */
 export function followClock(): () => void {
   let timer: ReturnType<typeof setTimeout>;
   const tick = (): void => {
@@ -26,6 +31,7 @@ export function followClock(): () => void {
     timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
     timeZoneStore.set(timeZone());
     todayStore.set(today());
+    minuteStore.set(now());
   };
   tick();
   const stopListening = onForeground(tick);

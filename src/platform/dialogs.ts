@@ -2,7 +2,12 @@ import { Alert } from 'react-native';
 import type { Question } from './question';
 
 /** Resolves with null when the person backs out. */
-export function ask<Answer extends string>({ title, message, cancelLabel, answers }: Question<Answer>): Promise<Answer | null> {
+export function ask<Answer extends string>({
+  title,
+  message,
+  cancelLabel,
+  answers,
+}: Question<Answer>): Promise<Answer | null> {
   return new Promise((resolve) => {
     Alert.alert(
       title,

@@ -11,12 +11,17 @@ export const deleteTransferredFiles: typeof Phone.deleteTransferredFiles = () =>
 export const writeExport: typeof Phone.writeExport = (name, text) => {
   const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
   exportUrls.push(href);
-  return { name, share: async () => Object.assign(document.createElement('a'), { href, download: name }).click() };
+  return {
+    name,
+    share: async () => Object.assign(document.createElement('a'), { href, download: name }).click(),
+  };
 };
 
 export const pickFiles: typeof Phone.pickFiles = async () => {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false });
   return (assets ?? []).flatMap(({ file }) =>
-    file ? [{ name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }] : [],
+    file
+      ? [{ name: file.name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) }]
+      : [],
   );
 };

@@ -1,13 +1,50 @@
 /** The headers of each file, as exported. They are the same in every language. */
 export const COLUMNS = {
   bills: [
-    'id', 'name', 'amount', 'currency', 'category', 'first_due_date', 'repeat_unit', 'repeat_every', 'reminder_days', 'notes',
-    'status', 'paused_on', 'next_due_date', 'starts_on', 'earlier_periods', 'created_at', 'updated_at',
+    'id',
+    'name',
+    'amount',
+    'currency',
+    'category',
+    'first_due_date',
+    'repeat_unit',
+    'repeat_every',
+    'reminder_days',
+    'notes',
+    'status',
+    'paused_on',
+    'next_due_date',
+    'starts_on',
+    'earlier_periods',
+    'created_at',
+    'updated_at',
   ],
-  payments: ['id', 'bill_id', 'bill_name', 'due_date', 'paid_date', 'amount', 'currency', 'state', 'on_time', 'created_at'],
+  payments: [
+    'id',
+    'bill_id',
+    'bill_name',
+    'due_date',
+    'paid_date',
+    'amount',
+    'currency',
+    'state',
+    'on_time',
+    'created_at',
+  ],
   splits: [
-    'id', 'title', 'currency', 'subtotal', 'tax', 'tip_percent', 'tip_on_pre_tax', 'method', 'person', 'percent', 'custom_amount',
-    'total', 'created_at',
+    'id',
+    'title',
+    'currency',
+    'subtotal',
+    'tax',
+    'tip_percent',
+    'tip_on_pre_tax',
+    'method',
+    'person',
+    'percent',
+    'custom_amount',
+    'total',
+    'created_at',
   ],
 } as const;
 
@@ -35,8 +72,23 @@ export const ALIASES: Record<FileKind, Partial<Record<Column, string[]>>> = {
   splits: {},
 };
 
-export const DATE_COLUMNS: Column[] = ['first_due_date', 'paused_on', 'next_due_date', 'starts_on', 'due_date', 'paid_date'];
-export const NUMBER_COLUMNS: Column[] = ['amount', 'subtotal', 'tax', 'tip_percent', 'percent', 'custom_amount', 'total'];
+export const DATE_COLUMNS: Column[] = [
+  'first_due_date',
+  'paused_on',
+  'next_due_date',
+  'starts_on',
+  'due_date',
+  'paid_date',
+];
+export const NUMBER_COLUMNS: Column[] = [
+  'amount',
+  'subtotal',
+  'tax',
+  'tip_percent',
+  'percent',
+  'custom_amount',
+  'total',
+];
 
 /**
  * Text that a spreadsheet would run gets a leading apostrophe. So does text that only looks guarded
@@ -44,4 +96,5 @@ export const NUMBER_COLUMNS: Column[] = ['amount', 'subtotal', 'tax', 'tip_perce
  */
 export const NEEDS_GUARD = /^'*[=+\-@\t\r＝＋－＠]/;
 
-export const withoutGuard = (cell: string): string => (cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell);
+export const withoutGuard = (cell: string): string =>
+  cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;

@@ -14,8 +14,16 @@ const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
 const wordsIn = (text: string): string[] => text.match(/[^\d\s.,/'-]{3,}/g) ?? [];
 
 const monthNamesIn = memoize((language: string): string[] => {
-  const format = new Intl.DateTimeFormat(language, { day: 'numeric', month: 'long', timeZone: 'UTC', calendar: 'gregory' });
-  return Array.from({ length: 12 }, (_, month) => wordsIn(toPlainDigits(foldForSearch(format.format(Date.UTC(2001, month, 15)))))[0] ?? '');
+  const format = new Intl.DateTimeFormat(language, {
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+    calendar: 'gregory',
+  });
+  return Array.from(
+    { length: 12 },
+    (_, month) => wordsIn(toPlainDigits(foldForSearch(format.format(Date.UTC(2001, month, 15)))))[0] ?? '',
+  );
 });
 
 /** The month, from 1, that a name or the start of one stands for. Zero when none does, or several do. */

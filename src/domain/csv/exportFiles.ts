@@ -23,7 +23,8 @@ const BYTE_ORDER_MARK = '\ufeff';
 
 const amountCell = (amount: number | null, currency: string): string | null =>
   amount === null ? null : toDecimalString(amount, decimalsOf(currency));
-const percentCell = (basisPoints: number | null): string | null => (basisPoints === null ? null : toDecimalString(basisPoints, 2));
+const percentCell = (basisPoints: number | null): string | null =>
+  basisPoints === null ? null : toDecimalString(basisPoints, 2);
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
 function billCells(bill: BillRecord, settled: Day[]): Cells<'bills'> {
@@ -83,12 +84,19 @@ const splitCells = (split: Split): Cells<'splits'>[] =>
   }));
 
 /** `bills.csv` and `payments.csv`, and `splits.csv` when there are saved splits. */
-export async function exportFiles({ bills, payments, splits }: Backup, report?: ReportProgress): Promise<CsvFile[]> {
+export async function exportFiles(
+  { bills, payments, splits }: Backup,
+  report?: ReportProgress,
+): Promise<CsvFile[]> {
   const byBill = new Map(bills.map(({ id, name }) => [id, { name, settled: [] as Day[] }]));
   for (const { billId, dueDate } of payments) byBill.get(billId)?.settled.push(dueDate);
   let done = 0;
 
-  async function write<Kind extends FileKind, Item>(kind: Kind, items: Item[], cellsOf: (item: Item) => Cells<Kind> | Cells<Kind>[]): Promise<CsvFile> {
+  async function write<Kind extends FileKind, Item>(
+    kind: Kind,
+    items: Item[],
+    cellsOf: (item: Item) => Cells<Kind> | Cells<Kind>[],
+  ): Promise<CsvFile> {
     const columns: (keyof Cells<Kind>)[] = [...COLUMNS[kind]];
     const lines = [columns.join(',')];
     for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
@@ -102,7 +110,9 @@ export async function exportFiles({ bills, payments, splits }: Backup, report?: 
 
   return [
     await write('bills', bills, (bill) => billCells(bill, byBill.get(bill.id)?.settled ?? [])),
-    await write('payments', payments, (payment) => paymentCells(payment, byBill.get(payment.billId)?.name ?? '')),
+    await write('payments', payments, (payment) =>
+      paymentCells(payment, byBill.get(payment.billId)?.name ?? ''),
+    ),
     ...(splits.length > 0 ? [await write('splits', splits, splitCells)] : []),
   ];
 }

@@ -18,7 +18,12 @@ export function provenMarks(table: Table): DecimalMark[] {
   return [...marks];
 }
 
-function markFor(cell: string, currency: string, table: Table, proven: readonly DecimalMark[]): DecimalMark | null {
+function markFor(
+  cell: string,
+  currency: string,
+  table: Table,
+  proven: readonly DecimalMark[],
+): DecimalMark | null {
   if (proven.length === 1) return proven[0] ?? null;
   const ownMark = EITHER_WAY.exec(cell)?.[1] as DecimalMark | undefined;
   if (proven.length > 1 && ownMark) return null;
@@ -28,10 +33,19 @@ function markFor(cell: string, currency: string, table: Table, proven: readonly 
 }
 
 /** Goes by the file alone, never by the app's language, so that a file reads the same everywhere. */
-export function readAmountCell(cell: string, currency: string, table: Table, proven: readonly DecimalMark[]): Reading {
+export function readAmountCell(
+  cell: string,
+  currency: string,
+  table: Table,
+  proven: readonly DecimalMark[],
+): Reading {
   const mark = markFor(cell, currency, table, proven);
   if (mark === null) return { problem: 'ambiguous' };
   // A column formatted to fixed decimals pads with zeros: 1000.00 for yen.
-  const padding = proven.includes(mark) ? new RegExp(`(\\${mark}\\d{${decimalsOf(currency)}})0+(?=\\D*$)`) : undefined;
-  return parseAmount(padding ? cell.replace(padding, '$1') : cell, mark === ',' ? 'de' : 'en', currency, { allowZero: true });
+  const padding = proven.includes(mark)
+    ? new RegExp(`(\\${mark}\\d{${decimalsOf(currency)}})0+(?=\\D*$)`)
+    : undefined;
+  return parseAmount(padding ? cell.replace(padding, '$1') : cell, mark === ',' ? 'de' : 'en', currency, {
+    allowZero: true,
+  });
 }

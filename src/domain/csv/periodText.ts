@@ -22,7 +22,8 @@ function readPeriod(text: string): Period | null {
   const repeatEvery = Number(every);
   if (!repeatUnit || !isCurrency(currency) || repeatEvery < 1 || repeatEvery > MAX_REPEAT_EVERY) return null;
   const amount = parseAmount(price, 'en', currency).value;
-  if (amount === undefined || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn) return null;
+  if (amount === undefined || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn)
+    return null;
   return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, amount, currency };
 }
 

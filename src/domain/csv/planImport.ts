@@ -54,11 +54,17 @@ function groupById(rows: Row[]): Row[][] {
   return [...groups.values()];
 }
 
-/** What the files would add to `stored`. Throws an ImportError at the first thing that is wrong or ambiguous. */
-export async function planImport(files: readonly ImportFile[], stored: Backup, context: ImportContext, report?: ReportProgress): Promise<ImportPlan> {
+/** What the files would add to what is stored. Throws an ImportError at the first thing that is wrong or ambiguous. */
+export async function planImport(
+  files: readonly ImportFile[],
+  readStored: () => Promise<Backup>,
+  context: ImportContext,
+  report?: ReportProgress,
+): Promise<ImportPlan> {
   const tooBig = files.find(({ size }) => size > MAX_IMPORT_MEGABYTES * 2 ** 20);
   if (tooBig) throw new ImportError({ file: tooBig.name, cause: { file: 'tooBig' } });
   const rows = rowsOf(await Promise.all(files.map(async ({ name, read }) => readTable(name, await read()))));
+  const stored = await readStored();
   const additions: Backup = { bills: [], payments: [], splits: [] };
 
   const bills = new Newcomers(new Set(stored.bills.flatMap((bill) => [bill.id, ...keysByTerms(bill)])));

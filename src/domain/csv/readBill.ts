@@ -1,4 +1,11 @@
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_REPEAT_EVERY, REMINDER_OFFSETS, type BillRecord, type ReminderOffset } from '../bill';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_REPEAT_EVERY,
+  REMINDER_OFFSETS,
+  type BillRecord,
+  type ReminderOffset,
+} from '../bill';
 import { CATEGORIES, OTHER_CATEGORY } from '../categories';
 import { parseWholeNumber, toPlainDigits } from '../digits';
 import { REPEAT_UNITS, type Repeat, type RepeatUnit } from '../schedule';
@@ -8,7 +15,9 @@ import type { Row } from './row';
 import { toWord } from './table';
 
 const REPEATS = new Map<string, [RepeatUnit, number]>([
-  ...REPEAT_UNITS.flatMap((unit) => [unit, `${unit}s`, `${unit}ly`].map((word): [string, [RepeatUnit, number]] => [word, [unit, 1]])),
+  ...REPEAT_UNITS.flatMap((unit) =>
+    [unit, `${unit}s`, `${unit}ly`].map((word): [string, [RepeatUnit, number]] => [word, [unit, 1]]),
+  ),
   ['daily', ['day', 1]],
   ['fortnightly', ['week', 2]],
   ['quarterly', ['month', 3]],
@@ -16,32 +25,58 @@ const REPEATS = new Map<string, [RepeatUnit, number]>([
   ['annually', ['year', 1]],
 ]);
 
-const IS_PAUSED = new Map([['active', false], ['paused', true]]);
+const IS_PAUSED = new Map([
+  ['active', false],
+  ['paused', true],
+]);
 
 export const categoryWords = ({ categoryNames }: ImportContext): Map<string, number> =>
-  new Map(CATEGORIES.flatMap(({ id, key }) => [categoryNames[id - 1] ?? key, key, String(id)].map((word) => [toWord(word), id] as const)));
+  new Map(
+    CATEGORIES.flatMap(({ id, key }) =>
+      [categoryNames[id - 1] ?? key, key, String(id)].map((word) => [toWord(word), id] as const),
+    ),
+  );
 
 function readRepeat(row: Row): Repeat {
   const [repeatUnit, times] = row.choice('repeat_unit', REPEATS) ?? ['month', 1];
-  const repeatEvery = times * (parseWholeNumber((row.cell('repeat_every') ?? '1').replace(/[.,]0+$/, '')) ?? 0);
-  return repeatEvery >= 1 && repeatEvery <= MAX_REPEAT_EVERY ? { repeatUnit, repeatEvery } : row.fail('badRepeat', 'repeat_every');
+  const repeatEvery =
+    times * (parseWholeNumber((row.cell('repeat_every') ?? '1').replace(/[.,]0+$/, '')) ?? 0);
+  return repeatEvery >= 1 && repeatEvery <= MAX_REPEAT_EVERY
+    ? { repeatUnit, repeatEvery }
+    : row.fail('badRepeat', 'repeat_every');
 }
 
 function readOffsets(row: Row): ReminderOffset[] | undefined {
   const cell = row.cell('reminder_days');
   if (cell === undefined) return undefined;
   if (['none', '0'].includes(toWord(cell))) return [];
-  const days = new Set(toPlainDigits(cell).replace(/[.,]0+$/, '').split(/[\s,;|/]+/).map(Number));
+  const days = new Set(
+    toPlainDigits(cell)
+      .replace(/[.,]0+$/, '')
+      .split(/[\s,;|/]+/)
+      .map(Number),
+  );
   const offsets = REMINDER_OFFSETS.filter((offset) => days.has(offset));
   return offsets.length === days.size ? offsets : row.fail('unknownValue', 'reminder_days');
 }
 
-export function readBill(row: Row, context: ImportContext, categories: ReadonlyMap<string, number>): BillRecord {
+export function readBill(
+  row: Row,
+  context: ImportContext,
+  categories: ReadonlyMap<string, number>,
+): BillRecord {
   const name = row.text('name', MAX_NAME_LENGTH) ?? row.fail('missing', 'name');
   const currency = row.currency() ?? context.defaultCurrency;
   const amount = row.amount('amount', currency) ?? row.fail('missing', 'amount');
   const firstDueDate = row.date('first_due_date') ?? row.fail('missing', 'first_due_date');
-  const last = { firstDueDate, ...readRepeat(row), amount, currency, startsOn: row.date('starts_on') ?? firstDueDate, endsOn: null };
+  const last = {
+    firstDueDate,
+    ...readRepeat(row),
+    amount,
+    currency,
+    startsOn: row.date('starts_on') ?? firstDueDate,
+    endsOn: null,
+  };
   const pausedOn = row.date('paused_on');
   const createdAt = row.timestamp('created_at') ?? context.timestamp;
   return {
@@ -50,7 +85,8 @@ export function readBill(row: Row, context: ImportContext, categories: ReadonlyM
     categoryId: row.choice('category', categories) ?? OTHER_CATEGORY.id,
     reminderOffsets: readOffsets(row) ?? context.defaultOffsets,
     notes: row.text('notes', MAX_NOTES_LENGTH) ?? '',
-    periods: readPeriods(row.cell('earlier_periods') ?? '', last) ?? row.fail('badPeriods', 'earlier_periods'),
+    periods:
+      readPeriods(row.cell('earlier_periods') ?? '', last) ?? row.fail('badPeriods', 'earlier_periods'),
     pausedOn: (row.choice('status', IS_PAUSED) ?? pausedOn) ? (pausedOn ?? context.today) : null,
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,

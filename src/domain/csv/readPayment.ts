@@ -6,7 +6,11 @@ import { foldForSearch } from '../text';
 import type { ImportContext } from './importContext';
 import type { Row } from './row';
 
-const IS_SKIPPED = new Map([['paid', false], ['skipped', true], ['skip', true]]);
+const IS_SKIPPED = new Map([
+  ['paid', false],
+  ['skipped', true],
+  ['skip', true],
+]);
 
 export type BillFinder = (row: Row) => BillRecord;
 
@@ -14,12 +18,16 @@ export type BillFinder = (row: Row) => BillRecord;
 export function createBillFinder(bills: readonly BillRecord[]): BillFinder {
   const byId = new Map(bills.map((bill) => [bill.id, bill]));
   const byName = new Map<string, BillRecord | 'several'>();
-  for (const bill of bills) byName.set(foldForSearch(bill.name), byName.has(foldForSearch(bill.name)) ? 'several' : bill);
+  for (const bill of bills)
+    byName.set(foldForSearch(bill.name), byName.has(foldForSearch(bill.name)) ? 'several' : bill);
 
   return (row) => {
     const id = row.text('bill_id');
-    if (id !== undefined) return byId.get(id) ?? row.fail('unknownBill', row.cell('bill_name') ? 'bill_name' : 'bill_id');
-    const bill = byName.get(foldForSearch(row.text('bill_name') ?? row.fail('missing', 'bill_name'))) ?? row.fail('unknownBill', 'bill_name');
+    if (id !== undefined)
+      return byId.get(id) ?? row.fail('unknownBill', row.cell('bill_name') ? 'bill_name' : 'bill_id');
+    const bill =
+      byName.get(foldForSearch(row.text('bill_name') ?? row.fail('missing', 'bill_name'))) ??
+      row.fail('unknownBill', 'bill_name');
     return bill === 'several' ? row.fail('ambiguousBill', 'bill_name') : bill;
   };
 }
@@ -34,7 +42,9 @@ export function readPayment(row: Row, context: ImportContext, findBill: BillFind
   const terms = owed ?? currentPeriod(bill);
   const currency = row.currency() ?? terms.currency;
 
-  const paidDate = row.choice('state', IS_SKIPPED) ? null : (row.date('paid_date') ?? row.fail('missing', 'paid_date'));
+  const paidDate = row.choice('state', IS_SKIPPED)
+    ? null
+    : (row.date('paid_date') ?? row.fail('missing', 'paid_date'));
   // The phone that exported it may have been in a zone that is a day ahead.
   if (paidDate !== null && paidDate > addDays(context.today, 1)) row.fail('paidInFuture', 'paid_date');
   const amount =

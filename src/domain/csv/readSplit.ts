@@ -1,4 +1,10 @@
-import { findSplitProblem, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH, SPLIT_METHODS, type Split } from '../split';
+import {
+  findSplitProblem,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+  SPLIT_METHODS,
+  type Split,
+} from '../split';
 import type { ImportContext } from './importContext';
 import type { Row } from './row';
 
@@ -26,7 +32,8 @@ export function readSplit(first: Row, rows: readonly Row[], context: ImportConte
     people: rows.map((row) => ({
       name: row.text('person', MAX_PERSON_NAME_LENGTH) ?? row.fail('missing', 'person'),
       basisPoints: method === 'percent' ? (row.percent('percent') ?? 0) : null,
-      customAmount: method === 'custom' ? (row.amount('custom_amount', currency, { allowZero: true }) ?? 0) : null,
+      customAmount:
+        method === 'custom' ? (row.amount('custom_amount', currency, { allowZero: true }) ?? 0) : null,
     })),
   };
   return findSplitProblem(split) ? first.fail('badSplit') : split;

@@ -24,7 +24,13 @@ export class Row {
 
   private failWith(cause: ImportProblem['cause'], column?: Column): never {
     const header = column && (this.table.headers[this.table.positions[column] ?? -1] ?? column);
-    throw new ImportError({ file: this.table.file, row: this.source.number, column: header, value: column && this.cell(column), cause });
+    throw new ImportError({
+      file: this.table.file,
+      row: this.source.number,
+      column: header,
+      value: column && this.cell(column),
+      cause,
+    });
   }
 
   fail(problem: RowProblem, column?: Column): never {
@@ -43,13 +49,17 @@ export class Row {
   text(column: Column, maxLength = 200): string | undefined {
     const cell = this.cell(column);
     const text = cell && withoutGuard(cell);
-    return text && text.length > maxLength && lengthOf(text) > maxLength ? this.fail('tooLong', column) : text;
+    return text && text.length > maxLength && lengthOf(text) > maxLength
+      ? this.fail('tooLong', column)
+      : text;
   }
 
   /** `choices` is keyed by words in the form that `toWord` gives. */
   choice<Value>(column: Column, choices: ReadonlyMap<string, Value>): Value | undefined {
     const cell = this.cell(column);
-    return cell === undefined ? undefined : (choices.get(cell) ?? choices.get(toWord(cell)) ?? this.fail('unknownValue', column));
+    return cell === undefined
+      ? undefined
+      : (choices.get(cell) ?? choices.get(toWord(cell)) ?? this.fail('unknownValue', column));
   }
 
   currency(): string | undefined {
@@ -67,7 +77,11 @@ export class Row {
   /** A time that a spreadsheet has respelled keeps its day. It only orders lists. */
   timestamp(column: Column): string | undefined {
     const cell = this.cell(column);
-    if (cell === undefined || /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(cell) && !Number.isNaN(Date.parse(cell))) return cell;
+    if (
+      cell === undefined ||
+      (/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(cell) && !Number.isNaN(Date.parse(cell)))
+    )
+      return cell;
     return `${this.date(column)}T12:00:00.000Z`;
   }
 
@@ -75,7 +89,9 @@ export class Row {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
     const { value, problem } = readAmountCell(cell, currency, this.table, this.spelling.marks);
-    return value || (value === 0 && allowZero) ? value : this.failWith({ amount: problem ?? 'zero', currency }, column);
+    return value || (value === 0 && allowZero)
+      ? value
+      : this.failWith({ amount: problem ?? 'zero', currency }, column);
   }
 
   percent(column: Column): number | undefined {

@@ -24,9 +24,12 @@ function recognise(headers: string[]): Pick<Table, 'kind' | 'positions'> | undef
   for (const [kind, required] of REQUIRED) {
     const positions: Table['positions'] = {};
     for (const column of COLUMNS[kind]) {
-      positions[column] = [column, ...(ALIASES[kind][column] ?? [])].map((name) => words.indexOf(toWord(name))).find((index) => index >= 0);
+      positions[column] = [column, ...(ALIASES[kind][column] ?? [])]
+        .map((name) => words.indexOf(toWord(name)))
+        .find((index) => index >= 0);
     }
-    if (required.every((choices) => choices.some((column) => positions[column] !== undefined))) return { kind, positions };
+    if (required.every((choices) => choices.some((column) => positions[column] !== undefined)))
+      return { kind, positions };
   }
   return undefined;
 }
@@ -53,15 +56,27 @@ export function readTable(file: string, bytes: Uint8Array): Table {
     if (!recognised) continue;
 
     const words = headers.map(toWord);
-    const repeated = Object.values(recognised.positions).find((index) => index !== undefined && words.lastIndexOf(words[index] ?? '') !== index);
-    if (repeated !== undefined) throw new ImportError({ file, row: headerIndex + 1, column: headers[repeated], cause: { file: 'repeatedColumn' } });
+    const repeated = Object.values(recognised.positions).find(
+      (index) => index !== undefined && words.lastIndexOf(words[index] ?? '') !== index,
+    );
+    if (repeated !== undefined)
+      throw new ImportError({
+        file,
+        row: headerIndex + 1,
+        column: headers[repeated],
+        cause: { file: 'repeatedColumn' },
+      });
 
     const { data, errors } = parse<string[]>(text, options);
-    if (errors[0]) throw new ImportError({ file, row: (errors[0].row ?? 0) + 1, cause: { row: 'openQuote' } });
+    if (errors[0])
+      throw new ImportError({ file, row: (errors[0].row ?? 0) + 1, cause: { row: 'openQuote' } });
     const rows = data
       .map((cells, index) => ({ number: index + 1, cells }))
       .slice(headerIndex + 1)
-      .filter(({ cells }) => cells.some((cell) => cell.trim() !== '') && cells.some((cell, index) => cell !== headers[index]));
+      .filter(
+        ({ cells }) =>
+          cells.some((cell) => cell.trim() !== '') && cells.some((cell, index) => cell !== headers[index]),
+      );
     // An unquoted "1,200.50" makes a cell too many, and would be read as 1.
     const overfull = rows.find(({ cells }) => cells.slice(headers.length).some((cell) => cell.trim() !== ''));
     if (overfull) throw new ImportError({ file, row: overfull.number, cause: { row: 'extraCells' } });

@@ -38,7 +38,13 @@ export interface ReminderScheduler {
   /** How many reminders may be pending. */
   readonly limit: number;
   /** Replaces the same reminder if it is pending. Null, with nothing done, without permission or for a past time. */
-  schedule: (billId: string, dueDate: Day, offsetDays: number, fireAt: number, text: ReminderText) => Promise<string | null>;
+  schedule: (
+    billId: string,
+    dueDate: Day,
+    offsetDays: number,
+    fireAt: number,
+    text: ReminderText,
+  ) => Promise<string | null>;
   /** Brings a pending reminder forward to now in one step, so that it is neither lost nor shown twice. */
   showNow: (reminder: PendingReminder) => Promise<void>;
   /** Cancels the bill's pending reminders, other than those whose ids are in `keep`. */

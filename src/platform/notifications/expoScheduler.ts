@@ -1,7 +1,13 @@
 import * as Notifications from 'expo-notifications';
 import { reminderId, type PlannedReminder } from '@/domain/reminder';
 import { minutesOf, wallClockAt } from '@/domain/zone';
-import type { PendingReminder, PermissionStatus, ReminderResponse, ReminderScheduler, ReminderText } from './ReminderScheduler';
+import type {
+  PendingReminder,
+  PermissionStatus,
+  ReminderResponse,
+  ReminderScheduler,
+  ReminderText,
+} from './ReminderScheduler';
 
 export const CHANNEL_ID = 'due-dates';
 const CATEGORY_ID = 'dueDate';
@@ -19,11 +25,25 @@ export interface Phone {
 /** The reminder travels in `data`, because iOS does not report a trigger's date back. */
 function readRequest({ identifier, content }: Notifications.NotificationRequest): PendingReminder[] {
   const { billId, dueDate, offsetDays, fireAt } = (content.data ?? {}) as Partial<PlannedReminder>;
-  if (billId === undefined || dueDate === undefined || offsetDays === undefined || fireAt === undefined) return [];
-  return [{ notificationId: identifier, billId, dueDate, offsetDays, fireAt, title: content.title ?? '', body: content.body ?? '' }];
+  if (billId === undefined || dueDate === undefined || offsetDays === undefined || fireAt === undefined)
+    return [];
+  return [
+    {
+      notificationId: identifier,
+      billId,
+      dueDate,
+      offsetDays,
+      fireAt,
+      title: content.title ?? '',
+      body: content.body ?? '',
+    },
+  ];
 }
 
-function readResponse({ actionIdentifier, notification }: Notifications.NotificationResponse): ReminderResponse[] {
+function readResponse({
+  actionIdentifier,
+  notification,
+}: Notifications.NotificationResponse): ReminderResponse[] {
   const action = actionIdentifier === 'pay' || actionIdentifier === 'snooze' ? actionIdentifier : 'open';
   return readRequest(notification.request).map(({ notificationId, billId, dueDate, offsetDays }) => ({
     billId,
@@ -47,14 +67,31 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
     const wall = wallClockAt(fireAt, timeZone());
     const [year, month, day] = wall.day.split('-').map(Number);
     const minutes = minutesOf(wall.time);
-    return { type: CALENDAR, year, month, day, hour: Math.floor(minutes / 60), minute: minutes % 60, second: 0 };
+    return {
+      type: CALENDAR,
+      year,
+      month,
+      day,
+      hour: Math.floor(minutes / 60),
+      minute: minutes % 60,
+      second: 0,
+    };
   }
 
-  function hand(reminder: PlannedReminder & ReminderText, trigger: Notifications.NotificationTriggerInput): Promise<string> {
+  function hand(
+    reminder: PlannedReminder & ReminderText,
+    trigger: Notifications.NotificationTriggerInput,
+  ): Promise<string> {
     const { billId, dueDate, offsetDays, fireAt, title, body } = reminder;
     return Notifications.scheduleNotificationAsync({
       identifier: reminderId(reminder),
-      content: { title, body, sound: true, categoryIdentifier: CATEGORY_ID, data: { billId, dueDate, offsetDays, fireAt } },
+      content: {
+        title,
+        body,
+        sound: true,
+        categoryIdentifier: CATEGORY_ID,
+        data: { billId, dueDate, offsetDays, fireAt },
+      },
       trigger,
     });
   }
@@ -84,10 +121,15 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
     },
     showNow: async (reminder) => void (await hand({ ...reminder, fireAt: now() }, inASecond)),
     async cancelForBill(billId, keep) {
-      const unwanted = (await listPending()).filter((held) => held.billId === billId && !keep?.has(held.notificationId));
-      await Promise.all(unwanted.map(({ notificationId }) => Notifications.cancelScheduledNotificationAsync(notificationId)));
+      const unwanted = (await listPending()).filter(
+        (held) => held.billId === billId && !keep?.has(held.notificationId),
+      );
+      await Promise.all(
+        unwanted.map(({ notificationId }) => Notifications.cancelScheduledNotificationAsync(notificationId)),
+      );
     },
-    listShown: async () => (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => readRequest(request)),
+    listShown: async () =>
+      (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => readRequest(request)),
     dismiss: (notificationId) => Notifications.dismissNotificationAsync(notificationId),
     async requestPermission() {
       lastStatus = undefined;
@@ -95,7 +137,10 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
     },
     async setLabels({ channel, markPaid, snooze }) {
       if (os === 'android') {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channel, importance: Notifications.AndroidImportance.HIGH });
+        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+          name: channel,
+          importance: Notifications.AndroidImportance.HIGH,
+        });
       }
       // An app that is not running hears a button only if the button opens it.
       const options = { opensAppToForeground: true };
@@ -105,12 +150,21 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
       ]);
     },
     async showTest(text) {
-      await Notifications.scheduleNotificationAsync({ identifier: TEST_ID, content: { ...text, sound: true }, trigger: inASecond });
+      await Notifications.scheduleNotificationAsync({
+        identifier: TEST_ID,
+        content: { ...text, sound: true },
+        trigger: inASecond,
+      });
     },
     listen({ onShown, onResponse }) {
       // Without a handler, a reminder that comes while the app is open is hidden.
       Notifications.setNotificationHandler({
-        handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+        handleNotification: async () => ({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
       });
       const respond = (response: Notifications.NotificationResponse | null): void => {
         if (!response) return;

@@ -1,5 +1,11 @@
 import { reminderId } from '@/domain/reminder';
-import type { PendingReminder, PermissionStatus, ReminderEvents, ReminderScheduler, ReminderText } from './ReminderScheduler';
+import type {
+  PendingReminder,
+  PermissionStatus,
+  ReminderEvents,
+  ReminderScheduler,
+  ReminderText,
+} from './ReminderScheduler';
 
 /** What the in-memory scheduler needs of a browser, or of a test. */
 export interface Surroundings {
@@ -23,7 +29,13 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
   function show(reminder: PendingReminder): void {
     const { notificationId, billId, dueDate, offsetDays } = reminder;
     const onTap = (): void =>
-      events?.onResponse({ billId, dueDate, offsetDays, action: 'open', responseId: `${notificationId}/${surroundings.now()}` });
+      events?.onResponse({
+        billId,
+        dueDate,
+        offsetDays,
+        action: 'open',
+        responseId: `${notificationId}/${surroundings.now()}`,
+      });
     pending.delete(notificationId);
     shown.set(notificationId, { reminder, takeDown: surroundings.present(reminder, onTap) });
     events?.onShown();
@@ -41,7 +53,8 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
       if (pending.has(reminder.notificationId)) show(reminder);
     },
     async cancelForBill(billId, keep) {
-      for (const [id, reminder] of pending) if (reminder.billId === billId && !keep?.has(id)) pending.delete(id);
+      for (const [id, reminder] of pending)
+        if (reminder.billId === billId && !keep?.has(id)) pending.delete(id);
     },
     listPending: async () => [...pending.values()],
     listShown: async () => [...shown.values()].map(({ reminder }) => reminder),

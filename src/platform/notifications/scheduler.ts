@@ -2,4 +2,8 @@ import { Platform } from 'react-native';
 import { now, timeZone } from '../clock';
 import { createExpoScheduler } from './expoScheduler';
 
-export const scheduler = createExpoScheduler({ os: Platform.OS === 'ios' ? 'ios' : 'android', now, timeZone });
+export const scheduler = createExpoScheduler({
+  os: Platform.OS === 'ios' ? 'ios' : 'android',
+  now,
+  timeZone,
+});

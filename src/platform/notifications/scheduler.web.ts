@@ -3,7 +3,11 @@ import { createMemoryScheduler } from './memoryScheduler';
 import type { PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 
 const MINUTE_MS = 60_000;
-const STATUSES: Record<NotificationPermission, PermissionStatus> = { granted: 'granted', default: 'askable', denied: 'denied' };
+const STATUSES: Record<NotificationPermission, PermissionStatus> = {
+  granted: 'granted',
+  default: 'askable',
+  denied: 'denied',
+};
 
 const inMemory = createMemoryScheduler({
   now,

@@ -14,5 +14,7 @@ export async function openNotificationSettings(): Promise<boolean> {
 export const hasExactAlarmSetting: boolean = Platform.OS === 'android' && Platform.Version >= 31;
 
 export async function openExactAlarmSettings(): Promise<void> {
-  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${Constants.expoConfig?.android?.package}` });
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${Constants.expoConfig?.android?.package}`,
+  });
 }

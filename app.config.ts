@@ -1,0 +1,61 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APP_ID = 'app.billreminder.splitter';
+const GREEN = '#006B4F';
+const CATALOGUES = join(__dirname, 'src/i18n/locales');
+
+const languages = readdirSync(CATALOGUES).map((file) => basename(file, '.json'));
+
+const appNameIn = (language: string): string =>
+  JSON.parse(readFileSync(join(CATALOGUES, `${language}.json`), 'utf8')).app.name;
+
+const config: ExpoConfig = {
+  name: appNameIn('en'),
+  slug: 'bill-reminder-splitter',
+  version,
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    languages.map((language) => [
+      language,
+      { ios: { CFBundleDisplayName: appNameIn(language) }, android: { app_name: appNameIn(language) } },
+    ]),
+  ),
+  updates: { enabled: false },
+  experiments: { reactCompiler: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: GREEN,
+    },
+    permissions: ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'SCHEDULE_EXACT_ALARM', 'VIBRATE'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      // These come with the push and install-referrer libraries inside expo-notifications, which the app never calls.
+      'android.permission.ACCESS_NETWORK_STATE',
+      'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+    ],
+  },
+  web: { favicon: './assets/favicon.png', output: 'single' },
+  plugins: [
+    './plugins/withoutNetwork',
+    './plugins/withoutCloudBackup',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    ['expo-localization', { supportedLocales: languages }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GREEN }],
+    '@react-native-community/datetimepicker',
+  ],
+};
+
+export default config;

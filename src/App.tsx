@@ -1,0 +1,70 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { DialogHost } from '@/components/overlay/DialogHost';
+import { SheetHost } from '@/components/overlay/SheetHost';
+import { ToastHost } from '@/components/overlay/ToastHost';
+import { useSetting } from '@/data/settings';
+import { layout } from '@/design/layout';
+import { ThemeProvider, useTheme } from '@/design/theme';
+import { CannotOpenScreen } from '@/features/startup/CannotOpenScreen';
+import { startUpStore } from '@/features/startup/startUp';
+import { queryClient } from '@/features/storage/queryClient';
+import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
+import { Navigation } from '@/navigation/Navigation';
+import { followClock } from '@/platform/clock';
+import { dressShell, hideSplash } from '@/platform/shell';
+import { useStore } from '@/platform/store';
+
+function Shell(): ReactElement {
+  const { t, language, isRtl } = useLocale();
+  const { colors, isDark } = useTheme();
+  const theme = useSetting('theme');
+  const state = useStore(startUpStore);
+  const direction = isRtl ? 'rtl' : 'ltr';
+
+  useEffect(() => followClock(), []);
+  useEffect(
+    () => dressShell({ theme, isDark, background: colors.page, language, title: t('app.name') }),
+    [theme, isDark, colors, language, t],
+  );
+  useEffect(() => {
+    if (state !== 'starting') hideSplash();
+  }, [state]);
+
+  return (
+    // The direction is set here rather than through I18nManager, which would need a restart.
+    <View
+      {...(Platform.OS === 'web'
+        ? { dir: direction, style: layout.fill }
+        : { style: [layout.fill, { direction }] })}
+    >
+      <StatusBar style="light" />
+      <ErrorBoundary>
+        <SheetHost>
+          {state === 'ready' ? <Navigation /> : state !== 'starting' && <CannotOpenScreen problem={state} />}
+        </SheetHost>
+      </ErrorBoundary>
+      <ToastHost />
+      <DialogHost />
+    </View>
+  );
+}
+
+export const App = (): ReactElement => (
+  <GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <LocaleProvider>
+          <ThemeProvider>
+            <Shell />
+          </ThemeProvider>
+        </LocaleProvider>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);

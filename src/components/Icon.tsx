@@ -1,0 +1,40 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/design/theme';
+import type { ColorName } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+export type IconName = keyof typeof MaterialIcons.glyphMap;
+
+const POINTS_ALONG_THE_LINE = new Set<IconName>([
+  'arrow-back',
+  'chevron-left',
+  'chevron-right',
+  'list',
+  'skip-next',
+  'send',
+]);
+
+export const loadIconFont = (): Promise<void> => MaterialIcons.loadFont();
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  /** A colour from outside the palette, such as a category's. */
+  tint?: string;
+}
+
+/** Decorative: the control around it carries the label. */
+export function Icon({ name, size = 24, color = 'secondary', tint }: IconProps): ReactElement {
+  const { colors } = useTheme();
+  const isMirrored = useLocale().isRtl && POINTS_ALONG_THE_LINE.has(name);
+  return (
+    <View aria-hidden style={[{ width: size, height: size }, isMirrored && styles.mirrored]}>
+      <MaterialIcons name={name} size={size} color={tint ?? colors[color]} style={{ lineHeight: size }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { layout } from '@/design/layout';
+import type { ColorName } from '@/design/tokens';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+type IconButtonProps = Pick<TouchableProps, 'label' | 'onPress' | 'testID' | 'disabled'> & {
+  icon: IconName;
+  color?: ColorName;
+  busy?: boolean;
+};
+
+export const IconButton = ({
+  icon,
+  color = 'secondary',
+  disabled,
+  busy,
+  ...props
+}: IconButtonProps): ReactElement => (
+  <Touchable disabled={disabled || busy} style={layout.centered} {...props}>
+    <Icon name={icon} color={disabled ? 'hairline' : color} />
+  </Touchable>
+);

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface FormTextProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChange'
+> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+/** A text field of a form. It takes the focus when it is the first one that is wrong. */
+export function FormText<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

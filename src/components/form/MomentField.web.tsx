@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/design/theme';
+import { Field, useBoxStyles } from './Field';
+import { useInputText } from './inputText';
+import type { MomentFieldProps } from './moment';
+
+const BARE_INPUT = {
+  flex: 1,
+  minHeight: 46,
+  minWidth: 0,
+  width: '100%',
+  padding: 0,
+  border: 0,
+  background: 'none',
+  fontFamily: 'system-ui',
+};
+/** The browser's field cannot wrap, so it stops growing where a date would be cut. */
+const MAX_FONT_SIZE = 26;
+
+export function MomentField({
+  mode,
+  value,
+  onChange,
+  min,
+  max,
+  testID,
+  ...field
+}: MomentFieldProps): ReactElement {
+  const { colors } = useTheme();
+  const { box, invalid } = useBoxStyles();
+  const fontSize = Math.min(useInputText().style.fontSize ?? 0, MAX_FONT_SIZE);
+  return (
+    <Field {...field}>
+      <View style={[box, { paddingVertical: 0 }, Boolean(field.error) && invalid]}>
+        <input
+          type={mode}
+          value={value}
+          min={min}
+          max={max}
+          onChange={(event) => onChange(event.target.value)}
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          data-testid={testID}
+          style={{ ...BARE_INPUT, fontSize, color: colors.text }}
+        />
+      </View>
+    </Field>
+  );
+}

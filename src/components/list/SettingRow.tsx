@@ -1,0 +1,110 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
+import { SPACE } from '@/design/tokens';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+interface Wording {
+  icon?: IconName;
+  title: string;
+  caption?: string;
+  isDestructive?: boolean;
+}
+
+function Words({ icon, title, caption, isDestructive }: Wording): ReactElement {
+  const { isCramped } = useTheme();
+  return (
+    <>
+      {icon && !isCramped && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
+      <View style={layout.fill}>
+        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+        {caption && (
+          <Text variant="caption" color="secondary">
+            {caption}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface PressProps {
+  onPress: () => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+const labelOf = ({ title, caption }: Wording): string => (caption ? `${title}, ${caption}` : title);
+
+/** A row that opens or does something. Its caption shows the current value. */
+export const SettingRow = ({ onPress, disabled, testID, ...words }: Wording & PressProps): ReactElement => (
+  <Touchable label={labelOf(words)} onPress={onPress} disabled={disabled} testID={testID} style={styles.row}>
+    <Words {...words} />
+    <Icon name="chevron-right" color="faint" />
+  </Touchable>
+);
+
+/** One of several choices. */
+export const ChoiceRow = ({
+  onPress,
+  testID,
+  isChosen,
+  start,
+  ...words
+}: Wording & PressProps & { isChosen: boolean; start?: ReactNode }): ReactElement => (
+  <Touchable
+    role="radio"
+    aria-checked={isChosen}
+    label={labelOf(words)}
+    onPress={onPress}
+    testID={testID}
+    style={styles.row}
+  >
+    {start}
+    <Words {...words} />
+    {isChosen && <Icon name="check" color="brand" />}
+  </Touchable>
+);
+
+interface SwitchProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  testID: string;
+}
+
+export function SwitchRow({ value, onChange, testID, ...words }: Wording & SwitchProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Words {...words} />
+      {/* react-native-web's switch slides out of its track when the page is right to left. */}
+      <View style={styles.switch} {...{ dir: 'ltr' }}>
+        <Switch
+          aria-label={words.title}
+          value={value}
+          onValueChange={onChange}
+          testID={testID}
+          trackColor={{ false: colors.outline, true: colors.bar }}
+          thumbColor={colors.onBar}
+          {...{ activeThumbColor: colors.onBar }}
+          hitSlop={SPACE.sm}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: 56,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+  },
+  switch: { justifyContent: 'center', minHeight: 44 },
+});

@@ -1,0 +1,2 @@
+/** Phones draw their own dialogs. */
+export const DialogHost = (): React.ReactElement | null => null;

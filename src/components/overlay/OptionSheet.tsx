@@ -1,0 +1,92 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { layout } from '@/design/layout';
+import { matchesSearch } from '@/domain/text';
+import { CategoryTile } from '../CategoryTile';
+import { EmptyState } from '../EmptyState';
+import { SearchField } from '../form/SearchField';
+import { ChoiceRow } from '../list/SettingRow';
+import { Sheet, SheetFrame } from './Sheet';
+import { SheetInput } from './SheetInput';
+import { closeSheet } from './sheets';
+
+export interface Option<Value> {
+  value: Value;
+  title: string;
+  caption?: string;
+  categoryId?: number;
+}
+
+interface OptionSheetProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  /** For a long list, which also gets the full height. */
+  isSearchable?: boolean;
+  chosen: Value;
+  onChoose: (value: Value) => void;
+}
+
+export function OptionSheet<Value extends string | number | undefined>({
+  title,
+  options,
+  isSearchable,
+  chosen,
+  onChoose,
+}: OptionSheetProps<Value>): ReactElement {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+
+  const renderOption = ({ value, categoryId, ...words }: Option<Value>): ReactElement => (
+    <ChoiceRow
+      key={String(value)}
+      {...words}
+      start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
+      isChosen={value === chosen}
+      testID={`option-${value ?? 'all'}`}
+      onPress={() => {
+        closeSheet();
+        onChoose(value);
+      }}
+    />
+  );
+
+  if (!isSearchable) {
+    return (
+      <Sheet title={title}>
+        <View role="radiogroup">{options.map(renderOption)}</View>
+      </Sheet>
+    );
+  }
+  return (
+    <SheetFrame title={title} isTall>
+      {(header, paddingBottom) => (
+        <>
+          {header}
+          <View style={layout.column}>
+            <SearchField
+              label={t('common.search')}
+              value={search}
+              onChange={setSearch}
+              Input={SheetInput}
+              testID="option-search"
+            />
+          </View>
+          <BottomSheetFlatList
+            data={options.filter((option) =>
+              matchesSearch(`${option.title} ${option.caption ?? ''}`, search),
+            )}
+            keyExtractor={(option: Option<Value>) => String(option.value)}
+            renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
+            ListEmptyComponent={<EmptyState icon="search-off" title={t('common.noMatch')} />}
+            initialNumToRender={14}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ paddingBottom }}
+          />
+        </>
+      )}
+    </SheetFrame>
+  );
+}

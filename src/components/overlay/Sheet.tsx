@@ -1,0 +1,126 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/design/layout';
+import { themedStyles } from '@/design/theme';
+import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
+import { onDismissKey } from '@/platform/shell';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { confirmDiscard } from './confirm';
+import { closeSheet } from './sheets';
+
+const FULL_HEIGHT = ['100%'];
+const ANIMATION = { duration: 200 };
+
+interface FrameProps {
+  title: string;
+  /** Something was typed, so leaving asks first. */
+  hasChanges?: boolean;
+  /** Work is under way that cannot be called off. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+interface LayoutProps extends Omit<FrameProps, 'children'> {
+  isTall?: boolean;
+  children: (header: ReactElement, bottomSpace: number) => ReactNode;
+}
+
+export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: LayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);
+
+  async function dismiss(): Promise<void> {
+    if (!isLocked && (!hasChanges || (await confirmDiscard(t)))) closeSheet();
+  }
+  const onKey = useEffectEvent(dismiss);
+  useEffect(() => onDismissKey(() => void onKey()), []);
+
+  const header = (
+    <View style={styles.header}>
+      <Text role="heading" variant="section" style={layout.fill}>
+        {title}
+      </Text>
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        onPress={dismiss}
+        disabled={isLocked}
+        testID="sheet-close"
+      />
+    </View>
+  );
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} testID="sheet" style={layout.fill}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={dismiss}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      {/* The library's own handle and background speak English to screen readers, and it would be one single element. */}
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={[styles.sheet, { marginHorizontal: sideMargin }]}
+        topInset={top + SPACE.xxl}
+        snapPoints={isTall ? FULL_HEIGHT : undefined}
+        enableDynamicSizing={!isTall}
+        enablePanDownToClose={!hasChanges && !isLocked}
+        enableContentPanningGesture={false}
+        keyboardBehavior={isTall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        animationConfigs={ANIMATION}
+        onClose={closeSheet}
+      >
+        {children(header, bottom + SPACE.md)}
+      </BottomSheet>
+    </View>
+  );
+}
+
+/** A sheet as high as its content. */
+export function Sheet({ children, ...frame }: FrameProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <SheetFrame {...frame}>
+      {(header, paddingBottom) => (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          {header}
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
+        </BottomSheetScrollView>
+      )}
+    </SheetFrame>
+  );
+}
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    backgroundColor: colors.page,
+    borderTopLeftRadius: RADIUS.large,
+    borderTopRightRadius: RADIUS.large,
+  },
+  handleArea: { alignItems: 'center', paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
+  header: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACE.md, paddingEnd: SPACE.xxs },
+  content: { paddingHorizontal: SPACE.md, gap: SPACE.md },
+}));

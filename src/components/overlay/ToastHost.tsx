@@ -1,0 +1,82 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { layout } from '@/design/layout';
+import { themedStyles } from '@/design/theme';
+import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/design/tokens';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { toastHeight, type ToastOptions } from './toast';
+
+function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  useEffect(() => () => toastHeight.set(0), []);
+  const undo = (): void => {
+    Toast.hide();
+    onUndo?.();
+  };
+  return (
+    <View
+      style={[layout.column, styles.passThrough]}
+      onLayout={({ nativeEvent }) => toastHeight.set(nativeEvent.layout.height)}
+    >
+      <View
+        testID="toast"
+        role={Platform.OS === 'web' ? 'alert' : undefined}
+        style={[styles.card, styles.passThrough]}
+      >
+        <View style={[layout.row, layout.flexible, styles.words]}>
+          {isError && <Icon name="error-outline" size={20} color="onToast" />}
+          <Text variant="label" color="onToast" style={layout.fill}>
+            {text}
+          </Text>
+        </View>
+        {onUndo && (
+          <Touchable label={t('common.undo')} onPress={undo} testID="undo" style={layout.centered}>
+            <Text variant="strong" color="toastAction">
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+// The library only moves a hidden toast off the screen, where a screen reader could still press Undo.
+const CONFIG: ToastConfig = {
+  plain: ({ isVisible, text1, props }) =>
+    isVisible && <ToastCard text={text1} {...(props as ToastOptions)} />,
+};
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={CONFIG}
+      position="bottom"
+      bottomOffset={bottom + TAB_BAR_HEIGHT + SPACE.xs}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.small,
+    backgroundColor: colors.toast,
+    boxShadow: '0 2px 8px #00000040',
+  },
+  words: { paddingVertical: 14, pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
+}));

@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import { createStore } from '@/platform/store';
+
+export interface ToastOptions {
+  isError?: boolean;
+  onUndo?: () => void;
+}
+
+/** Zero while no toast shows. The add button moves up by this much, so that nothing covers it. */
+export const toastHeight = createStore(0);
+
+export function showToast(text: string, options: ToastOptions = {}): void {
+  const needsTime = options.isError || options.onUndo;
+  Toast.show({ type: 'plain', text1: text, props: options, visibilityTime: needsTime ? 8000 : 4000 });
+  AccessibilityInfo.announceForAccessibility(text);
+}

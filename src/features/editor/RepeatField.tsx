@@ -1,0 +1,68 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Field, useBoxStyles } from '@/components/form/Field';
+import { FormText } from '@/components/form/FormText';
+import { useInputText } from '@/components/form/inputText';
+import { layout } from '@/design/layout';
+import { REPEAT_UNITS } from '@/domain/schedule';
+import { REPEAT_CHOICES, type BillDraft, type BillForm } from './billForm';
+
+export function RepeatField({ control }: { control: Control<BillForm, unknown, BillDraft> }): ReactElement {
+  const { t } = useTranslation();
+  const { box } = useBoxStyles();
+  const { color, fontSize } = useInputText().style;
+  const repeat = useController({ control, name: 'repeat' }).field;
+  const unit = useController({ control, name: 'customUnit' }).field;
+  return (
+    <Field label={t('field.repeat')}>
+      <ChoiceChips
+        label={t('field.repeat')}
+        values={REPEAT_CHOICES}
+        chosen={repeat.value}
+        titleOf={(choice) => (choice === 'custom' ? t('common.custom') : t(`repeat.once.${choice}`))}
+        onPress={repeat.onChange}
+        testID="repeat"
+      />
+      {repeat.value === 'custom' && (
+        <View style={layout.wrap}>
+          <FormText
+            control={control}
+            name="customEvery"
+            label={t('field.interval')}
+            inputMode="numeric"
+            testID="repeat-every"
+            style={layout.flexible}
+          />
+          <Field label={t('field.unit')} style={layout.flexible}>
+            <View style={[box, styles.frame]}>
+              <Picker
+                accessibilityLabel={t('field.unit')}
+                selectedValue={unit.value}
+                onValueChange={(value) => unit.onChange(value)}
+                mode="dropdown"
+                dropdownIconColor={color}
+                style={[styles.picker, { color, fontSize }]}
+                itemStyle={[styles.wheel, { color, fontSize }]}
+                testID="repeat-unit"
+              >
+                {REPEAT_UNITS.map((value) => (
+                  <Picker.Item key={value} value={value} label={t(`repeat.unit.${value}`)} />
+                ))}
+              </Picker>
+            </View>
+          </Field>
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { paddingVertical: 0, paddingHorizontal: 4, justifyContent: 'center' },
+  picker: Platform.OS === 'web' ? { minHeight: 46, borderWidth: 0, backgroundColor: 'inherit' } : {},
+  wheel: { height: 120 },
+});

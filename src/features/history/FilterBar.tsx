@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '@/components/Chip';
+import { chipRow } from '@/components/form/ChoiceChips';
+import { SearchField } from '@/components/form/SearchField';
+import { openSheet } from '@/components/overlay/sheets';
+import { layout } from '@/design/layout';
+import { useStore } from '@/platform/store';
+import { changeFilters, clearFilters, filtersStore, hasFilters } from './filters';
+import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
+import { useFilterNames, type FilterName } from './useFilterNames';
+
+export function FilterBar(): ReactElement {
+  const { t } = useTranslation();
+  const filters = useStore(filtersStore);
+  const values = useFilterNames(filters);
+
+  function pill(filter: FilterName, name: string, open: () => void): ReactElement {
+    const value = values[filter];
+    return (
+      <Chip
+        title={value ?? name}
+        label={t('common.nameAndValue', { name, value: value ?? t('filter.all') })}
+        isActive={value !== undefined}
+        onPress={open}
+        testID={`filter-${filter}`}
+      />
+    );
+  }
+
+  return (
+    <View style={layout.tightStack}>
+      <SearchField
+        label={t('bills.search')}
+        value={filters.search ?? ''}
+        onChange={(search) => changeFilters({ search })}
+        testID="history-search"
+      />
+      <View style={chipRow}>
+        {pill('bill', t('filter.bill'), () => openSheet(<BillFilterSheet />))}
+        {pill('category', t('field.category'), () => openSheet(<CategoryFilterSheet />))}
+        {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
+        {pill('status', t('filter.status'), () => openSheet(<StatusFilterSheet />))}
+        {hasFilters(filters) && (
+          <Chip title={t('filter.clear')} icon="close" onPress={clearFilters} testID="clear-filters" />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Place } from '@/components/list/CardSlice';
+import { monthOf, type Month } from '@/domain/day';
+import type { ListedPayment } from '@/domain/history';
+import { listedOn } from '@/domain/payment';
+
+export type HistoryItem = { key: string } & (
+  { kind: 'month'; month: Month } | { kind: 'payment'; payment: ListedPayment; place: Place }
+);
+
+export function historyItems(payments: readonly ListedPayment[]): HistoryItem[] {
+  const months = payments.map((payment) => monthOf(listedOn(payment)));
+  return payments.flatMap((payment, index): HistoryItem[] => {
+    const month = monthOf(listedOn(payment));
+    const place = { isFirst: months[index - 1] !== month, isLast: months[index + 1] !== month };
+    const row = { key: payment.id, kind: 'payment', payment, place } as const;
+    return place.isFirst ? [{ key: month, kind: 'month', month }, row] : [row];
+  });
+}

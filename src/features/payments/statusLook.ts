@@ -1,0 +1,9 @@
+import type { IconName } from '@/components/Icon';
+import type { Tone } from '@/components/Pill';
+import type { PaymentStatus } from '@/domain/payment';
+
+export const STATUS_LOOKS: Record<PaymentStatus, { tone: Tone; icon: IconName }> = {
+  onTime: { tone: 'brand', icon: 'check' },
+  late: { tone: 'danger', icon: 'priority-high' },
+  skipped: { tone: 'secondary', icon: 'remove' },
+};

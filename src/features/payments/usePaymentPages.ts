@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { repository } from '@/data/appRepository';
+import type { ListedPayment, MonthTally, PaymentFilter } from '@/domain/history';
+
+const PAGE_SIZE = 40;
+
+export interface PaymentPages {
+  /** The pages read so far. */
+  payments: ListedPayment[];
+  /** Of everything that matches, read or not. */
+  tallies: MonthTally[];
+}
+
+const join = ({ pages }: InfiniteData<PaymentPages>): PaymentPages => ({
+  payments: pages.flatMap(({ payments }) => payments),
+  tallies: pages[0]?.tallies ?? [],
+});
+
+interface PaymentPagesResult {
+  data: PaymentPages | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+  readMore: () => void;
+}
+
+/** After a write, every page in hand is read again, so the list keeps its length and its scroll position. */
+export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
+  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: ['payments', filter],
+    initialPageParam: undefined as ListedPayment | undefined,
+    queryFn: async ({ pageParam: after }): Promise<PaymentPages> => ({
+      payments: await repository.listPayments(filter, { limit: PAGE_SIZE, after }),
+      tallies: after ? [] : await repository.tallyPayments(filter),
+    }),
+    getNextPageParam: ({ payments }) => payments[PAGE_SIZE - 1],
+    select: join,
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    data,
+    isError,
+    refetch,
+    readMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+  };
+}

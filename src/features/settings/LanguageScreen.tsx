@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { ChoiceRow } from '@/components/list/SettingRow';
+import { Body, Screen } from '@/components/Screen';
+import { SectionHeading } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useSetting } from '@/data/settings';
+import { LANGUAGE_TAGS, LANGUAGES, systemLanguage } from '@/i18n/languages';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/platform/clock';
+import { useDeviceLocales } from '@/platform/deviceLocale';
+import { changeSetting } from '../storage/commit';
+
+const CHOICES = ['system', ...LANGUAGE_TAGS] as const;
+const SAMPLE_AMOUNT = 123_456_789;
+
+export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactElement {
+  const { t, format } = useLocale();
+  const chosen = useSetting('language');
+  const ofSystem = systemLanguage(useDeviceLocales().map(({ languageTag }) => languageTag));
+  const samples = [
+    format.dayWithYear(useToday()),
+    format.time(useSetting('reminderTime')),
+    format.money({ amount: SAMPLE_AMOUNT, currency: useSetting('currency') }),
+  ];
+
+  return (
+    <Screen title={t('settings.language')} onBack={navigation.goBack}>
+      <Body>
+        <View role="radiogroup" aria-label={t('settings.language')}>
+          {CHOICES.map((choice, index) => (
+            <CardSlice key={choice} {...placeOf(index, CHOICES.length)}>
+              <ChoiceRow
+                title={
+                  choice === 'system' ? t('settings.systemLanguage') : format.userText(LANGUAGES[choice].name)
+                }
+                caption={choice === 'system' ? format.userText(LANGUAGES[ofSystem].name) : undefined}
+                isChosen={choice === chosen}
+                onPress={() => void changeSetting('language', choice)}
+                testID={`language-${choice}`}
+              />
+            </CardSlice>
+          ))}
+        </View>
+        <SectionHeading title={t('settings.formats')} />
+        <Card>
+          <Text variant="label" testID="format-samples">
+            {format.facts(...samples)}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {t('settings.formatsNote')}
+          </Text>
+        </Card>
+      </Body>
+    </Screen>
+  );
+}

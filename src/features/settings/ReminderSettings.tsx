@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/form/Field';
+import { MomentField } from '@/components/form/MomentField';
+import { Divider } from '@/components/list/CardSlice';
+import { SettingRow, SwitchRow } from '@/components/list/SettingRow';
+import { Sheet } from '@/components/overlay/Sheet';
+import { closeSheet, openSheet } from '@/components/overlay/sheets';
+import { useSetting } from '@/data/settings';
+import { SPACE } from '@/design/tokens';
+import { isWallTime } from '@/domain/zone';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useStore } from '@/platform/store';
+import { OffsetChips } from '../reminders/OffsetChips';
+import { managePermission } from '../reminders/permission';
+import { ExactAlarmRow } from '../reminders/ReminderControls';
+import { permissionStore } from '../reminders/reminderState';
+import { changeSetting } from '../storage/commit';
+
+/** Saved by its button: a wheel that passes an earlier hour must not set off today's reminders. */
+function ReminderTimeSheet(): ReactElement {
+  const { t } = useLocale();
+  const [time, setTime] = useState(useSetting('reminderTime'));
+  const isValid = isWallTime(time);
+  const save = async (): Promise<unknown> => (await changeSetting('reminderTime', time)) && closeSheet();
+  return (
+    <Sheet title={t('settings.reminderTime')}>
+      <MomentField
+        mode="time"
+        label={t('settings.remindAt')}
+        value={time}
+        onChange={setTime}
+        error={isValid ? undefined : t('problem.badTime')}
+        testID="reminder-time"
+      />
+      <Button
+        title={t('common.save')}
+        onPress={() => void save()}
+        disabled={!isValid}
+        testID="reminder-time-save"
+      />
+    </Sheet>
+  );
+}
+
+export function ReminderSettings(): ReactElement {
+  const { t, format } = useLocale();
+  const isAllowed = useStore(permissionStore) === 'granted';
+  return (
+    <Card flush>
+      <SettingRow
+        icon={isAllowed ? 'notifications-active' : 'notifications-off'}
+        title={t('settings.notifications')}
+        caption={isAllowed ? t('settings.allowed') : t('settings.notAllowed')}
+        onPress={() => void managePermission()}
+        testID="notification-permission"
+      />
+      <ExactAlarmRow />
+      <Divider />
+      <SettingRow
+        icon="schedule"
+        title={t('settings.reminderTime')}
+        caption={format.time(useSetting('reminderTime'))}
+        onPress={() => openSheet(<ReminderTimeSheet />)}
+        testID="open-reminder-time"
+      />
+      <Divider />
+      <SwitchRow
+        icon="visibility-off"
+        title={t('settings.hideAmounts')}
+        value={useSetting('hideAmounts')}
+        onChange={(value) => void changeSetting('hideAmounts', value)}
+        testID="hide-amounts"
+      />
+      <Divider />
+      <Field label={t('settings.defaultOffsets')} style={styles.offsets}>
+        <OffsetChips
+          label={t('settings.defaultOffsets')}
+          offsets={useSetting('defaultOffsets')}
+          onChange={(offsets) => void changeSetting('defaultOffsets', offsets)}
+          testID="default-offset"
+        />
+      </Field>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ offsets: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm } });

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Divider } from '@/components/list/CardSlice';
+import { SettingRow } from '@/components/list/SettingRow';
+import { Notice } from '@/components/Notice';
+import { CurrencySheet } from '@/components/overlay/CurrencySheet';
+import { OptionSheet } from '@/components/overlay/OptionSheet';
+import { openSheet } from '@/components/overlay/sheets';
+import { Body, Screen } from '@/components/Screen';
+import { SectionHeading } from '@/components/Section';
+import { useSetting } from '@/data/settings';
+import { layout } from '@/design/layout';
+import { THEME_CHOICES } from '@/domain/settings';
+import { LANGUAGES } from '@/i18n/languages';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { ScreenProps } from '@/navigation/routes';
+import { changeSetting } from '../storage/commit';
+import { ExportRow } from '../transfer/ExportRow';
+import { ImportRow } from '../transfer/ImportRow';
+import { deleteAllData } from './deleteAllData';
+import { ReminderSettings } from './ReminderSettings';
+
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
+  const { t, format, language } = useLocale();
+  const theme = useSetting('theme');
+  const currency = useSetting('currency');
+
+  function chooseTheme(): void {
+    const options = THEME_CHOICES.map((value) => ({ value, title: t(`theme.${value}`) }));
+    openSheet(
+      <OptionSheet
+        title={t('settings.theme')}
+        options={options}
+        chosen={theme}
+        onChoose={(value) => void changeSetting('theme', value)}
+      />,
+    );
+  }
+
+  async function wipe(): Promise<void> {
+    // Other tabs may have a bill or a split open, so every screen starts afresh.
+    if (await deleteAllData())
+      navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'SettingsTab' } }] });
+  }
+
+  return (
+    <Screen title={t('tab.settings')}>
+      <Body>
+        <SectionHeading title={t('settings.general')} isFirst />
+        <Card flush>
+          <SettingRow
+            icon="language"
+            title={t('settings.language')}
+            caption={LANGUAGES[language].name}
+            onPress={() => navigation.navigate('Language')}
+            testID="open-language"
+          />
+          <Divider />
+          <SettingRow
+            icon="brightness-6"
+            title={t('settings.theme')}
+            caption={t(`theme.${theme}`)}
+            onPress={chooseTheme}
+            testID="open-theme"
+          />
+          <Divider />
+          <SettingRow
+            icon="payments"
+            title={t('settings.currency')}
+            caption={format.facts(currency, format.currencyName(currency))}
+            onPress={() =>
+              openSheet(
+                <CurrencySheet chosen={currency} onChoose={(code) => void changeSetting('currency', code)} />,
+              )
+            }
+            testID="open-currency"
+          />
+        </Card>
+
+        <SectionHeading title={t('reminders.title')} />
+        <ReminderSettings />
+
+        <SectionHeading title={t('settings.data')} />
+        <View style={layout.stack}>
+          <Notice icon="lock-outline" text={t('settings.dataNote')} />
+          <Card flush>
+            <ExportRow />
+            <Divider />
+            <ImportRow />
+            <Divider />
+            <SettingRow
+              icon="delete-outline"
+              title={t('wipe.title')}
+              isDestructive
+              onPress={() => void wipe()}
+              testID="delete-all"
+            />
+          </Card>
+        </View>
+      </Body>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { confirmLoss } from '@/components/overlay/confirm';
+import { showToast } from '@/components/overlay/toast';
+import { repository } from '@/data/appRepository';
+import { currentLocale } from '@/i18n/currentLocale';
+import { deleteTransferredFiles } from '@/platform/files';
+import { clearFilters } from '../history/filters';
+import { changeSetting, commit } from '../storage/commit';
+import { queryClient } from '../storage/queryClient';
+
+/** Asks twice. The reminders go with the sync that follows every write. */
+export async function deleteAllData(): Promise<boolean> {
+  const { t } = currentLocale();
+  const isSure =
+    (await confirmLoss(t, t('wipe.firstTitle'), t('wipe.firstText'), t('wipe.continue'))) &&
+    (await confirmLoss(t, t('wipe.secondTitle'), t('wipe.secondText'), t('wipe.confirm')));
+  const wipe = async (): Promise<void> => {
+    deleteTransferredFiles();
+    await repository.deleteEverything();
+  };
+  if (!isSure || !(await commit(wipe))) return false;
+  queryClient.clear();
+  clearFilters();
+  showToast(t('wipe.done'));
+  await changeSetting('lastExportedOn', null);
+  return true;
+}

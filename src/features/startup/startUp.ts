@@ -1,0 +1,31 @@
+import { loadIconFont } from '@/components/Icon';
+import { repository } from '@/data/appRepository';
+import { OpenFailure, type OpenProblem } from '@/data/database';
+import { loadLocale } from '@/i18n/currentLocale';
+import { todayStore } from '@/platform/clock';
+import { holdSplash } from '@/platform/shell';
+import { createStore } from '@/platform/store';
+import { dashboardRead } from '../dashboard/dashboardRead';
+import { queryClient } from '../storage/queryClient';
+
+export const startUpStore = createStore<'starting' | 'ready' | OpenProblem>('starting');
+
+/** The first screen's data is read here too, so that it is drawn once, filled. */
+export async function openData(): Promise<void> {
+  try {
+    await repository.open();
+    await queryClient.prefetchQuery(dashboardRead(todayStore.get()));
+    startUpStore.set('ready');
+  } catch (error) {
+    startUpStore.set(error instanceof OpenFailure ? error.problem : 'unreadable');
+  }
+}
+
+/** Called before the screens' code is evaluated, so that storage works while it is. */
+export function startUp(): void {
+  holdSplash();
+  void openData();
+  void loadLocale();
+  // Each icon asks for the font again if this fails.
+  loadIconFont().catch(() => undefined);
+}

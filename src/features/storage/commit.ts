@@ -1,0 +1,34 @@
+import { showToast } from '@/components/overlay/toast';
+import { saveSetting } from '@/data/settings';
+import { Refusal } from '@/domain/refusal';
+import type { Settings } from '@/domain/settings';
+import { currentLocale } from '@/i18n/currentLocale';
+import { createStore } from '@/platform/store';
+import { queryClient } from './queryClient';
+
+/** Goes up with every write, for work that must follow the data. */
+export const revision = createStore(0);
+
+function reportFailure(error: unknown): null {
+  const { t } = currentLocale();
+  showToast(error instanceof Refusal ? t(`refusal.${error.reason}`) : t('failure.write'), { isError: true });
+  return null;
+}
+
+/** Every write of a person's goes through here. Null means that nothing changed, and that they have been told. */
+export async function commit<Result>(write: () => Promise<Result>): Promise<{ result: Result } | null> {
+  const done = await write().then((result) => ({ result }), reportFailure);
+  if (!done) return null;
+  await queryClient.invalidateQueries();
+  revision.set(revision.get() + 1);
+  return done;
+}
+
+export const changeSetting = <Name extends keyof Settings>(
+  name: Name,
+  value: Settings[Name],
+): Promise<boolean> =>
+  saveSetting(name, value).then(
+    () => true,
+    (error) => reportFailure(error) ?? false,
+  );

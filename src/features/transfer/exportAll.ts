@@ -1,0 +1,9 @@
+import { repository } from '@/data/appRepository';
+import { exportFiles } from '@/domain/csv/exportFiles';
+import { writeExport, type ExportedFile } from '@/platform/files';
+import { stage } from './progress';
+
+export async function exportAll(showProgress: (fraction: number) => void): Promise<ExportedFile[]> {
+  const files = await exportFiles(await repository.readEverything(), stage(showProgress, 0.2, 1));
+  return files.map(({ name, text }) => writeExport(name, text));
+}

@@ -1,0 +1,58 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Day } from '@/domain/day';
+import type { SplitInput } from '@/domain/split';
+
+// Param lists must be type aliases: an interface lacks the index signature that React Navigation asks for.
+
+export type DashboardRoutes = {
+  Dashboard: undefined;
+  BillDetail: { billId: string; dueDate?: Day };
+  AllBills: undefined;
+  Reminders: undefined;
+};
+
+export type HistoryRoutes = { History: undefined; OnTime: undefined };
+
+export type ChartsRoutes = { Charts: undefined };
+
+export type SplitterRoutes = {
+  /** Params start the form again, from `split` or empty. `isFormSpent` says that what it holds was calculated. */
+  Splitter: { split?: SplitInput; isFormSpent?: boolean } | undefined;
+  SplitResult: { split: SplitInput; isReopened?: boolean };
+  SavedSplits: undefined;
+};
+
+export type SettingsRoutes = { Settings: undefined; Language: undefined };
+
+export type TabRoutes = {
+  DashboardTab: NavigatorScreenParams<DashboardRoutes> | undefined;
+  HistoryTab: NavigatorScreenParams<HistoryRoutes> | undefined;
+  ChartsTab: NavigatorScreenParams<ChartsRoutes> | undefined;
+  SplitterTab: NavigatorScreenParams<SplitterRoutes> | undefined;
+  SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  BillEditor: { billId?: string };
+};
+
+/** Names are unique, and a request that one navigator cannot handle goes up to its parent. */
+export type Routes = DashboardRoutes &
+  HistoryRoutes &
+  ChartsRoutes &
+  SplitterRoutes &
+  SettingsRoutes &
+  TabRoutes &
+  RootRoutes;
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how React Navigation takes the app's routes
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}

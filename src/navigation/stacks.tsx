@@ -1,0 +1,75 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { AllBillsScreen } from '@/features/bills/AllBillsScreen';
+import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
+import { ChartsScreen } from '@/features/charts/ChartsScreen';
+import { DashboardScreen } from '@/features/dashboard/DashboardScreen';
+import { HistoryScreen } from '@/features/history/HistoryScreen';
+import { OnTimeScreen } from '@/features/history/OnTimeScreen';
+import { RemindersScreen } from '@/features/reminders/RemindersScreen';
+import { LanguageScreen } from '@/features/settings/LanguageScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
+import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
+import { SplitterScreen } from '@/features/splitter/SplitterScreen';
+import type { Routes } from './routes';
+
+export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+
+const OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+/** An error in a screen stays in that screen. */
+export function Stack({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Navigator
+      screenOptions={OPTIONS}
+      screenLayout={({ navigation, children: screen }) => (
+        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {screen}
+        </ErrorBoundary>
+      )}
+    >
+      {children}
+    </Navigator>
+  );
+}
+
+// Metro inlines these imports, so with `getComponent` a screen's code is evaluated when it is first opened.
+
+export const DashboardStack = (): ReactElement => (
+  <Stack>
+    <Screen name="Dashboard" component={DashboardScreen} />
+    <Screen name="BillDetail" getComponent={() => BillDetailScreen} getId={({ params }) => params.billId} />
+    <Screen name="AllBills" getComponent={() => AllBillsScreen} />
+    <Screen name="Reminders" getComponent={() => RemindersScreen} />
+  </Stack>
+);
+
+export const HistoryStack = (): ReactElement => (
+  <Stack>
+    <Screen name="History" getComponent={() => HistoryScreen} />
+    <Screen name="OnTime" getComponent={() => OnTimeScreen} />
+  </Stack>
+);
+
+export const ChartsStack = (): ReactElement => (
+  <Stack>
+    <Screen name="Charts" getComponent={() => ChartsScreen} />
+  </Stack>
+);
+
+export const SplitterStack = (): ReactElement => (
+  <Stack>
+    <Screen name="Splitter" getComponent={() => SplitterScreen} />
+    <Screen name="SplitResult" getComponent={() => SplitResultScreen} />
+    <Screen name="SavedSplits" getComponent={() => SavedSplitsScreen} />
+  </Stack>
+);
+
+export const SettingsStack = (): ReactElement => (
+  <Stack>
+    <Screen name="Settings" getComponent={() => SettingsScreen} />
+    <Screen name="Language" getComponent={() => LanguageScreen} />
+  </Stack>
+);
