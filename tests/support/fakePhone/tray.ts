@@ -1,0 +1,106 @@
+import type { Clock, Os, Request } from './alarms';
+
+export const DEFAULT_ACTION_IDENTIFIER = 'expo.modules.notifications.actions.DEFAULT';
+
+interface Notification {
+  date: number;
+  request: Request;
+}
+
+interface Response {
+  actionIdentifier: string;
+  notification: Notification;
+}
+
+interface Button {
+  identifier: string;
+  buttonTitle: string;
+  options?: { opensAppToForeground?: boolean };
+}
+
+interface Handler {
+  handleNotification: (notification: Notification) => Promise<{ shouldShowList?: boolean }>;
+}
+
+function subscribe<Listener>(listeners: Set<Listener>, listener: Listener) {
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
+
+/** What the person sees and presses, and how the app's process hears of it. */
+export function createTray(os: Os, clock: Clock) {
+  const visible = new Map<string, Notification>();
+  const shown: { id: string; at: number; title?: string; body?: string }[] = [];
+  const categories = new Map<string, Button[]>();
+  const receivedListeners = new Set<(notification: Notification) => void>();
+  const responseListeners = new Set<(response: Response) => void>();
+  let handler: Handler | null = null;
+  let lastResponse: Response | null = null;
+  let isInForeground = false;
+
+  return {
+    async present(request: Request) {
+      const { identifier: id, content } = request;
+      // iOS counts this date in seconds.
+      const notification = { date: os === 'ios' ? clock.now / 1000 : clock.now, request };
+      if (isInForeground) {
+        receivedListeners.forEach((listener) => listener(notification));
+        if (!(await handler?.handleNotification(notification))?.shouldShowList) return;
+      }
+      visible.set(id, notification);
+      shown.push({ id, at: clock.now, title: content.title, body: content.body });
+    },
+    calls: {
+      getPresentedNotificationsAsync: () => [...visible.values()],
+      dismissNotificationAsync: (id: string) => void visible.delete(id),
+      setNotificationCategoryAsync: (id: string, buttons: Button[]) => void categories.set(id, buttons),
+    },
+    instantCalls: {
+      setNotificationHandler: (next: Handler | null) => void (handler = next),
+      addNotificationReceivedListener: (listener: (notification: Notification) => void) =>
+        subscribe(receivedListeners, listener),
+      addNotificationResponseReceivedListener: (listener: (response: Response) => void) =>
+        subscribe(responseListeners, listener),
+      getLastNotificationResponse: () => lastResponse,
+      clearLastNotificationResponse: () => void (lastResponse = null),
+    },
+    controls: {
+      /** Every notification that was ever put in front of the person, in order. */
+      shown,
+      categories,
+      tray: () => [...visible.keys()],
+      clearTray: () => visible.clear(),
+      setForeground: (isOpen: boolean) => void (isInForeground = isOpen),
+      /** Ends the app's process. Alarms and the tray live on. */
+      quit() {
+        receivedListeners.clear();
+        responseListeners.clear();
+        handler = null;
+        lastResponse = null;
+        isInForeground = false;
+      },
+      /** Taps a notification or one of its buttons. Returns a way to report it again, as Android's Recents does. */
+      press(id: string, actionIdentifier = DEFAULT_ACTION_IDENTIFIER) {
+        const notification = visible.get(id);
+        if (!notification) throw new Error(`${id} is not in the tray`);
+        const isTap = actionIdentifier === DEFAULT_ACTION_IDENTIFIER;
+        const button = categories
+          .get(notification.request.content.categoryIdentifier ?? '')
+          ?.find(({ identifier }) => identifier === actionIdentifier);
+        if (!isTap && !button) throw new Error(`${id} has no ${actionIdentifier} button`);
+        // Android leaves a notification up after one of its buttons is pressed.
+        if (isTap || os === 'ios') visible.delete(id);
+        const opensApp = isTap || button?.options?.opensAppToForeground === true;
+        const report = () => {
+          if (!opensApp && responseListeners.size === 0) return;
+          const response = { actionIdentifier, notification };
+          isInForeground ||= opensApp;
+          lastResponse = response;
+          responseListeners.forEach((listener) => listener(response));
+        };
+        report();
+        return report;
+      },
+    },
+  };
+}
