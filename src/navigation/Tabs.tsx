@@ -3,13 +3,18 @@ import type { ReactElement } from 'react';
 import type { TabRoutes } from './routes';
 import { ChartsStack, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 const OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 export const Tabs = (): ReactElement => (
-  <Navigator screenOptions={OPTIONS} detachInactiveScreens tabBar={(props) => <TabBar {...props} />}>
+  <Navigator
+    screenOptions={OPTIONS}
+    screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    tabBar={(props) => <TabBar {...props} />}
+  >
     <Screen name="DashboardTab" component={DashboardStack} />
     <Screen name="HistoryTab" component={HistoryStack} />
     <Screen name="ChartsTab" component={ChartsStack} />

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
@@ -14,6 +14,8 @@ import { closeSheet } from './sheets';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 200 };
+// A browser scrolls a merely hidden overflow to bring a focused field into view, which would shift the sheet.
+const CLIPPED = Platform.OS === 'web' ? ({ overflow: 'clip' } as unknown as ViewStyle) : undefined;
 
 interface FrameProps {
   title: string;
@@ -66,6 +68,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
       />
       {/* The library's own handle and background speak English to screen readers, and it would be one single element. */}
       <BottomSheet
+        containerStyle={CLIPPED}
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}

@@ -54,11 +54,11 @@ const CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Toast
       config={CONFIG}
-      position="bottom"
+      topOffset={top + SPACE.xs}
       bottomOffset={bottom + TAB_BAR_HEIGHT + SPACE.xs}
       swipeable={false}
     />

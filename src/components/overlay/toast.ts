@@ -1,6 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { createStore } from '@/platform/store';
+import { currentSheet } from './sheets';
 
 export interface ToastOptions {
   isError?: boolean;
@@ -12,6 +13,14 @@ export const toastHeight = createStore(0);
 
 export function showToast(text: string, options: ToastOptions = {}): void {
   const needsTime = options.isError || options.onUndo;
-  Toast.show({ type: 'plain', text1: text, props: options, visibilityTime: needsTime ? 8000 : 4000 });
+  // An error leaves its sheet open, with its buttons where a toast would be.
+  const position = options.isError && currentSheet.get() ? 'top' : 'bottom';
+  Toast.show({
+    type: 'plain',
+    position,
+    text1: text,
+    props: options,
+    visibilityTime: needsTime ? 8000 : 4000,
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -56,7 +56,7 @@ function PayIcon({ label, onPress }: { label: string; onPress: () => void }): Re
   return (
     <IconButton
       icon="check-circle-outline"
-      color="brand"
+      color="faint"
       label={label}
       onPress={onPress}
       busy={useTapLock()}

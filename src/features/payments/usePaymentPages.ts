@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { repository } from '@/data/appRepository';
 import type { ListedPayment, MonthTally, PaymentFilter } from '@/domain/history';
+import { useScreenMeta } from '../storage/useRead';
 
 const PAGE_SIZE = 40;
 
@@ -35,7 +35,7 @@ export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
     }),
     getNextPageParam: ({ payments }) => payments[PAGE_SIZE - 1],
     select: join,
-    subscribed: useIsFocused(),
+    meta: useScreenMeta(),
     placeholderData: keepPreviousData,
   });
   return {

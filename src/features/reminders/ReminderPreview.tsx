@@ -60,11 +60,11 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
   }
   return (
     <>
-      {dates.map(({ dueDate, offsets }) => (
+      {dates.map(({ dueDate, offsets }, index) => (
         <View key={dueDate} style={layout.tightStack}>
           <Text variant="label">{t('due.on', { date: format.day(dueDate, today) })}</Text>
           {offsets.map((preview) => (
-            <OffsetLine key={preview.offset} {...preview} />
+            <OffsetLine key={preview.offset} {...preview} needsFurtherAhead={preview.needsFurtherAhead && index === dates.length - 1} />
           ))}
         </View>
       ))}

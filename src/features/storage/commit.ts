@@ -4,7 +4,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import { currentLocale } from '@/i18n/currentLocale';
 import { createStore } from '@/platform/store';
-import { queryClient } from './queryClient';
+import { readAgain } from './queryClient';
 
 /** Goes up with every write, for work that must follow the data. */
 export const revision = createStore(0);
@@ -19,7 +19,7 @@ function reportFailure(error: unknown): null {
 export async function commit<Result>(write: () => Promise<Result>): Promise<{ result: Result } | null> {
   const done = await write().then((result) => ({ result }), reportFailure);
   if (!done) return null;
-  await queryClient.invalidateQueries();
+  await readAgain();
   revision.set(revision.get() + 1);
   return done;
 }

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -12,3 +12,22 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { isOnScreen: () => boolean };
+  }
+}
+
+const isOnScreen = (query: Query): boolean =>
+  query.observers.some(({ options }) => options.meta?.isOnScreen() ?? true);
+
+/** After a write. Resolves once the screen in sight is current; the others follow, ready for the way back. */
+export async function readAgain(): Promise<void> {
+  queryClient.removeQueries({ type: 'inactive' });
+  // A read under way may have begun before the write.
+  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  await queryClient.refetchQueries({ predicate: isOnScreen });
+  void queryClient.refetchQueries({ stale: true }, { cancelRefetch: false });
+}

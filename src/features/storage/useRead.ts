@@ -1,12 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type QueryMeta,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 export interface Read<Data> {
   queryKey: QueryKey;
   queryFn: () => Promise<Data>;
 }
 
-/** A screen that is out of sight reads again when it comes back, so that a tap pays only for what it shows. */
-export function useRead<Data>(read: Read<Data>): UseQueryResult<Data> {
-  return useQuery({ ...read, subscribed: useIsFocused(), placeholderData: keepPreviousData });
-}
+/** Tells `readAgain` whether a query's screen is the one in sight. */
+export const useScreenMeta = (): QueryMeta => ({ isOnScreen: useNavigation().isFocused });
+
+export const useRead = <Data>(read: Read<Data>): UseQueryResult<Data> =>
+  useQuery({ ...read, meta: useScreenMeta(), placeholderData: keepPreviousData });
