@@ -47,3 +47,23 @@ export function findLate<Held extends ReminderKey>(
     );
   });
 }
+
+/**
+ * The records to keep while the system is being changed from `before` to `after`. If that is cut short a
+ * reminder may come at either time, so each is recorded with the earlier one and none is dropped.
+ */
+export function coverEither(
+  before: readonly ScheduledReminder[],
+  after: readonly ScheduledReminder[],
+): ScheduledReminder[] {
+  const byId = new Map(before.map((record) => [record.notificationId, record]));
+  for (const record of after) {
+    const { fireAt, time } = byId.get(record.notificationId) ?? record;
+    byId.set(record.notificationId, {
+      ...record,
+      fireAt: Math.min(fireAt, record.fireAt),
+      time: time < record.time ? time : record.time,
+    });
+  }
+  return [...byId.values()];
+}

@@ -2,7 +2,7 @@ import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
 import { reminderDay, reminderId, type PlannedReminder, type ScheduledReminder } from '@/domain/reminder';
-import { findDelivered, findLate } from '@/domain/reminderDelivery';
+import { coverEither, findDelivered, findLate } from '@/domain/reminderDelivery';
 import { planReminders } from '@/domain/reminderPlan';
 import { openDateOn } from '@/domain/schedule';
 import type { Settings } from '@/domain/settings';
@@ -11,6 +11,7 @@ import type {
   PendingReminder,
   PermissionStatus,
   ReminderScheduler,
+  ShownReminder,
 } from '@/platform/notifications/ReminderScheduler';
 import { createQueue } from '@/platform/queue';
 import { handOver } from './handOver';
@@ -41,13 +42,19 @@ const fingerprint = (records: readonly ScheduledReminder[]): string =>
     .sort()
     .join();
 
+const idsOf = (reminders: readonly { notificationId: string }[]): Set<string> =>
+  new Set(reminders.map(({ notificationId }) => notificationId));
+
 export function createReminderSync(parts: SyncParts): SyncReminders {
   const { repository, scheduler } = parts;
   const broughtForward = new Set<string>();
   let labelledIn: Locale | undefined;
 
-  async function dismissSettled(bills: ReadonlyMap<string, Bill>): Promise<void> {
-    for (const { notificationId, billId, dueDate } of await scheduler.listShown()) {
+  async function dismissSettled(
+    shown: readonly ShownReminder[],
+    bills: ReadonlyMap<string, Bill>,
+  ): Promise<void> {
+    for (const { notificationId, billId, dueDate } of shown) {
       const bill = bills.get(billId);
       if (!bill || !openDateOn(bill, dueDate)) await scheduler.dismiss(notificationId);
     }
@@ -55,7 +62,8 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
 
   async function run(rearm: boolean): Promise<SyncOutcome> {
     let hasFailed = false;
-    const attempt = (step: Promise<unknown>): Promise<unknown> => step.catch(() => (hasFailed = true));
+    const attempt = <Result>(step: Promise<Result>): Promise<Result | undefined> =>
+      step.catch(() => void (hasFailed = true));
     const locale = parts.locale();
     const { t } = locale;
     if (labelledIn !== locale) {
@@ -75,18 +83,30 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
     // The time is taken before the list, so one that fires between the two is not taken for a late one.
     const moment = { now: parts.now(), timeZone: parts.timeZone(), reminderTime };
     const held = await scheduler.listPending();
-    const heldIds = new Set(held.map(({ notificationId }) => notificationId));
-    const delivered = findDelivered(records, heldIds, moment);
+    const heldIds = idsOf(held);
+    // One in the tray has come, whatever its record says, and though Android may go on listing it for a moment.
+    const shown = (await attempt(scheduler.listShown())) ?? [];
+    const shownIds = idsOf(shown);
+    const delivered = findDelivered(
+      records.map((record) =>
+        shownIds.has(record.notificationId) ? { ...record, delivered: true } : record,
+      ),
+      heldIds,
+      moment,
+    );
+    const deliveredIds = idsOf([...delivered, ...shown]);
+    const isUndelivered = ({ notificationId }: ShownReminder): boolean =>
+      heldIds.has(notificationId) && !deliveredIds.has(notificationId);
 
     const allowed = permission === 'granted';
-    const late = allowed ? findLate(held, billsById, snoozes, moment) : [];
+    const late = allowed ? findLate(held.filter(isUndelivered), billsById, snoozes, moment) : [];
     const plan = planReminders({
       ...moment,
       bills: allowed ? bills : [],
       snoozes,
       furtherAhead,
       limit: Math.max(0, scheduler.limit - late.length),
-      delivered: new Set(delivered.map(({ notificationId }) => notificationId)),
+      delivered: deliveredIds,
     });
     const worded = (reminder: PlannedReminder): PendingReminder[] => {
       const bill = billsById.get(reminder.billId);
@@ -101,6 +121,8 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
         : [];
     };
 
+    const showing = idsOf(late);
+    for (const id of broughtForward) if (!showing.has(id)) broughtForward.delete(id);
     for (const reminder of late.flatMap(worded)) {
       const id = reminder.notificationId;
       if (!broughtForward.has(id))
@@ -113,29 +135,26 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
       time: reminderTime,
       delivered: false,
     });
-    const expected = [
-      ...delivered,
+    const before = records.filter(isUndelivered);
+    const after = [
       ...late.map((reminder) => toRecord({ ...reminder, fireAt: Math.min(reminder.fireAt, moment.now) })),
       ...wanted.map(toRecord),
     ];
-    // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
-    if (fingerprint(expected) !== fingerprint(records))
-      await attempt(repository.replaceReminderRecords(expected));
+    let stored = fingerprint(records);
+    const store = async (undelivered: ScheduledReminder[]): Promise<void> => {
+      const all = [...delivered, ...undelivered];
+      const next = fingerprint(all);
+      if (next !== stored) await attempt(repository.replaceReminderRecords(all).then(() => (stored = next)));
+    };
 
-    const showing = new Set(late.map(({ notificationId }) => notificationId));
+    // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
+    await store(coverEither(before, after));
     const failed = await handOver(scheduler, { held, wanted, showing, rearm });
-    if (failed.size > 0) {
-      const asBefore = records.filter(
-        ({ notificationId }) => failed.has(notificationId) && heldIds.has(notificationId),
-      );
-      await attempt(
-        repository.replaceReminderRecords([
-          ...expected.filter(({ notificationId }) => !failed.has(notificationId)),
-          ...asBefore,
-        ]),
-      );
-    }
-    await attempt(dismissSettled(billsById));
+    await store([
+      ...after.filter(({ notificationId }) => !failed.has(notificationId)),
+      ...before.filter(({ notificationId }) => failed.has(notificationId)),
+    ]);
+    await attempt(dismissSettled(shown, billsById));
 
     const firstFailed = wanted.find(({ notificationId }) => failed.has(notificationId));
     const firstMissingDay = firstFailed ? reminderDay(firstFailed) : plan.firstDayLeftOut;
@@ -158,7 +177,8 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
       waiting = undefined;
       owesRearm = false;
       const outcome = await run(isRearming).catch((): SyncOutcome => ({ problem: 'failed', setUntil: null }));
-      owesRearm ||= isRearming && outcome.problem === 'failed';
+      // Android lists a reminder even when setting its alarm failed, so the list cannot be trusted after a failure.
+      owesRearm ||= outcome.problem === 'failed';
       return outcome;
     }));
   };

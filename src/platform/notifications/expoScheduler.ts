@@ -60,6 +60,8 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
   const inASecond = { type: TIME_INTERVAL, seconds: 1, channelId: CHANNEL_ID } as const;
   // Saves a call to the system for each reminder. Every run of the sync reads it afresh first.
   let lastStatus: PermissionStatus | undefined;
+  // Android tells the app of a reminder before it takes it off the list, where it would pass for a late one.
+  const arrived = new Set<string>();
 
   function triggerAt(fireAt: number): Notifications.NotificationTriggerInput {
     if (os === 'android') return { type: DATE, date: fireAt, channelId: CHANNEL_ID };
@@ -83,6 +85,7 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
     trigger: Notifications.NotificationTriggerInput,
   ): Promise<string> {
     const { billId, dueDate, offsetDays, fireAt, title, body } = reminder;
+    arrived.delete(reminderId(reminder));
     return Notifications.scheduleNotificationAsync({
       identifier: reminderId(reminder),
       content: {
@@ -109,7 +112,9 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
   const permissionStatus = async (): Promise<PermissionStatus> => (lastStatus = await readPermission());
 
   const listPending = async (): Promise<PendingReminder[]> =>
-    (await Notifications.getAllScheduledNotificationsAsync()).flatMap(readRequest);
+    (await Notifications.getAllScheduledNotificationsAsync())
+      .filter(({ identifier }) => !arrived.has(identifier))
+      .flatMap(readRequest);
 
   return {
     limit: LIMITS[os],
@@ -172,7 +177,10 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
         Notifications.clearLastNotificationResponse();
       };
       const subscriptions = [
-        Notifications.addNotificationReceivedListener(onShown),
+        Notifications.addNotificationReceivedListener(({ request }) => {
+          arrived.add(request.identifier);
+          onShown();
+        }),
         Notifications.addNotificationResponseReceivedListener(respond),
       ];
       respond(Notifications.getLastNotificationResponse());
