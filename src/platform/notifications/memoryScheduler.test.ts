@@ -1,0 +1,62 @@
+import { describe, expect, it } from 'vitest';
+import { createMemoryRepository } from '@/data/memoryRepository';
+import { createReminderSync } from '@/features/reminders/reminderSync';
+import { detailsOf, localeOf, termsOf } from '../../../tests/simulation/appOnPhone';
+import { createMemoryScheduler } from './memoryScheduler';
+import type { PermissionStatus } from './ReminderScheduler';
+
+async function syncRentDueInFiveDays(permission: PermissionStatus) {
+  const clock = { now: Date.parse('2027-05-01T12:00Z') };
+  const now = () => clock.now;
+  const onScreen = new Set<string>();
+  const scheduler = createMemoryScheduler({
+    now,
+    permission: () => permission,
+    requestPermission: async () => undefined,
+    present({ title }) {
+      onScreen.add(title);
+      return () => onScreen.delete(title);
+    },
+  });
+  const repository = await createMemoryRepository({ newId: () => 'rent', now, today: () => '2027-05-01' });
+  await repository.addBill(detailsOf('Rent', [1, 3]), termsOf('2027-05-06'));
+  const sync = createReminderSync({
+    repository,
+    scheduler,
+    now,
+    timeZone: () => 'UTC',
+    settings: () => ({ reminderTime: '09:00', hideAmounts: false, furtherAhead: false }),
+    locale: () => localeOf('en'),
+  });
+  await sync();
+  return { clock, scheduler, repository, sync, onScreen };
+}
+
+describe('the in-memory scheduler', () => {
+  it('holds two reminders, at 09:00 on day 2 and day 4', async () => {
+    const { scheduler } = await syncRentDueInFiveDays('granted');
+    expect(await scheduler.listPending()).toMatchObject([
+      { fireAt: Date.parse('2027-05-03T09:00Z'), title: 'Rent due in 3 days' },
+      { fireAt: Date.parse('2027-05-05T09:00Z'), title: 'Rent due in 1 day' },
+    ]);
+  });
+
+  it('schedules nothing when permission is denied', async () => {
+    const { scheduler, clock } = await syncRentDueInFiveDays('denied');
+    const text = { title: 'Rent', body: '' };
+    expect(await scheduler.schedule('rent', '2027-05-06', 1, clock.now + 1000, text)).toBeNull();
+    expect(await scheduler.listPending()).toEqual([]);
+  });
+
+  it('shows a reminder when its time comes, and takes it down when the date is settled', async () => {
+    const { scheduler, clock, repository, sync, onScreen } = await syncRentDueInFiveDays('granted');
+    clock.now = Date.parse('2027-05-03T09:00Z');
+    scheduler.deliverDue();
+    expect([...onScreen]).toEqual(['Rent due in 3 days']);
+    expect(await scheduler.listPending()).toMatchObject([{ offsetDays: 1 }]);
+
+    await repository.settle('rent', [{ dueDate: '2027-05-06', paidDate: null }]);
+    await sync();
+    expect([...onScreen]).toEqual([]);
+  });
+});
