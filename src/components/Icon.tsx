@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -31,9 +31,13 @@ export function Icon({ name, size = 24, color = 'secondary', tint }: IconProps):
   const { colors } = useTheme();
   const isMirrored = useLocale().isRtl && POINTS_ALONG_THE_LINE.has(name);
   return (
-    <View aria-hidden style={[{ width: size, height: size }, isMirrored && styles.mirrored]}>
-      <MaterialIcons name={name} size={size} color={tint ?? colors[color]} style={{ lineHeight: size }} />
-    </View>
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={tint ?? colors[color]}
+      style={[{ width: size, height: size, lineHeight: size }, isMirrored && styles.mirrored]}
+    />
   );
 }
 

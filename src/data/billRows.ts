@@ -9,10 +9,10 @@ import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 const BILL_AS_JSON = `json_object(
   'id', id, 'name', name, 'categoryId', category_id, 'reminderOffsets', json(reminder_offsets), 'notes', notes,
   'pausedOn', paused_on, 'nextDueDate', next_due_date, 'createdAt', created_at, 'updatedAt', updated_at,
-  'periods', (SELECT json_group_array(json_object(
+  'periods', json((SELECT json_group_array(json_object(
     'startsOn', starts_on, 'endsOn', ends_on, 'firstDueDate', first_due_date, 'repeatUnit', repeat_unit,
-    'repeatEvery', repeat_every, 'amount', amount, 'currency', currency)) FROM periods WHERE bill_id = bills.id),
-  'settledAhead', (SELECT json_group_array(due_date) FROM payments WHERE bill_id = bills.id AND due_date > next_due_date),
+    'repeatEvery', repeat_every, 'amount', amount, 'currency', currency)) FROM periods WHERE bill_id = bills.id)),
+  'settledAhead', json((SELECT json_group_array(due_date) FROM payments WHERE bill_id = bills.id AND due_date > next_due_date)),
   'lastSettledDate', (SELECT max(due_date) FROM payments WHERE bill_id = bills.id))`;
 
 /** Oldest first, or the one with this id. */
@@ -58,16 +58,19 @@ export const toPeriodRows = ({ id, periods }: BillRecord): Record<string, SqlVal
     currency: period.currency,
   }));
 
-/** Every write that changes a bill's periods or payments ends with this. */
-export async function refreshNextDueDate(
+export async function storeNextDueDate(
   sql: SqlConnection,
-  bill: Timeline & { id: string },
-): Promise<Day | null> {
+  id: string,
+  nextDueDate: Day | null,
+): Promise<void> {
+  await sql.run('UPDATE bills SET next_due_date = ? WHERE id = ?', [nextDueDate, id]);
+}
+
+/** Ends every write that can open a date, since that date may be the earliest. */
+export async function refreshNextDueDate(sql: SqlConnection, bill: Timeline & { id: string }): Promise<void> {
   const [row] = await sql.all<{ settled: string | null }>(
     'SELECT group_concat(due_date) AS settled FROM payments WHERE bill_id = ?',
     [bill.id],
   );
-  const nextDueDate = earliestOpenDate(bill, row?.settled?.split(',') ?? []);
-  await sql.run('UPDATE bills SET next_due_date = ? WHERE id = ?', [nextDueDate, bill.id]);
-  return nextDueDate;
+  await storeNextDueDate(sql, bill.id, earliestOpenDate(bill, row?.settled?.split(',') ?? []));
 }

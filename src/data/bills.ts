@@ -1,6 +1,6 @@
 import type { Bill, BillDetails, BillRecord } from '@/domain/bill';
+import { earliestOpenDate } from '@/domain/schedule';
 import { editTimeline, pause, resume, startTimeline, type Terms } from '@/domain/timelineChanges';
-import type { SqlConnection } from '@/platform/sqlite';
 import { refreshNextDueDate, requireBill, selectBills, toBillRow, toPeriodRows } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
@@ -16,12 +16,6 @@ export interface BillRepository {
   deleteBill: (id: string) => Promise<void>;
 }
 
-async function storePeriods(sql: SqlConnection, bill: BillRecord): Promise<Bill> {
-  await insertRows(sql, 'periods', toPeriodRows(bill));
-  await refreshNextDueDate(sql, bill);
-  return requireBill(sql, bill.id);
-}
-
 export function createBillRepository(database: Database, stamps: Stamps): BillRepository {
   const change = (id: string, changesTo: (bill: Bill) => Partial<BillRecord>): Promise<Bill> =>
     database.write(async (sql) => {
@@ -31,7 +25,9 @@ export function createBillRepository(database: Database, stamps: Stamps): BillRe
       const assignments = Object.keys(row).map((column) => `${column} = ?`);
       await sql.run(`UPDATE bills SET ${assignments.join(', ')} WHERE id = ?`, [...Object.values(row), id]);
       await sql.run('DELETE FROM periods WHERE bill_id = ?', [id]);
-      return storePeriods(sql, bill);
+      await insertRows(sql, 'periods', toPeriodRows(bill));
+      await refreshNextDueDate(sql, bill);
+      return requireBill(sql, id);
     });
 
   return {
@@ -47,8 +43,10 @@ export function createBillRepository(database: Database, stamps: Stamps): BillRe
           createdAt,
           updatedAt: createdAt,
         };
-        await insertRows(sql, 'bills', [toBillRow(bill)]);
-        return storePeriods(sql, bill);
+        const nextDueDate = earliestOpenDate(bill, []);
+        await insertRows(sql, 'bills', [{ ...toBillRow(bill), next_due_date: nextDueDate }]);
+        await insertRows(sql, 'periods', toPeriodRows(bill));
+        return { ...bill, nextDueDate, settledAhead: [], lastSettledDate: null };
       }),
     editBill: (id, details, terms) =>
       change(id, (bill) => ({ ...details, ...editTimeline(bill, terms, stamps.today()) })),

@@ -1,8 +1,8 @@
 import type { Day } from '@/domain/day';
 import { outcomeOf, type Payment } from '@/domain/payment';
 import { Refusal } from '@/domain/refusal';
-import { openDateOn } from '@/domain/schedule';
-import { refreshNextDueDate, requireBill } from './billRows';
+import { openDateOn, openDates } from '@/domain/schedule';
+import { refreshNextDueDate, requireBill, storeNextDueDate } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
 import { fromPaymentRow, PAYMENT_COLUMNS, toPaymentRow, type PaymentRow } from './paymentRows';
@@ -46,7 +46,12 @@ export function createPaymentRepository(database: Database, stamps: Stamps): Pay
           return { id: stamps.newId(), billId, dueDate, currency: owed.currency, createdAt, ...outcome };
         });
         await insertRows(sql, 'payments', payments.map(toPaymentRow));
-        await refreshNextDueDate(sql, bill);
+        const settledAhead = [...bill.settledAhead, ...payments.map(({ dueDate }) => dueDate)];
+        await storeNextDueDate(
+          sql,
+          billId,
+          openDates({ ...bill, settledAhead }, { max: 1 })[0]?.dueDate ?? null,
+        );
         return payments;
       }),
 

@@ -18,7 +18,7 @@ export interface Theme {
   isCramped: boolean;
 }
 
-const ThemeContext = createContext<Theme | null>(null);
+export const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const choice = useSetting('theme');

@@ -14,14 +14,20 @@ function DeviceFollower(): null {
   return null;
 }
 
+export const LocaleScope = ({ locale, children }: { locale: Locale; children: ReactNode }): ReactElement => (
+  <LocaleContext value={locale}>
+    <I18nextProvider i18n={locale.i18next}>{children}</I18nextProvider>
+  </LocaleContext>
+);
+
 export function LocaleProvider({ children }: { children: ReactNode }): ReactElement | null {
   const locale = useStore(localeStore);
   return (
     locale && (
-      <LocaleContext value={locale}>
+      <LocaleScope locale={locale}>
         <DeviceFollower />
-        <I18nextProvider i18n={locale.i18next}>{children}</I18nextProvider>
-      </LocaleContext>
+        {children}
+      </LocaleScope>
     )
   );
 }

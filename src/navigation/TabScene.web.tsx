@@ -1,8 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Freeze } from 'react-freeze';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { ThemeContext, useTheme } from '@/design/theme';
+import { LocaleScope, useLocale } from '@/i18n/LocaleProvider';
 
-/** In a browser, a tab out of sight would otherwise keep rendering, and keep its place in the keyboard's order. */
-export const TabScene = ({ children }: { children: ReactNode }): ReactElement => (
-  <Freeze freeze={!useIsFocused()}>{children}</Freeze>
-);
+const SHOWN = { display: 'flex', flex: 1, minHeight: 0, flexDirection: 'column' } as const;
+const HIDDEN = { ...SHOWN, contentVisibility: 'hidden' } as const;
+
+/** A tab out of sight is not laid out, cannot take the focus, and takes a new language or theme when there is time. */
+export function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const [locale, theme] = [useLocale(), useTheme()];
+  const [laterLocale, laterTheme] = [useDeferredValue(locale), useDeferredValue(theme)];
+  return (
+    <div style={isFocused ? SHOWN : HIDDEN}>
+      <LocaleScope locale={isFocused ? locale : laterLocale}>
+        <ThemeContext value={isFocused ? theme : laterTheme}>{children}</ThemeContext>
+      </LocaleScope>
+    </div>
+  );
+}

@@ -1,7 +1,8 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteExecuteAsyncResult, type SQLiteStatement } from 'expo-sqlite';
 
 export type SqlValue = string | number | null;
 
+/** Takes one call at a time. */
 export interface SqlConnection {
   /** Runs one or more statements that take no values. */
   exec: (sql: string) => Promise<void>;
@@ -9,11 +10,34 @@ export interface SqlConnection {
   all: <Row>(sql: string, values?: SqlValue[]) => Promise<Row[]>;
 }
 
+/** Bulk inserts come in too many sizes to be worth keeping. */
+const MAX_VALUES_KEPT = 32;
+
 export async function openSqlite(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('bills.db');
+  // Preparing and finalizing are each a trip to SQLite's thread, which costs more than most queries.
+  const prepared = new Map<string, SQLiteStatement>();
+
+  async function execute<Row, Result>(
+    sql: string,
+    values: SqlValue[],
+    finish: (cursor: SQLiteExecuteAsyncResult<Row>) => Promise<Result> | Result,
+  ): Promise<Result> {
+    const statement = prepared.get(sql) ?? (await database.prepareAsync(sql));
+    prepared.delete(sql);
+    try {
+      const result = await finish(await statement.executeAsync<Row>(values));
+      if (values.length <= MAX_VALUES_KEPT) prepared.set(sql, statement);
+      return result;
+    } finally {
+      if (!prepared.has(sql)) await statement.finalizeAsync();
+    }
+  }
+
   return {
     exec: (sql) => database.execAsync(sql),
-    run: (sql, values = []) => database.runAsync(sql, values),
-    all: (sql, values = []) => database.getAllAsync(sql, values),
+    run: (sql, values = []) => execute(sql, values, ({ changes }) => changes),
+    all: <Row>(sql: string, values: SqlValue[] = []) =>
+      execute<Row, Row[]>(sql, values, (cursor) => cursor.getAllAsync()),
   };
 }

@@ -20,8 +20,8 @@ export function List<Item extends { key: string; kind: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      initialNumToRender={10}
-      maxToRenderPerBatch={6}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
       windowSize={7}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"

@@ -10,7 +10,7 @@ import { currentLocale } from '@/i18n/currentLocale';
 import { today } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { askAtFirstBill } from '../reminders/permission';
-import { commit } from '../storage/commit';
+import { commit, reportUnreadable } from '../storage/commit';
 import type { BillDraft } from './billForm';
 
 /** With several dates already past, the person says whether those are owed. Null when they back out. */
@@ -53,9 +53,7 @@ export async function saveBill(bill: Bill | null, draft: BillDraft): Promise<boo
 
 export async function deleteBill({ id, name }: Bill): Promise<boolean> {
   const { t } = currentLocale();
-  const tallies = await repository
-    .tallyPayments({ billId: id })
-    .catch(() => void showToast(t('failure.readTitle'), { isError: true }));
+  const tallies = await repository.tallyPayments({ billId: id }).catch(reportUnreadable);
   if (!tallies) return false;
   const { paidCount, skippedCount } = summarize(tallies, '');
   const count = paidCount + skippedCount;

@@ -1,9 +1,8 @@
 import { openSheet } from '@/components/overlay/sheets';
-import { showToast } from '@/components/overlay/toast';
 import { repository } from '@/data/appRepository';
 import type { ListedPayment } from '@/domain/history';
 import { currentPeriod, dueDates } from '@/domain/schedule';
-import { currentLocale } from '@/i18n/currentLocale';
+import { reportUnreadable } from '../storage/commit';
 import { PaymentSheet } from './PaymentSheet';
 
 /** A skip has no amount, so turning it into a payment starts from what was owed that day. */
@@ -15,16 +14,14 @@ async function amountOwed({ billId, dueDate, currency }: ListedPayment): Promise
 
 export async function editPayment(payment: ListedPayment): Promise<void> {
   const { billId, billName, dueDate, currency } = payment;
-  try {
-    const amount = payment.state === 'paid' ? payment.amountPaid : await amountOwed(payment);
-    openSheet(
-      <PaymentSheet
-        bill={{ id: billId, name: billName }}
-        owed={{ dueDate, amount, currency }}
-        payment={payment}
-      />,
-    );
-  } catch {
-    showToast(currentLocale().t('failure.readTitle'), { isError: true });
-  }
+  const amount =
+    payment.state === 'paid' ? payment.amountPaid : await amountOwed(payment).catch(reportUnreadable);
+  if (amount === null) return;
+  openSheet(
+    <PaymentSheet
+      bill={{ id: billId, name: billName }}
+      owed={{ dueDate, amount, currency }}
+      payment={payment}
+    />,
+  );
 }

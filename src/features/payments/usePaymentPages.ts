@@ -3,7 +3,8 @@ import { repository } from '@/data/appRepository';
 import type { ListedPayment, MonthTally, PaymentFilter } from '@/domain/history';
 import { useScreenMeta } from '../storage/useRead';
 
-const PAGE_SIZE = 40;
+/** The first page is one screenful, so that a new filter shows at once. */
+const pageSize = (after: ListedPayment | undefined): number => (after ? 40 : 8);
 
 export interface PaymentPages {
   /** The pages read so far. */
@@ -30,13 +31,15 @@ export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
     queryKey: ['payments', filter],
     initialPageParam: undefined as ListedPayment | undefined,
     queryFn: async ({ pageParam: after }): Promise<PaymentPages> => ({
-      payments: await repository.listPayments(filter, { limit: PAGE_SIZE, after }),
+      payments: await repository.listPayments(filter, { limit: pageSize(after), after }),
       tallies: after ? [] : await repository.tallyPayments(filter),
     }),
-    getNextPageParam: ({ payments }) => payments[PAGE_SIZE - 1],
+    getNextPageParam: ({ payments }, _pages, after) => payments[pageSize(after) - 1],
     select: join,
     meta: useScreenMeta(),
     placeholderData: keepPreviousData,
+    // An earlier filter starts again from its first page.
+    gcTime: 0,
   });
   return {
     data,

@@ -64,7 +64,11 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
         <View key={dueDate} style={layout.tightStack}>
           <Text variant="label">{t('due.on', { date: format.day(dueDate, today) })}</Text>
           {offsets.map((preview) => (
-            <OffsetLine key={preview.offset} {...preview} needsFurtherAhead={preview.needsFurtherAhead && index === dates.length - 1} />
+            <OffsetLine
+              key={preview.offset}
+              {...preview}
+              needsFurtherAhead={preview.needsFurtherAhead && index === dates.length - 1}
+            />
           ))}
         </View>
       ))}

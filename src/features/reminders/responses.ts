@@ -10,28 +10,34 @@ import type { ReminderResponse } from '@/platform/notifications/ReminderSchedule
 import { scheduler } from '@/platform/notifications/scheduler';
 import { createQueue } from '@/platform/queue';
 import { payToday } from '../payments/paymentActions';
-import { commit } from '../storage/commit';
+import { commit, reportUnreadable } from '../storage/commit';
 
 export type OpenBill = (billId: string, dueDate: Day) => void;
 
 const RESPONSES_REMEMBERED = 50;
 const oneAtATime = createQueue();
 
-async function act(response: ReminderResponse, openBill: OpenBill): Promise<void> {
-  const { action, billId, dueDate } = response;
+async function snooze(response: ReminderResponse): Promise<boolean> {
+  if (!(await commit(() => repository.snoozeUntilTomorrow(response.billId, response.dueDate)))) return false;
   const { t, format } = currentLocale();
+  showToast(t('reminders.snoozedToast', { time: format.time(settingsStore.get().reminderTime) }));
+  // Android leaves a notification up after one of its buttons is pressed.
+  await scheduler.dismiss(reminderId(response)).catch(() => undefined);
+  return true;
+}
+
+/** False when a write failed, so that pressing the button again may try again. */
+async function act(response: ReminderResponse, openBill: OpenBill): Promise<boolean> {
+  const { action, billId, dueDate } = response;
   const bill = await repository.getBill(billId);
-  if (!bill) return showToast(t('refusal.billGone'));
+  if (!bill) {
+    showToast(currentLocale().t('refusal.billGone'));
+    return true;
+  }
   closeSheet();
   openBill(billId, dueDate);
-  if (action === 'open' || !openDateOn(bill, dueDate)) return;
-
-  if (action === 'pay') await payToday(bill, dueDate);
-  else if (await commit(() => repository.snoozeUntilTomorrow(billId, dueDate))) {
-    showToast(t('reminders.snoozedToast', { time: format.time(settingsStore.get().reminderTime) }));
-    // Android leaves a notification up after one of its buttons is pressed.
-    await scheduler.dismiss(reminderId(response)).catch(() => undefined);
-  }
+  if (action === 'open' || !openDateOn(bill, dueDate)) return true;
+  return action === 'pay' ? payToday(bill, dueDate) : snooze(response);
 }
 
 /** Acts on a tap once, however often the system reports it: a repeat after Undo must not pay again. */
@@ -39,9 +45,7 @@ export const respond = (response: ReminderResponse, openBill: OpenBill): Promise
   oneAtATime(async () => {
     const { handledResponses } = settingsStore.get();
     if (handledResponses.includes(response.responseId)) return;
-    await act(response, openBill).catch(() =>
-      showToast(currentLocale().t('failure.readTitle'), { isError: true }),
-    );
+    if (!(await act(response, openBill).catch(reportUnreadable))) return;
     const handled = [response.responseId, ...handledResponses].slice(0, RESPONSES_REMEMBERED);
     await saveSetting('handledResponses', handled).catch(() => undefined);
   });

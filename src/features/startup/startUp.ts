@@ -3,9 +3,11 @@ import { repository } from '@/data/appRepository';
 import { OpenFailure, type OpenProblem } from '@/data/database';
 import { loadLocale } from '@/i18n/currentLocale';
 import { todayStore } from '@/platform/clock';
+import { scheduler } from '@/platform/notifications/scheduler';
 import { holdSplash } from '@/platform/shell';
 import { createStore } from '@/platform/store';
 import { dashboardRead } from '../dashboard/dashboardRead';
+import { permissionStore } from '../reminders/reminderState';
 import { queryClient } from '../storage/queryClient';
 
 export const startUpStore = createStore<'starting' | 'ready' | OpenProblem>('starting');
@@ -26,6 +28,8 @@ export function startUp(): void {
   holdSplash();
   void openData();
   void loadLocale();
+  // The banner is then part of the first frame, and a reminder that comes meanwhile is shown. The first sync reports a failure.
+  scheduler.permissionStatus().then(permissionStore.set, () => undefined);
   // Each icon asks for the font again if this fails.
   loadIconFont().catch(() => undefined);
 }

@@ -15,6 +15,12 @@ function reportFailure(error: unknown): null {
   return null;
 }
 
+/** For a read that a tap needs, and that no screen is there to report. */
+export function reportUnreadable(): null {
+  showToast(currentLocale().t('failure.readTitle'), { isError: true });
+  return null;
+}
+
 /** Every write of a person's goes through here. Null means that nothing changed, and that they have been told. */
 export async function commit<Result>(write: () => Promise<Result>): Promise<{ result: Result } | null> {
   const done = await write().then((result) => ({ result }), reportFailure);

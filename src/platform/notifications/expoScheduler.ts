@@ -63,6 +63,16 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
   // Android tells the app of a reminder before it takes it off the list, where it would pass for a late one.
   const arrived = new Set<string>();
 
+  // Without a handler, a reminder that comes while the app is open is hidden.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
   function triggerAt(fireAt: number): Notifications.NotificationTriggerInput {
     if (os === 'android') return { type: DATE, date: fireAt, channelId: CHANNEL_ID };
     // With no zone named, iOS keeps to the local clock when the phone travels.
@@ -162,15 +172,6 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
       });
     },
     listen({ onShown, onResponse }) {
-      // Without a handler, a reminder that comes while the app is open is hidden.
-      Notifications.setNotificationHandler({
-        handleNotification: async () => ({
-          shouldShowBanner: true,
-          shouldShowList: true,
-          shouldPlaySound: true,
-          shouldSetBadge: false,
-        }),
-      });
       const respond = (response: Notifications.NotificationResponse | null): void => {
         if (!response) return;
         readResponse(response).forEach((read) => onResponse(read));
