@@ -50,7 +50,7 @@ export function Chip({
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xxs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,42 +1,63 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { layout } from '@/design/layout';
-import { themedStyles } from '@/design/theme';
-import { SPACE } from '@/design/tokens';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout } from '@/design/layout';
+import { themedStyles, useTheme } from '@/design/theme';
+import { SPACE } from '@/design/tokens';
 import { TopBar, type TopBarProps } from './TopBar';
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    // Android draws edge to edge and no longer makes room for the keyboard. On iOS the scroll view does.
-    <KeyboardAvoidingView behavior={Platform.OS === 'android' ? 'padding' : undefined} style={styles.screen}>
+    // Android too: it draws edge to edge, and no longer makes room for the keyboard.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TopBar {...bar} />
       {children}
     </KeyboardAvoidingView>
   );
 }
 
+interface BodyProps {
+  children: ReactNode;
+  /** Stays in sight above the keyboard, unless large text leaves no room for that. */
+  footer?: ReactNode;
+  ref?: Ref<ScrollView>;
+  testID?: string;
+}
+
 /** A screen's content when it is not a long list. */
-export function Body({
-  children,
-  ...props
-}: ScrollViewProps & { ref?: React.Ref<ScrollView> }): ReactElement {
+export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const styles = useStyles();
+  const { isCramped } = useTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets
-      keyboardShouldPersistTaps="handled"
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      {...props}
-    >
-      <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>{children}</View>
-    </ScrollView>
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        {...props}
+      >
+        <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
+          {children}
+          {footer && isCramped && <View style={styles.content}>{footer}</View>}
+        </View>
+      </ScrollView>
+      {footer && !isCramped && (
+        <View style={styles.footer}>
+          <View style={layout.column}>{footer}</View>
+        </View>
+      )}
+    </>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { paddingTop: SPACE.md },
+  footer: {
+    paddingTop: SPACE.xxs,
+    paddingBottom: SPACE.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
 }));

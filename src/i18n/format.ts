@@ -86,6 +86,8 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
     timeStyle: 'short',
     ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
   });
+  // Beside Arabic digits, a middle dot reads as a zero.
+  const separator = isRtl ? '، ' : ' · ';
   const collator = lazy(() => new Intl.Collator(locale));
 
   return {
@@ -111,7 +113,7 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
       );
     }),
     userText: (text) => isolate(text, isRtl),
-    facts: (...parts) => asLine(parts.map((part) => isolate(part, isRtl)).join(' · '), isRtl),
+    facts: (...parts) => asLine(parts.map((part) => isolate(part, isRtl)).join(separator), isRtl),
     compareNames: (a, b) => collator().compare(a, b),
   };
 }

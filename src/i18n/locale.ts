@@ -2,6 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import type { DeviceLocale } from '@/platform/deviceLocale';
+import { asLine } from './bidi';
 import { CATALOGUES } from './catalogues';
 import { createFormat, type Format } from './format';
 import { formatLocale, LANGUAGES, resolveLanguage, type Language } from './languages';
@@ -31,11 +32,14 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     format: (value: unknown) =>
       typeof value === 'number' ? format.number(value) : format.userText(String(value)),
   });
+  // A sentence that starts with a placeholder would otherwise take its direction from what fills it.
+  i18next.use({ type: 'postProcessor', name: 'direction', process: (text: string) => asLine(text, true) });
   void i18next.init({
     lng: language,
     fallbackLng: 'en',
     resources: { en: { translation: CATALOGUES.en() }, [language]: { translation: CATALOGUES[language]() } },
     initAsync: false,
+    postProcess: isRtl && 'direction',
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
   return { language, isRtl, uses24HourClock, i18next, t: i18next.getFixedT(language), format };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
-import { themedStyles } from '@/design/theme';
+import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -26,13 +26,14 @@ export function SearchField({
   const { t } = useTranslation();
   const styles = useStyles();
   const text = useInputText();
+  const { isCramped } = useTheme();
   return (
     <View style={styles.box}>
       <Icon name="search" color="faint" />
       <Input
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={isCramped ? t('common.search') : label}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useTheme } from '@/design/theme';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
 
@@ -23,6 +24,8 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { box, invalid } = useBoxStyles();
   const text = useInputText();
+  // A placeholder cannot wrap, and the label says what the field is for.
+  const { isCramped } = useTheme();
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <Input
@@ -32,6 +35,7 @@ export function TextField({
         style={[box, text.style, props.multiline && styles.multiline, Boolean(error) && invalid]}
         {...text.props}
         {...props}
+        placeholder={isCramped ? undefined : props.placeholder}
       />
     </Field>
   );

@@ -38,7 +38,7 @@ export function BillRow({
   const { isCramped } = useTheme();
   const label = [name, money && format.money(money), caption, status?.text].filter(Boolean).join(', ');
   return (
-    <View style={isCramped ? styles.stacked : styles.beside}>
+    <View style={!isCramped && styles.beside}>
       <Touchable
         label={label}
         onPress={onPress}
@@ -64,14 +64,14 @@ export function BillRow({
           </View>
         </View>
       </Touchable>
-      {action}
+      {action && isCramped ? <View style={styles.ownLine}>{action}</View> : action}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   beside: { flexDirection: 'row', alignItems: 'center' },
-  stacked: { alignItems: 'stretch' },
+  ownLine: { alignItems: 'flex-end', marginTop: -SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 68, padding: SPACE.sm },
   besideAction: { paddingEnd: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },

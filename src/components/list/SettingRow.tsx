@@ -31,6 +31,9 @@ function Words({ icon, title, caption, isDestructive }: Wording): ReactElement {
   );
 }
 
+const Chevron = (): ReactElement | null =>
+  useTheme().isCramped ? null : <Icon name="chevron-right" color="faint" />;
+
 interface PressProps {
   onPress: () => void;
   disabled?: boolean;
@@ -43,7 +46,7 @@ const labelOf = ({ title, caption }: Wording): string => (caption ? `${title}, $
 export const SettingRow = ({ onPress, disabled, testID, ...words }: Wording & PressProps): ReactElement => (
   <Touchable label={labelOf(words)} onPress={onPress} disabled={disabled} testID={testID} style={styles.row}>
     <Words {...words} />
-    <Icon name="chevron-right" color="faint" />
+    <Chevron />
   </Touchable>
 );
 

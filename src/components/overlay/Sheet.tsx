@@ -80,6 +80,8 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         enableDynamicSizing={!isTall}
         enablePanDownToClose={!hasChanges && !isLocked}
         enableContentPanningGesture={false}
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         keyboardBehavior={isTall ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION}
@@ -118,7 +120,7 @@ function Handle(): ReactElement {
 const useStyles = themedStyles((colors) => ({
   scrim: { backgroundColor: colors.scrim },
   sheet: {
-    backgroundColor: colors.page,
+    backgroundColor: colors.card,
     borderTopLeftRadius: RADIUS.large,
     borderTopRightRadius: RADIUS.large,
   },

@@ -54,7 +54,7 @@ export function DashboardList({ bills, paidThisMonth, percent }: DashboardData):
         const color = item.section === 'overdue' ? 'danger' : 'text';
         return (
           <SectionHeading title={t(`dashboard.${item.section}`)} color={color}>
-            <Totals totals={item.totals} color={color} />
+            {item.totals.length > 0 && <Totals totals={item.totals} color={color} />}
           </SectionHeading>
         );
       }

@@ -1,7 +1,6 @@
 import type { Bill } from '@/domain/bill';
 import { reminderDay, type ReminderKey } from '@/domain/reminder';
 import { currentPeriod, openDateOn } from '@/domain/schedule';
-import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import type { ReminderText } from '@/platform/notifications/ReminderScheduler';
 
@@ -19,11 +18,11 @@ export function reminderText(
   reminder: ReminderKey,
   hideAmounts: boolean,
 ): ReminderText {
-  const { format, isRtl } = locale;
+  const { format } = locale;
   const date = format.day(reminder.dueDate, reminderDay(reminder));
   const amount = format.money(openDateOn(bill, reminder.dueDate) ?? currentPeriod(bill));
   return {
-    title: asLine(titleOf(locale, bill.name, reminder.offsetDays), isRtl),
+    title: titleOf(locale, bill.name, reminder.offsetDays),
     body: hideAmounts ? format.facts(date) : format.facts(amount, date),
   };
 }

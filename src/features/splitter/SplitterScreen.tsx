@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { CurrencyField } from '@/components/form/CurrencyField';
@@ -12,8 +12,6 @@ import { Body, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useSetting } from '@/data/settings';
 import { layout } from '@/design/layout';
-import { themedStyles } from '@/design/theme';
-import { SPACE } from '@/design/tokens';
 import { SPLIT_METHODS } from '@/domain/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/navigation/routes';
@@ -25,7 +23,6 @@ import { SplitSums } from './SplitSums';
 export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const styles = useStyles();
   const { control, reset } = useForm<SplitForm>({ defaultValues: NEW_SPLIT });
   const { isDirty } = useFormState({ control });
   const form = useWatch({ control }) as SplitForm;
@@ -52,9 +49,37 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
     />
   );
 
+  const footer = (
+    <View style={layout.tightStack}>
+      <View aria-live="polite" style={layout.spread}>
+        {remainder && (
+          <Text
+            variant="captionStrong"
+            color={obstacle ? 'due' : 'brand'}
+            testID="split-remaining"
+            style={layout.shrink}
+          >
+            {remainder}
+          </Text>
+        )}
+        {obstacle && (
+          <Text variant="caption" color="secondary" testID="split-obstacle" style={layout.shrink}>
+            {obstacle}
+          </Text>
+        )}
+      </View>
+      <Button
+        title={t('split.calculate')}
+        onPress={() => navigation.navigate('SplitResult', { split })}
+        disabled={obstacle !== null}
+        testID="split-calculate"
+      />
+    </View>
+  );
+
   return (
     <Screen title={t('tab.splitter')} actions={saved}>
-      <Body>
+      <Body footer={footer}>
         <View style={layout.looseStack}>
           <View style={layout.wrap}>
             <FormText
@@ -100,42 +125,6 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
           {split.subtotal > 0 && <SplitSums split={split} />}
         </View>
       </Body>
-      <View style={styles.footer}>
-        <View style={[layout.column, layout.tightStack]}>
-          <View aria-live="polite" style={layout.spread}>
-            {remainder && (
-              <Text
-                variant="captionStrong"
-                color={obstacle ? 'due' : 'brand'}
-                testID="split-remaining"
-                style={layout.shrink}
-              >
-                {remainder}
-              </Text>
-            )}
-            {obstacle && (
-              <Text variant="caption" color="secondary" testID="split-obstacle" style={layout.shrink}>
-                {obstacle}
-              </Text>
-            )}
-          </View>
-          <Button
-            title={t('split.calculate')}
-            onPress={() => navigation.navigate('SplitResult', { split })}
-            disabled={obstacle !== null}
-            testID="split-calculate"
-          />
-        </View>
-      </View>
     </Screen>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  footer: {
-    paddingTop: SPACE.xxs,
-    paddingBottom: SPACE.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.hairline,
-  },
-}));
