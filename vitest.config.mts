@@ -11,10 +11,10 @@ const project = (name: string, include: string[], setupFiles: string[] = []) => 
 export default defineConfig({
   test: {
     projects: [
-      project('unit', ['src/**/*.test.ts', 'tests/simulation/*.test.ts']),
+      project('unit', ['src/**/*.test.ts', 'tests/{simulation,checks}/*.test.ts']),
       project(
         'hermes-intl',
-        ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderText}.test.ts'],
+        ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderSync}.test.ts'],
         ['tests/support/hermesIntl.ts'],
       ),
       project('cases', ['tests/cases/*.test.ts']),

@@ -1,0 +1,86 @@
+import { expect, it } from 'vitest';
+import type { Backup } from '@/domain/backup';
+import { awkwardLedger, DINNER } from '../../tests/support/awkwardData';
+import { household } from '../../tests/support/household';
+import { DETAILS, monthly, type Ledger } from '../../tests/support/ledger';
+import { createDatabase } from './database';
+import { createRepository } from './repository';
+import type { Stamps } from './stamps';
+
+type Write = (ledger: Ledger, stored: Backup) => Promise<unknown>;
+
+const WRITES: Record<string, Write> = {
+  addBill: (ledger) => ledger.addBill(DETAILS, monthly('2027-05-01')),
+  editBill: (ledger, { bills }) =>
+    ledger.editBill(bills[0].id, DETAILS, monthly('2027-05-01', { amount: 1 })),
+  setPaused: (ledger, { bills }) => ledger.setPaused(bills[2].id, false),
+  deleteBill: (ledger, { bills }) => ledger.deleteBill(bills[0].id),
+  settle: (ledger, { bills }) =>
+    ledger.settle(
+      bills[0].id,
+      ['2027-03-10', '2027-04-10'].map((dueDate) => ({ dueDate, paidDate: dueDate })),
+    ),
+  correctPayment: (ledger, { payments }) => ledger.correctPayment(payments[0].id, null, 0),
+  deletePayments: (ledger, { payments }) => ledger.deletePayments(payments[0].billId, [payments[0].id]),
+  restorePayment: (ledger, { payments }) =>
+    ledger.restorePayment({ ...payments[0], id: 'restored', dueDate: '2027-03-10' }),
+  snoozeUntilTomorrow: (ledger, { bills }) => ledger.snoozeUntilTomorrow(bills[0].id, '2027-05-10'),
+  replaceReminderRecords: (ledger, { bills }) =>
+    ledger.replaceReminderRecords([
+      {
+        notificationId: 'n',
+        billId: bills[0].id,
+        dueDate: '2027-05-10',
+        offsetDays: 1,
+        fireAt: 1,
+        time: '09:00',
+        delivered: false,
+      },
+    ]),
+  saveSplit: (ledger) => ledger.saveSplit(DINNER),
+  deleteSplit: (ledger, { splits }) => ledger.deleteSplit(splits[0].id),
+  restoreSplit: (ledger, { splits }) => ledger.restoreSplit({ ...splits[0], id: 'restored' }),
+  addBackup: (ledger) => ledger.addBackup(household({ bills: 5, payments: 600, today: '2027-04-20' })),
+  deleteEverything: (ledger) => ledger.deleteEverything(),
+};
+
+it('tries every call of the repository that writes', () => {
+  const calls = Object.keys(
+    createRepository(
+      createDatabase(() => Promise.reject(new Error('never opened'))),
+      {} as Stamps,
+    ),
+  );
+  expect(Object.keys(WRITES).sort()).toEqual(
+    calls.filter((name) => !/^(list|get|tally|count|spending|read|open)/.test(name)).sort(),
+  );
+});
+
+it.each(Object.entries(WRITES))(
+  '%s rejects and changes nothing, whichever statement fails',
+  async (_, write) => {
+    const ledger = await awkwardLedger();
+    const [stored, before] = [await ledger.readEverything(), ledger.dump()];
+    let statement = 0;
+    for (; ; statement += 1) {
+      ledger.failNextWrite(statement);
+      const error = await write(ledger, stored).then(() => null, String);
+      if (error === null) break;
+      expect(error).toContain('disk is full');
+      expect(ledger.dump()).toEqual(before);
+    }
+    // At least BEGIN, one statement and COMMIT have failed, and with no failure it did write.
+    expect(statement).toBeGreaterThanOrEqual(3);
+    expect(ledger.dump()).not.toEqual(before);
+  },
+);
+
+it('keeps a failed write from taking an overlapping one with it', async () => {
+  const ledger = await awkwardLedger();
+  ledger.failNextWrite();
+  const results = await Promise.allSettled(
+    ['Lost', 'Kept'].map((name) => ledger.addBill({ ...DETAILS, name }, monthly('2027-05-01'))),
+  );
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+  expect((await ledger.listBills()).slice(4).map(({ name }) => name)).toEqual(['Kept']);
+});

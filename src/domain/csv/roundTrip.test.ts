@@ -1,0 +1,126 @@
+import fc from 'fast-check';
+import { parse, unparse } from 'papaparse';
+import { describe, expect, it } from 'vitest';
+import { awkwardLedger } from '../../../tests/support/awkwardData';
+import { exported, importInto, type Texts } from '../../../tests/support/csv';
+import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
+
+async function restored(files: Texts) {
+  const ledger = await openLedger('2027-04-20');
+  await importInto(ledger, files);
+  return exported(ledger);
+}
+
+describe('export', () => {
+  it('writes UTF-8 with a BOM, ISO dates, plain decimals and quoted line breaks', async () => {
+    const files = await exported(await awkwardLedger());
+    expect(Object.keys(files)).toEqual(['bills.csv', 'payments.csv', 'splits.csv']);
+    expect(files['bills.csv']).toMatch(/^\ufeffid,name,amount,currency,/);
+    expect(files['bills.csv']).toContain(
+      '"Gas, ""home""",550.00,USD,rent,2027-03-10,month,1,1 3 7,"Meter 4711\nSecond line, with a comma",active',
+    );
+    expect(files['payments.csv']).toContain(',"Gas, ""home""",2027-02-05,2027-02-13,1234.56,USD,paid,no,');
+    expect(files['payments.csv']).toContain(",'quoted,2027-02-14,2027-02-14,1.250,KWD,paid,yes,");
+  });
+
+  it('leaves no cell that a spreadsheet would run', async () => {
+    const cells = Object.values(await exported(await awkwardLedger())).flatMap((text) =>
+      parse<string[]>(text).data.flat(),
+    );
+    expect(cells.filter((cell) => /^[=+\-@]/.test(cell))).toEqual([]);
+    expect(cells).toEqual(expect.arrayContaining(["'=1+1", "'@SUM(A1)", "'+Sam"]));
+  });
+
+  it('leaves out splits.csv when there are none', async () => {
+    expect(Object.keys(await exported(await openLedger('2027-04-20')))).toEqual([
+      'bills.csv',
+      'payments.csv',
+    ]);
+  });
+});
+
+it('gives the same files and the same data after export, delete all and import', async () => {
+  const ledger = await awkwardLedger();
+  const [files, before] = [await exported(ledger), await ledger.readEverything()];
+  await ledger.deleteEverything();
+  await importInto(ledger, files);
+  expect(await exported(ledger)).toEqual(files);
+  expect(await ledger.readEverything()).toEqual(before);
+});
+
+it('keeps any name and note as text', async () => {
+  const text = fc
+    .string({ unit: fc.constantFrom(...`=+-@'",;\t\n |\\a1é電😀`), minLength: 1, maxLength: 12 })
+    .map((typed) => typed.trim() || 'x');
+  await fc.assert(
+    fc.asyncProperty(text, text, async (name, notes) => {
+      const [source, target] = [await openLedger('2027-04-20'), await openLedger('2027-04-20')];
+      await source.addBill({ ...DETAILS, name, notes }, monthly('2027-05-01'));
+      await importInto(target, await exported(source));
+      expect(await target.listBills()).toMatchObject([{ name, notes }]);
+    }),
+  );
+});
+
+it('adds nothing twice, and overwrites nothing', async () => {
+  const ledger = await awkwardLedger();
+  const files = await exported(ledger);
+  const [bill] = await ledger.listBills();
+  await ledger.editBill(bill.id, { ...bill, name: 'Renamed' }, monthly('2027-06-01'));
+  const before = ledger.dump();
+  expect(await importInto(ledger, files)).toEqual({
+    additions: { bills: [], payments: [], splits: [] },
+    alreadyStored: 11,
+  });
+  expect(ledger.dump()).toEqual(before);
+});
+
+const ISO = /^(\d{4})-(\d\d)-(\d\d)$/;
+const cellwise =
+  (change: (cell: string) => string, delimiter = ',') =>
+  (rows: string[][]) =>
+    unparse(
+      rows.map((row) => row.map(change)),
+      { delimiter },
+    );
+const inWords = (locale: string, month: 'long' | 'short') =>
+  cellwise((cell) =>
+    ISO.test(cell)
+      ? new Date(cell).toLocaleDateString(locale, { day: 'numeric', month, year: 'numeric', timeZone: 'UTC' })
+      : cell,
+  );
+
+const RESAVES: Record<string, (rows: string[][]) => string> = {
+  semicolons: cellwise((cell) => cell, ';'),
+  tabs: cellwise((cell) => cell, '\t'),
+  'semicolons and decimal commas': cellwise((cell) => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2'), ';'),
+  'quoted decimal commas': cellwise((cell) => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2')),
+  'dropped trailing zeros': cellwise((cell) => (/^\d+\.\d+$/.test(cell) ? String(Number(cell)) : cell)),
+  'grouped thousands': cellwise((cell) => cell.replace(/^(\d)(\d{3}(\.\d\d)?)$/, '$1,$2')),
+  'CR line ends': (rows) => unparse(rows).replace(/\r?\n/g, '\r'),
+  'CRLF inside cells too': (rows) => unparse(rows).replace(/\r?\n/g, '\r\n'),
+  'headers in words and capitals': ([header, ...rows]) =>
+    unparse([header.map((cell) => ` ${cell.toUpperCase().replaceAll('_', ' ')} `), ...rows]),
+  'columns in another order': (rows) => unparse(rows.map((row) => [...row].reverse())),
+  'blank rows': (rows) => unparse(rows.flatMap((row) => [row, row.map(() => ''), []])),
+  'a title row': (rows) => `sep=;\nMy bills, April\n\n${unparse(rows, { delimiter: ';' })}`,
+  'day first with dots': cellwise((cell) => cell.replace(ISO, '$3.$2.$1')),
+  'day first with slashes': cellwise((cell) => cell.replace(ISO, '$3/$2/$1')),
+  'month first with a short year': cellwise((cell) =>
+    cell.replace(ISO, (_, year, month, day) => `${Number(month)}/${Number(day)}/${year.slice(2)}`),
+  ),
+  'year first with a time': cellwise((cell) => cell.replace(ISO, '$1/$2/$3 0:00')),
+  'English month names': inWords('en-US', 'short'),
+  'Russian month names': inWords('ru', 'long'),
+  'Spanish month names': inWords('es', 'long'),
+  'Japanese dates': inWords('ja', 'long'),
+};
+
+it.each(Object.entries(RESAVES))('reads the files as a spreadsheet saves them with %s', async (_, resave) => {
+  const files = await exported(await awkwardLedger());
+  const resaved = Object.entries(files).map(([name, text]) => [
+    `Copy of ${name}`,
+    resave(parse<string[]>(text, { skipEmptyLines: true }).data),
+  ]);
+  expect(await restored(Object.fromEntries(resaved.reverse()))).toEqual(files);
+});

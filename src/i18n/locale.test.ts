@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { parseAmount, parsePercent } from '@/domain/amount';
+import { CURRENCIES, decimalsOf } from '@/domain/currency';
+import { addDays } from '@/domain/day';
+import { LANGUAGE_TAGS, systemLanguage } from './languages';
+import { createLocale } from './locale';
+import { relativeDue } from './phrases';
+
+const localeOf = (language: string, region: string | null = null, uses24HourClock: boolean | null = null) =>
+  createLocale(language, { languageTags: [], region, currency: null, uses24HourClock });
+const plain = (text: string) => text.replace(/[\u200e\u200f\u2066-\u2069]/g, '').replace(/\s/g, ' ');
+
+it.each([
+  [['es-MX'], 'es'],
+  [['pt-PT'], 'pt-BR'],
+  [['nl-NL', 'de-AT', 'fr'], 'de'],
+  [['zh-Hant-TW'], 'zh-Hans'],
+  [['nl', 'sv'], 'en'],
+  [[], 'en'],
+])('takes the system languages %j as %s', (tags, language) => expect(systemLanguage(tags)).toBe(language));
+
+describe('formats', () => {
+  it("follow the phone's region", () => {
+    expect(['US', 'GB'].map((region) => localeOf('en', region).format.dayWithYear('2027-02-02'))).toEqual([
+      'Feb 2, 2027',
+      '2 Feb 2027',
+    ]);
+    expect(localeOf('en', 'IN').format.money({ amount: 12_000_000, currency: 'INR' })).toBe('₹1,20,000.00');
+    expect(plain(localeOf('de').format.money({ amount: 999_999_999, currency: 'EUR' }))).toBe(
+      '9.999.999,99 €',
+    );
+  });
+
+  it("follow the phone's 12 or 24-hour choice", () => {
+    expect([true, false].map((is24) => plain(localeOf('en', 'US', is24).format.time('21:30')))).toEqual([
+      '21:30',
+      '9:30 PM',
+    ]);
+    expect(localeOf('de', 'DE', true).format.time('00:05')).toBe('00:05');
+  });
+
+  it('stay Gregorian where the region has another calendar', () => {
+    expect(plain(localeOf('ar', 'SA').format.dayWithYear('2027-03-10'))).toBe('١٠ مارس ٢٠٢٧');
+    expect(localeOf('en', 'TH').format.dayWithYear('2027-03-10')).toContain('2027');
+  });
+
+  it('show the decimals of ISO 4217', () => {
+    expect(
+      ['HUF', 'JPY', 'KWD'].map((currency) => plain(localeOf('en').format.money({ amount: 1250, currency }))),
+    ).toEqual(['HUF 12.50', '¥1,250', 'KWD 1.250']);
+  });
+
+  it('sort names by the rules of the language', () => {
+    expect(['Zins', 'Ärzte', 'bank'].sort(localeOf('de').format.compareNames)).toEqual([
+      'Ärzte',
+      'bank',
+      'Zins',
+    ]);
+    expect(['ñu', 'oro', 'nube'].sort(localeOf('es').format.compareNames)).toEqual(['nube', 'ñu', 'oro']);
+  });
+
+  it('name currencies in the language', () => {
+    expect([localeOf('en').format.currencyName('GBP'), localeOf('ja').format.currencyName('USD')]).toEqual([
+      'British pound',
+      '米ドル',
+    ]);
+  });
+
+  it.each(LANGUAGE_TAGS)('in %s read back as the same amount, in every currency', (language) => {
+    for (const region of [null, 'CH', 'AE', 'IN', 'MA']) {
+      const { format } = localeOf(language, region);
+      for (const [index, currency] of CURRENCIES.entries()) {
+        const max = 10_000_000 * 10 ** decimalsOf(currency);
+        for (const amount of [
+          1,
+          1250,
+          max,
+          ...fc.sample(fc.integer({ min: 1, max }), { numRuns: 2, seed: index }),
+        ]) {
+          expect(parseAmount(format.amountForField({ amount, currency }), format.locale, currency)).toEqual({
+            value: amount,
+          });
+        }
+      }
+      expect(parsePercent(format.percentForField(3333), format.locale)).toEqual({ value: 3333 });
+    }
+  });
+});
+
+describe('plurals', () => {
+  const phrasesFor = (language: string, days: number) => {
+    const locale = localeOf(language, 'AE');
+    const inRow = (offset: number) => relativeDue(locale, addDays('2027-03-10', offset), '2027-03-10');
+    return [inRow(days), inRow(-days), locale.t('notification.dueIn', { name: 'X', count: days })].map(plain);
+  };
+
+  it.each([
+    [1, 'день'],
+    [3, 'дня'],
+    [7, 'дней'],
+    [11, 'дней'],
+    [21, 'день'],
+  ])('give Russian %i the form %s', (days, form) => {
+    for (const phrase of phrasesFor('ru', days)) expect(phrase).toMatch(new RegExp(`${days} ${form}( |$)`));
+  });
+
+  it.each([
+    [1, /يوم( واحد|$)/],
+    [2, /يومين/],
+    [3, /3 أيام/],
+    [11, /11 يومًا/],
+  ])('give Arabic %i its own form', (days, form) => {
+    for (const phrase of phrasesFor('ar', days)) expect(phrase).toMatch(form);
+  });
+});
+
+describe("a person's text", () => {
+  it.each(['{{count}}', '$t(app.name)', '<b>&amp;', '$& $1'])('stays as typed: %s', (name) => {
+    expect(localeOf('en').t('notification.dueIn', { name, count: 3 })).toBe(`${name} due in 3 days`);
+  });
+
+  it('is isolated where directions mix, and only there', () => {
+    expect(localeOf('en').t('notification.dueToday', { name: 'إيجار' })).toBe('\u2068إيجار\u2069 due today');
+    expect(localeOf('ar').t('common.nameAndValue', { name: 'C++', value: '09:30' })).toBe(
+      '\u200f\u2068C++\u2069: \u2068' + '09:30\u2069',
+    );
+    expect(localeOf('ar', 'AE').format.money({ amount: 100, currency: 'USD' })).toContain('\u2066US$\u2069');
+  });
+});

@@ -1,0 +1,48 @@
+import AxeBuilder from '@axe-core/playwright';
+import { showcase } from '../support/household';
+import { expect, NOON, test, TODAY } from './support/test';
+import { tour } from './support/tour';
+
+const MIN_TARGET = 44;
+
+for (const [colorScheme, locale, width] of [
+  ['light', 'en-US', 390],
+  ['dark', 'ar-EG', 834],
+] as const) {
+  test.describe(`${colorScheme}, ${locale}, ${width} wide`, () => {
+    test.use({ colorScheme, locale, viewport: { width, height: 844 }, permissions: ['notifications'] });
+    test('no screen has a serious or critical violation, or a control too small for a thumb', async ({
+      app,
+      page,
+    }) => {
+      test.setTimeout(400_000);
+      const faults: string[] = [];
+      async function check(screen: string) {
+        // A toast that is fading in or out has no steady contrast to measure.
+        await page.waitForTimeout(500);
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        for (const { id, nodes } of violations.filter(
+          ({ impact }) => impact === 'serious' || impact === 'critical',
+        )) {
+          faults.push(`${screen}: ${id} ${nodes[0].html.slice(0, 160)}`);
+        }
+        const small = await page
+          .locator('button, [role=radio], [role=checkbox], [role=tab], [role=switch]')
+          .filter({ visible: true })
+          .evaluateAll(
+            (nodes: HTMLElement[], min) =>
+              nodes
+                .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < min)
+                .map((node) => node.ariaLabel),
+            MIN_TARGET,
+          );
+        faults.push(...small.map((label) => `${screen}: ${label} is too small`));
+      }
+      await app.openAt(NOON);
+      await check('empty');
+      await app.importBackup(showcase(TODAY));
+      await tour(app, check);
+      expect(faults).toEqual([]);
+    });
+  });
+}

@@ -1,0 +1,22 @@
+import { expect, NOON, test } from './support/test';
+
+test('the charts count what was paid, by paid date, one currency at a time', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.tap('tab-charts');
+  await expect(app.page.getByText('Charts appear after your first payment')).toBeVisible();
+  await app.importFiles({
+    'bills.csv':
+      'name,amount,currency,category,first_due_date\nA,10,USD,rent,2027-01-05\nB,10,USD,gym,2027-02-25\nC,10,USD,pets,2027-03-01\nD,900,JPY,car,2027-02-01',
+    'payments.csv':
+      'bill,due_date,paid_date\nA,2027-01-05,2027-01-05\nA,2027-03-05,2027-03-05\nB,2027-02-25,2027-03-01\nC,2027-03-01,2027-03-01\nD,2027-02-01,2027-02-01',
+  });
+  await app.tap('tab-charts');
+  await expect(app.id('spending-chart')).toHaveAccessibleName(
+    /April 2026: \$0\.00 .* January 2027: \$10\.00 February 2027: \$0\.00 March 2027: \$30\.00$/,
+  );
+  await expect(app.id('category-bar')).toHaveText(['Rent$10.0034%', 'Pets$10.0033%', 'Gym$10.0033%']);
+  await app.tap('previous-month');
+  await expect(app.page.getByText('Nothing was paid in this month.')).toBeVisible();
+  await app.tap('chart-currency-JPY');
+  await expect(app.id('category-bar')).toHaveText(['Car¥900100%']);
+});

@@ -1,0 +1,123 @@
+import { awkwardLedger } from '../support/awkwardData';
+import { showcase } from '../support/household';
+import { filesOf } from './support/App';
+import { expectFailedWrite } from './support/failingWrite';
+import { firstRowOf } from './support/spies';
+import { expect, NOON, test, TODAY } from './support/test';
+import { tour } from './support/tour';
+
+test('acceptance 10: two bills and three payments export as 3 and 4 rows', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Milk', amount: '5', repeat: 'week' });
+  await app.addBill({ name: 'Rent', amount: '500' });
+  for (const count of [1, 2, 3]) {
+    await app.tap('pay-urgent');
+    await expect(app.id('row-paid')).toHaveCount(count);
+  }
+  await app.tap('tab-settings');
+  await expect(app.id('export-csv')).toContainText('Never exported');
+  const files = await app.exportFiles();
+  expect([files['bills.csv'], files['payments.csv']].map((text) => text.trim().split('\r\n').length)).toEqual(
+    [3, 4],
+  );
+  await expect(app.id('export-csv')).toContainText('Last exported Mar 10, 2027');
+  const again = app.page.waitForEvent('download');
+  await app.page.getByRole('button', { name: 'Share payments.csv' }).click();
+  expect((await again).suggestedFilename()).toBe('payments.csv');
+});
+
+test('a failed export says so', async ({ app }) => {
+  await app.open();
+  await app.tap('tab-settings');
+  await app.page.evaluate('URL.createObjectURL = () => { throw new Error("full") }; 0');
+  await app.tap('export-csv');
+  await expect(app.id('toast')).toContainText('Export failed, check storage');
+  await expect(app.id('export-csv')).toContainText('Never exported');
+});
+
+test('a bad file gets its row and cause, and nothing is written', async ({ app }) => {
+  await app.open();
+  await app.pickFiles({
+    'mine.csv': 'name;amount;first due date\nGas;10,50;2027-05-01\nRent;1200;03/04/2027',
+  });
+  await expect(app.id('import-problem')).toContainText(
+    /day and month could be either way round.*mine\.csv · Row 3 · first due date: 03\/04\/2027/,
+  );
+  await expect(app.id('import-confirm')).toBeHidden();
+  expect(await firstRowOf(app.page, 'SELECT count(*) FROM bills')).toEqual([0]);
+});
+
+test.describe('with notifications allowed', () => {
+  test.use({ permissions: ['notifications'] });
+
+  test('export, delete all, import and export give the same files, in any language', async ({ app }) => {
+    const original = await filesOf(await (await awkwardLedger()).readEverything());
+    await app.openAt('2027-04-20T12:00:00Z');
+    await app.pickFiles(original);
+    await expect(app.id('sheet')).toContainText('New bills4New payments5New splits2');
+    await expectFailedWrite(app, () => app.tap('import-confirm'));
+    await app.tap('import-confirm');
+    await expect(app.id('sheet')).toBeHidden();
+    await app.setLanguage('ar');
+    const files = await app.exportFiles(3);
+    expect(files).toEqual(original);
+
+    await app.setLanguage('de');
+    await app.tap('delete-all');
+    await app.tap('dialog-confirm');
+    await app.tap('dialog-cancel');
+    await expect(app.id('exported-file')).toHaveCount(3);
+    await app.tap('delete-all');
+    await app.tap('dialog-confirm');
+    await app.tap('dialog-confirm');
+    await expect(app.id('exported-file')).toHaveCount(0);
+    const tables = ['bills', 'periods', 'payments', 'splits', 'split_people', 'scheduled_reminders'];
+    expect(
+      await firstRowOf(
+        app.page,
+        `SELECT ${tables.map((table) => `(SELECT count(*) FROM ${table})`).join('+')}`,
+      ),
+    ).toEqual([0]);
+    await app.goHome();
+    await app.tap('open-reminders');
+    await app.id('further-ahead').waitFor();
+    await expect(app.id('reminder-row')).toHaveCount(0);
+
+    await app.importFiles(files);
+    expect(await app.exportFiles(3)).toEqual(files);
+    await app.pickFiles(files);
+    await expect(app.id('import-stored')).toHaveText('11');
+    await expect(app.id('import-confirm')).toBeHidden();
+  });
+
+  test('acceptance 12: every flow works with the network cut', async ({ app, context }) => {
+    await app.openAt(NOON);
+    await context.setOffline(true);
+    const requests: string[] = [];
+    context.on('requestfailed', (request) => requests.push(request.url()));
+    await app.importBackup(showcase(TODAY));
+    await app.addBill({ name: 'Offline', amount: '1' });
+    await app.setLanguage('ja');
+    await tour(app, async () => undefined);
+    await app.openBill('Offline');
+    await app.markPaid();
+    expect((await app.exportFiles(3))['payments.csv']).toContain('Offline');
+    expect(requests.filter((url) => !url.endsWith('favicon.ico'))).toEqual([]);
+  });
+});
+
+test('the default currency and the theme are remembered', async ({ app, page }) => {
+  await app.open();
+  await app.tap('tab-settings');
+  await app.chooseCurrency('open-currency', 'CHF');
+  await app.choose('open-theme', 'dark');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 21, 18)');
+  await app.restart();
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 21, 18)');
+  await expect(app.id('due-this-month')).toHaveText(/CHF\s0\.00/);
+  await app.tap('tab-settings');
+  await app.choose('open-theme', 'system');
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(251, 250, 246)');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(15, 21, 18)');
+});

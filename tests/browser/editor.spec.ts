@@ -1,0 +1,118 @@
+import { expectFailedWrite } from './support/failingWrite';
+import { expect, NOON, test } from './support/test';
+
+test.beforeEach(({ app }) => app.openAt(NOON));
+
+test('bad input gets a message at its field, and nothing typed is lost', async ({ app }) => {
+  await app.tap('add-bill');
+  await app.fillBill({ name: '   ', amount: '0', due: '', repeat: 'custom', notes: 'n'.repeat(501) });
+  await app.id('repeat-every').fill('366');
+  await app.tap('bill-save');
+  const errors = app.page.getByRole('alert');
+  await expect(errors).toHaveText([
+    'Enter a name.',
+    'The amount must be more than zero.',
+    'Enter a real date between 1970 and 2199.',
+    'Enter a whole number from 1 to 365.',
+    'Use at most 500 characters.',
+  ]);
+  await expect(app.id('bill-name')).toBeFocused();
+  await expect(app.id('bill-notes')).toHaveValue('n'.repeat(501));
+
+  await app.fillBill({ name: 'x'.repeat(61), amount: '10000000.01', due: '2027-03-12', notes: '' });
+  await app.id('repeat-every').fill('10');
+  await expect(errors).toHaveText(['Use at most 60 characters.', 'This cannot be more than 10,000,000.']);
+
+  await app.fillBill({ name: `<b>'); DROP TABLE bills;--`, amount: '12.50', currency: 'JPY' });
+  await expect(errors).toHaveText(['This currency has no decimals.']);
+  await app.fillBill({ amount: '1250' });
+  await app.id('repeat-unit').selectOption('day');
+  await expect(app.id('next-dates')).toHaveText('Next dates: Mar 12 · Mar 22 · Apr 1');
+  await app.saveBill();
+  await expect(app.id('row-upcoming').first()).toContainText(`<b>'); DROP TABLE bills;--`);
+});
+
+test('a failed save leaves the form as typed, and can be tried again', async ({ app }) => {
+  await app.tap('add-bill');
+  await app.fillBill({ name: 'Rent', amount: '1200' });
+  await expectFailedWrite(app, () => app.tap('bill-save'));
+  await expect(app.id('bill-name')).toHaveValue('Rent');
+  await app.saveBill();
+  await expect(app.id('row-upcoming')).toHaveCount(1);
+});
+
+test('leaving asks first, but only with unsaved changes', async ({ app }) => {
+  await app.tap('add-bill');
+  await app.tap('cancel');
+  await app.tap('add-bill');
+  await app.fillBill({ name: 'Rent' });
+  await app.tap('cancel');
+  await app.tap('dialog-cancel');
+  await expect(app.id('bill-name')).toHaveValue('Rent');
+  await app.tap('cancel');
+  await app.tap('dialog-confirm');
+  await expect(app.page.getByText('No bills yet')).toBeVisible();
+});
+
+test('a bill with several dates past can start today', async ({ app }) => {
+  await app.addBill({ name: 'Rent', amount: '500', due: '2026-01-20' }, 'today');
+  await expect(app.id('row-upcoming')).toHaveText([/Mar 20/]);
+  await expect(app.id('row-overdue')).toHaveCount(0);
+});
+
+test('a bill due far ahead says when, and is found under All bills', async ({ app }) => {
+  await app.addBill({ name: 'Électricité', amount: '500', due: '2027-09-01', repeat: 'year' });
+  await expect(app.id('toast')).toContainText('Sep 1, 2027');
+  await app.tap('open-all-bills');
+  await app.id('bills-search').fill('ELECTRI');
+  await expect(app.id('bill-row')).toHaveText([/Électricité.*Yearly · Due Sep 1/]);
+});
+
+test('an edit never rewrites the past', async ({ app }) => {
+  await app.jumpTo('2027-02-20T12:00:00Z');
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-01-05' }, 'track');
+  await app.openBill('Rent');
+  for (const on of ['2027-01-05', '2027-02-05']) await app.markPaid({ on });
+  await app.tap('edit-bill');
+  await expect(app.id('bill-due-date')).toHaveAccessibleName('Next due date');
+  await app.fillBill({ amount: '550', due: '2027-02-19' });
+  await app.tap('bill-save');
+  await expect(app.page.getByText('Choose Feb 20, 2027 or later.')).toBeVisible();
+  await app.fillBill({ due: '2027-03-10', currency: 'EUR' });
+  await app.saveBill();
+  await expect(app.id('next-due-date')).toHaveText('Mar 10, 2027');
+  await expect(app.id('bill-payment-row')).toHaveText([/\$500\.00/, /\$500\.00/]);
+
+  await app.id('bill-payment-row').first().click();
+  await app.tap('payment-delete');
+  await app.goHome();
+  await expect(app.id('row-overdue')).toHaveText([/\$500\.00.*Feb 5/]);
+  await expect(app.id('row-upcoming')).toHaveText([/€550\.00.*Mar 10/]);
+});
+
+test('dates inside a pause are never owed', async ({ app }) => {
+  await app.addBill({ name: 'Gym', amount: '39', due: '2027-03-20' });
+  await app.openBill('Gym');
+  await expectFailedWrite(app, () => app.tap('toggle-pause'));
+  await app.tap('toggle-pause');
+  await expect(app.id('next-due-date')).toHaveText('—');
+  await app.jumpTo('2027-06-01T12:00:00Z');
+  await app.tap('toggle-pause');
+  await expect(app.id('next-due-date')).toHaveText('Jun 20, 2027');
+});
+
+test('Delete says how many payments go with the bill', async ({ app }) => {
+  await app.addBill({ name: 'Gym', amount: '39' });
+  await app.openBill('Gym');
+  await app.markPaid();
+  await app.markPaid();
+  await app.tap('edit-bill');
+  await app.tap('bill-delete');
+  await expect(app.id('dialog')).toContainText('Its 2 payments');
+  await expectFailedWrite(app, () => app.tap('dialog-confirm'));
+  await app.tap('bill-delete');
+  await app.tap('dialog-confirm');
+  await expect(app.id('bills-search')).toBeVisible();
+  await app.tap('tab-history');
+  await expect(app.page.getByText('No payments yet')).toBeVisible();
+});

@@ -1,0 +1,118 @@
+import { household } from '../support/household';
+import { shownNotifications } from './support/spies';
+import { expect, NOON, test, TODAY } from './support/test';
+
+const RENT = { name: 'Rent', amount: '1200', due: '2027-03-15', offsets: [1, 3] };
+
+test('acceptance 11: with notifications denied the banner shows, and a bill still saves', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions([]);
+  await app.openAt(NOON);
+  await expect(app.id('reminders-off')).toContainText('Reminders are off');
+  await app.addBill(RENT);
+  await expect(app.id('row-upcoming')).toHaveCount(1);
+  await app.tap('open-reminders');
+  await expect(app.id('silent-bill')).toHaveText([/Rent.*Notifications are not allowed/]);
+
+  await context.grantPermissions(['notifications']);
+  await app.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+  await expect(app.id('reminder-row')).toHaveCount(2);
+  await expect(app.id('reminders-off')).toBeHidden();
+});
+
+test.describe('with notifications allowed', () => {
+  test.use({ permissions: ['notifications'] });
+  test.beforeEach(({ app }) => app.openAt(NOON));
+
+  test('acceptance 2: two reminders are pending, at 09:00 on day 2 and day 4', async ({ app }) => {
+    await app.addBill(RENT);
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveText([
+      /Rent.*Mar 12 · 9:00\sAM.*3 days before/,
+      /Rent.*Mar 14 · 9:00\sAM.*1 day before/,
+    ]);
+    await expect(app.page.getByText('Only the phone app reminds you when it is closed')).toBeVisible();
+  });
+
+  test('a reminder shows once, opens its bill, and is cleared by paying', async ({ app, page }) => {
+    await app.addBill(RENT);
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveCount(2);
+    await app.tap('tab-settings');
+    await app.jumpTo('2027-03-12T08:59:30Z');
+    await app.jumpTo('2027-03-12T09:05:00Z');
+    await expect.poll(() => shownNotifications(page)).toEqual(['Rent due in 3 days | $1,200.00 · Mar 15']);
+    await page.evaluate('notifications[0].onclick()');
+    await expect(app.id('date-to-pay')).toContainText('Mar 15');
+    await app.markPaid();
+    await expect.poll(() => shownNotifications(page)).toEqual([]);
+  });
+
+  test('the settings change what is pending, and what new bills start with', async ({ app, page }) => {
+    await app.tap('tab-settings');
+    await app.id('default-offset-7').uncheck();
+    await app.id('default-offset-3').uncheck();
+    await app.tap('hide-amounts');
+    await app.tap('open-reminder-time');
+    await app.id('reminder-time').fill('18:30');
+    await app.tap('reminder-time-save');
+    await app.goHome();
+    await app.addBill({ ...RENT, offsets: undefined });
+    await app.restart();
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveText([/Mar 14 · 6:30\sPM/]);
+    await app.jumpTo('2027-03-14T18:29:30Z');
+    await expect.poll(() => shownNotifications(page)).toEqual(['Rent due in 1 day | Mar 15']);
+  });
+
+  test('Further ahead schedules a year, and each silent bill says why', async ({ app, page }) => {
+    await app.addBill({ ...RENT, offsets: [1] });
+    await app.addBill({ name: 'Cash', amount: '5', offsets: [] });
+    await app.addBill({ name: 'Gym', amount: '5' });
+    await app.openBill('Gym');
+    await app.tap('toggle-pause');
+    await app.goHome();
+    await app.tap('open-reminders');
+    await expect(app.id('silent-bill')).toHaveText([/Cash.*No reminders chosen/, /Gym.*paused/]);
+    await app.tap('further-ahead');
+    await expect(app.id('reminder-row')).toHaveCount(12);
+    await app.tap('send-test-reminder');
+    await expect.poll(() => shownNotifications(page)).toEqual([expect.stringContaining('Test reminder')]);
+  });
+
+  test('past the limit, the screen says up to which date reminders are set', async ({ app }) => {
+    await app.importBackup(household({ bills: 200, payments: 0, today: TODAY }));
+    await app.tap('open-reminders');
+    await expect(app.id('reminders-limit')).toContainText(/Reminders are set up to (Mar|Apr) \d+, 2027/);
+  });
+
+  test('the editor shows when reminders will come, which are past, and which need Further ahead', async ({
+    app,
+  }) => {
+    await app.tap('add-bill');
+    await app.fillBill({ due: '2027-03-15', repeat: 'week' });
+    await expect(app.id('reminder-preview')).toHaveText([
+      /1 week before.*Already past.*Further ahead/,
+      /3 days before.*Mar 12/,
+      /1 day before.*Mar 14/,
+    ]);
+  });
+
+  test('deleting an early payment brings back its date, its reminders and the dash', async ({ app }) => {
+    await app.jumpTo('2027-04-01T12:00:00Z');
+    await app.addBill({ name: 'Rent', amount: '500', due: '2027-04-10' });
+    await app.tap('pay-urgent');
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveText([/May 3/, /May 7/, /May 9/]);
+    await app.tap('tab-history');
+    await app.tap('payment-row');
+    await app.tap('payment-delete');
+    await expect(app.id('history-on-time')).toHaveText('—');
+    await app.tap('tab-dashboard');
+    await expect(app.id('reminder-row')).toHaveText([/Apr 3/, /Apr 7/, /Apr 9/]);
+    await app.openBill('Rent');
+    await expect(app.id('next-due-date')).toHaveText('Apr 10, 2027');
+  });
+});
