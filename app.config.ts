@@ -7,6 +7,26 @@ const APP_ID = 'app.billreminder.splitter';
 const GREEN = '#006B4F';
 const CATALOGUES = join(__dirname, 'src/i18n/locales');
 
+/** ShortcutBadger, inside expo-notifications, asks for these. The app sets no count on its icon. */
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const languages = readdirSync(CATALOGUES).map((file) => basename(file, '.json'));
 
 const appNameIn = (language: string): string =>
@@ -43,8 +63,10 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
       // These come with the push and install-referrer libraries inside expo-notifications, which the app never calls.
       'android.permission.ACCESS_NETWORK_STATE',
+      'android.permission.WAKE_LOCK',
       'com.google.android.c2dm.permission.RECEIVE',
       'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
@@ -52,7 +74,7 @@ const config: ExpoConfig = {
     './plugins/withoutNetwork',
     './plugins/withoutCloudBackup',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
-    ['expo-localization', { supportedLocales: languages }],
+    ['expo-localization', { supportedLocales: languages, supportsRTL: true }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GREEN }],
     '@react-native-community/datetimepicker',
   ],

@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { LANGUAGE_TAGS } from '@/i18n/languages';
+import { appNameIn } from './support/appName';
+import { generateProject } from './support/prebuild';
+
+const APP = 'BillReminder';
+
+const project = generateProject('ios');
+const info = () => project.read(`${APP}/Info.plist`);
+
+test('the app has no entitlement, so none for push', () => {
+  expect(project.read(`${APP}/${APP}.entitlements`)).not.toContain('<key>');
+});
+
+test('the app asks for no background mode, no protected resource and no file sharing', () => {
+  expect(info()).not.toMatch(/UIBackgroundModes|UsageDescription|UIFileSharingEnabled/);
+});
+
+test("expo-sqlite's folder is kept out of iCloud before the app's code starts", () => {
+  const library = readFileSync('node_modules/expo-sqlite/ios/SQLiteModule.swift', 'utf8');
+  const [, folder] =
+    /"defaultDatabaseDirectory".*?#else\s+return [^\n]*documentDirectory\?\.appendingPathComponent\("(\w+)"\)/s.exec(
+      library,
+    )!;
+  const [launch] = /didFinishLaunchingWithOptions.*?startReactNative/s.exec(
+    project.read(`${APP}/AppDelegate.swift`),
+  )!;
+  const steps = [
+    'for: .documentDirectory',
+    `appendingPathComponent("${folder}"`,
+    'isExcludedFromBackup = true',
+    'createDirectory(at: databaseFolder',
+    'databaseFolder.setResourceValues',
+  ];
+  const places = steps.map((step) => launch.indexOf(step));
+  expect(places).not.toContain(-1);
+  expect(places).toEqual([...places].sort((a, b) => a - b));
+});
+
+describe('languages', () => {
+  test('the ten are offered in system settings', () => {
+    const [list] = /<key>CFBundleLocalizations<\/key>.*?<\/array>/s.exec(info())!;
+    const declared = list.match(/(?<=<string>)[^<]+/g);
+    expect(declared).toHaveLength(10);
+    expect(new Set(declared)).toEqual(new Set(LANGUAGE_TAGS));
+  });
+
+  test.each(LANGUAGE_TAGS)('%s names the app, in a file that the project includes', (language) => {
+    const file = `${language}.lproj/InfoPlist.strings`;
+    expect(project.read(`${APP}/Supporting/${file}`)).toMatch(
+      new RegExp(`CFBundleDisplayName"? = "${appNameIn(language)}";`),
+    );
+    expect(project.read(`${APP}.xcodeproj/project.pbxproj`)).toContain(file);
+  });
+
+  test('right to left is allowed and not forced', () => {
+    expect(info()).toMatch(/<key>ExpoLocalization_supportsRTL<\/key>\s*<true\/>/);
+    expect(info()).not.toContain('forcesRTL');
+  });
+});
