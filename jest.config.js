@@ -15,8 +15,9 @@ function phone(platform) {
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     testMatch: ['<rootDir>/tests/phones/*.test.ts'],
     resolver: 'react-native-worklets/jest/resolver',
-    // The phone bundles go through React Compiler too.
+    // As in Metro, the app's own code goes through React Compiler and the libraries do not.
     transform: {
+      [`/node_modules/.*${SCRIPTS}`]: [transformer, { caller: { ...caller, isNodeModule: true } }],
       ...transform,
       [SCRIPTS]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
