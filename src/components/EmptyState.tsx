@@ -37,7 +37,7 @@ const useStyles = themedStyles((colors) => ({
   box: {
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingVertical: 48,
+    paddingVertical: SPACE.xxl,
     width: '100%',
     maxWidth: 340,
     alignSelf: 'center',

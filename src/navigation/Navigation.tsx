@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { firstScreenShown } from '@/components/firstScreen';
 import { useTheme } from '@/design/theme';
 import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
 import { followReminders } from '@/features/reminders/appReminders';
@@ -7,9 +8,11 @@ import type { OpenBill } from '@/features/reminders/responses';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
+import { useStore } from '@/platform/store';
 import type { Routes } from './routes';
 import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
+import { warmUp } from './warmUp';
 
 const navigation = createNavigationContainerRef<Routes>();
 
@@ -27,12 +30,13 @@ const openBill: OpenBill = (billId, dueDate) =>
 export function Navigation(): ReactElement {
   const { colors, isDark } = useTheme();
   const { isRtl } = useLocale();
-  const [isShown, setShown] = useState(false);
+  const isShown = useStore(firstScreenShown);
 
   useEffect(() => {
     if (!isShown) return undefined;
     clearOldTransfers();
-    return followReminders(openBill);
+    const stops = [followReminders(openBill), warmUp()];
+    return () => stops.forEach((stop) => stop());
   }, [isShown]);
 
   return (
@@ -41,7 +45,7 @@ export function Navigation(): ReactElement {
       direction={isRtl ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
-      onReady={() => afterPaint(() => setShown(true))}
+      onReady={() => afterPaint(() => firstScreenShown.set(true))}
     >
       <Stack>
         <Screen name="Tabs" component={Tabs} />

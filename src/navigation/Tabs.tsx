@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { TabRoutes } from './routes';
 import { ChartsStack, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
@@ -12,7 +11,7 @@ const OPTIONS = { headerShown: false, freezeOnBlur: true };
 export const Tabs = (): ReactElement => (
   <Navigator
     screenOptions={OPTIONS}
-    screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+
     tabBar={(props) => <TabBar {...props} />}
   >
     <Screen name="DashboardTab" component={DashboardStack} />

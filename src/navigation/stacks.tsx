@@ -14,10 +14,11 @@ import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import type { Routes } from './routes';
+import { Scene, SCENE_OPTIONS } from './Scene';
 
 export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
-const OPTIONS = { headerShown: false, freezeOnBlur: true };
+const OPTIONS = { headerShown: false, ...SCENE_OPTIONS };
 
 /** An error in a screen stays in that screen. */
 export function Stack({ children }: { children: ReactNode }): ReactElement {
@@ -25,9 +26,11 @@ export function Stack({ children }: { children: ReactNode }): ReactElement {
     <Navigator
       screenOptions={OPTIONS}
       screenLayout={({ navigation, children: screen }) => (
-        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-          {screen}
-        </ErrorBoundary>
+        <Scene>
+          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {screen}
+          </ErrorBoundary>
+        </Scene>
       )}
     >
       {children}

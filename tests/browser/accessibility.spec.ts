@@ -27,7 +27,7 @@ for (const [colorScheme, locale, width] of [
           faults.push(`${screen}: ${id} ${nodes[0].html.slice(0, 160)}`);
         }
         const small = await page
-          .locator('button, [role=radio], [role=checkbox], [role=tab], [role=switch]')
+          .locator('button, [role=radio], [role=checkbox], [role=tab]')
           .filter({ visible: true })
           .evaluateAll(
             (nodes: HTMLElement[], min) =>

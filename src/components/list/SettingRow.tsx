@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View, type ViewProps } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
@@ -82,9 +82,16 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <Words {...words} />
-      {/* react-native-web's switch slides out of its track when the page is right to left. */}
-      <View style={styles.switch} {...{ dir: 'ltr' }}>
+      {/* A thumb may press the words too. For a screen reader and a keyboard, the switch is the one control. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={[layout.fill, layout.row, styles.words]}
+      >
+        <Words {...words} />
+      </Pressable>
+      <View {...(BROWSER_FRAME as ViewProps)}>
         <Switch
           aria-label={words.title}
           value={value}
@@ -92,13 +99,15 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
           testID={testID}
           trackColor={{ false: colors.outline, true: colors.bar }}
           thumbColor={colors.onBar}
-          {...{ activeThumbColor: colors.onBar }}
-          hitSlop={SPACE.sm}
+          {...(Platform.OS === 'web' && { activeThumbColor: colors.onBar, style: styles.browserSwitch })}
         />
       </View>
     </View>
   );
 }
+
+// react-native-web's switch slides out of its track when the page is right to left.
+const BROWSER_FRAME = Platform.OS === 'web' ? { dir: 'ltr' } : undefined;
 
 const styles = StyleSheet.create({
   row: {
@@ -109,5 +118,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },
-  switch: { justifyContent: 'center', minHeight: 44 },
+  words: { minHeight: 44 },
+  browserSwitch: { height: 24 },
 });

@@ -49,7 +49,8 @@ function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }):
 
 // The library only moves a hidden toast off the screen, where a screen reader could still press Undo.
 const CONFIG: ToastConfig = {
-  plain: ({ isVisible, text1, props }) =>
+  // Its default type, so that none of the library's own toasts is ever drawn.
+  success: ({ isVisible, text1, props }) =>
     isVisible && <ToastCard text={text1} {...(props as ToastOptions)} />,
 };
 

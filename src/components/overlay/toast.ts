@@ -16,7 +16,6 @@ export function showToast(text: string, options: ToastOptions = {}): void {
   // An error leaves its sheet open, with its buttons where a toast would be.
   const position = options.isError && currentSheet.get() ? 'top' : 'bottom';
   Toast.show({
-    type: 'plain',
     position,
     text1: text,
     props: options,

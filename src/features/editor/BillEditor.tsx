@@ -6,6 +6,7 @@ import { View, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { FormText } from '@/components/form/FormText';
+import { Later } from '@/components/Later';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { Body, Screen } from '@/components/Screen';
 import { BarAction } from '@/components/TopBar';
@@ -92,17 +93,19 @@ export function BillEditor({ bill }: { bill: Bill | null }): ReactElement {
             <CurrencyField value={currency.value} onChange={changeCurrency} testID="bill-currency" />
           </View>
           <DateFields control={control} bill={bill} />
-          <CategoryGrid control={control} />
-          <FormText control={control} name="notes" label={t('field.notes')} multiline testID="bill-notes" />
-          {bill && (
-            <Button
-              title={t('editor.delete')}
-              kind="danger"
-              onPress={() => run(async () => setFinished(await deleteBill(bill)))}
-              busy={isBusy || isFinished}
-              testID="bill-delete"
-            />
-          )}
+          <Later>
+            <CategoryGrid control={control} />
+            <FormText control={control} name="notes" label={t('field.notes')} multiline testID="bill-notes" />
+            {bill && (
+              <Button
+                title={t('editor.delete')}
+                kind="danger"
+                onPress={() => run(async () => setFinished(await deleteBill(bill)))}
+                busy={isBusy || isFinished}
+                testID="bill-delete"
+              />
+            )}
+          </Later>
         </View>
       </Body>
     </Screen>

@@ -51,5 +51,5 @@ export function SummaryCard({ summary, onPress }: { summary: Summary; onPress: (
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.sm, paddingEnd: SPACE.xs },
-  totals: { alignItems: 'flex-end', maxWidth: '100%' },
+  totals: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
 });

@@ -49,7 +49,6 @@ function Header(): ReactElement {
       {!remindsWhenClosed && <Notice icon="info-outline" text={t('reminders.browserNote')} />}
       <Card flush>
         <SwitchRow
-          icon="date-range"
           title={t('reminders.furtherAhead')}
           caption={t('reminders.furtherAheadText')}
           value={useSetting('furtherAhead')}

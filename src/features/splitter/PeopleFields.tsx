@@ -35,7 +35,7 @@ export function PeopleFields({ control, method, errors }: PeopleFieldsProps): Re
                 control={control}
                 name={`people.${index}.name`}
                 label={name}
-                placeholder={t('field.name')}
+                placeholder={t('split.personName')}
                 error={errors[`people.${index}.name`]}
                 autoCapitalize="words"
                 testID="split-person-name"

@@ -25,6 +25,7 @@ export function findMisfits(keyPrefixes: string[]): string[] {
     range.selectNodeContents(node);
     const { left, right } = range.getBoundingClientRect();
     for (let box: Element | null = owner; box; box = box.parentElement) {
+      if (getComputedStyle(box).display === 'contents') continue;
       const bounds = box.getBoundingClientRect();
       // A space at the end of a wrapped line may hang over the edge of its own box.
       const slack =
