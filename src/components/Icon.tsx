@@ -1,18 +1,21 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { GLYPHS } from '@/design/glyphs';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof GLYPHS;
+
+const MaterialIcons = createIconSet(GLYPHS, 'material', font);
 
 const POINTS_ALONG_THE_LINE = new Set<IconName>([
   'arrow-back',
   'chevron-left',
   'chevron-right',
   'list',
-  'skip-next',
   'send',
 ]);
 

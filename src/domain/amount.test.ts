@@ -17,6 +17,10 @@ it.each([
   ['￥１，２００', 'ja-JP', 'JPY', 1200],
   ['1200円', 'ja-JP', 'JPY', 1200],
   ['1 200 руб.', 'ru-RU', 'RUB', 120_000],
+  ['$12', 'en-US', 'CAD', 1200],
+  ['$12', 'en-US', 'SGD', 1200],
+  ['$12', 'en-US', 'MXN', 1200],
+  ['12 ₽', 'en-US', 'RUB', 1200],
   ['0.07', 'en-US', 'USD', 7],
   ['1500,50', 'hu-HU', 'HUF', 150_050],
 ])('reads %j in %s as %s', (text, locale, currency, value) =>

@@ -23,16 +23,23 @@ const EVERYDAY_SIGNS: Record<string, string[]> = {
   JPY: ['円'],
   CNY: ['元', 'RMB'],
   INR: ['Rs.', 'Rs', 'रु.', 'रु'],
-  RUB: ['руб.', 'руб', 'р.', 'р'],
+  RUB: ['₽', 'руб.', 'руб', 'р.', 'р'],
 };
 
 const signsOf = memoize((locale: string) =>
   memoize((currency: string): string[] => {
-    const signIn = (tag: string, currencyDisplay: 'symbol' | 'narrowSymbol'): string =>
-      toPlainDigits(new Intl.NumberFormat(tag, { style: 'currency', currency, currencyDisplay }).format(1))
+    const signIn = (tag: string): string =>
+      toPlainDigits(new Intl.NumberFormat(tag, { style: 'currency', currency }).format(1))
         .replace(/\d([\d.,٫]*\d)?/, '')
         .trim();
-    const signs = [currency, signIn(locale, 'symbol'), signIn('en', 'symbol'), signIn('en', 'narrowSymbol')];
+    // Hermes has no narrow signs, but most codes start with the region that writes them that way: $ in en-CA.
+    const signs = [
+      currency,
+      signIn(locale),
+      signIn('en'),
+      signIn(`en-${currency.slice(0, 2)}`),
+      signIn('en').replace(/^[A-Z]+(?=[$£¥])/, ''),
+    ];
     return [...signs, ...(EVERYDAY_SIGNS[currency] ?? [])]
       .map((sign) => sign.toLowerCase())
       .sort((a, b) => b.length - a.length);

@@ -18,6 +18,8 @@ const ZONES = [
 it.each([
   ['2027-07-20T11:30:00Z', 'Pacific/Auckland', '2027-07-20', '23:30'],
   ['2027-07-21T06:30:00Z', 'America/Los_Angeles', '2027-07-20', '23:30'],
+  ['2027-07-20T19:00:00Z', 'GMT+05:30', '2027-07-21', '00:30'],
+  ['2027-07-20T01:00:00Z', 'GMT-03:00', '2027-07-19', '22:00'],
   ['2027-06-30T22:30:00Z', 'Europe/Vienna', '2027-07-01', '00:30'],
 ])('reads %s in %s', (instant, zone, day, time) =>
   expect(wallClockAt(Date.parse(instant), zone)).toEqual({ day, time }),

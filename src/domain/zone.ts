@@ -28,6 +28,9 @@ const clockIn = memoize(
 
 // Intl rather than Date, because Hermes' Date keeps the old zone until the process restarts.
 function offsetAt(instant: number, timeZone: string): number {
+  // Android names a zone this way when the network gives it only an offset, and Intl rejects the name.
+  const [, sign, fixed] = /^GMT([+-])(\d\d:\d\d)$/.exec(timeZone) ?? [];
+  if (fixed) return (sign === '-' ? -1 : 1) * minutesOf(fixed) * MINUTE_MS;
   const fields = clockIn(timeZone).format(instant).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;

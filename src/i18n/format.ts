@@ -82,10 +82,12 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
   const dayWithWeekday = days({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
   const month = days({ month: 'long', year: 'numeric' });
   const shortMonth = days({ month: 'short' });
-  const clock = dates({
-    timeStyle: 'short',
-    ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
-  });
+  const clock = dates(
+    uses24HourClock === null
+      ? { timeStyle: 'short' }
+      : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  );
+  const twoDigits = numbers({ minimumIntegerDigits: 2 });
   // Beside Arabic digits, a middle dot reads as a zero.
   const separator = isRtl ? '، ' : ' · ';
   const collator = lazy(() => new Intl.Collator(locale));
@@ -104,7 +106,11 @@ export function createFormat({ locale, isRtl, uses24HourClock }: FormatOptions):
     dayWithWeekday: (day) => capitalize(dayWithWeekday(day)),
     month: (value) => capitalize(month(firstDayOf(value))),
     shortMonth: (value) => shortMonth(firstDayOf(value)),
-    time: (time) => clock().format(minutesOf(time) * 60_000),
+    // Hermes cannot be asked for a 24-hour clock: iOS ignores it, and Android writes 00:30 as 24:30.
+    time: (time) =>
+      uses24HourClock
+        ? time.replace(/\d+/g, (part) => twoDigits().format(Number(part)))
+        : clock().format(minutesOf(time) * 60_000),
     // Hermes has no DisplayNames, so the name is taken from an amount that spells it out.
     currencyName: memoize((currency: string) => {
       const options = { style: 'currency', currency, currencyDisplay: 'name', ...fixed(0) } as const;

@@ -1,6 +1,6 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, BackHandler } from 'react-native';
+import { AccessibilityInfo, Appearance, BackHandler, type View } from 'react-native';
 
 export interface ShellLook {
   theme: 'system' | 'light' | 'dark';
@@ -27,6 +27,11 @@ export function onDismissKey(listener: () => void): () => void {
     return true;
   });
   return () => subscription.remove();
+}
+
+/** Takes a screen reader to something that has just opened. */
+export function focusForReading(view: View | null): void {
+  if (view) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
 }
 
 export const startAgain = (retry: () => void): void => retry();

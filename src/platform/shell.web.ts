@@ -19,5 +19,13 @@ export const onDismissKey: typeof Phone.onDismissKey = (listener) => {
   return () => document.removeEventListener('keyup', onKeyUp);
 };
 
+export const focusForReading: typeof Phone.focusForReading = (view) => {
+  // A quick hand may be typing in the sheet already.
+  if (!(view instanceof HTMLElement) || view.closest('[role=dialog]')?.contains(document.activeElement))
+    return;
+  Object.assign(view, { tabIndex: -1 }).style.outline = 'none';
+  view.focus({ preventScroll: true });
+};
+
 /** SQLite's worker cannot recover from a failed start, so the page reloads. */
 export const startAgain: typeof Phone.startAgain = () => window.location.reload();

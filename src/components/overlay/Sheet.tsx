@@ -1,12 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
-import { onDismissKey } from '@/platform/shell';
+import { focusForReading, onDismissKey } from '@/platform/shell';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
@@ -37,6 +37,8 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   const { top, bottom } = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);
 
+  const heading = useRef<View>(null);
+
   async function dismiss(): Promise<void> {
     if (!isLocked && (!hasChanges || (await confirmDiscard(t)))) closeSheet();
   }
@@ -45,9 +47,9 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
 
   const header = (
     <View style={styles.header}>
-      <Text role="heading" variant="section" style={layout.fill}>
-        {title}
-      </Text>
+      <View ref={heading} accessible role="heading" style={layout.fill}>
+        <Text variant="section">{title}</Text>
+      </View>
       <IconButton
         icon="close"
         label={t('common.close')}
@@ -59,7 +61,14 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   );
 
   return (
-    <View role="dialog" aria-modal aria-label={title} testID="sheet" style={layout.fill}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      testID="sheet"
+      style={layout.fill}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -85,6 +94,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         keyboardBehavior={isTall ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
         animationConfigs={ANIMATION}
+        onChange={(index) => index === 0 && focusForReading(heading.current)}
         onClose={closeSheet}
       >
         {children(header, bottom + SPACE.md)}

@@ -36,7 +36,7 @@ const KEPT_LOADED = [
   'react-native-gesture-handler',
   'react-native-svg',
   'react-native-toast-message',
-  '@expo/vector-icons/MaterialIcons',
+  '@expo/vector-icons/createIconSet',
   '@gorhom/bottom-sheet',
   '@shopify/flash-list',
   '@react-native-community/datetimepicker',
