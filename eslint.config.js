@@ -79,7 +79,7 @@ const CLOCK = [
 ].map((selector) => ({ selector, message: 'Take the time from platform/clock.' }));
 
 module.exports = defineConfig(
-  { ignores: ['dist', '**/.expo', '.scratch', 'android', 'ios', 'test-results'] },
+  { ignores: ['**/dist', '**/.expo', '**/.scratch', 'android', 'ios', 'test-results'] },
   expo,
   { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.strict] },
   // The compiler checks imports, and this plugin cannot follow platform twins.

@@ -1,11 +1,5 @@
-const { mkdirSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withAppDelegate,
-  withDangerousMod,
-} = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withAppDelegate } = require('expo/config-plugins');
+const withAndroidFile = require('./withAndroidFile');
 
 // From Android 12, `allowBackup` no longer covers every kind of backup, so the rules say it again.
 const EXTRACTION_RULES = `<?xml version="1.0" encoding="utf-8"?>
@@ -48,15 +42,10 @@ function withoutGoogleBackup(config) {
       '@xml/data_extraction_rules';
     return mod;
   });
-  return withDangerousMod(withRules, [
-    'android',
-    (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'data_extraction_rules.xml'), EXTRACTION_RULES);
-      return mod;
-    },
-  ]);
+  return withAndroidFile(withRules, {
+    path: 'app/src/main/res/xml/data_extraction_rules.xml',
+    text: EXTRACTION_RULES,
+  });
 }
 
 /** @type {import('expo/config-plugins').ConfigPlugin} */

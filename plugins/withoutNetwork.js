@@ -1,6 +1,5 @@
-const { mkdirSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
-const { withDangerousMod, withEntitlementsPlist } = require('expo/config-plugins');
+const { withEntitlementsPlist } = require('expo/config-plugins');
+const withAndroidFile = require('./withAndroidFile');
 
 // `blockedPermissions` would also take INTERNET from debug builds, which need it to reach Metro.
 const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
@@ -19,13 +18,8 @@ module.exports = function withoutNetwork(config) {
     delete mod.modResults['aps-environment'];
     return mod;
   });
-  return withDangerousMod(withoutPush, [
-    'android',
-    (mod) => {
-      const folder = join(mod.modRequest.platformProjectRoot, 'app/src/release');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(join(folder, 'AndroidManifest.xml'), RELEASE_MANIFEST);
-      return mod;
-    },
-  ]);
+  return withAndroidFile(withoutPush, {
+    path: 'app/src/release/AndroidManifest.xml',
+    text: RELEASE_MANIFEST,
+  });
 };

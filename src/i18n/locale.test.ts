@@ -1,8 +1,9 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { parseAmount, parsePercent } from '@/domain/amount';
 import { CURRENCIES, decimalsOf } from '@/domain/currency';
 import { addDays } from '@/domain/day';
+import { CATALOGUES } from './catalogues';
 import { LANGUAGE_TAGS, systemLanguage } from './languages';
 import { createLocale } from './locale';
 import { relativeDue } from './phrases';
@@ -19,6 +20,13 @@ it.each([
   [['nl', 'sv'], 'en'],
   [[], 'en'],
 ])('takes the system languages %j as %s', (tags, language) => expect(systemLanguage(tags)).toBe(language));
+
+it('evaluates only the catalogue in use, and English', () => {
+  const loads = LANGUAGE_TAGS.map((tag) => ({ tag, spy: vi.spyOn(CATALOGUES, tag) }));
+  localeOf('ja');
+  expect(loads.filter(({ spy }) => spy.mock.calls.length > 0).map(({ tag }) => tag)).toEqual(['en', 'ja']);
+  vi.restoreAllMocks();
+});
 
 describe('formats', () => {
   it("follow the phone's region", () => {

@@ -1,3 +1,5 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- an import that is never used is never evaluated */
+
 /** The libraries that take longest to evaluate, and that the first screen does without. */
 const LIBRARIES: (() => unknown)[] = [
   () => require('react-hook-form'),
