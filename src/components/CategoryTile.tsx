@@ -5,7 +5,7 @@ import { useTheme } from '@/design/theme';
 import { categoryOf } from '@/domain/categories';
 import { Icon } from './Icon';
 
-export const TILE_SIZE = 44;
+const TILE_SIZE = 44;
 
 export function CategoryTile({ categoryId }: { categoryId: number }): ReactElement {
   const { colors, isDark } = useTheme();

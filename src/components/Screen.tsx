@@ -9,8 +9,8 @@ import { TopBar, type TopBarProps } from './TopBar';
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    // Android too: it draws edge to edge, and no longer makes room for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // Android draws edge to edge, and no longer makes room for the keyboard. On iOS, Body does.
+    <KeyboardAvoidingView behavior={Platform.OS === 'android' ? 'padding' : undefined} style={styles.screen}>
       <TopBar {...bar} />
       {children}
     </KeyboardAvoidingView>
@@ -30,24 +30,28 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const styles = useStyles();
   const { isCramped } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const isPinned = Boolean(footer) && !isCramped;
+  const scroller = (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets={!isPinned}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      {...props}
+    >
+      <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
+        {children}
+        {footer && !isPinned && <View style={styles.content}>{footer}</View>}
+      </View>
+    </ScrollView>
+  );
+  if (!isPinned) return scroller;
   return (
-    <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        {...props}
-      >
-        <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
-          {children}
-          {footer && isCramped && <View style={styles.content}>{footer}</View>}
-        </View>
-      </ScrollView>
-      {footer && !isCramped && (
-        <View style={styles.footer}>
-          <View style={layout.column}>{footer}</View>
-        </View>
-      )}
-    </>
+    <KeyboardAvoidingView behavior={Platform.OS === 'ios' ? 'padding' : undefined} style={layout.fill}>
+      {scroller}
+      <View style={styles.footer}>
+        <View style={layout.column}>{footer}</View>
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -2,7 +2,7 @@ const channelsOf = (hex: string): number[] =>
   [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
 
 /** `share` of `top` over `base`, both as #RRGGBB. */
-export function blend(top: string, base: string, share: number): string {
+function blend(top: string, base: string, share: number): string {
   const under = channelsOf(base);
   const mixed = channelsOf(top).map((channel, index) =>
     Math.round(channel * share + (under[index] ?? 0) * (1 - share)),

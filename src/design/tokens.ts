@@ -19,7 +19,6 @@ export const LIGHT = {
   toast: '#26302A',
   onToast: '#F1F5F1',
   toastAction: '#73DDA9',
-  pressed: '#1B1C1A14',
   scrim: '#00000073',
 };
 
@@ -47,7 +46,6 @@ export const DARK: Colors = {
   toast: '#E2E8E2',
   onToast: '#1B1C1A',
   toastAction: '#006C4C',
-  pressed: '#E2E8E21F',
   scrim: '#000000A6',
 };
 

@@ -14,7 +14,7 @@ export type Reading = { value: number; problem?: undefined } | { value?: undefin
 const ARABIC_DECIMAL = '٫';
 const ARABIC_GROUP = '٬';
 
-export const decimalMarkOf = memoize((locale: string): string =>
+const decimalMarkOf = memoize((locale: string): string =>
   toPlainDigits(new Intl.NumberFormat(locale).format(1.5)).replace(/\d/g, ''),
 );
 

@@ -19,7 +19,7 @@ export interface Payment {
 export const PAYMENT_STATUSES = ['onTime', 'late', 'skipped'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 
-export const isOnTime = (dueDate: Day, paidDate: Day): boolean => paidDate <= dueDate;
+const isOnTime = (dueDate: Day, paidDate: Day): boolean => paidDate <= dueDate;
 
 /** The fields of a payment that follow from when it was paid. A null `paidDate` is a skip. */
 export function outcomeOf(

@@ -118,7 +118,7 @@ export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
 
 const UPCOMING_DAYS = 30;
 
-export const lastUpcomingDay = (today: Day): Day => addDays(today, UPCOMING_DAYS);
+const lastUpcomingDay = (today: Day): Day => addDays(today, UPCOMING_DAYS);
 
 export const upcomingDates = (schedule: Schedule, today: Day): Occurrence[] =>
   openDates(schedule, { from: today, to: lastUpcomingDay(today) });

@@ -10,7 +10,7 @@ export const MAX_PERSON_NAME_LENGTH = 30;
 export const TIP_PRESETS = [0, 10, 12, 15, 18, 20, 25] as const;
 
 /** Percentages are whole basis points, hundredths of a percent. */
-export const HUNDRED_PERCENT = 10_000;
+const HUNDRED_PERCENT = 10_000;
 
 export interface SplitPerson {
   name: string;

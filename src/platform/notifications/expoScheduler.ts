@@ -9,7 +9,7 @@ import type {
   ReminderText,
 } from './ReminderScheduler';
 
-export const CHANNEL_ID = 'due-dates';
+const CHANNEL_ID = 'due-dates';
 const CATEGORY_ID = 'dueDate';
 const TEST_ID = 'test';
 
