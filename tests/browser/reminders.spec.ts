@@ -50,6 +50,18 @@ test.describe('with notifications allowed', () => {
     await expect.poll(() => shownNotifications(page)).toEqual([]);
   });
 
+  test('a reminder slept through on an earlier day is not shown with its old words', async ({
+    app,
+    page,
+  }) => {
+    await app.addBill(RENT);
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveCount(2);
+    await app.jumpTo('2027-03-14T10:00:00Z');
+    await expect(app.id('reminder-row')).toHaveText([/Apr 12/, /Apr 14/]);
+    expect(await shownNotifications(page)).toEqual(['Rent due in 1 day | $1,200.00 · Mar 15']);
+  });
+
   test('the settings change what is pending, and what new bills start with', async ({ app, page }) => {
     await app.tap('tab-settings');
     await app.id('default-offset-7').uncheck();

@@ -5,7 +5,7 @@ import { CategoryTile } from '@/components/CategoryTile';
 import { Field } from '@/components/form/Field';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
-import { themedStyles } from '@/design/theme';
+import { themedStyles, useTheme } from '@/design/theme';
 import { CATEGORIES } from '@/domain/categories';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
@@ -15,6 +15,7 @@ export function CategoryGrid({ control }: { control: Control<BillForm, unknown, 
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
+  const isWide = useTheme().contentWidth >= 600;
   const { value, onChange } = useController({ control, name: 'categoryId' }).field;
   return (
     <Field
@@ -29,7 +30,7 @@ export function CategoryGrid({ control }: { control: Control<BillForm, unknown, 
             label={categoryName(locale, id)}
             onPress={() => onChange(id)}
             testID={`category-${key}`}
-            style={[layout.centered, styles.cell]}
+            style={[layout.centered, isWide ? styles.oneOfTen : styles.oneOfFive]}
           >
             <View style={[styles.ring, id === value && styles.chosen]}>
               <CategoryTile categoryId={id} />
@@ -43,7 +44,8 @@ export function CategoryGrid({ control }: { control: Control<BillForm, unknown, 
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { width: '20%' },
+  oneOfFive: { width: '20%' },
+  oneOfTen: { width: '10%' },
   ring: { padding: 3, borderWidth: 2, borderRadius: 19, borderColor: 'transparent' },
   chosen: { borderColor: colors.brand },
 }));

@@ -51,7 +51,7 @@ describe('the in-memory scheduler', () => {
   it('shows a reminder when its time comes, and takes it down when the date is settled', async () => {
     const { scheduler, clock, repository, sync, onScreen } = await syncRentDueInFiveDays('granted');
     clock.now = Date.parse('2027-05-03T09:00Z');
-    scheduler.deliverDue();
+    scheduler.deliverDue('2027-05-03');
     expect([...onScreen]).toEqual(['Rent due in 3 days']);
     expect(await scheduler.listPending()).toMatchObject([{ offsetDays: 1 }]);
 

@@ -1,4 +1,5 @@
-import { reminderId } from '@/domain/reminder';
+import type { Day } from '@/domain/day';
+import { reminderDay, reminderId } from '@/domain/reminder';
 import type {
   PendingReminder,
   PermissionStatus,
@@ -17,8 +18,8 @@ export interface Surroundings {
 }
 
 export interface MemoryScheduler extends ReminderScheduler {
-  /** Shows every pending reminder whose time has come. */
-  deliverDue: () => void;
+  /** Shows today's reminders whose time has come. Those slept through on earlier days would no longer be true. */
+  deliverDue: (today: Day) => void;
 }
 
 export function createMemoryScheduler(surroundings: Surroundings, limit = 450): MemoryScheduler {
@@ -71,8 +72,10 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
       events = listeners;
       return () => (events = undefined);
     },
-    deliverDue() {
-      for (const reminder of [...pending.values()]) if (reminder.fireAt <= surroundings.now()) show(reminder);
+    deliverDue(today) {
+      for (const reminder of [...pending.values()]) {
+        if (reminder.fireAt <= surroundings.now() && reminderDay(reminder) === today) show(reminder);
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import { now } from '../clock';
+import { now, today } from '../clock';
 import { createMemoryScheduler } from './memoryScheduler';
 import type { PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 
@@ -30,7 +30,7 @@ export const scheduler: ReminderScheduler = {
     // Reminders fall on whole minutes, and one long timer would stall while the computer sleeps.
     const tick = (): void => {
       timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
-      inMemory.deliverDue();
+      inMemory.deliverDue(today());
     };
     const stopListening = inMemory.listen(events);
     tick();
