@@ -5,6 +5,7 @@ import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { firstScreenShown } from '@/components/firstScreen';
 import { DialogHost } from '@/components/overlay/DialogHost';
 import { SheetHost } from '@/components/overlay/SheetHost';
 import { ToastHost } from '@/components/overlay/ToastHost';
@@ -25,6 +26,7 @@ function Shell(): ReactElement {
   const { colors, isDark } = useTheme();
   const theme = useSetting('theme');
   const state = useStore(startUpStore);
+  const isShown = useStore(firstScreenShown);
   const direction = isRtl ? 'rtl' : 'ltr';
 
   useEffect(() => followClock(), []);
@@ -49,8 +51,8 @@ function Shell(): ReactElement {
           {state === 'ready' ? <Navigation /> : state !== 'starting' && <CannotOpenScreen problem={state} />}
         </SheetHost>
       </ErrorBoundary>
-      <ToastHost />
-      <DialogHost />
+      {isShown && <ToastHost />}
+      {isShown && <DialogHost />}
     </View>
   );
 }

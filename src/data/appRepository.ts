@@ -4,4 +4,7 @@ import { openSqlite } from '@/platform/sqlite';
 import { createDatabase } from './database';
 import { createRepository } from './repository';
 
-export const repository = createRepository(createDatabase(openSqlite), { newId, now, today });
+// Wrapped, so that opening the database does not first evaluate the clock and its time zone data.
+const stamps = { newId: () => newId(), now: () => now(), today: () => today() };
+
+export const repository = createRepository(createDatabase(openSqlite), stamps);

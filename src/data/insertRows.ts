@@ -1,9 +1,8 @@
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 
-/** Many rows to a statement are some fifty times faster than one by one. */
 const ROWS_PER_STATEMENT = 500;
 
-/** Inserts rows that all have the same columns. */
+/** Inserts rows that all have the same columns. They cross to SQLite as one JSON value, far faster than one by one. */
 export async function insertRows(
   sql: SqlConnection,
   table: string,
@@ -11,13 +10,11 @@ export async function insertRows(
   onInserted?: (count: number) => Promise<void> | void,
 ): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
-  const slots = `(${columns.map(() => '?').join(', ')})`;
+  const cells = columns.map((_, index) => `value ->> ${index}`);
+  const statement = `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM json_each(?)`;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    await sql.run(
-      `INSERT INTO ${table} (${columns.join(', ')}) VALUES ${batch.map(() => slots).join(', ')}`,
-      batch.flatMap((row) => Object.values(row)),
-    );
+    await sql.run(statement, [JSON.stringify(batch.map((row) => Object.values(row)))]);
     await onInserted?.(batch.length);
   }
 }

@@ -2,16 +2,10 @@ import type { Day } from '@/domain/day';
 import type { PaymentFilter } from '@/domain/history';
 import type { Money } from '@/domain/money';
 import type { Payment } from '@/domain/payment';
+import { punctualityOf, type DueDateTally, type Punctuality } from '@/domain/punctuality';
 import type { Database } from './database';
 import { conditionFor } from './paymentFilter';
 import { fromPaymentRow, PAYMENT_COLUMNS, type PaymentRow } from './paymentRows';
-
-export interface Punctuality {
-  currentStreak: number;
-  bestStreak: number;
-  /** Over the late payments only. Null when there are none. */
-  averageDaysLate: number | null;
-}
 
 export interface LateBill {
   billId: string;
@@ -41,20 +35,13 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
   getPunctuality: (filter) =>
     read(async (sql) => {
       const { where, values } = conditionFor(filter);
-      // Each late payment starts a new run. On a shared due date the late ones come last, so the streak is never flattered.
-      const [row] = await sql.all<Punctuality>(
-        `WITH runs AS (
-           SELECT run, sum(on_time) AS length, sum(days_late) AS days_late FROM (
-             SELECT on_time, max(0, julianday(paid_date) - julianday(due_date)) AS days_late,
-               sum(1 - on_time) OVER (ORDER BY due_date, on_time DESC ROWS UNBOUNDED PRECEDING) AS run
-             FROM payments WHERE state = 'paid' AND ${where})
-           GROUP BY run)
-         SELECT coalesce((SELECT length FROM runs ORDER BY run DESC LIMIT 1), 0) AS currentStreak,
-           coalesce(max(length), 0) AS bestStreak, sum(days_late) / nullif(max(run), 0) AS averageDaysLate
-         FROM runs`,
+      const dates = await sql.all<DueDateTally>(
+        `SELECT sum(on_time) AS onTimeCount, sum(1 - on_time) AS lateCount,
+           sum(iif(on_time, 0, julianday(paid_date) - julianday(due_date))) AS daysLate
+         FROM payments WHERE state = 'paid' AND ${where} GROUP BY due_date ORDER BY due_date`,
         values,
       );
-      return row ?? { currentStreak: 0, bestStreak: 0, averageDaysLate: null };
+      return punctualityOf(dates);
     }),
 
   listMostOftenLate: (filter, limit) =>

@@ -10,9 +10,6 @@ export interface SqlConnection {
   all: <Row>(sql: string, values?: SqlValue[]) => Promise<Row[]>;
 }
 
-/** Bulk inserts come in too many sizes to be worth keeping. */
-const MAX_VALUES_KEPT = 32;
-
 export async function openSqlite(): Promise<SqlConnection> {
   const database = await openDatabaseAsync('bills.db');
   // Preparing and finalizing are each a trip to SQLite's thread, which costs more than most queries.
@@ -27,9 +24,10 @@ export async function openSqlite(): Promise<SqlConnection> {
     prepared.delete(sql);
     try {
       const result = await finish(await statement.executeAsync<Row>(values));
-      if (values.length <= MAX_VALUES_KEPT) prepared.set(sql, statement);
+      prepared.set(sql, statement);
       return result;
     } finally {
+      // One that failed would report its error again at its next use.
       if (!prepared.has(sql)) await statement.finalizeAsync();
     }
   }

@@ -3,6 +3,7 @@ import { parse, unparse } from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { awkwardLedger } from '../../../tests/support/awkwardData';
 import { exported, importInto, type Texts } from '../../../tests/support/csv';
+import { household } from '../../../tests/support/household';
 import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
 
 async function restored(files: Texts) {
@@ -46,6 +47,17 @@ it('gives the same files and the same data after export, delete all and import',
   await importInto(ledger, files);
   expect(await exported(ledger)).toEqual(files);
   expect(await ledger.readEverything()).toEqual(before);
+});
+
+it('exports every payment of a history that takes several reads', async () => {
+  const ledger = await openLedger('2027-04-20');
+  const backup = household({ bills: 100, payments: 4100, today: '2027-04-20' });
+  await ledger.addBackup(backup);
+  const ids = parse<{ id: string }>((await exported(ledger))['payments.csv'], {
+    header: true,
+    skipEmptyLines: true,
+  }).data.map(({ id }) => id);
+  expect(ids.sort()).toEqual(backup.payments.map(({ id }) => id).sort());
 });
 
 it('keeps any name and note as text', async () => {

@@ -23,13 +23,17 @@ export async function openData(): Promise<void> {
   }
 }
 
-/** Called before the screens' code is evaluated, so that storage works while it is. */
-export function startUp(): void {
-  holdSplash();
-  void openData();
+function prepareTheRest(): void {
   void loadLocale();
   // The banner is then part of the first frame, and a reminder that comes meanwhile is shown. The first sync reports a failure.
   scheduler.permissionStatus().then(permissionStore.set, () => undefined);
   // Each icon asks for the font again if this fails.
   loadIconFont().catch(() => undefined);
+}
+
+/** SQLite has a thread of its own. It is started first, and gets ready while the rest of the code is evaluated. */
+export function startUp(): void {
+  holdSplash();
+  void openData();
+  setTimeout(prepareTheRest);
 }
