@@ -14,6 +14,10 @@ export class OpenFailure extends Error {
   }
 }
 
+// With SQLite's 2 MB cache, a large import spends nearly all its time paging. This one grows only as it is used.
+const CONNECTION_SETTINGS =
+  'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -48000';
+
 type Work<Result> = (sql: SqlConnection) => Promise<Result>;
 
 export interface Database {
@@ -59,7 +63,7 @@ export function createDatabase(connect: () => Promise<SqlConnection>, migrations
   async function open(): Promise<SqlConnection> {
     try {
       const sql = await connect();
-      await sql.exec('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+      await sql.exec(CONNECTION_SETTINGS);
       await migrate(sql, migrations);
       return sql;
     } catch (error) {

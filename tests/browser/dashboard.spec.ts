@@ -127,6 +127,25 @@ test('Mark paid on Bill Detail is for the date that was tapped', async ({ app })
   await expect(app.id('next-due-date')).toHaveText('Mar 5, 2027');
 });
 
+test('a daily bill unpaid for ten years draws only the rows near the screen, and is settled at once', async ({
+  app,
+  page,
+}) => {
+  await app.openAt(NOON);
+  await app.pickFiles({ 'bills.csv': 'name,amount,first_due_date,repeat\nCoffee,3,2017-03-10,daily' });
+  await app.tap('import-confirm');
+  await expect(app.id('sheet')).toBeHidden();
+  await page.waitForTimeout(3000);
+  expect(await page.getByTestId('row-overdue').count()).toBeLessThan(60);
+  await app.goHome();
+  await expect(app.id('row-overdue').nth(20)).toBeVisible();
+  await app.openBill('Coffee');
+  await app.tap('catch-up');
+  await expect(app.id('sheet')).toContainText('3,652 overdue dates$10,956.00');
+  await app.tap('catch-up-on-time');
+  await expect(app.id('next-due-date')).toHaveText('Mar 10, 2027');
+});
+
 test('a second tab says that the app is open elsewhere, and works once the first is closed', async ({
   app,
   context,

@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { END_SPACE, type ListProps } from './ListProps';
+
+const FIRST_ROWS = 8;
 
 /** FlashList recycles rows out of order, and a browser's keyboard and screen reader follow that order. */
 export function List<Item extends { key: string; kind: string }>({
@@ -13,15 +15,18 @@ export function List<Item extends { key: string; kind: string }>({
   footer,
   ...props
 }: ListProps<Item>): ReactElement {
+  // Filled while its screen is hidden, it could measure no row, and would go on drawing them all.
+  const [hasMeasuredRows, setMeasuredRows] = useState(false);
   return (
     <FlatList
-      data={items}
+      data={hasMeasuredRows ? items : items.slice(0, FIRST_ROWS)}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
-      initialNumToRender={8}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
+      onContentSizeChange={() => setMeasuredRows(items.length > 0)}
       windowSize={7}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
