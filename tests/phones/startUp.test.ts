@@ -11,6 +11,11 @@ const FAULTS = [
     spoil: () => device.database.writeFile(device.database.readFile().fill(0x5a, 0, 200)),
   },
   {
+    kind: 'schemaless',
+    message: 'The file is damaged',
+    spoil: () => device.database.writeFile(device.database.readFile().fill(0x5a, 100, 4096)),
+  },
+  {
     kind: 'newer',
     message: 'saved by a newer version',
     spoil: () => device.database.query('PRAGMA user_version = 999'),
@@ -50,8 +55,9 @@ test.each(FAULTS)(
 
 test('a database that opens but cannot be read is reported, and its reminders are kept', async () => {
   await quit();
-  const headerBytes = 100;
-  device.database.writeFile(device.database.readFile().fill(0x5a, headerBytes, 4096));
+  // The second page is the bills table's first.
+  const pageBytes = 4096;
+  device.database.writeFile(device.database.readFile().fill(0x5a, pageBytes, 2 * pageBytes));
   await launch();
   await tap('retry');
   expect(screen.getByText('Your data could not be read')).toBeTruthy();
