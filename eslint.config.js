@@ -7,6 +7,7 @@ const LAYERS = [
   ['navigation'],
   ['features'],
   ['components'],
+  ['state'],
   ['design', 'i18n'],
   ['data'],
   ['platform'],
@@ -33,8 +34,6 @@ const layerRules = LAYERS.flatMap((folders, index) =>
     const upwards = above.map((name) => ({
       regex: `^(@|(\\.\\./)*\\.\\.)/${name}/`,
       message: 'Imports run downwards only.',
-      // Screens take the types of their routes.
-      allowTypeImports: name === 'navigation' && folder === 'features',
     }));
     const libraries = { domain: [FRAMEWORKS], platform: [] }[folder] ?? [DEVICE];
     const paths = index < 2 ? [RAW_CONTROLS] : [];

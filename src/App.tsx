@@ -9,17 +9,20 @@ import { firstScreenShown } from '@/components/firstScreen';
 import { DialogHost } from '@/components/overlay/DialogHost';
 import { SheetHost } from '@/components/overlay/SheetHost';
 import { ToastHost } from '@/components/overlay/ToastHost';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { ThemeProvider, useTheme } from '@/design/theme';
 import { CannotOpenScreen } from '@/features/startup/CannotOpenScreen';
 import { startUpStore } from '@/features/startup/startUp';
-import { queryClient } from '@/features/storage/queryClient';
+import { queryClient } from '@/state/queryClient';
 import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
 import { Navigation } from '@/navigation/Navigation';
 import { followClock } from '@/platform/clock';
+import { useDeviceLocales } from '@/platform/deviceLocale';
+import { onForeground } from '@/platform/foreground';
+import { followDeviceLocale, localeStore } from '@/state/locale';
 import { dressShell, hideSplash } from '@/platform/shell';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 
 function Shell(): ReactElement {
   const { t, language, isRtl } = useLocale();
@@ -57,16 +60,25 @@ function Shell(): ReactElement {
   );
 }
 
-export const App = (): ReactElement => (
-  <GestureHandlerRootView>
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <QueryClientProvider client={queryClient}>
-        <LocaleProvider>
-          <ThemeProvider>
-            <Shell />
-          </ThemeProvider>
-        </LocaleProvider>
-      </QueryClientProvider>
-    </SafeAreaProvider>
-  </GestureHandlerRootView>
-);
+export function App(): ReactElement | null {
+  const locale = useStore(localeStore);
+  const theme = useSetting('theme');
+  const deviceLocales = useDeviceLocales();
+  useEffect(followDeviceLocale, [deviceLocales]);
+  useEffect(() => onForeground(followDeviceLocale), []);
+  return (
+    locale && (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <QueryClientProvider client={queryClient}>
+            <LocaleProvider locale={locale}>
+              <ThemeProvider choice={theme}>
+                <Shell />
+              </ThemeProvider>
+            </LocaleProvider>
+          </QueryClientProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    )
+  );
+}

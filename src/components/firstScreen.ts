@@ -1,4 +1,4 @@
-import { createStore } from '@/platform/store';
+import { createStore } from 'zustand';
 
 /** True once the first screen has been painted. Work that it can do without waits for this. */
-export const firstScreenShown = createStore(false);
+export const firstScreenShown = createStore(() => false);

@@ -1,4 +1,4 @@
-import { createQueue } from '@/platform/queue';
+import { createQueue } from '@/domain/queue';
 import type { SqlConnection } from '@/platform/sqlite';
 import { MIGRATIONS } from './migrations';
 

@@ -1,30 +1,25 @@
-import { useSyncExternalStore } from 'react';
-import { DEFAULT_SETTINGS, readSetting, SETTING_NAMES, type Settings } from '@/domain/settings';
+import { readSetting, SETTING_NAMES, type Settings } from '@/domain/settings';
 import { keyValueStorage } from '@/platform/keyValue';
-import { createStore } from '@/platform/store';
 
-export const settingsStore = createStore(DEFAULT_SETTINGS);
+const keyOf = (name: string): string => `settings.${name}`;
 
-const keyOf = (name: keyof Settings): string => `settings.${name}`;
+export const writeSettings = (settings: Partial<Settings>): Promise<void> =>
+  keyValueStorage.multiSet(
+    Object.entries(settings).map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
+  );
 
-/** The screen changes only once the setting is stored. */
-export async function saveSetting<Name extends keyof Settings>(
-  name: Name,
-  value: Settings[Name],
-): Promise<void> {
-  await keyValueStorage.setItem(keyOf(name), JSON.stringify(value));
-  settingsStore.set({ ...settingsStore.get(), [name]: value });
+export interface StoredSettings {
+  /** Those that could be read. */
+  settings: Partial<Settings>;
+  /** No currency was ever stored, as opposed to one that could not be read. */
+  isFirstLaunch: boolean;
 }
 
 /** Never rejects: with unreadable settings the app runs on its defaults, and overwrites nothing. */
-export async function loadSettings(regionalCurrency: string): Promise<void> {
+export async function readSettings(): Promise<StoredSettings> {
   const stored = new Map(await keyValueStorage.multiGet(SETTING_NAMES.map(keyOf)).catch(() => []));
-  const found = SETTING_NAMES.map((name) => readSetting(name, stored.get(keyOf(name))));
-  settingsStore.set(Object.assign({ ...DEFAULT_SETTINGS, currency: regionalCurrency }, ...found));
-  // Stored at the first launch, so that a later change of the phone's language cannot move it.
-  if (stored.get(keyOf('currency')) === null)
-    await saveSetting('currency', regionalCurrency).catch(() => undefined);
+  return {
+    settings: Object.assign({}, ...SETTING_NAMES.map((name) => readSetting(name, stored.get(keyOf(name))))),
+    isFirstLaunch: stored.get(keyOf('currency')) === null,
+  };
 }
-
-export const useSetting = <Name extends keyof Settings>(name: Name): Settings[Name] =>
-  useSyncExternalStore(settingsStore.subscribe, () => settingsStore.get()[name]);

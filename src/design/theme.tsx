@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { useSetting } from '@/data/settings';
 import { memoize } from '@/domain/memoize';
+import type { Settings } from '@/domain/settings';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTextScale } from '@/platform/textScale';
@@ -20,8 +20,13 @@ export interface Theme {
 
 export const ThemeContext = createContext<Theme | null>(null);
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const choice = useSetting('theme');
+export function ThemeProvider({
+  choice,
+  children,
+}: {
+  choice: Settings['theme'];
+  children: ReactNode;
+}): ReactElement {
   const systemScheme = useColorScheme();
   const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
   const { language, isRtl } = useLocale();

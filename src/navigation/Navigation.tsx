@@ -8,8 +8,8 @@ import type { OpenBill } from '@/features/reminders/responses';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
-import { useStore } from '@/platform/store';
-import type { Routes } from './routes';
+import { useStore } from 'zustand';
+import type { Routes } from '@/components/routes';
 import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
 import { warmUp } from './warmUp';
@@ -45,7 +45,7 @@ export function Navigation(): ReactElement {
       direction={isRtl ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
-      onReady={() => afterPaint(() => firstScreenShown.set(true))}
+      onReady={() => afterPaint(() => firstScreenShown.setState(true))}
     >
       <Stack>
         <Screen name="Tabs" component={Tabs} />

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { ThemeContext, useTheme } from '@/design/theme';
-import { LocaleScope, useLocale } from '@/i18n/LocaleProvider';
+import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
 import type * as Phone from './Scene';
 
 /** The stack would hide the screen beneath with `display: none`, and its list would measure every row again on the way back. */
@@ -17,9 +17,9 @@ export function Scene({ children }: { children: ReactNode }): ReactElement {
   const [laterLocale, laterTheme] = [useDeferredValue(locale), useDeferredValue(theme)];
   return (
     <div style={isFocused ? SHOWN : HIDDEN}>
-      <LocaleScope locale={isFocused ? locale : laterLocale}>
+      <LocaleProvider locale={isFocused ? locale : laterLocale}>
         <ThemeContext value={isFocused ? theme : laterTheme}>{children}</ThemeContext>
-      </LocaleScope>
+      </LocaleProvider>
     </div>
   );
 }

@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/components/routes';
 
 const TABS = {
   DashboardTab: { id: 'dashboard', icon: 'home' },

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/components/routes';
 import { ChartsStack, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
 

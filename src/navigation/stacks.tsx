@@ -13,7 +13,7 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
-import type { Routes } from './routes';
+import type { Routes } from '@/components/routes';
 import { Scene, SCENE_OPTIONS } from './Scene';
 
 export const { Navigator, Screen } = createNativeStackNavigator<Routes>();

@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import type { Day } from '@/domain/day';
 import { wallClockAt } from '@/domain/zone';
 import { onForeground } from './foreground';
-import { createStore, useStore } from './store';
+import { createStore, useStore } from 'zustand';
 
 const MINUTE_MS = 60_000;
 
@@ -13,10 +13,10 @@ export const timeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
 export const today = (): Day => wallClockAt(now(), timeZone()).day;
 
-export const todayStore = createStore(today());
-export const timeZoneStore = createStore(timeZone());
+export const todayStore = createStore(() => today());
+export const timeZoneStore = createStore(() => timeZone());
 
-const minuteStore = createStore(now());
+const minuteStore = createStore(() => now());
 
 export const useToday = (): Day => useStore(todayStore);
 
@@ -29,9 +29,9 @@ export function followClock(): () => void {
   const tick = (): void => {
     clearTimeout(timer);
     timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
-    timeZoneStore.set(timeZone());
-    todayStore.set(today());
-    minuteStore.set(now());
+    timeZoneStore.setState(timeZone());
+    todayStore.setState(today());
+    minuteStore.setState(now());
   };
   tick();
   const stopListening = onForeground(tick);

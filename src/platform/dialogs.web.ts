@@ -1,16 +1,18 @@
 import type { Question } from './question';
-import { createStore } from './store';
+import { createStore } from 'zustand';
 
 /** A browser's own dialogs cannot name their buttons, so DialogHost draws this question instead. */
-export const openQuestion = createStore<(Question & { answer: (value: string | null) => void }) | null>(null);
+export const openQuestion = createStore<(Question & { answer: (value: string | null) => void }) | null>(
+  () => null,
+);
 
 export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | null> {
-  openQuestion.get()?.answer(null);
+  openQuestion.getState()?.answer(null);
   return new Promise((resolve) => {
-    openQuestion.set({
+    openQuestion.setState({
       ...question,
       answer(value) {
-        openQuestion.set(null);
+        openQuestion.setState(null);
         resolve(value as Answer | null);
       },
     });

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createQueue } from './queue';
+import { createQueue } from '@/domain/queue';
 
 export interface ExportedFile {
   name: string;

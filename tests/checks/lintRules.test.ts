@@ -23,7 +23,7 @@ it.each([
 it.each([
   ['domain', '@/data/settings', 'downwards'],
   ['domain', 'react', 'pure rules'],
-  ['components/form', '../../features/storage/commit', 'downwards'],
+  ['components/form', '../../features/bills/BillFacts', 'downwards'],
   ['features/bills', 'expo-sqlite', 'touches the device'],
 ])('keeps %s from importing %s', async (folder, source, complaint) => {
   expect(await complaintsAbout(`export { thing } from '${source}';`, folder)).toContain(complaint);

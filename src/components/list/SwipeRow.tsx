@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { firstScreenShown } from '../firstScreen';
 import { Swipeable, type SwipeProps } from './Swipeable';
 

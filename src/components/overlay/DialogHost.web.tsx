@@ -5,7 +5,7 @@ import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { openQuestion } from '@/platform/dialogs.web';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { Button } from '../Button';
 import { Text } from '../Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { closeSheet, currentSheet } from './sheets';
 

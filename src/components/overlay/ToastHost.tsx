@@ -14,7 +14,7 @@ import { toastHeight, type ToastOptions } from './toast';
 function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  useEffect(() => () => toastHeight.set(0), []);
+  useEffect(() => () => toastHeight.setState(0), []);
   const undo = (): void => {
     Toast.hide();
     onUndo?.();
@@ -22,7 +22,7 @@ function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }):
   return (
     <View
       style={[layout.column, styles.passThrough]}
-      onLayout={({ nativeEvent }) => toastHeight.set(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => toastHeight.setState(nativeEvent.layout.height)}
     >
       <View
         testID="toast"

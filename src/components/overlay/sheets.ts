@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { createStore } from '@/platform/store';
+import { createStore } from 'zustand';
 
 let sheetsOpened = 0;
 
-export const currentSheet = createStore<{ id: number; content: ReactElement } | null>(null);
+export const currentSheet = createStore<{ id: number; content: ReactElement } | null>(() => null);
 
 /** Shows a part that draws a `Sheet`. One shows at a time, over the tab bar and under toasts. */
 export function openSheet(content: ReactElement): void {
@@ -13,7 +13,7 @@ export function openSheet(content: ReactElement): void {
   // An Undo left showing would lie over the sheet's own buttons.
   Toast.hide();
   sheetsOpened += 1;
-  currentSheet.set({ id: sheetsOpened, content });
+  currentSheet.setState({ id: sheetsOpened, content });
 }
 
-export const closeSheet = (): void => currentSheet.set(null);
+export const closeSheet = (): void => currentSheet.setState(null);

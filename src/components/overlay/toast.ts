@@ -1,6 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
-import { createStore } from '@/platform/store';
+import { createStore } from 'zustand';
 import { currentSheet } from './sheets';
 
 export interface ToastOptions {
@@ -9,12 +9,12 @@ export interface ToastOptions {
 }
 
 /** Zero while no toast shows. The add button moves up by this much, so that nothing covers it. */
-export const toastHeight = createStore(0);
+export const toastHeight = createStore(() => 0);
 
 export function showToast(text: string, options: ToastOptions = {}): void {
   const needsTime = options.isError || options.onUndo;
   // An error leaves its sheet open, with its buttons where a toast would be.
-  const position = options.isError && currentSheet.get() ? 'top' : 'bottom';
+  const position = options.isError && currentSheet.getState() ? 'top' : 'bottom';
   Toast.show({
     position,
     text1: text,

@@ -14,9 +14,9 @@ import { currentPeriod } from '@/domain/schedule';
 import { matchesSearch } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { repeatName } from '@/i18n/phrases';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
-import { useRead } from '../storage/useRead';
+import { useRead } from '@/state/useRead';
 import { allBillsRead, byName } from './billReads';
 
 function Row({ bill, onPress }: { bill: Bill; onPress: () => void }): ReactElement {

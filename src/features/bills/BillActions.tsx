@@ -18,7 +18,7 @@ import { useToday } from '@/platform/clock';
 import { CatchUpSheet } from '../payments/CatchUpSheet';
 import { settle } from '../payments/paymentActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
-import { commit } from '../storage/commit';
+import { commit } from '@/components/commit';
 
 interface BillActionsProps {
   bill: Bill;

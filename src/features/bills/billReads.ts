@@ -1,7 +1,7 @@
 import { repository } from '@/data/appRepository';
 import type { Bill } from '@/domain/bill';
 import type { Format } from '@/i18n/format';
-import type { Read } from '../storage/useRead';
+import type { Read } from '@/state/useRead';
 
 export const allBillsRead: Read<Bill[]> = { queryKey: ['bills'], queryFn: () => repository.listBills() };
 

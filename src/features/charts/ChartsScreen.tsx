@@ -9,15 +9,15 @@ import { Loaded } from '@/components/Loaded';
 import { Body, Screen } from '@/components/Screen';
 import { Fact, SectionHeading } from '@/components/Section';
 import { repository } from '@/data/appRepository';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { lastTwelveMonths, monthOf } from '@/domain/day';
 import { summarize } from '@/domain/history';
 import { sumOf } from '@/domain/rounding';
 import { axisMaximum, spendingByMonth } from '@/domain/spending';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
-import { useRead } from '../storage/useRead';
+import { useRead } from '@/state/useRead';
 import { MonthBreakdown } from './MonthBreakdown';
 
 export function ChartsScreen({ navigation }: ScreenProps<'Charts'>): ReactElement {

@@ -7,7 +7,7 @@ import { repository } from '@/data/appRepository';
 import { layout } from '@/design/layout';
 import { shiftMonth, type Month } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useRead } from '../storage/useRead';
+import { useRead } from '@/state/useRead';
 import { CategoryBars } from './CategoryBars';
 
 interface MonthBreakdownProps {

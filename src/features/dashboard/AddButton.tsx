@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 
 export function AddButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();

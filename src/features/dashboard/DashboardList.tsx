@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/list/List';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { buildAgenda, type OwedDate } from '@/domain/agenda';
 import { monthOf, type Day } from '@/domain/day';

@@ -2,7 +2,7 @@ import { repository } from '@/data/appRepository';
 import type { Bill } from '@/domain/bill';
 import { monthOf, type Day } from '@/domain/day';
 import { monthsRange, onTimePercent, type ListedPayment } from '@/domain/history';
-import type { Read } from '../storage/useRead';
+import type { Read } from '@/state/useRead';
 
 export interface DashboardData {
   bills: Bill[];

@@ -10,12 +10,12 @@ import { Later } from '@/components/Later';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { Body, Screen } from '@/components/Screen';
 import { BarAction } from '@/components/TopBar';
-import { settingsStore } from '@/data/settings';
+import { settingsStore } from '@/state/settings';
 import { layout } from '@/design/layout';
 import type { Bill } from '@/domain/bill';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { today } from '@/platform/clock';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { deleteBill, saveBill } from './billActions';
 import { billSchema, initialForm, type BillDraft, type BillForm } from './billForm';
 import { CategoryGrid } from './CategoryGrid';
@@ -28,7 +28,7 @@ export function BillEditor({ bill }: { bill: Bill | null }): ReactElement {
   const body = useRef<ScrollView>(null);
   const [isBusy, run] = useSingleFlight();
   const [isFinished, setFinished] = useState(false);
-  const [defaultValues] = useState(() => initialForm(bill, settingsStore.get(), locale, today()));
+  const [defaultValues] = useState(() => initialForm(bill, settingsStore.getState(), locale, today()));
 
   const { control, handleSubmit, trigger } = useForm<BillForm, unknown, BillDraft>({
     defaultValues,

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { billRead } from '../bills/billReads';
 import { BillEditor } from './BillEditor';
 

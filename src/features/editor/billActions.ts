@@ -6,11 +6,11 @@ import { addDays } from '@/domain/day';
 import { summarize } from '@/domain/history';
 import { dueDates } from '@/domain/schedule';
 import { changesDates, startTimeline, type Terms } from '@/domain/timelineChanges';
-import { currentLocale } from '@/i18n/currentLocale';
+import { currentLocale } from '@/state/locale';
 import { today } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { askAtFirstBill } from '../reminders/permission';
-import { commit, reportUnreadable } from '../storage/commit';
+import { commit, reportUnreadable } from '@/components/commit';
 import type { BillDraft } from './billForm';
 
 /** With several dates already past, the person says whether those are owed. Null when they back out. */

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { repository } from '@/data/appRepository';
 import { summarize, type MonthTally } from '@/domain/history';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useRead } from '../storage/useRead';
+import { useRead } from '@/state/useRead';
 import { LATEST_DATES, LatestDates } from './LatestDates';
 import { OnTimeFigure } from './OnTimeFigure';
 import { PunctualityFacts } from './PunctualityFacts';

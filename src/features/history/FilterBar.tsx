@@ -6,7 +6,7 @@ import { chipRow } from '@/components/form/ChoiceChips';
 import { SearchField } from '@/components/form/SearchField';
 import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from './filters';
 import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 import { useFilterNames, type FilterName } from './useFilterNames';

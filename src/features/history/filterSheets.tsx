@@ -28,7 +28,7 @@ export function BillFilterSheet(): ReactElement {
       title={t('filter.bill')}
       options={[{ value: undefined, title: t('filter.all') }, ...options]}
       isSearchable
-      chosen={filtersStore.get().billId}
+      chosen={filtersStore.getState().billId}
       onChoose={(billId) => changeFilters({ billId })}
     />
   );
@@ -49,7 +49,7 @@ export function CategoryFilterSheet(): ReactElement {
         ...options.sort((a, b) => locale.format.compareNames(a.title, b.title)),
       ]}
       isSearchable
-      chosen={filtersStore.get().categoryId}
+      chosen={filtersStore.getState().categoryId}
       onChoose={(categoryId) => changeFilters({ categoryId })}
     />
   );
@@ -64,7 +64,7 @@ export function StatusFilterSheet(): ReactElement {
         value,
         title: value ? t(`status.${value}`) : t('filter.all'),
       }))}
-      chosen={filtersStore.get().status}
+      chosen={filtersStore.getState().status}
       onChoose={(status) => changeFilters({ status })}
     />
   );
@@ -73,7 +73,7 @@ export function StatusFilterSheet(): ReactElement {
 function CustomRangeSheet(): ReactElement {
   const { t, format } = useLocale();
   const [{ from, to }, setRange] = useState(() => {
-    const { range = 'thisMonth' } = filtersStore.get();
+    const { range = 'thisMonth' } = filtersStore.getState();
     return typeof range === 'string' ? presetRange(range, today()) : range;
   });
   const fromError = isDay(from) ? undefined : t('problem.badDate');
@@ -116,7 +116,7 @@ function CustomRangeSheet(): ReactElement {
 
 export function RangeFilterSheet(): ReactElement {
   const { t } = useLocale();
-  const { range } = filtersStore.get();
+  const { range } = filtersStore.getState();
   const presets = RANGE_PRESETS.map((value) => ({ value, title: t(`filter.range.${value}`) }));
   return (
     <OptionSheet

@@ -2,7 +2,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { billRead } from '../bills/billReads';
-import { useRead } from '../storage/useRead';
+import { useRead } from '@/state/useRead';
 import type { Filters } from './filters';
 
 export type FilterName = 'bill' | 'category' | 'range' | 'status';

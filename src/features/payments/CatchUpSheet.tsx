@@ -6,14 +6,14 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet } from '@/components/overlay/sheets';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import type { Bill } from '@/domain/bill';
 import { isDay, type Day } from '@/domain/day';
 import { totalsByCurrency } from '@/domain/money';
 import { overdueDates } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { settle } from './paymentActions';
 
 /** Settles a bill's overdue dates at once, up to a chosen one. */

@@ -21,7 +21,7 @@ import type { Occurrence } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { correctPayment, deletePayment, settle } from './paymentActions';
 import { STATUS_LOOKS } from './statusLook';
 

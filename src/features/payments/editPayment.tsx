@@ -2,7 +2,7 @@ import { openSheet } from '@/components/overlay/sheets';
 import { repository } from '@/data/appRepository';
 import type { ListedPayment } from '@/domain/history';
 import { currentPeriod, dueDates } from '@/domain/schedule';
-import { reportUnreadable } from '../storage/commit';
+import { reportUnreadable } from '@/components/commit';
 import { PaymentSheet } from './PaymentSheet';
 
 /** A skip has no amount, so turning it into a payment starts from what was owed that day. */

@@ -4,10 +4,10 @@ import type { Settlement } from '@/data/payments';
 import type { Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
 import type { Payment } from '@/domain/payment';
-import { currentLocale } from '@/i18n/currentLocale';
+import { currentLocale } from '@/state/locale';
 import { today } from '@/platform/clock';
 import { confirmByTouch } from '@/platform/haptics';
-import { commit } from '../storage/commit';
+import { commit } from '@/components/commit';
 
 type NamedBill = Pick<Bill, 'id' | 'name'>;
 

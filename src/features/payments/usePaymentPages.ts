@@ -1,7 +1,7 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { repository } from '@/data/appRepository';
 import type { ListedPayment, MonthTally, PaymentFilter } from '@/domain/history';
-import { useScreenMeta } from '../storage/useRead';
+import { useScreenMeta } from '@/state/useRead';
 
 /** The first page is one screenful, so that a new filter shows at once. */
 const pageSize = (after: ListedPayment | undefined): number => (after ? 40 : 8);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { syncReminders } from './appReminders';
 import { managePermission } from './permission';
 import { outcomeStore, permissionStore } from './reminderState';

@@ -11,8 +11,8 @@ import { permissionStore } from './reminderState';
 export function TestReminderRow(): ReactElement {
   const { t } = useTranslation();
   async function send(): Promise<void> {
-    if (permissionStore.get() === 'askable') await managePermission();
-    if (permissionStore.get() !== 'granted') return showToast(t('reminders.offText'), { isError: true });
+    if (permissionStore.getState() === 'askable') await managePermission();
+    if (permissionStore.getState() !== 'granted') return showToast(t('reminders.offText'), { isError: true });
     await scheduler.showTest({ title: t('notification.testTitle'), body: t('notification.testBody') }).then(
       () => showToast(t('reminders.testSent')),
       () => showToast(t('reminders.testFailed'), { isError: true }),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { isPaused } from '@/domain/bill';
 import type { RemindedBill } from '@/domain/reminderPlan';
@@ -9,7 +9,7 @@ import { previewReminders, type OffsetPreview } from '@/domain/reminderPreview';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { offsetName } from '@/i18n/phrases';
 import { timeZoneStore, useMinute, useToday } from '@/platform/clock';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { permissionStore } from './reminderState';
 
 function OffsetLine({ offset, day, isPast, needsFurtherAhead }: OffsetPreview): ReactElement {

@@ -1,10 +1,10 @@
 import { repository } from '@/data/appRepository';
-import { settingsStore } from '@/data/settings';
-import { currentLocale, localeStore } from '@/i18n/currentLocale';
+import { settingsStore } from '@/state/settings';
+import { currentLocale, localeStore } from '@/state/locale';
 import { now, timeZone, timeZoneStore, todayStore } from '@/platform/clock';
 import { onForeground } from '@/platform/foreground';
 import { scheduler } from '@/platform/notifications/scheduler';
-import { revision } from '../storage/commit';
+import { revision } from '@/components/commit';
 import { outcomeStore, permissionStore } from './reminderState';
 import { createReminderSync } from './reminderSync';
 import { respond, type OpenBill } from './responses';
@@ -14,13 +14,13 @@ const sync = createReminderSync({
   scheduler,
   now,
   timeZone,
-  settings: settingsStore.get,
+  settings: settingsStore.getState,
   locale: currentLocale,
-  onPermission: permissionStore.set,
+  onPermission: permissionStore.setState,
 });
 
 export const syncReminders = async (options?: { rearm: boolean }): Promise<void> =>
-  outcomeStore.set(await sync(options));
+  outcomeStore.setState(await sync(options));
 
 /** Keeps reminders in step with everything that they depend on, and acts on taps. */
 export function followReminders(openBill: OpenBill): () => void {

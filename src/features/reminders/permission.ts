@@ -1,6 +1,6 @@
 import { showToast } from '@/components/overlay/toast';
-import { saveSetting, settingsStore } from '@/data/settings';
-import { currentLocale } from '@/i18n/currentLocale';
+import { saveSetting, settingsStore } from '@/state/settings';
+import { currentLocale } from '@/state/locale';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { openNotificationSettings } from '@/platform/notifications/systemSettings';
 import { syncReminders } from './appReminders';
@@ -14,17 +14,17 @@ async function prompt(): Promise<void> {
 
 /** The one time that the app asks unprompted: when the reason for it is plain. */
 export async function askAtFirstBill(): Promise<void> {
-  if (settingsStore.get().askedForPermission) return;
+  if (settingsStore.getState().askedForPermission) return;
   // The sync also creates Android's channel, without which the system shows no prompt.
   await syncReminders();
-  if (permissionStore.get() !== 'askable') return;
+  if (permissionStore.getState() !== 'askable') return;
   await saveSetting('askedForPermission', true).catch(() => undefined);
   await prompt();
 }
 
 /** Asks again where the system allows it, and otherwise opens its settings. */
 export async function managePermission(): Promise<void> {
-  if (permissionStore.get() === 'askable') return prompt();
+  if (permissionStore.getState() === 'askable') return prompt();
   if (!(await openNotificationSettings().catch(() => false)))
     showToast(currentLocale().t('reminders.changeInSettings'));
 }

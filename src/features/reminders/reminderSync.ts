@@ -13,7 +13,7 @@ import type {
   ReminderScheduler,
   ShownReminder,
 } from '@/platform/notifications/ReminderScheduler';
-import { createQueue } from '@/platform/queue';
+import { createQueue } from '@/domain/queue';
 import { handOver } from './handOver';
 import { reminderText } from './reminderText';
 

@@ -1,16 +1,16 @@
 import { closeSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
 import { repository } from '@/data/appRepository';
-import { saveSetting, settingsStore } from '@/data/settings';
+import { saveSetting, settingsStore } from '@/state/settings';
 import type { Day } from '@/domain/day';
 import { reminderId } from '@/domain/reminder';
 import { openDateOn } from '@/domain/schedule';
-import { currentLocale } from '@/i18n/currentLocale';
+import { currentLocale } from '@/state/locale';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { scheduler } from '@/platform/notifications/scheduler';
-import { createQueue } from '@/platform/queue';
+import { createQueue } from '@/domain/queue';
 import { payToday } from '../payments/paymentActions';
-import { commit, reportUnreadable } from '../storage/commit';
+import { commit, reportUnreadable } from '@/components/commit';
 
 export type OpenBill = (billId: string, dueDate: Day) => void;
 
@@ -20,7 +20,7 @@ const oneAtATime = createQueue();
 async function snooze(response: ReminderResponse): Promise<boolean> {
   if (!(await commit(() => repository.snoozeUntilTomorrow(response.billId, response.dueDate)))) return false;
   const { t, format } = currentLocale();
-  showToast(t('reminders.snoozedToast', { time: format.time(settingsStore.get().reminderTime) }));
+  showToast(t('reminders.snoozedToast', { time: format.time(settingsStore.getState().reminderTime) }));
   // Android leaves a notification up after one of its buttons is pressed.
   await scheduler.dismiss(reminderId(response)).catch(() => undefined);
   return true;
@@ -43,7 +43,7 @@ async function act(response: ReminderResponse, openBill: OpenBill): Promise<bool
 /** Acts on a tap once, however often the system reports it: a repeat after Undo must not pay again. */
 export const respond = (response: ReminderResponse, openBill: OpenBill): Promise<void> =>
   oneAtATime(async () => {
-    const { handledResponses } = settingsStore.get();
+    const { handledResponses } = settingsStore.getState();
     if (handledResponses.includes(response.responseId)) return;
     if (!(await act(response, openBill).catch(reportUnreadable))) return;
     const handled = [response.responseId, ...handledResponses].slice(0, RESPONSES_REMEMBERED);

@@ -6,13 +6,13 @@ import { ChoiceRow } from '@/components/list/SettingRow';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { LANGUAGE_TAGS, LANGUAGES, systemLanguage } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
 import { useDeviceLocales } from '@/platform/deviceLocale';
-import { changeSetting } from '../storage/commit';
+import { changeSetting } from '@/components/commit';
 
 const CHOICES = ['system', ...LANGUAGE_TAGS] as const;
 const SAMPLE_AMOUNT = 123_456_789;

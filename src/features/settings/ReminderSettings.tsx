@@ -8,16 +8,16 @@ import { Divider } from '@/components/list/CardSlice';
 import { SettingRow, SwitchRow } from '@/components/list/SettingRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet, openSheet } from '@/components/overlay/sheets';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { SPACE } from '@/design/tokens';
 import { isWallTime } from '@/domain/zone';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useStore } from '@/platform/store';
+import { useStore } from 'zustand';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { managePermission } from '../reminders/permission';
 import { ExactAlarmRow } from '../reminders/ReminderControls';
 import { permissionStore } from '../reminders/reminderState';
-import { changeSetting } from '../storage/commit';
+import { changeSetting } from '@/components/commit';
 
 /** Saved by its button: a wheel that passes an earlier hour must not set off today's reminders. */
 function ReminderTimeSheet(): ReactElement {

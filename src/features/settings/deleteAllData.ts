@@ -1,11 +1,11 @@
 import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
 import { repository } from '@/data/appRepository';
-import { currentLocale } from '@/i18n/currentLocale';
+import { currentLocale } from '@/state/locale';
 import { deleteTransferredFiles } from '@/platform/files';
 import { clearFilters } from '../history/filters';
-import { changeSetting, commit } from '../storage/commit';
-import { queryClient } from '../storage/queryClient';
+import { changeSetting, commit } from '@/components/commit';
+import { queryClient } from '@/state/queryClient';
 
 /** Asks twice. The reminders go with the sync that follows every write. */
 export async function deleteAllData(): Promise<boolean> {

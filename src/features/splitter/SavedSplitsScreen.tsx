@@ -14,11 +14,11 @@ import { repository } from '@/data/appRepository';
 import { tipAndGrand, type Split } from '@/domain/split';
 import { wallClockAt } from '@/domain/zone';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { timeZoneStore, useToday } from '@/platform/clock';
-import { useStore } from '@/platform/store';
-import { commit } from '../storage/commit';
-import { useRead } from '../storage/useRead';
+import { useStore } from 'zustand';
+import { commit } from '@/components/commit';
+import { useRead } from '@/state/useRead';
 import { splitTitle } from './splitText';
 
 function SavedSplit({ split, onOpen }: { split: Split; onOpen: () => void }): ReactElement {

@@ -11,11 +11,11 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { breakDown } from '@/domain/split';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/navigation/routes';
+import type { ScreenProps } from '@/components/routes';
 import { copyText } from '@/platform/clipboard';
 import { shareText } from '@/platform/sharing';
-import { commit } from '../storage/commit';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { commit } from '@/components/commit';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { SplitSums } from './SplitSums';
 import { splitText, splitTitle } from './splitText';
 

@@ -1,32 +1,32 @@
 import { loadIconFont } from '@/components/Icon';
 import { repository } from '@/data/appRepository';
 import { OpenFailure, type OpenProblem } from '@/data/database';
-import { loadLocale } from '@/i18n/currentLocale';
+import { loadLocale } from '@/state/locale';
 import { todayStore } from '@/platform/clock';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { holdSplash } from '@/platform/shell';
-import { createStore } from '@/platform/store';
+import { createStore } from 'zustand';
 import { dashboardRead } from '../dashboard/dashboardRead';
 import { permissionStore } from '../reminders/reminderState';
-import { queryClient } from '../storage/queryClient';
+import { queryClient } from '@/state/queryClient';
 
-export const startUpStore = createStore<'starting' | 'ready' | OpenProblem>('starting');
+export const startUpStore = createStore<'starting' | 'ready' | OpenProblem>(() => 'starting');
 
 /** The first screen's data is read here too, so that it is drawn once, filled. */
 export async function openData(): Promise<void> {
   try {
     await repository.open();
-    await queryClient.prefetchQuery(dashboardRead(todayStore.get()));
-    startUpStore.set('ready');
+    await queryClient.prefetchQuery(dashboardRead(todayStore.getState()));
+    startUpStore.setState('ready');
   } catch (error) {
-    startUpStore.set(error instanceof OpenFailure ? error.problem : 'unreadable');
+    startUpStore.setState(error instanceof OpenFailure ? error.problem : 'unreadable');
   }
 }
 
 function prepareTheRest(): void {
   void loadLocale();
   // The banner is then part of the first frame, and a reminder that comes meanwhile is shown. The first sync reports a failure.
-  scheduler.permissionStatus().then(permissionStore.set, () => undefined);
+  scheduler.permissionStatus().then(permissionStore.setState, () => undefined);
   // Each icon asks for the font again if this fails.
   loadIconFont().catch(() => undefined);
 }

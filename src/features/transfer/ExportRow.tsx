@@ -5,14 +5,14 @@ import { SettingRow } from '@/components/list/SettingRow';
 import { showToast } from '@/components/overlay/toast';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/data/settings';
+import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { today } from '@/platform/clock';
 import type { ExportedFile } from '@/platform/files';
-import { changeSetting } from '../storage/commit';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { changeSetting } from '@/components/commit';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { exportAll } from './exportAll';
 
 export function ExportRow(): ReactElement {

@@ -4,7 +4,7 @@ import { SettingRow } from '@/components/list/SettingRow';
 import { openSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
 import { pickFiles } from '@/platform/files';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { ImportSheet } from './ImportSheet';
 
 export function ImportRow(): ReactElement {

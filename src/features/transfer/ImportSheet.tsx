@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { repository } from '@/data/appRepository';
-import { settingsStore } from '@/data/settings';
+import { settingsStore } from '@/state/settings';
 import type { Backup, ReportProgress } from '@/domain/backup';
 import { CATEGORIES } from '@/domain/categories';
 import { ImportError } from '@/domain/csv/importError';
@@ -22,15 +22,15 @@ import { now, today } from '@/platform/clock';
 import type { PickedFile } from '@/platform/files';
 import { newId } from '@/platform/ids';
 import { askAtFirstBill } from '../reminders/permission';
-import { commit } from '../storage/commit';
-import { useSingleFlight } from '../storage/useSingleFlight';
+import { commit } from '@/components/commit';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { importProblemText } from './importProblemText';
 import { stage } from './progress';
 
 const KINDS = ['bills', 'payments', 'splits'] as const;
 
 async function readFiles(files: PickedFile[], locale: Locale, report: ReportProgress): Promise<ImportPlan> {
-  const { currency: defaultCurrency, defaultOffsets } = settingsStore.get();
+  const { currency: defaultCurrency, defaultOffsets } = settingsStore.getState();
   const categoryNames = CATEGORIES.map(({ id }) => categoryName(locale, id));
   const context = {
     newId,

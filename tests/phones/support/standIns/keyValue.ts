@@ -4,7 +4,7 @@ export function createKeyValue() {
   let isReadable = true;
   return {
     module: {
-      setItem: async (key: string, value: string) => void items.set(key, value),
+      multiSet: async (pairs: [string, string][]) => pairs.forEach(([key, value]) => items.set(key, value)),
       async multiGet(keys: string[]) {
         if (!isReadable) throw new Error('The storage could not be read');
         return keys.map((key) => [key, items.get(key) ?? null]);

@@ -1,27 +1,32 @@
-import { loadSettings, settingsStore } from '@/data/settings';
+import { loadSettings, settingsStore } from './settings';
 import { currencyOfRegion, isCurrency } from '@/domain/currency';
 import { readDeviceLocale } from '@/platform/deviceLocale';
-import { createStore } from '@/platform/store';
-import { LANGUAGES, systemLanguage } from './languages';
-import { createLocale, type Locale } from './locale';
+import { createStore } from 'zustand';
+import { LANGUAGES, systemLanguage } from '@/i18n/languages';
+import { createLocale, type Locale } from '@/i18n/locale';
 
 /** Null until the settings are read, so that the first frame is already in the chosen language. */
-export const localeStore = createStore<Locale | null>(null);
+export const localeStore = createStore<Locale | null>(() => null);
 
 export function currentLocale(): Locale {
-  const locale = localeStore.get();
+  const locale = localeStore.getState();
   if (!locale) throw new Error('The language is not known before the settings are read');
   return locale;
 }
 
 let appliedInputs = '';
 
-export function refreshLocale(): void {
-  const [choice, device] = [settingsStore.get().language, readDeviceLocale()];
+function refreshLocale(): void {
+  const [choice, device] = [settingsStore.getState().language, readDeviceLocale()];
   const inputs = JSON.stringify([choice, device]);
   if (inputs === appliedInputs) return;
   appliedInputs = inputs;
-  localeStore.set(createLocale(choice, device));
+  localeStore.setState(createLocale(choice, device), true);
+}
+
+/** For when the phone's language or region may have changed. */
+export function followDeviceLocale(): void {
+  if (localeStore.getState()) refreshLocale();
 }
 
 /** Reads the settings, and keeps the locale in step with them from then on. */

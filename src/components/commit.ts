@@ -1,13 +1,13 @@
-import { showToast } from '@/components/overlay/toast';
-import { saveSetting } from '@/data/settings';
+import { showToast } from './overlay/toast';
+import { saveSetting } from '@/state/settings';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
-import { currentLocale } from '@/i18n/currentLocale';
-import { createStore } from '@/platform/store';
-import { readAgain } from './queryClient';
+import { currentLocale } from '@/state/locale';
+import { createStore } from 'zustand';
+import { readAgain } from '@/state/queryClient';
 
 /** Goes up with every write, for work that must follow the data. */
-export const revision = createStore(0);
+export const revision = createStore(() => 0);
 
 function reportFailure(error: unknown): null {
   const { t } = currentLocale();
@@ -26,7 +26,7 @@ export async function commit<Result>(write: () => Promise<Result>): Promise<{ re
   const done = await write().then((result) => ({ result }), reportFailure);
   if (!done) return null;
   await readAgain();
-  revision.set(revision.get() + 1);
+  revision.setState(revision.getState() + 1);
   return done;
 }
 

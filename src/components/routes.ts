@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '@/domain/day';
 import type { SplitInput } from '@/domain/split';
 
+// Kept below the features, whose screens take these types.
 // Param lists must be type aliases: an interface lacks the index signature that React Navigation asks for.
 
 export type DashboardRoutes = {
