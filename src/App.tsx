@@ -9,6 +9,7 @@ import { firstScreenShown } from '@/components/firstScreen';
 import { DialogHost } from '@/components/overlay/DialogHost';
 import { SheetHost } from '@/components/overlay/SheetHost';
 import { ToastHost } from '@/components/overlay/ToastHost';
+import { TapShield } from '@/components/TapShield';
 import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { ThemeProvider, useTheme } from '@/design/theme';
@@ -78,6 +79,7 @@ export function App(): ReactElement | null {
             </LocaleProvider>
           </QueryClientProvider>
         </SafeAreaProvider>
+        <TapShield />
       </GestureHandlerRootView>
     )
   );

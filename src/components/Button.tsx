@@ -23,6 +23,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Ignores taps for a moment without flashing grey. */
   busy?: boolean;
+  /** For a stepper, where every tap counts. */
+  repeats?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -70,5 +72,5 @@ const useStyles = themedStyles((colors) => ({
   danger: { borderWidth: 1, borderColor: colors.danger },
   link: { paddingHorizontal: SPACE.xxs },
   disabled: { backgroundColor: colors.tint, borderColor: colors.hairline },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

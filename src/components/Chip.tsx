@@ -65,5 +65,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   active: { backgroundColor: colors.brandSoft, borderColor: colors.brand },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

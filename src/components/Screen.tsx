@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { PinnedFooter } from './PinnedFooter';
 import { TopBar, type TopBarProps } from './TopBar';
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
@@ -48,9 +49,7 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   return (
     <KeyboardAvoidingView behavior={Platform.OS === 'ios' ? 'padding' : undefined} style={layout.fill}>
       {scroller}
-      <View style={styles.footer}>
-        <View style={layout.column}>{footer}</View>
-      </View>
+      <PinnedFooter>{footer}</PinnedFooter>
     </KeyboardAvoidingView>
   );
 }
@@ -58,10 +57,4 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { paddingTop: SPACE.md },
-  footer: {
-    paddingTop: SPACE.xxs,
-    paddingBottom: SPACE.xs,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.hairline,
-  },
 }));

@@ -76,7 +76,7 @@ export function BarAction({
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.bar },
   content: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xxs },
-  title: { flex: 1, marginHorizontal: SPACE.xxs, paddingVertical: SPACE.xxs },
+  title: { flex: 1, minWidth: 0, marginHorizontal: SPACE.xxs, paddingVertical: SPACE.xxs },
   action: { paddingHorizontal: SPACE.xs },
   actionPill: {
     paddingHorizontal: SPACE.md,

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 import { CONTENT_WIDTH, SPACE } from './tokens';
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without `minWidth`, a browser keeps text as wide as its longest word.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   /** Takes the room left in a row, and moves to its own line rather than get narrow. */
   flexible: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   column: { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: SPACE.md },

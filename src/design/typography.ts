@@ -11,6 +11,8 @@ export function createTypography(textScale: number, isRtl: boolean, isTall: bool
       fontSize,
       fontWeight: weight,
       lineHeight: Math.round(fontSize * (isTall ? 1.6 : 1.35)),
+      // A word longer than the line is broken rather than run over the edge.
+      maxWidth: '100%',
       writingDirection: isRtl ? 'rtl' : 'ltr',
       // Phones read "left" as the start of the line, and browsers do not.
       textAlign: isRtl && Platform.OS === 'web' ? 'right' : 'left',

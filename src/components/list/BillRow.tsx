@@ -46,7 +46,7 @@ export function BillRow({
       >
         {categoryId !== undefined && !isCramped && <CategoryTile categoryId={categoryId} />}
         <View style={layout.fill}>
-          <View style={layout.spread}>
+          <View style={[layout.spread, styles.firstLine]}>
             <Text variant="strong" style={styles.name}>
               {format.userText(name)}
             </Text>
@@ -70,9 +70,11 @@ export function BillRow({
 }
 
 const styles = StyleSheet.create({
-  beside: { flexDirection: 'row', alignItems: 'center' },
+  // At the top, the action is level with the amount however many lines the row has.
+  beside: { flexDirection: 'row', alignItems: 'flex-start' },
   ownLine: { alignItems: 'flex-end', marginTop: -SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 68, padding: SPACE.sm },
+  firstLine: { alignItems: 'flex-start' },
   besideAction: { paddingEnd: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

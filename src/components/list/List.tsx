@@ -10,7 +10,6 @@ export function List<Item extends { key: string; kind: string }>({
   renderItem,
   header,
   empty,
-  footer,
   ...props
 }: ListProps<Item>): ReactElement {
   const gutter = (useWindowDimensions().width - useTheme().contentWidth) / 2;
@@ -22,7 +21,6 @@ export function List<Item extends { key: string; kind: string }>({
       getItemType={(item) => item.kind}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={footer}
       // Left on, a row added at the top would arrive out of sight, above the ones held in place.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={2}

@@ -12,7 +12,6 @@ export function List<Item extends { key: string; kind: string }>({
   renderItem,
   header,
   empty,
-  footer,
   ...props
 }: ListProps<Item>): ReactElement {
   // Filled while its screen is hidden, it could measure no row, and would go on drawing them all.
@@ -23,7 +22,6 @@ export function List<Item extends { key: string; kind: string }>({
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={footer}
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={4}
       onContentSizeChange={() => setMeasuredRows(items.length > 0)}

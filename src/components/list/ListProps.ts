@@ -6,7 +6,6 @@ export interface ListProps<Item extends { key: string; kind: string }> {
   header?: ReactElement;
   /** Shown under the header when there are no items. */
   empty?: ReactElement;
-  footer?: ReactElement;
   onEndReached?: () => void;
   testID?: string;
 }

@@ -8,6 +8,7 @@ import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
 import { focusForReading, onDismissKey } from '@/platform/shell';
 import { IconButton } from '../IconButton';
+import { acceptTap } from '../recentTap';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
 import { closeSheet } from './sheets';
@@ -72,7 +73,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={dismiss}
+        onPress={(event) => acceptTap(heading, event) && void dismiss()}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       {/* The library's own handle and background speak English to screen readers, and it would be one single element. */}

@@ -6,14 +6,21 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/design/tokens';
+import { useStore } from 'zustand';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { toastHeight, type ToastOptions } from './toast';
+import { footerHeight, toastHeight, type ToastOptions } from './toast';
 
-function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }): ReactElement {
+function ToastCard({
+  text,
+  isError,
+  onUndo,
+  isAtTop,
+}: ToastOptions & { text?: string; isAtTop: boolean }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const footer = useStore(footerHeight);
   useEffect(() => () => toastHeight.setState(0), []);
   const undo = (): void => {
     Toast.hide();
@@ -21,7 +28,7 @@ function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }):
   };
   return (
     <View
-      style={[layout.column, styles.passThrough]}
+      style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}
       onLayout={({ nativeEvent }) => toastHeight.setState(nativeEvent.layout.height)}
     >
       <View
@@ -50,8 +57,8 @@ function ToastCard({ text, isError, onUndo }: ToastOptions & { text?: string }):
 // The library only moves a hidden toast off the screen, where a screen reader could still press Undo.
 const CONFIG: ToastConfig = {
   // Its default type, so that none of the library's own toasts is ever drawn.
-  success: ({ isVisible, text1, props }) =>
-    isVisible && <ToastCard text={text1} {...(props as ToastOptions)} />,
+  success: ({ isVisible, text1, position, props }) =>
+    isVisible && <ToastCard text={text1} isAtTop={position === 'top'} {...(props as ToastOptions)} />,
 };
 
 export function ToastHost(): ReactElement {

@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { createStore } from 'zustand';
 import { currentSheet } from './sheets';
 
@@ -11,15 +11,26 @@ export interface ToastOptions {
 /** Zero while no toast shows. The add button moves up by this much, so that nothing covers it. */
 export const toastHeight = createStore(() => 0);
 
+/** Of the pinned footer in sight. A toast moves up by this much. */
+export const footerHeight = createStore(() => 0);
+
+let showing: ToastShowParams | null = null;
+
+/** A sheet has its buttons where a toast would be. */
+function placeToast(): void {
+  if (showing) Toast.show({ ...showing, position: currentSheet.getState() ? 'top' : 'bottom' });
+}
+
+currentSheet.subscribe(placeToast);
+
 export function showToast(text: string, options: ToastOptions = {}): void {
   const needsTime = options.isError || options.onUndo;
-  // An error leaves its sheet open, with its buttons where a toast would be.
-  const position = options.isError && currentSheet.getState() ? 'top' : 'bottom';
-  Toast.show({
-    position,
+  showing = {
     text1: text,
     props: options,
     visibilityTime: needsTime ? 8000 : 4000,
-  });
+    onHide: () => (showing = null),
+  };
+  placeToast();
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -1,0 +1,34 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout } from '@/design/layout';
+import { themedStyles } from '@/design/theme';
+import { SPACE } from '@/design/tokens';
+import { footerHeight } from './overlay/toast';
+
+/** Holds a screen's main button. Toasts keep above it while its screen is the one in sight. */
+export function PinnedFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      footerHeight.setState(height);
+      // The next screen may have set its own already.
+      return () => footerHeight.setState((current) => (current === height ? 0 : current));
+    }, [height]),
+  );
+  return (
+    <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <View style={layout.column}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  footer: {
+    paddingTop: SPACE.xxs,
+    paddingBottom: SPACE.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.hairline,
+  },
+}));
