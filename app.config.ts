@@ -27,7 +27,10 @@ const LAUNCHER_BADGE_PERMISSIONS = [
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];
 
-const languages = readdirSync(CATALOGUES).map((file) => basename(file, '.json'));
+// The folder may also hold a system's own files, such as `.DS_Store` and `._en.json`.
+const languages = readdirSync(CATALOGUES)
+  .filter((file) => /^[\w-]+\.json$/.test(file))
+  .map((file) => basename(file, '.json'));
 
 const appNameIn = (language: string): string =>
   JSON.parse(readFileSync(join(CATALOGUES, `${language}.json`), 'utf8')).app.name;
@@ -73,6 +76,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutNetwork',
     './plugins/withoutCloudBackup',
+    // Built with Xcode 27, an app that has not adopted scenes dies at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
     ['expo-localization', { supportedLocales: languages, supportsRTL: true }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GREEN }],

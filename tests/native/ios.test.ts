@@ -8,13 +8,30 @@ const APP = 'BillReminder';
 
 const project = generateProject('ios');
 const info = () => project.read(`${APP}/Info.plist`);
+const listOf = (key: string) =>
+  new RegExp(`<key>${key}</key>.*?</array>`, 's').exec(info())![0].match(/(?<=<string>)[^<]+/g);
 
 test('the app has no entitlement, so none for push', () => {
   expect(project.read(`${APP}/${APP}.entitlements`)).not.toContain('<key>');
 });
 
-test('the app asks for no background mode, no protected resource and no file sharing', () => {
-  expect(info()).not.toMatch(/UIBackgroundModes|UsageDescription|UIFileSharingEnabled/);
+test('the app has adopted scenes, without which it dies at launch when built with Xcode 27', () => {
+  const [, sceneDelegate] =
+    /<key>UIApplicationSceneManifest<\/key>.*?<key>UISceneDelegateClassName<\/key>\s*<string>(\w+)</s.exec(
+      info(),
+    )!;
+  expect(readFileSync('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift', 'utf8')).toContain(
+    `@objc(${sceneDelegate})`,
+  );
+  // The scene's delegate asks this one for the factory, and makes the window itself.
+  const appDelegate = project.read(`${APP}/AppDelegate.swift`);
+  expect(appDelegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+  expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
+});
+
+test('the app asks to refresh in the background, and for no protected resource and no file sharing', () => {
+  expect(listOf('UIBackgroundModes')).toEqual(['fetch']);
+  expect(info()).not.toMatch(/UsageDescription|UIFileSharingEnabled/);
 });
 
 test("expo-sqlite's folder is kept out of iCloud before the app's code starts", () => {
@@ -23,7 +40,7 @@ test("expo-sqlite's folder is kept out of iCloud before the app's code starts", 
     /"defaultDatabaseDirectory".*?#else\s+return [^\n]*documentDirectory\?\.appendingPathComponent\("(\w+)"\)/s.exec(
       library,
     )!;
-  const [launch] = /didFinishLaunchingWithOptions.*?startReactNative/s.exec(
+  const [launch] = /didFinishLaunchingWithOptions.*?return super\.application/s.exec(
     project.read(`${APP}/AppDelegate.swift`),
   )!;
   const steps = [
@@ -40,8 +57,7 @@ test("expo-sqlite's folder is kept out of iCloud before the app's code starts", 
 
 describe('languages', () => {
   test('the ten are offered in system settings', () => {
-    const [list] = /<key>CFBundleLocalizations<\/key>.*?<\/array>/s.exec(info())!;
-    const declared = list.match(/(?<=<string>)[^<]+/g);
+    const declared = listOf('CFBundleLocalizations');
     expect(declared).toHaveLength(10);
     expect(new Set(declared)).toEqual(new Set(LANGUAGE_TAGS));
   });
