@@ -1,9 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useStore } from 'zustand';
 import { useTheme } from '@/design/theme';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { fromPickerDate, toPickerDate, type MomentFieldProps } from './moment';
+import { timeZoneStore } from '@/platform/clock';
+import { dayClock, TIME_CLOCK, type MomentFieldProps } from './moment';
 import { SelectField } from './SelectField';
 
 /** A day or a time of day, in the system's own picker. */
@@ -11,15 +13,17 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   const { colors, isDark } = useTheme();
   const { t, format, uses24HourClock } = useLocale();
   const [isOpen, setOpen] = useState(false);
+  const phoneZone = useStore(timeZoneStore);
 
+  const isDate = mode === 'date';
+  const { timeZoneName, toDate, fromDate } = isDate ? dayClock(phoneZone) : TIME_CLOCK;
   const picker = {
     mode,
-    value: toPickerDate(mode, value),
-    minimumDate: min ? toPickerDate(mode, min) : undefined,
-    maximumDate: max ? toPickerDate(mode, max) : undefined,
-    // In UTC the picker and Date agree on the day, even when Date still has the zone before a flight.
-    timeZoneName: 'UTC',
-    onValueChange: (_event: unknown, date: Date) => onChange(fromPickerDate(mode, date)),
+    timeZoneName,
+    value: toDate(value),
+    minimumDate: min ? toDate(min) : undefined,
+    maximumDate: max ? toDate(max) : undefined,
+    onValueChange: (_event: unknown, date: Date) => onChange(fromDate(date)),
   };
 
   function open(): void {
@@ -33,7 +37,6 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
     });
   }
 
-  const isDate = mode === 'date';
   return (
     <SelectField
       {...field}
