@@ -1,6 +1,8 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { noteError } from '@/platform/errorLog';
 import { Button } from './Button';
+import { CopyDetails } from './CopyDetails';
 import { EmptyState } from './EmptyState';
 import { Body, Screen } from './Screen';
 
@@ -16,6 +18,7 @@ function Crashed({ onBack, onRetry }: { onBack?: () => void; onRetry: () => void
       <Body>
         <EmptyState icon="error-outline" title={t('failure.screenTitle')} text={t('failure.screenText')}>
           <Button title={t('common.retry')} onPress={onRetry} testID="retry" />
+          <CopyDetails />
         </EmptyState>
       </Body>
     </Screen>
@@ -27,6 +30,10 @@ export class ErrorBoundary extends Component<BoundaryProps, { hasCrashed: boolea
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    noteError('screen', error);
   }
 
   override render(): ReactNode {
