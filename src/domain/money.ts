@@ -2,6 +2,8 @@ export interface Money {
   /** Integer minor units. */
   amount: number;
   currency: string;
+  /** Worked out from earlier payments rather than known. A total with one in it is one too. */
+  isEstimate?: boolean;
 }
 
 /** Moves the point without a float: 120050 with two decimals is "1200.50". */
@@ -13,10 +15,13 @@ export function toDecimalString(units: number, decimals: number): string {
 
 /** One total for each currency: the default one first, then by code. */
 export function totalsByCurrency(items: Iterable<Money>, defaultCurrency: string): Money[] {
-  const totals = new Map<string, number>();
-  for (const { amount, currency } of items) totals.set(currency, (totals.get(currency) ?? 0) + amount);
-  const rank = (currency: string): string => (currency === defaultCurrency ? '' : currency);
-  return [...totals]
-    .map(([currency, amount]) => ({ amount, currency }))
-    .sort((a, b) => (rank(a.currency) < rank(b.currency) ? -1 : 1));
+  const totals = new Map<string, Money>();
+  for (const { amount, currency, isEstimate } of items) {
+    const total = totals.get(currency) ?? { amount: 0, currency };
+    total.amount += amount;
+    if (isEstimate) total.isEstimate = true;
+    totals.set(currency, total);
+  }
+  const rank = ({ currency }: Money): string => (currency === defaultCurrency ? '' : currency);
+  return [...totals.values()].sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
 }
