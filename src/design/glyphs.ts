@@ -62,6 +62,7 @@ export const GLYPHS = {
   'shopping-cart': 0xe8cc,
   smartphone: 0xe32c,
   tab: 0xe8d8,
+  timelapse: 0xe422,
   'verified-user': 0xe8e8,
   'visibility-off': 0xe8f5,
   wifi: 0xe63e,
