@@ -14,7 +14,8 @@ import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { ThemeProvider, useTheme } from '@/design/theme';
 import { CannotOpenScreen } from '@/features/startup/CannotOpenScreen';
-import { startUpStore } from '@/features/startup/startUp';
+import { UpgradeScreen } from '@/features/startup/UpgradeScreen';
+import { databaseStore } from '@/state/database';
 import { queryClient } from '@/state/queryClient';
 import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
 import { Navigation } from '@/navigation/Navigation';
@@ -29,7 +30,7 @@ function Shell(): ReactElement {
   const { t, language, isRtl } = useLocale();
   const { colors, isDark } = useTheme();
   const theme = useSetting('theme');
-  const state = useStore(startUpStore);
+  const { status: state, upgraded } = useStore(databaseStore);
   const isShown = useStore(firstScreenShown);
   const direction = isRtl ? 'rtl' : 'ltr';
 
@@ -39,7 +40,7 @@ function Shell(): ReactElement {
     [theme, isDark, colors, language, t],
   );
   useEffect(() => {
-    if (state !== 'starting') hideSplash();
+    if (state !== 'opening') hideSplash();
   }, [state]);
 
   return (
@@ -52,7 +53,8 @@ function Shell(): ReactElement {
       <StatusBar style="light" />
       <ErrorBoundary>
         <SheetHost>
-          {state === 'ready' ? <Navigation /> : state !== 'starting' && <CannotOpenScreen problem={state} />}
+          {state === 'ready' ? <Navigation /> : state !== 'opening' && <CannotOpenScreen problem={state} />}
+          {upgraded !== null && <UpgradeScreen fraction={upgraded} />}
         </SheetHost>
       </ErrorBoundary>
       {isShown && <ToastHost />}

@@ -1,40 +1,44 @@
-import { showToast } from './overlay/toast';
-import { saveSetting } from '@/state/settings';
+import { MAX_BILLS, MAX_PAYMENTS, type BillChange } from '@/domain/ledger';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
+import { noteError } from '@/platform/errorLog';
+import { undoChanges } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
-import { createStore } from 'zustand';
-import { readAgain } from '@/state/queryClient';
-
-/** Goes up with every write, for work that must follow the data. */
-export const revision = createStore(() => 0);
+import { saveSetting } from '@/state/settings';
+import { showToast } from './overlay/toast';
 
 function reportFailure(error: unknown): null {
   const { t } = currentLocale();
-  showToast(error instanceof Refusal ? t(`refusal.${error.reason}`) : t('failure.write'), { isError: true });
+  const limits = { bills: MAX_BILLS, payments: MAX_PAYMENTS };
+  if (!(error instanceof Refusal)) noteError('write', error);
+  showToast(error instanceof Refusal ? t(`refusal.${error.reason}`, limits) : t('failure.write'), {
+    isError: true,
+  });
   return null;
 }
 
 /** For a read that a tap needs, and that no screen is there to report. */
-export function reportUnreadable(): null {
+export function reportUnreadable(error: unknown): null {
+  noteError('read', error);
   showToast(currentLocale().t('failure.readTitle'), { isError: true });
   return null;
 }
 
-/** Every write of a person's goes through here. Null means that nothing changed, and that they have been told. */
-export async function commit<Result>(write: () => Promise<Result>): Promise<{ result: Result } | null> {
-  const done = await write().then((result) => ({ result }), reportFailure);
-  if (!done) return null;
-  await readAgain();
-  revision.setState(revision.getState() + 1);
-  return done;
+/** Every command of a person's goes through here. Null means that nothing changed, and that they have been told. */
+export const commit = <Result>(command: () => Promise<Result>): Promise<{ result: Result } | null> =>
+  command().then((result) => ({ result }), reportFailure);
+
+/** Runs a command on bills, and says what it did in a toast with one Undo. */
+export async function commitWithUndo(
+  command: () => Promise<BillChange[]>,
+  describe: (changes: BillChange[]) => string,
+): Promise<boolean> {
+  const done = await commit(command);
+  if (done) showToast(describe(done.result), { onUndo: () => void commit(() => undoChanges(done.result)) });
+  return done !== null;
 }
 
-export const changeSetting = <Name extends keyof Settings>(
+export const changeSetting = async <Name extends keyof Settings>(
   name: Name,
   value: Settings[Name],
-): Promise<boolean> =>
-  saveSetting(name, value).then(
-    () => true,
-    (error) => reportFailure(error) ?? false,
-  );
+): Promise<boolean> => (await commit(() => saveSetting(name, value))) !== null;

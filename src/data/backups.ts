@@ -1,10 +1,12 @@
 import type { Backup, ReportProgress } from '@/domain/backup';
-import { listedOn, type Payment } from '@/domain/payment';
+import { MAX_BILLS, MAX_PAYMENTS, type BillLedger } from '@/domain/ledger';
+import type { Payment } from '@/domain/payment';
+import { Refusal } from '@/domain/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
-import { refreshNextDueDate, selectBills, toBillRow, toPeriodRows } from './billRows';
+import { selectBills, selectLedgers, toBillRow, toPeriodRows, updateBillRow } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
-import { fromPaymentRow, PAYMENT_COLUMNS, toPaymentRow, type PaymentRow } from './paymentRows';
+import { orderKeyOf, PAYMENT_ORDER, selectPayments, toPaymentRow } from './paymentRows';
 import { insertSplits, selectSplits } from './splits';
 
 export interface BackupRepository {
@@ -23,12 +25,14 @@ async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): P
   const payments: Payment[] = [];
   for (let start = 0; start < total; start += PAYMENTS_PER_READ) {
     const last = payments[start - 1];
-    const rows = await sql.all<PaymentRow>(
-      `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE (listed_on, due_date, bill_id) > (?, ?, ?)
-       ORDER BY listed_on, due_date, bill_id LIMIT ${PAYMENTS_PER_READ}`,
-      last ? [listedOn(last), last.dueDate, last.billId] : ['', '', ''],
+    const order = PAYMENT_ORDER.join(', ');
+    payments.push(
+      ...(await selectPayments(
+        sql,
+        `WHERE (${order}) > (?, ?, ?, ?, ?) ORDER BY ${order} LIMIT ${PAYMENTS_PER_READ}`,
+        last ? orderKeyOf(last) : ['', '', '', 0, ''],
+      )),
     );
-    payments.push(...rows.map(fromPaymentRow));
     await report?.(payments.length / total);
   }
   return payments;
@@ -44,19 +48,23 @@ export const createBackupRepository = ({ read, write }: Database): BackupReposit
 
   addBackup: ({ bills, payments, splits }, report) =>
     write(async (sql) => {
-      const touchedIds = new Set([...bills.map(({ id }) => id), ...payments.map(({ billId }) => billId)]);
+      const stored = await selectLedgers(sql, [...new Set(payments.map(({ billId }) => billId))]);
+      if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
+        throw new Refusal('full');
+      const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
+      const byId = new Map([...stored.ledgers, ...fresh].map((ledger) => [ledger.bill.id, ledger]));
+      for (const payment of payments) byId.get(payment.billId)?.payments.push(payment);
       let done = 0;
-      const advance = (count: number): Promise<void> | void =>
-        report?.((done += count) / (payments.length + touchedIds.size));
-
-      await insertRows(sql, 'bills', bills.map(toBillRow));
+      const advance = (count: number): Promise<void> | void => report?.((done += count) / payments.length);
+      await insertRows(
+        sql,
+        'bills',
+        fresh.map((ledger) => toBillRow(ledger)),
+      );
       await insertRows(sql, 'periods', bills.flatMap(toPeriodRows));
       await insertRows(sql, 'payments', payments.map(toPaymentRow), advance);
       await insertSplits(sql, splits);
-      for (const bill of (await selectBills(sql)).filter(({ id }) => touchedIds.has(id))) {
-        await refreshNextDueDate(sql, bill);
-        await advance(1);
-      }
+      for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));
     }),
 
   deleteEverything: () => write((sql) => sql.exec('DELETE FROM bills; DELETE FROM splits')),

@@ -1,50 +1,100 @@
-import type { Bill, BillRecord } from '@/domain/bill';
-import type { Day } from '@/domain/day';
-import { Refusal } from '@/domain/refusal';
-import { earliestOpenDate, type Timeline } from '@/domain/schedule';
+import type { Bill, BillRecord, BillStanding } from '@/domain/bill';
+import { standingOf, type BillLedger } from '@/domain/ledger';
 import { compareText, foldForSearch } from '@/domain/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
+import { parsePayments, PAYMENTS_AS_JSON } from './paymentRows';
 
-// next_due_date is stored so that reading a bill never reads its history, only the dates settled after it.
-const BILL_AS_JSON = `json_object(
+const RECORD_AS_JSON = `json_object(
   'id', id, 'name', name, 'categoryId', category_id, 'reminderOffsets', json(reminder_offsets), 'notes', notes,
-  'pausedOn', paused_on, 'nextDueDate', next_due_date, 'createdAt', created_at, 'updatedAt', updated_at,
+  'pausedOn', paused_on, 'endsOn', ends_on, 'instalments', instalments,
+  'varies', json(iif(varies, 'true', 'false')), 'dateAmounts', json(date_amounts),
+  'autopayFrom', autopay_from, 'autopayDeclined', json(autopay_declined),
+  'createdAt', created_at, 'updatedAt', updated_at,
   'periods', json((SELECT json_group_array(json_object(
-    'startsOn', starts_on, 'endsOn', ends_on, 'firstDueDate', first_due_date, 'repeatUnit', repeat_unit,
-    'repeatEvery', repeat_every, 'amount', amount, 'currency', currency)) FROM periods WHERE bill_id = bills.id)),
-  'settledAhead', json((SELECT json_group_array(due_date) FROM payments WHERE bill_id = bills.id AND due_date > next_due_date)),
-  'lastSettledDate', (SELECT max(due_date) FROM payments WHERE bill_id = bills.id))`;
+    'firstDueDate', first_due_date, 'repeatUnit', repeat_unit, 'repeatEvery', repeat_every,
+    'daysOfMonth', json(days_of_month), 'amount', amount, 'currency', currency,
+    'startsOn', starts_on, 'endsOn', periods.ends_on)) FROM periods WHERE bill_id = bills.id)))`;
 
-/** Oldest first, or the one with this id. */
-export async function selectBills(sql: SqlConnection, id?: string): Promise<Bill[]> {
-  const rows = await sql.all<{ bill: string }>(
-    `SELECT ${BILL_AS_JSON} AS bill FROM bills ${id === undefined ? '' : 'WHERE id = ?'} ORDER BY created_at, rowid`,
-    id === undefined ? [] : [id],
+function inOrder(record: BillRecord): BillRecord {
+  record.periods.sort((a, b) => compareText(a.startsOn, b.startsOn));
+  return record;
+}
+
+/** All of them as one value, oldest first. The standing is stored so that this never reads a payment. */
+export const BILLS_AS_JSON = `(SELECT json_group_array(json_array(${RECORD_AS_JSON}, json(standing)))
+  FROM (SELECT * FROM bills ORDER BY rowid) AS bills)`;
+
+export const parseBills = (json: string): Bill[] =>
+  (JSON.parse(json) as [BillRecord, BillStanding][]).map(([record, standing]) =>
+    Object.assign(inOrder(record), standing),
   );
-  return rows.map((row) => {
-    const bill = JSON.parse(row.bill) as Bill;
-    bill.periods.sort((a, b) => compareText(a.startsOn, b.startsOn));
-    return bill;
-  });
+
+export async function selectBills(sql: SqlConnection): Promise<Bill[]> {
+  const [row] = await sql.all<{ bills: string }>(`SELECT ${BILLS_AS_JSON} AS bills`);
+  return parseBills(row?.bills ?? '[]');
 }
 
-export async function requireBill(sql: SqlConnection, id: string): Promise<Bill> {
-  const [bill] = await selectBills(sql, id);
-  if (!bill) throw new Refusal('billGone');
-  return bill;
+export interface StoredLedgers {
+  /** Of the bills that exist. */
+  ledgers: BillLedger[];
+  /** Of all bills, for the limits. */
+  billCount: number;
+  paymentCount: number;
 }
 
-export const toBillRow = (bill: BillRecord): Record<string, SqlValue> => ({
-  id: bill.id,
-  name: bill.name,
-  search_name: foldForSearch(bill.name),
-  category_id: bill.categoryId,
-  reminder_offsets: JSON.stringify(bill.reminderOffsets),
-  notes: bill.notes,
-  paused_on: bill.pausedOn,
-  created_at: bill.createdAt,
-  updated_at: bill.updatedAt,
-});
+export async function selectLedgers(sql: SqlConnection, ids: readonly string[]): Promise<StoredLedgers> {
+  const rows = await sql.all<{
+    bill: string | null;
+    payments: string;
+    billCount: number;
+    paymentCount: number;
+  }>(
+    `SELECT iif(id IS NULL, NULL, ${RECORD_AS_JSON}) AS bill, billCount, paymentCount,
+       (SELECT ${PAYMENTS_AS_JSON} FROM payments WHERE bill_id = bills.id) AS payments
+     FROM (SELECT (SELECT count(*) FROM bills) AS billCount, (SELECT count(*) FROM payments) AS paymentCount)
+     LEFT JOIN bills ON id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return {
+    ledgers: rows.flatMap(({ bill, payments }) =>
+      bill === null
+        ? []
+        : { bill: inOrder(JSON.parse(bill) as BillRecord), payments: parsePayments(payments) },
+    ),
+    billCount: rows[0]?.billCount ?? 0,
+    paymentCount: rows[0]?.paymentCount ?? 0,
+  };
+}
+
+export const toBillRow = (ledger: BillLedger, standing = standingOf(ledger)): Record<string, SqlValue> => {
+  const { bill } = ledger;
+  return {
+    id: bill.id,
+    name: bill.name,
+    search_name: foldForSearch(bill.name),
+    category_id: bill.categoryId,
+    reminder_offsets: JSON.stringify(bill.reminderOffsets),
+    notes: bill.notes,
+    paused_on: bill.pausedOn,
+    ends_on: bill.endsOn,
+    instalments: bill.instalments,
+    varies: Number(bill.varies),
+    date_amounts: JSON.stringify(bill.dateAmounts),
+    autopay_from: bill.autopayFrom,
+    autopay_declined: JSON.stringify(bill.autopayDeclined),
+    standing: JSON.stringify(standing),
+    created_at: bill.createdAt,
+    updated_at: bill.updatedAt,
+  };
+};
+
+export async function updateBillRow(
+  sql: SqlConnection,
+  { id = null, ...row }: Record<string, SqlValue>,
+): Promise<void> {
+  const assignments = Object.keys(row).map((column) => `${column} = ?`);
+  await sql.run(`UPDATE bills SET ${assignments.join(', ')} WHERE id = ?`, [...Object.values(row), id]);
+}
 
 export const toPeriodRows = ({ id, periods }: BillRecord): Record<string, SqlValue>[] =>
   periods.map((period) => ({
@@ -54,23 +104,7 @@ export const toPeriodRows = ({ id, periods }: BillRecord): Record<string, SqlVal
     first_due_date: period.firstDueDate,
     repeat_unit: period.repeatUnit,
     repeat_every: period.repeatEvery,
+    days_of_month: period.daysOfMonth && JSON.stringify(period.daysOfMonth),
     amount: period.amount,
     currency: period.currency,
   }));
-
-export async function storeNextDueDate(
-  sql: SqlConnection,
-  id: string,
-  nextDueDate: Day | null,
-): Promise<void> {
-  await sql.run('UPDATE bills SET next_due_date = ? WHERE id = ?', [nextDueDate, id]);
-}
-
-/** Ends every write that can open a date, since that date may be the earliest. */
-export async function refreshNextDueDate(sql: SqlConnection, bill: Timeline & { id: string }): Promise<void> {
-  const [row] = await sql.all<{ settled: string | null }>(
-    'SELECT group_concat(due_date) AS settled FROM payments WHERE bill_id = ?',
-    [bill.id],
-  );
-  await storeNextDueDate(sql, bill.id, earliestOpenDate(bill, row?.settled?.split(',') ?? []));
-}

@@ -1,15 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { addDays } from '@/domain/day';
-import {
-  dueDates,
-  earliestOpenDate,
-  openDates,
-  overdueDates,
-  REPEAT_UNITS,
-  type Schedule,
-} from '@/domain/schedule';
-import { editableDueDate } from '@/domain/timelineChanges';
+import { dueDates } from '@/domain/timeline';
+import { earliestOpenDate, openDates, overdueDates, type Schedule } from '@/domain/schedule';
+import { REPEAT_UNITS } from '@/domain/repeat';
+import { editableDueDate } from '@/domain/billEdit';
 import { DETAILS, monthly, openLedger } from '../../tests/support/ledger';
 
 const next = (bill: Schedule, max = 3) =>
@@ -18,14 +13,14 @@ const next = (bill: Schedule, max = 3) =>
 describe('paying', () => {
   it('moves a bill of 31 January to the last of February, and then back to the 31st', async () => {
     const ledger = await openLedger('2027-01-31');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-01-31'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-01-31'));
     await ledger.pay(id, '2027-01-31');
     expect(next(await ledger.bill(id))).toEqual(['2027-02-28 50000', '2027-03-31 50000', '2027-04-30 50000']);
   });
 
   it('settles 25 February, late, when paid on 1 March, and still owes 25 March', async () => {
     const ledger = await openLedger('2027-03-01');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-02-25'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-02-25'));
     expect(await ledger.pay(id, '2027-02-25', '2027-03-01')).toMatchObject({
       dueDate: '2027-02-25',
       onTime: false,
@@ -36,7 +31,7 @@ describe('paying', () => {
 
   it('pays a date once when asked twice at the same moment', async () => {
     const ledger = await openLedger('2027-03-01');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-03-01'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-03-01'));
     const results = await Promise.allSettled([ledger.pay(id, '2027-03-01'), ledger.pay(id, '2027-03-01')]);
     expect(results).toMatchObject([{ status: 'fulfilled' }, { reason: { reason: 'notOwed' } }]);
     expect(await ledger.listPayments({})).toHaveLength(1);
@@ -44,7 +39,7 @@ describe('paying', () => {
 
   it('refuses a paid date in the future, and a day that is not a due date', async () => {
     const ledger = await openLedger('2027-03-01');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-03-05'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-03-05'));
     await expect(ledger.pay(id, '2027-03-05', '2027-03-02')).rejects.toThrow('paidInFuture');
     await expect(ledger.pay(id, '2027-03-06', '2027-03-01')).rejects.toThrow('notOwed');
     const payment = await ledger.pay(id, '2027-03-05', '2027-03-01');
@@ -53,7 +48,7 @@ describe('paying', () => {
 
   it('does not restore a payment over one made since', async () => {
     const ledger = await openLedger('2027-03-01');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-03-01'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-03-01'));
     const first = await ledger.pay(id, '2027-03-01');
     await ledger.deletePayments(id, [first.id]);
     await ledger.pay(id, '2027-03-01', null);
@@ -64,7 +59,7 @@ describe('paying', () => {
 describe('editing', () => {
   it('leaves payments alone, and reopens a deleted one at its old amount', async () => {
     const ledger = await openLedger('2027-02-20');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-01-05'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-01-05'));
     await ledger.pay(id, '2027-01-05');
     const february = await ledger.pay(id, '2027-02-05');
     const before = await ledger.listPayments({});
@@ -85,7 +80,7 @@ describe('editing', () => {
 
   it('corrects a bill without payments whole', async () => {
     const ledger = await openLedger('2027-03-10');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-03-01'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-03-01'));
     expect(next(await ledger.editBill(id, DETAILS, monthly('2027-03-02', { amount: 1 })), 2)).toEqual([
       '2027-03-02 1',
       '2027-04-02 1',
@@ -94,7 +89,7 @@ describe('editing', () => {
 
   it('keeps a start of today through a change of name or amount', async () => {
     const ledger = await openLedger('2027-03-10');
-    const { id } = await ledger.addBill(DETAILS, monthly('2026-01-05', { startsToday: true }));
+    const { id } = await ledger.add(DETAILS, monthly('2026-01-05', { startsToday: true }));
     expect(
       next(await ledger.editBill(id, { ...DETAILS, name: 'Flat' }, monthly('2026-01-05', { amount: 1 })), 1),
     ).toEqual(['2027-04-05 1']);
@@ -105,7 +100,7 @@ describe('editing', () => {
     ['repeat', { repeatEvery: 3 }, ['2027-02-28 50000', '2027-05-31 50000', '2027-08-31 50000']],
   ])('keeps the 31st when only the %s changes in February', async (_, change, expected) => {
     const ledger = await openLedger('2027-02-10');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-01-31'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-01-31'));
     await ledger.pay(id, '2027-01-31');
     expect(editableDueDate(await ledger.bill(id), '2027-02-10')).toBe('2027-02-28');
     expect(next(await ledger.editBill(id, DETAILS, monthly('2027-02-28', change)))).toEqual(expected);
@@ -113,7 +108,7 @@ describe('editing', () => {
 
   it('refuses a next date on or before one that was paid early', async () => {
     const ledger = await openLedger('2027-03-01');
-    const { id } = await ledger.addBill(DETAILS, monthly('2027-03-15'));
+    const { id } = await ledger.add(DETAILS, monthly('2027-03-15'));
     await ledger.pay(id, '2027-03-15', '2027-03-01');
     await expect(ledger.editBill(id, DETAILS, monthly('2027-03-15'))).rejects.toThrow('dateTooEarly');
   });
@@ -121,7 +116,7 @@ describe('editing', () => {
 
 it('loses no date to a short pause that follows an edit', async () => {
   const ledger = await openLedger('2027-02-20');
-  const { id } = await ledger.addBill(DETAILS, monthly('2027-02-25'));
+  const { id } = await ledger.add(DETAILS, monthly('2027-02-25'));
   await ledger.pay(id, '2027-03-25', '2027-02-20');
   await ledger.editBill(id, DETAILS, monthly('2027-04-25', { amount: 7 }));
   expect((await ledger.setPaused(id, true)).nextDueDate).toBeNull();
@@ -132,7 +127,7 @@ it('loses no date to a short pause that follows an edit', async () => {
 it('deletes payments, periods and snoozes with their bill', async () => {
   const ledger = await openLedger('2027-03-01');
   const empty = ledger.dump();
-  const { id } = await ledger.addBill(DETAILS, monthly('2027-03-01'));
+  const { id } = await ledger.add(DETAILS, monthly('2027-03-01'));
   await ledger.pay(id, '2027-03-01');
   await ledger.snoozeUntilTomorrow(id, '2027-04-01');
   await ledger.deleteBill(id);
@@ -153,7 +148,7 @@ it('never rewrites the past, and always stores the earliest open date', async ()
   await fc.assert(
     fc.asyncProperty(repeat, fc.array(step, { minLength: 10, maxLength: 25 }), async (firstRepeat, steps) => {
       const ledger = await openLedger('2027-01-31');
-      const { id } = await ledger.addBill(DETAILS, monthly('2027-01-31', firstRepeat));
+      const { id } = await ledger.add(DETAILS, monthly('2027-01-31', firstRepeat));
       await ledger.pay(id, '2027-01-31');
       for (const { action, days, pick, repeat } of steps) {
         const today = (ledger.calendar.today = addDays(ledger.calendar.today, days));

@@ -1,57 +1,136 @@
-import type { Bill, BillDetails, BillRecord } from '@/domain/bill';
-import { earliestOpenDate } from '@/domain/schedule';
-import { editTimeline, pause, resume, startTimeline, type Terms } from '@/domain/timelineChanges';
-import { refreshNextDueDate, requireBill, selectBills, toBillRow, toPeriodRows } from './billRows';
+import { keepUpWithClock } from '@/domain/autopay';
+import type { Bill, BillRecord } from '@/domain/bill';
+import type { Month } from '@/domain/day';
+import type { Household } from '@/domain/household';
+import {
+  MAX_BILLS,
+  MAX_PAYMENTS,
+  settleCoveredDates,
+  standingOf,
+  type BillChange,
+  type BillLedger,
+  type LedgerRule,
+  type WriteContext,
+} from '@/domain/ledger';
+import { comparePayments, type Payment } from '@/domain/payment';
+import { Refusal } from '@/domain/refusal';
+import type { SqlConnection } from '@/platform/sqlite';
+import {
+  BILLS_AS_JSON,
+  parseBills,
+  selectBills,
+  selectLedgers,
+  toBillRow,
+  toPeriodRows,
+  updateBillRow,
+} from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
-import { timestamp, type Stamps } from './stamps';
+import { parsePayments, PAYMENTS_AS_JSON, toPaymentRow } from './paymentRows';
+import { contextOf, type Stamps } from './stamps';
+
+export type NewBill = Omit<BillRecord, 'id' | 'createdAt' | 'updatedAt'>;
 
 export interface BillRepository {
+  /** Oldest first. */
   listBills: () => Promise<Bill[]>;
-  getBill: (id: string) => Promise<Bill | null>;
-  addBill: (details: BillDetails, terms: Terms) => Promise<Bill>;
-  editBill: (id: string, details: BillDetails, terms: Terms) => Promise<Bill>;
-  setPaused: (id: string, paused: boolean) => Promise<Bill>;
+  getHousehold: (month: Month) => Promise<Household>;
+  getLedger: (billId: string) => Promise<BillLedger | null>;
+  addBill: (bill: NewBill) => Promise<BillChange>;
+  /** Applies each rule to its bill as that is stored now, all in one transaction. */
+  changeBills: (rules: ReadonlyMap<string, LedgerRule>) => Promise<BillChange[]>;
   /** Its payments, reminders and snoozes go with it. */
-  deleteBill: (id: string) => Promise<void>;
+  deleteBill: (id: string) => Promise<BillChange>;
 }
 
-export function createBillRepository(database: Database, stamps: Stamps): BillRepository {
-  const change = (id: string, changesTo: (bill: Bill) => Partial<BillRecord>): Promise<Bill> =>
-    database.write(async (sql) => {
-      const before = await requireBill(sql, id);
-      const bill = { ...before, ...changesTo(before), updatedAt: timestamp(stamps) };
-      const row = toBillRow(bill);
-      const assignments = Object.keys(row).map((column) => `${column} = ?`);
-      await sql.run(`UPDATE bills SET ${assignments.join(', ')} WHERE id = ?`, [...Object.values(row), id]);
-      await sql.run('DELETE FROM periods WHERE bill_id = ?', [id]);
-      await insertRows(sql, 'periods', toPeriodRows(bill));
-      await refreshNextDueDate(sql, bill);
-      return requireBill(sql, id);
-    });
-
-  return {
-    listBills: () => database.read((sql) => selectBills(sql)),
-    getBill: (id) => database.read(async (sql) => (await selectBills(sql, id))[0] ?? null),
-    addBill: (details, terms) =>
-      database.write(async (sql) => {
-        const createdAt = timestamp(stamps);
-        const bill = {
-          id: stamps.newId(),
-          ...details,
-          ...startTimeline(terms, stamps.today()),
-          createdAt,
-          updatedAt: createdAt,
-        };
-        const nextDueDate = earliestOpenDate(bill, []);
-        await insertRows(sql, 'bills', [{ ...toBillRow(bill), next_due_date: nextDueDate }]);
-        await insertRows(sql, 'periods', toPeriodRows(bill));
-        return { ...bill, nextDueDate, settledAhead: [], lastSettledDate: null };
-      }),
-    editBill: (id, details, terms) =>
-      change(id, (bill) => ({ ...details, ...editTimeline(bill, terms, stamps.today()) })),
-    setPaused: (id, paused) => change(id, (bill) => (paused ? pause : resume)(bill, stamps.today())),
-    deleteBill: (id) =>
-      database.write(async (sql) => void (await sql.run('DELETE FROM bills WHERE id = ?', [id]))),
-  };
+function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
+  const left = new Set(others);
+  return payments.filter((payment) => !left.has(payment));
 }
+
+/** Writes what differs between the two. `room` is how many more payments may be stored. */
+async function writeLedger(
+  sql: SqlConnection,
+  before: BillLedger | null,
+  changed: BillLedger,
+  context: WriteContext,
+  room: number,
+): Promise<BillChange> {
+  const after = keepUpWithClock(settleCoveredDates(changed), context);
+  const { bill } = after;
+  const removed = without(before?.payments ?? [], after.payments);
+  const added = without(after.payments, before?.payments ?? []);
+  if (added.length - removed.length > Math.max(room, 0)) throw new Refusal('full');
+  const standing = standingOf(after);
+  const row = toBillRow(after, standing);
+  await (before ? updateBillRow(sql, row) : insertRows(sql, 'bills', [row]));
+  if (bill.periods !== before?.bill.periods) {
+    if (before) await sql.run('DELETE FROM periods WHERE bill_id = ?', [bill.id]);
+    await insertRows(sql, 'periods', toPeriodRows(bill));
+  }
+  if (removed.length > 0) {
+    const ids = JSON.stringify(removed.map(({ id }) => id));
+    await sql.run('DELETE FROM payments WHERE id IN (SELECT value FROM json_each(?))', [ids]);
+  }
+  await insertRows(sql, 'payments', added.map(toPaymentRow));
+  return { billId: bill.id, before: before?.bill ?? null, after: { ...bill, ...standing }, removed, added };
+}
+
+export const createBillRepository = ({ read, write }: Database, stamps: Stamps): BillRepository => ({
+  listBills: () => read(selectBills),
+
+  getHousehold: (month) =>
+    read(async (sql) => {
+      const [row] = await sql.all<{ bills: string; paid: string; paidCount: number; onTimeCount: number }>(
+        `SELECT ${BILLS_AS_JSON} AS bills,
+           (SELECT ${PAYMENTS_AS_JSON} FROM payments WHERE listed_month = ? AND state = 'paid') AS paid,
+           count(*) AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount
+         FROM payments WHERE state = 'paid' AND settles`,
+        [month],
+      );
+      const { bills = '[]', paid = '[]', paidCount = 0, onTimeCount = 0 } = row ?? {};
+      const paidThisMonth = parsePayments(paid).sort((a, b) => comparePayments(b, a));
+      return { bills: parseBills(bills), month, paidThisMonth, paidCount, onTimeCount };
+    }),
+
+  getLedger: (id) => read(async (sql) => (await selectLedgers(sql, [id])).ledgers[0] ?? null),
+
+  addBill: (fields) =>
+    write(async (sql) => {
+      const { billCount, paymentCount } = await selectLedgers(sql, []);
+      if (billCount >= MAX_BILLS) throw new Refusal('full');
+      const context = contextOf(stamps);
+      const bill = {
+        id: context.newId(),
+        ...fields,
+        createdAt: context.timestamp,
+        updatedAt: context.timestamp,
+      };
+      return writeLedger(sql, null, { bill, payments: [] }, context, MAX_PAYMENTS - paymentCount);
+    }),
+
+  changeBills: (rules) =>
+    write(async (sql) => {
+      const { ledgers, paymentCount } = await selectLedgers(sql, [...rules.keys()]);
+      const byId = new Map(ledgers.map((ledger) => [ledger.bill.id, ledger]));
+      const context = contextOf(stamps);
+      const changes: BillChange[] = [];
+      let room = MAX_PAYMENTS - paymentCount;
+      for (const [id, rule] of rules) {
+        const before = byId.get(id);
+        if (!before) throw new Refusal('billGone');
+        const change = await writeLedger(sql, before, rule(before, context), context, room);
+        room -= change.added.length - change.removed.length;
+        changes.push(change);
+      }
+      return changes;
+    }),
+
+  deleteBill: (billId) =>
+    write(async (sql) => {
+      const [before] = (await selectLedgers(sql, [billId])).ledgers;
+      if (!before) throw new Refusal('billGone');
+      await sql.run('DELETE FROM bills WHERE id = ?', [billId]);
+      return { billId, before: before.bill, after: null, removed: before.payments, added: [] };
+    }),
+});

@@ -1,6 +1,7 @@
+import type { ReportProgress } from '@/domain/backup';
 import { createQueue } from '@/domain/queue';
 import type { SqlConnection } from '@/platform/sqlite';
-import { MIGRATIONS } from './migrations';
+import { MIGRATIONS, type Migration } from './migrations';
 
 export type OpenProblem = 'openElsewhere' | 'tooNew' | 'migrationFailed' | 'unreadable';
 
@@ -21,8 +22,8 @@ const CONNECTION_SETTINGS =
 type Work<Result> = (sql: SqlConnection) => Promise<Result>;
 
 export interface Database {
-  /** Opens and migrates. It may be called again after it has failed. */
-  open: () => Promise<void>;
+  /** Opens and migrates, reporting how far the migration is. It may be called again after it has failed. */
+  open: (report?: ReportProgress) => Promise<void>;
   read: <Result>(work: Work<Result>) => Promise<Result>;
   /** All of the work or none of it. */
   write: <Result>(work: Work<Result>) => Promise<Result>;
@@ -41,17 +42,48 @@ async function inTransaction<Result>(sql: SqlConnection, work: Work<Result>): Pr
   }
 }
 
-async function migrate(sql: SqlConnection, migrations: readonly string[]): Promise<void> {
+async function runMigration(
+  sql: SqlConnection,
+  steps: Migration,
+  version: number,
+  onStep: () => unknown,
+): Promise<void> {
+  // With keys on, rebuilding a table deletes its children. They can be turned off only outside a transaction.
+  await sql.exec('PRAGMA foreign_keys = OFF');
+  try {
+    await inTransaction(sql, async () => {
+      for (const step of steps) {
+        await sql.exec(step);
+        await onStep();
+      }
+      const orphans = await sql.all('PRAGMA foreign_key_check');
+      if (orphans.length > 0) throw new Error('The migration left rows without their parent');
+      await sql.exec(`PRAGMA user_version = ${version}`);
+    });
+  } finally {
+    await sql.exec('PRAGMA foreign_keys = ON');
+  }
+}
+
+async function migrate(
+  sql: SqlConnection,
+  migrations: readonly Migration[],
+  report?: ReportProgress,
+): Promise<void> {
   const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(
     'PRAGMA user_version',
   );
   if (version > migrations.length) throw new OpenFailure('tooNew');
-  for (let next = version; next < migrations.length; next += 1) {
-    await inTransaction(sql, () => sql.exec(`${migrations[next]}; PRAGMA user_version = ${next + 1}`)).catch(
-      (error) => {
-        throw new OpenFailure('migrationFailed', error);
-      },
-    );
+  const pending = migrations.slice(version);
+  const stepCount = pending.flat().length;
+  let done = 0;
+  // A new database has nothing to wait for.
+  const onStep = (): unknown => version > 0 && report?.((done += 1) / stepCount);
+  if (version > 0 && stepCount > 0) await report?.(0);
+  for (const [index, steps] of pending.entries()) {
+    await runMigration(sql, steps, version + index + 1, onStep).catch((error) => {
+      throw new OpenFailure('migrationFailed', error);
+    });
   }
 }
 
@@ -60,11 +92,11 @@ export function createDatabase(connect: () => Promise<SqlConnection>, migrations
   const enqueue = createQueue();
   let ready: SqlConnection | undefined;
 
-  async function open(): Promise<SqlConnection> {
+  async function open(report?: ReportProgress): Promise<SqlConnection> {
     try {
       const sql = await connect();
       await sql.exec(CONNECTION_SETTINGS);
-      await migrate(sql, migrations);
+      await migrate(sql, migrations, report);
       return sql;
     } catch (error) {
       if (error instanceof OpenFailure) throw error;
@@ -78,7 +110,7 @@ export function createDatabase(connect: () => Promise<SqlConnection>, migrations
 
   const read: Database['read'] = (work) => enqueue(async () => work((ready ??= await open())));
   return {
-    open: () => read(async () => undefined),
+    open: (report) => enqueue(async () => void (ready ??= await open(report))),
     read,
     write: (work) => read((sql) => inTransaction(sql, work)),
   };

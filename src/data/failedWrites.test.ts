@@ -10,7 +10,7 @@ import type { Stamps } from './stamps';
 type Write = (ledger: Ledger, stored: Backup) => Promise<unknown>;
 
 const WRITES: Record<string, Write> = {
-  addBill: (ledger) => ledger.addBill(DETAILS, monthly('2027-05-01')),
+  addBill: (ledger) => ledger.add(DETAILS, monthly('2027-05-01')),
   editBill: (ledger, { bills }) =>
     ledger.editBill(bills[0].id, DETAILS, monthly('2027-05-01', { amount: 1 })),
   setPaused: (ledger, { bills }) => ledger.setPaused(bills[2].id, false),
@@ -79,7 +79,7 @@ it('keeps a failed write from taking an overlapping one with it', async () => {
   const ledger = await awkwardLedger();
   ledger.failNextWrite();
   const results = await Promise.allSettled(
-    ['Lost', 'Kept'].map((name) => ledger.addBill({ ...DETAILS, name }, monthly('2027-05-01'))),
+    ['Lost', 'Kept'].map((name) => ledger.add({ ...DETAILS, name }, monthly('2027-05-01'))),
   );
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
   expect((await ledger.listBills()).slice(4).map(({ name }) => name)).toEqual(['Kept']);

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { addDays } from '@/domain/day';
 import { summarize, type ListedPayment, type PaymentFilter } from '@/domain/history';
 import { outcomeOf, PAYMENT_STATUSES } from '@/domain/payment';
-import { startTimeline } from '@/domain/timelineChanges';
+import { startTimeline } from '@/domain/timeline';
 import { DETAILS, monthly, openLedger } from '../../tests/support/ledger';
 
 const createdAt = '2027-01-01T00:00:00.000Z';
@@ -184,7 +184,7 @@ it('gives the Dashboard, History and the charts the same figures', async () => {
 
 it('finds the latest change of amount, passing over skips', async () => {
   const ledger = await openLedger('2027-06-01');
-  const { id } = await ledger.addBill(DETAILS, monthly('2027-01-05'));
+  const { id } = await ledger.add(DETAILS, monthly('2027-01-05'));
   await ledger.pay(id, '2027-01-05');
   expect(await ledger.getLatestAmountChange(id)).toBeNull();
   await ledger.pay(id, '2027-02-05', null);

@@ -5,7 +5,7 @@ import type { Payment } from '@/domain/payment';
 import { punctualityOf, type DueDateTally, type Punctuality } from '@/domain/punctuality';
 import type { Database } from './database';
 import { conditionFor } from './paymentFilter';
-import { fromPaymentRow, PAYMENT_COLUMNS, type PaymentRow } from './paymentRows';
+import { selectPayments } from './paymentRows';
 
 export interface LateBill {
   billId: string;
@@ -38,7 +38,7 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
       const dates = await sql.all<DueDateTally>(
         `SELECT sum(on_time) AS onTimeCount, sum(1 - on_time) AS lateCount,
            sum(iif(on_time, 0, julianday(paid_date) - julianday(due_date))) AS daysLate
-         FROM payments WHERE state = 'paid' AND ${where} GROUP BY due_date ORDER BY due_date`,
+         FROM payments WHERE state = 'paid' AND settles AND ${where} GROUP BY due_date ORDER BY due_date`,
         values,
       );
       return punctualityOf(dates);
@@ -50,7 +50,7 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
       return sql.all<LateBill>(
         `SELECT billId, name, category_id AS categoryId, lateCount, paidCount
          FROM (SELECT bill_id AS billId, sum(1 - on_time) AS lateCount, count(*) AS paidCount
-               FROM payments WHERE state = 'paid' AND ${where} GROUP BY bill_id)
+               FROM payments WHERE state = 'paid' AND settles AND ${where} GROUP BY bill_id)
          JOIN bills ON id = billId WHERE lateCount > 0 ORDER BY lateCount DESC, paidCount, search_name, id LIMIT ?`,
         [...values, limit],
       );
@@ -58,11 +58,8 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
 
   listLatestDates: (billId, limit) =>
     read(async (sql) => {
-      const rows = await sql.all<PaymentRow>(
-        `SELECT ${PAYMENT_COLUMNS} FROM payments WHERE bill_id = ? ORDER BY due_date DESC LIMIT ?`,
-        [billId, limit],
-      );
-      return rows.map(fromPaymentRow).reverse();
+      const latest = 'WHERE bill_id = ? AND settles ORDER BY due_date DESC LIMIT ?';
+      return (await selectPayments(sql, latest, [billId, limit])).reverse();
     }),
 
   getLatestAmountChange: (billId) =>

@@ -1,5 +1,7 @@
-/** Migration n takes the database to version n + 1. Once released, an entry never changes. */
-export const MIGRATIONS: readonly string[] = [
+/** The steps of one transaction. A long one is cut into several, so that it can show its progress. */
+export type Migration = readonly string[];
+
+const FORMAT_1: Migration = [
   `CREATE TABLE bills (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
@@ -81,3 +83,64 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (split_id, position)
   ) STRICT;`,
 ];
+
+const FORMAT_2: Migration = [
+  `ALTER TABLE bills ADD ends_on TEXT;
+  ALTER TABLE bills ADD instalments INTEGER CHECK (instalments >= 1);
+  ALTER TABLE bills ADD varies INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE bills ADD date_amounts TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE bills ADD autopay_from TEXT;
+  ALTER TABLE bills ADD autopay_declined TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE bills ADD standing TEXT NOT NULL DEFAULT '{}';
+  UPDATE bills SET standing = json_object(
+    'nextDueDate', next_due_date,
+    'settledAhead', json((SELECT json_group_array(due_date) FROM
+      (SELECT due_date FROM payments WHERE bill_id = bills.id AND due_date > next_due_date ORDER BY due_date))),
+    'lastInstalment', NULL, 'partPaid', json_object(), 'estimate', NULL,
+    'lastSettledDate', (SELECT max(due_date) FROM payments WHERE bill_id = bills.id),
+    'paidCount', (SELECT count(*) FROM payments WHERE bill_id = bills.id AND state = 'paid'),
+    'lastAutomaticDate', NULL);
+  ALTER TABLE bills DROP next_due_date;
+  ALTER TABLE periods ADD days_of_month TEXT;
+
+  ALTER TABLE splits ADD bill_id TEXT;
+  ALTER TABLE splits ADD paid_by INTEGER;
+  ALTER TABLE split_people ADD has_paid_back INTEGER NOT NULL DEFAULT 0`,
+
+  // A date may now have several payments, and SQLite can drop a constraint only by rebuilding its table.
+  `DROP INDEX payments_in_order;
+  DROP INDEX payments_by_month;
+  ALTER TABLE payments RENAME TO old_payments;
+  CREATE TABLE payments (
+    id TEXT PRIMARY KEY,
+    bill_id TEXT NOT NULL REFERENCES bills ON DELETE CASCADE,
+    due_date TEXT NOT NULL,
+    paid_date TEXT,
+    amount_paid INTEGER NOT NULL CHECK ((amount_paid > 0) = (paid_date IS NOT NULL)),
+    currency TEXT NOT NULL,
+    state TEXT NOT NULL CHECK (state = iif(paid_date IS NULL, 'skipped', 'paid')),
+    settles INTEGER NOT NULL DEFAULT 1 CHECK (settles = 1 OR (settles = 0 AND state = 'paid')),
+    on_time INTEGER NOT NULL CHECK (on_time = (settles AND coalesce(paid_date <= due_date, 0))),
+    is_automatic INTEGER NOT NULL DEFAULT 0,
+    is_corrected INTEGER NOT NULL DEFAULT 0,
+    is_estimate INTEGER NOT NULL DEFAULT 0,
+    note TEXT NOT NULL DEFAULT '',
+    search_note TEXT NOT NULL DEFAULT '',
+    listed_on TEXT NOT NULL CHECK (listed_on = coalesce(paid_date, due_date)),
+    listed_month TEXT NOT NULL CHECK (listed_month = substr(listed_on, 1, 7)),
+    created_at TEXT NOT NULL
+  ) STRICT`,
+  `INSERT INTO payments
+    (id, bill_id, due_date, paid_date, amount_paid, currency, state, on_time, listed_on, listed_month, created_at)
+  SELECT id, bill_id, due_date, paid_date, amount_paid, currency, state, on_time, listed_on, listed_month, created_at
+  FROM old_payments`,
+  'DROP TABLE old_payments',
+  // Nulls never clash, so a date takes any number of part payments and is settled at most once.
+  'CREATE UNIQUE INDEX payments_settle_once ON payments (bill_id, due_date, nullif(settles, 0))',
+  'CREATE INDEX payments_in_order ON payments (listed_on, due_date, bill_id, settles, id)',
+  `CREATE INDEX payments_by_month ON payments
+    (listed_month, currency, state, settles, on_time, is_automatic, is_estimate, amount_paid, listed_on, bill_id)`,
+];
+
+/** Migration n takes the database to format n + 1. Once released, an entry never changes. */
+export const MIGRATIONS: readonly Migration[] = [FORMAT_1, FORMAT_2];

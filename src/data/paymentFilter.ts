@@ -6,7 +6,8 @@ import type { SqlValue } from '@/platform/sqlite';
 
 const STATUS_CONDITIONS: Record<PaymentStatus, string> = {
   onTime: 'on_time = 1',
-  late: "state = 'paid' AND on_time = 0",
+  late: "state = 'paid' AND settles AND on_time = 0",
+  partial: 'settles = 0',
   skipped: "state = 'skipped'",
 };
 

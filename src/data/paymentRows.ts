@@ -1,14 +1,79 @@
 import { monthOf } from '@/domain/day';
-import { listedOn, type Payment } from '@/domain/payment';
-import type { SqlValue } from '@/platform/sqlite';
+import { listedOn, outcomeOf, type Payment } from '@/domain/payment';
+import { foldForSearch } from '@/domain/text';
+import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 
-export const PAYMENT_COLUMNS = `payments.id, bill_id AS billId, due_date AS dueDate, paid_date AS paidDate,
-  amount_paid AS amountPaid, currency, state, on_time AS onTime, payments.created_at AS createdAt`;
+/** The columns of the index `payments_in_order`. No two payments share them, so paging cannot drop or repeat a row. */
+export const PAYMENT_ORDER = ['listed_on', 'due_date', 'bill_id', 'settles', 'id'] as const;
 
-export type PaymentRow<Shape extends Payment = Payment> = Omit<Shape, 'onTime'> & { onTime: number };
+export const orderKeyOf = (payment: Payment): SqlValue[] => [
+  listedOn(payment),
+  payment.dueDate,
+  payment.billId,
+  Number(payment.settles),
+  payment.id,
+];
 
-export const fromPaymentRow = <Shape extends Payment>(row: PaymentRow<Shape>): Shape =>
-  ({ ...row, onTime: row.onTime === 1 }) as Shape;
+/** Any number of payments cross from SQLite as one value, which costs far less than a row each. */
+export const PAYMENTS_AS_JSON = `json_group_array(json_array(id, bill_id, due_date, paid_date, amount_paid, currency,
+  settles, is_automatic, is_corrected, is_estimate, note, created_at))`;
+
+type Cells = [
+  string,
+  string,
+  string,
+  string | null,
+  number,
+  string,
+  number,
+  number,
+  number,
+  number,
+  string,
+  string,
+];
+
+export const parsePayments = (json: string): Payment[] =>
+  (JSON.parse(json) as Cells[]).map(
+    ([
+      id,
+      billId,
+      dueDate,
+      paidDate,
+      amount,
+      currency,
+      settles,
+      automatic,
+      corrected,
+      estimate,
+      note,
+      createdAt,
+    ]) => ({
+      id,
+      billId,
+      dueDate,
+      currency,
+      ...outcomeOf(dueDate, paidDate, amount, settles === 1),
+      isAutomatic: automatic === 1,
+      isCorrected: corrected === 1,
+      isEstimate: estimate === 1,
+      note,
+      createdAt,
+    }),
+  );
+
+/** `clauses` is what follows `FROM payments`, and sets their order. */
+export async function selectPayments(
+  sql: SqlConnection,
+  clauses: string,
+  values: SqlValue[],
+): Promise<Payment[]> {
+  const [row] = await sql.all<{ payments: string }>(
+    `SELECT ${PAYMENTS_AS_JSON} AS payments FROM (SELECT * FROM payments ${clauses})`,
+    values,
+  );
+  return parsePayments(row?.payments ?? '[]');
+}
 
 export const toPaymentRow = (payment: Payment): Record<string, SqlValue> => ({
   id: payment.id,
@@ -18,7 +83,13 @@ export const toPaymentRow = (payment: Payment): Record<string, SqlValue> => ({
   amount_paid: payment.amountPaid,
   currency: payment.currency,
   state: payment.state,
+  settles: Number(payment.settles),
   on_time: Number(payment.onTime),
+  is_automatic: Number(payment.isAutomatic),
+  is_corrected: Number(payment.isCorrected),
+  is_estimate: Number(payment.isEstimate),
+  note: payment.note,
+  search_note: payment.note && foldForSearch(payment.note),
   listed_on: listedOn(payment),
   listed_month: monthOf(listedOn(payment)),
   created_at: payment.createdAt,

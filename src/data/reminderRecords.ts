@@ -1,10 +1,11 @@
 import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
+import { billOf } from '@/domain/ledger';
 import { Refusal } from '@/domain/refusal';
 import type { ScheduledReminder, Snooze } from '@/domain/reminder';
 import { DAYS_KEPT_AFTER_DELIVERY } from '@/domain/reminderDelivery';
 import { openDateOn } from '@/domain/schedule';
-import { requireBill, selectBills } from './billRows';
+import { selectBills, selectLedgers } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
 import type { Stamps } from './stamps';
@@ -59,7 +60,9 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
 
   snoozeUntilTomorrow: (billId, dueDate) =>
     database.write(async (sql) => {
-      if (!openDateOn(await requireBill(sql, billId), dueDate)) throw new Refusal('notOwed');
+      const [ledger] = (await selectLedgers(sql, [billId])).ledgers;
+      if (!ledger) throw new Refusal('billGone');
+      if (!openDateOn(billOf(ledger), dueDate)) throw new Refusal('notOwed');
       const today = stamps.today();
       await sql.run('DELETE FROM snoozes WHERE remind_on < ?', [addDays(today, -DAYS_KEPT_AFTER_DELIVERY)]);
       await sql.run('REPLACE INTO snoozes (bill_id, due_date, remind_on) VALUES (?, ?, ?)', [

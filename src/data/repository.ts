@@ -3,7 +3,6 @@ import { createBillRepository, type BillRepository } from './bills';
 import type { Database } from './database';
 import { createHistoryRepository, type HistoryRepository } from './history';
 import { createInsightRepository, type InsightRepository } from './insights';
-import { createPaymentRepository, type PaymentRepository } from './payments';
 import { createReminderRepository, type ReminderRepository } from './reminderRecords';
 import { createSplitRepository, type SplitRepository } from './splits';
 import type { Stamps } from './stamps';
@@ -12,7 +11,6 @@ import type { Stamps } from './stamps';
 export interface Repository
   extends
     BillRepository,
-    PaymentRepository,
     HistoryRepository,
     InsightRepository,
     ReminderRepository,
@@ -24,7 +22,6 @@ export interface Repository
 export const createRepository = (database: Database, stamps: Stamps): Repository => ({
   open: database.open,
   ...createBillRepository(database, stamps),
-  ...createPaymentRepository(database, stamps),
   ...createHistoryRepository(database),
   ...createInsightRepository(database),
   ...createReminderRepository(database, stamps),

@@ -1,4 +1,5 @@
 import type { Day } from '@/domain/day';
+import type { WriteContext } from '@/domain/ledger';
 
 /** What a write needs from outside. SQLite's own clock is never used. */
 export interface Stamps {
@@ -8,3 +9,9 @@ export interface Stamps {
 }
 
 export const timestamp = ({ now }: Stamps): string => new Date(now()).toISOString();
+
+export const contextOf = (stamps: Stamps): WriteContext => ({
+  today: stamps.today(),
+  timestamp: timestamp(stamps),
+  newId: stamps.newId,
+});

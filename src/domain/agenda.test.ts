@@ -6,8 +6,8 @@ import { previewReminders } from './reminderPreview';
 
 it('counts the first and the last day of the month as due this month', async () => {
   const ledger = await openLedger('2027-07-01');
-  const first = await ledger.addBill(DETAILS, monthly('2027-07-01', { amount: 4000 }));
-  await ledger.addBill(DETAILS, monthly('2027-07-31', { amount: 1000 }));
+  const first = await ledger.add(DETAILS, monthly('2027-07-01', { amount: 4000 }));
+  await ledger.add(DETAILS, monthly('2027-07-31', { amount: 1000 }));
   const due = async () => buildAgenda(await ledger.listBills(), '2027-07-01', 'USD').dueThisMonth;
   expect(await due()).toEqual([{ amount: 5000, currency: 'USD' }]);
   await ledger.pay(first.id, '2027-07-01');
@@ -16,7 +16,7 @@ it('counts the first and the last day of the month as due this month', async () 
 
 it("totals older overdue money apart from this month's", async () => {
   const ledger = await openLedger('2027-03-10');
-  await ledger.addBill(DETAILS, monthly('2027-01-05', { amount: 100 }));
+  await ledger.add(DETAILS, monthly('2027-01-05', { amount: 100 }));
   const { overdueTotals, dueThisMonth } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
   expect([overdueTotals[0].amount, dueThisMonth[0].amount]).toEqual([300, 100]);
 });
@@ -33,7 +33,7 @@ it('gives date presets whole months, across New Year', () => {
 it("previews which offsets are past, and that a week's notice on a weekly bill needs Further ahead", async () => {
   const bill = await (
     await openLedger('2027-03-10')
-  ).addBill(DETAILS, monthly('2027-03-15', { repeatUnit: 'week' }));
+  ).add(DETAILS, monthly('2027-03-15', { repeatUnit: 'week' }));
   const moment = { now: Date.parse('2027-03-10T12:00:00Z'), timeZone: 'UTC', reminderTime: '09:00' };
   expect(previewReminders(bill, moment, false)).toEqual([
     {

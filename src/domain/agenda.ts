@@ -1,39 +1,91 @@
 import type { Bill } from './bill';
-import { monthOf, type Day } from './day';
+import { addDays, monthOf, type Day } from './day';
+import { monthsRange } from './history';
 import { totalsByCurrency, type Money } from './money';
-import { overdueDates, upcomingDates, type Occurrence } from './schedule';
-import { compareText } from './text';
+import { openDates, overdueWindow, owedIn, upcomingWindow, type Occurrence, type Owed } from './schedule';
+import type { DateWindow } from './timeline';
 
 export interface OwedDate extends Occurrence {
   bill: Bill;
 }
 
-export interface Agenda {
-  overdue: OwedDate[];
-  upcoming: OwedDate[];
-  overdueTotals: Money[];
-  /** The open dates of this calendar month, overdue or not. */
-  dueThisMonth: Money[];
+export interface OwedTotal {
+  count: number;
+  totals: Money[];
 }
 
-/** What is owed, earliest first. Dates on one day keep the order of `bills`. */
-export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency: string): Agenda {
-  const collect = (datesOf: typeof overdueDates): OwedDate[] =>
-    bills
-      .flatMap((bill) =>
-        datesOf(bill, today).map(({ dueDate, amount, currency }) => ({ bill, dueDate, amount, currency })),
-      )
-      .sort((a, b) => compareText(a.dueDate, b.dueDate));
-  const [overdue, upcoming] = [collect(overdueDates), collect(upcomingDates)];
-  const month = monthOf(today);
-  return {
-    overdue,
-    upcoming,
-    overdueTotals: totalsByCurrency(overdue, defaultCurrency),
-    // No month ends more than 30 days after its first day, so the two lists cover all of it.
-    dueThisMonth: totalsByCurrency(
-      [...overdue, ...upcoming].filter(({ dueDate }) => dueDate.startsWith(month)),
-      defaultCurrency,
-    ),
+const addUp = (parts: readonly Owed[], defaultCurrency: string): OwedTotal => ({
+  count: parts.reduce((count, part) => count + part.count, 0),
+  totals: totalsByCurrency(
+    parts.flatMap(({ amounts }) => amounts),
+    defaultCurrency,
+  ),
+});
+
+/** How many dates the bills owe in a window, and how much. It lists none of them. */
+export const totalOwed = (bills: readonly Bill[], window: DateWindow, defaultCurrency: string): OwedTotal =>
+  addUp(
+    bills.map((bill) => owedIn(bill, window)),
+    defaultCurrency,
+  );
+
+type Part = 'overdue' | 'upcoming' | 'thisMonth';
+
+/** `thisMonth` is the open dates of this calendar month, overdue or not. */
+export type Agenda = Record<Part, OwedTotal>;
+
+// A write replaces only the bills that it changed, so the others are not worked out again.
+const known = new WeakMap<Bill, Record<Part, Owed> & { today: Day }>();
+
+function agendaOf(bill: Bill, today: Day): Record<Part, Owed> {
+  const earlier = known.get(bill);
+  if (earlier?.today === today) return earlier;
+  const parts = {
+    today,
+    overdue: owedIn(bill, overdueWindow(today)),
+    upcoming: owedIn(bill, upcomingWindow(today)),
+    thisMonth: owedIn(bill, monthsRange(monthOf(today))),
   };
+  known.set(bill, parts);
+  return parts;
+}
+
+export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency: string): Agenda {
+  const ofBills = bills.map((bill) => agendaOf(bill, today));
+  const total = (part: Part): OwedTotal =>
+    addUp(
+      ofBills.map((parts) => parts[part]),
+      defaultCurrency,
+    );
+  return { overdue: total('overdue'), upcoming: total('upcoming'), thisMonth: total('thisMonth') };
+}
+
+export const countOverdue = (bills: readonly Bill[], today: Day): number =>
+  bills.reduce((count, bill) => count + agendaOf(bill, today).overdue.count, 0);
+
+/** The earliest `max` open dates of all the bills, those of one day by name. No later date is worked out. */
+export function listOwed(
+  bills: readonly Bill[],
+  { from, to, max = Infinity }: DateWindow,
+  compareNames: (a: string, b: string) => number,
+): OwedDate[] {
+  const nextByDay = new Map<Day, OwedDate[]>();
+  function advance(bill: Bill, start: Day | undefined): void {
+    const [date] = openDates(bill, { from: start, to, max: 1 });
+    if (!date) return;
+    const sameDay = nextByDay.get(date.dueDate) ?? [];
+    sameDay.push({ ...date, bill });
+    nextByDay.set(date.dueDate, sameDay);
+  }
+  for (const bill of max > 0 ? bills : []) advance(bill, from);
+  const listed: OwedDate[] = [];
+  while (listed.length < max && nextByDay.size > 0) {
+    const [day, dates] = [...nextByDay].reduce((earliest, entry) =>
+      entry[0] < earliest[0] ? entry : earliest,
+    );
+    nextByDay.delete(day);
+    listed.push(...dates.sort((a, b) => compareNames(a.bill.name, b.bill.name)));
+    if (listed.length < max) for (const { bill } of dates) advance(bill, addDays(day, 1));
+  }
+  return listed.slice(0, max);
 }

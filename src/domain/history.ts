@@ -1,6 +1,6 @@
 import { firstDayOf, lastDayOf, monthOf, shiftMonth, type Day, type Month } from './day';
 import { totalsByCurrency, type Money } from './money';
-import type { Payment, PaymentStatus } from './payment';
+import type { PaymentStatus } from './payment';
 import { divideHalfUp } from './rounding';
 
 /** Every part narrows the payments further. Dates go by the day listed, both ends included. */
@@ -11,11 +11,6 @@ export interface PaymentFilter {
   to?: Day;
   status?: PaymentStatus;
   search?: string;
-}
-
-export interface ListedPayment extends Payment {
-  billName: string;
-  categoryId: number;
 }
 
 /** The payments of one month in one currency. */
@@ -49,7 +44,7 @@ export function summarize(tallies: MonthTally[], defaultCurrency: string): Summa
     skippedCount: sum('skippedCount'),
     percent: onTimePercent(onTimeCount, paidCount),
     totals: totalsByCurrency(
-      tallies.filter((tally) => tally.paidCount > 0),
+      tallies.filter((tally) => tally.amount > 0),
       defaultCurrency,
     ),
   };

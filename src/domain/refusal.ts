@@ -1,4 +1,5 @@
-export type RefusalReason = 'billGone' | 'paymentGone' | 'notOwed' | 'paidInFuture' | 'dateTooEarly';
+export type RefusalReason =
+  'billGone' | 'paymentGone' | 'notOwed' | 'paidInFuture' | 'amountNeeded' | 'full' | 'dateTooEarly';
 
 /** A change that the rules do not allow, as opposed to one that storage failed to make. */
 export class Refusal extends Error {

@@ -1,4 +1,4 @@
-import { isPaused } from './bill';
+import { isPaused } from './timeline';
 import { addDays } from './day';
 import { reminderDay, type ReminderKey, type ScheduledReminder, type Snooze } from './reminder';
 import { firstReminderDay, type Moment, type RemindedBill } from './reminderPlan';

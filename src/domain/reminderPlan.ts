@@ -1,4 +1,5 @@
-import { isPaused, type Bill } from './bill';
+import { isPaused } from './timeline';
+import type { Bill } from './bill';
 import { addDays, daysBetween, fromDayNumber, toDayNumber, type Day } from './day';
 import { memoize } from './memoize';
 import { reminderId, type PlannedReminder, type ReminderKey, type Snooze } from './reminder';

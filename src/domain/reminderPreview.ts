@@ -2,7 +2,9 @@ import type { ReminderOffset } from './bill';
 import { addDays, type Day } from './day';
 import { reminderDay } from './reminder';
 import { firstReminderDay, planReminders, type Moment, type RemindedBill } from './reminderPlan';
-import { countsInMonths, currentPeriod, openDates, stepOf } from './schedule';
+import { countsInMonths, stepOf } from './repeat';
+import { currentPeriod } from './timeline';
+import { openDates } from './schedule';
 import { wallClockAt } from './zone';
 
 export interface OffsetPreview {

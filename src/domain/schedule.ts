@@ -1,131 +1,118 @@
-import {
-  addDays,
-  clampedDay,
-  dayOfMonth,
-  daysBetween,
-  earlierOf,
-  FIRST_DAY,
-  LAST_DAY,
-  laterOf,
-  monthNumberOf,
-  type Day,
-} from './day';
+import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from './day';
 import type { Money } from './money';
+import { countDates } from './repeat';
+import { currentPeriod, dueDates, stretchOf, type DateWindow, type DueDate, type Timeline } from './timeline';
 
-export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
-export type RepeatUnit = (typeof REPEAT_UNITS)[number];
-
-export interface Repeat {
-  repeatUnit: RepeatUnit;
-  repeatEvery: number;
+/** What a date costs, where that is not simply its period's amount. */
+export interface Pricing {
+  /** The period's amount is only a first estimate. */
+  varies: boolean;
+  /** Exact amounts for single dates, in their period's currency. */
+  dateAmounts: Record<Day, number>;
 }
 
-/** A stretch of a bill's life with one set of terms. A date is owed only inside a period. */
-export interface Period extends Repeat, Money {
-  /** Every date is counted from this one, which may lie before `startsOn`. */
-  firstDueDate: Day;
-  startsOn: Day;
-  /** Included. Null for the last period, and only for it. */
-  endsOn: Day | null;
-}
-
-export interface Timeline {
-  /** In order, never empty, never overlapping. */
-  periods: Period[];
-  /** While paused, the last day that can be owed. Resuming cuts the gap out of the periods. */
-  pausedOn: Day | null;
-}
-
-/** A timeline with just enough of its payments to tell which dates are open. */
-export interface Schedule extends Timeline {
+/** Just enough of a bill's payments to tell what is open, without reading them. */
+export interface Standing {
   /** The earliest open date. */
   nextDueDate: Day | null;
-  /** Settled dates later than `nextDueDate`. */
+  /** Settled dates later than `nextDueDate`, in order. */
   settledAhead: Day[];
+  /** With instalments, the last open date. */
+  lastInstalment: Day | null;
+  /** What has been paid so far towards dates that are still open. */
+  partPaid: Record<Day, number>;
+  /** For a bill that varies and has been paid, the mean of its last three dates. */
+  estimate: Money | null;
 }
 
-export interface Occurrence extends Money {
-  dueDate: Day;
+export interface Schedule extends Timeline, Pricing, Standing {}
+
+/** An open date, with what is still owed for it. */
+export interface Occurrence extends DueDate {
+  /** Only when part of it is paid. */
+  paidSoFar?: number;
 }
 
-export const countsInMonths = ({ repeatUnit }: Repeat): boolean =>
-  repeatUnit === 'month' || repeatUnit === 'year';
+const settledSets = new WeakMap<Day[], Set<Day>>();
 
-const STEPS: Record<RepeatUnit, number> = { day: 1, week: 7, month: 1, year: 12 };
-
-/** The interval in months, or in days for a repeat that does not count in months. */
-export const stepOf = (repeat: Repeat): number => STEPS[repeat.repeatUnit] * repeat.repeatEvery;
-
-function nthDate(period: Period, n: number): Day {
-  const steps = n * stepOf(period);
-  return countsInMonths(period)
-    ? clampedDay(monthNumberOf(period.firstDueDate) + steps, dayOfMonth(period.firstDueDate))
-    : addDays(period.firstDueDate, steps);
+function settledSetOf({ settledAhead }: Standing): Set<Day> | undefined {
+  if (settledAhead.length === 0) return undefined;
+  if (!settledSets.has(settledAhead)) settledSets.set(settledAhead, new Set(settledAhead));
+  return settledSets.get(settledAhead);
 }
 
-function firstIndexFrom(period: Period, day: Day): number {
-  if (day <= period.firstDueDate) return 0;
-  const distance = countsInMonths(period)
-    ? monthNumberOf(day) - monthNumberOf(period.firstDueDate)
-    : daysBetween(period.firstDueDate, day);
-  const index = Math.floor(distance / stepOf(period));
-  return nthDate(period, index) < day ? index + 1 : index;
+function usualPrice({ varies, estimate }: Schedule, { amount, currency }: Money): Money {
+  if (!varies) return { amount, currency };
+  return { amount: estimate?.currency === currency ? estimate.amount : amount, currency, isEstimate: true };
 }
 
-export interface DateWindow {
-  from?: Day;
-  /** Included. */
-  to?: Day;
-  max?: number;
+function priced(schedule: Schedule, date: DueDate): Occurrence {
+  const own = schedule.dateAmounts[date.dueDate];
+  const paidSoFar = schedule.partPaid[date.dueDate];
+  // A remainder of an estimate could be nothing, so a part-paid date keeps to the typed figure.
+  if (paidSoFar !== undefined) return { ...date, amount: (own ?? date.amount) - paidSoFar, paidSoFar };
+  if (own !== undefined) return { ...date, amount: own };
+  return schedule.varies ? { dueDate: date.dueDate, ...usualPrice(schedule, date) } : date;
 }
 
-/** The dates that a timeline calls for, in order, less those in `except`. */
-export function dueDates(
-  timeline: Timeline,
-  { from = FIRST_DAY, to = LAST_DAY, max = Infinity }: DateWindow,
-  except?: ReadonlySet<Day>,
-): Occurrence[] {
-  const found: Occurrence[] = [];
-  const lastOwed = earlierOf(to, timeline.pausedOn ?? LAST_DAY);
-  for (const period of timeline.periods) {
-    const start = laterOf(from, period.startsOn);
-    const end = earlierOf(lastOwed, period.endsOn ?? LAST_DAY);
-    if (start > end) continue;
-    for (let index = firstIndexFrom(period, start); found.length < max; index += 1) {
-      const dueDate = nthDate(period, index);
-      if (dueDate > end) break;
-      if (!except?.has(dueDate)) found.push({ dueDate, amount: period.amount, currency: period.currency });
-    }
-  }
-  return found;
-}
-
-export const earliestOpenDate = (timeline: Timeline, settled: Iterable<Day>): Day | null =>
-  dueDates(timeline, { max: 1 }, new Set(settled))[0]?.dueDate ?? null;
+const openWindow = (
+  { lastInstalment }: Standing,
+  nextDueDate: Day,
+  { from = FIRST_DAY, to = LAST_DAY, max }: DateWindow,
+): DateWindow => ({ from: laterOf(from, nextDueDate), to: earlierOf(to, lastInstalment ?? LAST_DAY), max });
 
 /** The dates that no payment or skip has settled, in order. */
-export function openDates(schedule: Schedule, { from = FIRST_DAY, to, max }: DateWindow): Occurrence[] {
+export function openDates(schedule: Schedule, window: DateWindow): Occurrence[] {
   if (schedule.nextDueDate === null) return [];
-  const settled = schedule.settledAhead.length > 0 ? new Set(schedule.settledAhead) : undefined;
-  return dueDates(schedule, { from: laterOf(from, schedule.nextDueDate), to, max }, settled);
+  return dueDates(schedule, openWindow(schedule, schedule.nextDueDate, window), settledSetOf(schedule)).map(
+    (date) => priced(schedule, date),
+  );
 }
 
 export const openDateOn = (schedule: Schedule, day: Day): Occurrence | undefined =>
   openDates(schedule, { from: day, to: day })[0];
 
-export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
-  openDates(schedule, { to: addDays(today, -1) });
+export interface Owed {
+  count: number;
+  /** To be added up with `totalsByCurrency`. */
+  amounts: Money[];
+}
+
+/** What `openDates` would list, counted and summed without listing it. */
+export function owedIn(schedule: Schedule, window: Omit<DateWindow, 'max'>): Owed {
+  const owed: Owed = { count: 0, amounts: [] };
+  if (schedule.nextDueDate === null) return owed;
+  const open = openWindow(schedule, schedule.nextDueDate, window);
+  const { settledAhead, dateAmounts, partPaid } = schedule;
+  const exceptions = new Set([...settledAhead, ...Object.keys(dateAmounts), ...Object.keys(partPaid)]);
+  for (const period of schedule.periods) {
+    const { from, to } = stretchOf(schedule, period, open);
+    let usual = countDates(period, from, to);
+    if (usual === 0) continue;
+    for (const day of exceptions) {
+      if (day < from || day > to || countDates(period, day, day) === 0) continue;
+      usual -= 1;
+      const date = openDateOn(schedule, day);
+      if (date) owed.count += 1;
+      if (date) owed.amounts.push(date);
+    }
+    const price = usualPrice(schedule, period);
+    owed.count += usual;
+    if (usual > 0) owed.amounts.push({ ...price, amount: price.amount * usual });
+  }
+  return owed;
+}
 
 const UPCOMING_DAYS = 30;
 
-const lastUpcomingDay = (today: Day): Day => addDays(today, UPCOMING_DAYS);
+export const overdueWindow = (today: Day): DateWindow => ({ to: addDays(today, -1) });
+export const upcomingWindow = (today: Day): DateWindow => ({
+  from: today,
+  to: addDays(today, UPCOMING_DAYS),
+});
 
-export const upcomingDates = (schedule: Schedule, today: Day): Occurrence[] =>
-  openDates(schedule, { from: today, to: lastUpcomingDay(today) });
+export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
+  openDates(schedule, overdueWindow(today));
 
-/** The terms that apply from here on. */
-export function currentPeriod({ periods }: Timeline): Period {
-  const period = periods[periods.length - 1];
-  if (!period) throw new Error('A bill has no period');
-  return period;
-}
+/** What a date usually costs from here on. */
+export const usualAmount = (schedule: Schedule): Money => usualPrice(schedule, currentPeriod(schedule));

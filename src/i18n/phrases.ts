@@ -4,7 +4,7 @@ import { categoryOf } from '@/domain/categories';
 import { decimalsOf } from '@/domain/currency';
 import { daysBetween, type Day } from '@/domain/day';
 import { daysLate, statusOf, type Payment } from '@/domain/payment';
-import type { Repeat } from '@/domain/schedule';
+import type { Repeat } from '@/domain/repeat';
 import type { Locale } from './locale';
 
 // Wording that several screens share.
@@ -26,7 +26,10 @@ export function offsetName({ t }: Locale, offsetDays: ReminderOffset): string {
   return offsetDays === 7 ? t('reminders.weekBefore') : t('reminders.daysBefore', { count: offsetDays });
 }
 
-export function paymentStatusName({ t }: Locale, payment: Pick<Payment, 'dueDate' | 'paidDate'>): string {
+export function paymentStatusName(
+  { t }: Locale,
+  payment: Pick<Payment, 'dueDate' | 'paidDate' | 'settles'>,
+): string {
   const status = statusOf(payment);
   return status === 'late' ? t('status.daysLate', { count: daysLate(payment) }) : t(`status.${status}`);
 }

@@ -16,7 +16,8 @@ export const today = (): Day => wallClockAt(now(), timeZone()).day;
 export const todayStore = createStore(() => today());
 export const timeZoneStore = createStore(() => timeZone());
 
-const minuteStore = createStore(() => now());
+/** Changes on each minute, and on return to the app. */
+export const minuteStore = createStore(() => now());
 
 export const useToday = (): Day => useStore(todayStore);
 

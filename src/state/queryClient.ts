@@ -1,11 +1,14 @@
-import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { afterPaint } from '@/platform/afterPaint';
+import { noteError } from '@/platform/errorLog';
 
 // By default results wait for a timer, and so for a frame that shows nothing new.
 notifyManager.setScheduler(queueMicrotask);
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: (error) => noteError('read', error) }),
   defaultOptions: {
-    // Data changes only through `commit`, and reading it never needs a network.
+    // Data changes only through a command, and reading it never needs a network.
     queries: {
       staleTime: Infinity,
       networkMode: 'always',
@@ -25,12 +28,12 @@ declare module '@tanstack/react-query' {
 const isOnScreen = (query: Query): boolean =>
   query.observers.some(({ options }) => options.meta?.isOnScreen() ?? true);
 
-/** After a write. Resolves once the screen in sight is current; the others follow, ready for the way back. */
-export async function readAgain(): Promise<void> {
+/** After a write: the screen in sight reads at once, and the others after the paint. */
+export function readAgain(): void {
   queryClient.removeQueries({ type: 'inactive' });
   // A read under way may have begun before the write.
-  await queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  await queryClient.refetchQueries({ predicate: isOnScreen });
-  void queryClient.refetchQueries({ stale: true }, { cancelRefetch: false });
+  void queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+  void queryClient.refetchQueries({ predicate: isOnScreen });
+  afterPaint(() => void queryClient.refetchQueries({ stale: true }, { cancelRefetch: false }));
 }

@@ -15,5 +15,6 @@ export interface Read<Data> {
 /** Tells `readAgain` whether a query's screen is the one in sight. */
 export const useScreenMeta = (): QueryMeta => ({ isOnScreen: useNavigation().isFocused });
 
+/** A screen's read from SQL. It is read again after every write. */
 export const useRead = <Data>(read: Read<Data>): UseQueryResult<Data> =>
   useQuery({ ...read, meta: useScreenMeta(), placeholderData: keepPreviousData });

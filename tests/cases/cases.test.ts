@@ -2,14 +2,17 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { parseAmount, parsePercent } from '@/domain/amount';
-import type { ReminderOffset } from '@/domain/bill';
+import { ORDINARY_BILL, type ReminderOffset } from '@/domain/bill';
 import { addDays } from '@/domain/day';
 import { summarize } from '@/domain/history';
-import { outcomeOf } from '@/domain/payment';
+import { BY_HAND, outcomeOf } from '@/domain/payment';
 import { planReminders } from '@/domain/reminderPlan';
-import { overdueDates, upcomingDates, type Repeat } from '@/domain/schedule';
+import { openDates, overdueDates, upcomingWindow } from '@/domain/schedule';
+import type { Repeat } from '@/domain/repeat';
 import { breakDown, findSplitProblem, type SplitMethod } from '@/domain/split';
-import { pause, resume, startTimeline } from '@/domain/timelineChanges';
+import type { BillLedger } from '@/domain/ledger';
+import { pauseBill, resumeBill } from '@/domain/lifecycle';
+import { startTimeline } from '@/domain/timeline';
 import { DETAILS, monthly, openLedger } from '../support/ledger';
 
 const FOLDER = process.env.CASES ?? join(import.meta.dirname, 'data');
@@ -19,24 +22,42 @@ interface CaseBill extends Repeat {
   id?: string;
   firstDueDate: string;
   reminderOffsets?: ReminderOffset[];
+  endsOn?: string;
+  instalments?: number;
   settled?: string[];
+  skipped?: string[];
   pauses?: { from: string; until: string | null }[];
+}
+
+function recordOf({ id = 'bill', firstDueDate, reminderOffsets = [], pauses = [], ...terms }: CaseBill) {
+  const timeline = startTimeline(monthly(firstDueDate, terms), firstDueDate);
+  const bill = {
+    ...DETAILS,
+    ...ORDINARY_BILL,
+    ...timeline,
+    id,
+    reminderOffsets,
+    createdAt,
+    updatedAt: createdAt,
+  };
+  const on = (today: string) => ({ today, timestamp: createdAt, newId: () => '' });
+  let ledger: BillLedger = { bill, payments: [] };
+  for (const { from, until } of pauses) {
+    ledger = pauseBill(ledger, on(addDays(from, -1)));
+    if (until !== null) ledger = resumeBill(ledger, on(until));
+  }
+  return ledger.bill;
 }
 
 /** Stores the bills and reads them back, so that the cases go through the real SQL too. */
 async function stored(given: CaseBill[], payments: { dueDate: string; paidDate: string | null }[] = []) {
-  const bills = given.map(
-    ({ id = 'bill', firstDueDate, repeatUnit, repeatEvery, reminderOffsets = [], pauses = [] }) => {
-      let timeline = startTimeline(monthly(firstDueDate, { repeatUnit, repeatEvery }), firstDueDate);
-      for (const { from, until } of pauses) {
-        timeline = pause(timeline, addDays(from, -1));
-        if (until !== null) timeline = resume(timeline, until);
-      }
-      return { ...DETAILS, ...timeline, id, reminderOffsets, createdAt, updatedAt: createdAt };
-    },
-  );
-  const settled = given.flatMap(({ id = 'bill', settled = [] }) =>
-    [...new Set(settled)].map((dueDate) => ({ billId: id, dueDate, paidDate: dueDate })),
+  const bills = given.map(recordOf);
+  const settled = given.flatMap(({ id = 'bill', settled = [], skipped = [] }) =>
+    [...new Set([...settled, ...skipped])].map((dueDate) => ({
+      billId: id,
+      dueDate,
+      paidDate: skipped.includes(dueDate) ? null : dueDate,
+    })),
   );
   // Payments that stand alone may share a due date, so each gets a bill of its own.
   const loose = payments.map((payment, index) => ({ ...payment, billId: `loose-${index}` }));
@@ -44,13 +65,9 @@ async function stored(given: CaseBill[], payments: { dueDate: string; paidDate: 
   await ledger.addBackup({
     bills: [
       ...bills,
-      ...loose.map(({ billId, dueDate }) => ({
-        ...DETAILS,
-        ...startTimeline(monthly(dueDate), dueDate),
-        id: billId,
-        createdAt,
-        updatedAt: createdAt,
-      })),
+      ...loose.map(({ billId, dueDate }) =>
+        recordOf({ ...monthly(dueDate), id: billId, firstDueDate: dueDate }),
+      ),
     ],
     payments: [...settled, ...loose].map(({ billId, dueDate, paidDate }, index) => ({
       id: `p${index}`,
@@ -59,6 +76,7 @@ async function stored(given: CaseBill[], payments: { dueDate: string; paidDate: 
       currency: 'USD',
       createdAt,
       ...outcomeOf(dueDate, paidDate, 100),
+      ...BY_HAND,
     })),
     splits: [],
   });
@@ -86,7 +104,7 @@ const RUNNERS = {
     return {
       nextDueDate: bill.nextDueDate,
       overdue: days(overdueDates(bill, today)),
-      upcoming: days(upcomingDates(bill, today)),
+      upcoming: days(openDates(bill, upcomingWindow(today))),
     };
   },
 

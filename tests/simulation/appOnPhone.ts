@@ -1,11 +1,11 @@
 import { vi } from 'vitest';
-import { createMemoryRepository } from '@/data/memoryRepository';
 import type { ReminderOffset } from '@/domain/bill';
-import type { Terms } from '@/domain/timelineChanges';
+import type { Terms } from '@/domain/timeline';
 import { createReminderSync } from '@/features/reminders/reminderSync';
 import { createLocale } from '@/i18n/locale';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
+import { ledgerOn } from '../support/ledger';
 import { createFakePhone, type PhoneOptions } from '../support/fakePhone';
 import { instantOf, localTime } from '../support/fakePhone/localTime';
 
@@ -34,6 +34,7 @@ export const termsOf = (dueDate: string, changes?: Partial<Terms>): Terms => ({
   dueDate,
   repeatUnit: 'month',
   repeatEvery: 1,
+  daysOfMonth: null,
   amount: 120000,
   currency: 'USD',
   ...changes,
@@ -51,7 +52,7 @@ export async function installApp(start: Start) {
   const { phone, newScheduler } = switchOnPhone(start);
   const local = (instant: number) => localTime(instant, phone.timeZone());
   let idCount = 0;
-  const repository = await createMemoryRepository({
+  const repository = await ledgerOn({
     newId: () => `id${String((idCount += 1)).padStart(5, '0')}`,
     now: phone.now,
     today: () => local(phone.now()).slice(0, 10),
@@ -103,7 +104,7 @@ export async function installApp(start: Start) {
       isKilled = false;
     },
     addBill: async (name: string, dueDate: string, offsets: ReminderOffset[], changes?: Partial<Terms>) =>
-      (await repository.addBill(detailsOf(name, offsets), termsOf(dueDate, changes))).id,
+      (await repository.add(detailsOf(name, offsets), termsOf(dueDate, changes))).id,
     pay: async (billId: string, dueDate: string) =>
       (await repository.settle(billId, [{ dueDate, paidDate: local(phone.now()).slice(0, 10) }]))[0].id,
     waitUntil: (time: string) => phone.advanceTo(instantOf(time, phone.timeZone())),

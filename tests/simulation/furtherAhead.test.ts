@@ -25,7 +25,7 @@ describe.each(SYSTEMS)('five monthly bills and three months with no launch on %s
   async function shownWhileAway(furtherAhead: boolean) {
     const app = await installApp({ os, at: '2027-01-20 12:00' });
     app.settings.furtherAhead = furtherAhead;
-    for (const [name, first] of Object.entries(FIRST_DATES)) await app.addBill(name, first, [1, 3, 7]);
+    for (const [name, first] of Object.entries(FIRST_DATES)) await app.add(name, first, [1, 3, 7]);
     await app.launch();
     app.phone.quit();
     await app.waitUntil('2027-04-20 12:00');

@@ -49,7 +49,7 @@ export function createPerson(app: App, random: ReturnType<typeof createRandom>) 
     const [name, offsets] = [newName(), random.pick(OFFSETS)];
     const recurrence = recurrenceFrom(today() + random.between(-5, 35));
     const { first, ...repeat } = recurrence;
-    const id = await app.addBill(name, dayName(first), offsets, repeat);
+    const id = await app.add(name, dayName(first), offsets, repeat);
     const dates = datesOf(recurrence);
     bills.push({
       id,

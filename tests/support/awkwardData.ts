@@ -20,12 +20,13 @@ export const DINNER: SplitInput = {
 export async function awkwardLedger() {
   const ledger = await openLedger('2027-02-20');
   const add = (name: string, terms: ReturnType<typeof monthly>, notes = '') =>
-    ledger.addBill({ ...DETAILS, name, notes }, terms);
+    ledger.add({ ...DETAILS, name, notes }, terms);
 
   const gas = await add('Gas, "home"', monthly('2027-01-05'), 'Meter 4711\nSecond line, with a comma');
   await ledger.pay(gas.id, '2027-01-05');
   await ledger.pay(gas.id, '2027-02-05', '2027-02-13', 123_456);
-  await ledger.editBill(gas.id, gas, monthly('2027-03-10', { amount: 55_000 }));
+  const raised = { ...gas.periods[0], firstDueDate: '2027-03-10', startsOn: '2027-03-10', amount: 55_000 };
+  await ledger.set(gas.id, { periods: [{ ...gas.periods[0], endsOn: '2027-02-19' }, raised] });
 
   const formula = await add('=1+1', monthly('2027-01-31', { amount: 1200, currency: 'JPY' }), '@SUM(A1)');
   await ledger.pay(formula.id, '2027-01-31', null);
@@ -39,7 +40,7 @@ export async function awkwardLedger() {
   await ledger.pay(quoted.id, '2027-02-28', '2027-02-20');
   await ledger.setPaused(quoted.id, true);
 
-  const power = await ledger.addBill(
+  const power = await ledger.add(
     { name: 'Électricité 電気', categoryId: 2, reminderOffsets: [], notes: '' },
     monthly('2026-10-25', { currency: 'EUR', startsToday: true }),
   );

@@ -1,8 +1,8 @@
 import type { Backup } from '@/domain/backup';
-import type { BillRecord } from '@/domain/bill';
+import { ORDINARY_BILL, type BillRecord } from '@/domain/bill';
 import { addDays, clampedDay, monthNumberOf } from '@/domain/day';
-import { outcomeOf, type Payment } from '@/domain/payment';
-import { dueDates } from '@/domain/schedule';
+import { BY_HAND, outcomeOf, type Payment } from '@/domain/payment';
+import { dueDates } from '@/domain/timeline';
 
 /** A small seeded generator (mulberry32): the same seed gives the same numbers. */
 export function createRandom(seed: number) {
@@ -72,6 +72,9 @@ export function household({
       reminderOffsets: [1, 3, 7],
       notes: '',
       pausedOn: null,
+      endsOn: null,
+      instalments: null,
+      ...ORDINARY_BILL,
       periods: [
         {
           firstDueDate,
@@ -79,6 +82,7 @@ export function household({
           endsOn: null,
           repeatUnit: 'month',
           repeatEvery: 1,
+          daysOfMonth: null,
           amount,
           currency,
         },
@@ -102,6 +106,7 @@ export function household({
         currency,
         createdAt,
         ...outcome,
+        ...BY_HAND,
       });
     }
   }

@@ -1,6 +1,9 @@
 import { createMemoryRepository } from '@/data/memoryRepository';
-import type { BillDetails } from '@/domain/bill';
-import type { Terms } from '@/domain/timelineChanges';
+import { ORDINARY_BILL, type BillDetails, type BillRecord } from '@/domain/bill';
+import { amend, type LedgerRule } from '@/domain/ledger';
+import { pauseBill, resumeBill } from '@/domain/lifecycle';
+import { recordPayments, removePayment, type PaymentEntry } from '@/domain/paying';
+import { startTimeline, type Terms } from '@/domain/timeline';
 
 export const DETAILS: BillDetails = { name: 'Rent', categoryId: 1, reminderOffsets: [1, 3, 7], notes: '' };
 
@@ -8,34 +11,59 @@ export const monthly = (dueDate: string, more: Partial<Terms> = {}): Terms => ({
   dueDate,
   repeatUnit: 'month',
   repeatEvery: 1,
+  daysOfMonth: null,
   amount: 50_000,
   currency: 'USD',
   ...more,
 });
 
-/** The real repository on an in-memory SQLite, with a calendar that the test turns. */
-export async function openLedger(today: string, file?: Uint8Array) {
-  const calendar = { today };
-  let ids = 0;
-  const stamps = {
-    newId: () => `id-${(ids += 1)}`,
-    now: () => Date.parse(`${calendar.today}T12:00:00Z`),
-    today: () => calendar.today,
-  };
+type Stamps = Parameters<typeof createMemoryRepository>[0];
+
+/** The real repository on an in-memory SQLite, with short ways to do what a person does. */
+export async function ledgerOn(stamps: Stamps, file?: Uint8Array) {
   const repository = await createMemoryRepository(stamps, file);
+  const change = async (id: string, rule: LedgerRule) =>
+    (await repository.changeBills(new Map([[id, rule]])))[0];
+  const settle = async (id: string, entries: PaymentEntry[]) =>
+    (await change(id, recordPayments(entries))).added;
   return {
     ...repository,
-    calendar,
     stamps,
-    bill: async (id: string) => (await repository.getBill(id))!,
+    change,
+    settle,
+    add: async (details: BillDetails & Partial<BillRecord>, terms: Terms) =>
+      (await repository.addBill({ ...ORDINARY_BILL, ...startTimeline(terms, stamps.today()), ...details }))
+        .after!,
+    /** Sets stored fields outright, with none of the editor's questions. */
+    set: async (id: string, fields: Partial<BillRecord>) =>
+      (await change(id, (ledger, context) => amend(ledger, fields, context))).after!,
+    setPaused: async (id: string, paused: boolean) =>
+      (await change(id, paused ? pauseBill : resumeBill)).after!,
+    bill: async (id: string) => (await repository.listBills()).find((bill) => bill.id === id)!,
     pay: async (billId: string, dueDate: string, paidDate: string | null = dueDate, amount?: number) =>
-      (await repository.settle(billId, [{ dueDate, paidDate, amount }]))[0],
+      (await settle(billId, [{ dueDate, paidDate, amount }]))[0],
+    unpay: (payment: { billId: string; id: string }) => change(payment.billId, removePayment(payment.id)),
     /** Every row of every table. */
     dump: () =>
       repository.sqlite
         .exec("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name")[0]
-        .values.map(([table]) => [table, repository.sqlite.exec(`SELECT * FROM ${table}`)[0]?.values ?? []]),
+        .values.map(([table]) => [
+          table,
+          repository.sqlite.exec(`SELECT * FROM ${table} ORDER BY 1, 2`)[0]?.values ?? [],
+        ]),
   };
+}
+
+/** The same, with a calendar that the test turns. */
+export async function openLedger(today: string, file?: Uint8Array) {
+  const calendar = { today };
+  let ids = 0;
+  const stamps = {
+    newId: () => `${file ? 'new' : 'id'}-${(ids += 1)}`,
+    now: () => Date.parse(`${calendar.today}T12:00:00Z`),
+    today: () => calendar.today,
+  };
+  return { ...(await ledgerOn(stamps, file)), calendar };
 }
 
 export type Ledger = Awaited<ReturnType<typeof openLedger>>;

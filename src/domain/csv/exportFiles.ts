@@ -1,12 +1,13 @@
 import { unparse } from 'papaparse';
 import type { Backup, ReportProgress } from '../backup';
-import { isPaused, type BillRecord } from '../bill';
+import type { BillRecord } from '../bill';
 import { categoryOf } from '../categories';
 import { decimalsOf } from '../currency';
 import type { Day } from '../day';
 import { toDecimalString } from '../money';
 import type { Payment } from '../payment';
-import { currentPeriod, earliestOpenDate } from '../schedule';
+import { isPaused, currentPeriod } from '../timeline';
+import { dueDates } from '../timeline';
 import { breakDown, type Split } from '../split';
 import { COLUMNS, NEEDS_GUARD, type FileKind } from './columns';
 import { writePeriods } from './periodText';
@@ -42,7 +43,7 @@ function billCells(bill: BillRecord, settled: Day[]): Cells<'bills'> {
     notes: bill.notes,
     status: isPaused(bill) ? 'paused' : 'active',
     paused_on: bill.pausedOn,
-    next_due_date: earliestOpenDate(bill, settled),
+    next_due_date: dueDates(bill, { max: 1 }, new Set(settled))[0]?.dueDate,
     starts_on: period.startsOn === period.firstDueDate ? null : period.startsOn,
     earlier_periods: writePeriods(bill.periods.slice(0, -1)),
     created_at: bill.createdAt,

@@ -1,9 +1,9 @@
 import { parseAmount } from '../amount';
-import { MAX_REPEAT_EVERY } from '../bill';
 import { decimalsOf, isCurrency } from '../currency';
 import { isDay } from '../day';
 import { toDecimalString } from '../money';
-import { REPEAT_UNITS, type Period } from '../schedule';
+import { isRepeatCount, REPEAT_UNITS } from '../repeat';
+import type { Period } from '../timeline';
 
 // One cell holds all of a bill's earlier periods, in words, so that a spreadsheet leaves it alone.
 
@@ -20,11 +20,11 @@ function readPeriod(text: string): Period | null {
     /^from (\S+) to (\S+) at (\S+) (\S+) every (\d+) (\S+) since (\S+)$/.exec(text.trim()) ?? [];
   const repeatUnit = REPEAT_UNITS.find((known) => known === unit);
   const repeatEvery = Number(every);
-  if (!repeatUnit || !isCurrency(currency) || repeatEvery < 1 || repeatEvery > MAX_REPEAT_EVERY) return null;
+  if (!repeatUnit || !isCurrency(currency) || !isRepeatCount(repeatEvery)) return null;
   const amount = parseAmount(price, 'en', currency).value;
   if (amount === undefined || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn)
     return null;
-  return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, amount, currency };
+  return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, daysOfMonth: null, amount, currency };
 }
 
 /** The earlier periods followed by `last`, or null when one cannot be read or they overlap. */

@@ -1,14 +1,14 @@
 import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-  MAX_REPEAT_EVERY,
+  ORDINARY_BILL,
   REMINDER_OFFSETS,
   type BillRecord,
   type ReminderOffset,
 } from '../bill';
 import { CATEGORIES, OTHER_CATEGORY } from '../categories';
 import { parseWholeNumber, toPlainDigits } from '../digits';
-import { REPEAT_UNITS, type Repeat, type RepeatUnit } from '../schedule';
+import { isRepeatCount, REPEAT_UNITS, type Repeat, type RepeatUnit } from '../repeat';
 import type { ImportContext } from './importContext';
 import { readPeriods } from './periodText';
 import type { Row } from './row';
@@ -41,8 +41,8 @@ function readRepeat(row: Row): Repeat {
   const [repeatUnit, times] = row.choice('repeat_unit', REPEATS) ?? ['month', 1];
   const repeatEvery =
     times * (parseWholeNumber((row.cell('repeat_every') ?? '1').replace(/[.,]0+$/, '')) ?? 0);
-  return repeatEvery >= 1 && repeatEvery <= MAX_REPEAT_EVERY
-    ? { repeatUnit, repeatEvery }
+  return isRepeatCount(repeatEvery)
+    ? { repeatUnit, repeatEvery, daysOfMonth: null }
     : row.fail('badRepeat', 'repeat_every');
 }
 
@@ -88,6 +88,9 @@ export function readBill(
     periods:
       readPeriods(row.cell('earlier_periods') ?? '', last) ?? row.fail('badPeriods', 'earlier_periods'),
     pausedOn: (row.choice('status', IS_PAUSED) ?? pausedOn) ? (pausedOn ?? context.today) : null,
+    endsOn: null,
+    instalments: null,
+    ...ORDINARY_BILL,
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
   };

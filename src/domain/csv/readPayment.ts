@@ -1,7 +1,7 @@
 import type { BillRecord } from '../bill';
 import { addDays } from '../day';
-import { outcomeOf, type Payment } from '../payment';
-import { currentPeriod, dueDates } from '../schedule';
+import { BY_HAND, outcomeOf, type Payment } from '../payment';
+import { dueDates, periodOn } from '../timeline';
 import { foldForSearch } from '../text';
 import type { ImportContext } from './importContext';
 import type { Row } from './row';
@@ -39,7 +39,7 @@ export function readPayment(row: Row, context: ImportContext, findBill: BillFind
   const [owed] = dueDates(bill, { from: dueDate, to: dueDate });
   // An export can hold a date that was paid early and then paused over. In a typed row it is a slip.
   if (!owed && id === undefined) row.fail('notADueDate', 'due_date');
-  const terms = owed ?? currentPeriod(bill);
+  const terms = periodOn(bill, dueDate);
   const currency = row.currency() ?? terms.currency;
 
   const paidDate = row.choice('state', IS_SKIPPED)
@@ -58,5 +58,6 @@ export function readPayment(row: Row, context: ImportContext, findBill: BillFind
     currency,
     createdAt: row.timestamp('created_at') ?? context.timestamp,
     ...outcomeOf(dueDate, paidDate, amount),
+    ...BY_HAND,
   };
 }

@@ -67,7 +67,7 @@ it('keeps any name and note as text', async () => {
   await fc.assert(
     fc.asyncProperty(text, text, async (name, notes) => {
       const [source, target] = [await openLedger('2027-04-20'), await openLedger('2027-04-20')];
-      await source.addBill({ ...DETAILS, name, notes }, monthly('2027-05-01'));
+      await source.add({ ...DETAILS, name, notes }, monthly('2027-05-01'));
       await importInto(target, await exported(source));
       expect(await target.listBills()).toMatchObject([{ name, notes }]);
     }),

@@ -6,18 +6,16 @@ import { SearchField } from '@/components/form/SearchField';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice, placeOf } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
-import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { SPACE } from '@/design/tokens';
-import { isPaused, type Bill } from '@/domain/bill';
-import { currentPeriod } from '@/domain/schedule';
+import { byName, type Bill } from '@/domain/bill';
+import { isPaused, currentPeriod } from '@/domain/timeline';
 import { matchesSearch } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { repeatName } from '@/i18n/phrases';
 import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
-import { useRead } from '@/state/useRead';
-import { allBillsRead, byName } from './billReads';
+import { useBills } from '@/state/bills';
 
 function Row({ bill, onPress }: { bill: Bill; onPress: () => void }): ReactElement {
   const locale = useLocale();
@@ -41,44 +39,39 @@ function Row({ bill, onPress }: { bill: Bill; onPress: () => void }): ReactEleme
 export function AllBillsScreen({ navigation }: ScreenProps<'AllBills'>): ReactElement {
   const { t, format } = useLocale();
   const [search, setSearch] = useState('');
-  const query = useRead(allBillsRead);
-  const sorted = byName(query.data ?? [], format);
+  const sorted = byName(useBills(), format.compareNames);
   const items = sorted
     .filter(({ name }) => matchesSearch(name, search))
     .map((bill, index, found) => ({ key: bill.id, kind: 'bill', bill, place: placeOf(index, found.length) }));
 
   return (
     <Screen title={t('bills.title')} onBack={navigation.goBack}>
-      <Loaded query={query}>
-        {() => (
-          <List
-            items={items}
-            renderItem={({ bill, place }) => (
-              <CardSlice {...place} testID="bill-row">
-                <Row bill={bill} onPress={() => navigation.navigate('BillDetail', { billId: bill.id })} />
-              </CardSlice>
-            )}
-            header={
-              <View style={styles.search}>
-                <SearchField
-                  label={t('bills.search')}
-                  value={search}
-                  onChange={setSearch}
-                  testID="bills-search"
-                />
-              </View>
-            }
-            empty={
-              <EmptyState
-                icon="search-off"
-                title={sorted.length > 0 ? t('common.noMatch') : t('dashboard.emptyTitle')}
-              >
-                <Button title={t('editor.addTitle')} onPress={() => navigation.navigate('BillEditor', {})} />
-              </EmptyState>
-            }
-          />
+      <List
+        items={items}
+        renderItem={({ bill, place }) => (
+          <CardSlice {...place} testID="bill-row">
+            <Row bill={bill} onPress={() => navigation.navigate('BillDetail', { billId: bill.id })} />
+          </CardSlice>
         )}
-      </Loaded>
+        header={
+          <View style={styles.search}>
+            <SearchField
+              label={t('bills.search')}
+              value={search}
+              onChange={setSearch}
+              testID="bills-search"
+            />
+          </View>
+        }
+        empty={
+          <EmptyState
+            icon="search-off"
+            title={sorted.length > 0 ? t('common.noMatch') : t('dashboard.emptyTitle')}
+          >
+            <Button title={t('editor.addTitle')} onPress={() => navigation.navigate('BillEditor', {})} />
+          </EmptyState>
+        }
+      />
     </Screen>
   );
 }

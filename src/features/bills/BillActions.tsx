@@ -6,17 +6,18 @@ import { Notice } from '@/components/Notice';
 import { openSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
 import { Pill } from '@/components/Pill';
-import { oncePerTap, useTapLock } from '@/components/tapLock';
-import { repository } from '@/data/appRepository';
+import { pauseBill, resumeBill } from '@/domain/lifecycle';
+import { changeBill } from '@/state/bills';
 import { layout } from '@/design/layout';
-import { isPaused, type Bill } from '@/domain/bill';
+import { isPaused } from '@/domain/timeline';
+import type { Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
 import { openDateOn, openDates, overdueDates } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { relativeDue } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { CatchUpSheet } from '../payments/CatchUpSheet';
-import { settle } from '../payments/paymentActions';
+import { record } from '../payments/paymentActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { commit } from '@/components/commit';
 
@@ -31,13 +32,12 @@ export function BillActions({ bill, tappedDate, onEdit }: BillActionsProps): Rea
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const isLocked = useTapLock();
   const owed = (tappedDate ? openDateOn(bill, tappedDate) : undefined) ?? openDates(bill, { max: 1 })[0];
   const overdueCount = overdueDates(bill, today).length;
   const paused = isPaused(bill);
 
   async function togglePause(): Promise<void> {
-    if (await commit(() => repository.setPaused(bill.id, !paused)))
+    if (await commit(() => changeBill(bill.id, paused ? resumeBill : pauseBill)))
       showToast(paused ? t('bill.resumedToast') : t('bill.pausedToast'));
   }
 
@@ -68,8 +68,7 @@ export function BillActions({ bill, tappedDate, onEdit }: BillActionsProps): Rea
             title={t('bill.skip')}
             label={t('bill.skipLabel', { date: format.day(owed.dueDate, today) })}
             kind="outlined"
-            onPress={() => oncePerTap(() => void settle(bill, [{ dueDate: owed.dueDate, paidDate: null }]))}
-            busy={isLocked}
+            onPress={() => void record(bill, [{ dueDate: owed.dueDate, paidDate: null }])}
             testID="skip"
             style={styles.grow}
           />
@@ -84,8 +83,7 @@ export function BillActions({ bill, tappedDate, onEdit }: BillActionsProps): Rea
         <Button
           title={paused ? t('bill.resume') : t('bill.pause')}
           kind="outlined"
-          onPress={() => oncePerTap(() => void togglePause())}
-          busy={isLocked}
+          onPress={() => void togglePause()}
           testID="toggle-pause"
           style={styles.grow}
         />

@@ -11,30 +11,29 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { ScreenProps } from '@/components/routes';
 import { BillTrackRecord } from '../history/BillTrackRecord';
-import { editPayment } from '../payments/editPayment';
+import { editPayment } from '../payments/openPayment';
 import { PaymentRow } from '../payments/PaymentRow';
-import { usePaymentPages } from '../payments/usePaymentPages';
+import { usePaymentPages } from '@/state/historyPages';
 import { ReminderPreview } from '../reminders/ReminderPreview';
-import { useRead } from '@/state/useRead';
+import { useBill } from '@/state/bills';
 import { BillActions } from './BillActions';
 import { BillFacts } from './BillFacts';
-import { billRead } from './billReads';
 
 export function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'>): ReactElement {
   const { billId, dueDate } = route.params;
   const { t } = useTranslation();
-  const query = useRead(billRead(billId));
+  const bill = useBill(billId);
   const pages = usePaymentPages({ billId });
   const { payments = [], tallies = [] } = pages.data ?? {};
 
-  const isGone = query.data === null;
+  const isGone = bill === undefined;
   useEffect(() => {
     if (isGone) navigation.goBack();
   }, [isGone, navigation]);
 
   return (
     <Screen title={t('bill.title')} onBack={navigation.goBack}>
-      <Loaded query={pages.isError ? { ...pages, data: undefined } : query}>
+      <Loaded query={{ ...pages, data: bill }}>
         {(bill) =>
           bill && (
             <List

@@ -7,8 +7,8 @@ import { Pill } from '@/components/Pill';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import { isPaused, type Bill } from '@/domain/bill';
-import { currentPeriod } from '@/domain/schedule';
+import type { Bill } from '@/domain/bill';
+import { isPaused, currentPeriod } from '@/domain/timeline';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName, repeatName } from '@/i18n/phrases';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
@@ -12,29 +12,41 @@ import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { buildAgenda, type OwedDate } from '@/domain/agenda';
 import { monthOf, type Day } from '@/domain/day';
-import type { ListedPayment } from '@/domain/history';
+import { onTimePercent } from '@/domain/history';
+import { totalsByCurrency } from '@/domain/money';
+import { moneyOf, type Payment } from '@/domain/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { byName } from '../bills/billReads';
+import { householdStore } from '@/state/bills';
+import { useStore } from 'zustand';
 import { clearFilters } from '../history/filters';
 import { PaymentRow } from '../payments/PaymentRow';
 import { ReminderBanner } from '../reminders/ReminderBanner';
 import { dashboardItems, type DashboardItem } from './dashboardItems';
-import type { DashboardData } from './dashboardRead';
 import { MonthSummary } from './MonthSummary';
 import { OwedRow, UrgentCard, type OwedProps } from './OwedRows';
 
-export function DashboardList({ bills, paidThisMonth, percent }: DashboardData): ReactElement {
+const ROWS_AT_A_TIME = 40;
+
+export function DashboardList(): ReactElement {
+  const { bills, paidThisMonth: paid, paidCount, onTimeCount } = useStore(householdStore);
+  const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   const navigation = useNavigation();
   const { t, format } = useLocale();
   const today = useToday();
   const currency = useSetting('currency');
-  const agenda = buildAgenda(byName(bills, format), today, currency);
+  const agenda = buildAgenda(bills, today, currency);
+  const totals = {
+    overdue: agenda.overdue.totals,
+    upcoming: agenda.upcoming.totals,
+    paid: totalsByCurrency(paid.map(moneyOf), currency),
+  };
+  const hasMoreRows = rowCount < agenda.overdue.count + agenda.upcoming.count + paid.length;
   const hasBills = bills.length > 0;
 
   const onOpen = (billId: string, dueDate?: Day): void =>
     navigation.navigate('BillDetail', { billId, dueDate });
-  const openPaid = ({ billId }: ListedPayment): void => onOpen(billId);
+  const openPaid = ({ billId }: Payment): void => onOpen(billId);
   const propsOf = ({ bill, ...date }: OwedDate): OwedProps => ({
     ...date,
     billId: bill.id,
@@ -54,7 +66,7 @@ export function DashboardList({ bills, paidThisMonth, percent }: DashboardData):
         const color = item.section === 'overdue' ? 'danger' : 'text';
         return (
           <SectionHeading title={t(`dashboard.${item.section}`)} color={color}>
-            {item.totals.length > 0 && <Totals totals={item.totals} color={color} />}
+            {totals[item.section].length > 0 && <Totals totals={totals[item.section]} color={color} />}
           </SectionHeading>
         );
       }
@@ -81,15 +93,20 @@ export function DashboardList({ bills, paidThisMonth, percent }: DashboardData):
   return (
     <List
       testID="dashboard-list"
-      items={hasBills ? dashboardItems(agenda, paidThisMonth, currency) : []}
+      items={
+        hasBills
+          ? dashboardItems({ bills, agenda, paid, today, compareNames: format.compareNames }, rowCount)
+          : []
+      }
+      onEndReached={() => hasMoreRows && setRowCount(rowCount + ROWS_AT_A_TIME)}
       renderItem={renderItem}
       header={
         <View style={layout.stack}>
           <ReminderBanner isWanted={bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)} />
           <MonthSummary
             month={monthOf(today)}
-            due={agenda.dueThisMonth.length > 0 ? agenda.dueThisMonth : [{ amount: 0, currency }]}
-            percent={percent}
+            due={agenda.thisMonth.totals.length > 0 ? agenda.thisMonth.totals : [{ amount: 0, currency }]}
+            percent={onTimePercent(onTimeCount, paidCount)}
             onOpenHistory={openHistory}
             onOpenBills={hasBills ? () => navigation.navigate('AllBills') : undefined}
           />

@@ -8,7 +8,6 @@ import { BillRow } from '@/components/list/BillRow';
 import { CardSlice, type Place } from '@/components/list/CardSlice';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import { Pill } from '@/components/Pill';
-import { oncePerTap, useTapLock } from '@/components/tapLock';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
@@ -19,7 +18,7 @@ import type { Occurrence } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { relativeDue } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { payToday } from '../payments/paymentActions';
+import { payToday } from '../payments/openPayment';
 
 /** Plain values, so that paying one date does not draw the others again. */
 export interface OwedProps extends Occurrence {
@@ -47,21 +46,14 @@ function useOwedDate({ billId, name, dueDate, onOpen }: OwedProps): OwedDateView
     isOverdue: dueDate < today,
     testID: dueDate < today ? 'row-overdue' : 'row-upcoming',
     payLabel: locale.t('payment.markPaidLabel', { name, date }),
-    pay: () => oncePerTap(() => void payToday({ id: billId, name }, dueDate)),
+    pay: () => void payToday(billId, dueDate),
     open: () => onOpen(billId, dueDate),
   };
 }
 
 function PayIcon({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
   return (
-    <IconButton
-      icon="check-circle-outline"
-      color="faint"
-      label={label}
-      onPress={onPress}
-      busy={useTapLock()}
-      testID="pay-row"
-    />
+    <IconButton icon="check-circle-outline" color="faint" label={label} onPress={onPress} testID="pay-row" />
   );
 }
 
@@ -89,7 +81,6 @@ export const UrgentCard = memo(function UrgentCard(owed: OwedProps): ReactElemen
   const { when, isOverdue, testID, payLabel, pay, open } = useOwedDate(owed);
   const { t, format } = useLocale();
   const { isCramped } = useTheme();
-  const isLocked = useTapLock();
   const styles = useStyles();
   return (
     <View testID={testID} style={[styles.card, isOverdue && styles.overdue]}>
@@ -115,7 +106,6 @@ export const UrgentCard = memo(function UrgentCard(owed: OwedProps): ReactElemen
           label={payLabel}
           icon="check"
           onPress={pay}
-          busy={isLocked}
           testID="pay-urgent"
           style={styles.button}
         />

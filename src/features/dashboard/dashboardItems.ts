@@ -1,59 +1,58 @@
 import { placeOf, type Place } from '@/components/list/CardSlice';
-import type { Agenda, OwedDate } from '@/domain/agenda';
-import type { ListedPayment } from '@/domain/history';
-import { totalsByCurrency, type Money } from '@/domain/money';
+import { listOwed, type Agenda, type OwedDate } from '@/domain/agenda';
+import type { Bill } from '@/domain/bill';
+import type { Day } from '@/domain/day';
+import type { Payment } from '@/domain/payment';
+import { upcomingWindow } from '@/domain/schedule';
 
 export type Section = 'overdue' | 'upcoming' | 'paid';
 
 export type DashboardItem = { key: string } & (
-  | { kind: 'heading'; section: Section; totals: Money[] }
+  | { kind: 'heading'; section: Section }
   | { kind: 'nothingUpcoming' }
   | { kind: 'urgent'; owed: OwedDate }
   | { kind: 'owed'; owed: OwedDate; place: Place }
-  | { kind: 'paid'; payment: ListedPayment; place: Place }
+  | { kind: 'paid'; payment: Payment; place: Place }
 );
 
+interface Sources {
+  bills: readonly Bill[];
+  agenda: Agenda;
+  paid: readonly Payment[];
+  today: Day;
+  compareNames: (a: string, b: string) => number;
+}
+
+const heading = (section: Section): DashboardItem => ({ key: section, kind: 'heading', section });
+
+/** The list as far as its first `rowCount` rows. Missed dates can run to millions, so the rest are never made. */
 export function dashboardItems(
-  { overdue, upcoming, overdueTotals }: Agenda,
-  paid: ListedPayment[],
-  defaultCurrency: string,
+  { bills, agenda, paid, today, compareNames }: Sources,
+  rowCount: number,
 ): DashboardItem[] {
-  const mostUrgent = overdue[0] ?? upcoming[0];
-  const heading = (section: Section, totals: Money[]): DashboardItem => ({
-    key: section,
-    kind: 'heading',
-    section,
-    totals,
-  });
+  const [overdue, upcoming] = [agenda.overdue.count, agenda.upcoming.count];
+  const owed = listOwed(bills, { to: upcomingWindow(today).to, max: rowCount }, compareNames);
+  // The most urgent date is lifted out of its section's card.
+  const rowsOf = (start: number, count: number): DashboardItem[] =>
+    owed.slice(start, start + count).map((date, index) => {
+      const lifted = start === 0 ? 1 : 0;
+      if (index < lifted) return { key: 'urgent', kind: 'urgent', owed: date };
+      const key = `${date.bill.id}/${date.dueDate}`;
+      return { key, kind: 'owed', owed: date, place: placeOf(index - lifted, count - lifted) };
+    });
 
-  function rowsOf(dates: OwedDate[]): DashboardItem[] {
-    const lifted = dates[0] === mostUrgent ? 1 : 0;
-    return dates.map((owed, index) =>
-      owed === mostUrgent
-        ? { key: 'urgent', kind: 'urgent', owed }
-        : {
-            key: `${owed.bill.id}/${owed.dueDate}`,
-            kind: 'owed',
-            owed,
-            place: placeOf(index - lifted, dates.length - lifted),
-          },
-    );
-  }
-
-  const paidTotals = totalsByCurrency(
-    paid.map(({ amountPaid, currency }) => ({ amount: amountPaid, currency })),
-    defaultCurrency,
-  );
-  return [
-    ...(overdue.length > 0 ? [heading('overdue', overdueTotals), ...rowsOf(overdue)] : []),
-    heading('upcoming', []),
-    ...(upcoming.length > 0 ? rowsOf(upcoming) : [{ key: 'nothing', kind: 'nothingUpcoming' } as const]),
-    ...(paid.length > 0 ? [heading('paid', paidTotals)] : []),
-    ...paid.map((payment, index): DashboardItem => ({
+  const items = overdue > 0 ? [heading('overdue'), ...rowsOf(0, overdue)] : [];
+  if (rowCount <= overdue) return items;
+  items.push(heading('upcoming'), ...rowsOf(overdue, upcoming));
+  if (upcoming === 0) items.push({ key: 'nothing', kind: 'nothingUpcoming' });
+  const paidRows = paid.slice(0, Math.max(0, rowCount - overdue - upcoming));
+  if (paidRows.length > 0) items.push(heading('paid'));
+  return items.concat(
+    paidRows.map((payment, index) => ({
       key: payment.id,
       kind: 'paid',
       payment,
       place: placeOf(index, paid.length),
     })),
-  ];
+  );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { Bill } from '@/domain/bill';
 import { FIRST_DAY, LAST_DAY } from '@/domain/day';
-import { firstEditableDay } from '@/domain/timelineChanges';
+import { firstEditableDay } from '@/domain/billEdit';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { OffsetChips } from '../reminders/OffsetChips';

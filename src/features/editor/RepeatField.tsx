@@ -8,7 +8,7 @@ import { Field, useBoxStyles } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
 import { useInputText } from '@/components/form/inputText';
 import { layout } from '@/design/layout';
-import { REPEAT_UNITS } from '@/domain/schedule';
+import { REPEAT_UNITS } from '@/domain/repeat';
 import { REPEAT_CHOICES, type BillDraft, type BillForm } from './billForm';
 
 export function RepeatField({ control }: { control: Control<BillForm, unknown, BillDraft> }): ReactElement {

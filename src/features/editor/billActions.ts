@@ -1,11 +1,11 @@
 import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
-import { repository } from '@/data/appRepository';
-import type { Bill } from '@/domain/bill';
+import { amend, billOf } from '@/domain/ledger';
+import { addBill, changeBill, deleteBill as deleteStoredBill, readLedger } from '@/state/bills';
+import { ORDINARY_BILL, type Bill } from '@/domain/bill';
 import { addDays } from '@/domain/day';
-import { summarize } from '@/domain/history';
-import { dueDates } from '@/domain/schedule';
-import { changesDates, startTimeline, type Terms } from '@/domain/timelineChanges';
+import { changesDates, editTimeline } from '@/domain/billEdit';
+import { dueDates, startTimeline, type Terms } from '@/domain/timeline';
 import { currentLocale } from '@/state/locale';
 import { today } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
@@ -36,30 +36,37 @@ export async function saveBill(bill: Bill | null, draft: BillDraft): Promise<boo
   const done =
     terms &&
     (await commit(() =>
-      bill ? repository.editBill(bill.id, draft.details, terms) : repository.addBill(draft.details, terms),
+      bill
+        ? changeBill(bill.id, (ledger, context) =>
+            amend(
+              ledger,
+              { ...draft.details, ...editTimeline(billOf(ledger), terms, context.today) },
+              context,
+            ),
+          )
+        : addBill({ ...draft.details, ...ORDINARY_BILL, ...startTimeline(terms, today()) }),
     ));
   if (!done) return false;
   const { t, format } = currentLocale();
-  const { nextDueDate, reminderOffsets } = done.result;
+  const nextDueDate = done.result[0]?.after?.nextDueDate ?? null;
   // A bill that is paused or due far ahead is not on the Dashboard, and must not seem to have vanished.
   showToast(
     nextDueDate === null
       ? t('editor.savedPaused')
       : t('editor.saved', { date: format.dayWithYear(nextDueDate) }),
   );
-  if (reminderOffsets.length > 0) void askAtFirstBill();
+  if (draft.details.reminderOffsets.length > 0) void askAtFirstBill();
   return true;
 }
 
 export async function deleteBill({ id, name }: Bill): Promise<boolean> {
   const { t } = currentLocale();
-  const tallies = await repository.tallyPayments({ billId: id }).catch(reportUnreadable);
-  if (!tallies) return false;
-  const { paidCount, skippedCount } = summarize(tallies, '');
-  const count = paidCount + skippedCount;
+  const ledger = await readLedger(id).catch(reportUnreadable);
+  if (!ledger) return false;
+  const count = ledger.payments.length;
   const message = count === 0 ? t('editor.deleteText') : t('editor.deleteWithPayments', { count });
   if (!(await confirmLoss(t, t('editor.deleteTitle', { name }), message, t('common.delete')))) return false;
-  if (!(await commit(() => repository.deleteBill(id)))) return false;
+  if (!(await commit(() => deleteStoredBill(id)))) return false;
   showToast(t('editor.deleted'));
   return true;
 }

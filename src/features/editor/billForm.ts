@@ -3,7 +3,6 @@ import { amountRule, dayRule, textRule, typedRule } from '@/components/form/rule
 import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-  MAX_REPEAT_EVERY,
   REMINDER_OFFSETS,
   type Bill,
   type BillDetails,
@@ -12,9 +11,10 @@ import {
 import { OTHER_CATEGORY } from '@/domain/categories';
 import type { Day } from '@/domain/day';
 import { parseWholeNumber } from '@/domain/digits';
-import { currentPeriod, REPEAT_UNITS, type RepeatUnit } from '@/domain/schedule';
+import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS, type RepeatUnit } from '@/domain/repeat';
 import type { Settings } from '@/domain/settings';
-import { editableDueDate, firstEditableDay, type Terms } from '@/domain/timelineChanges';
+import { editableDueDate, firstEditableDay } from '@/domain/billEdit';
+import { currentPeriod, type Terms } from '@/domain/timeline';
 import type { Locale } from '@/i18n/locale';
 
 export const REPEAT_CHOICES = ['week', 'month', 'year', 'custom'] as const;
@@ -93,9 +93,7 @@ export function billSchema(
     customUnit: z.enum(REPEAT_UNITS),
     customEvery: typedRule((text) => {
       const value = form.repeat === 'custom' ? (parseWholeNumber(text) ?? 0) : 1;
-      return value >= 1 && value <= MAX_REPEAT_EVERY
-        ? { value }
-        : { error: t('problem.repeatRange', { min: 1, max: MAX_REPEAT_EVERY }) };
+      return isRepeatCount(value) ? { value } : { error: t('problem.repeatRange', REPEAT_RANGE) };
     }),
     notes: textRule(locale, MAX_NOTES_LENGTH),
   });
@@ -104,7 +102,12 @@ export function billSchema(
     z.transform(
       ({ name, categoryId, reminderOffsets, notes, repeat, customUnit, customEvery, ...terms }) => ({
         details: { name, categoryId, reminderOffsets, notes },
-        terms: { ...terms, repeatUnit: repeat === 'custom' ? customUnit : repeat, repeatEvery: customEvery },
+        terms: {
+          ...terms,
+          repeatUnit: repeat === 'custom' ? customUnit : repeat,
+          repeatEvery: customEvery,
+          daysOfMonth: null,
+        },
       }),
     ),
   );

@@ -1,8 +1,8 @@
-import type { Bill } from '@/domain/bill';
+import { ORDINARY_BILL, type Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
 import type { RemindedBill } from '@/domain/reminderPlan';
-import { dueDates } from '@/domain/schedule';
-import { editTimeline, firstEditableDay, startTimeline } from '@/domain/timelineChanges';
+import { editTimeline, firstEditableDay } from '@/domain/billEdit';
+import { dueDates, startTimeline } from '@/domain/timeline';
 import type { Locale } from '@/i18n/locale';
 import { billSchema, type BillForm } from './billForm';
 
@@ -26,7 +26,7 @@ export function previewDraft(
   const form = { ...dates, name: '-', amount: '1', currency: 'USD', categoryId: 1, notes: '' };
   const terms = billSchema(form, bill, locale, today).safeParse(form).data?.terms;
   if (!terms) return null;
-  const timeline = bill ? editTimeline(bill, terms, today) : startTimeline(terms, today);
+  const timeline = bill ? { ...bill, ...editTimeline(bill, terms, today) } : startTimeline(terms, today);
   const from = (bill && firstEditableDay(bill, today)) ?? undefined;
   const nextDates = dueDates({ ...timeline, pausedOn: null }, { from, max: 3 }).map(({ dueDate }) => dueDate);
   // Before the first editable day the bill's dates are as they were, so an open one there is still the next.
@@ -35,6 +35,10 @@ export function previewDraft(
   return {
     nextDates,
     bill: {
+      ...ORDINARY_BILL,
+      lastInstalment: null,
+      partPaid: {},
+      estimate: null,
       ...timeline,
       id: '',
       nextDueDate,

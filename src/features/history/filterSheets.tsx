@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { MomentField } from '@/components/form/MomentField';
@@ -12,13 +11,13 @@ import { PAYMENT_STATUSES } from '@/domain/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { today } from '@/platform/clock';
-import { allBillsRead, byName } from '../bills/billReads';
+import { byName } from '@/domain/bill';
+import { useBills } from '@/state/bills';
 import { changeFilters, filtersStore } from './filters';
 
 export function BillFilterSheet(): ReactElement {
   const { t, format } = useLocale();
-  const { data: bills = [] } = useQuery(allBillsRead);
-  const options = byName(bills, format).map(({ id, name, categoryId }) => ({
+  const options = byName(useBills(), format.compareNames).map(({ id, name, categoryId }) => ({
     value: id,
     title: format.userText(name),
     categoryId,

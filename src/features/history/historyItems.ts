@@ -1,13 +1,12 @@
 import type { Place } from '@/components/list/CardSlice';
 import { monthOf, type Month } from '@/domain/day';
-import type { ListedPayment } from '@/domain/history';
-import { listedOn } from '@/domain/payment';
+import { listedOn, type Payment } from '@/domain/payment';
 
 export type HistoryItem = { key: string } & (
-  { kind: 'month'; month: Month } | { kind: 'payment'; payment: ListedPayment; place: Place }
+  { kind: 'month'; month: Month } | { kind: 'payment'; payment: Payment; place: Place }
 );
 
-export function historyItems(payments: readonly ListedPayment[]): HistoryItem[] {
+export function historyItems(payments: readonly Payment[]): HistoryItem[] {
   const months = payments.map((payment) => monthOf(listedOn(payment)));
   return payments.flatMap((payment, index): HistoryItem[] => {
     const month = monthOf(listedOn(payment));

@@ -1,8 +1,7 @@
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { billRead } from '../bills/billReads';
-import { useRead } from '@/state/useRead';
+import { useBill } from '@/state/bills';
 import type { Filters } from './filters';
 
 export type FilterName = 'bill' | 'category' | 'range' | 'status';
@@ -17,7 +16,7 @@ export function useFilterNames({
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const bill = useRead(billRead(billId)).data;
+  const bill = useBill(billId);
   return {
     bill: billId && (bill?.id === billId ? format.userText(bill.name) : t('filter.bill')),
     category: categoryId === undefined ? undefined : categoryName(locale, categoryId),

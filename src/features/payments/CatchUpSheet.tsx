@@ -14,7 +14,7 @@ import { overdueDates } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useSingleFlight } from '@/components/useSingleFlight';
-import { settle } from './paymentActions';
+import { record } from './paymentActions';
 
 /** Settles a bill's overdue dates at once, up to a chosen one. */
 export function CatchUpSheet({ bill }: { bill: Bill }): ReactElement {
@@ -30,7 +30,7 @@ export function CatchUpSheet({ bill }: { bill: Bill }): ReactElement {
   const settleAs = (paidDateOf: (dueDate: Day) => Day | null) => (): void =>
     run(async () => {
       const settlements = chosen.map(({ dueDate }) => ({ dueDate, paidDate: paidDateOf(dueDate) }));
-      if (await settle(bill, settlements)) closeSheet();
+      if (await record(bill, settlements)) closeSheet();
     });
   const state = { busy: isBusy, disabled: chosen.length === 0 };
 

@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice, type Place } from '@/components/list/CardSlice';
-import type { ListedPayment } from '@/domain/history';
-import { statusOf } from '@/domain/payment';
+import { moneyOf, statusOf, type Payment } from '@/domain/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
+import { useBillField } from '@/state/bills';
 import { STATUS_LOOKS } from './statusLook';
 
 interface PaymentRowProps extends Place {
-  payment: ListedPayment;
-  onPress: (payment: ListedPayment) => void;
+  payment: Payment;
+  onPress: (payment: Payment) => void;
   testID: string;
 }
 
@@ -22,7 +22,9 @@ export const PaymentRow = memo(function PaymentRow({
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const { billName, categoryId, paidDate, dueDate, amountPaid, currency } = payment;
+  const { billId, paidDate, dueDate } = payment;
+  const billName = useBillField(billId, 'name') ?? '';
+  const categoryId = useBillField(billId, 'categoryId');
   // The paid date says the year, so the due date repeats it only when it differs.
   const due = t('due.on', { date: format.day(dueDate, paidDate ?? today) });
   return (
@@ -30,7 +32,7 @@ export const PaymentRow = memo(function PaymentRow({
       <BillRow
         categoryId={categoryId}
         name={billName}
-        money={paidDate === null ? undefined : { amount: amountPaid, currency }}
+        money={paidDate === null ? undefined : moneyOf(payment)}
         caption={
           paidDate === null
             ? due

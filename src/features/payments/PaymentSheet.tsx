@@ -22,7 +22,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { useSingleFlight } from '@/components/useSingleFlight';
-import { correctPayment, deletePayment, settle } from './paymentActions';
+import { changePayment, deletePayment, record } from './paymentActions';
 import { STATUS_LOOKS } from './statusLook';
 
 const STATES = ['paid', 'skipped'] as const;
@@ -52,7 +52,7 @@ export function PaymentSheet({ bill, owed, payment }: PaymentSheetProps): ReactE
     defaultValues: {
       state: payment?.state ?? 'paid',
       paidDate: payment?.paidDate ?? today,
-      amount: format.amountForField(owed),
+      amount: format.amountForField(payment?.paidDate ? { amount: payment.amountPaid, currency } : owed),
     },
   });
   const { isDirty } = useFormState({ control });
@@ -61,15 +61,15 @@ export function PaymentSheet({ bill, owed, payment }: PaymentSheetProps): ReactE
 
   async function store(day: Day | null, amount: number): Promise<void> {
     const stored = payment
-      ? correctPayment(payment, day, amount)
-      : settle(bill, [{ dueDate, paidDate: day, amount }]);
+      ? changePayment(payment, { dueDate, paidDate: day, amount })
+      : record(bill, [{ dueDate, paidDate: day, amount }]);
     if (await stored) closeSheet();
   }
   const save =
     state.value === 'skipped'
       ? () => store(null, 0)
       : handleSubmit((values) => store(values.paidDate, values.amount));
-  const dates = { dueDate, paidDate: paidDate.value };
+  const dates = { dueDate, paidDate: paidDate.value, settles: true };
 
   return (
     <Sheet title={payment ? t('payment.editTitle') : t('payment.markPaid')} hasChanges={isDirty}>

@@ -1,17 +1,15 @@
-import { showToast } from '@/components/overlay/toast';
-import { repository } from '@/data/appRepository';
-import type { Settlement } from '@/data/payments';
+import { commitWithUndo } from '@/components/commit';
 import type { Bill } from '@/domain/bill';
-import type { Day } from '@/domain/day';
+import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/paying';
 import type { Payment } from '@/domain/payment';
-import { currentLocale } from '@/state/locale';
 import { today } from '@/platform/clock';
 import { confirmByTouch } from '@/platform/haptics';
-import { commit } from '@/components/commit';
+import { changeBill } from '@/state/bills';
+import { currentLocale } from '@/state/locale';
 
-type NamedBill = Pick<Bill, 'id' | 'name'>;
+export type NamedBill = Pick<Bill, 'id' | 'name'>;
 
-function describe({ name }: NamedBill, [first, ...others]: readonly Settlement[]): string {
+function describe({ name }: NamedBill, [first, ...others]: readonly PaymentEntry[]): string {
   const { t, format } = currentLocale();
   if (!first || others.length > 0) return t('payment.settledMany', { name, count: others.length + 1 });
   const values = { name, date: format.day(first.dueDate, today()) };
@@ -19,34 +17,26 @@ function describe({ name }: NamedBill, [first, ...others]: readonly Settlement[]
 }
 
 /** One transaction, with one Undo. */
-export async function settle(bill: NamedBill, settlements: readonly Settlement[]): Promise<boolean> {
-  const done = await commit(() => repository.settle(bill.id, settlements));
-  if (!done) return false;
-  const ids = done.result.map(({ id }) => id);
-  confirmByTouch();
-  showToast(describe(bill, settlements), {
-    onUndo: () => void commit(() => repository.deletePayments(bill.id, ids)),
-  });
-  return true;
+export async function record(bill: NamedBill, entries: readonly PaymentEntry[]): Promise<boolean> {
+  const isStored = await commitWithUndo(
+    () => changeBill(bill.id, recordPayments(entries)),
+    () => describe(bill, entries),
+  );
+  if (isStored) confirmByTouch();
+  return isStored;
 }
 
-export const payToday = (bill: NamedBill, dueDate: Day): Promise<boolean> =>
-  settle(bill, [{ dueDate, paidDate: today() }]);
+export const deletePayment = ({ id, billId }: Payment): Promise<boolean> =>
+  commitWithUndo(
+    () => changeBill(billId, removePayment(id)),
+    () => currentLocale().t('payment.deleted'),
+  );
 
-export async function deletePayment(payment: Payment): Promise<boolean> {
-  if (!(await commit(() => repository.deletePayments(payment.billId, [payment.id])))) return false;
-  showToast(currentLocale().t('payment.deleted'), {
-    onUndo: () => void commit(() => repository.restorePayment(payment)),
-  });
-  return true;
-}
-
-export async function correctPayment(
-  { id }: Payment,
-  paidDate: Day | null,
-  amount: number,
-): Promise<boolean> {
-  if (!(await commit(() => repository.correctPayment(id, paidDate, amount)))) return false;
-  showToast(currentLocale().t('payment.corrected'));
-  return true;
-}
+export const changePayment = (
+  { id, billId }: Payment,
+  entry: PaymentEntry & { amount: number },
+): Promise<boolean> =>
+  commitWithUndo(
+    () => changeBill(billId, correctPayment(id, entry)),
+    () => currentLocale().t('payment.corrected'),
+  );

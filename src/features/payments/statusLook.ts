@@ -5,5 +5,6 @@ import type { PaymentStatus } from '@/domain/payment';
 export const STATUS_LOOKS: Record<PaymentStatus, { tone: Tone; icon: IconName }> = {
   onTime: { tone: 'brand', icon: 'check' },
   late: { tone: 'danger', icon: 'priority-high' },
+  partial: { tone: 'due', icon: 'timelapse' },
   skipped: { tone: 'secondary', icon: 'remove' },
 };

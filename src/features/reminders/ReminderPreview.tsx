@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
-import { isPaused } from '@/domain/bill';
+import { isPaused } from '@/domain/timeline';
 import type { RemindedBill } from '@/domain/reminderPlan';
 import { previewReminders, type OffsetPreview } from '@/domain/reminderPreview';
 import { useLocale } from '@/i18n/LocaleProvider';

@@ -22,7 +22,7 @@ import { timeZoneStore, useToday } from '@/platform/clock';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { remindsWhenClosed } from '@/platform/notifications/systemSettings';
 import { useStore } from 'zustand';
-import { byName } from '../bills/billReads';
+import { byName } from '@/domain/bill';
 import { changeSetting } from '@/components/commit';
 import { useRead } from '@/state/useRead';
 import { syncReminders } from './appReminders';
@@ -126,7 +126,12 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
         {({ bills, pending }) => (
           <List
             testID="reminders-list"
-            items={reminderItems(pending, byName(bills, format), timeZone, isAllowed ? problem : 'off')}
+            items={reminderItems(
+              pending,
+              byName(bills, format.compareNames),
+              timeZone,
+              isAllowed ? problem : 'off',
+            )}
             renderItem={renderItem}
             header={<Header />}
             empty={

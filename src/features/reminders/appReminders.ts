@@ -4,7 +4,7 @@ import { currentLocale, localeStore } from '@/state/locale';
 import { now, timeZone, timeZoneStore, todayStore } from '@/platform/clock';
 import { onForeground } from '@/platform/foreground';
 import { scheduler } from '@/platform/notifications/scheduler';
-import { revision } from '@/components/commit';
+import { householdStore } from '@/state/bills';
 import { outcomeStore, permissionStore } from './reminderState';
 import { createReminderSync } from './reminderSync';
 import { respond, type OpenBill } from './responses';
@@ -26,7 +26,7 @@ export const syncReminders = async (options?: { rearm: boolean }): Promise<void>
 export function followReminders(openBill: OpenBill): () => void {
   const onChange = (): void => void syncReminders();
   const stops = [
-    ...[revision, settingsStore, localeStore, todayStore, timeZoneStore].map((store) =>
+    ...[householdStore, settingsStore, localeStore, todayStore, timeZoneStore].map((store) =>
       store.subscribe(onChange),
     ),
     // Permissions may have changed meanwhile, and an alarm becomes exact only when it is set again.

@@ -1,5 +1,6 @@
 import { placeOf, type Place } from '@/components/list/CardSlice';
-import { isPaused, type Bill } from '@/domain/bill';
+import { isPaused } from '@/domain/timeline';
+import type { Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
 import { compareText } from '@/domain/text';
 import { wallClockAt, type WallTime } from '@/domain/zone';

@@ -8,7 +8,7 @@ describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
 
   beforeEach(async () => {
     app = await installApp({ os, at: '2027-05-08 08:00', timeZone: 'Europe/Berlin' });
-    rent = await app.addBill('Rent', '2027-05-10', [1]);
+    rent = await app.add('Rent', '2027-05-10', [1]);
     await app.launch();
   });
 

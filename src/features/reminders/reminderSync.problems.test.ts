@@ -13,7 +13,7 @@ describe.each(SYSTEMS)('the limit on %s', (os) => {
 
   async function fillToTheLimit() {
     const app = await installApp({ os });
-    for (let index = 0; index < limit / 3; index += 1) await app.addBill('Rent', '2027-05-10', [1, 3, 7]);
+    for (let index = 0; index < limit / 3; index += 1) await app.add('Rent', '2027-05-10', [1, 3, 7]);
     expect(await app.launch()).toEqual(ALL_SET);
     expect(app.pending()).toHaveLength(limit);
     return app;
@@ -21,7 +21,7 @@ describe.each(SYSTEMS)('the limit on %s', (os) => {
 
   it('keeps the soonest, and names the last day that is whole', async () => {
     const app = await fillToTheLimit();
-    await app.addBill('Water', '2027-05-03', [1]);
+    await app.add('Water', '2027-05-03', [1]);
     expect(await app.sync()).toEqual({ problem: 'limit', setUntil: '2027-05-08' });
     expect(app.pending()).toHaveLength(limit);
     expect(app.pending()[0]).toBe('2027-05-02 09:00 Water due in 1 day');
@@ -29,7 +29,7 @@ describe.each(SYSTEMS)('the limit on %s', (os) => {
 
   it('takes in those left out as room is made', async () => {
     const app = await fillToTheLimit();
-    await app.addBill('Water', '2027-05-20', [1]);
+    await app.add('Water', '2027-05-20', [1]);
     expect(await app.sync()).toEqual({ problem: 'limit', setUntil: '2027-05-18' });
     await app.waitUntil('2027-05-03 12:00');
     expect(await app.sync()).toEqual(ALL_SET);
@@ -38,7 +38,7 @@ describe.each(SYSTEMS)('the limit on %s', (os) => {
 
   it('is not passed when making room fails', async () => {
     const app = await fillToTheLimit();
-    await app.addBill('Water', '2027-05-03', [1]);
+    await app.add('Water', '2027-05-03', [1]);
     app.phone.failNext('cancelScheduledNotificationAsync');
     expect(await app.sync()).toEqual({ problem: 'failed', setUntil: '2027-05-01' });
     expect(app.pending()).toHaveLength(limit);
@@ -49,7 +49,7 @@ describe.each(SYSTEMS)('a failure on %s', (os) => {
   async function addRent() {
     const app = await installApp({ os });
     await app.launch();
-    return { app, rent: await app.addBill('Rent', '2027-05-10', [1, 3, 7]) };
+    return { app, rent: await app.add('Rent', '2027-05-10', [1, 3, 7]) };
   }
 
   it.each(['scheduleNotificationAsync', 'setAlarm'] as const)(

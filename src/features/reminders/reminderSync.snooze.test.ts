@@ -4,7 +4,7 @@ import { installApp, SYSTEMS } from '../../../tests/simulation/appOnPhone';
 describe.each(SYSTEMS)('a snooze on %s', (os) => {
   async function snoozeRentOn(day: string) {
     const app = await installApp({ os, at: `${day} 10:00` });
-    const rent = await app.addBill('Rent', '2027-05-10', [1, 3]);
+    const rent = await app.add('Rent', '2027-05-10', [1, 3]);
     await app.repository.snoozeUntilTomorrow(rent, '2027-05-10');
     await app.launch();
     return { app, rent };

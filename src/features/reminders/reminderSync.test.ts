@@ -17,7 +17,7 @@ describe.each(SYSTEMS)('what is pending on %s', (os) => {
 
   beforeEach(async () => {
     app = await installApp({ os });
-    rent = await app.addBill('Rent', '2027-05-10', [1, 3]);
+    rent = await app.add('Rent', '2027-05-10', [1, 3]);
     await app.launch();
   });
 
@@ -136,7 +136,7 @@ describe.each(SYSTEMS)('what is pending on %s', (os) => {
   });
 
   it("clears a paid date's shown notifications, and no others", async () => {
-    const water = await app.addBill('Water', '2027-05-10', [1]);
+    const water = await app.add('Water', '2027-05-10', [1]);
     await app.sync();
     await app.waitUntil('2027-05-09 10:00');
     expect(app.phone.tray()).toHaveLength(3);

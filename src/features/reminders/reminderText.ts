@@ -1,6 +1,7 @@
 import type { Bill } from '@/domain/bill';
 import { reminderDay, type ReminderKey } from '@/domain/reminder';
-import { currentPeriod, openDateOn } from '@/domain/schedule';
+import { currentPeriod } from '@/domain/timeline';
+import { openDateOn } from '@/domain/schedule';
 import type { Locale } from '@/i18n/locale';
 import type { ReminderText } from '@/platform/notifications/ReminderScheduler';
 

@@ -1,6 +1,6 @@
 import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
-import { repository } from '@/data/appRepository';
+import { deleteEverything } from '@/state/transfer';
 import { currentLocale } from '@/state/locale';
 import { deleteTransferredFiles } from '@/platform/files';
 import { clearFilters } from '../history/filters';
@@ -15,7 +15,7 @@ export async function deleteAllData(): Promise<boolean> {
     (await confirmLoss(t, t('wipe.secondTitle'), t('wipe.secondText'), t('wipe.confirm')));
   const wipe = async (): Promise<void> => {
     deleteTransferredFiles();
-    await repository.deleteEverything();
+    await deleteEverything();
   };
   if (!isSure || !(await commit(wipe))) return false;
   queryClient.clear();

@@ -9,8 +9,6 @@ import { SwipeRow } from '@/components/list/SwipeRow';
 import { Loaded } from '@/components/Loaded';
 import { showToast } from '@/components/overlay/toast';
 import { Screen } from '@/components/Screen';
-import { oncePerTap, useTapLock } from '@/components/tapLock';
-import { repository } from '@/data/appRepository';
 import { tipAndGrand, type Split } from '@/domain/split';
 import { wallClockAt } from '@/domain/zone';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -18,22 +16,20 @@ import type { ScreenProps } from '@/components/routes';
 import { timeZoneStore, useToday } from '@/platform/clock';
 import { useStore } from 'zustand';
 import { commit } from '@/components/commit';
-import { useRead } from '@/state/useRead';
+import { deleteSplit, restoreSplit, useSplits } from '@/state/splits';
 import { splitTitle } from './splitText';
 
 function SavedSplit({ split, onOpen }: { split: Split; onOpen: () => void }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const isLocked = useTapLock();
   const name = splitTitle(locale, split);
   const date = format.day(wallClockAt(Date.parse(split.createdAt), useStore(timeZoneStore)).day, useToday());
 
-  const remove = (): void =>
-    oncePerTap(async () => {
-      if (await commit(() => repository.deleteSplit(split.id))) {
-        showToast(t('split.deleted'), { onUndo: () => void commit(() => repository.restoreSplit(split)) });
-      }
-    });
+  async function remove(): Promise<void> {
+    if (await commit(() => deleteSplit(split.id))) {
+      showToast(t('split.deleted'), { onUndo: () => void commit(() => restoreSplit(split)) });
+    }
+  }
 
   return (
     <SwipeRow icon="delete" tone="danger" onSwipe={remove}>
@@ -47,7 +43,6 @@ function SavedSplit({ split, onOpen }: { split: Split; onOpen: () => void }): Re
             icon="delete-outline"
             label={t('split.deleteLabel', { name })}
             onPress={remove}
-            busy={isLocked}
             testID="delete-split"
           />
         }
@@ -58,7 +53,7 @@ function SavedSplit({ split, onOpen }: { split: Split; onOpen: () => void }): Re
 
 export function SavedSplitsScreen({ navigation }: ScreenProps<'SavedSplits'>): ReactElement {
   const { t } = useLocale();
-  const query = useRead({ queryKey: ['splits'], queryFn: () => repository.listSplits() });
+  const query = useSplits();
   return (
     <Screen title={t('split.savedTitle')} onBack={navigation.goBack}>
       <Loaded query={query}>

@@ -6,7 +6,7 @@ import { CardSlice, placeOf } from '@/components/list/CardSlice';
 import { showToast } from '@/components/overlay/toast';
 import { Body, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { repository } from '@/data/appRepository';
+import { saveSplit } from '@/state/splits';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { breakDown } from '@/domain/split';
@@ -40,7 +40,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   }
 
   async function save(): Promise<void> {
-    if (!(await commit(() => repository.saveSplit(split)))) return;
+    if (!(await commit(() => saveSplit(split)))) return;
     setSaved(true);
     showToast(t('split.savedToast'));
   }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Body, Screen } from '@/components/Screen';
-import type { OpenProblem } from '@/data/database';
 import { startAgain } from '@/platform/shell';
-import { openData } from './startUp';
+import { openData, type OpenProblem } from '@/state/database';
 
 export function CannotOpenScreen({ problem }: { problem: OpenProblem }): ReactElement {
   const { t } = useTranslation();

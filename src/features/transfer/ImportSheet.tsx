@@ -9,7 +9,7 @@ import { showToast } from '@/components/overlay/toast';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { repository } from '@/data/appRepository';
+import { addBackup, readEverything } from '@/state/transfer';
 import { settingsStore } from '@/state/settings';
 import type { Backup, ReportProgress } from '@/domain/backup';
 import { CATEGORIES } from '@/domain/categories';
@@ -40,7 +40,7 @@ async function readFiles(files: PickedFile[], locale: Locale, report: ReportProg
     defaultOffsets,
     categoryNames,
   };
-  return planImport(files, repository.readEverything, context, report);
+  return planImport(files, readEverything, context, report);
 }
 
 /** Shows what the files would add, and writes it only when asked. */
@@ -58,7 +58,7 @@ export function ImportSheet({ files }: { files: PickedFile[] }): ReactElement {
 
   async function write(additions: Backup): Promise<void> {
     setProgress(0);
-    if (!(await commit(() => repository.addBackup(additions, stage(setProgress, 0, 1))))) return;
+    if (!(await commit(() => addBackup(additions, stage(setProgress, 0, 1))))) return;
     closeSheet();
     showToast(t('transfer.imported'));
     if (additions.bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)) void askAtFirstBill();

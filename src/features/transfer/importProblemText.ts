@@ -1,6 +1,6 @@
 import type { ImportProblem } from '@/domain/csv/importError';
 import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/planImport';
-import { MAX_REPEAT_EVERY } from '@/domain/bill';
+import { REPEAT_RANGE } from '@/domain/repeat';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';
 
@@ -10,7 +10,7 @@ function causeText(locale: Locale, cause: ImportProblem['cause']): string {
   const { t } = locale;
   if ('amount' in cause) return amountProblemText(locale, cause.amount, cause.currency);
   if ('file' in cause) return t(`importProblem.${cause.file}`, { megabytes: MAX_IMPORT_MEGABYTES });
-  if (cause.row === 'badRepeat') return t('problem.repeatRange', { min: 1, max: MAX_REPEAT_EVERY });
+  if (cause.row === 'badRepeat') return t('problem.repeatRange', REPEAT_RANGE);
   return cause.row === 'paidInFuture' ? t('refusal.paidInFuture') : t(`importProblem.${cause.row}`);
 }
 

@@ -19,7 +19,7 @@ async function syncRentDueInFiveDays(permission: PermissionStatus) {
     },
   });
   const repository = await createMemoryRepository({ newId: () => 'rent', now, today: () => '2027-05-01' });
-  await repository.addBill(detailsOf('Rent', [1, 3]), termsOf('2027-05-06'));
+  await repository.add(detailsOf('Rent', [1, 3]), termsOf('2027-05-06'));
   const sync = createReminderSync({
     repository,
     scheduler,

@@ -1,58 +1,18 @@
 import type { Bill } from './bill';
 import { addDays, clampedDay, dayOfMonth, FIRST_DAY, laterOf, monthNumberOf, type Day } from './day';
-import type { Money } from './money';
 import { Refusal } from './refusal';
+import { countsInMonths, stepOf, type Repeat } from './repeat';
 import {
-  countsInMonths,
   currentPeriod,
+  cutAfter,
   dueDates,
-  stepOf,
+  startTimeline,
   type Period,
-  type Repeat,
+  type Terms,
   type Timeline,
-} from './schedule';
+} from './timeline';
 
-type EditedBill = Pick<Bill, 'periods' | 'pausedOn' | 'lastSettledDate'>;
-
-/** What the editor says about a bill's dates and price. */
-export interface Terms extends Repeat, Money {
-  dueDate: Day;
-  /** Owe none of the dates before today. */
-  startsToday?: boolean;
-}
-
-/** The periods up to and including `day`, and those after it. One that spans the day is cut in two. */
-function cutAfter(periods: Period[], day: Day): [Period[], Period[]] {
-  const endsAfter = ({ endsOn }: Period): boolean => endsOn === null || endsOn > day;
-  return [
-    periods
-      .filter(({ startsOn }) => startsOn <= day)
-      .map((period) => (endsAfter(period) ? { ...period, endsOn: day } : period)),
-    periods
-      .filter(endsAfter)
-      .map((period) => ({ ...period, startsOn: laterOf(period.startsOn, addDays(day, 1)) })),
-  ];
-}
-
-export function startTimeline(terms: Terms, today: Day): Timeline {
-  const { dueDate, repeatUnit, repeatEvery, amount, currency } = terms;
-  const startsOn = terms.startsToday ? laterOf(dueDate, today) : dueDate;
-  return {
-    periods: [{ firstDueDate: dueDate, repeatUnit, repeatEvery, amount, currency, startsOn, endsOn: null }],
-    pausedOn: null,
-  };
-}
-
-export const pause = ({ periods, pausedOn }: Timeline, today: Day): Timeline => ({
-  periods,
-  pausedOn: pausedOn ?? today,
-});
-
-export function resume({ periods, pausedOn }: Timeline, today: Day): Timeline {
-  const yesterday = addDays(today, -1);
-  if (pausedOn === null || pausedOn >= yesterday) return { periods, pausedOn: null };
-  return { periods: [...cutAfter(periods, pausedOn)[0], ...cutAfter(periods, yesterday)[1]], pausedOn: null };
-}
+type EditedBill = Timeline & Pick<Bill, 'lastSettledDate'>;
 
 /** The first day that an edit may change, or null when the bill has no past to protect. */
 export const firstEditableDay = ({ lastSettledDate }: EditedBill, today: Day): Day | null =>
@@ -63,7 +23,7 @@ export function editableDueDate(bill: EditedBill, today: Day): Day {
   const from = firstEditableDay(bill, today);
   const { firstDueDate } = currentPeriod(bill);
   if (from === null) return firstDueDate;
-  return dueDates({ periods: bill.periods, pausedOn: null }, { from, max: 1 })[0]?.dueDate ?? firstDueDate;
+  return dueDates({ ...bill, pausedOn: null }, { from, max: 1 })[0]?.dueDate ?? firstDueDate;
 }
 
 /** A bill on the 31st shows 28 February. Counting from an earlier 31st keeps it there under a new repeat. */
@@ -87,7 +47,11 @@ export function changesDates(bill: EditedBill, terms: Terms, today: Day): boolea
 }
 
 /** Applies an edit. Settled and overdue dates of a bill with payments keep their old terms. */
-export function editTimeline(bill: EditedBill, terms: Terms, today: Day): Timeline {
+export function editTimeline(
+  bill: EditedBill,
+  terms: Terms,
+  today: Day,
+): Pick<Timeline, 'periods' | 'pausedOn'> {
   const { pausedOn } = bill;
   const from = firstEditableDay(bill, today);
   const [past, future] = from === null ? [[], bill.periods] : cutAfter(bill.periods, addDays(from, -1));

@@ -1,14 +1,15 @@
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { repository } from '@/data/appRepository';
-import type { ListedPayment, MonthTally, PaymentFilter } from '@/domain/history';
-import { useScreenMeta } from '@/state/useRead';
+import type { MonthTally, PaymentFilter } from '@/domain/history';
+import type { Payment } from '@/domain/payment';
+import { useScreenMeta } from './useRead';
 
 /** The first page is one screenful, so that a new filter shows at once. */
-const pageSize = (after: ListedPayment | undefined): number => (after ? 40 : 8);
+const pageSize = (after: Payment | undefined): number => (after ? 40 : 8);
 
 export interface PaymentPages {
   /** The pages read so far. */
-  payments: ListedPayment[];
+  payments: Payment[];
   /** Of everything that matches, read or not. */
   tallies: MonthTally[];
 }
@@ -29,7 +30,7 @@ interface PaymentPagesResult {
 export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: ['payments', filter],
-    initialPageParam: undefined as ListedPayment | undefined,
+    initialPageParam: undefined as Payment | undefined,
     queryFn: async ({ pageParam: after }): Promise<PaymentPages> => ({
       payments: await repository.listPayments(filter, { limit: pageSize(after), after }),
       tallies: after ? [] : await repository.tallyPayments(filter),

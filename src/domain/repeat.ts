@@ -1,0 +1,75 @@
+import { addDays, clampedDay, dayOfMonth, daysBetween, laterOf, monthNumberOf, type Day } from './day';
+
+export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
+export type RepeatUnit = (typeof REPEAT_UNITS)[number];
+
+/** The limits of `repeatEvery`. */
+export const REPEAT_RANGE = { min: 1, max: 365 } as const;
+export const isRepeatCount = (count: number): boolean =>
+  Number.isInteger(count) && count >= REPEAT_RANGE.min && count <= REPEAT_RANGE.max;
+
+/** As a day of the month, it clamps to the last one. */
+export const LAST_OF_MONTH = 31;
+
+export interface Repeat {
+  repeatUnit: RepeatUnit;
+  repeatEvery: number;
+  /** For a repeat in months: one or two days, ascending. Null keeps to the day of the first date. */
+  daysOfMonth: number[] | null;
+}
+
+export interface Series extends Repeat {
+  /** Every date is counted from this one, and none falls before it. */
+  firstDueDate: Day;
+}
+
+export const countsInMonths = ({ repeatUnit }: Pick<Repeat, 'repeatUnit'>): boolean =>
+  repeatUnit === 'month' || repeatUnit === 'year';
+
+const STEPS: Record<RepeatUnit, number> = { day: 1, week: 7, month: 1, year: 12 };
+
+/** The interval in months, or in days for a repeat that does not count in months. */
+export const stepOf = (repeat: Repeat): number => STEPS[repeat.repeatUnit] * repeat.repeatEvery;
+
+// Slots number the dates from the first one's cycle on. Two days that clamp to one date take two slots.
+function dateInSlot(series: Series, slot: number): Day {
+  const { firstDueDate, daysOfMonth } = series;
+  if (!countsInMonths(series)) return addDays(firstDueDate, slot * stepOf(series));
+  const perCycle = daysOfMonth?.length ?? 1;
+  return clampedDay(
+    monthNumberOf(firstDueDate) + Math.floor(slot / perCycle) * stepOf(series),
+    daysOfMonth?.[slot % perCycle] ?? dayOfMonth(firstDueDate),
+  );
+}
+
+function firstSlotFrom(series: Series, from: Day): number {
+  const day = laterOf(from, series.firstDueDate);
+  if (!countsInMonths(series)) return Math.ceil(daysBetween(series.firstDueDate, day) / stepOf(series));
+  const cycle = Math.floor((monthNumberOf(day) - monthNumberOf(series.firstDueDate)) / stepOf(series));
+  let slot = cycle * (series.daysOfMonth?.length ?? 1);
+  while (dateInSlot(series, slot) < day) slot += 1;
+  return slot;
+}
+
+/** Visits the dates from `from` through `to` in order, until `visit` returns false. */
+export function walkDates(series: Series, from: Day, to: Day, visit: (day: Day) => boolean): void {
+  let previous: Day | undefined;
+  for (let slot = firstSlotFrom(series, from); ; slot += 1) {
+    const day = dateInSlot(series, slot);
+    if (day > to || (day !== previous && !visit(day))) return;
+    previous = day;
+  }
+}
+
+const SHORTEST_MONTH = 28;
+
+/** By arithmetic, so that decades of a daily bill cost no more than a week. */
+export function countDates(series: Series, from: Day, to: Day): number {
+  if (from > to) return 0;
+  const [first = 0, second] = series.daysOfMonth ?? [];
+  if (second === undefined || first < SHORTEST_MONTH)
+    return firstSlotFrom(series, addDays(to, 1)) - firstSlotFrom(series, from);
+  let count = 0;
+  walkDates(series, from, to, () => (count += 1) > 0);
+  return count;
+}

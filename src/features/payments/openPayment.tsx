@@ -1,0 +1,34 @@
+import { reportUnreadable } from '@/components/commit';
+import { openSheet } from '@/components/overlay/sheets';
+import type { Day } from '@/domain/day';
+import { owedWithout } from '@/domain/paying';
+import type { Payment } from '@/domain/payment';
+import { openDateOn } from '@/domain/schedule';
+import { today } from '@/platform/clock';
+import { findBill, readLedger } from '@/state/bills';
+import { record } from './paymentActions';
+import { PaymentSheet } from './PaymentSheet';
+
+// A tick and a swipe on one row can both arrive before the first is stored.
+const beingPaid = new Set<string>();
+
+/** Pays what an open date owes, today. An estimate opens the sheet instead. False when the write failed. */
+export async function payToday(billId: string, dueDate: Day): Promise<boolean> {
+  const key = `${billId}/${dueDate}`;
+  const bill = findBill(billId);
+  const owed = bill && openDateOn(bill, dueDate);
+  if (!bill || !owed || beingPaid.has(key)) return true;
+  if (owed.isEstimate) {
+    openSheet(<PaymentSheet bill={bill} owed={owed} />);
+    return true;
+  }
+  beingPaid.add(key);
+  return record(bill, [{ dueDate, paidDate: today() }]).finally(() => beingPaid.delete(key));
+}
+
+export async function editPayment(payment: Payment): Promise<void> {
+  const ledger = await readLedger(payment.billId).catch(reportUnreadable);
+  const bill = findBill(payment.billId);
+  if (ledger && bill)
+    openSheet(<PaymentSheet bill={bill} owed={owedWithout(ledger, payment)} payment={payment} />);
+}

@@ -1,0 +1,99 @@
+import { createStore, useStore } from 'zustand';
+import { repository } from '@/data/appRepository';
+import type { NewBill } from '@/data/bills';
+import { isBehindClock } from '@/domain/autopay';
+import type { Bill } from '@/domain/bill';
+import { monthOf } from '@/domain/day';
+import { withChanges, type Household } from '@/domain/household';
+import { revert, type BillChange, type BillLedger, type LedgerRule } from '@/domain/ledger';
+import { today } from '@/platform/clock';
+import { noteError } from '@/platform/errorLog';
+import { readAgain } from './queryClient';
+
+export type { NewBill };
+
+/** Filled before the first screen, and patched by each command once its write is stored. */
+export const householdStore = createStore<Household>(() => ({
+  bills: [],
+  month: '',
+  paidThisMonth: [],
+  paidCount: 0,
+  onTimeCount: 0,
+}));
+
+const indexes = new WeakMap<Bill[], Map<string, Bill>>();
+
+function findIn({ bills }: Household, id: string | undefined): Bill | undefined {
+  if (!indexes.has(bills)) indexes.set(bills, new Map(bills.map((bill) => [bill.id, bill])));
+  return id === undefined ? undefined : indexes.get(bills)?.get(id);
+}
+
+export const findBill = (id: string): Bill | undefined => findIn(householdStore.getState(), id);
+
+/** Oldest first. */
+export const useBills = (): Bill[] => useStore(householdStore, ({ bills }) => bills);
+
+export const useBill = (id: string | undefined): Bill | undefined =>
+  useStore(householdStore, (household) => findIn(household, id));
+
+/** For a row that shows one thing about a bill, and need not be drawn again when the rest changes. */
+export const useBillField = <Name extends keyof Bill>(
+  id: string | undefined,
+  name: Name,
+): Bill[Name] | undefined => useStore(householdStore, (household) => findIn(household, id)?.[name]);
+
+/** A bill with all its payments, for a preview of what a rule would do. Null when it is gone. */
+export const readLedger = (id: string): Promise<BillLedger | null> => repository.getLedger(id);
+
+function show(changes: BillChange[]): BillChange[] {
+  householdStore.setState((household) => withChanges(household, changes));
+  readAgain();
+  return changes;
+}
+
+// Commands reject when nothing was stored. Each is one transaction, and `undoChanges` takes its result back.
+
+export const addBill = (bill: NewBill): Promise<BillChange[]> =>
+  repository.addBill(bill).then((change) => show([change]));
+
+export const changeBills = (rules: ReadonlyMap<string, LedgerRule>): Promise<BillChange[]> =>
+  repository.changeBills(rules).then(show);
+
+export const changeBill = (id: string, rule: LedgerRule): Promise<BillChange[]> =>
+  changeBills(new Map([[id, rule]]));
+
+export const undoChanges = (changes: readonly BillChange[]): Promise<BillChange[]> =>
+  changeBills(new Map(changes.map((change) => [change.billId, (ledger) => revert(ledger, change)])));
+
+export const deleteBill = (id: string): Promise<BillChange[]> =>
+  repository.deleteBill(id).then((change) => show([change]));
+
+const readHousehold = (): Promise<void> =>
+  repository.getHousehold(monthOf(today())).then((household) => householdStore.setState(household));
+
+/** Records autopay and turns the month. It never rejects: what fails is still behind at the next call. */
+export async function keepUpWithToday(): Promise<void> {
+  try {
+    const day = today();
+    if (householdStore.getState().month !== monthOf(day)) await readHousehold();
+    const behind = householdStore.getState().bills.filter((bill) => isBehindClock(bill, day));
+    // Every write ends by keeping up with the clock, so the rule has nothing to add.
+    if (behind.length > 0) await changeBills(new Map(behind.map(({ id }) => [id, (ledger) => ledger])));
+  } catch (error) {
+    noteError('autopay', error);
+  }
+}
+
+/** At launch, and at the start of a background run. */
+export async function loadHousehold(): Promise<void> {
+  await readHousehold();
+  await keepUpWithToday();
+}
+
+/** After a write too large to patch, such as an import. It never rejects, since that write is stored. */
+export async function reloadHousehold(): Promise<void> {
+  // No month is this one, so the read is made now, and again each minute if it fails.
+  householdStore.setState({ month: '' });
+  await keepUpWithToday();
+  readAgain();
+}

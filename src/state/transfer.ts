@@ -1,0 +1,15 @@
+import { repository } from '@/data/appRepository';
+import type { Backup, ReportProgress } from '@/domain/backup';
+import { reloadHousehold } from './bills';
+
+export const readEverything = (report?: ReportProgress): Promise<Backup> => repository.readEverything(report);
+
+export async function addBackup(additions: Backup, report?: ReportProgress): Promise<void> {
+  await repository.addBackup(additions, report);
+  await reloadHousehold();
+}
+
+export async function deleteEverything(): Promise<void> {
+  await repository.deleteEverything();
+  await reloadHousehold();
+}
