@@ -1,4 +1,5 @@
 import { DAY_MS, fromDayNumber, toDayNumber, type Day } from './day';
+import { dateFormat } from './intl';
 import { memoize } from './memoize';
 
 /** A time on the wall clock, `HH:mm`. */
@@ -13,17 +14,16 @@ export const toWallTime = (hour: number, minute: number): WallTime =>
 
 export const minutesOf = (time: WallTime): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-const clockIn = memoize(
-  (timeZone: string) =>
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: 'numeric',
-      day: 'numeric',
-      hour: 'numeric',
-      minute: 'numeric',
-    }),
+const clockIn = memoize((timeZone: string) =>
+  dateFormat('en-US', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  }),
 );
 
 // Intl rather than Date, because Hermes' Date keeps the old zone until the process restarts.
