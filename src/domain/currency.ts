@@ -3,6 +3,7 @@ const words = (text: string): string[] => text.trim().split(/\s+/);
 // ISO 4217. Intl's own digits differ from it for several currencies, and between phones.
 const NO_DECIMALS = new Set(words('BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'));
 const THREE_DECIMALS = new Set(words('BHD IQD JOD KWD LYD OMR TND'));
+const UNUSED_DECIMALS = new Set(words('AFN ALL COP HUF IDR IQD IRR KPW LAK LBP MGA MMK PKR SOS SYP YER'));
 
 /** Most codes start with the region that uses them. */
 const NATIONAL_CURRENCIES = words(`
@@ -40,6 +41,9 @@ export function decimalsOf(currency: string): number {
   if (NO_DECIMALS.has(currency)) return 0;
   return THREE_DECIMALS.has(currency) ? 3 : 2;
 }
+
+/** Its minor unit is stored and exported like any other, but nobody pays in it. */
+export const hasUnusedDecimals = (currency: string): boolean => UNUSED_DECIMALS.has(currency);
 
 /** Regions in neither table use the US dollar. */
 export const currencyOfRegion = (region: string): string =>

@@ -1,6 +1,15 @@
 /** Counts an emoji outside the basic plane as one character, as SQLite does. */
 export const lengthOf = (text: string): number => [...text].length;
 
+/** Text as it is stored, typed or imported. SQLite would end it at a NUL, which can come with a paste. */
+export const cleanText = (text: string): string => text.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim();
+
+// Spaces, controls, joiners, direction marks, variation selectors, and the fillers that draw nothing.
+const NOTHING_TO_SEE =
+  /^(?:[\s\0-\x1f\x7f-\x9f\u00ad\u061c\u115f\u1160\u180e\u200b-\u200f\u202a-\u202e\u2060-\u206f\u2800\u3164\uffa0]|[\u034f\ufe00-\ufe0f])*$/;
+
+export const isBlank = (text: string): boolean => NOTHING_TO_SEE.test(text);
+
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',

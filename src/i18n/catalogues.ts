@@ -1,8 +1,8 @@
-import type { ResourceKey } from 'i18next';
+import type en from './locales/en.json';
 import type { Language } from './languages';
 
 /** Required on demand, so that only the language in use and English are evaluated. */
-export const CATALOGUES: Record<Language, () => ResourceKey> = {
+export const CATALOGUES: Record<Language, () => typeof en> = {
   en: () => require('./locales/en.json'),
   es: () => require('./locales/es.json'),
   fr: () => require('./locales/fr.json'),

@@ -6,6 +6,8 @@ export interface LanguageFacts {
   isRtl?: boolean;
   /** Its marks above and below the line need more room. */
   isTall?: boolean;
+  /** Goes before an estimated amount, where the language has something better than ≈. */
+  estimateMark?: string;
 }
 
 const FACTS = {
@@ -17,8 +19,8 @@ const FACTS = {
   ru: { name: 'Русский', homeRegion: 'RU' },
   ar: { name: 'العربية', homeRegion: 'SA', isRtl: true, isTall: true },
   hi: { name: 'हिन्दी', homeRegion: 'IN', isTall: true },
-  'zh-Hans': { name: '简体中文', homeRegion: 'CN' },
-  ja: { name: '日本語', homeRegion: 'JP' },
+  'zh-Hans': { name: '简体中文', homeRegion: 'CN', estimateMark: '约' },
+  ja: { name: '日本語', homeRegion: 'JP', estimateMark: '約' },
 } satisfies Record<string, LanguageFacts>;
 
 export type Language = keyof typeof FACTS;

@@ -5,7 +5,8 @@ import type { DeviceLocale } from '@/platform/deviceLocale';
 import { asLine } from './bidi';
 import { CATALOGUES } from './catalogues';
 import { createFormat, type Format } from './format';
-import { formatLocale, LANGUAGES, resolveLanguage, type Language } from './languages';
+import { LANGUAGES, resolveLanguage, type Language } from './languages';
+import { recentResults } from './remember';
 
 /** Everything that depends on the language and region. A change of either makes a new one. */
 export interface Locale {
@@ -17,11 +18,19 @@ export interface Locale {
   format: Format;
 }
 
+/** Rows ask for the same few phrases over and over, and i18next takes long to find each. */
+function remembering(t: TFunction): TFunction {
+  const remember = recentResults<string>();
+  const translate = t as (key: string, values?: object) => string;
+  return ((key: string, values?: object) =>
+    remember(values ? key + JSON.stringify(values) : key, () => translate(key, values))) as TFunction;
+}
+
 export function createLocale(choice: string, device: DeviceLocale): Locale {
   const language = resolveLanguage(choice, device.languageTags);
   const { uses24HourClock } = device;
   const isRtl = LANGUAGES[language].isRtl ?? false;
-  const format = createFormat({ locale: formatLocale(language, device.region), isRtl, uses24HourClock });
+  const format = createFormat(language, device);
 
   const i18next = createInstance().use({
     type: 'formatter',
@@ -42,5 +51,5 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     postProcess: isRtl && 'direction',
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  return { language, isRtl, uses24HourClock, i18next, t: i18next.getFixedT(language), format };
+  return { language, isRtl, uses24HourClock, i18next, t: remembering(i18next.getFixedT(language)), format };
 }

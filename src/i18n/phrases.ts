@@ -14,6 +14,8 @@ export const categoryName = ({ t }: Locale, id: number): string => t(`category.$
 export function relativeDue({ t }: Locale, dueDate: Day, today: Day): string {
   const days = daysBetween(today, dueDate);
   if (days === 0) return t('due.today');
+  if (days === 1) return t('due.tomorrow');
+  if (days === -1) return t('due.yesterday');
   return days > 0 ? t('due.inDays', { count: days }) : t('due.daysOverdue', { count: -days });
 }
 
@@ -40,7 +42,8 @@ export const percentOrDash = ({ format }: Locale, percent: number | null): strin
 /** Without a currency, the number is a percentage. */
 export function amountProblemText({ t }: Locale, problem: AmountProblem, currency?: string): string {
   if (problem === 'tooLarge') return t('problem.tooLarge', { max: currency ? MAX_AMOUNT : 100 });
-  if (problem !== 'tooManyDecimals') return t(`problem.${problem}`);
   const decimals = currency ? decimalsOf(currency) : 2;
+  if (problem === 'notANumber' && decimals === 0) return t('problem.notAWholeNumber');
+  if (problem !== 'tooManyDecimals') return t(`problem.${problem}`);
   return decimals === 0 ? t('problem.noDecimals') : t('problem.tooManyDecimals', { count: decimals });
 }

@@ -1,0 +1,46 @@
+import { DAY_MS, dayOfMonth, firstDayOf, toDayNumber, type Day, type Month } from '@/domain/day';
+import { dateFormat } from '@/domain/intl';
+import { memoize } from '@/domain/memoize';
+import type { Language } from './languages';
+import { lazy } from './remember';
+
+export interface DateFormat {
+  /** With the year only when it is not that of `today`. */
+  day: (day: Day, today: Day) => string;
+  dayWithYear: (day: Day) => string;
+  dayWithWeekday: (day: Day) => string;
+  /** "Monday", "Mon" or "M". */
+  weekday: (day: Day, width: 'long' | 'short' | 'narrow') => string;
+  month: (month: Month) => string;
+  shortMonth: (month: Month) => string;
+}
+
+/** Some languages write months in lower case, which looks wrong as a heading. */
+export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export function createDateFormat(language: Language, locale: string): DateFormat {
+  function days(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+    const formatter = lazy(() => dateFormat(locale, { ...options, timeZone: 'UTC' }));
+    return memoize((day: Day) => {
+      const text = formatter().format(toDayNumber(day) * DAY_MS);
+      // French says "1er février", which Intl does not know.
+      return language === 'fr' && dayOfMonth(day) === 1 ? text.replace(/\b1(?=\s)/, '1er') : text;
+    });
+  }
+
+  const shortDay = days({ day: 'numeric', month: 'short' });
+  const dayWithYear = days({ day: 'numeric', month: 'short', year: 'numeric' });
+  const dayWithWeekday = days({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+  const weekdays = memoize((weekday: Intl.DateTimeFormatOptions['weekday']) => days({ weekday }));
+  const month = days({ month: 'long', year: 'numeric' });
+  const shortMonth = days({ month: 'short' });
+
+  return {
+    day: (day, today) => (day.slice(0, 4) === today.slice(0, 4) ? shortDay(day) : dayWithYear(day)),
+    dayWithYear,
+    dayWithWeekday: (day) => capitalize(dayWithWeekday(day)),
+    weekday: (day, width) => weekdays(width)(day),
+    month: (value) => capitalize(month(firstDayOf(value))),
+    shortMonth: (value) => shortMonth(firstDayOf(value)),
+  };
+}
