@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
+import { useField } from './useField';
 
-interface FormTextProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChange'
 > {
@@ -16,7 +17,7 @@ export function FormText<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormTextProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useField({ control, name });
   const { ref, value, onChange, onBlur } = field;
   return (
     <TextField

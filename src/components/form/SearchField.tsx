@@ -25,7 +25,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const text = useInputText();
+  const text = useInputText(value, onChange);
   const { isCramped } = useTheme();
   return (
     <View style={styles.box}>
@@ -34,8 +34,6 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         placeholder={isCramped ? t('common.search') : label}
-        value={value}
-        onChangeText={onChange}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

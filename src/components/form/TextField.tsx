@@ -1,5 +1,5 @@
-import type { ComponentType, ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
@@ -10,6 +10,8 @@ export type InputComponent = ComponentType<TextInputProps>;
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onChange'> {
   onChange: (text: string) => void;
   Input?: InputComponent;
+  /** A button that stands after the input. */
+  action?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
@@ -18,27 +20,48 @@ export function TextField({
   error,
   hint,
   style,
+  value,
   onChange,
   Input = TextInput,
+  action,
   ...props
 }: TextFieldProps): ReactElement {
   const { box, invalid } = useBoxStyles();
-  const text = useInputText();
+  const text = useInputText(value, onChange);
   // A placeholder cannot wrap, and the label says what the field is for.
   const { isCramped } = useTheme();
+  const input = (
+    <Input
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      style={[
+        box,
+        text.style,
+        props.multiline && styles.multiline,
+        Boolean(action) && styles.beforeAction,
+        Boolean(error) && invalid,
+      ]}
+      {...text.props}
+      {...props}
+      placeholder={isCramped ? undefined : props.placeholder}
+    />
+  );
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <Input
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        onChangeText={onChange}
-        style={[box, text.style, props.multiline && styles.multiline, Boolean(error) && invalid]}
-        {...text.props}
-        {...props}
-        placeholder={isCramped ? undefined : props.placeholder}
-      />
+      {action ? (
+        <View style={styles.withAction}>
+          {input}
+          {action}
+        </View>
+      ) : (
+        input
+      )}
     </Field>
   );
 }
 
-const styles = StyleSheet.create({ multiline: { minHeight: 96, textAlignVertical: 'top' } });
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
+  beforeAction: { flex: 1, minWidth: 0 },
+});

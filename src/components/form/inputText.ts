@@ -1,13 +1,35 @@
-import type { TextInputProps, TextStyle } from 'react-native';
+import { Platform, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
+import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-/** What every text input shares. Unlike other text, an input reads "left" as the left on phones too. */
-export function useInputText(): { props: TextInputProps; style: TextStyle } {
+/** What every text input shares: its look, and the direction that its text will have once saved. */
+export function useInputText(
+  value = '',
+  onChange?: (text: string) => void,
+): { props: TextInputProps; style: TextStyle } {
   const { colors, type } = useTheme();
   const { isRtl } = useLocale();
+  const direction = (value === '' ? isRtl : readsRightToLeft(value, isRtl)) ? 'rtl' : 'ltr';
   return {
-    props: { allowFontScaling: false, placeholderTextColor: colors.faint, cursorColor: colors.brand },
-    style: { fontSize: type.body.fontSize, color: colors.text, textAlign: isRtl ? 'right' : 'left' },
+    props: {
+      allowFontScaling: false,
+      placeholderTextColor: colors.faint,
+      cursorColor: colors.brand,
+      value,
+      onChangeText: (text) => onChange?.(text.replaceAll(RIGHT_TO_LEFT_MARK, '')),
+      ...Platform.select<object>({
+        web: { dir: direction },
+        // Android cannot be told a direction. It goes by the first letter, so it is shown an invisible one.
+        android: { value: asLine(value, readsRightToLeft(value, isRtl)) },
+      }),
+    },
+    style: {
+      fontSize: type.body.fontSize,
+      color: colors.text,
+      writingDirection: direction,
+      // Unlike other text, an input reads "left" as the left on phones too.
+      textAlign: isRtl ? 'right' : 'left',
+    },
   };
 }

@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
-import { parseAmount, parsePercent, type Reading } from '@/domain/amount';
-import { isDay, type Day } from '@/domain/day';
-import { lengthOf } from '@/domain/text';
+import { parsePercent, type Reading } from '@/domain/amount';
+import { FIRST_DAY, isDay, LAST_DAY, type Day } from '@/domain/day';
+import { cleanText, isBlank, lengthOf } from '@/domain/text';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';
+import { readAmount } from '@/i18n/readAmount';
 
 // The rules that forms are made of. Each reads what was typed, and words its own error.
 
@@ -26,9 +27,8 @@ export function typedRule<Value>(
 /** `whenBlank` is the error for an empty field. Without it, the field may be empty. */
 export const textRule = ({ t }: Locale, maxLength: number, whenBlank?: string): Rule<string> =>
   typedRule((typed) => {
-    // SQLite would end the text at a NUL, which can come with a paste.
-    const value = typed.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim();
-    if (whenBlank && value.replace(/[\u200b-\u200f\u2060]/g, '') === '') return { error: whenBlank };
+    if (isBlank(typed)) return whenBlank ? { error: whenBlank } : { value: '' };
+    const value = cleanText(typed);
     return lengthOf(value) > maxLength ? { error: t('problem.tooLong', { count: maxLength }) } : { value };
   });
 
@@ -51,7 +51,7 @@ function numberRule(
 export const amountRule = (locale: Locale, currency: string, { isOptional = false } = {}): Rule<number> =>
   numberRule(
     locale,
-    (text) => parseAmount(text, locale.format.locale, currency, { allowZero: isOptional }),
+    (text) => readAmount(locale, text, currency, { allowZero: isOptional }),
     isOptional,
     currency,
   );
@@ -61,8 +61,13 @@ export const percentRule = (locale: Locale): Rule<number> =>
   numberRule(locale, (text) => parsePercent(text, locale.format.locale), true);
 
 /** `check` words what else is wrong with a real date. */
-export const dayRule = ({ t }: Locale, check: (day: Day) => string | false): Rule<Day> =>
+export const dayRule = ({ t, format }: Locale, check: (day: Day) => string | false): Rule<Day> =>
   typedRule((text) => {
-    const error = isDay(text) ? check(text) : t('problem.badDate');
+    const error = isDay(text)
+      ? check(text)
+      : t('problem.badDate', {
+          first: format.digits(FIRST_DAY.slice(0, 4)),
+          last: format.digits(LAST_DAY.slice(0, 4)),
+        });
     return error ? { error } : { value: text };
   });

@@ -3,6 +3,7 @@ import { Platform, Pressable, StyleSheet, Switch, View, type ViewProps } from 'r
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -80,6 +81,7 @@ interface SwitchProps {
 
 export function SwitchRow({ value, onChange, testID, ...words }: Wording & SwitchProps): ReactElement {
   const { colors } = useTheme();
+  const { isRtl } = useLocale();
   return (
     <View style={styles.row}>
       {/* A thumb may press the words too. For a screen reader and a keyboard, the switch is the one control. */}
@@ -91,7 +93,7 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
       >
         <Words {...words} />
       </Pressable>
-      <View {...(BROWSER_FRAME as ViewProps)}>
+      <View {...(BROWSER_FRAME as ViewProps)} style={BROWSER_FRAME && isRtl && styles.mirrored}>
         <Switch
           aria-label={words.title}
           value={value}
@@ -106,7 +108,8 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
   );
 }
 
-// react-native-web's switch slides out of its track when the page is right to left.
+// react-native-web's switch slides out of its track when the page is right to left, so it is
+// laid out left to right and then mirrored.
 const BROWSER_FRAME = Platform.OS === 'web' ? { dir: 'ltr' } : undefined;
 
 const styles = StyleSheet.create({
@@ -120,4 +123,5 @@ const styles = StyleSheet.create({
   },
   words: { minHeight: 44 },
   browserSwitch: { height: 24 },
+  mirrored: { transform: [{ scaleX: -1 }] },
 });

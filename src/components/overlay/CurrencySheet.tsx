@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CURRENCIES } from '@/domain/currency';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { everydayCurrencyNames } from '@/i18n/readAmount';
 import { OptionSheet } from './OptionSheet';
 
 export function CurrencySheet({
@@ -10,11 +11,16 @@ export function CurrencySheet({
   chosen: string;
   onChoose: (currency: string) => void;
 }): ReactElement {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const options = [...new Set([chosen, ...CURRENCIES])].map((code) => ({
     value: code,
     title: code,
-    caption: format.currencyName(code),
+    // Each name costs a formatter, so only rows that are drawn or searched ask for theirs.
+    get caption(): string {
+      return format.currencyName(code);
+    },
+    keywords: everydayCurrencyNames(locale, code).join(' '),
   }));
   return (
     <OptionSheet

@@ -17,6 +17,8 @@ export interface Option<Value> {
   title: string;
   caption?: string;
   categoryId?: number;
+  /** Other names that a search finds it by. */
+  keywords?: string;
 }
 
 interface OptionSheetProps<Value> {
@@ -38,10 +40,11 @@ export function OptionSheet<Value extends string | number | undefined>({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
 
-  const renderOption = ({ value, categoryId, ...words }: Option<Value>): ReactElement => (
+  const renderOption = ({ value, categoryId, title, caption }: Option<Value>): ReactElement => (
     <ChoiceRow
       key={String(value)}
-      {...words}
+      title={title}
+      caption={caption}
       start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
       isChosen={value === chosen}
       testID={`option-${value ?? 'all'}`}
@@ -74,9 +77,13 @@ export function OptionSheet<Value extends string | number | undefined>({
             />
           </View>
           <BottomSheetFlatList
-            data={options.filter((option) =>
-              matchesSearch(`${option.title} ${option.caption ?? ''}`, search),
-            )}
+            data={
+              search === ''
+                ? options
+                : options.filter((option) =>
+                    matchesSearch([option.title, option.caption, option.keywords].join(' '), search),
+                  )
+            }
             keyExtractor={(option: Option<Value>) => String(option.value)}
             renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
             ListEmptyComponent={<EmptyState icon="search-off" title={t('common.noMatch')} />}

@@ -1,0 +1,92 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
+import { decimalsOf } from '@/domain/currency';
+import { asLine } from '@/i18n/bidi';
+import type { Locale } from '@/i18n/locale';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { readAmount, respellAmount } from '@/i18n/readAmount';
+import { IconButton } from '../IconButton';
+import type { FormTextProps } from './FormText';
+import { TextField } from './TextField';
+import { useField } from './useField';
+
+/** In whole units. From here on, a misplaced mark or zero is easy to miss. */
+const LARGE_AMOUNT = 1000;
+const JOINS_AMOUNTS = /[+＋]/;
+
+/** By form and field, since a field that is out of sight at a switch of language still holds its text. */
+const lastShown = new WeakMap<object, Map<string, { text: string; locale: Locale }>>();
+
+interface AmountFieldProps<Values extends FieldValues, Output> extends FormTextProps<Values, Output> {
+  currency: string;
+  /** Adds a + button, which a phone's number pad lacks. */
+  offersSum?: boolean;
+}
+
+/** The form holds the text as typed. Check it with `amountRule`. */
+export function AmountField<Values extends FieldValues, Output>({
+  control,
+  name,
+  currency,
+  offersSum,
+  hint,
+  ...props
+}: AmountFieldProps<Values, Output>): ReactElement {
+  const locale = useLocale();
+  const { t, format, isRtl } = locale;
+  const { field, fieldState } = useField({ control, name });
+  const { onChange, onBlur } = field;
+  const text: string = field.value;
+  const input = useRef<TextInput>(null);
+
+  useLayoutEffect(() => {
+    const fields = lastShown.get(control) ?? new Map();
+    const last = fields.get(name);
+    lastShown.set(control, fields.set(name, { text, locale }));
+    if (last?.text !== text || last.locale === locale) return;
+    const respelled = respellAmount(text, currency, last.locale, locale);
+    if (respelled !== text) onChange(respelled);
+  }, [control, name, text, currency, locale, onChange]);
+
+  function describeReading(): string | undefined {
+    const { value: amount } = readAmount(locale, text, currency);
+    if (amount === undefined) return undefined;
+    const isLarge = amount >= LARGE_AMOUNT * 10 ** decimalsOf(currency);
+    return isLarge || JOINS_AMOUNTS.test(text)
+      ? asLine(`= ${format.money({ amount, currency })}`, isRtl)
+      : undefined;
+  }
+
+  function startNextAmount(): void {
+    if (text.trim() !== '' && !JOINS_AMOUNTS.test(text.slice(-1))) onChange(`${text}+`);
+    input.current?.focus();
+  }
+
+  return (
+    <TextField
+      ref={(node) => {
+        input.current = node;
+        field.ref(node);
+      }}
+      value={text}
+      onChange={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      hint={describeReading() ?? hint}
+      placeholder={format.amountForField({ amount: 0, currency })}
+      inputMode="decimal"
+      action={
+        offersSum && (
+          <IconButton
+            icon="add"
+            label={t('field.addAmount')}
+            onPress={startNextAmount}
+            testID={`${props.testID}-plus`}
+          />
+        )
+      }
+      {...props}
+    />
+  );
+}
