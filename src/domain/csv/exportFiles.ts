@@ -43,7 +43,7 @@ function billCells(bill: BillRecord, settled: Day[]): Cells<'bills'> {
     notes: bill.notes,
     status: isPaused(bill) ? 'paused' : 'active',
     paused_on: bill.pausedOn,
-    next_due_date: dueDates(bill, { max: 1 }, new Set(settled))[0]?.dueDate,
+    next_due_date: dueDates(bill, { max: 1 }, new Set(settled))[0]?.dueDate ?? null,
     starts_on: period.startsOn === period.firstDueDate ? null : period.startsOn,
     earlier_periods: writePeriods(bill.periods.slice(0, -1)),
     created_at: bill.createdAt,
