@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '@/domain/day';
-import type { SplitInput } from '@/domain/split';
+import type { SplitterRoutes } from './splitterRoutes';
 
 // Kept below the features, whose screens take these types.
 // Param lists must be type aliases: an interface lacks the index signature that React Navigation asks for.
@@ -10,21 +10,19 @@ export type DashboardRoutes = {
   Dashboard: undefined;
   BillDetail: { billId: string; dueDate?: Day };
   AllBills: undefined;
+  Calendar: undefined;
   Reminders: undefined;
 };
 
-export type HistoryRoutes = { History: undefined; OnTime: undefined };
+export type HistoryRoutes = {
+  History: undefined;
+  OnTime: { billId?: string } | undefined;
+  YearReview: undefined;
+};
 
 export type ChartsRoutes = { Charts: undefined };
 
-export type SplitterRoutes = {
-  /** Params start the form again, from `split` or empty. `isFormSpent` says that what it holds was calculated. */
-  Splitter: { split?: SplitInput; isFormSpent?: boolean } | undefined;
-  SplitResult: { split: SplitInput; isReopened?: boolean };
-  SavedSplits: undefined;
-};
-
-export type SettingsRoutes = { Settings: undefined; Language: undefined };
+export type SettingsRoutes = { Settings: undefined; Language: undefined; Import: undefined };
 
 export type TabRoutes = {
   DashboardTab: NavigatorScreenParams<DashboardRoutes> | undefined;

@@ -10,11 +10,17 @@ export interface Settings {
   reminderTime: WallTime;
   hideAmounts: boolean;
   furtherAhead: boolean;
+  untilPaid: boolean;
+  /** Home's offer to keep reminding was accepted or declined. */
+  answeredReminderOffer: boolean;
   currency: string;
   /** A language tag, or `system`. */
   language: string;
   theme: (typeof THEME_CHOICES)[number];
   lastExportedOn: Day | null;
+  /** A share sheet cannot say whether the backup was kept. */
+  lastBackupOfferedOn: Day | null;
+  backupNudgedOn: Day | null;
   askedForPermission: boolean;
   /** Android reports a notification's tap again when the app is reopened from Recents. */
   handledResponses: string[];
@@ -25,10 +31,14 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTime: '09:00',
   hideAmounts: false,
   furtherAhead: false,
+  untilPaid: false,
+  answeredReminderOffer: false,
   currency: 'USD',
   language: 'system',
   theme: 'system',
   lastExportedOn: null,
+  lastBackupOfferedOn: null,
+  backupNudgedOn: null,
   askedForPermission: false,
   handledResponses: [],
 };
@@ -53,10 +63,14 @@ const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {
   reminderTime: isText(isWallTime),
   hideAmounts: isBoolean,
   furtherAhead: isBoolean,
+  untilPaid: isBoolean,
+  answeredReminderOffer: isBoolean,
   currency: isText(isCurrency),
   language: isText(),
   theme: isOneOf(THEME_CHOICES),
   lastExportedOn: isText(isDay),
+  lastBackupOfferedOn: isText(isDay),
+  backupNudgedOn: isText(isDay),
   askedForPermission: isBoolean,
   handledResponses: isListOf(isText()),
 };
