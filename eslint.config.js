@@ -1,6 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
+const noCircles = require('./lint/noCircles');
 
 /** From the top. A folder may import from its own layer and from those below it. */
 const LAYERS = [
@@ -28,14 +29,18 @@ const RAW_CONTROLS = {
   message: "Use the app's own part, which has the theme, a label and a role.",
 };
 
+const folderPattern = (name) => `^(@|(\\.\\./)*\\.\\.)/${name}/`;
+const REPOSITORY = { regex: folderPattern('data'), message: 'Read and write through src/state.' };
+
 const layerRules = LAYERS.flatMap((folders, index) =>
   folders.map((folder) => {
     const above = LAYERS.slice(0, index).flat();
     const upwards = above.map((name) => ({
-      regex: `^(@|(\\.\\./)*\\.\\.)/${name}/`,
+      regex: folderPattern(name),
       message: 'Imports run downwards only.',
     }));
     const libraries = { domain: [FRAMEWORKS], platform: [] }[folder] ?? [DEVICE];
+    const storage = ['state', 'data'].includes(folder) || above.includes('data') ? [] : [REPOSITORY];
     const paths = index < 2 ? [RAW_CONTROLS] : [];
     return {
       files: [`src/${folder}/**`],
@@ -43,7 +48,7 @@ const layerRules = LAYERS.flatMap((folders, index) =>
       rules: {
         '@typescript-eslint/no-restricted-imports': [
           'error',
-          { paths, patterns: [...upwards, ...libraries] },
+          { paths, patterns: [...upwards, ...storage, ...libraries] },
         ],
       },
     };
@@ -76,6 +81,16 @@ const CLOCK = [
   "NewExpression[callee.name='Date'][arguments.length=0]",
   "MemberExpression[object.name='Date'][property.name='now']",
 ].map((selector) => ({ selector, message: 'Take the time from platform/clock.' }));
+const INTL = [
+  "MemberExpression[object.name='Intl']",
+  "MemberExpression[property.name='Intl']",
+  "VariableDeclarator[init.name='Intl']",
+  'MemberExpression[property.name=/^(toLocale[A-Z]|localeCompare$)/]',
+].map((selector) => ({
+  selector,
+  message: 'Use domain/intl, whose formatters follow the language on phones.',
+}));
+const SYNTAX = [...LITERAL_TEXT, PHYSICAL_SIDES];
 
 module.exports = defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/.scratch', 'android', 'ios', 'test-results'] },
@@ -95,14 +110,17 @@ module.exports = defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.ts'],
     languageOptions: { parserOptions: { projectService: true } },
+    plugins: { local: { rules: { 'no-circles': noCircles } } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
-      'no-restricted-syntax': ['error', ...LITERAL_TEXT, PHYSICAL_SIDES, ...CLOCK],
+      'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK, ...INTL],
+      'local/no-circles': 'error',
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },
-  { files: ['src/platform/clock.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  { files: ['src/platform/clock.ts'], rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...INTL] } },
+  { files: ['src/domain/intl.ts'], rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK] } },
   { files: ['**/*.test.{ts,tsx}', 'tests/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   layerRules,
 );
