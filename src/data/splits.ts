@@ -1,5 +1,7 @@
-import { breakDown, type Split, type SplitInput, type SplitPerson } from '@/domain/split';
-import type { SqlConnection } from '@/platform/sqlite';
+import { Refusal } from '@/domain/refusal';
+import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/split';
+import { ownName } from '@/domain/splitNames';
+import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
 import { timestamp, type Stamps } from './stamps';
@@ -12,23 +14,42 @@ export interface SplitRepository {
   restoreSplit: (split: Split) => Promise<void>;
 }
 
-export async function selectSplits(sql: SqlConnection): Promise<Split[]> {
-  const rows = await sql.all<Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number }>(
+type SplitRow = Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number };
+type PersonRow = Omit<SplitPerson, 'hasPaidBack'> & { splitId: string; hasPaidBack: number };
+
+/** Newest first. `which` is a condition on the table `splits`. */
+export async function selectSplits(
+  sql: SqlConnection,
+  which = 'true',
+  values: SqlValue[] = [],
+): Promise<Split[]> {
+  const rows = await sql.all<SplitRow>(
     `SELECT id, title, currency, subtotal, tax, tip_basis_points AS tipBasisPoints, tip_on_pre_tax AS tipOnPreTax,
-       method, created_at AS createdAt FROM splits ORDER BY created_at DESC, id`,
+       method, bill_id AS billId, paid_by AS paidBy, created_at AS createdAt
+     FROM splits WHERE ${which} ORDER BY created_at DESC, id`,
+    values,
   );
   const splits = new Map(
     rows.map((row): [string, Split] => [row.id, { ...row, tipOnPreTax: row.tipOnPreTax === 1, people: [] }]),
   );
-  const people = await sql.all<SplitPerson & { splitId: string }>(
-    `SELECT split_id AS splitId, name, basis_points AS basisPoints, custom_amount AS customAmount
-     FROM split_people ORDER BY split_id, position`,
+  const people = await sql.all<PersonRow>(
+    `SELECT split_id AS splitId, name, basis_points AS basisPoints, custom_amount AS customAmount,
+       has_paid_back AS hasPaidBack
+     FROM split_people WHERE split_id IN (SELECT id FROM splits WHERE ${which}) ORDER BY split_id, position`,
+    values,
   );
-  for (const { splitId, ...person } of people) splits.get(splitId)?.people.push(person);
+  for (const { splitId, name, hasPaidBack, ...person } of people)
+    splits.get(splitId)?.people.push({ ...person, name: ownName(name), hasPaidBack: hasPaidBack === 1 });
   return [...splits.values()];
 }
 
+/** Refuses to pass `MAX_SPLITS`. */
 export async function insertSplits(sql: SqlConnection, splits: readonly Split[]): Promise<void> {
+  if (splits.length === 0) return;
+  const [{ stored } = { stored: 0 }] = await sql.all<{ stored: number }>(
+    'SELECT count(*) AS stored FROM splits',
+  );
+  if (stored + splits.length > MAX_SPLITS) throw new Refusal('full');
   const splitRows = splits.map((split) => ({
     id: split.id,
     title: split.title,
@@ -38,18 +59,22 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
     tip_basis_points: split.tipBasisPoints,
     tip_on_pre_tax: Number(split.tipOnPreTax),
     method: split.method,
+    bill_id: split.billId ?? null,
+    paid_by: split.paidBy ?? null,
     created_at: split.createdAt,
   }));
-  const peopleRows = splits.flatMap((split) =>
-    breakDown(split).people.map(({ name, total }, position) => ({
+  const peopleRows = splits.flatMap((split) => {
+    const { people } = breakDown(split);
+    return split.people.map((person, position) => ({
       split_id: split.id,
       position,
-      name,
-      basis_points: split.people[position]?.basisPoints ?? null,
-      custom_amount: split.people[position]?.customAmount ?? null,
-      computed_total: total,
-    })),
-  );
+      name: person.name,
+      basis_points: person.basisPoints,
+      custom_amount: person.customAmount,
+      computed_total: people[position]?.total ?? 0,
+      has_paid_back: Number(person.hasPaidBack ?? false),
+    }));
+  });
   await insertRows(sql, 'splits', splitRows);
   await insertRows(sql, 'split_people', peopleRows);
 }

@@ -5,6 +5,8 @@ export type SplitMethod = (typeof SPLIT_METHODS)[number];
 
 export const MIN_PEOPLE = 2;
 export const MAX_PEOPLE = 20;
+/** One a day for 13 years. An import has the same limit, so an export always restores. */
+export const MAX_SPLITS = 5000;
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_PERSON_NAME_LENGTH = 30;
 export const TIP_PRESETS = [0, 10, 12, 15, 18, 20, 25] as const;
@@ -13,11 +15,14 @@ export const TIP_PRESETS = [0, 10, 12, 15, 18, 20, 25] as const;
 const HUNDRED_PERCENT = 10_000;
 
 export interface SplitPerson {
+  /** Empty for an unnamed person, who is worded by position in the language of the moment. */
   name: string;
   /** Set only for the percent method. */
   basisPoints: number | null;
   /** Set only for the custom method. */
   customAmount: number | null;
+  /** Never true of the payer, nor while nobody is named as the payer. */
+  hasPaidBack?: boolean;
 }
 
 export interface SplitInput {
@@ -30,6 +35,10 @@ export interface SplitInput {
   tipOnPreTax: boolean;
   method: SplitMethod;
   people: SplitPerson[];
+  /** The bill that it came from, which may since have been deleted. */
+  billId?: string | null;
+  /** The position in `people` of whoever paid the whole bill. */
+  paidBy?: number | null;
 }
 
 export interface Split extends SplitInput {
@@ -46,7 +55,9 @@ export interface Breakdown {
 
 export type SplitProblem = 'peopleCount' | 'noTotal' | 'percentSum' | 'customSum';
 
-type Figures = Omit<SplitInput, 'title' | 'currency'>;
+interface Figures extends Pick<SplitInput, 'subtotal' | 'tax' | 'tipBasisPoints' | 'tipOnPreTax' | 'method'> {
+  people: Omit<SplitPerson, 'hasPaidBack'>[];
+}
 
 const percentsOf = ({ people }: Pick<Figures, 'people'>): number[] =>
   people.map(({ basisPoints }) => basisPoints ?? 0);
