@@ -9,10 +9,12 @@ export const DINNER: SplitInput = {
   tipBasisPoints: 1250,
   tipOnPreTax: false,
   method: 'percent',
+  billId: null,
+  paidBy: null,
   people: [
-    { name: 'Zoë', basisPoints: 2000, customAmount: null },
-    { name: '+Sam', basisPoints: 3000, customAmount: null },
-    { name: 'علي', basisPoints: 5000, customAmount: null },
+    { name: 'Zoë', basisPoints: 2000, customAmount: null, hasPaidBack: false },
+    { name: '+Sam', basisPoints: 3000, customAmount: null, hasPaidBack: false },
+    { name: 'علي', basisPoints: 5000, customAmount: null, hasPaidBack: false },
   ],
 };
 
@@ -49,10 +51,11 @@ export async function awkwardLedger() {
   await ledger.setPaused(power.id, false);
 
   await ledger.saveSplit(DINNER);
-  const people = [10, 20].map((customAmount, index) => ({
-    name: `Person ${index + 1}`,
+  const people = [10, 20].map((customAmount) => ({
+    name: '',
     basisPoints: null,
     customAmount,
+    hasPaidBack: false,
   }));
   await ledger.saveSplit({ ...DINNER, title: '', subtotal: 30, tax: 0, method: 'custom', people });
   return ledger;

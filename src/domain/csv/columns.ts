@@ -18,6 +18,13 @@ export const COLUMNS = {
     'earlier_periods',
     'created_at',
     'updated_at',
+    'days_of_month',
+    'ends_on',
+    'instalments',
+    'varies',
+    'date_amounts',
+    'autopay_from',
+    'autopay_declined',
   ],
   payments: [
     'id',
@@ -30,6 +37,11 @@ export const COLUMNS = {
     'state',
     'on_time',
     'created_at',
+    'settles',
+    'automatic',
+    'corrected',
+    'estimate',
+    'note',
   ],
   splits: [
     'id',
@@ -45,6 +57,9 @@ export const COLUMNS = {
     'custom_amount',
     'total',
     'created_at',
+    'bill_id',
+    'is_payer',
+    'paid_back',
   ],
 } as const;
 
@@ -77,6 +92,8 @@ export const DATE_COLUMNS: Column[] = [
   'paused_on',
   'next_due_date',
   'starts_on',
+  'ends_on',
+  'autopay_from',
   'due_date',
   'paid_date',
 ];

@@ -1,5 +1,6 @@
 import { isDay, type Day } from '../day';
 import { toPlainDigits } from '../digits';
+import { dateFormat } from '../intl';
 import { memoize } from '../memoize';
 import { foldForSearch } from '../text';
 
@@ -14,11 +15,10 @@ const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
 const wordsIn = (text: string): string[] => text.match(/[^\d\s.,/'-]{3,}/g) ?? [];
 
 const monthNamesIn = memoize((language: string): string[] => {
-  const format = new Intl.DateTimeFormat(language, {
+  const format = dateFormat(language, {
     day: 'numeric',
     month: 'long',
     timeZone: 'UTC',
-    calendar: 'gregory',
   });
   return Array.from(
     { length: 12 },

@@ -3,14 +3,13 @@ import type { Backup, ReportProgress } from '../backup';
 import type { BillRecord } from '../bill';
 import { categoryOf } from '../categories';
 import { decimalsOf } from '../currency';
-import type { Day } from '../day';
+import { standingOf } from '../ledger';
 import { toDecimalString } from '../money';
-import type { Payment } from '../payment';
+import { countsForOnTime, type Payment } from '../payment';
 import { isPaused, currentPeriod } from '../timeline';
-import { dueDates } from '../timeline';
 import { breakDown, type Split } from '../split';
 import { COLUMNS, NEEDS_GUARD, type FileKind } from './columns';
-import { writePeriods } from './periodText';
+import { writeDateAmounts, writeDates, writePeriods } from './periodText';
 
 type Cells<Kind extends FileKind> = Record<(typeof COLUMNS)[Kind][number], string | number | null>;
 
@@ -28,7 +27,7 @@ const percentCell = (basisPoints: number | null): string | null =>
   basisPoints === null ? null : toDecimalString(basisPoints, 2);
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
-function billCells(bill: BillRecord, settled: Day[]): Cells<'bills'> {
+function billCells(bill: BillRecord, payments: Payment[]): Cells<'bills'> {
   const period = currentPeriod(bill);
   return {
     id: bill.id,
@@ -43,16 +42,22 @@ function billCells(bill: BillRecord, settled: Day[]): Cells<'bills'> {
     notes: bill.notes,
     status: isPaused(bill) ? 'paused' : 'active',
     paused_on: bill.pausedOn,
-    next_due_date: dueDates(bill, { max: 1 }, new Set(settled))[0]?.dueDate ?? null,
+    next_due_date: standingOf({ bill, payments }).nextDueDate,
     starts_on: period.startsOn === period.firstDueDate ? null : period.startsOn,
     earlier_periods: writePeriods(bill.periods.slice(0, -1)),
     created_at: bill.createdAt,
     updated_at: bill.updatedAt,
+    days_of_month: period.daysOfMonth?.join(' ') ?? null,
+    ends_on: bill.endsOn,
+    instalments: bill.instalments,
+    varies: yesOrNo(bill.varies),
+    date_amounts: writeDateAmounts(bill),
+    autopay_from: bill.autopayFrom,
+    autopay_declined: writeDates(bill.autopayDeclined),
   };
 }
 
 function paymentCells(payment: Payment, billName: string): Cells<'payments'> {
-  const isPaid = payment.state === 'paid';
   return {
     id: payment.id,
     bill_id: payment.billId,
@@ -62,8 +67,13 @@ function paymentCells(payment: Payment, billName: string): Cells<'payments'> {
     amount: amountCell(payment.amountPaid, payment.currency),
     currency: payment.currency,
     state: payment.state,
-    on_time: isPaid ? yesOrNo(payment.onTime) : null,
+    on_time: countsForOnTime(payment) ? yesOrNo(payment.onTime) : null,
     created_at: payment.createdAt,
+    settles: yesOrNo(payment.settles),
+    automatic: yesOrNo(payment.isAutomatic),
+    corrected: yesOrNo(payment.isCorrected),
+    estimate: yesOrNo(payment.isEstimate),
+    note: payment.note,
   };
 }
 
@@ -77,11 +87,14 @@ const splitCells = (split: Split): Cells<'splits'>[] =>
     tip_percent: percentCell(split.tipBasisPoints),
     tip_on_pre_tax: yesOrNo(split.tipOnPreTax),
     method: split.method,
-    person: name,
+    person: name || `Person ${index + 1}`,
     percent: percentCell(split.people[index]?.basisPoints ?? null),
     custom_amount: amountCell(split.people[index]?.customAmount ?? null, split.currency),
     total: amountCell(total, split.currency),
     created_at: split.createdAt,
+    bill_id: split.billId ?? null,
+    is_payer: yesOrNo(split.paidBy === index),
+    paid_back: yesOrNo(split.people[index]?.hasPaidBack === true),
   }));
 
 /** `bills.csv` and `payments.csv`, and `splits.csv` when there are saved splits. */
@@ -89,8 +102,8 @@ export async function exportFiles(
   { bills, payments, splits }: Backup,
   report?: ReportProgress,
 ): Promise<CsvFile[]> {
-  const byBill = new Map(bills.map(({ id, name }) => [id, { name, settled: [] as Day[] }]));
-  for (const { billId, dueDate } of payments) byBill.get(billId)?.settled.push(dueDate);
+  const byBill = new Map(bills.map(({ id, name }) => [id, { name, payments: [] as Payment[] }]));
+  for (const payment of payments) byBill.get(payment.billId)?.payments.push(payment);
   let done = 0;
 
   async function write<Kind extends FileKind, Item>(
@@ -110,7 +123,7 @@ export async function exportFiles(
   }
 
   return [
-    await write('bills', bills, (bill) => billCells(bill, byBill.get(bill.id)?.settled ?? [])),
+    await write('bills', bills, (bill) => billCells(bill, byBill.get(bill.id)?.payments ?? [])),
     await write('payments', payments, (payment) =>
       paymentCells(payment, byBill.get(payment.billId)?.name ?? ''),
     ),

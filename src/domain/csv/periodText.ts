@@ -1,38 +1,75 @@
 import { parseAmount } from '../amount';
+import type { BillRecord } from '../bill';
 import { decimalsOf, isCurrency } from '../currency';
-import { isDay } from '../day';
+import { isDay, type Day } from '../day';
 import { toDecimalString } from '../money';
-import { isRepeatCount, REPEAT_UNITS } from '../repeat';
-import type { Period } from '../timeline';
+import { isRepeatCount, LAST_OF_MONTH, REPEAT_UNITS } from '../repeat';
+import { periodOn, type Period } from '../timeline';
 
-// One cell holds all of a bill's earlier periods, in words, so that a spreadsheet leaves it alone.
+// Cells that hold a list. They are in words, so that a spreadsheet leaves them alone.
+
+const SEPARATOR = ' / ';
+
+/** Null when any item cannot be read. */
+function readList<Item>(text: string, readItem: (text: string) => Item | null): Item[] | null {
+  const items = text === '' ? [] : text.split('/').map((item) => readItem(item.trim()));
+  return items.every((item) => item !== null) ? items : null;
+}
+
+const figureOf = (amount: number, currency: string): string => toDecimalString(amount, decimalsOf(currency));
+
+/** One or two days, as `15 31`. */
+export function readDaysOfMonth(text: string): number[] | null {
+  const days = [...new Set(text.split(' ').map(Number))].sort((a, b) => a - b);
+  const isDate = (day: number): boolean => Number.isInteger(day) && day >= 1 && day <= LAST_OF_MONTH;
+  return days.length <= 2 && days.every(isDate) ? days : null;
+}
 
 export const writePeriods = (periods: readonly Period[]): string =>
   periods
-    .map(({ startsOn, endsOn, amount, currency, repeatEvery, repeatUnit, firstDueDate }) => {
-      const price = `${toDecimalString(amount, decimalsOf(currency))} ${currency}`;
-      return `from ${startsOn} to ${endsOn} at ${price} every ${repeatEvery} ${repeatUnit} since ${firstDueDate}`;
+    .map(({ startsOn, endsOn, amount, currency, repeatEvery, repeatUnit, firstDueDate, daysOfMonth }) => {
+      const price = `${figureOf(amount, currency)} ${currency}`;
+      const days = daysOfMonth ? ` on ${daysOfMonth.join(' ')}` : '';
+      return `from ${startsOn} to ${endsOn} at ${price} every ${repeatEvery} ${repeatUnit} since ${firstDueDate}${days}`;
     })
-    .join(' / ');
+    .join(SEPARATOR);
 
 function readPeriod(text: string): Period | null {
-  const [, startsOn = '', endsOn = '', price = '', currency = '', every, unit, firstDueDate = ''] =
-    /^from (\S+) to (\S+) at (\S+) (\S+) every (\d+) (\S+) since (\S+)$/.exec(text.trim()) ?? [];
+  const [, startsOn = '', endsOn = '', price = '', currency = '', every, unit, firstDueDate = '', days] =
+    /^from (\S+) to (\S+) at (\S+) (\S+) every (\d+) (\S+) since (\S+)(?: on (.+))?$/.exec(text) ?? [];
   const repeatUnit = REPEAT_UNITS.find((known) => known === unit);
   const repeatEvery = Number(every);
-  if (!repeatUnit || !isCurrency(currency) || !isRepeatCount(repeatEvery)) return null;
+  const daysOfMonth = days === undefined ? null : readDaysOfMonth(days);
+  if (!repeatUnit || !isCurrency(currency) || !isRepeatCount(repeatEvery) || (days && !daysOfMonth))
+    return null;
   const amount = parseAmount(price, 'en', currency).value;
   if (amount === undefined || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn)
     return null;
-  return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, daysOfMonth: null, amount, currency };
+  return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, daysOfMonth, amount, currency };
 }
 
 /** The earlier periods followed by `last`, or null when one cannot be read or they overlap. */
 export function readPeriods(text: string, last: Period): Period[] | null {
-  const periods: Period[] = [];
-  for (const period of [...(text === '' ? [] : text.split('/').map(readPeriod)), last]) {
-    if (!period || period.startsOn <= (periods[periods.length - 1]?.endsOn ?? '')) return null;
-    periods.push(period);
-  }
-  return periods;
+  const periods = readList(text, readPeriod)?.concat(last);
+  const isInOrder = periods?.every(({ startsOn }, index) => startsOn > (periods[index - 1]?.endsOn ?? ''));
+  return periods && isInOrder ? periods : null;
+}
+
+export const writeDates = (days: readonly Day[]): string => days.map((day) => `on ${day}`).join(SEPARATOR);
+
+export const readDates = (text: string): Day[] | null =>
+  readList(text, (item) => (item.startsWith('on ') && isDay(item.slice(3)) ? item.slice(3) : null));
+
+export const writeDateAmounts = (bill: BillRecord): string =>
+  Object.entries(bill.dateAmounts)
+    .map(([day, amount]) => `${figureOf(amount, periodOn(bill, day).currency)} on ${day}`)
+    .join(SEPARATOR);
+
+export function readDateAmounts(text: string, periods: Period[]): Record<Day, number> | null {
+  const entries = readList(text, (item): [Day, number] | null => {
+    const [price = '', day = ''] = item.split(' on ');
+    const amount = isDay(day) && parseAmount(price, 'en', periodOn({ periods }, day).currency).value;
+    return amount ? [day, amount] : null;
+  });
+  return entries && Object.fromEntries(entries);
 }

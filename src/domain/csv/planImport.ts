@@ -31,7 +31,8 @@ export interface ImportPlan {
 const keysByTerms = ({ name, periods }: BillRecord): string[] =>
   periods.map(({ amount, firstDueDate }) => `${foldForSearch(name)}\0${amount}\0${firstDueDate}`);
 
-const keysOfPayment = ({ id, billId, dueDate }: Payment): string[] => [id, `${billId}\0${dueDate}`];
+const keysOfPayment = ({ id, billId, dueDate, settles }: Payment): string[] =>
+  settles ? [id, `${billId}\0${dueDate}`] : [id];
 
 function rowsOf(tables: Table[]): Record<FileKind, Row[]> {
   const rows: Record<FileKind, Row[]> = { bills: [], payments: [], splits: [] };

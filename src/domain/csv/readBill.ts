@@ -1,7 +1,6 @@
 import {
   MAX_NAME_LENGTH,
   MAX_NOTES_LENGTH,
-  ORDINARY_BILL,
   REMINDER_OFFSETS,
   type BillRecord,
   type ReminderOffset,
@@ -10,7 +9,7 @@ import { CATEGORIES, OTHER_CATEGORY } from '../categories';
 import { parseWholeNumber, toPlainDigits } from '../digits';
 import { isRepeatCount, REPEAT_UNITS, type Repeat, type RepeatUnit } from '../repeat';
 import type { ImportContext } from './importContext';
-import { readPeriods } from './periodText';
+import { readDateAmounts, readDates, readDaysOfMonth, readPeriods } from './periodText';
 import type { Row } from './row';
 import { toWord } from './table';
 
@@ -41,8 +40,11 @@ function readRepeat(row: Row): Repeat {
   const [repeatUnit, times] = row.choice('repeat_unit', REPEATS) ?? ['month', 1];
   const repeatEvery =
     times * (parseWholeNumber((row.cell('repeat_every') ?? '1').replace(/[.,]0+$/, '')) ?? 0);
+  const days = row.cell('days_of_month');
+  const daysOfMonth =
+    days === undefined ? null : (readDaysOfMonth(days) ?? row.fail('unknownValue', 'days_of_month'));
   return isRepeatCount(repeatEvery)
-    ? { repeatUnit, repeatEvery, daysOfMonth: null }
+    ? { repeatUnit, repeatEvery, daysOfMonth }
     : row.fail('badRepeat', 'repeat_every');
 }
 
@@ -77,6 +79,9 @@ export function readBill(
     startsOn: row.date('starts_on') ?? firstDueDate,
     endsOn: null,
   };
+  const periods =
+    readPeriods(row.cell('earlier_periods') ?? '', last) ?? row.fail('badPeriods', 'earlier_periods');
+  const instalments = row.cell('instalments');
   const pausedOn = row.date('paused_on');
   const createdAt = row.timestamp('created_at') ?? context.timestamp;
   return {
@@ -85,12 +90,19 @@ export function readBill(
     categoryId: row.choice('category', categories) ?? OTHER_CATEGORY.id,
     reminderOffsets: readOffsets(row) ?? context.defaultOffsets,
     notes: row.text('notes', MAX_NOTES_LENGTH) ?? '',
-    periods:
-      readPeriods(row.cell('earlier_periods') ?? '', last) ?? row.fail('badPeriods', 'earlier_periods'),
+    periods,
     pausedOn: (row.choice('status', IS_PAUSED) ?? pausedOn) ? (pausedOn ?? context.today) : null,
-    endsOn: null,
-    instalments: null,
-    ...ORDINARY_BILL,
+    endsOn: row.date('ends_on') ?? null,
+    instalments:
+      instalments === undefined
+        ? null
+        : parseWholeNumber(instalments) || row.fail('unknownValue', 'instalments'),
+    varies: row.isYes('varies') ?? false,
+    dateAmounts:
+      readDateAmounts(row.cell('date_amounts') ?? '', periods) ?? row.fail('unknownValue', 'date_amounts'),
+    autopayFrom: row.date('autopay_from') ?? null,
+    autopayDeclined:
+      readDates(row.cell('autopay_declined') ?? '') ?? row.fail('unknownValue', 'autopay_declined'),
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
   };

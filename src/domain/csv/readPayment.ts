@@ -1,6 +1,6 @@
 import type { BillRecord } from '../bill';
 import { addDays } from '../day';
-import { BY_HAND, outcomeOf, type Payment } from '../payment';
+import { MAX_PAYMENT_NOTE_LENGTH, outcomeOf, type Payment } from '../payment';
 import { dueDates, periodOn } from '../timeline';
 import { foldForSearch } from '../text';
 import type { ImportContext } from './importContext';
@@ -46,7 +46,8 @@ export function readPayment(row: Row, context: ImportContext, findBill: BillFind
     ? null
     : (row.date('paid_date') ?? row.fail('missing', 'paid_date'));
   // The phone that exported it may have been in a zone that is a day ahead.
-  if (paidDate !== null && paidDate > addDays(context.today, 1)) row.fail('paidInFuture', 'paid_date');
+  if (paidDate !== null && id === undefined && paidDate > addDays(context.today, 1))
+    row.fail('paidInFuture', 'paid_date');
   const amount =
     row.amount('amount', currency, { allowZero: paidDate === null }) ??
     (paidDate === null || currency === terms.currency ? terms.amount : row.fail('missing', 'amount'));
@@ -57,7 +58,10 @@ export function readPayment(row: Row, context: ImportContext, findBill: BillFind
     dueDate,
     currency,
     createdAt: row.timestamp('created_at') ?? context.timestamp,
-    ...outcomeOf(dueDate, paidDate, amount),
-    ...BY_HAND,
+    ...outcomeOf(dueDate, paidDate, amount, row.isYes('settles')),
+    isAutomatic: row.isYes('automatic') ?? false,
+    isCorrected: row.isYes('corrected') ?? false,
+    isEstimate: row.isYes('estimate') ?? false,
+    note: row.text('note', MAX_PAYMENT_NOTE_LENGTH) ?? '',
   };
 }

@@ -5,20 +5,17 @@ import {
   SPLIT_METHODS,
   type Split,
 } from '../split';
+import { ownName } from '../splitNames';
 import type { ImportContext } from './importContext';
 import type { Row } from './row';
 
 const METHODS = new Map(SPLIT_METHODS.map((method) => [method as string, method]));
 
-const IS_YES = new Map([
-  ...['yes', 'y', 'true', '1'].map((word) => [word, true] as const),
-  ...['no', 'n', 'false', '0'].map((word) => [word, false] as const),
-]);
-
 /** A split has one row for each person. What they share is read from the first. */
 export function readSplit(first: Row, rows: readonly Row[], context: ImportContext): Split {
   const currency = first.currency() ?? context.defaultCurrency;
   const method = first.choice('method', METHODS) ?? first.fail('missing', 'method');
+  const payer = rows.findIndex((row) => row.isYes('is_payer'));
   const split: Split = {
     id: first.text('id') ?? first.fail('missing', 'id'),
     title: first.text('title', MAX_TITLE_LENGTH) ?? '',
@@ -26,11 +23,14 @@ export function readSplit(first: Row, rows: readonly Row[], context: ImportConte
     subtotal: first.amount('subtotal', currency) ?? first.fail('missing', 'subtotal'),
     tax: first.amount('tax', currency, { allowZero: true }) ?? 0,
     tipBasisPoints: first.percent('tip_percent') ?? 0,
-    tipOnPreTax: first.choice('tip_on_pre_tax', IS_YES) ?? true,
+    tipOnPreTax: first.isYes('tip_on_pre_tax') ?? true,
     method,
     createdAt: first.timestamp('created_at') ?? context.timestamp,
-    people: rows.map((row) => ({
-      name: row.text('person', MAX_PERSON_NAME_LENGTH) ?? row.fail('missing', 'person'),
+    billId: first.text('bill_id') ?? null,
+    paidBy: payer < 0 ? null : payer,
+    people: rows.map((row, index) => ({
+      name: ownName(row.text('person', MAX_PERSON_NAME_LENGTH) ?? ''),
+      hasPaidBack: payer >= 0 && payer !== index && row.isYes('paid_back') === true,
       basisPoints: method === 'percent' ? (row.percent('percent') ?? 0) : null,
       customAmount:
         method === 'custom' ? (row.amount('custom_amount', currency, { allowZero: true }) ?? 0) : null,

@@ -78,7 +78,7 @@ it('adds nothing twice, and overwrites nothing', async () => {
   const ledger = await awkwardLedger();
   const files = await exported(ledger);
   const [bill] = await ledger.listBills();
-  await ledger.editBill(bill.id, { ...bill, name: 'Renamed' }, monthly('2027-06-01'));
+  await ledger.set(bill.id, { name: 'Renamed' });
   const before = ledger.dump();
   expect(await importInto(ledger, files)).toEqual({
     additions: { bills: [], payments: [], splits: [] },

@@ -8,6 +8,11 @@ import { ImportError, type ImportProblem, type RowProblem } from './importError'
 import { readAmountCell, type DecimalMark } from './numberSpellings';
 import { toWord, type Table } from './table';
 
+const IS_YES = new Map([
+  ...['yes', 'y', 'true', '1'].map((word) => [word, true] as const),
+  ...['no', 'n', 'false', '0'].map((word) => [word, false] as const),
+]);
+
 /** How a file spells its dates and numbers. */
 export interface Spelling {
   orders: DateOrder[];
@@ -60,6 +65,10 @@ export class Row {
     return cell === undefined
       ? undefined
       : (choices.get(cell) ?? choices.get(toWord(cell)) ?? this.fail('unknownValue', column));
+  }
+
+  isYes(column: Column): boolean | undefined {
+    return this.choice(column, IS_YES);
   }
 
   currency(): string | undefined {
