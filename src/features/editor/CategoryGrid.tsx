@@ -76,7 +76,7 @@ export function CategoryGrid<Values extends { categoryId: number }, Output>({
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
   cell: { alignItems: 'center' },
-  name: { alignSelf: 'stretch' },
+  name: { alignSelf: 'stretch', paddingHorizontal: 2 },
   ring: { padding: 3, borderWidth: 2, borderRadius: 19, borderColor: 'transparent' },
   chosen: { borderColor: colors.brand },
 }));
