@@ -11,6 +11,7 @@ export type DashboardRoutes = {
   BillDetail: { billId: string; dueDate?: Day };
   AllBills: undefined;
   Calendar: undefined;
+  CatchUp: undefined;
   Reminders: undefined;
 };
 

@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
-import { parseAmount, parsePercent } from '@/domain/amount';
+import { parsePercent } from '@/domain/amount';
 import { ORDINARY_BILL, type ReminderOffset } from '@/domain/bill';
 import { addDays } from '@/domain/day';
 import { summarize } from '@/domain/history';
@@ -13,6 +13,10 @@ import { breakDown, findSplitProblem, type SplitMethod } from '@/domain/split';
 import type { BillLedger } from '@/domain/ledger';
 import { pauseBill, resumeBill } from '@/domain/lifecycle';
 import { startTimeline } from '@/domain/timeline';
+import { parseTypedAmount } from '@/domain/typedAmount';
+import { systemLanguage } from '@/i18n/languages';
+import { everydayCurrencyNames } from '@/i18n/readAmount';
+import { localeOf } from '../support/localeOf';
 import { DETAILS, monthly, openLedger } from '../support/ledger';
 
 const FOLDER = process.env.CASES ?? join(import.meta.dirname, 'data');
@@ -96,7 +100,9 @@ interface SplitCase {
 
 const RUNNERS = {
   amounts: ({ text, locale, currency }: Record<string, string>) =>
-    parseAmount(text, locale, currency).value ?? 'invalid',
+    parseTypedAmount(text, locale, currency, {
+      everydayNames: everydayCurrencyNames(localeOf(systemLanguage([locale])), currency),
+    }).value ?? 'invalid',
 
   async schedule({ bill: given, today }: { bill: CaseBill; today: string }) {
     const [bill] = await (await stored([given])).listBills();
