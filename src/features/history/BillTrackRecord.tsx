@@ -5,21 +5,16 @@ import { Text } from '@/components/Text';
 import { repository } from '@/data/appRepository';
 import { summarize, type MonthTally } from '@/domain/history';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { usePaymentPages } from '@/state/historyPages';
 import { useRead } from '@/state/useRead';
 import { LATEST_DATES, LatestDates } from './LatestDates';
 import { OnTimeFigure } from './OnTimeFigure';
 import { PunctualityFacts } from './PunctualityFacts';
 
 /** History's figures for one bill, from the same queries. */
-export function BillTrackRecord({
-  billId,
-  tallies,
-}: {
-  billId: string;
-  tallies: MonthTally[];
-}): ReactElement {
+export function BillTrackRecord({ billId }: { billId: string; tallies?: MonthTally[] }): ReactElement {
   const { t, format } = useLocale();
-  const summary = summarize(tallies, '');
+  const summary = summarize(usePaymentPages({ billId }).data?.tallies ?? [], '');
   const { data } = useRead({
     queryKey: ['trackRecord', billId],
     queryFn: async () => ({

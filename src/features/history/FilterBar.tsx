@@ -7,7 +7,7 @@ import { SearchField } from '@/components/form/SearchField';
 import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
 import { useStore } from 'zustand';
-import { changeFilters, clearFilters, filtersStore, hasFilters } from './filters';
+import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
 import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 import { useFilterNames, type FilterName } from './useFilterNames';
 

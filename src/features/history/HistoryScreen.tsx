@@ -18,7 +18,7 @@ import { editPayment } from '../payments/openPayment';
 import { PaymentRow } from '../payments/PaymentRow';
 import { usePaymentPages } from '@/state/historyPages';
 import { FilterBar } from './FilterBar';
-import { clearFilters, filtersStore, hasFilters, toPaymentFilter } from './filters';
+import { clearFilters, filtersStore, hasFilters, toPaymentFilter } from '@/state/historyFilters';
 import { historyItems, type HistoryItem } from './historyItems';
 import { SummaryCard } from './SummaryCard';
 

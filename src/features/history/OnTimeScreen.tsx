@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
 import { useStore } from 'zustand';
 import { useRead } from '@/state/useRead';
-import { changeFilters, filtersStore, toPaymentFilter } from './filters';
+import { changeFilters, filtersStore, toPaymentFilter } from '@/state/historyFilters';
 import { OnTimeFigure } from './OnTimeFigure';
 import { PunctualityFacts } from './PunctualityFacts';
 import { useFilterNames } from './useFilterNames';

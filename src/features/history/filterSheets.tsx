@@ -13,7 +13,7 @@ import { categoryName } from '@/i18n/phrases';
 import { today } from '@/platform/clock';
 import { byName } from '@/domain/bill';
 import { useBills } from '@/state/bills';
-import { changeFilters, filtersStore } from './filters';
+import { changeFilters, filtersStore } from '@/state/historyFilters';
 
 export function BillFilterSheet(): ReactElement {
   const { t, format } = useLocale();

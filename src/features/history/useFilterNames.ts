@@ -2,7 +2,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { useBill } from '@/state/bills';
-import type { Filters } from './filters';
+import type { Filters } from '@/state/historyFilters';
 
 export type FilterName = 'bill' | 'category' | 'range' | 'status';
 
