@@ -1,19 +1,18 @@
 import { CATEGORIES } from '@/domain/categories';
 import { createCategorySuggester } from '@/domain/categorySuggestion';
+import { toPlainDigits } from '@/domain/digits';
 import { memoize } from '@/domain/memoize';
 import { CATALOGUES } from './catalogues';
 import type { Locale } from './locale';
 
-const suggesterFor = memoize(({ t, language }: Locale) =>
-  createCategorySuggester((key) =>
-    key === 'other'
-      ? []
-      : // English too, since brands are listed there once, and bills are often named in it.
-        [language, 'en'].flatMap((lng) => {
-          const plain = { lng, postProcess: [] };
-          return [t(`category.${key}`, plain), ...t(`categoryWords.${key}`, plain).split(',')];
-        }),
-  ),
+// English too, since brands are listed there once, and bills are often named in it.
+const suggesterFor = memoize(({ t }: Locale) =>
+  createCategorySuggester((key) => {
+    if (key === 'other') return [];
+    const { category, categoryWords } = CATALOGUES.en();
+    const lists = [t(`category.${key}`), t(`categoryWords.${key}`), category[key], categoryWords[key]];
+    return toPlainDigits(lists.join()).split(',');
+  }),
 );
 
 /** The id of the category that a bill's name speaks of, or null. */

@@ -150,6 +150,23 @@ describe('plurals', () => {
   });
 });
 
+it.each(LANGUAGE_TAGS)("in %s, the quick t says what i18next's own does", (language) => {
+  const { t, i18next } = localeOf(language);
+  const keysOf = (node: object): string[] =>
+    Object.entries(node).flatMap(([name, value]) =>
+      typeof value === 'string'
+        ? name.replace(/_(one|other)$/, '')
+        : keysOf(value).map((key) => `${name}.${key}`),
+    );
+  const sayAll = (say: unknown) =>
+    keysOf(CATALOGUES.en()).flatMap((key) =>
+      [0, 1, 2, 11].map((count) =>
+        (say as (key: string, values: object) => string)(key, { count, name: 'STC باقة $& {{count}}' }),
+      ),
+    );
+  expect(sayAll(t)).toEqual(sayAll(i18next.t));
+});
+
 describe("a person's text", () => {
   it.each(['{{count}}', '$t(app.name)', '<b>&amp;', '$& $1'])('stays as typed: %s', (name) => {
     expect(localeOf('en').t('notification.dueIn', { name, count: 3 })).toBe(`${name} due in 3 days`);

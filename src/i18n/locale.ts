@@ -18,10 +18,20 @@ export interface Locale {
   format: Format;
 }
 
-/** Rows ask for the same few phrases over and over, and i18next takes long to find each. */
-function remembering(t: TFunction): TFunction {
+/**
+ * i18next's own `t` spends most of its time on namespaces, contexts and fallbacks, which the catalogues never
+ * need. This one takes only its lookup, plural rules and interpolation, and remembers the results.
+ */
+function quickTranslator(i18next: i18n, language: Language, isRtl: boolean): TFunction {
+  const { pluralResolver, interpolator } = i18next.services;
   const remember = recentResults<string>();
-  const translate = t as (key: string, values?: object) => string;
+  const find = (key: string): string | undefined => i18next.getResource(language, 'translation', key);
+
+  function translate(key: string, values?: { count?: number }): string {
+    const plural = values?.count === undefined ? '' : pluralResolver.getSuffix(language, values.count);
+    const text = find(key + plural) ?? find(key) ?? key;
+    return asLine(values ? interpolator.interpolate(text, values, language, {}) : text, isRtl);
+  }
   return ((key: string, values?: object) =>
     remember(values ? key + JSON.stringify(values) : key, () => translate(key, values))) as TFunction;
 }
@@ -51,5 +61,5 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     postProcess: isRtl && 'direction',
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  return { language, isRtl, uses24HourClock, i18next, t: remembering(i18next.getFixedT(language)), format };
+  return { language, isRtl, uses24HourClock, i18next, t: quickTranslator(i18next, language, isRtl), format };
 }

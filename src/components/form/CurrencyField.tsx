@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { CurrencySheet } from '../overlay/CurrencySheet';
 import { openSheet } from '../overlay/sheets';
 import { SelectField } from './SelectField';
@@ -14,7 +14,7 @@ interface CurrencyFieldProps {
 
 /** Stands beside an amount, in a row that wraps. */
 export function CurrencyField({ value, onChange, testID }: CurrencyFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const { isCramped } = useTheme();
   return (
     <SelectField

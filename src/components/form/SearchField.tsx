@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputText } from './inputText';
@@ -23,7 +23,7 @@ export function SearchField({
   Input = TextInput,
   testID,
 }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const text = useInputText(value, onChange);
   const { isCramped } = useTheme();

@@ -1,9 +1,9 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '@/design/layout';
 import { matchesSearch } from '@/domain/text';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { CategoryTile } from '../CategoryTile';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
@@ -37,7 +37,7 @@ export function OptionSheet<Value extends string | number | undefined>({
   chosen,
   onChoose,
 }: OptionSheetProps<Value>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const [search, setSearch] = useState('');
 
   const renderOption = ({ value, categoryId, title, caption }: Option<Value>): ReactElement => (
