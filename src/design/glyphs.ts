@@ -43,6 +43,7 @@ export const GLYPHS = {
   'live-tv': 0xe639,
   'local-gas-station': 0xe546,
   'lock-outline': 0xe899,
+  'note-add': 0xe89c,
   'notifications-active': 0xe7f7,
   'notifications-none': 0xe7f5,
   'notifications-off': 0xe7f6,
