@@ -1,0 +1,2 @@
+/** A phone never clears an app's data unasked. */
+export function keepStorage(): void {}
