@@ -1,11 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { firstScreenShown } from '@/components/firstScreen';
 import { DialogHost } from '@/components/overlay/DialogHost';
 import { SheetHost } from '@/components/overlay/SheetHost';
 import { ToastHost } from '@/components/overlay/ToastHost';
@@ -14,6 +13,7 @@ import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
 import { ThemeProvider, useTheme } from '@/design/theme';
 import { CannotOpenScreen } from '@/features/startup/CannotOpenScreen';
+import { iconFontSettled } from '@/features/startup/startUp';
 import { UpgradeScreen } from '@/features/startup/UpgradeScreen';
 import { databaseStore } from '@/state/database';
 import { queryClient } from '@/state/queryClient';
@@ -31,7 +31,6 @@ function Shell(): ReactElement {
   const { colors, isDark } = useTheme();
   const theme = useSetting('theme');
   const { status: state, upgraded } = useStore(databaseStore);
-  const isShown = useStore(firstScreenShown);
   const direction = isRtl ? 'rtl' : 'ltr';
 
   useEffect(() => followClock(), []);
@@ -57,19 +56,21 @@ function Shell(): ReactElement {
           {upgraded !== null && <UpgradeScreen fraction={upgraded} />}
         </SheetHost>
       </ErrorBoundary>
-      {isShown && <ToastHost />}
-      {isShown && <DialogHost />}
+      <ToastHost />
+      <DialogHost />
     </View>
   );
 }
 
-export function App(): ReactElement | null {
+export function App(): ReactNode {
   const locale = useStore(localeStore);
+  const hasFont = useStore(iconFontSettled);
   const theme = useSetting('theme');
   const deviceLocales = useDeviceLocales();
   useEffect(followDeviceLocale, [deviceLocales]);
   useEffect(() => onForeground(followDeviceLocale), []);
   return (
+    hasFont &&
     locale && (
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -38,13 +38,13 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <View style={[styles.chip, isActive && styles.active]}>
+      <Box style={[styles.chip, isActive && styles.active]}>
         {startIcon && <Icon name={startIcon} size={18} color={color} />}
         <Text variant="label" color={color} style={styles.title}>
           {title}
         </Text>
         {endIcon && <Icon name={endIcon} size={18} color={color} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

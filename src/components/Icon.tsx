@@ -1,15 +1,13 @@
-import font from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf';
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
+import { ICON_FONT } from '@/design/iconFont';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
-import { useLocale } from '@/i18n/LocaleProvider';
+import { memoize } from '@/domain/memoize';
+import { useHostText } from './host/host';
 
 export type IconName = keyof typeof GLYPHS;
-
-const MaterialIcons = createIconSet(GLYPHS, 'material', font);
 
 const POINTS_ALONG_THE_LINE = new Set<IconName>([
   'arrow-back',
@@ -19,8 +17,6 @@ const POINTS_ALONG_THE_LINE = new Set<IconName>([
   'send',
 ]);
 
-export const loadIconFont = (): Promise<void> => MaterialIcons.loadFont();
-
 interface IconProps {
   name: IconName;
   size?: number;
@@ -29,19 +25,21 @@ interface IconProps {
   tint?: string;
 }
 
+const squareOf = memoize((size: number): TextStyle => {
+  const square = { width: size, height: size, fontSize: size, lineHeight: size };
+  return StyleSheet.create({ glyph: { ...square, fontFamily: ICON_FONT, flexShrink: 0 } }).glyph;
+});
+
+const inkOf = memoize((color: string): TextStyle => ({ color }));
+
 /** Decorative: the control around it carries the label. */
 export function Icon({ name, size = 24, color = 'secondary', tint }: IconProps): ReactElement {
-  const { colors } = useTheme();
-  const isMirrored = useLocale().isRtl && POINTS_ALONG_THE_LINE.has(name);
-  return (
-    <MaterialIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={tint ?? colors[color]}
-      style={[{ width: size, height: size, lineHeight: size }, isMirrored && styles.mirrored]}
-    />
-  );
+  const { inks, isRtl } = useTheme();
+  return useHostText({ children: String.fromCodePoint(GLYPHS[name]), 'aria-hidden': true }, [
+    squareOf(size),
+    tint ? inkOf(tint) : inks[color],
+    isRtl && POINTS_ALONG_THE_LINE.has(name) && styles.mirrored,
+  ]);
 }
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

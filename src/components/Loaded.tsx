@@ -1,7 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { Button } from './Button';
+import { CopyDetails } from './CopyDetails';
 import { EmptyState } from './EmptyState';
 import { Body } from './Screen';
 
@@ -12,12 +13,13 @@ interface LoadedProps<Data> {
 
 /** Reads take a frame or two, so nothing is drawn meanwhile: a spinner would only flicker. */
 export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (query.isError) {
     return (
       <Body>
         <EmptyState icon="error-outline" title={t('failure.readTitle')} text={t('failure.readText')}>
           <Button title={t('common.retry')} onPress={query.refetch} testID="retry" />
+          <CopyDetails />
         </EmptyState>
       </Body>
     );

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { SOFT_FILLS, type Tone } from './Pill';
 import { Text } from './Text';
@@ -27,18 +28,18 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors, isCramped } = useTheme();
   return (
-    <View testID={testID} style={[styles.notice, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
+    <Box testID={testID} style={[styles.notice, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
       {!isCramped && <Icon name={icon} color={tone} />}
-      <View style={[layout.fill, layout.spread]}>
-        <View style={styles.words}>
+      <Box style={[layout.fill, layout.spread]}>
+        <Box style={styles.words}>
           {title && <Text variant="strong">{title}</Text>}
           <Text variant="caption" color="secondary">
             {text}
           </Text>
-        </View>
+        </Box>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

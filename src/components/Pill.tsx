@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { RADIUS, SPACE, type ColorName } from '@/design/tokens';
 import { Text } from './Text';
@@ -16,18 +16,19 @@ export type Tone = keyof typeof SOFT_FILLS;
 export function Pill({ text, tone }: { text: string; tone: Tone }): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
-      <Text variant="captionStrong" color={tone}>
-        {text}
-      </Text>
-    </View>
+    <Text
+      variant="captionStrong"
+      color={tone}
+      style={[styles.pill, { backgroundColor: colors[SOFT_FILLS[tone]] }]}
+    >
+      {text}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
-    maxWidth: '100%',
     paddingHorizontal: SPACE.xs,
     paddingVertical: 2,
     borderRadius: RADIUS.small,

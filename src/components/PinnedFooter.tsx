@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { Box } from './Box';
 import { footerHeight } from './overlay/toast';
 
 /** Holds a screen's main button. Toasts keep above it while its screen is the one in sight. */
@@ -19,7 +20,7 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
   );
   return (
     <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <View style={layout.column}>{children}</View>
+      <Box style={layout.column}>{children}</Box>
     </View>
   );
 }

@@ -1,20 +1,28 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { Box, type BoxProps } from './Box';
 import { PinnedFooter } from './PinnedFooter';
 import { TopBar, type TopBarProps } from './TopBar';
+
+const AboveKeyboard = (props: BoxProps): ReactElement => (
+  <KeyboardAvoidingView behavior="padding" {...props} />
+);
+
+// Android draws edge to edge, and no longer makes room for the keyboard. On iOS only a pinned footer needs it made.
+const ScreenFrame = Platform.OS === 'android' ? AboveKeyboard : Box;
+const FormFrame = Platform.OS === 'ios' ? AboveKeyboard : Box;
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    // Android draws edge to edge, and no longer makes room for the keyboard. On iOS, Body does.
-    <KeyboardAvoidingView behavior={Platform.OS === 'android' ? 'padding' : undefined} style={styles.screen}>
+    <ScreenFrame style={styles.screen}>
       <TopBar {...bar} />
       {children}
-    </KeyboardAvoidingView>
+    </ScreenFrame>
   );
 }
 
@@ -39,18 +47,18 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       {...props}
     >
-      <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
+      <Box style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
         {children}
-        {footer && !isPinned && <View style={styles.content}>{footer}</View>}
-      </View>
+        {footer && !isPinned && <Box style={styles.content}>{footer}</Box>}
+      </Box>
     </ScrollView>
   );
   if (!isPinned) return scroller;
   return (
-    <KeyboardAvoidingView behavior={Platform.OS === 'ios' ? 'padding' : undefined} style={layout.fill}>
+    <FormFrame style={layout.fill}>
       {scroller}
       <PinnedFooter>{footer}</PinnedFooter>
-    </KeyboardAvoidingView>
+    </FormFrame>
   );
 }
 

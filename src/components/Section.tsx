@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE, type ColorName } from '@/design/tokens';
+import { Box } from './Box';
 import { Text } from './Text';
 
 interface HeadingProps {
@@ -15,22 +16,22 @@ interface HeadingProps {
 }
 
 export const SectionHeading = ({ title, color, isFirst, testID, children }: HeadingProps): ReactElement => (
-  <View testID={testID} style={[layout.spread, styles.heading, isFirst && styles.first]}>
+  <Box testID={testID} style={[layout.spread, styles.heading, isFirst && styles.first]}>
     <Text role="heading" variant="section" color={color} style={layout.shrink}>
       {title}
     </Text>
-    {children && <View style={styles.end}>{children}</View>}
-  </View>
+    {children && <Box style={styles.end}>{children}</Box>}
+  </Box>
 );
 
 /** A label with its value, as on a receipt. */
 export const Fact = ({ name, children }: { name: string; children: ReactNode }): ReactElement => (
-  <View accessible style={layout.spread}>
+  <Box accessible style={layout.spread}>
     <Text color="secondary" style={layout.shrink}>
       {name}
     </Text>
-    <View style={styles.end}>{children}</View>
-  </View>
+    <Box style={styles.end}>{children}</Box>
+  </Box>
 );
 
 const styles = StyleSheet.create({

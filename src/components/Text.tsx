@@ -1,36 +1,20 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { themedStyles, useTheme } from '@/design/theme';
+import { StyleSheet } from 'react-native';
+import { useTheme } from '@/design/theme';
 import type { ColorName, TypeName } from '@/design/tokens';
+import { useHostText } from './host/host';
+import type { HostTextProps } from './host/HostProps';
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends HostTextProps {
   variant?: TypeName;
   color?: ColorName;
   centered?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  centered,
-  style,
-  ...props
-}: TextProps): ReactElement {
-  const { type } = useTheme();
-  const styles = useStyles();
-  return (
-    <NativeText
-      allowFontScaling={false}
-      style={[type[variant], styles[color], centered && styles.centered, style]}
-      {...props}
-    />
-  );
+export function Text(props: TextProps): ReactElement {
+  const { variant = 'body', color = 'text', centered, style } = props;
+  const { type, inks } = useTheme();
+  return useHostText(props, [type[variant], inks[color], centered && styles.centered, style]);
 }
 
-const useStyles = themedStyles((colors) => ({
-  ...(Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
-    ColorName,
-    { color: string }
-  >),
-  centered: { textAlign: 'center' as const },
-}));
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

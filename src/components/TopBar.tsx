@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -19,12 +19,12 @@ export interface TopBarProps {
 
 /** The app's own bar rather than the system's, which cannot change direction without a restart. */
 export function TopBar({ title, onBack, onCancel, actions }: TopBarProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { paddingTop: top }]}>
-      <View style={[layout.column, styles.content]}>
+    <Box style={[styles.bar, { paddingTop: top }]}>
+      <Box style={[layout.column, styles.content]}>
         {onBack && (
           <IconButton
             icon="arrow-back"
@@ -52,8 +52,8 @@ export function TopBar({ title, onBack, onCancel, actions }: TopBarProps): React
           {title}
         </Text>
         {actions}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -64,11 +64,11 @@ export function BarAction({
   const styles = useStyles();
   return (
     <Touchable label={title} style={[layout.centered, styles.action]} {...props}>
-      <View style={styles.actionPill}>
+      <Box style={styles.actionPill}>
         <Text variant="barAction" color="bar">
           {title}
         </Text>
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,40 +1,17 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TOUCH_TARGET } from '@/design/tokens';
+import { useRef, type ReactElement } from 'react';
+import { useHostButton } from './host/host';
+import type { HostButtonProps } from './host/HostProps';
 import { acceptTap } from './recentTap';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'role' | 'onPress'> {
-  label: string;
-  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+export interface TouchableProps extends HostButtonProps {
   onPress: () => void;
   /** For a stepper, where every tap counts. Otherwise the second half of a double tap does nothing. */
   repeats?: boolean;
-  style?: StyleProp<ViewStyle>;
-  children: ReactNode;
 }
 
 /** Everything that can be tapped: it has a label and a role, is a thumb high, and shows that it is pressed. */
-export function Touchable({
-  label,
-  role = 'button',
-  onPress,
-  repeats = role !== 'button' && role !== 'radio',
-  style,
-  ...props
-}: TouchableProps): ReactElement {
+export function Touchable(props: TouchableProps): ReactElement {
+  const { role = 'button', repeats = role !== 'button' && role !== 'radio', onPress } = props;
   const control = useRef(null);
-  return (
-    <Pressable
-      role={role}
-      aria-label={label}
-      onPress={(event) => (repeats || acceptTap(control, event)) && onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      {...props}
-    />
-  );
+  return useHostButton(props, (event) => (repeats || acceptTap(control, event)) && onPress());
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
-  pressed: { opacity: 0.6 },
-});

@@ -1,22 +1,30 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
 import { memoize } from '@/domain/memoize';
 import type { Settings } from '@/domain/settings';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTextScale } from '@/platform/textScale';
-import { CONTENT_WIDTH, DARK, LIGHT, SPACE, type Colors } from './tokens';
+import { CONTENT_WIDTH, DARK, LIGHT, SPACE, type ColorName, type Colors } from './tokens';
 import { createTypography, type Typography } from './typography';
 
 export interface Theme {
   colors: Colors;
   isDark: boolean;
+  isRtl: boolean;
   type: Typography;
+  /** Each colour as a text style. */
+  inks: Record<ColorName, TextStyle>;
   /** The width inside a screen's gutters. */
   contentWidth: number;
   /** Large text on a narrow screen: rows give up their icons, and stack what was side by side. */
   isCramped: boolean;
 }
+
+const inksOf = memoize((colors: Colors) => {
+  const inks = Object.entries(colors).map(([name, color]) => [name, { color }]);
+  return StyleSheet.create(Object.fromEntries(inks)) as Theme['inks'];
+});
 
 export const ThemeContext = createContext<Theme | null>(null);
 
@@ -34,15 +42,18 @@ export function ThemeProvider({
   const textScale = useTextScale();
   const width = Math.min(useWindowDimensions().width, CONTENT_WIDTH);
 
+  const type = useMemo(() => createTypography(textScale, isRtl, isTall), [textScale, isRtl, isTall]);
   const theme = useMemo(
     () => ({
       colors: isDark ? DARK : LIGHT,
       isDark,
-      type: createTypography(textScale, isRtl, isTall),
+      isRtl,
+      inks: inksOf(isDark ? DARK : LIGHT),
+      type,
       contentWidth: width - 2 * SPACE.md,
       isCramped: width / textScale < 290,
     }),
-    [isDark, textScale, isRtl, isTall, width],
+    [isDark, textScale, isRtl, type, width],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

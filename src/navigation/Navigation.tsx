@@ -1,6 +1,5 @@
 import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { firstScreenShown } from '@/components/firstScreen';
 import { useTheme } from '@/design/theme';
 import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
 import { followReminders } from '@/features/reminders/appReminders';
@@ -8,11 +7,9 @@ import type { OpenBill } from '@/features/reminders/responses';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
-import { useStore } from 'zustand';
 import type { Routes } from '@/components/routes';
 import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
-import { warmUp } from './warmUp';
 
 const navigation = createNavigationContainerRef<Routes>();
 
@@ -27,17 +24,19 @@ const openBill: OpenBill = (billId, dueDate) =>
     { pop: true },
   );
 
+/** What no screen waits for starts once the first one is painted. */
+function startBackgroundWork(): () => void {
+  let stop = afterPaint(() => {
+    clearOldTransfers();
+    stop = followReminders(openBill);
+  });
+  return () => stop();
+}
+
 export function Navigation(): ReactElement {
   const { colors, isDark } = useTheme();
   const { isRtl } = useLocale();
-  const isShown = useStore(firstScreenShown);
-
-  useEffect(() => {
-    if (!isShown) return undefined;
-    clearOldTransfers();
-    const stops = [followReminders(openBill), warmUp()];
-    return () => stops.forEach((stop) => stop());
-  }, [isShown]);
+  useEffect(startBackgroundWork, []);
 
   return (
     <NavigationContainer
@@ -45,7 +44,6 @@ export function Navigation(): ReactElement {
       direction={isRtl ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
-      onReady={() => afterPaint(() => firstScreenShown.setState(true))}
     >
       <Stack>
         <Screen name="Tabs" component={Tabs} />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -9,6 +9,7 @@ import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
 import type { TabRoutes } from '@/components/routes';
+import { useLocale } from '@/i18n/LocaleProvider';
 
 const TABS = {
   DashboardTab: { id: 'dashboard', icon: 'home' },
@@ -18,43 +19,60 @@ const TABS = {
   SettingsTab: { id: 'settings', icon: 'settings' },
 } as const satisfies Record<keyof TabRoutes, { id: string; icon: IconName }>;
 
-/** A tab is as wide as its label needs, so that no language is cut on a narrow phone. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
+interface TabProps extends Pick<TabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  routeKey: string;
+  isActive: boolean;
+}
+
+/** As wide as its label needs, so that no language is cut on a narrow phone. */
+const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps): ReactElement {
+  const styles = useStyles();
+  const { id, icon } = TABS[name];
+  const title = useLocale().t(`tab.${id}`);
+  const color = isActive ? 'brand' : 'secondary';
+  function open(): void {
+    // The event is what sends an open tab back to its first screen.
+    if (isActive) navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    else navigation.navigate(name);
+  }
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      label={title}
+      onPress={open}
+      testID={`tab-${id}`}
+      style={[layout.centered, styles.tab]}
+    >
+      <Box style={[layout.centered, styles.pill, isActive && styles.active]}>
+        <Icon name={icon} color={color} />
+      </Box>
+      <Text variant="fixed" color={color} centered>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={[layout.column, styles.tabs]}>
-        {state.routes.map(({ key, name }, index) => {
-          const { id, icon } = TABS[name as keyof TabRoutes];
-          const isActive = index === state.index;
-          const color = isActive ? 'brand' : 'secondary';
-          function open(): void {
-            // The event is what sends an open tab back to its first screen.
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-            if (!isActive) navigation.navigate(name);
-          }
-          return (
-            <Touchable
-              key={key}
-              role="tab"
-              aria-selected={isActive}
-              label={t(`tab.${id}`)}
-              onPress={open}
-              testID={`tab-${id}`}
-              style={[layout.centered, styles.tab]}
-            >
-              <View style={[layout.centered, styles.pill, isActive && styles.active]}>
-                <Icon name={icon} color={color} />
-              </View>
-              <Text variant="fixed" color={color} centered>
-                {t(`tab.${id}`)}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </View>
-    </View>
+    <Box style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <Box role="tablist" style={[layout.column, styles.tabs]}>
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as keyof TabRoutes}
+            routeKey={key}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
+      </Box>
+    </Box>
   );
 }
 

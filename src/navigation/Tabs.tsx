@@ -1,19 +1,43 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+  type BottomTabNavigatorProps,
+} from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { Box } from '@/components/Box';
 import type { TabRoutes } from '@/components/routes';
+import { layout } from '@/design/layout';
+import { Layer, Layers } from './Layers';
 import { ChartsStack, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
-const OPTIONS = { headerShown: false, freezeOnBlur: true };
+type TabsViewProps = Parameters<NonNullable<BottomTabNavigatorProps['layout']>>[0];
+
+/** The library's own view renders three times for a switch, to animate and to measure headers. These tabs do neither. */
+function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactElement {
+  const [visited] = useState(() => new Set<number>());
+  visited.add(state.index);
+  return (
+    <Box style={layout.fill}>
+      <Layers>
+        {state.routes.map(
+          ({ key }, index) =>
+            visited.has(index) && (
+              <Layer key={key} isShown={index === state.index}>
+                {descriptors[key]?.render()}
+              </Layer>
+            ),
+        )}
+      </Layers>
+      <TabBar state={state} navigation={navigation as BottomTabBarProps['navigation']} />
+    </Box>
+  );
+}
 
 export const Tabs = (): ReactElement => (
-  <Navigator
-    screenOptions={OPTIONS}
-
-    tabBar={(props) => <TabBar {...props} />}
-  >
+  <Navigator layout={(props) => <TabsView {...props} />}>
     <Screen name="DashboardTab" component={DashboardStack} />
     <Screen name="HistoryTab" component={HistoryStack} />
     <Screen name="ChartsTab" component={ChartsStack} />

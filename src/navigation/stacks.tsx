@@ -14,23 +14,22 @@ import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import type { Routes } from '@/components/routes';
-import { Scene, SCENE_OPTIONS } from './Scene';
+import { stackLayout } from './Layers';
 
 export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
-const OPTIONS = { headerShown: false, ...SCENE_OPTIONS };
+const OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 /** An error in a screen stays in that screen. */
 export function Stack({ children }: { children: ReactNode }): ReactElement {
   return (
     <Navigator
+      layout={stackLayout}
       screenOptions={OPTIONS}
       screenLayout={({ navigation, children: screen }) => (
-        <Scene>
-          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-            {screen}
-          </ErrorBoundary>
-        </Scene>
+        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {screen}
+        </ErrorBoundary>
       )}
     >
       {children}
@@ -44,6 +43,7 @@ export const DashboardStack = (): ReactElement => (
   <Stack>
     <Screen name="Dashboard" component={DashboardScreen} />
     <Screen name="BillDetail" getComponent={() => BillDetailScreen} getId={({ params }) => params.billId} />
+    <Screen name="OnTime" getComponent={() => OnTimeScreen} />
     <Screen name="AllBills" getComponent={() => AllBillsScreen} />
     <Screen name="Reminders" getComponent={() => RemindersScreen} />
   </Stack>

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, type ColorName } from '@/design/tokens';
 import type { Money } from '@/domain/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Amount } from '../Amount';
+import { Box } from '../Box';
 import { CategoryTile } from '../CategoryTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -37,35 +38,44 @@ export function BillRow({
   const { format } = useLocale();
   const { isCramped } = useTheme();
   const label = [name, money && format.money(money), caption, status?.text].filter(Boolean).join(', ');
+  const captionText = (
+    <Text variant="caption" color={captionColor} style={status && layout.shrink}>
+      {caption}
+    </Text>
+  );
+  const row = (
+    <Touchable
+      label={label}
+      onPress={onPress}
+      style={[styles.row, Boolean(action) && !isCramped && styles.besideAction]}
+    >
+      {categoryId !== undefined && !isCramped && <CategoryTile categoryId={categoryId} />}
+      <Box style={layout.fill}>
+        <Box style={[layout.spread, styles.firstLine]}>
+          <Text variant="strong" style={styles.name}>
+            {format.userText(name)}
+          </Text>
+          {money && <Amount money={money} />}
+        </Box>
+        {status ? (
+          <Box style={layout.spread}>
+            {captionText}
+            <Text variant="captionStrong" color={status.color} style={layout.shrink}>
+              {status.text}
+            </Text>
+          </Box>
+        ) : (
+          captionText
+        )}
+      </Box>
+    </Touchable>
+  );
+  if (!action) return row;
   return (
-    <View style={!isCramped && styles.beside}>
-      <Touchable
-        label={label}
-        onPress={onPress}
-        style={[styles.row, !isCramped && layout.fill, Boolean(action) && !isCramped && styles.besideAction]}
-      >
-        {categoryId !== undefined && !isCramped && <CategoryTile categoryId={categoryId} />}
-        <View style={layout.fill}>
-          <View style={[layout.spread, styles.firstLine]}>
-            <Text variant="strong" style={styles.name}>
-              {format.userText(name)}
-            </Text>
-            {money && <Amount money={money} />}
-          </View>
-          <View style={layout.spread}>
-            <Text variant="caption" color={captionColor} style={layout.shrink}>
-              {caption}
-            </Text>
-            {status && (
-              <Text variant="captionStrong" color={status.color} style={layout.shrink}>
-                {status.text}
-              </Text>
-            )}
-          </View>
-        </View>
-      </Touchable>
-      {action && isCramped ? <View style={styles.ownLine}>{action}</View> : action}
-    </View>
+    <Box style={!isCramped && styles.beside}>
+      {row}
+      {isCramped ? <Box style={styles.ownLine}>{action}</Box> : action}
+    </Box>
   );
 }
 
@@ -75,6 +85,6 @@ const styles = StyleSheet.create({
   ownLine: { alignItems: 'flex-end', marginTop: -SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: 68, padding: SPACE.sm },
   firstLine: { alignItems: 'flex-start' },
-  besideAction: { paddingEnd: 0 },
+  besideAction: { flex: 1, paddingEnd: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
+import { Box } from '../Box';
 
 /** Where a row stands in its card. */
 export interface Place {
@@ -23,15 +23,15 @@ export function CardSlice({
 }: Place & { testID?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View testID={testID} style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+    <Box testID={testID} style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function Divider(): ReactElement {
-  return <View style={useStyles().divider} />;
+  return <Box style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -40,10 +40,15 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     borderLeftWidth: 1,
     borderRightWidth: 1,
-    overflow: 'hidden',
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.medium, borderTopRightRadius: RADIUS.medium },
+  first: {
+    overflow: 'hidden',
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.medium,
+    borderTopRightRadius: RADIUS.medium,
+  },
   last: {
+    overflow: 'hidden',
     borderBottomWidth: 1,
     borderBottomLeftRadius: RADIUS.medium,
     borderBottomRightRadius: RADIUS.medium,

@@ -4,16 +4,18 @@ import { useWindowDimensions } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { END_SPACE, type ListProps } from './ListProps';
+import { SwipeArea } from './SwipeArea';
 
 export function List<Item extends { key: string; kind: string }>({
   items,
   renderItem,
   header,
   empty,
+  hasSwipes,
   ...props
 }: ListProps<Item>): ReactElement {
   const gutter = (useWindowDimensions().width - useTheme().contentWidth) / 2;
-  return (
+  const list = (
     <FlashList
       data={items}
       renderItem={({ item }) => renderItem(item)}
@@ -30,4 +32,5 @@ export function List<Item extends { key: string; kind: string }>({
       {...props}
     />
   );
+  return hasSwipes ? <SwipeArea>{list}</SwipeArea> : list;
 }

@@ -1,37 +1,87 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
+import { sumOf } from '@/domain/rounding';
+import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
+import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';
+import { SwipeArea } from './SwipeArea';
 
-const FIRST_ROWS = 8;
+const FIRST_ROWS: RowWindow = { start: 0, end: 8 };
+const SCREENS_AROUND = 2;
 
-/** FlashList recycles rows out of order, and a browser's keyboard and screen reader follow that order. */
+// A finger that moves sideways is left to the rows.
+const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', touchAction: 'pan-y pinch-zoom' } as const;
+
+/**
+ * FlashList recycles rows out of order, and a browser's keyboard and screen reader follow that order.
+ * This draws one screenful, then the rows near the screen, and keeps the room of the others.
+ */
 export function List<Item extends { key: string; kind: string }>({
   items,
   renderItem,
   header,
   empty,
-  ...props
+  hasSwipes,
+  onEndReached,
+  testID,
 }: ListProps<Item>): ReactElement {
-  // Filled while its screen is hidden, it could measure no row, and would go on drawing them all.
-  const [hasMeasuredRows, setMeasuredRows] = useState(false);
-  return (
-    <FlatList
-      data={hasMeasuredRows ? items : items.slice(0, FIRST_ROWS)}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty}
-      initialNumToRender={FIRST_ROWS}
-      maxToRenderPerBatch={4}
-      onContentSizeChange={() => setMeasuredRows(items.length > 0)}
-      windowSize={7}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.column, styles.content]}
-      {...props}
-    />
+  const scroller = useRef<HTMLDivElement>(null);
+  const rows = useRef<HTMLDivElement>(null);
+  const [measured] = useState(() => new Map<string, number>());
+  const [near, setNear] = useState(FIRST_ROWS);
+  const drawn = items.slice(near.start, near.end);
+  const heightOf = ({ key }: Item): number => measured.get(key) ?? USUAL_ROW_HEIGHT;
+
+  const follow = useEffectEvent(() => {
+    if (!scroller.current || !rows.current) return;
+    const { top, height } = scroller.current.getBoundingClientRect();
+    const scrolled = top - rows.current.getBoundingClientRect().top;
+    for (const [index, row] of [...rows.current.children].entries())
+      measured.set(drawn[index]?.key ?? '', row.getBoundingClientRect().height);
+    const reach = SCREENS_AROUND * height;
+    const { start, end } = rowsBetween(items.map(heightOf), scrolled - reach, scrolled + height + reach);
+    if (start !== near.start || end > near.end || end < drawn.length + start)
+      startTransition(() => setNear({ start, end: Math.max(end, FIRST_ROWS.end) }));
+    else if (end === items.length) startTransition(() => onEndReached?.());
+  });
+
+  // An observer reports once the rows are laid out, and so not while their screen is hidden.
+  useEffect(() => {
+    const observer = new ResizeObserver(() => follow());
+    for (const part of [scroller.current, rows.current]) if (part) observer.observe(part);
+    return () => observer.disconnect();
+  }, [items, near]);
+  useEffect(() => {
+    const element = scroller.current;
+    const onScroll = (): void => follow();
+    element?.addEventListener('scroll', onScroll, { passive: true });
+    return () => element?.removeEventListener('scroll', onScroll);
+  }, [hasSwipes]);
+
+  const room = {
+    paddingTop: sumOf(items.slice(0, near.start).map(heightOf)),
+    paddingBottom: sumOf(items.slice(near.end).map(heightOf)),
+  };
+  const list = (
+    <div ref={scroller} style={SCROLLER} data-testid={testID}>
+      <Box style={[layout.column, styles.content]}>
+        {header}
+        {items.length === 0 && empty}
+        <div ref={rows} style={room}>
+          {drawn.map((item) => (
+            <div key={item.key} className="box">
+              {renderItem(item)}
+            </div>
+          ))}
+        </div>
+      </Box>
+    </div>
   );
+  return hasSwipes ? <SwipeArea>{list}</SwipeArea> : list;
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: SPACE.md, paddingBottom: END_SPACE } });
+const styles = StyleSheet.create({
+  content: { marginHorizontal: 'auto', paddingTop: SPACE.md, paddingBottom: END_SPACE },
+});

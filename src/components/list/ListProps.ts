@@ -6,6 +6,8 @@ export interface ListProps<Item extends { key: string; kind: string }> {
   header?: ReactElement;
   /** Shown under the header when there are no items. */
   empty?: ReactElement;
+  /** Some of its rows are `SwipeRow`s. */
+  hasSwipes?: boolean;
   onEndReached?: () => void;
   testID?: string;
 }

@@ -1,16 +1,59 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from '@/design/theme';
-import { useStore } from 'zustand';
-import { firstScreenShown } from '../firstScreen';
-import { Swipeable, type SwipeProps } from './Swipeable';
+import { SPACE } from '@/design/tokens';
+import { Box } from '../Box';
+import { Icon, type IconName } from '../Icon';
+import { SOFT_FILLS, type Tone } from '../Pill';
+import { TouchRowContext } from './SwipeArea';
 
-/** The row must also have a button that does the same. The first screen is painted before the gesture libraries load. */
-export function SwipeRow(props: SwipeProps): ReactElement {
-  const { colors } = useTheme();
-  return useStore(firstScreenShown) ? (
-    <Swipeable {...props} />
-  ) : (
-    <View style={{ backgroundColor: colors.card }}>{props.children}</View>
+interface SwipeRowProps {
+  icon: IconName;
+  tone: Tone;
+  onSwipe: () => void;
+  children: ReactNode;
+}
+
+/**
+ * For a `List` that `hasSwipes`. Either direction does the same, so it needs no mirroring.
+ * The row must also have a button that does it.
+ */
+export function SwipeRow(props: SwipeRowProps): ReactElement {
+  const touchRow = useContext(TouchRowContext);
+  const [offset, follow] = useState<SharedValue<number> | null>(null);
+  return (
+    <Box onTouchStart={() => touchRow({ onSwipe: props.onSwipe, follow })}>
+      {offset ? <Dragged {...props} offset={offset} /> : props.children}
+    </Box>
   );
 }
+
+function Dragged({
+  icon,
+  tone,
+  offset,
+  children,
+}: SwipeRowProps & { offset: SharedValue<number> }): ReactElement {
+  const { colors } = useTheme();
+  const moved = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return (
+    <View style={[styles.track, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
+      <View style={[StyleSheet.absoluteFill, styles.underlay]}>
+        <Icon name={icon} color={tone} />
+        <Icon name={icon} color={tone} />
+      </View>
+      <Animated.View style={[{ backgroundColor: colors.card }, moved]}>{children}</Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden' },
+  underlay: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACE.xl,
+  },
+});

@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { focusForReading, onDismissKey } from '@/platform/shell';
 import { IconButton } from '../IconButton';
 import { acceptTap } from '../recentTap';
@@ -33,7 +33,7 @@ interface LayoutProps extends Omit<FrameProps, 'children'> {
 }
 
 export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: LayoutProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);

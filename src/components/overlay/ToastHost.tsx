@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -7,6 +6,7 @@ import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/design/tokens';
 import { useStore } from 'zustand';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -18,7 +18,7 @@ function ToastCard({
   onUndo,
   isAtTop,
 }: ToastOptions & { text?: string; isAtTop: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const styles = useStyles();
   const footer = useStore(footerHeight);
   useEffect(() => () => toastHeight.setState(0), []);

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent, StyleProp, TextStyle, ViewProps, ViewStyle } from 'react-native';
+
+// React Native's View, Text and Pressable each unpack dozens of props that this app never passes, and a screen
+// has hundreds of them. The parts in this folder take only what is listed here, straight to the platform's element.
+
+export type BoxProps = Pick<ViewProps, 'style' | 'children' | 'testID' | 'role' | 'accessible'> & {
+  onTouchStart?: () => void;
+};
+
+export interface HostTextProps {
+  /** Text only: one `Text` cannot hold another. */
+  children?: string | null | false | (string | null | false | undefined)[];
+  style?: StyleProp<TextStyle>;
+  role?: 'heading' | 'alert' | 'status';
+  selectable?: boolean;
+  'aria-label'?: string;
+  'aria-live'?: 'polite';
+  'aria-hidden'?: boolean;
+  testID?: string;
+}
+
+export interface HostButtonProps {
+  label: string;
+  role?: 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
+  'aria-checked'?: boolean;
+  'aria-selected'?: boolean;
+  'aria-expanded'?: boolean;
+  disabled?: boolean;
+  onPressIn?: () => void;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+  children: ReactNode;
+}
+
+export type PressListener = (event: GestureResponderEvent) => void;
+
+export const PRESSED_OPACITY = 0.6;

@@ -1,0 +1,107 @@
+import type { Locator } from '@playwright/test';
+import type { App } from './support/App';
+import { expect, NOON, test } from './support/test';
+
+const BILLS = `name,amount,first_due_date,repeat
+Rent,500,2027-03-05,monthly
+Water,30,2027-03-12,monthly
+Gym,40,2027-03-14,monthly
+Phone,20,2027-03-16,monthly`;
+
+async function centreOf(target: Locator): Promise<[number, number]> {
+  // A trial waits until it has stopped moving and nothing covers it.
+  await target.click({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return [x + width / 2, y + height / 2];
+}
+
+/** The clock stands between the halves, so that the second is soon after the first however slow the machine is. */
+async function doubleTap({ page }: App, [x, y]: [number, number], firstHasActed: () => Promise<void>) {
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.mouse.click(x, y);
+  await firstHasActed();
+  await page.mouse.click(x + 6, y - 4);
+  await page.clock.resume();
+}
+
+test.beforeEach(async ({ app }) => {
+  await app.openAt(NOON);
+  await app.importFiles({ 'bills.csv': BILLS });
+});
+
+test('the second half of a double tap does not act on what has come under the finger', async ({ app }) => {
+  await doubleTap(app, await centreOf(app.id('pay-urgent')), () =>
+    expect(app.id('row-overdue')).toHaveCount(0),
+  );
+  await doubleTap(app, await centreOf(app.id('undo')), () => expect(app.id('row-overdue')).toHaveCount(1));
+  await expect(app.id('row-paid')).toHaveCount(0);
+
+  await app.id('row-overdue').getByText('Rent').click();
+  await doubleTap(app, await centreOf(app.id('skip')), () =>
+    expect(app.id('next-due-date')).toHaveText('Apr 5, 2027'),
+  );
+  await doubleTap(app, await centreOf(app.id('mark-paid')), () => expect(app.id('sheet')).toBeVisible());
+  await doubleTap(app, await centreOf(app.id('payment-save')), () => expect(app.id('sheet')).toBeHidden());
+  await expect(app.id('next-due-date')).toHaveText('May 5, 2027');
+  await expect(app.id('tab-dashboard')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('Enter held on Mark paid pays one date', async ({ app, page }) => {
+  await page.clock.pauseAt(Date.parse(NOON) + 600_000);
+  await app.id('pay-urgent').press('Enter');
+  await expect(app.id('row-overdue')).toHaveCount(0);
+  await app.id('pay-urgent').press('Enter');
+  await page.clock.resume();
+  await app.tap('tab-history');
+  await expect(app.id('payment-row')).toHaveCount(1);
+});
+
+test('quick taps elsewhere, a second swipe and a stepper all act', async ({ app, page }) => {
+  const row = (name: string) => app.id('row-upcoming').filter({ hasText: name }).first();
+  const ticks = [await centreOf(app.id('pay-row').first()), await centreOf(app.id('pay-urgent'))];
+  await page.clock.pauseAt(Date.parse(NOON) + 600_000);
+  for (const tick of ticks) await page.mouse.click(...tick);
+  await page.clock.resume();
+  await expect(app.id('row-paid')).toHaveCount(2);
+
+  await app.swipe(row('Phone'));
+  await app.swipe(row('Gym'), -170);
+  await expect(app.id('row-paid')).toHaveCount(4);
+
+  await app.tap('tab-splitter');
+  await app.id('split-add-person').focus();
+  await page.clock.pauseAt(Date.parse(NOON) + 1_200_000);
+  for (let count = 0; count < 3; count += 1) await page.keyboard.press('Enter');
+  await page.clock.resume();
+  await expect(app.id('split-person-name')).toHaveCount(5);
+});
+
+test('a click that a script aims at the same place waits, and is not lost', async ({ app }) => {
+  for (const count of [1, 2, 3]) {
+    await app.tap('pay-urgent');
+    await expect(app.id('row-paid')).toHaveCount(count);
+  }
+});
+
+test('a pending Undo outlasts a sheet, and keeps clear of its buttons and of a footer', async ({
+  app,
+  page,
+}) => {
+  const expectClearOf = (testId: string) =>
+    expect(async () => {
+      const [toast, button] = [(await app.id('toast').boundingBox())!, (await app.id(testId).boundingBox())!];
+      expect(toast.y).toBeGreaterThan(0);
+      expect(toast.y + toast.height).toBeLessThan(button.y);
+    }).toPass();
+  await app.tap('tab-splitter');
+  await app.goHome();
+  await app.tap('pay-urgent');
+  await app.tap('tab-splitter');
+  await expectClearOf('split-calculate');
+  await app.tap('split-currency');
+  await expectClearOf('option-search');
+  await page.keyboard.press('Escape');
+  await app.tap('undo');
+  await app.goHome();
+  await expect(app.id('row-overdue')).toHaveCount(1);
+});
