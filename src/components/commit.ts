@@ -1,6 +1,7 @@
 import { MAX_BILLS, MAX_PAYMENTS, type BillChange } from '@/domain/ledger';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
+import { MAX_SPLITS } from '@/domain/split';
 import { noteError } from '@/platform/errorLog';
 import { undoChanges } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
@@ -9,7 +10,7 @@ import { showToast } from './overlay/toast';
 
 function reportFailure(error: unknown): null {
   const { t } = currentLocale();
-  const limits = { bills: MAX_BILLS, payments: MAX_PAYMENTS };
+  const limits = { bills: MAX_BILLS, payments: MAX_PAYMENTS, splits: MAX_SPLITS };
   if (!(error instanceof Refusal)) noteError('write', error);
   showToast(error instanceof Refusal ? t(`refusal.${error.reason}`, limits) : t('failure.write'), {
     isError: true,

@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Day } from '@/domain/day';
 import type { SplitterRoutes } from './splitterRoutes';
@@ -12,6 +12,7 @@ export type DashboardRoutes = {
   AllBills: undefined;
   Calendar: undefined;
   CatchUp: undefined;
+  OnTime: { billId?: string } | undefined;
   Reminders: undefined;
 };
 
@@ -48,6 +49,9 @@ export type Routes = DashboardRoutes &
   RootRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** For what navigates from outside a screen, such as a sheet or a notification. */
+export const navigationRef = createNavigationContainerRef<Routes>();
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how React Navigation takes the app's routes

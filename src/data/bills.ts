@@ -1,6 +1,7 @@
 import { keepUpWithClock } from '@/domain/autopay';
 import type { Bill, BillRecord } from '@/domain/bill';
 import type { Month } from '@/domain/day';
+import type { DayRange } from '@/domain/history';
 import type { Household } from '@/domain/household';
 import {
   MAX_BILLS,
@@ -26,7 +27,7 @@ import {
 } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
-import { parsePayments, PAYMENTS_AS_JSON, toPaymentRow } from './paymentRows';
+import { parsePayments, PAYMENTS_AS_JSON, selectPayments, toPaymentRow } from './paymentRows';
 import { contextOf, type Stamps } from './stamps';
 
 export type NewBill = Omit<BillRecord, 'id' | 'createdAt' | 'updatedAt'>;
@@ -35,6 +36,8 @@ export interface BillRepository {
   /** Oldest first. */
   listBills: () => Promise<Bill[]>;
   getHousehold: (month: Month) => Promise<Household>;
+  /** By their due dates, oldest first. */
+  listPaymentsDue: (range: DayRange) => Promise<Payment[]>;
   getLedger: (billId: string) => Promise<BillLedger | null>;
   addBill: (bill: NewBill) => Promise<BillChange>;
   /** Applies each rule to its bill as that is stored now, all in one transaction. */
@@ -91,6 +94,13 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
       const { bills = '[]', paid = '[]', paidCount = 0, onTimeCount = 0 } = row ?? {};
       const paidThisMonth = parsePayments(paid).sort((a, b) => comparePayments(b, a));
       return { bills: parseBills(bills), month, paidThisMonth, paidCount, onTimeCount };
+    }),
+
+  listPaymentsDue: ({ from, to }) =>
+    read(async (sql) => {
+      // Naming every bill lets SQLite seek in each one's dates, rather than read all payments.
+      const ofEveryBill = 'WHERE bill_id IN (SELECT id FROM bills) AND due_date BETWEEN ? AND ?';
+      return (await selectPayments(sql, ofEveryBill, [from, to])).sort(comparePayments);
     }),
 
   getLedger: (id) => read(async (sql) => (await selectLedgers(sql, [id])).ledgers[0] ?? null),

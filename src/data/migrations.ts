@@ -107,6 +107,20 @@ const FORMAT_2: Migration = [
   ALTER TABLE splits ADD paid_by INTEGER;
   ALTER TABLE split_people ADD has_paid_back INTEGER NOT NULL DEFAULT 0`,
 
+  // A notification that lists several bills belongs to none of them.
+  `ALTER TABLE scheduled_reminders RENAME TO old_reminders;
+  CREATE TABLE scheduled_reminders (
+    notification_id TEXT PRIMARY KEY,
+    bill_id TEXT REFERENCES bills ON DELETE CASCADE,
+    due_date TEXT NOT NULL,
+    offset_days INTEGER NOT NULL,
+    fire_at INTEGER NOT NULL,
+    time TEXT NOT NULL,
+    delivered INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO scheduled_reminders SELECT * FROM old_reminders;
+  DROP TABLE old_reminders`,
+
   // A date may now have several payments, and SQLite can drop a constraint only by rebuilding its table.
   `DROP INDEX payments_in_order;
   DROP INDEX payments_by_month;

@@ -1,9 +1,10 @@
-import type { Day } from './day';
+import type { Bill } from './bill';
+import { addDays, type Day } from './day';
 import { amend, billOf, fullAmountOn, type BillLedger, type LedgerRule } from './ledger';
 import { BY_HAND, countsForOnTime, outcomeOf, withOutcome, type Payment } from './payment';
 import { Refusal } from './refusal';
 import { sumOf } from './rounding';
-import { openDateOn, type Occurrence } from './schedule';
+import { openDateOn, openDates, type Occurrence } from './schedule';
 import { periodOn } from './timeline';
 
 /** What a person says about a date. */
@@ -16,6 +17,12 @@ export interface PaymentEntry {
   /** False when the rest is still owed. */
   settles?: boolean;
   note?: string;
+}
+
+/** The date that was tapped while that is open. Otherwise one that is part-paid, and otherwise the earliest. */
+export function dateToPay(bill: Bill, tapped?: Day): Occurrence | undefined {
+  const candidates = [tapped, ...Object.keys(bill.partPaid).sort(), bill.nextDueDate];
+  return candidates.flatMap((day) => (day && openDateOn(bill, day)) || [])[0];
 }
 
 function amountOf({ paidDate, amount }: PaymentEntry, owed: Occurrence): number {
@@ -71,16 +78,40 @@ export const removePayment =
     return amend({ bill, payments }, { autopayDeclined }, context);
   };
 
-/** What a payment's date would owe without it: its amount, less the other payments towards it. */
-export function owedWithout({ bill, payments }: BillLedger, { id, dueDate, currency }: Payment): Occurrence {
-  const others = payments.filter((other) => other.dueDate === dueDate && other.id !== id);
-  const paidByOthers = sumOf(others.map(({ amountPaid }) => amountPaid));
-  const isKnown = periodOn(bill, dueDate).currency === currency;
+/** What the sheet needs to correct a payment. */
+export interface Correction {
+  payment: Payment;
+  /** What its date would owe without it. Nothing, if the bill has since changed currency. */
+  owed: Occurrence;
+  isSettledByAnother: boolean;
+  /** The nearest open dates, to which it can be moved. */
+  otherDates: Occurrence[];
+}
+
+const DAYS_LOOKED_BACK = 366;
+const DATES_EACH_WAY = 4;
+
+function openDatesAround(bill: Bill, { dueDate, currency }: Payment): Occurrence[] {
+  const before = openDates(bill, { from: addDays(dueDate, -DAYS_LOOKED_BACK), to: addDays(dueDate, -1) });
+  const after = openDates(bill, { from: addDays(dueDate, 1), max: DATES_EACH_WAY });
+  const all = [...openDates(bill, { max: 1 }), ...before.slice(-DATES_EACH_WAY), ...after];
+  return [...new Map(all.map((date) => [date.dueDate, date])).values()].filter(
+    (date) => date.dueDate !== dueDate && date.currency === currency,
+  );
+}
+
+export function correctionOf(ledger: BillLedger, payment: Payment): Correction {
+  const { bill } = ledger;
+  const { id, dueDate, currency } = payment;
+  const others = ledger.payments.filter((other) => other.dueDate === dueDate && other.id !== id);
+  const left = fullAmountOn(bill, dueDate) - sumOf(others.map(({ amountPaid }) => amountPaid));
+  const isEstimate = bill.varies && !(dueDate in bill.dateAmounts) && payment.settles && others.length === 0;
+  const amount = periodOn(bill, dueDate).currency === currency ? Math.max(0, left) : 0;
   return {
-    dueDate,
-    currency,
-    amount: isKnown ? Math.max(0, fullAmountOn(bill, dueDate) - paidByOthers) : 0,
-    isEstimate: bill.varies && bill.dateAmounts[dueDate] === undefined && others.length === 0,
+    payment,
+    owed: { dueDate, currency, isEstimate, amount: payment.isEstimate ? payment.amountPaid : amount },
+    isSettledByAnother: others.some(({ settles }) => settles),
+    otherDates: openDatesAround(billOf(ledger), payment),
   };
 }
 
@@ -93,13 +124,12 @@ export const correctPayment =
     if (paidDate !== null && paidDate !== old.paidDate && paidDate > context.today)
       throw new Refusal('paidInFuture');
     const isMoved = dueDate !== old.dueDate;
-    const target = isMoved ? openDateOn(billOf(ledger), dueDate) : undefined;
-    if (isMoved && !target) throw new Refusal('notOwed');
+    if (isMoved && openDateOn(billOf(ledger), dueDate)?.currency !== old.currency)
+      throw new Refusal('notOwed');
     const corrected = withOutcome(old, {
       dueDate,
       paidDate,
       amountPaid: amount,
-      currency: target?.currency ?? old.currency,
       settles: entry.settles ?? old.settles,
       note: entry.note ?? old.note,
       isAutomatic: old.isAutomatic && paidDate !== null,

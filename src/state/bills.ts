@@ -30,17 +30,22 @@ function findIn({ bills }: Household, id: string | undefined): Bill | undefined 
 
 export const findBill = (id: string): Bill | undefined => findIn(householdStore.getState(), id);
 
+export const useHousehold = <Part>(select: (household: Household) => Part): Part =>
+  useStore(householdStore, select);
+
+export const useHasBills = (): boolean => useHousehold(({ bills }) => bills.length > 0);
+
 /** Oldest first. */
-export const useBills = (): Bill[] => useStore(householdStore, ({ bills }) => bills);
+export const useBills = (): Bill[] => useHousehold(({ bills }) => bills);
 
 export const useBill = (id: string | undefined): Bill | undefined =>
-  useStore(householdStore, (household) => findIn(household, id));
+  useHousehold((household) => findIn(household, id));
 
 /** For a row that shows one thing about a bill, and need not be drawn again when the rest changes. */
 export const useBillField = <Name extends keyof Bill>(
   id: string | undefined,
   name: Name,
-): Bill[Name] | undefined => useStore(householdStore, (household) => findIn(household, id)?.[name]);
+): Bill[Name] | undefined => useHousehold((household) => findIn(household, id)?.[name]);
 
 /** A bill with all its payments, for a preview of what a rule would do. Null when it is gone. */
 export const readLedger = (id: string): Promise<BillLedger | null> => repository.getLedger(id);

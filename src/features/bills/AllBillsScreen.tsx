@@ -1,66 +1,131 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Totals } from '@/components/Amount';
+import { scheduleName } from '@/components/billWords';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { SearchField } from '@/components/form/SearchField';
 import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { CardSlice, type Place } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
-import { Screen } from '@/components/Screen';
-import { SPACE } from '@/design/tokens';
-import { byName, type Bill } from '@/domain/bill';
-import { isPaused, currentPeriod } from '@/domain/timeline';
-import { matchesSearch } from '@/domain/text';
-import { useLocale } from '@/i18n/LocaleProvider';
-import { repeatName } from '@/i18n/phrases';
 import type { ScreenProps } from '@/components/routes';
+import { Screen } from '@/components/Screen';
+import { SectionHeading } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { isFinished, type Bill } from '@/domain/bill';
+import { runningCosts } from '@/domain/cost';
+import type { Money } from '@/domain/money';
+import { usualAmount } from '@/domain/schedule';
+import { matchesSearch } from '@/domain/text';
+import { isPaused } from '@/domain/timeline';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
+import { useSetting } from '@/state/settings';
+import { billItems, sortBills, SORTS, type BillItem, type Sort } from './billItems';
 
-function Row({ bill, onPress }: { bill: Bill; onPress: () => void }): ReactElement {
+const Row = memo(function Row({
+  bill,
+  onOpen,
+  ...place
+}: Place & { bill: Bill; onOpen: (billId: string) => void }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const period = currentPeriod(bill);
   const due = bill.nextDueDate === null ? [] : [t('due.on', { date: format.day(bill.nextDueDate, today) })];
+  const autopay =
+    bill.autopayFrom !== null && !isFinished(bill)
+      ? ({ text: t('bill.autopay'), color: 'brand' } as const)
+      : undefined;
   return (
-    <BillRow
-      categoryId={bill.categoryId}
-      name={bill.name}
-      money={period}
-      caption={format.facts(repeatName(locale, period), ...due)}
-      captionColor={(bill.nextDueDate ?? today) < today ? 'danger' : 'secondary'}
-      status={isPaused(bill) ? { text: t('bill.paused'), color: 'due' } : undefined}
-      onPress={onPress}
-    />
+    <CardSlice {...place} testID="bill-row">
+      <BillRow
+        categoryId={bill.categoryId}
+        name={bill.name}
+        money={usualAmount(bill)}
+        caption={format.facts(scheduleName(locale, bill), ...due)}
+        captionColor={(bill.nextDueDate ?? today) < today ? 'danger' : 'secondary'}
+        status={isPaused(bill) ? { text: t('bill.paused'), color: 'due' } : autopay}
+        onPress={() => onOpen(bill.id)}
+      />
+    </CardSlice>
+  );
+});
+
+function RunningCosts(): ReactElement | null {
+  const { t } = useLocale();
+  const { month, year } = runningCosts(useBills(), useToday(), useSetting('currency'));
+  const figure = (name: string, totals: Money[], testID: string): ReactElement => (
+    <View accessible style={styles.figure}>
+      <Text variant="caption" color="secondary">
+        {name}
+      </Text>
+      <View testID={testID}>
+        <Totals totals={totals} variant="total" />
+      </View>
+    </View>
+  );
+  if (year.length === 0) return null;
+  return (
+    <Card style={styles.costs}>
+      <View style={layout.wrap}>
+        {figure(t('bills.perMonth'), month, 'cost-per-month')}
+        {figure(t('bills.perYear'), year, 'cost-per-year')}
+      </View>
+      <Text variant="caption" color="faint">
+        {t('bills.costNote')}
+      </Text>
+    </Card>
   );
 }
 
 export function AllBillsScreen({ navigation }: ScreenProps<'AllBills'>): ReactElement {
   const { t, format } = useLocale();
   const [search, setSearch] = useState('');
-  const sorted = byName(useBills(), format.compareNames);
-  const items = sorted
-    .filter(({ name }) => matchesSearch(name, search))
-    .map((bill, index, found) => ({ key: bill.id, kind: 'bill', bill, place: placeOf(index, found.length) }));
+  const [sort, setSort] = useState<Sort>('name');
+  const sorted = sortBills(useBills(), sort, useSetting('currency'), format.compareNames);
+  const onOpen = (billId: string): void => navigation.navigate('BillDetail', { billId });
+
+  const renderItem = (item: BillItem): ReactElement =>
+    item.kind === 'bill' ? (
+      <Row bill={item.bill} onOpen={onOpen} {...item.place} />
+    ) : (
+      <SectionHeading title={t('bills.finished')} testID="finished-bills" />
+    );
 
   return (
     <Screen title={t('bills.title')} onBack={navigation.goBack}>
       <List
-        items={items}
-        renderItem={({ bill, place }) => (
-          <CardSlice {...place} testID="bill-row">
-            <Row bill={bill} onPress={() => navigation.navigate('BillDetail', { billId: bill.id })} />
-          </CardSlice>
-        )}
+        items={billItems(search === '' ? sorted : sorted.filter(({ name }) => matchesSearch(name, search)))}
+        renderItem={renderItem}
         header={
-          <View style={styles.search}>
+          <View style={styles.header}>
+            <RunningCosts />
             <SearchField
               label={t('bills.search')}
               value={search}
               onChange={setSearch}
               testID="bills-search"
             />
+            <View style={layout.spread}>
+              <Text variant="label" color="secondary">
+                {t('bills.sortBy')}
+              </Text>
+              <View style={layout.shrink}>
+                <ChoiceChips
+                  label={t('bills.sortBy')}
+                  values={SORTS}
+                  chosen={sort}
+                  titleOf={(value) => t(`bills.sort.${value}`)}
+                  onPress={setSort}
+                  testID="sort"
+                />
+              </View>
+            </View>
           </View>
         }
         empty={
@@ -76,4 +141,8 @@ export function AllBillsScreen({ navigation }: ScreenProps<'AllBills'>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: SPACE.md } });
+const styles = StyleSheet.create({
+  header: { gap: SPACE.xs, marginBottom: SPACE.xs },
+  costs: { gap: SPACE.xxs, paddingVertical: SPACE.sm, marginBottom: SPACE.xxs },
+  figure: { flexGrow: 1, maxWidth: '100%' },
+});

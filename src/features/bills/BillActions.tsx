@@ -1,92 +1,68 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Amount } from '@/components/Amount';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { openSheet } from '@/components/overlay/sheets';
-import { showToast } from '@/components/overlay/toast';
-import { Pill } from '@/components/Pill';
-import { pauseBill, resumeBill } from '@/domain/lifecycle';
-import { changeBill } from '@/state/bills';
 import { layout } from '@/design/layout';
-import { isPaused } from '@/domain/timeline';
-import type { Bill } from '@/domain/bill';
-import type { Day } from '@/domain/day';
-import { openDateOn, openDates, overdueDates } from '@/domain/schedule';
+import { SPACE } from '@/design/tokens';
+import { countOverdue } from '@/domain/agenda';
+import { isFinished, type Bill } from '@/domain/bill';
+import { usualAmount, type Occurrence } from '@/domain/schedule';
+import { isOnce, isPaused } from '@/domain/timeline';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { relativeDue } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { CatchUpSheet } from '../payments/CatchUpSheet';
+import { CatchUpSheet } from '../catchUp/CatchUpSheet';
 import { record } from '../payments/paymentActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
-import { commit } from '@/components/commit';
+import { splitThis } from '../payments/splitThis';
+import { cancel, restart, togglePause } from './lifecycleActions';
 
-interface BillActionsProps {
-  bill: Bill;
-  /** The date that was tapped. Once it is settled, the earliest open one takes its place. */
-  tappedDate?: Day;
-  onEdit: () => void;
-}
+const Action = (props: ButtonProps): ReactElement => (
+  <Button kind="outlined" style={styles.action} {...props} />
+);
 
-export function BillActions({ bill, tappedDate, onEdit }: BillActionsProps): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
+export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | undefined }): ReactElement {
+  const { t, format } = useLocale();
   const today = useToday();
-  const owed = (tappedDate ? openDateOn(bill, tappedDate) : undefined) ?? openDates(bill, { max: 1 })[0];
-  const overdueCount = overdueDates(bill, today).length;
-  const paused = isPaused(bill);
-
-  async function togglePause(): Promise<void> {
-    if (await commit(() => changeBill(bill.id, paused ? resumeBill : pauseBill)))
-      showToast(paused ? t('bill.resumedToast') : t('bill.pausedToast'));
-  }
-
+  const overdueCount = countOverdue([bill], today);
+  const goesOn = isPaused(bill) || (!isFinished(bill) && (bill.endsOn === null || bill.endsOn > today));
+  const whole = owed ? { ...owed, amount: owed.amount + (owed.paidSoFar ?? 0) } : usualAmount(bill);
   return (
-    <View style={layout.stack}>
+    <View style={styles.actions}>
       {owed && (
-        <>
-          <View style={layout.spread} testID="date-to-pay">
-            <View style={layout.shrink}>
-              <Pill
-                text={format.facts(format.day(owed.dueDate, today), relativeDue(locale, owed.dueDate, today))}
-                tone={owed.dueDate < today ? 'danger' : 'due'}
-              />
-            </View>
-            <Amount money={owed} />
-          </View>
-          <Button
-            title={t('payment.markPaid')}
-            icon="check"
-            onPress={() => openSheet(<PaymentSheet bill={bill} owed={owed} />)}
-            testID="mark-paid"
-          />
-        </>
+        <Button
+          title={t('payment.markPaid')}
+          icon="check"
+          onPress={() => openSheet(<PaymentSheet bill={bill} owed={owed} />)}
+          testID="mark-paid"
+        />
       )}
       <View style={layout.wrap}>
         {owed && (
-          <Button
+          <Action
             title={t('bill.skip')}
             label={t('bill.skipLabel', { date: format.day(owed.dueDate, today) })}
-            kind="outlined"
-            onPress={() => void record(bill, [{ dueDate: owed.dueDate, paidDate: null }])}
+            onPress={() => void record(bill, { dueDate: owed.dueDate, paidDate: null })}
             testID="skip"
-            style={styles.grow}
           />
         )}
-        <Button
-          title={t('common.edit')}
-          kind="outlined"
-          onPress={onEdit}
-          testID="edit-bill"
-          style={styles.grow}
+        <Action
+          title={t('bill.split')}
+          label={t('bill.splitThis')}
+          onPress={() => splitThis(bill, whole)}
+          testID="split-this"
         />
-        <Button
-          title={paused ? t('bill.resume') : t('bill.pause')}
-          kind="outlined"
-          onPress={() => void togglePause()}
-          testID="toggle-pause"
-          style={styles.grow}
-        />
+        {goesOn && (isPaused(bill) || !isOnce(bill)) && (
+          <Action
+            title={isPaused(bill) ? t('bill.resume') : t('bill.pause')}
+            onPress={() => void togglePause(bill)}
+            testID="toggle-pause"
+          />
+        )}
+        {goesOn && <Action title={t('bill.end')} onPress={() => void cancel(bill)} testID="cancel-bill" />}
+        {!goesOn && (isFinished(bill) || !isOnce(bill)) && (
+          <Action title={t('bill.restart')} onPress={() => void restart(bill)} testID="restart-bill" />
+        )}
       </View>
       {overdueCount > 1 && (
         <Notice
@@ -107,4 +83,7 @@ export function BillActions({ bill, tappedDate, onEdit }: BillActionsProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  actions: { gap: SPACE.xs },
+  action: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/components/routes';
-import { AddButton } from './AddButton';
 import { DashboardList } from './DashboardList';
+import { HomeActions } from './HomeActions';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   return (
     <Screen title={t('app.name')} actions={bell}>
       <DashboardList />
-      <AddButton onPress={() => navigation.navigate('BillEditor', {})} />
+      <HomeActions />
     </Screen>
   );
 }

@@ -1,90 +1,138 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import type { Month } from '@/domain/day';
+import { monthOf } from '@/domain/day';
+import { onTimePercent } from '@/domain/history';
 import type { Money } from '@/domain/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { percentOrDash } from '@/i18n/phrases';
+import { useToday } from '@/platform/clock';
+import { useAgenda, usePaidTotals } from '@/state/agenda';
+import { useHousehold } from '@/state/bills';
+import { useSetting } from '@/state/settings';
+import { clearFilters } from '@/state/historyFilters';
 
-interface MonthSummaryProps {
-  month: Month;
-  due: Money[];
-  percent: number | null;
-  onOpenHistory: () => void;
-  onOpenBills?: () => void;
+/** Null with several currencies, which cannot be compared. */
+function paidShare(paid: Money[], left: Money[]): number | null {
+  const [first] = paid;
+  if (!first || [...paid, ...left].some(({ currency }) => currency !== first.currency)) return null;
+  return first.amount / (first.amount + (left[0]?.amount ?? 0));
 }
 
-export function MonthSummary({
-  month,
-  due,
-  percent,
-  onOpenHistory,
-  onOpenBills,
-}: MonthSummaryProps): ReactElement {
+function DueCard(): ReactElement {
+  const { t, format } = useLocale();
+  const currency = useSetting('currency');
+  const left = useAgenda().thisMonth.totals;
+  const paid = usePaidTotals();
+  const share = paidShare(paid, left);
+  return (
+    <Card accessible style={styles.due}>
+      <Text variant="caption" color="secondary">
+        {t('dashboard.dueThisMonth')}
+      </Text>
+      <View testID="due-this-month">
+        <Totals
+          totals={left.length > 0 ? left : [{ amount: 0, currency }]}
+          variant="total"
+          color={left.length > 0 ? 'due' : 'text'}
+        />
+      </View>
+      {share !== null && (
+        <View style={styles.bar}>
+          <ProgressBar fraction={share} label={t('dashboard.paid')} />
+        </View>
+      )}
+      {paid.length > 0 && (
+        <Text variant="caption" color="secondary" testID="paid-this-month">
+          {t('dashboard.paidSoFar', { amount: format.facts(...paid.map(format.money)) })}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+/** The figure counts only what was paid, so it never stands without what was not. */
+function OnTimeCard(): ReactElement {
+  const navigation = useNavigation();
   const locale = useLocale();
   const { t, format } = locale;
-  const figure = percentOrDash(locale, percent);
+  const overdue = useAgenda().overdue.count;
+  const figure = percentOrDash(
+    locale,
+    useHousehold(({ onTimeCount, paidCount }) => onTimePercent(onTimeCount, paidCount)),
+  );
+
+  function openHistory(): void {
+    clearFilters();
+    navigation.navigate('HistoryTab', { screen: 'History', pop: true });
+  }
+
   return (
-    <View style={layout.tightStack}>
-      <View style={layout.spread}>
-        <Text role="heading" variant="title" style={layout.shrink}>
-          {format.month(month)}
+    <Card flush style={styles.onTime}>
+      <Touchable
+        label={t('common.nameAndValue', { name: t('status.onTime'), value: figure })}
+        onPress={openHistory}
+        style={styles.figure}
+      >
+        <Text variant="caption" color="secondary">
+          {t('status.onTime')}
         </Text>
-        {onOpenBills && (
-          <Button
-            title={t('bills.title')}
-            kind="link"
-            icon="list"
-            onPress={onOpenBills}
-            testID="open-all-bills"
-          />
-        )}
-      </View>
-      <View style={styles.cards}>
-        <Card accessible style={[styles.card, styles.due]}>
-          <Text variant="caption" color="secondary">
-            {t('dashboard.dueThisMonth')}
+        <View style={layout.spread}>
+          <Text testID="on-time-percent" variant="total" color="brand">
+            {figure}
           </Text>
-          <View testID="due-this-month">
-            <Totals
-              totals={due}
-              variant="total"
-              color={due.some(({ amount }) => amount > 0) ? 'due' : 'text'}
-            />
-          </View>
-        </Card>
+          <Icon name="chevron-right" size={20} color="faint" />
+        </View>
+      </Touchable>
+      {overdue > 0 && (
         <Touchable
-          label={t('common.nameAndValue', { name: t('status.onTime'), value: figure })}
-          onPress={onOpenHistory}
-          style={styles.onTime}
+          label={t('catchUp.count', { count: overdue })}
+          onPress={() => navigation.navigate('CatchUp')}
+          style={[layout.tightRow, styles.unpaid]}
         >
-          <Card style={styles.card}>
-            <Text variant="caption" color="secondary">
-              {t('status.onTime')}
-            </Text>
-            <View style={layout.spread}>
-              <Text testID="on-time-percent" variant="total" color="brand">
-                {figure}
-              </Text>
-              <Icon name="chevron-right" size={20} color="faint" />
-            </View>
-          </Card>
+          <Text variant="strong" color="danger" testID="on-time-unpaid">
+            {format.number(overdue)}
+          </Text>
+          <Text variant="caption" color="danger" style={styles.unpaidWord}>
+            {t('dashboard.unpaid', { count: overdue })}
+          </Text>
+          <Icon name="chevron-right" size={20} color="faint" />
         </Touchable>
+      )}
+    </Card>
+  );
+}
+
+export function MonthSummary(): ReactElement {
+  const { format } = useLocale();
+  return (
+    <View style={styles.summary}>
+      <Text role="heading" variant="title">
+        {format.month(monthOf(useToday()))}
+      </Text>
+      <View style={styles.cards}>
+        <DueCard />
+        <OnTimeCard />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  summary: { gap: SPACE.xs },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  card: { flexGrow: 1, gap: 2, paddingVertical: SPACE.sm },
-  due: { flexGrow: 3, maxWidth: '100%' },
+  due: { flexGrow: 3, maxWidth: '100%', gap: 2, paddingVertical: SPACE.sm },
+  bar: { marginTop: 'auto', paddingTop: SPACE.xxs },
   onTime: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, gap: 2, padding: SPACE.sm, paddingStart: SPACE.md, paddingBottom: 0, minHeight: 72 },
+  unpaid: { paddingStart: SPACE.md, paddingEnd: SPACE.sm, marginTop: -SPACE.xs },
+  unpaidWord: { flexGrow: 1, flexShrink: 1 },
 });

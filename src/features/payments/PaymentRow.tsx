@@ -10,35 +10,43 @@ import { STATUS_LOOKS } from './statusLook';
 
 interface PaymentRowProps extends Place {
   payment: Payment;
+  /** On its bill's own screen, where the name and icon have been said. */
+  isUnderItsBill?: boolean;
   onPress: (payment: Payment) => void;
   testID: string;
 }
 
 export const PaymentRow = memo(function PaymentRow({
   payment,
+  isUnderItsBill,
   onPress,
   ...slice
 }: PaymentRowProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const { billId, paidDate, dueDate } = payment;
-  const billName = useBillField(billId, 'name') ?? '';
+  const { billId, paidDate, dueDate, note } = payment;
+  const name = useBillField(billId, 'name') ?? '';
   const categoryId = useBillField(billId, 'categoryId');
   // The paid date says the year, so the due date repeats it only when it differs.
   const due = t('due.on', { date: format.day(dueDate, paidDate ?? today) });
+  const dates = paidDate === null ? [due] : [t('payment.paidOn', { date: format.day(paidDate, today) }), due];
+  const [title = '', ...facts] = [...(isUnderItsBill ? [] : [name]), ...dates, ...(note ? [note] : [])];
+  const status = statusOf(payment);
   return (
     <CardSlice {...slice}>
       <BillRow
-        categoryId={categoryId}
-        name={billName}
+        categoryId={isUnderItsBill ? undefined : categoryId}
+        name={title}
         money={paidDate === null ? undefined : moneyOf(payment)}
-        caption={
-          paidDate === null
-            ? due
-            : format.facts(t('payment.paidOn', { date: format.day(paidDate, today) }), due)
-        }
-        status={{ text: paymentStatusName(locale, payment), color: STATUS_LOOKS[statusOf(payment)].tone }}
+        caption={format.facts(...facts)}
+        status={{
+          text:
+            payment.isAutomatic && status === 'onTime'
+              ? t('payment.automatic')
+              : paymentStatusName(locale, payment),
+          color: STATUS_LOOKS[status].tone,
+        }}
         onPress={() => onPress(payment)}
       />
     </CardSlice>

@@ -1,82 +1,93 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
-import * as z from 'zod/mini';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Field } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
-import { MomentField } from '@/components/form/MomentField';
-import { amountRule, dayRule } from '@/components/form/rules';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SheetInput } from '@/components/overlay/SheetInput';
 import { closeSheet } from '@/components/overlay/sheets';
-import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
-import { isDay, type Day } from '@/domain/day';
-import { statusOf, type Payment } from '@/domain/payment';
+import { laterOf, type Day } from '@/domain/day';
+import type { Correction } from '@/domain/paying';
 import type { Occurrence } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { useSingleFlight } from '@/components/useSingleFlight';
-import { changePayment, deletePayment, record } from './paymentActions';
-import { STATUS_LOOKS } from './statusLook';
-
-const STATES = ['paid', 'skipped'] as const;
+import { PaidFields } from './PaidFields';
+import { changePayment, confirmPaidDate, deletePayment, record, type NamedBill } from './paymentActions';
+import { initialForm, paymentSchema, STATES, type FullEntry, type PaymentForm } from './paymentForm';
+import { splitThis } from './splitThis';
 
 interface PaymentSheetProps {
-  bill: { id: string; name: string };
-  /** The date, with the amount that the sheet opens with. */
+  bill: NamedBill;
+  /** The date, with what it owes before this payment. */
   owed: Occurrence;
   /** Given when correcting a payment rather than recording one. */
-  payment?: Payment;
+  correction?: Correction;
 }
 
-export function PaymentSheet({ bill, owed, payment }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ bill, owed: ownDate, correction }: PaymentSheetProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const { dueDate, currency } = owed;
   const [isBusy, run] = useSingleFlight();
+  const [isMoving, setMoving] = useState(false);
+  const { payment, otherDates = [] } = correction ?? {};
+  // One made while the clock was fast must still take a note.
+  const lastDay = laterOf(today, payment?.paidDate ?? today);
 
-  const schema = z.object({
-    state: z.enum(STATES),
-    paidDate: dayRule(locale, (day) => day > today && t('refusal.paidInFuture')),
-    amount: amountRule(locale, currency),
+  const partsFor = (dueDate: Day): { owed: Occurrence; isSettledByAnother: boolean; lastDay: Day } => ({
+    owed: otherDates.find((other) => other.dueDate === dueDate) ?? ownDate,
+    isSettledByAnother: dueDate === ownDate.dueDate && (correction?.isSettledByAnother ?? false),
+    lastDay,
   });
-  const { control, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(schema),
-    defaultValues: {
-      state: payment?.state ?? 'paid',
-      paidDate: payment?.paidDate ?? today,
-      amount: format.amountForField(payment?.paidDate ? { amount: payment.amountPaid, currency } : owed),
-    },
+  const { control, handleSubmit } = useForm<PaymentForm, unknown, FullEntry>({
+    defaultValues: initialForm(locale, today, ownDate, payment),
+    resolver: (form, ...rest) =>
+      standardSchemaResolver(paymentSchema(form, { locale, ...partsFor(form.dueDate) }))(form, ...rest),
   });
   const { isDirty } = useFormState({ control });
   const state = useController({ control, name: 'state' }).field;
-  const { field: paidDate, fieldState } = useController({ control, name: 'paidDate' });
+  const dueDate = useController({ control, name: 'dueDate' }).field;
+  const parts = partsFor(dueDate.value);
 
-  async function store(day: Day | null, amount: number): Promise<void> {
-    const stored = payment
-      ? changePayment(payment, { dueDate, paidDate: day, amount })
-      : record(bill, [{ dueDate, paidDate: day, amount }]);
-    if (await stored) closeSheet();
+  async function store(entry: FullEntry): Promise<void> {
+    if (!(await confirmPaidDate(entry, payment))) return;
+    if (await (payment ? changePayment(payment, entry) : record(bill, entry))) closeSheet();
   }
-  const save =
-    state.value === 'skipped'
-      ? () => store(null, 0)
-      : handleSubmit((values) => store(values.paidDate, values.amount));
-  const dates = { dueDate, paidDate: paidDate.value, settles: true };
 
   return (
     <Sheet title={payment ? t('payment.editTitle') : t('payment.markPaid')} hasChanges={isDirty}>
-      <Text color="secondary">
-        {format.facts(bill.name, t('due.on', { date: format.dayWithYear(dueDate) }))}
-      </Text>
-      {payment && (
+      <View style={layout.spread}>
+        <Text color="secondary" style={layout.shrink}>
+          {format.facts(bill.name, t('due.on', { date: format.dayWithYear(dueDate.value) }))}
+        </Text>
+        {otherDates.length > 0 && !isMoving && (
+          <Button
+            title={t('payment.move')}
+            kind="link"
+            onPress={() => setMoving(true)}
+            testID="payment-move"
+          />
+        )}
+      </View>
+      {isMoving && (
+        <Field label={t('payment.forDate')}>
+          <ChoiceChips
+            label={t('payment.forDate')}
+            values={[ownDate, ...otherDates].map((date) => date.dueDate).sort()}
+            chosen={dueDate.value}
+            titleOf={(day) => format.day(day, today)}
+            onPress={dueDate.onChange}
+            testID="payment-for"
+          />
+        </Field>
+      )}
+      {payment && !parts.isSettledByAnother && (
         <ChoiceChips
           label={t('filter.status')}
           values={STATES}
@@ -86,53 +97,40 @@ export function PaymentSheet({ bill, owed, payment }: PaymentSheetProps): ReactE
           testID="payment-state"
         />
       )}
-      {state.value === 'paid' && (
-        <>
-          <View style={layout.tightStack}>
-            <MomentField
-              mode="date"
-              label={t('payment.paidDate')}
-              value={paidDate.value}
-              onChange={paidDate.onChange}
-              max={today}
-              error={fieldState.error?.message}
-              testID="paid-date"
-            />
-            <View style={layout.spread}>
-              <View aria-live="polite" testID="paid-status">
-                {isDay(paidDate.value) && (
-                  <Pill text={paymentStatusName(locale, dates)} tone={STATUS_LOOKS[statusOf(dates)].tone} />
-                )}
-              </View>
-              {dueDate < today && (
-                <Chip
-                  title={t('payment.onDueDate')}
-                  isActive={paidDate.value === dueDate}
-                  onPress={() => paidDate.onChange(dueDate)}
-                  testID="paid-on-due-date"
-                />
-              )}
-            </View>
-          </View>
-          <FormText
-            control={control}
-            name="amount"
-            label={t('payment.amountIn', { currency })}
-            inputMode="decimal"
-            Input={SheetInput}
-            testID="paid-amount"
-          />
-        </>
-      )}
-      <Button title={t('common.save')} onPress={() => run(save)} busy={isBusy} testID="payment-save" />
+      {state.value === 'paid' && <PaidFields control={control} {...parts} />}
+      <FormText
+        control={control}
+        name="note"
+        label={t('payment.note')}
+        Input={SheetInput}
+        testID="payment-note"
+      />
+      <Button
+        title={t('common.save')}
+        onPress={() => run(handleSubmit(store))}
+        busy={isBusy}
+        testID="payment-save"
+      />
       {payment && (
-        <Button
-          title={t('payment.delete')}
-          kind="danger"
-          onPress={() => run(async () => (await deletePayment(payment)) && closeSheet())}
-          busy={isBusy}
-          testID="payment-delete"
-        />
+        <View style={layout.wrap}>
+          {payment.state === 'paid' && !isDirty && (
+            <Button
+              title={t('bill.splitThis')}
+              kind="outlined"
+              onPress={() => splitThis(bill, { amount: payment.amountPaid, currency: payment.currency })}
+              testID="split-payment"
+              style={layout.flexible}
+            />
+          )}
+          <Button
+            title={t('payment.delete')}
+            kind="danger"
+            onPress={() => run(async () => (await deletePayment(payment)) && closeSheet())}
+            busy={isBusy}
+            testID="payment-delete"
+            style={layout.flexible}
+          />
+        </View>
       )}
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { reportUnreadable } from '@/components/commit';
 import { openSheet } from '@/components/overlay/sheets';
 import type { Day } from '@/domain/day';
-import { owedWithout } from '@/domain/paying';
+import { correctionOf } from '@/domain/paying';
 import type { Payment } from '@/domain/payment';
 import { openDateOn } from '@/domain/schedule';
 import { today } from '@/platform/clock';
@@ -23,12 +23,12 @@ export async function payToday(billId: string, dueDate: Day): Promise<boolean> {
     return true;
   }
   beingPaid.add(key);
-  return record(bill, [{ dueDate, paidDate: today() }]).finally(() => beingPaid.delete(key));
+  return record(bill, { dueDate, paidDate: today() }).finally(() => beingPaid.delete(key));
 }
 
 export async function editPayment(payment: Payment): Promise<void> {
   const ledger = await readLedger(payment.billId).catch(reportUnreadable);
-  const bill = findBill(payment.billId);
-  if (ledger && bill)
-    openSheet(<PaymentSheet bill={bill} owed={owedWithout(ledger, payment)} payment={payment} />);
+  if (!ledger) return;
+  const correction = correctionOf(ledger, payment);
+  openSheet(<PaymentSheet bill={ledger.bill} owed={correction.owed} correction={correction} />);
 }

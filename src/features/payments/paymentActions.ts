@@ -1,26 +1,29 @@
 import { commitWithUndo } from '@/components/commit';
 import type { Bill } from '@/domain/bill';
+import type { BillChange } from '@/domain/ledger';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/paying';
-import type { Payment } from '@/domain/payment';
+import { isImplausiblyEarly, type Payment } from '@/domain/payment';
+import { openDateOn } from '@/domain/schedule';
 import { today } from '@/platform/clock';
+import { ask } from '@/platform/dialogs';
 import { confirmByTouch } from '@/platform/haptics';
 import { changeBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 
 export type NamedBill = Pick<Bill, 'id' | 'name'>;
 
-function describe({ name }: NamedBill, [first, ...others]: readonly PaymentEntry[]): string {
+function describe({ name }: NamedBill, { dueDate, paidDate }: PaymentEntry, change?: BillChange): string {
   const { t, format } = currentLocale();
-  if (!first || others.length > 0) return t('payment.settledMany', { name, count: others.length + 1 });
-  const values = { name, date: format.day(first.dueDate, today()) };
-  return first.paidDate === null ? t('payment.skippedToast', values) : t('payment.paidToast', values);
+  const left = change?.after && openDateOn(change.after, dueDate);
+  if (left) return t('payment.partToast', { name, amount: format.money(left) });
+  const values = { name, date: format.day(dueDate, today()) };
+  return paidDate === null ? t('payment.skippedToast', values) : t('payment.paidToast', values);
 }
 
-/** One transaction, with one Undo. */
-export async function record(bill: NamedBill, entries: readonly PaymentEntry[]): Promise<boolean> {
+export async function record(bill: NamedBill, entry: PaymentEntry): Promise<boolean> {
   const isStored = await commitWithUndo(
-    () => changeBill(bill.id, recordPayments(entries)),
-    () => describe(bill, entries),
+    () => changeBill(bill.id, recordPayments([entry])),
+    ([change]) => describe(bill, entry, change),
   );
   if (isStored) confirmByTouch();
   return isStored;
@@ -32,11 +35,25 @@ export const deletePayment = ({ id, billId }: Payment): Promise<boolean> =>
     () => currentLocale().t('payment.deleted'),
   );
 
-export const changePayment = (
-  { id, billId }: Payment,
-  entry: PaymentEntry & { amount: number },
-): Promise<boolean> =>
+export const changePayment = ({ id, billId }: Payment, entry: Required<PaymentEntry>): Promise<boolean> =>
   commitWithUndo(
     () => changeBill(billId, correctPayment(id, entry)),
     () => currentLocale().t('payment.corrected'),
   );
+
+/** A slip in the year would count as on time, so it is questioned. False when the person goes back to change it. */
+export async function confirmPaidDate(
+  { dueDate, paidDate }: PaymentEntry,
+  stored?: Payment,
+): Promise<boolean> {
+  const isAsStored = stored?.dueDate === dueDate && stored.paidDate === paidDate;
+  if (paidDate === null || isAsStored || !isImplausiblyEarly(dueDate, paidDate)) return true;
+  const { t, format } = currentLocale();
+  const answer = await ask({
+    title: t('payment.earlyTitle', { date: format.dayWithYear(paidDate) }),
+    message: t('payment.earlyText', { date: format.dayWithYear(dueDate) }),
+    cancelLabel: t('common.cancel'),
+    answers: [{ value: 'confirm', label: t('payment.earlyConfirm') }],
+  });
+  return answer !== null;
+}

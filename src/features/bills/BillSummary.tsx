@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Amount, Totals } from '@/components/Amount';
+import { owedDateNote, scheduleName } from '@/components/billWords';
+import { Card } from '@/components/Card';
+import { CategoryTile } from '@/components/CategoryTile';
+import { IconButton } from '@/components/IconButton';
+import { openSheet } from '@/components/overlay/sheets';
+import { Pill } from '@/components/Pill';
+import { Fact } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { isFinished, type Bill } from '@/domain/bill';
+import { leftToPay } from '@/domain/cost';
+import { usualAmount, type Occurrence } from '@/domain/schedule';
+import { isOnce, isPaused } from '@/domain/timeline';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { categoryName, relativeDue } from '@/i18n/phrases';
+import { useToday } from '@/platform/clock';
+import { useSetting } from '@/state/settings';
+import { DateAmountSheet } from './DateAmountSheet';
+
+/** The bill, and the one date that its buttons act on. Each thing is said once. */
+export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | undefined }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const today = useToday();
+  const defaultCurrency = useSetting('currency');
+  const usual = usualAmount(bill);
+  const isUnusual =
+    owed && (owed.amount + (owed.paidSoFar ?? 0) !== usual.amount || owed.currency !== usual.currency);
+  const hasEnd = (bill.instalments !== null || bill.endsOn !== null) && !isOnce(bill);
+  const left = hasEnd ? leftToPay(bill, defaultCurrency) : [];
+  const note = owed && owedDateNote(locale, bill, owed);
+  return (
+    <Card style={styles.card}>
+      <View style={layout.row}>
+        <CategoryTile categoryId={bill.categoryId} />
+        <View style={layout.fill}>
+          <Text role="heading" variant="section" testID="bill-title">
+            {format.userText(bill.name)}
+          </Text>
+          <Text variant="caption" color="secondary" testID="bill-schedule">
+            {format.facts(categoryName(locale, bill.categoryId), scheduleName(locale, bill))}
+          </Text>
+        </View>
+      </View>
+      <View style={layout.spread} testID="date-to-pay">
+        <View style={[layout.tightRow, styles.amount]}>
+          <Amount money={owed ?? usual} variant="figure" testID="amount-owed" />
+          {owed && (
+            <IconButton
+              icon="edit"
+              color="brand"
+              label={t('dateAmount.title')}
+              onPress={() => openSheet(<DateAmountSheet bill={bill} owed={owed} />)}
+              testID="edit-date-amount"
+            />
+          )}
+        </View>
+        <View style={[layout.wrap, layout.shrink]}>
+          {owed && (
+            <Pill
+              text={relativeDue(locale, owed.dueDate, today)}
+              tone={owed.dueDate < today ? 'danger' : 'due'}
+            />
+          )}
+          {note !== undefined && <Pill text={note} tone="brand" />}
+          {isPaused(bill) && <Pill text={t('bill.paused')} tone="due" />}
+          {isFinished(bill) && <Pill text={t('bill.finished')} tone="secondary" />}
+        </View>
+      </View>
+      {owed && owed.dueDate !== bill.nextDueDate && (
+        <Fact name={t('bill.thisDate')}>
+          <Text variant="strong">{format.dayWithYear(owed.dueDate)}</Text>
+        </Fact>
+      )}
+      <Fact name={t('field.nextDueDate')}>
+        <Text variant="strong" testID="next-due-date">
+          {bill.nextDueDate === null ? '—' : format.dayWithYear(bill.nextDueDate)}
+        </Text>
+      </Fact>
+      {isUnusual && (
+        <Fact name={t('bill.usualAmount')}>
+          <Amount money={usual} testID="usual-amount" />
+        </Fact>
+      )}
+      {left.length > 0 && (
+        <Fact name={t('bill.leftToPay')}>
+          <Totals totals={left} testID="left-to-pay" />
+        </Fact>
+      )}
+      {bill.notes !== '' && (
+        <Text selectable color="secondary" testID="bill-notes-shown">
+          {bill.notes.split('\n').map(format.userText).join('\n')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.xs },
+  amount: { flexWrap: 'wrap', maxWidth: '100%' },
+});

@@ -1,0 +1,137 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Totals } from '@/components/Amount';
+import { placeOf, type Place } from '@/components/list/CardSlice';
+import { List } from '@/components/list/List';
+import { Loaded } from '@/components/Loaded';
+import type { ScreenProps } from '@/components/routes';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { BarAction } from '@/components/TopBar';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { listOwed, totalOwed, type OwedDate } from '@/domain/agenda';
+import { marksOf } from '@/domain/calendar';
+import { addDays, earlierOf, firstDayOf, monthOf, type Day } from '@/domain/day';
+import type { Payment } from '@/domain/payment';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { useBills } from '@/state/bills';
+import { usePaymentsDueIn } from '@/state/payments';
+import { useSetting } from '@/state/settings';
+import { editPayment } from '../payments/openPayment';
+import { OwedRow } from '../payments/OwedRow';
+import { PaymentRow } from '../payments/PaymentRow';
+import { MonthGrid } from './MonthGrid';
+
+type Row = { key: string } & ({ kind: 'owed'; owed: OwedDate } | { kind: 'payment'; payment: Payment });
+
+/** All that is owed up to and including a day, overdue dates too. */
+function OwedBy({ day, today }: { day: Day; today: Day }): ReactElement {
+  const { t, format } = useLocale();
+  const bills = useBills();
+  const currency = useSetting('currency');
+  const { totals } = totalOwed(bills, { to: day }, currency);
+  const overdue = totalOwed(bills, { to: earlierOf(day, addDays(today, -1)) }, currency).count;
+  return (
+    <View accessible aria-live="polite" style={[layout.spread, styles.total]}>
+      <View style={layout.shrink}>
+        <Text variant="emphasis">{t('calendar.owedBy', { date: format.day(day, today) })}</Text>
+        {overdue > 0 && (
+          <Text variant="caption" color="danger">
+            {t('calendar.includesOverdue', { count: overdue })}
+          </Text>
+        )}
+      </View>
+      <View testID="calendar-total" style={styles.amounts}>
+        <Totals
+          totals={totals.length > 0 ? totals : [{ amount: 0, currency }]}
+          variant="total"
+          color={totals.length > 0 ? 'due' : 'text'}
+        />
+      </View>
+    </View>
+  );
+}
+
+export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const bills = useBills();
+  // Until a day is tapped it follows today, over midnight too.
+  const [tapped, setTapped] = useState<Day>();
+  const day = tapped ?? today;
+  const month = monthOf(day);
+  const query = usePaymentsDueIn(month);
+  const payments = query.data ?? [];
+
+  const rows: Row[] = [
+    ...listOwed(bills, { from: day, to: day }, format.compareNames).map((owed): Row => ({
+      key: owed.bill.id,
+      kind: 'owed',
+      owed,
+    })),
+    ...payments
+      .filter(({ dueDate }) => dueDate === day)
+      .map((payment): Row => ({ key: payment.id, kind: 'payment', payment })),
+  ];
+  const onOpen = (billId: string, dueDate: Day): void =>
+    navigation.navigate('BillDetail', { billId, dueDate });
+  const renderRow = (row: Row & { place: Place }): ReactElement =>
+    row.kind === 'owed' ? (
+      <OwedRow
+        bill={row.owed.bill}
+        dueDate={day}
+        today={today}
+        onOpen={onOpen}
+        testID="calendar-owed"
+        {...row.place}
+      />
+    ) : (
+      <PaymentRow payment={row.payment} onPress={editPayment} testID="calendar-payment" {...row.place} />
+    );
+
+  return (
+    <Screen
+      title={t('calendar.title')}
+      onBack={navigation.goBack}
+      actions={
+        day !== today && (
+          <BarAction
+            title={t('calendar.today')}
+            onPress={() => setTapped(undefined)}
+            testID="calendar-today"
+          />
+        )
+      }
+    >
+      {/* What is owed is in memory, so the month does not wait for its payments. */}
+      <Loaded query={{ ...query, data: payments }}>
+        {() => (
+          <List
+            items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
+            renderItem={renderRow}
+            header={
+              <>
+                <MonthGrid
+                  chosen={day}
+                  today={today}
+                  marks={marksOf(month, bills, payments, today)}
+                  onChoose={setTapped}
+                  onTurn={(next) => setTapped(next === monthOf(today) ? undefined : firstDayOf(next))}
+                />
+                <OwedBy day={day} today={today} />
+              </>
+            }
+            empty={<Text color="secondary">{t('calendar.nothing')}</Text>}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  amounts: { alignItems: 'flex-end', maxWidth: '100%' },
+});

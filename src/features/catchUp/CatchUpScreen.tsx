@@ -1,0 +1,157 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Totals } from '@/components/Amount';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Field } from '@/components/form/Field';
+import { List } from '@/components/list/List';
+import { PinnedFooter } from '@/components/PinnedFooter';
+import type { ScreenProps } from '@/components/routes';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useSingleFlight } from '@/components/useSingleFlight';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { totalOwed } from '@/domain/agenda';
+import { byName, type Bill } from '@/domain/bill';
+import { CATCH_UP_WAYS, reachOf } from '@/domain/catchUp';
+import { addDays, type Day } from '@/domain/day';
+import { sumOf } from '@/domain/rounding';
+import { owedIn } from '@/domain/schedule';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { useBills } from '@/state/bills';
+import { useSetting } from '@/state/settings';
+import { RealAmounts } from './RealAmounts';
+import { useCatchUp, type AmountsControl } from './useCatchUp';
+
+const ANSWERS = [...CATCH_UP_WAYS, 'leave'] as const;
+type Answer = (typeof ANSWERS)[number];
+
+interface AnswerProps {
+  label: string;
+  /** Undefined shows none as chosen. */
+  answer: Answer | undefined;
+  onAnswer: (answer: Answer) => void;
+  testID: string;
+}
+
+function AnswerChips({ answer, onAnswer, ...props }: AnswerProps): ReactElement {
+  const { t } = useLocale();
+  return (
+    <ChoiceChips<Answer | ''>
+      values={ANSWERS}
+      chosen={answer ?? ''}
+      titleOf={(value) => t(`catchUp.${value || 'leave'}`)}
+      onPress={(value) => value && onAnswer(value)}
+      {...props}
+    />
+  );
+}
+
+interface BillCardProps extends Pick<AnswerProps, 'onAnswer'> {
+  bill: Bill;
+  answer: Answer;
+  until: Day;
+  control: AmountsControl;
+}
+
+function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): ReactElement {
+  const { t, format } = useLocale();
+  const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
+  const since = t('catchUp.since', { date: format.dayWithYear(bill.nextDueDate ?? until) });
+  return (
+    <Card style={styles.card} testID="catch-up-bill">
+      <View accessible>
+        <View style={layout.spread}>
+          <Text variant="strong" style={layout.shrink}>
+            {format.userText(bill.name)}
+          </Text>
+          <View style={layout.shrink}>
+            <Totals totals={totals} />
+          </View>
+        </View>
+        <Text variant="caption" color="danger">
+          {count > 1 ? format.facts(t('catchUp.count', { count }), since) : since}
+        </Text>
+      </View>
+      <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
+      {answer !== 'leave' && <RealAmounts control={control} bill={bill} way={answer} until={until} />}
+    </Card>
+  );
+}
+
+/** Every overdue date of every bill, with a choice for each bill. Nothing is settled unless it is chosen. */
+export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElement {
+  const { t, format } = useLocale();
+  const until = addDays(useToday(), -1);
+  const overdue = byName(
+    useBills().filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate <= until),
+    format.compareNames,
+  );
+  const [answers, setAnswers] = useState<ReadonlyMap<string, Answer>>(new Map());
+  const answerOf = ({ id }: Bill): Answer => answers.get(id) ?? 'leave';
+  const { control, settle } = useCatchUp();
+  const [isBusy, run] = useSingleFlight();
+
+  const choices = overdue.flatMap((bill) => {
+    const way = answerOf(bill);
+    return way === 'leave' ? [] : [{ bill, way, until }];
+  });
+  const count = sumOf(
+    choices.map(({ bill, way }) => owedIn(bill, { to: reachOf(bill, way, until).until }).count),
+  );
+  const forAll = (
+    <Field label={t('catchUp.forAll')} style={styles.forAll}>
+      <AnswerChips
+        label={t('catchUp.forAll')}
+        answer={ANSWERS.find((answer) => overdue.every((bill) => answerOf(bill) === answer))}
+        onAnswer={(answer) => setAnswers(new Map(overdue.map(({ id }) => [id, answer])))}
+        testID="catch-up-all"
+      />
+    </Field>
+  );
+
+  return (
+    <Screen title={t('catchUp.allTitle')} onBack={navigation.goBack}>
+      <List
+        items={overdue.map((bill) => ({ key: bill.id, kind: 'bill', bill, answer: answerOf(bill) }))}
+        renderItem={({ bill, answer }) => (
+          <BillCard
+            bill={bill}
+            answer={answer}
+            onAnswer={(chosen) => setAnswers((earlier) => new Map(earlier).set(bill.id, chosen))}
+            until={until}
+            control={control}
+          />
+        )}
+        header={overdue.length > 1 ? forAll : undefined}
+        empty={
+          <EmptyState icon="check-circle" title={t('catchUp.nothing')}>
+            <Button title={t('common.back')} onPress={navigation.goBack} />
+          </EmptyState>
+        }
+      />
+      {overdue.length > 0 && (
+        <PinnedFooter>
+          <Button
+            title={count > 0 ? t('catchUp.confirm', { count }) : t('catchUp.choose')}
+            onPress={() => run(() => settle(choices, navigation.goBack))}
+            disabled={count === 0}
+            busy={isBusy}
+            testID="catch-up-confirm"
+            style={styles.confirm}
+          />
+        </PinnedFooter>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  forAll: { marginBottom: SPACE.sm },
+  card: { gap: SPACE.xxs, marginBottom: SPACE.sm, padding: SPACE.sm },
+  confirm: { marginTop: SPACE.xxs },
+});

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { Totals } from '@/components/Amount';
+import { Button } from '@/components/Button';
+import { MomentField } from '@/components/form/MomentField';
+import { Sheet } from '@/components/overlay/Sheet';
+import { SheetInput } from '@/components/overlay/SheetInput';
+import { closeSheet } from '@/components/overlay/sheets';
+import { Fact } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useSingleFlight } from '@/components/useSingleFlight';
+import { totalOwed } from '@/domain/agenda';
+import type { Bill } from '@/domain/bill';
+import { CATCH_UP_WAYS, type CatchUpWay } from '@/domain/catchUp';
+import { addDays, earlierOf, isDay } from '@/domain/day';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { useSetting } from '@/state/settings';
+import { RealAmounts } from './RealAmounts';
+import { useCatchUp } from './useCatchUp';
+
+const TEST_IDS: Record<CatchUpWay, string> = {
+  onDueDates: 'catch-up-on-time',
+  today: 'catch-up-today',
+  skip: 'catch-up-skip',
+};
+
+/** Settles one bill's overdue dates at once, up to a chosen one. */
+export function CatchUpSheet({ bill }: { bill: Bill }): ReactElement {
+  const { t, format } = useLocale();
+  const yesterday = addDays(useToday(), -1);
+  const first = bill.nextDueDate ?? yesterday;
+  const [typed, setTyped] = useState(yesterday);
+  const until = isDay(typed) ? earlierOf(typed, yesterday) : addDays(first, -1);
+  const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
+  const { control, settle } = useCatchUp();
+  const [isBusy, run] = useSingleFlight();
+  return (
+    <Sheet title={t('catchUp.title')} isLocked={isBusy}>
+      <Text color="secondary">
+        {format.facts(bill.name, t('catchUp.since', { date: format.dayWithYear(first) }))}
+      </Text>
+      <MomentField
+        mode="date"
+        label={t('catchUp.until')}
+        value={typed}
+        onChange={setTyped}
+        min={first}
+        max={yesterday}
+        error={count === 0 ? t('problem.dateFrom', { date: format.dayWithYear(first) }) : undefined}
+        testID="catch-up-until"
+      />
+      <Fact name={t('catchUp.count', { count })}>
+        <Totals totals={totals} />
+      </Fact>
+      <RealAmounts control={control} bill={bill} way="today" until={until} Input={SheetInput} />
+      {CATCH_UP_WAYS.map((way) => (
+        <Button
+          key={way}
+          title={t(`catchUp.${way}`)}
+          kind={way === 'onDueDates' ? 'filled' : 'outlined'}
+          onPress={() => run(() => settle([{ bill, way, until }], closeSheet))}
+          busy={isBusy}
+          disabled={count === 0}
+          testID={TEST_IDS[way]}
+        />
+      ))}
+    </Sheet>
+  );
+}

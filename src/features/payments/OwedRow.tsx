@@ -1,0 +1,40 @@
+import { memo, type ReactElement } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { BillRow } from '@/components/list/BillRow';
+import { CardSlice, type Place } from '@/components/list/CardSlice';
+import { SwipeRow } from '@/components/list/SwipeRow';
+import { useOwedDate, type OwedProps } from './useOwedDate';
+
+/** An open date, paid by its tick or by a swipe. */
+export const OwedRow = memo(function OwedRow({
+  isFirst,
+  isLast,
+  testID,
+  ...date
+}: OwedProps & Place & { testID: string }): ReactElement {
+  const { owed, when, note, isOverdue, payLabel, pay, open } = useOwedDate(date);
+  return (
+    <CardSlice isFirst={isFirst} isLast={isLast} testID={testID}>
+      <SwipeRow icon="check-circle" tone="brand" onSwipe={pay}>
+        <BillRow
+          categoryId={date.bill.categoryId}
+          name={date.bill.name}
+          money={owed}
+          caption={when}
+          captionColor={isOverdue ? 'danger' : 'secondary'}
+          status={note === undefined ? undefined : { text: note, color: 'brand' }}
+          onPress={open}
+          action={
+            <IconButton
+              icon="check-circle-outline"
+              color="faint"
+              label={payLabel}
+              onPress={pay}
+              testID="pay-row"
+            />
+          }
+        />
+      </SwipeRow>
+    </CardSlice>
+  );
+});

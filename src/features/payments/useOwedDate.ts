@@ -1,0 +1,40 @@
+import { owedDateNote } from '@/components/billWords';
+import type { Bill } from '@/domain/bill';
+import type { Day } from '@/domain/day';
+import { openDateOn, type Occurrence } from '@/domain/schedule';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { relativeDue } from '@/i18n/phrases';
+import { payToday } from './openPayment';
+
+/** A write replaces only its own bill, so paying one date does not draw the other rows again. */
+export interface OwedProps {
+  bill: Bill;
+  dueDate: Day;
+  today: Day;
+  onOpen: (billId: string, dueDate: Day) => void;
+}
+
+interface OwedDateView {
+  owed: Occurrence | undefined;
+  when: string;
+  note: string | undefined;
+  isOverdue: boolean;
+  payLabel: string;
+  pay: () => void;
+  open: () => void;
+}
+
+export function useOwedDate({ bill, dueDate, today, onOpen }: OwedProps): OwedDateView {
+  const locale = useLocale();
+  const date = locale.format.day(dueDate, today);
+  const owed = openDateOn(bill, dueDate);
+  return {
+    owed,
+    when: locale.format.facts(date, relativeDue(locale, dueDate, today)),
+    note: owed && owedDateNote(locale, bill, owed),
+    isOverdue: dueDate < today,
+    payLabel: locale.t('payment.markPaidLabel', { name: bill.name, date }),
+    pay: () => void payToday(bill.id, dueDate),
+    open: () => onOpen(bill.id, dueDate),
+  };
+}
