@@ -120,7 +120,10 @@ module.exports = defineConfig(
     },
   },
   { files: ['src/platform/clock.ts'], rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...INTL] } },
-  { files: ['src/domain/intl.ts'], rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK] } },
+  {
+    files: ['src/domain/intl.ts', 'src/platform/weekStart.web.ts'],
+    rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK] },
+  },
   { files: ['**/*.test.{ts,tsx}', 'tests/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   layerRules,
 );

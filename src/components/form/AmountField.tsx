@@ -37,7 +37,7 @@ export function AmountField<Values extends FieldValues, Output>({
   const { t, format, isRtl } = locale;
   const { field, fieldState } = useField({ control, name });
   const { onChange, onBlur } = field;
-  const text: string = field.value;
+  const text: string = field.value ?? '';
   const input = useRef<TextInput>(null);
 
   useLayoutEffect(() => {

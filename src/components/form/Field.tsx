@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
+import { Box } from '../Box';
 import { Text } from '../Text';
 
 export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  style?: StyleProp<ViewStyle>;
+  style?: StyleProp<BoxStyle>;
 }
 
 /** A label above a control, with its error or hint beneath. */
@@ -20,7 +21,7 @@ export const Field = ({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement => (
-  <View style={[layout.tightStack, style]}>
+  <Box style={[layout.tightStack, style]}>
     <Text variant="label" color="secondary">
       {label}
     </Text>
@@ -35,7 +36,7 @@ export const Field = ({
         {hint}
       </Text>
     )}
-  </View>
+  </Box>
 );
 
 export const useBoxStyles = themedStyles((colors) => ({

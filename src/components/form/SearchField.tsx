@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputText } from './inputText';
@@ -28,7 +29,7 @@ export function SearchField({
   const text = useInputText(value, onChange);
   const { isCramped } = useTheme();
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <Icon name="search" color="faint" />
       <Input
         role="searchbox"
@@ -44,7 +45,7 @@ export function SearchField({
       {value !== '' && (
         <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '@/design/theme';
+import { Box } from '../Box';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
 
@@ -49,10 +50,10 @@ export function TextField({
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       {action ? (
-        <View style={styles.withAction}>
+        <Box style={styles.withAction}>
           {input}
           {action}
-        </View>
+        </Box>
       ) : (
         input
       )}

@@ -4,6 +4,7 @@ import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { Box } from '../Box';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -20,14 +21,14 @@ function Words({ icon, title, caption, isDestructive }: Wording): ReactElement {
   return (
     <>
       {icon && !isCramped && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
-      <View style={layout.fill}>
+      <Box style={layout.fill}>
         <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
         {caption && (
           <Text variant="caption" color="secondary">
             {caption}
           </Text>
         )}
-      </View>
+      </Box>
     </>
   );
 }
@@ -83,7 +84,7 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
   const { colors } = useTheme();
   const { isRtl } = useLocale();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {/* A thumb may press the words too. For a screen reader and a keyboard, the switch is the one control. */}
       <Pressable
         accessible={false}
@@ -104,7 +105,7 @@ export function SwitchRow({ value, onChange, testID, ...words }: Wording & Switc
           {...(Platform.OS === 'web' && { activeThumbColor: colors.onBar, style: styles.browserSwitch })}
         />
       </View>
-    </View>
+    </Box>
   );
 }
 

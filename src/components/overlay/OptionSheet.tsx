@@ -1,9 +1,9 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { layout } from '@/design/layout';
 import { matchesSearch } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { Box } from '../Box';
 import { CategoryTile } from '../CategoryTile';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
@@ -58,7 +58,7 @@ export function OptionSheet<Value extends string | number | undefined>({
   if (!isSearchable) {
     return (
       <Sheet title={title}>
-        <View role="radiogroup">{options.map(renderOption)}</View>
+        <Box role="radiogroup">{options.map(renderOption)}</Box>
       </Sheet>
     );
   }
@@ -67,7 +67,7 @@ export function OptionSheet<Value extends string | number | undefined>({
       {(header, paddingBottom) => (
         <>
           {header}
-          <View style={layout.column}>
+          <Box style={layout.column}>
             <SearchField
               label={t('common.search')}
               value={search}
@@ -75,7 +75,7 @@ export function OptionSheet<Value extends string | number | undefined>({
               Input={SheetInput}
               testID="option-search"
             />
-          </View>
+          </Box>
           <BottomSheetFlatList
             data={
               search === ''
