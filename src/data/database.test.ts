@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
+import { billOf } from '@/domain/ledger';
 import { awkwardLedger } from '../../tests/support/awkwardData';
 import { openLedger } from '../../tests/support/ledger';
 import { createDatabase } from './database';
@@ -34,8 +35,41 @@ it('leaves a newer database untouched', async () =>
 it('leaves the database as it was when a migration fails half way', async () =>
   expectUntouched(await currentFile(), 'migrationFailed', [
     ...MIGRATIONS,
-    'DELETE FROM payments; ALTER TABLE nowhere ADD x',
+    ['DELETE FROM payments', 'ALTER TABLE nowhere ADD x'],
   ]));
+
+it('keeps the children of a table that a migration rebuilds, and enforces keys again afterwards', async () => {
+  const sqlite = await openMemorySqlite(await currentFile());
+  const count = () => sqlite.exec('SELECT count(*) FROM split_people')[0].values[0][0];
+  const before = count();
+  const rebuild = [
+    'CREATE TABLE rebuilt (id TEXT PRIMARY KEY); INSERT INTO rebuilt SELECT id FROM splits',
+    'DROP TABLE splits; ALTER TABLE rebuilt RENAME TO splits',
+  ];
+  const database = createDatabase(async () => connectTo(sqlite), [...MIGRATIONS, rebuild]);
+  await database.open();
+  expect(before).toBeGreaterThan(0);
+  expect(count()).toBe(before);
+  await database.write((sql) => sql.exec('DELETE FROM splits'));
+  expect(count()).toBe(0);
+});
+
+it('refuses a migration that leaves rows without their parent', async () =>
+  expectUntouched(await currentFile(), 'migrationFailed', [...MIGRATIONS, ['DELETE FROM bills']]));
+
+it('leaves format 1 untouched when its upgrade fails at any statement, and reports progress when it works', async () => {
+  const file = readFileSync(`${FIXTURES}/format-1.db`);
+  const statements = MIGRATIONS[1].flatMap((step) => step.split(';'));
+  for (let index = 0; index <= statements.length; index += 1)
+    await expectUntouched(new Uint8Array(file), 'migrationFailed', [
+      MIGRATIONS[0],
+      [...statements.slice(0, index), 'SELECT disk_is_full'],
+    ]);
+  const sqlite = await openMemorySqlite(new Uint8Array(file));
+  const reported: number[] = [];
+  await createDatabase(async () => connectTo(sqlite)).open((fraction) => void reported.push(fraction));
+  expect(reported).toEqual([0, ...MIGRATIONS[1].map((_, index, steps) => (index + 1) / steps.length)]);
+});
 
 it('opens at a later try once the obstacle is gone', async () => {
   const sqlite = await openMemorySqlite();
@@ -62,6 +96,8 @@ it.each(versions)('opens a database of format %i whole, and can write to it', as
   expect({ ...(await ledger.readEverything()), snoozes, records }).toMatchObject(
     JSON.parse(readFileSync(`${FIXTURES}/format-${version}.json`, 'utf8')),
   );
+  for (const bill of await ledger.listBills())
+    expect(bill).toEqual(billOf((await ledger.getLedger(bill.id))!));
   const [{ id }] = await ledger.listBills();
   await ledger.pay(id, '2027-03-10');
   expect((await ledger.bill(id)).nextDueDate).toBe('2027-04-10');

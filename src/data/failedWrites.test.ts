@@ -1,5 +1,8 @@
 import { expect, it } from 'vitest';
 import type { Backup } from '@/domain/backup';
+import { catchUp } from '@/domain/catchUp';
+import { resumeBill } from '@/domain/lifecycle';
+import { removePayment } from '@/domain/paying';
 import { awkwardLedger, DINNER } from '../../tests/support/awkwardData';
 import { household } from '../../tests/support/household';
 import { DETAILS, monthly, type Ledger } from '../../tests/support/ledger';
@@ -10,20 +13,16 @@ import type { Stamps } from './stamps';
 type Write = (ledger: Ledger, stored: Backup) => Promise<unknown>;
 
 const WRITES: Record<string, Write> = {
-  addBill: (ledger) => ledger.add(DETAILS, monthly('2027-05-01')),
-  editBill: (ledger, { bills }) =>
-    ledger.editBill(bills[0].id, DETAILS, monthly('2027-05-01', { amount: 1 })),
-  setPaused: (ledger, { bills }) => ledger.setPaused(bills[2].id, false),
-  deleteBill: (ledger, { bills }) => ledger.deleteBill(bills[0].id),
-  settle: (ledger, { bills }) =>
-    ledger.settle(
-      bills[0].id,
-      ['2027-03-10', '2027-04-10'].map((dueDate) => ({ dueDate, paidDate: dueDate })),
+  addBill: (ledger) => ledger.add({ ...DETAILS, autopayFrom: '2027-03-01' }, monthly('2027-03-01')),
+  changeBills: (ledger, { bills, payments }) =>
+    ledger.changeBills(
+      new Map([
+        [bills[0].id, removePayment(payments.find(({ billId }) => billId === bills[0].id)!.id)],
+        [bills[1].id, catchUp('today', '2027-04-19', {})],
+        [bills[2].id, resumeBill],
+      ]),
     ),
-  correctPayment: (ledger, { payments }) => ledger.correctPayment(payments[0].id, null, 0),
-  deletePayments: (ledger, { payments }) => ledger.deletePayments(payments[0].billId, [payments[0].id]),
-  restorePayment: (ledger, { payments }) =>
-    ledger.restorePayment({ ...payments[0], id: 'restored', dueDate: '2027-03-10' }),
+  deleteBill: (ledger, { bills }) => ledger.deleteBill(bills[0].id),
   snoozeUntilTomorrow: (ledger, { bills }) => ledger.snoozeUntilTomorrow(bills[0].id, '2027-05-10'),
   replaceReminderRecords: (ledger, { bills }) =>
     ledger.replaceReminderRecords([
@@ -38,6 +37,8 @@ const WRITES: Record<string, Write> = {
       },
     ]),
   saveSplit: (ledger) => ledger.saveSplit(DINNER),
+  changeSplits: (ledger, { splits }) =>
+    ledger.changeSplits([splits[0].id], (split) => ({ ...split, title: 'Changed' })),
   deleteSplit: (ledger, { splits }) => ledger.deleteSplit(splits[0].id),
   restoreSplit: (ledger, { splits }) => ledger.restoreSplit({ ...splits[0], id: 'restored' }),
   addBackup: (ledger) => ledger.addBackup(household({ bills: 5, payments: 600, today: '2027-04-20' })),
@@ -77,10 +78,11 @@ it.each(Object.entries(WRITES))(
 
 it('keeps a failed write from taking an overlapping one with it', async () => {
   const ledger = await awkwardLedger();
+  const before = (await ledger.listBills()).length;
   ledger.failNextWrite();
   const results = await Promise.allSettled(
     ['Lost', 'Kept'].map((name) => ledger.add({ ...DETAILS, name }, monthly('2027-05-01'))),
   );
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
-  expect((await ledger.listBills()).slice(4).map(({ name }) => name)).toEqual(['Kept']);
+  expect((await ledger.listBills()).slice(before).map(({ name }) => name)).toEqual(['Kept']);
 });

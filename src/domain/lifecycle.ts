@@ -1,4 +1,4 @@
-import { addDays, earlierOf, laterOf } from './day';
+import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from './day';
 import { amend, billOf, type LedgerRule } from './ledger';
 import { recordPayments } from './paying';
 import { openDates } from './schedule';
@@ -29,17 +29,21 @@ export const cancelBill =
     return recordPayments(skips)(ended, context);
   };
 
-/** A finished bill goes on from today: on its old terms, or as one more single date. */
+/** A bill that has ended goes on from today: on its old terms, or as one more single date. */
 export const restartBill =
   (how: 'repeating' | 'once'): LedgerRule =>
   (ledger, context) => {
     const bill = billOf(ledger);
     const { today } = context;
-    const yesterday = addDays(today, -1);
+    if (bill.endsOn === null && bill.instalments === null) return ledger;
     const hasInstalmentsLeft = bill.instalments !== null && bill.paidCount < bill.instalments;
     const instalments = hasInstalmentsLeft ? bill.instalments : null;
-    // A finished bill owes nothing after its last settled date, so that is where the gap starts.
-    const lastOwed = bill.lastSettledDate ?? earlierOf(bill.endsOn ?? yesterday, yesterday);
+    // What it still owes stays owed. Past that and its last settled date, nothing has been owed since.
+    const lastOpen = openDates(bill, {}).pop()?.dueDate;
+    const lastOwed = [bill.lastSettledDate, lastOpen].reduce<Day>(
+      (last, day) => laterOf(last, day ?? last),
+      addDays(FIRST_DAY, -1),
+    );
     const end = earlierOf(lastOwed, bill.endsOn ?? lastOwed);
     if (how === 'repeating')
       return amend(

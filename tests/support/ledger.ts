@@ -54,12 +54,16 @@ export async function ledgerOn(stamps: Stamps, file?: Uint8Array) {
   };
 }
 
+let reopenings = 0;
+
 /** The same, with a calendar that the test turns. */
 export async function openLedger(today: string, file?: Uint8Array) {
   const calendar = { today };
   let ids = 0;
+  // A file that is opened again must not be given ids that it has.
+  const prefix = file ? `run${(reopenings += 1)}` : 'id';
   const stamps = {
-    newId: () => `${file ? 'new' : 'id'}-${(ids += 1)}`,
+    newId: () => `${prefix}-${(ids += 1)}`,
     now: () => Date.parse(`${calendar.today}T12:00:00Z`),
     today: () => calendar.today,
   };
