@@ -21,7 +21,7 @@ export function scheduleName(locale: Locale, timeline: Timeline): string {
   const period = currentPeriod(timeline);
   const { endsOn, instalments } = timeline;
   const parts = [
-    period.daysOfMonth && daysOfMonthName(locale, period.daysOfMonth),
+    period.repeatUnit === 'month' && period.daysOfMonth && daysOfMonthName(locale, period.daysOfMonth),
     instalments !== null && t('schedule.instalments', { count: instalments }),
     endsOn && t('schedule.until', { date: format.dayWithYear(endsOn) }),
   ].flatMap((part) => part || []);

@@ -3,6 +3,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import { MAX_SPLITS } from '@/domain/split';
 import { noteError } from '@/platform/errorLog';
+import { keepStorage } from '@/platform/keepStorage';
 import { undoChanges } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 import { saveSetting } from '@/state/settings';
@@ -27,7 +28,10 @@ export function reportUnreadable(error: unknown): null {
 
 /** Every command of a person's goes through here. Null means that nothing changed, and that they have been told. */
 export const commit = <Result>(command: () => Promise<Result>): Promise<{ result: Result } | null> =>
-  command().then((result) => ({ result }), reportFailure);
+  command().then((result) => {
+    keepStorage();
+    return { result };
+  }, reportFailure);
 
 /** Runs a command on bills, and says what it did in a toast with one Undo. */
 export async function commitWithUndo(

@@ -24,7 +24,7 @@ export type HistoryRoutes = {
 
 export type ChartsRoutes = { Charts: undefined };
 
-export type SettingsRoutes = { Settings: undefined; Language: undefined; Import: undefined };
+export type SettingsRoutes = { Settings: undefined; Language: undefined };
 
 export type TabRoutes = {
   DashboardTab: NavigatorScreenParams<DashboardRoutes> | undefined;

@@ -1,4 +1,4 @@
-import { keepUpWithClock } from '@/domain/autopay';
+import { finishWrite } from '@/domain/autopay';
 import type { Bill, BillRecord } from '@/domain/bill';
 import type { Month } from '@/domain/day';
 import type { DayRange } from '@/domain/history';
@@ -6,7 +6,6 @@ import type { Household } from '@/domain/household';
 import {
   MAX_BILLS,
   MAX_PAYMENTS,
-  settleCoveredDates,
   standingOf,
   type BillChange,
   type BillLedger,
@@ -59,7 +58,7 @@ async function writeLedger(
   context: WriteContext,
   room: number,
 ): Promise<BillChange> {
-  const after = keepUpWithClock(settleCoveredDates(changed), context);
+  const after = finishWrite(changed, context);
   const { bill } = after;
   const removed = without(before?.payments ?? [], after.payments);
   const added = without(after.payments, before?.payments ?? []);

@@ -94,7 +94,8 @@ it.each(versions)('opens a database of format %i whole, and can write to it', as
   const ledger = await openLedger('2027-04-20', readFileSync(`${FIXTURES}/format-${version}.db`));
   const { snoozes, records } = await ledger.getReminderSources();
   expect({ ...(await ledger.readEverything()), snoozes, records }).toMatchObject(
-    JSON.parse(readFileSync(`${FIXTURES}/format-${version}.json`, 'utf8')),
+    // Format 1 stored a made-up name for an unnamed person, who now follows the language.
+    JSON.parse(readFileSync(`${FIXTURES}/format-${version}.json`, 'utf8').replace(/"Person \d"/g, '""')),
   );
   for (const bill of await ledger.listBills())
     expect(bill).toEqual(billOf((await ledger.getLedger(bill.id))!));

@@ -1,6 +1,13 @@
 import { isPaidAutomatically, type Bill, type BillRecord } from './bill';
 import { addDays, type Day } from './day';
-import { amend, billOf, type BillLedger, type LedgerRule, type WriteContext } from './ledger';
+import {
+  amend,
+  billOf,
+  settleCoveredDates,
+  type BillLedger,
+  type LedgerRule,
+  type WriteContext,
+} from './ledger';
 import { BY_HAND, outcomeOf, type Payment } from './payment';
 import { openDates, type Occurrence } from './schedule';
 
@@ -60,7 +67,6 @@ function recordAutopay(ledger: BillLedger, { today, timestamp, newId }: WriteCon
   return { ...ledger, payments: [...ledger.payments, ...added] };
 }
 
-/** Ends every write, so that autopay is part of the same transaction and of its Undo. */
 export const keepUpWithClock: LedgerRule = (ledger, context) => {
   const { bill } = amend(ledger, pulledBack(ledger.bill, context.today), context);
   const payments = ledger.payments.filter(
@@ -69,3 +75,7 @@ export const keepUpWithClock: LedgerRule = (ledger, context) => {
   );
   return recordAutopay({ bill, payments }, context);
 };
+
+/** Ends every write, so that what follows from it is part of the same transaction and of its Undo. */
+export const finishWrite: LedgerRule = (ledger, context) =>
+  keepUpWithClock(settleCoveredDates(ledger), context);

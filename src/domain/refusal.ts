@@ -1,5 +1,12 @@
 export type RefusalReason =
-  'billGone' | 'paymentGone' | 'notOwed' | 'paidInFuture' | 'amountNeeded' | 'full' | 'dateTooEarly';
+  | 'billGone'
+  | 'paymentGone'
+  | 'notOwed'
+  | 'paidInFuture'
+  | 'amountNeeded'
+  | 'full'
+  | 'outOfRange'
+  | 'dateTooEarly';
 
 /** A change that the rules do not allow, as opposed to one that storage failed to make. */
 export class Refusal extends Error {

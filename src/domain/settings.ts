@@ -21,6 +21,7 @@ export interface Settings {
   /** A share sheet cannot say whether the backup was kept. */
   lastBackupOfferedOn: Day | null;
   backupNudgedOn: Day | null;
+  restoredOn: Day | null;
   askedForPermission: boolean;
   /** Android reports a notification's tap again when the app is reopened from Recents. */
   handledResponses: string[];
@@ -39,6 +40,7 @@ export const DEFAULT_SETTINGS: Settings = {
   lastExportedOn: null,
   lastBackupOfferedOn: null,
   backupNudgedOn: null,
+  restoredOn: null,
   askedForPermission: false,
   handledResponses: [],
 };
@@ -71,6 +73,7 @@ const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {
   lastExportedOn: isText(isDay),
   lastBackupOfferedOn: isText(isDay),
   backupNudgedOn: isText(isDay),
+  restoredOn: isText(isDay),
   askedForPermission: isBoolean,
   handledResponses: isListOf(isText()),
 };

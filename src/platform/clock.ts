@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import type { Day } from '@/domain/day';
+import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '@/domain/day';
 import { wallClockAt } from '@/domain/zone';
 import { onForeground } from './foreground';
 import { createStore, useStore } from 'zustand';
@@ -11,7 +11,8 @@ export const now = (): number => Date.now();
 /** Asked of the system each time, because Date keeps the old zone until the process restarts. */
 export const timeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
-export const today = (): Day => wallClockAt(now(), timeZone()).day;
+/** A phone that has lost the time may start before 1970, and nothing may be stored with such a day. */
+export const today = (): Day => earlierOf(laterOf(wallClockAt(now(), timeZone()).day, FIRST_DAY), LAST_DAY);
 
 export const todayStore = createStore(() => today());
 export const timeZoneStore = createStore(() => timeZone());

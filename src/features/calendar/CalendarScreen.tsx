@@ -111,6 +111,7 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
           <List
             items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
             renderItem={renderRow}
+            hasSwipes
             header={
               <>
                 <MonthGrid
