@@ -18,6 +18,7 @@ export default defineConfig({
         ['tests/support/hermesIntl.ts'],
       ),
       project('cases', ['tests/cases/*.test.ts']),
+      project('cases-hermes-intl', ['tests/cases/*.test.ts'], ['tests/support/hermesIntl.ts']),
       project('native', ['tests/native/*.test.ts']),
     ],
   },

@@ -31,7 +31,7 @@ test('the app has adopted scenes, without which it dies at launch when built wit
 
 test('the app asks to refresh in the background, and for no protected resource and no file sharing', () => {
   expect(listOf('UIBackgroundModes')).toEqual(['fetch']);
-  expect(info()).not.toMatch(/UsageDescription|UIFileSharingEnabled/);
+  expect(info()).not.toMatch(/BGTaskSchedulerPermittedIdentifiers|UsageDescription|UIFileSharingEnabled/);
 });
 
 test("expo-sqlite's folder is kept out of iCloud before the app's code starts", () => {
