@@ -48,7 +48,7 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
         <DateTimePicker
           {...picker}
           display={isDate ? 'inline' : 'spinner'}
-          locale={format.locale}
+          locale={format.dateLocale}
           themeVariant={isDark ? 'dark' : 'light'}
           accentColor={colors.brand}
         />

@@ -7,6 +7,7 @@ import { Notice } from '@/components/Notice';
 import { CurrencySheet } from '@/components/overlay/CurrencySheet';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
+import { showToast } from '@/components/overlay/toast';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { useSetting } from '@/state/settings';
@@ -16,6 +17,7 @@ import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/components/routes';
 import { changeSetting } from '@/components/commit';
+import { copyErrorReport } from '@/platform/errorReport';
 import { ExportRow } from '../transfer/ExportRow';
 import { ImportRow } from '../transfer/ImportRow';
 import { deleteAllData } from './deleteAllData';
@@ -42,6 +44,11 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     // Other tabs may have a bill or a split open, so every screen starts afresh.
     if (await deleteAllData())
       navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'SettingsTab' } }] });
+  }
+
+  async function copyDetails(): Promise<void> {
+    if (await copyErrorReport()) showToast(t('details.copied'));
+    else showToast(t('details.notCopied'), { isError: true });
   }
 
   return (
@@ -98,6 +105,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             />
           </Card>
         </View>
+
+        <SectionHeading title={t('details.heading')} />
+        <Card flush>
+          <SettingRow
+            icon="content-copy"
+            title={t('details.copy')}
+            caption={t('details.caption')}
+            onPress={() => void copyDetails()}
+            testID="copy-details"
+          />
+        </Card>
       </Body>
     </Screen>
   );

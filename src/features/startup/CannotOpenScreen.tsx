@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { CopyDetails } from '@/components/CopyDetails';
 import { EmptyState } from '@/components/EmptyState';
 import { Body, Screen } from '@/components/Screen';
 import { startAgain } from '@/platform/shell';
@@ -22,6 +23,7 @@ export function CannotOpenScreen({ problem }: { problem: OpenProblem }): ReactEl
             onPress={() => startAgain(() => void openData())}
             testID="retry"
           />
+          <CopyDetails />
         </EmptyState>
       </Body>
     </Screen>
