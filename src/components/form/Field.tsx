@@ -10,7 +10,7 @@ export interface FieldProps {
   label: string;
   error?: string;
   hint?: string;
-  style?: StyleProp<BoxStyle>;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A label above a control, with its error or hint beneath. */
