@@ -1,59 +1,97 @@
 import type { Month } from '@/domain/day';
 import type { MonthTally, PaymentFilter } from '@/domain/history';
-import type { Money } from '@/domain/money';
 import type { Payment } from '@/domain/payment';
+import type { Spending } from '@/domain/spending';
+import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
-import { conditionFor } from './paymentFilter';
-import { orderKeyOf, PAYMENT_ORDER, selectPayments } from './paymentRows';
+import { conditionFor, foundBillIds, listedInByMonth } from './paymentFilter';
+import { orderKeyOf, parsePayments, PAYMENT_ORDER, PAYMENTS_AS_JSON, selectPayments } from './paymentRows';
+import { talliesAsJson, tallyRows, toMoney, toTally, type TallyCells } from './tallies';
 
-export interface CategorySpending extends Money {
-  categoryId: number;
+export interface History {
+  /** Newest first. */
+  payments: Payment[];
+  /** Of everything that matches, listed or not. Oldest month first. */
+  tallies: MonthTally[];
+  /** The bills that a search found. Null without one. */
+  foundBillIds: string[] | null;
+}
+
+interface Page {
+  limit: number;
+  after?: Payment;
 }
 
 export interface HistoryRepository {
+  /** The first payments, with the totals of all. */
+  getHistory: (filter: PaymentFilter, limit: number) => Promise<History>;
   /** Newest first, from after the given payment. With no `limit`, all of them. */
-  listPayments: (filter: PaymentFilter, page?: { limit: number; after?: Payment }) => Promise<Payment[]>;
-  /** Oldest month first. */
+  listPayments: (filter: PaymentFilter, page?: Page) => Promise<Payment[]>;
   tallyPayments: (filter: PaymentFilter) => Promise<MonthTally[]>;
-  /** Largest first. */
-  spendingByCategory: (month: Month, currency: string) => Promise<CategorySpending[]>;
+  /** With null, the categories of each currency's latest month. */
+  getSpending: (month: Month | null) => Promise<Spending>;
 }
 
-const COUNTS =
-  "count(*) FILTER (WHERE state = 'paid' AND settles) AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount";
+type CategoryCells = [month: Month, categoryId: number, amount: number, currency: string, isEstimate: number];
+
+const NEWEST_FIRST = fixed(PAYMENT_ORDER.map((column) => `${column} DESC`).join(', '));
+
+function pageOf(filter: PaymentFilter, { limit, after }: Page): Clause {
+  const isLater = after !== undefined && {
+    text: `(${PAYMENT_ORDER.join(', ')}) < (?, ?, ?, ?, ?)`,
+    values: orderKeyOf(after),
+  };
+  return clause`WHERE ${allOf(conditionFor(filter), isLater)} ORDER BY ${NEWEST_FIRST} LIMIT ${limit}`;
+}
 
 export const createHistoryRepository = ({ read }: Database): HistoryRepository => ({
-  listPayments: (filter, page) =>
+  getHistory: (filter, limit) =>
+    read(async (sql) => {
+      const { text, values } = clause`SELECT
+        (SELECT ${fixed(PAYMENTS_AS_JSON)} FROM (SELECT * FROM payments ${pageOf(filter, { limit })})) AS payments,
+        ${talliesAsJson(tallyRows(conditionFor(filter, listedInByMonth)))} AS tallies,
+        ${foundBillIds(filter.search)} AS found`;
+      const [row] = await sql.all<{ payments: string; tallies: string; found: string | null }>(text, values);
+      return {
+        payments: parsePayments(row?.payments ?? '[]'),
+        tallies: (JSON.parse(row?.tallies ?? '[]') as TallyCells[]).map(toTally),
+        foundBillIds: JSON.parse(row?.found ?? 'null') as string[] | null,
+      };
+    }),
+
+  listPayments: (filter, page = { limit: -1 }) =>
     read((sql) => {
-      const { where, values } = conditionFor(filter);
-      const after = page?.after;
-      return selectPayments(
+      const { text, values } = pageOf(filter, page);
+      return selectPayments(sql, text, values);
+    }),
+
+  tallyPayments: async (filter) =>
+    (await createHistoryRepository({ read } as Database).getHistory(filter, 0)).tallies,
+
+  getSpending: (month) =>
+    read(async (sql) => {
+      const { tallies, categories } = await selectJson<{
+        tallies: TallyCells[];
+        categories: CategoryCells[];
+      }>(
         sql,
-        `WHERE ${where} ${after ? `AND (${PAYMENT_ORDER.join(', ')}) < (?, ?, ?, ?, ?)` : ''}
-         ORDER BY ${PAYMENT_ORDER.map((column) => `${column} DESC`).join(', ')} LIMIT ?`,
-        [...values, ...(after ? orderKeyOf(after) : []), page?.limit ?? -1],
+        clause`WITH months AS MATERIALIZED (${tallyRows(allOf())}),
+          shown AS (SELECT coalesce(${month}, max(month)) AS month, currency FROM months WHERE amount > 0 GROUP BY currency)
+        SELECT ${talliesAsJson(clause`SELECT * FROM months`)} AS tallies,
+          (SELECT json_group_array(json_array(month, category_id, amount, currency, is_estimate)) FROM (
+            SELECT month, category_id, sum(amount_paid) AS amount, currency, max(is_estimate) AS is_estimate
+            FROM shown CROSS JOIN payments USING (currency) CROSS JOIN bills ON bills.id = bill_id
+            WHERE listed_month = month AND state = 'paid'
+            GROUP BY currency, category_id ORDER BY amount DESC, category_id)) AS categories`,
       );
+      return {
+        tallies: tallies.map(toTally),
+        month,
+        categories: categories.map(([month, categoryId, ...money]) => ({
+          month,
+          categoryId,
+          ...toMoney(...money),
+        })),
+      };
     }),
-
-  tallyPayments: (filter) =>
-    read((sql) => {
-      const { where, values } = conditionFor(filter, { byMonth: true });
-      return sql.all<MonthTally>(
-        `SELECT listed_month AS month, currency, sum(amount_paid) AS amount, ${COUNTS},
-           count(*) FILTER (WHERE state = 'skipped') AS skippedCount
-         FROM payments WHERE ${where} GROUP BY listed_month, currency ORDER BY listed_month, currency`,
-        values,
-      );
-    }),
-
-  spendingByCategory: (month, currency) =>
-    read((sql) =>
-      sql.all<CategorySpending>(
-        `SELECT category_id AS categoryId, currency, sum(amount_paid) AS amount
-         FROM payments CROSS JOIN bills ON bills.id = bill_id
-         WHERE listed_month = ? AND currency = ? AND state = 'paid'
-         GROUP BY category_id ORDER BY amount DESC, category_id`,
-        [month, currency],
-      ),
-    ),
 });

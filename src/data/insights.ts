@@ -1,82 +1,87 @@
 import type { Day } from '@/domain/day';
-import type { PaymentFilter } from '@/domain/history';
-import type { Money } from '@/domain/money';
-import type { Payment } from '@/domain/payment';
-import { punctualityOf, type DueDateTally, type Punctuality } from '@/domain/punctuality';
+import { rangeAYearBefore, type DayRange } from '@/domain/history';
+import { comparedRange, LATEST_DATES, type RecordScope, type StoredRecord } from '@/domain/onTimeRecord';
+import type { StoredYear } from '@/domain/yearReview';
+import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
-import { conditionFor } from './paymentFilter';
-import { selectPayments } from './paymentRows';
-
-export interface LateBill {
-  billId: string;
-  name: string;
-  categoryId: number;
-  lateCount: number;
-  paidCount: number;
-}
-
-export interface AmountChange {
-  before: Money;
-  after: Money;
-  /** The first due date that was paid at the new amount. */
-  since: Day;
-}
+import { COUNTED, foundBillIds, listedInByMonth, ofBills } from './paymentFilter';
+import {
+  COUNTS,
+  DATE_TOTAL,
+  PRICED,
+  talliesAsJson,
+  tallyRows,
+  toCounts,
+  toTally,
+  type CountCells,
+  type TallyCells,
+} from './tallies';
+import { selectYear } from './yearReview';
 
 export interface InsightRepository {
-  getPunctuality: (filter: PaymentFilter) => Promise<Punctuality>;
-  listMostOftenLate: (filter: PaymentFilter, limit: number) => Promise<LateBill[]>;
-  /** A bill's latest settled dates, oldest first. */
-  listLatestDates: (billId: string, limit: number) => Promise<Payment[]>;
-  /** The latest time that the amount paid differed from the one before. */
-  getLatestAmountChange: (billId: string) => Promise<AmountChange | null>;
+  getRecord: (scope: RecordScope, today: Day) => Promise<StoredRecord>;
+  getYear: (year: number, today: Day) => Promise<StoredYear>;
 }
 
+interface RecordColumns extends Pick<StoredRecord, 'foundBillIds' | 'dates' | 'lateBills' | 'trail'> {
+  tallies: TallyCells[];
+  recent: CountCells;
+  yearBefore: CountCells;
+}
+
+const countsIn = (range: DayRange, bills: Clause): Clause =>
+  clause`(SELECT ${COUNTS} FROM payments WHERE ${listedInByMonth(range)} AND ${bills})`;
+
+/** By due date, since by paid date a range would lose a payment for being late. */
+const datesDueIn = (range: DayRange | undefined, bills: Clause): Clause => clause`
+  (SELECT json_group_array(json_array(due_date, on_time, late, days_late)) FROM (
+    SELECT due_date, sum(on_time) AS on_time, sum(1 - on_time) AS late,
+      sum(iif(on_time, 0, julianday(listed_on) - julianday(due_date))) AS days_late
+    FROM payments
+    WHERE ${allOf(COUNTED, bills, range !== undefined && clause`due_date BETWEEN ${range.from} AND ${range.to}`)}
+    GROUP BY due_date ORDER BY due_date))`;
+
+const lateBillsIn = (range: DayRange, bills: Clause): Clause => clause`
+  (SELECT json_group_array(json_object('billId', bill_id, 'lateCount', late, 'paidCount', paid)) FROM (
+    SELECT bill_id, late, paid FROM (
+      SELECT bill_id, sum(1 - on_time) AS late, count(*) AS paid FROM payments
+      WHERE ${allOf(COUNTED, listedInByMonth(range), bills)} GROUP BY +bill_id HAVING late > 0)
+    CROSS JOIN bills ON id = bill_id ORDER BY late DESC, paid, search_name, id))`;
+
+const trailOf = (billId: string): Clause => clause`json_object(
+  'latestDates', json((SELECT json_group_array(
+      json_object('dueDate', due_date, 'paidDate', paid_date, 'amount', total, 'currency', currency))
+    FROM (SELECT due_date, paid_date, currency, ${DATE_TOTAL} AS total FROM payments
+      WHERE bill_id = ${billId} AND settles ORDER BY due_date DESC LIMIT ${LATEST_DATES}))),
+  'amountChange', json((SELECT json_object('since', due_date,
+      'before', json_object('amount', old_total, 'currency', old_currency),
+      'after', json_object('amount', total, 'currency', currency))
+    FROM (SELECT *, lag(total) OVER earlier AS old_total, lag(currency) OVER earlier AS old_currency
+      FROM (SELECT due_date, currency, ${DATE_TOTAL} AS total FROM payments WHERE bill_id = ${billId} AND ${PRICED})
+      WINDOW earlier AS (ORDER BY due_date))
+    WHERE total != old_total OR currency != old_currency ORDER BY due_date DESC LIMIT 1)))`;
+
 export const createInsightRepository = ({ read }: Database): InsightRepository => ({
-  getPunctuality: (filter) =>
+  getRecord: (scope, today) =>
     read(async (sql) => {
-      const { where, values } = conditionFor(filter);
-      const dates = await sql.all<DueDateTally>(
-        `SELECT sum(on_time) AS onTimeCount, sum(1 - on_time) AS lateCount,
-           sum(iif(on_time, 0, julianday(paid_date) - julianday(due_date))) AS daysLate
-         FROM payments WHERE state = 'paid' AND settles AND ${where} GROUP BY due_date ORDER BY due_date`,
-        values,
+      const [bills, compared] = [ofBills(scope), comparedRange(scope.range, today)];
+      const { tallies, recent, yearBefore, ...rest } = await selectJson<RecordColumns>(
+        sql,
+        clause`SELECT ${foundBillIds(scope.search)} AS foundBillIds,
+          ${talliesAsJson(tallyRows(bills))} AS tallies,
+          ${countsIn(compared, bills)} AS recent,
+          ${countsIn(rangeAYearBefore(compared), bills)} AS yearBefore,
+          ${datesDueIn(scope.range, bills)} AS dates,
+          ${lateBillsIn(compared, bills)} AS lateBills,
+          ${scope.billId === undefined ? fixed('NULL') : trailOf(scope.billId)} AS trail`,
       );
-      return punctualityOf(dates);
-    }),
-
-  listMostOftenLate: (filter, limit) =>
-    read((sql) => {
-      const { where, values } = conditionFor(filter);
-      return sql.all<LateBill>(
-        `SELECT billId, name, category_id AS categoryId, lateCount, paidCount
-         FROM (SELECT bill_id AS billId, sum(1 - on_time) AS lateCount, count(*) AS paidCount
-               FROM payments WHERE state = 'paid' AND settles AND ${where} GROUP BY bill_id)
-         JOIN bills ON id = billId WHERE lateCount > 0 ORDER BY lateCount DESC, paidCount, search_name, id LIMIT ?`,
-        [...values, limit],
-      );
-    }),
-
-  listLatestDates: (billId, limit) =>
-    read(async (sql) => {
-      const latest = 'WHERE bill_id = ? AND settles ORDER BY due_date DESC LIMIT ?';
-      return (await selectPayments(sql, latest, [billId, limit])).reverse();
-    }),
-
-  getLatestAmountChange: (billId) =>
-    read(async (sql) => {
-      const [row] = await sql.all<Money & { since: Day; oldAmount: number; oldCurrency: string }>(
-        `SELECT * FROM (
-           SELECT due_date AS since, amount_paid AS amount, currency,
-             lag(amount_paid) OVER earlier AS oldAmount, lag(currency) OVER earlier AS oldCurrency
-           FROM payments WHERE bill_id = ? AND state = 'paid' WINDOW earlier AS (ORDER BY due_date))
-         WHERE amount != oldAmount OR currency != oldCurrency ORDER BY since DESC LIMIT 1`,
-        [billId],
-      );
-      if (!row) return null;
       return {
-        before: { amount: row.oldAmount, currency: row.oldCurrency },
-        after: { amount: row.amount, currency: row.currency },
-        since: row.since,
+        ...rest,
+        tallies: tallies.map(toTally),
+        recent: toCounts(recent),
+        yearBefore: toCounts(yearBefore),
       };
     }),
+
+  getYear: (year, today) => read((sql) => selectYear(sql, year, today)),
 });

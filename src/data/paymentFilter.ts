@@ -1,39 +1,66 @@
 import { monthOf } from '@/domain/day';
-import type { PaymentFilter } from '@/domain/history';
-import type { PaymentStatus } from '@/domain/payment';
+import type { DayRange, PaymentFilter, StatusFilter } from '@/domain/history';
+import type { RecordScope } from '@/domain/onTimeRecord';
 import { foldForSearch } from '@/domain/text';
-import type { SqlValue } from '@/platform/sqlite';
+import { allOf, clause, fixed, type Clause } from './clause';
 
-const STATUS_CONDITIONS: Record<PaymentStatus, string> = {
-  onTime: 'on_time = 1',
-  late: "state = 'paid' AND settles AND on_time = 0",
-  partial: 'settles = 0',
-  skipped: "state = 'skipped'",
+/** The payments that the on-time figure counts: one for each date that was settled by paying. */
+export const COUNTED = clause`state = 'paid' AND settles = 1`;
+
+const STATUS_CONDITIONS: Record<StatusFilter, Clause> = {
+  onTime: clause`on_time = 1`,
+  late: clause`${COUNTED} AND on_time = 0`,
+  partial: clause`settles = 0`,
+  skipped: clause`state = 'skipped'`,
+  automatic: clause`is_automatic = 1`,
+  byHand: clause`state = 'paid' AND is_automatic = 0`,
 };
 
-export interface Condition {
-  where: string;
-  values: SqlValue[];
+const billsNamed = (folded: string): Clause =>
+  clause`SELECT id FROM bills WHERE instr(search_name, ${folded})`;
+
+function billsFoundBy(search = ''): Clause | false {
+  const folded = foldForSearch(search);
+  return (
+    folded !== '' &&
+    clause`${billsNamed(folded)} UNION SELECT bill_id FROM payments WHERE instr(search_note, ${folded})`
+  );
 }
 
-/** `byMonth` repeats the range in months, so that a query grouped by month can use that index. */
-export function conditionFor(filter: PaymentFilter, { byMonth = false } = {}): Condition {
-  const { billId, categoryId, from, to, status, search = '' } = filter;
+/** The bills whose name, or the note of one of whose payments, matches. Null without a search. */
+export function foundBillIds(search?: string): Clause {
+  const found = billsFoundBy(search);
+  return found ? clause`(SELECT json_group_array(id) FROM (${found}))` : fixed('NULL');
+}
+
+/** Every payment of the bills chosen. */
+export function ofBills({ billId, categoryId, search }: RecordScope): Clause {
+  const found = billsFoundBy(search);
   // The unary plus keeps SQLite from walking these bills one by one and sorting all that it finds.
-  const candidates: [string, SqlValue | undefined][] = [
-    ['bill_id = ?', billId],
-    ['+bill_id IN (SELECT id FROM bills WHERE category_id = ?)', categoryId],
-    ['+bill_id IN (SELECT id FROM bills WHERE instr(search_name, ?))', foldForSearch(search) || undefined],
-    ['listed_on >= ?', from],
-    ['listed_on <= ?', to],
-    ['listed_month >= ?', byMonth && from ? monthOf(from) : undefined],
-    ['listed_month <= ?', byMonth && to ? monthOf(to) : undefined],
-  ];
-  const used = candidates.filter((pair): pair is [string, SqlValue] => pair[1] !== undefined);
-  return {
-    where: [status ? STATUS_CONDITIONS[status] : 'true', ...used.map(([condition]) => condition)].join(
-      ' AND ',
-    ),
-    values: used.map(([, value]) => value),
-  };
+  return allOf(
+    billId !== undefined && clause`bill_id = ${billId}`,
+    categoryId !== undefined && clause`+bill_id IN (SELECT id FROM bills WHERE category_id = ${categoryId})`,
+    found && clause`+bill_id IN (${found})`,
+  );
+}
+
+const listedIn = ({ from, to }: Partial<DayRange>): Clause =>
+  allOf(from !== undefined && clause`listed_on >= ${from}`, to !== undefined && clause`listed_on <= ${to}`);
+
+/** The same days, said so that a query that adds up uses the index by month, which holds all that it needs. */
+export const listedInByMonth = ({ from, to }: Partial<DayRange>): Clause =>
+  allOf(
+    from !== undefined && clause`listed_month >= ${monthOf(from)} AND +listed_on >= ${from}`,
+    to !== undefined && clause`listed_month <= ${monthOf(to)} AND +listed_on <= ${to}`,
+  );
+
+export function conditionFor(filter: PaymentFilter, inRange = listedIn): Clause {
+  const { billId, categoryId, status, search = '' } = filter;
+  const folded = foldForSearch(search);
+  return allOf(
+    ofBills({ billId, categoryId }),
+    inRange(filter),
+    status !== undefined && STATUS_CONDITIONS[status],
+    folded !== '' && clause`(+bill_id IN (${billsNamed(folded)}) OR instr(search_note, ${folded}))`,
+  );
 }

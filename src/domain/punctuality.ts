@@ -1,10 +1,9 @@
-/** The payments made for one due date, of any bill. */
-export interface DueDateTally {
-  onTimeCount: number;
-  lateCount: number;
-  /** Added over the late ones. */
-  daysLate: number;
-}
+import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from './day';
+import { openDates, type Schedule } from './schedule';
+import type { DateWindow } from './timeline';
+
+/** The payments that settled one due date, of any bill. `daysLate` is added over the late ones. */
+export type DueDateTally = [dueDate: Day, onTimeCount: number, lateCount: number, daysLate: number];
 
 export interface Punctuality {
   currentStreak: number;
@@ -13,15 +12,54 @@ export interface Punctuality {
   averageDaysLate: number | null;
 }
 
-/** Takes the dates in order. On a shared date the late payments come last, so the current streak is never flattered. */
-export function punctualityOf(dates: readonly DueDateTally[]): Punctuality {
-  let [currentStreak, bestStreak, lateCount, daysLate] = [0, 0, 0, 0];
-  for (const date of dates) {
-    currentStreak += date.onTimeCount;
-    bestStreak = Math.max(bestStreak, currentStreak);
-    if (date.lateCount > 0) currentStreak = 0;
-    lateCount += date.lateCount;
-    daysLate += date.daysLate;
+/** Finds the first open date from a day on, for days that only go forward. Missed dates are never listed. */
+function missedDateFinder(
+  bills: readonly Schedule[],
+  { from = FIRST_DAY, to = LAST_DAY }: DateWindow,
+): (day: Day) => Day | undefined {
+  const firstFrom = (bill: Schedule, day: Day): Day | undefined =>
+    openDates(bill, { from: laterOf(day, from), to, max: 1 })[0]?.dueDate;
+  const cursors = bills
+    .filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate <= to)
+    .map((bill) => ({ bill, next: firstFrom(bill, from) }));
+  return (day) => {
+    let earliest: Day | undefined;
+    for (const cursor of cursors) {
+      if (cursor.next !== undefined && cursor.next < day) cursor.next = firstFrom(cursor.bill, day);
+      if (cursor.next !== undefined) earliest = earlierOf(cursor.next, earliest ?? cursor.next);
+      if (earliest === day) break;
+    }
+    return earliest;
+  };
+}
+
+/**
+ * Takes the dates in order. What the bills still owe in `overdue` breaks a run where it fell due, and leaves no
+ * current one. On a shared date the late and the unpaid come last, so the current streak is never flattered.
+ */
+export function punctualityOf(
+  dates: readonly DueDateTally[],
+  bills: readonly Schedule[],
+  overdue: DateWindow,
+): Punctuality {
+  const firstMissedFrom = missedDateFinder(bills, overdue);
+  let missed = firstMissedFrom(FIRST_DAY);
+  const isBehind = missed !== undefined;
+  let [streak, bestStreak, allLate, allDaysLate] = [0, 0, 0, 0];
+  for (const [dueDate, onTimeCount, lateCount, daysLate] of dates) {
+    if (missed !== undefined && missed < dueDate) {
+      streak = 0;
+      missed = firstMissedFrom(dueDate);
+    }
+    streak += onTimeCount;
+    bestStreak = Math.max(bestStreak, streak);
+    if (lateCount > 0) streak = 0;
+    allLate += lateCount;
+    allDaysLate += daysLate;
   }
-  return { currentStreak, bestStreak, averageDaysLate: lateCount === 0 ? null : daysLate / lateCount };
+  return {
+    currentStreak: isBehind ? 0 : streak,
+    bestStreak,
+    averageDaysLate: allLate === 0 ? null : allDaysLate / allLate,
+  };
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Day } from '@/domain/day';
 import { presetRange, type DayRange, type PaymentFilter, type RangePreset } from '@/domain/history';
+import type { RecordScope } from '@/domain/onTimeRecord';
 import { findBill, householdStore } from './bills';
 
 /** What the person chose. A preset stays a preset, so that "this month" moves on at midnight. */
@@ -20,11 +21,22 @@ export const changeFilters = (change: Filters): void => filtersStore.setState(ch
 
 export const clearFilters = (): void => setFilters(NONE);
 
-export const hasFilters = (filters: Filters): boolean => Object.values(filters).some(Boolean);
+export const hasFilters = (filters: Filters | PaymentFilter): boolean => Object.values(filters).some(Boolean);
+
+const daysOf = (range: Filters['range'], today: Day): DayRange | undefined =>
+  typeof range === 'string' ? presetRange(range, today) : range;
 
 export const toPaymentFilter = ({ range, ...rest }: Filters, today: Day): PaymentFilter => ({
   ...rest,
-  ...(typeof range === 'string' ? presetRange(range, today) : range),
+  ...daysOf(range, today),
+});
+
+/** Without the status, which would hide the late payments from a streak. */
+export const toRecordScope = ({ billId, categoryId, search, range }: Filters, today: Day): RecordScope => ({
+  billId,
+  categoryId,
+  search,
+  range: daysOf(range, today),
 });
 
 // However a bill goes, by Delete or by a restored backup, its filter goes with it.

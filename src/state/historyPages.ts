@@ -1,23 +1,58 @@
-import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { repository } from '@/data/appRepository';
-import type { MonthTally, PaymentFilter } from '@/domain/history';
+import type { History } from '@/data/history';
+import type { PaymentFilter } from '@/domain/history';
 import type { Payment } from '@/domain/payment';
+import { today } from '@/platform/clock';
+import { filtersStore, toPaymentFilter } from './historyFilters';
+import { queryClient } from './queryClient';
 import { useScreenMeta } from './useRead';
 
 /** The first page is one screenful, so that a new filter shows at once. */
-const pageSize = (after: Payment | undefined): number => (after ? 40 : 8);
+const pageSize = (after: Payment | undefined): number => (after ? 40 : 7);
 
-export interface PaymentPages {
-  /** The pages read so far. */
-  payments: Payment[];
-  /** Of everything that matches, read or not. */
-  tallies: MonthTally[];
+/** Long enough for a read to wait for its screen. After that, an earlier filter starts from its first page. */
+const KEPT_MS = 1000;
+
+/** The payments read so far, and the totals of all that match. */
+export interface PaymentPages extends History {
+  /** What they were read with: the last filter's payments stay in sight until the next one's are here. */
+  filter: PaymentFilter;
 }
 
-const join = ({ pages }: InfiniteData<PaymentPages>): PaymentPages => ({
-  payments: pages.flatMap(({ payments }) => payments),
-  tallies: pages[0]?.tallies ?? [],
-});
+async function readPage(filter: PaymentFilter, after: Payment | undefined): Promise<PaymentPages> {
+  const limit = pageSize(after);
+  if (!after) return { filter, ...(await repository.getHistory(filter, limit)) };
+  return {
+    filter,
+    payments: await repository.listPayments(filter, { limit, after }),
+    tallies: [],
+    foundBillIds: null,
+  };
+}
+
+const join = ({ pages }: InfiniteData<PaymentPages>): PaymentPages | undefined =>
+  pages[0] && { ...pages[0], payments: pages.flatMap(({ payments }) => payments) };
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the library's type ties a key to its data
+const pagesOf = (filter: PaymentFilter) =>
+  infiniteQueryOptions({
+    queryKey: ['payments', filter],
+    initialPageParam: undefined as Payment | undefined,
+    queryFn: ({ pageParam }) => readPage(filter, pageParam),
+    getNextPageParam: ({ payments }, _pages, after) => payments[pageSize(after) - 1],
+    gcTime: KEPT_MS,
+  });
+
+/** Starts History's read, so that SQLite works while the screen is being made. */
+export const prefetchHistory = (): void =>
+  void queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filtersStore.getState(), today())));
 
 interface PaymentPagesResult {
   data: PaymentPages | undefined;
@@ -29,23 +64,14 @@ interface PaymentPagesResult {
 /** After a write, every page in hand is read again, so the list keeps its length and its scroll position. */
 export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
   const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['payments', filter],
-    initialPageParam: undefined as Payment | undefined,
-    queryFn: async ({ pageParam: after }): Promise<PaymentPages> => ({
-      payments: await repository.listPayments(filter, { limit: pageSize(after), after }),
-      tallies: after ? [] : await repository.tallyPayments(filter),
-    }),
-    getNextPageParam: ({ payments }, _pages, after) => payments[pageSize(after) - 1],
+    ...pagesOf(filter),
     select: join,
     meta: useScreenMeta(),
     placeholderData: keepPreviousData,
-    // An earlier filter starts again from its first page.
-    gcTime: 0,
   });
-  return {
-    data,
-    isError,
-    refetch,
-    readMore: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
-  };
+  const readMore = useCallback(
+    () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
+    [hasNextPage, fetchNextPage],
+  );
+  return { data, isError, refetch, readMore };
 }

@@ -1,48 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Card } from '@/components/Card';
-import { SectionHeading } from '@/components/Section';
-import { Text } from '@/components/Text';
-import { repository } from '@/data/appRepository';
-import { summarize, type MonthTally } from '@/domain/history';
+import { openSheet } from '@/components/overlay/sheets';
+import { countOverdue } from '@/domain/agenda';
+import { figureOf } from '@/domain/history';
+import { openDates } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { useBill } from '@/state/bills';
 import { usePaymentPages } from '@/state/historyPages';
-import { useRead } from '@/state/useRead';
-import { LATEST_DATES, LatestDates } from './LatestDates';
-import { OnTimeFigure } from './OnTimeFigure';
-import { PunctualityFacts } from './PunctualityFacts';
+import { PaymentSheet } from '../payments/PaymentSheet';
+import { FigureCard, RecordLink } from './FigureCard';
+import { OnTimeFigure, spokenFigure } from './OnTimeFigure';
 
-/** History's figures for one bill, from the same queries. */
-export function BillTrackRecord({ billId }: { billId: string; tallies?: MonthTally[] }): ReactElement {
-  const { t, format } = useLocale();
-  const summary = summarize(usePaymentPages({ billId }).data?.tallies ?? [], '');
-  const { data } = useRead({
-    queryKey: ['trackRecord', billId],
-    queryFn: async () => ({
-      punctuality: await repository.getPunctuality({ billId }),
-      latest: await repository.listLatestDates(billId, LATEST_DATES),
-      change: await repository.getLatestAmountChange(billId),
-    }),
-  });
-  const change = data?.change;
+/** One bill's figure, leading to its record. It shares its read with the list of the bill's payments. */
+export function BillTrackRecord({ billId }: { billId: string }): ReactElement | null {
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const today = useToday();
+  const bill = useBill(billId);
+  const figure = figureOf(usePaymentPages({ billId }).data?.tallies ?? []);
+  if (!bill || figure.paidCount === 0) return null;
+
+  const payOldest = (): void => {
+    const [owed] = openDates(bill, { max: 1 });
+    if (owed) openSheet(<PaymentSheet bill={bill} owed={owed} />);
+  };
+
   return (
-    <>
-      <SectionHeading title={t('onTime.title')} />
-      <Card>
-        <OnTimeFigure summary={summary} testID="bill-on-time" />
-        {data && <LatestDates payments={data.latest} />}
-        {data && <PunctualityFacts {...data.punctuality} />}
-        {data && summary.paidCount > 1 && (
-          <Text variant="caption" color="secondary" testID="amount-change">
-            {change
-              ? t('onTime.amountChanged', {
-                  before: format.money(change.before),
-                  after: format.money(change.after),
-                  date: format.dayWithYear(change.since),
-                })
-              : t('onTime.amountSteady')}
-          </Text>
-        )}
-      </Card>
-    </>
+    <FigureCard overdueCount={countOverdue([bill], today)} onShowOverdue={payOldest} testID="bill-unpaid">
+      <RecordLink
+        label={spokenFigure(locale, figure)}
+        onPress={() => navigation.navigate('OnTime', { billId })}
+        testID="open-bill-record"
+      >
+        <OnTimeFigure figure={figure} isCompact testID="bill-on-time" />
+      </RecordLink>
+    </FigureCard>
   );
 }

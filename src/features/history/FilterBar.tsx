@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
 import { SearchField } from '@/components/form/SearchField';
 import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
-import { useStore } from 'zustand';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
-import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
-import { useFilterNames, type FilterName } from './useFilterNames';
+import { BillFilterSheet, CategorySheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
+import { useFilterNames, type FilterName } from './filterNames';
 
 export function FilterBar(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const filters = useStore(filtersStore);
   const values = useFilterNames(filters);
 
@@ -30,22 +30,29 @@ export function FilterBar(): ReactElement {
   }
 
   return (
-    <View style={layout.tightStack}>
+    <Box style={layout.tightStack}>
       <SearchField
-        label={t('bills.search')}
+        label={t('history.search')}
         value={filters.search ?? ''}
         onChange={(search) => changeFilters({ search })}
         testID="history-search"
       />
-      <View style={chipRow}>
+      <Box style={chipRow}>
         {pill('bill', t('filter.bill'), () => openSheet(<BillFilterSheet />))}
-        {pill('category', t('field.category'), () => openSheet(<CategoryFilterSheet />))}
+        {pill('category', t('field.category'), () =>
+          openSheet(
+            <CategorySheet
+              chosen={filters.categoryId}
+              onChoose={(categoryId) => changeFilters({ categoryId })}
+            />,
+          ),
+        )}
         {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
         {pill('status', t('filter.status'), () => openSheet(<StatusFilterSheet />))}
         {hasFilters(filters) && (
           <Chip title={t('filter.clear')} icon="close" onPress={clearFilters} testID="clear-filters" />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

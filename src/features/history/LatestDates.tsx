@@ -5,32 +5,31 @@ import { SOFT_FILLS } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
-import { statusOf, type Payment } from '@/domain/payment';
+import type { SettledDate } from '@/domain/onTimeRecord';
+import { statusOf } from '@/domain/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { STATUS_LOOKS } from '../payments/statusLook';
 
-export const LATEST_DATES = 12;
 const [SHORTEST, TALLEST] = [20, 56];
 
 /** One bar for each date, oldest first: its mark says how it was paid, and its height how much. */
-export function LatestDates({ payments }: { payments: Payment[] }): ReactElement {
+export function LatestDates({ newestFirst }: { newestFirst: SettledDate[] }): ReactElement {
+  const dates = newestFirst.map((date) => ({ ...date, settles: true })).reverse();
   const locale = useLocale();
   const { t, format } = locale;
   const { colors } = useTheme();
   const today = useToday();
   const largestIn = (currency: string): number =>
-    Math.max(1, ...payments.map((payment) => (payment.currency === currency ? payment.amountPaid : 0)));
-  const spoken = payments.map((payment) =>
+    Math.max(1, ...dates.map((date) => (date.currency === currency ? date.amount : 0)));
+  const spoken = dates.map((date) =>
     t('common.nameAndValue', {
-      name: format.dayWithYear(payment.dueDate),
-      value: paymentStatusName(locale, payment),
+      name: format.dayWithYear(date.dueDate),
+      value: paymentStatusName(locale, date),
     }),
   );
-  const ends = new Set(
-    [payments[0], payments[payments.length - 1]].flatMap((payment) => payment?.dueDate ?? []),
-  );
+  const ends = new Set([dates[0], dates[dates.length - 1]].flatMap((date) => date?.dueDate ?? []));
 
   return (
     <View
@@ -41,12 +40,12 @@ export function LatestDates({ payments }: { payments: Payment[] }): ReactElement
       style={layout.tightStack}
     >
       <View style={styles.bars}>
-        {payments.map((payment) => {
-          const { tone, icon } = STATUS_LOOKS[statusOf(payment)];
-          const height = SHORTEST + ((TALLEST - SHORTEST) * payment.amountPaid) / largestIn(payment.currency);
+        {dates.map((date) => {
+          const { tone, icon } = STATUS_LOOKS[statusOf(date)];
+          const height = SHORTEST + ((TALLEST - SHORTEST) * date.amount) / largestIn(date.currency);
           return (
             <View
-              key={payment.id}
+              key={date.dueDate}
               style={[styles.bar, { height, backgroundColor: colors[SOFT_FILLS[tone]] }]}
             >
               <Icon name={icon} size={14} color={tone} />

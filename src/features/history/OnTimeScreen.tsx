@@ -1,103 +1,132 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { LineChart } from '@/components/LineChart';
-import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { Later } from '@/components/Later';
+import { SettingRow } from '@/components/list/SettingRow';
 import { Loaded } from '@/components/Loaded';
+import { openSheet } from '@/components/overlay/sheets';
 import { Pill } from '@/components/Pill';
+import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { repository } from '@/data/appRepository';
-import { useSetting } from '@/state/settings';
-import { lastTwelveMonths } from '@/domain/day';
-import { summarize, summarizeMonth } from '@/domain/history';
+import { SPACE } from '@/design/tokens';
+import { buildRecord, type StoredRecord } from '@/domain/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
-import { useStore } from 'zustand';
-import { useRead } from '@/state/useRead';
-import { changeFilters, filtersStore, toPaymentFilter } from '@/state/historyFilters';
+import { findBill, useBills } from '@/state/bills';
+import { filtersStore, toRecordScope } from '@/state/historyFilters';
+import { useStoredRecord } from '@/state/historyReads';
+import { BillTrailCard } from './BillTrailCard';
+import { FigureCard } from './FigureCard';
+import { useFilterNames } from './filterNames';
+import { LateBills } from './LateBills';
+import { MethodSheet } from './MethodSheet';
 import { OnTimeFigure } from './OnTimeFigure';
+import { OnTimeTrend } from './OnTimeTrend';
 import { PunctualityFacts } from './PunctualityFacts';
-import { useFilterNames } from './useFilterNames';
+import { useHistoryLinks } from './useHistoryLinks';
+import { YearComparison } from './YearComparison';
 
-const LATE_BILLS_SHOWN = 5;
-
-export function OnTimeScreen({ navigation }: ScreenProps<'OnTime'>): ReactElement {
+/** Of one bill when it is opened with one, and otherwise of what History is filtered to. */
+export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): ReactElement {
   const { t, format } = useLocale();
+  const { showPayments, showOverdue, showBill } = useHistoryLinks();
   const today = useToday();
-  const currency = useSetting('currency');
-  const filters = useStore(filtersStore);
-  const filterNames = [...Object.values(useFilterNames(filters)), filters.search?.trim()].filter(
-    (name): name is string => Boolean(name),
+  const bills = useBills();
+  const historyFilters = useStore(filtersStore);
+  const billId = route.params?.billId;
+  const filters = billId === undefined ? historyFilters : { billId };
+  const scope = toRecordScope(filters, today);
+  const query = useStoredRecord(scope, today);
+  const names = useFilterNames(filters);
+  const chosen = [names.bill, names.category, names.range, filters.search?.trim()].flatMap(
+    (name) => name || [],
   );
-  const filter = toPaymentFilter(filters, today);
-  const months = lastTwelveMonths(today);
-  const query = useRead({
-    queryKey: ['onTime', filter],
-    queryFn: async () => ({
-      tallies: await repository.tallyPayments(filter),
-      punctuality: await repository.getPunctuality(filter),
-      lateBills: await repository.listMostOftenLate(filter, LATE_BILLS_SHOWN),
-    }),
-  });
+  const comparedName = names.range ?? t('filter.range.last12Months');
 
-  function showPaymentsOf(billId: string): void {
-    changeFilters({ billId });
-    navigation.goBack();
+  const isGone = billId !== undefined && !findBill(billId);
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [isGone, navigation]);
+
+  function renderRecord(stored: StoredRecord): ReactElement {
+    const { figure, overdueCount, comparison, lateBills, ...punctuality } = buildRecord(
+      stored,
+      bills,
+      scope,
+      today,
+    );
+    return (
+      <Body>
+        <FigureCard
+          overdueCount={overdueCount}
+          onShowOverdue={billId === undefined ? showOverdue : () => showBill(billId)}
+          testID="record-unpaid"
+        >
+          <Box style={styles.lead}>
+            {chosen.length > 0 && <Pill text={format.facts(...chosen)} tone="brand" />}
+            <OnTimeFigure figure={figure} testID="on-time-detail" />
+            {filters.status && (
+              <Text variant="caption" color="secondary">
+                {t('onTime.allStatuses')}
+              </Text>
+            )}
+            {comparison && <YearComparison {...comparison} name={comparedName} />}
+          </Box>
+        </FigureCard>
+
+        <LateBills
+          lateBills={lateBills}
+          isOneBill={filters.billId !== undefined}
+          when={comparedName}
+          onOpen={(billId) => showPayments({ billId, range: filters.range })}
+        />
+
+        <SectionHeading title={t('onTime.streaks')} />
+        <Card>
+          <PunctualityFacts {...punctuality} />
+        </Card>
+
+        <Later>
+          {stored.trail && <BillTrailCard {...stored.trail} />}
+          <OnTimeTrend tallies={stored.tallies} />
+          <Box style={styles.links}>
+            {billId === undefined && (
+              <Card flush>
+                <SettingRow
+                  icon="event-note"
+                  title={t('year.title')}
+                  caption={t('year.hint')}
+                  onPress={() => navigation.navigate('YearReview')}
+                  testID="record-year-review"
+                />
+              </Card>
+            )}
+            <Button
+              title={t('onTime.how')}
+              kind="link"
+              icon="info-outline"
+              onPress={() => openSheet(<MethodSheet />)}
+              testID="on-time-method"
+            />
+          </Box>
+        </Later>
+      </Body>
+    );
   }
 
   return (
     <Screen title={t('onTime.title')} onBack={navigation.goBack}>
-      <Loaded query={query}>
-        {({ tallies, punctuality, lateBills }) => (
-          <Body>
-            <Card>
-              {filterNames.length > 0 && <Pill text={format.facts(...filterNames)} tone="brand" />}
-              <OnTimeFigure summary={summarize(tallies, currency)} testID="on-time-detail" />
-              <Text variant="caption" color="secondary">
-                {t('onTime.method')}
-              </Text>
-            </Card>
-
-            <SectionHeading title={t('filter.range.last12Months')} />
-            <Card>
-              <LineChart
-                title={t('onTime.title')}
-                months={months}
-                values={months.map((month) => summarizeMonth(tallies, month, currency).percent)}
-                max={100}
-                formatTick={format.percent}
-                formatValue={(percent) =>
-                  percent === null ? t('onTime.nothingCounts') : format.percent(percent)
-                }
-                testID="on-time-trend"
-              />
-            </Card>
-
-            <SectionHeading title={t('onTime.streaks')} />
-            <Card>
-              <PunctualityFacts {...punctuality} />
-              <Text variant="caption" color="secondary">
-                {t('onTime.streakMethod')}
-              </Text>
-            </Card>
-
-            {lateBills.length > 0 && <SectionHeading title={t('onTime.mostOftenLate')} />}
-            {lateBills.map(({ billId, name, categoryId, lateCount, paidCount }, index) => (
-              <CardSlice key={billId} {...placeOf(index, lateBills.length)} testID="late-bill">
-                <BillRow
-                  categoryId={categoryId}
-                  name={name}
-                  caption={t('onTime.lateCounts', { late: lateCount, paid: paidCount })}
-                  onPress={() => showPaymentsOf(billId)}
-                />
-              </CardSlice>
-            ))}
-          </Body>
-        )}
-      </Loaded>
+      <Loaded query={query}>{renderRecord}</Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  lead: { padding: SPACE.md, gap: SPACE.sm },
+  links: { paddingTop: SPACE.lg, gap: SPACE.xs },
+});

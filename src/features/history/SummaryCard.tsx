@@ -1,55 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
+import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
-import { useTheme } from '@/design/theme';
-import { SPACE } from '@/design/tokens';
-import type { Summary } from '@/domain/history';
+import { summarize } from '@/domain/history';
+import { billsChosenBy, countOverdueIn } from '@/domain/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { percentOrDash } from '@/i18n/phrases';
-import { onTimeCounts, OnTimeFigure } from './OnTimeFigure';
+import { useToday } from '@/platform/clock';
+import { useBills } from '@/state/bills';
+import type { PaymentPages } from '@/state/historyPages';
+import { useSetting } from '@/state/settings';
+import { FigureCard, RecordLink } from './FigureCard';
+import { OnTimeFigure, spokenFigure } from './OnTimeFigure';
+import { useHistoryLinks } from './useHistoryLinks';
 
-export function SummaryCard({ summary, onPress }: { summary: Summary; onPress: () => void }): ReactElement {
+export function SummaryCard({ filter, tallies, foundBillIds }: Omit<PaymentPages, 'payments'>): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const { isCramped } = useTheme();
-  const { totals, percent } = summary;
-  const label = [
-    t('onTime.title'),
-    percentOrDash(locale, percent),
-    onTimeCounts(locale, summary),
-    t('history.totalPaid'),
-    ...totals.map(format.money),
-  ];
+  const navigation = useNavigation();
+  const { showOverdue } = useHistoryLinks();
+  const { totals, ...figure } = summarize(tallies, useSetting('currency'));
+  const overdueCount = countOverdueIn(billsChosenBy(useBills(), filter, foundBillIds), filter, useToday());
+  const label = [spokenFigure(locale, figure), t('history.totalPaid'), ...totals.map(format.money)].join(
+    ', ',
+  );
   return (
-    <Touchable label={label.join(', ')} onPress={onPress} testID="open-on-time">
-      <Card style={[layout.tightRow, styles.card]}>
-        <View style={[layout.fill, layout.spread]}>
-          <OnTimeFigure summary={summary} testID="history-on-time" />
-          <View style={styles.totals}>
+    <FigureCard overdueCount={overdueCount} onShowOverdue={showOverdue} testID="history-unpaid">
+      <RecordLink label={label} onPress={() => navigation.navigate('OnTime')} testID="open-on-time">
+        <Box style={[layout.fill, layout.spread]}>
+          <OnTimeFigure figure={figure} testID="history-on-time" />
+          <Box style={styles.totals}>
             <Text variant="caption" color="secondary">
               {t('history.totalPaid')}
             </Text>
-            <View testID="history-totals" style={styles.totals}>
+            <Box testID="history-totals" style={styles.totals}>
               {totals.length > 0 ? (
                 <Totals totals={totals} variant={totals.length > 1 ? 'strong' : 'total'} />
               ) : (
                 <Text variant="total">{percentOrDash(locale, null)}</Text>
               )}
-            </View>
-          </View>
-        </View>
-        {!isCramped && <Icon name="chevron-right" color="faint" />}
-      </Card>
-    </Touchable>
+            </Box>
+          </Box>
+        </Box>
+      </RecordLink>
+    </FigureCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: SPACE.sm, paddingEnd: SPACE.xs },
-  totals: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ totals: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' } });

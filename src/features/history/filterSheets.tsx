@@ -6,14 +6,14 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet, openSheet } from '@/components/overlay/sheets';
 import { CATEGORIES } from '@/domain/categories';
 import { isDay } from '@/domain/day';
-import { presetRange, RANGE_PRESETS } from '@/domain/history';
-import { PAYMENT_STATUSES } from '@/domain/payment';
+import { presetRange, RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { today } from '@/platform/clock';
 import { byName } from '@/domain/bill';
 import { useBills } from '@/state/bills';
 import { changeFilters, filtersStore } from '@/state/historyFilters';
+import { statusFilterName } from './filterNames';
 
 export function BillFilterSheet(): ReactElement {
   const { t, format } = useLocale();
@@ -33,7 +33,12 @@ export function BillFilterSheet(): ReactElement {
   );
 }
 
-export function CategoryFilterSheet(): ReactElement {
+interface CategorySheetProps {
+  chosen: number | undefined;
+  onChoose: (categoryId: number | undefined) => void;
+}
+
+export function CategorySheet(choice: CategorySheetProps): ReactElement {
   const locale = useLocale();
   const options = CATEGORIES.map(({ id }) => ({
     value: id,
@@ -48,20 +53,20 @@ export function CategoryFilterSheet(): ReactElement {
         ...options.sort((a, b) => locale.format.compareNames(a.title, b.title)),
       ]}
       isSearchable
-      chosen={filtersStore.getState().categoryId}
-      onChoose={(categoryId) => changeFilters({ categoryId })}
+      {...choice}
     />
   );
 }
 
 export function StatusFilterSheet(): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   return (
     <OptionSheet
       title={t('filter.status')}
-      options={[undefined, ...PAYMENT_STATUSES].map((value) => ({
+      options={[undefined, ...STATUS_FILTERS].map((value) => ({
         value,
-        title: value ? t(`status.${value}`) : t('filter.all'),
+        title: value ? statusFilterName(locale, value) : t('filter.all'),
       }))}
       chosen={filtersStore.getState().status}
       onChoose={(status) => changeFilters({ status })}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { layout } from '@/design/layout';
+import { Box } from './Box';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Arrow {
+  label: string;
+  disabled: boolean;
+}
+
+interface PeriodStepperProps {
+  title: string;
+  /** The arrows' test ids are `previous-` and `next-` before this. */
+  unit: 'month' | 'year';
+  previous: Arrow;
+  next: Arrow;
+  onStep: (step: -1 | 1) => void;
+  testID: string;
+}
+
+export const PeriodStepper = ({
+  title,
+  unit,
+  previous,
+  next,
+  onStep,
+  testID,
+}: PeriodStepperProps): ReactElement => (
+  <Box style={layout.tightRow}>
+    <IconButton
+      icon="chevron-left"
+      repeats
+      onPress={() => onStep(-1)}
+      testID={`previous-${unit}`}
+      {...previous}
+    />
+    <Text variant="bar" centered aria-live="polite" style={layout.fill} testID={testID}>
+      {title}
+    </Text>
+    <IconButton icon="chevron-right" repeats onPress={() => onStep(1)} testID={`next-${unit}`} {...next} />
+  </Box>
+);

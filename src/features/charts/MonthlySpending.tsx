@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { Amount } from '@/components/Amount';
+import { Box } from '@/components/Box';
+import { Card } from '@/components/Card';
+import { LineChart } from '@/components/LineChart';
+import { PeriodStepper } from '@/components/PeriodStepper';
+import { Fact } from '@/components/Section';
+import { lastTwelveMonths, monthOf, shiftMonth, type Month } from '@/domain/day';
+import type { MonthTally } from '@/domain/history';
+import { totalsByCurrency } from '@/domain/money';
+import { axisMaximum, paidMonthsOf, spendingByMonth } from '@/domain/spending';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+
+interface MonthlySpendingProps {
+  tallies: MonthTally[];
+  currency: string;
+  month: Month;
+  onChoose: (month: Month) => void;
+}
+
+/** The last twelve months, under the chosen one and its total. The arrows also reach the months before them. */
+export function MonthlySpending({ tallies, currency, month, onChoose }: MonthlySpendingProps): ReactElement {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const months = lastTwelveMonths(today);
+  const amounts = spendingByMonth(tallies, months, currency);
+  const known = amounts.filter((money) => money !== null);
+  const nothing = { amount: 0, currency };
+  const [firstMonth = month] = paidMonthsOf(tallies, currency);
+  return (
+    <Card>
+      <Box>
+        <PeriodStepper
+          title={format.month(month)}
+          unit="month"
+          previous={{ label: t('charts.previousMonth'), disabled: month <= firstMonth }}
+          next={{ label: t('charts.nextMonth'), disabled: month >= monthOf(today) }}
+          onStep={(step) => onChoose(shiftMonth(month, step))}
+          testID="chart-month"
+        />
+        <Amount
+          money={spendingByMonth(tallies, [month], currency)[0] ?? nothing}
+          variant="total"
+          color="brand"
+          centered
+          testID="chart-month-total"
+        />
+      </Box>
+      <LineChart
+        title={t('charts.byMonth')}
+        months={months}
+        points={amounts.map((money) => money && { value: money.amount, text: format.money(money) })}
+        max={axisMaximum(Math.max(0, ...known.map(({ amount }) => amount)), currency)}
+        formatTick={(amount) => format.roundMoney({ amount, currency })}
+        chosen={month}
+        onChoose={onChoose}
+        testID="spending-chart"
+      />
+      <Fact name={t('filter.range.last12Months')}>
+        <Amount money={totalsByCurrency(known, currency)[0] ?? nothing} testID="chart-year-total" />
+      </Fact>
+    </Card>
+  );
+}

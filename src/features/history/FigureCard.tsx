@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { layout } from '@/design/layout';
+import { themedStyles, useTheme } from '@/design/theme';
+import { SPACE } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+interface FigureCardProps {
+  overdueCount: number;
+  onShowOverdue: () => void;
+  /** That of the overdue line. */
+  testID: string;
+  children: ReactNode;
+}
+
+/** Holds an on-time figure. The figure counts only what was paid, so what is still unpaid always stands under it. */
+export function FigureCard({ overdueCount, onShowOverdue, testID, children }: FigureCardProps): ReactElement {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const text = t('catchUp.count', { count: overdueCount });
+  return (
+    <Card flush>
+      {children}
+      {overdueCount > 0 && (
+        <Touchable label={text} onPress={onShowOverdue} style={[styles.row, styles.overdue]}>
+          <Text variant="label" color="danger" style={layout.fill} testID={testID}>
+            {text}
+          </Text>
+          <Icon name="chevron-right" color="danger" />
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+interface RecordLinkProps {
+  label: string;
+  onPress: () => void;
+  testID: string;
+  children: ReactNode;
+}
+
+/** The top of a `FigureCard` that opens the record. */
+export function RecordLink({ children, ...props }: RecordLinkProps): ReactElement {
+  const { isCramped } = useTheme();
+  return (
+    <Touchable style={useStyles().row} {...props}>
+      {children}
+      {!isCramped && <Icon name="chevron-right" color="faint" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xxs,
+    paddingVertical: SPACE.sm,
+    paddingStart: SPACE.md,
+    paddingEnd: SPACE.xs,
+  },
+  overdue: { paddingVertical: SPACE.xxs, backgroundColor: colors.dangerSoft },
+}));

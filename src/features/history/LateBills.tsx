@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { BillRow } from '@/components/list/BillRow';
+import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { SectionHeading } from '@/components/Section';
+import { canStillSlip } from '@/domain/earlierReminder';
+import type { OnTimeRecord } from '@/domain/onTimeRecord';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { EarlierReminder } from './EarlierReminder';
+
+const BILLS_SHOWN = 3;
+
+interface LateBillsProps extends Pick<OnTimeRecord, 'lateBills'> {
+  isOneBill: boolean;
+  /** The name of the days that were counted. */
+  when: string;
+  onOpen: (billId: string) => void;
+}
+
+/** The bills that slip, with a remedy for the first one that a reminder could help. */
+export function LateBills({ lateBills, isOneBill, when, onOpen }: LateBillsProps): ReactElement | null {
+  const { t, format } = useLocale();
+  const slipping = lateBills.find(({ bill }) => canStillSlip(bill));
+  const shown = lateBills.filter((late, index) => index < BILLS_SHOWN || late === slipping);
+  if (shown.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={isOneBill ? t('status.late') : t('onTime.mostOftenLate')} />
+      {shown.map(({ bill, lateCount, paidCount }, index) => (
+        <CardSlice key={bill.id} {...placeOf(index, shown.length)} testID="late-bill">
+          <BillRow
+            categoryId={bill.categoryId}
+            name={bill.name}
+            caption={format.facts(t('onTime.lateCounts', { late: lateCount, paid: paidCount }), when)}
+            onPress={() => onOpen(bill.id)}
+          />
+          {bill === slipping?.bill && <EarlierReminder bill={bill} />}
+        </CardSlice>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Box } from '@/components/Box';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
+import type { ColorName } from '@/design/tokens';
+import type { Comparison } from '@/domain/onTimeRecord';
+import { useLocale } from '@/i18n/LocaleProvider';
+
+const LOOKS: Record<Comparison['verdict'], { icon: IconName; color: ColorName }> = {
+  better: { icon: 'trending-up', color: 'brand' },
+  worse: { icon: 'trending-down', color: 'due' },
+  same: { icon: 'trending-flat', color: 'secondary' },
+};
+
+/** `name` is that of the days compared. */
+export function YearComparison({
+  verdict,
+  percent,
+  percentBefore,
+  name,
+}: Comparison & { name: string }): ReactElement {
+  const { t, format } = useLocale();
+  const { isCramped } = useTheme();
+  const { icon, color } = LOOKS[verdict];
+  const figure = (name: string, value: number): string =>
+    t('common.nameAndValue', { name, value: format.percent(value) });
+  return (
+    <Box accessible style={layout.row} testID="year-comparison">
+      {!isCramped && <Icon name={icon} color={color} />}
+      <Box style={layout.fill}>
+        <Text variant="strong" color={color}>
+          {t(`onTime.verdict.${verdict}`)}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {format.facts(figure(name, percent), figure(t('onTime.yearBefore'), percentBefore))}
+        </Text>
+      </Box>
+    </Box>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Amount } from '@/components/Amount';
+import { Box } from '@/components/Box';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import type { YearReview } from '@/domain/yearReview';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { changeInCost, comparisonNote } from './yearWords';
+
+export function YearTotals({ review }: { review: YearReview }): ReactElement {
+  const locale = useLocale();
+  const note = comparisonNote(locale, review);
+  return (
+    <Box accessible style={layout.tightStack}>
+      <Text variant="caption" color="secondary" centered>
+        {locale.t('history.totalPaid')}
+      </Text>
+      {review.totals.map((total) => (
+        <Box key={total.paid.currency} testID="year-total">
+          <Amount money={total.paid} variant={review.totals.length > 1 ? 'total' : 'figure'} centered />
+          {note && (
+            <Text
+              variant="label"
+              color={total.paid.amount > total.paidBefore.amount ? 'due' : 'brand'}
+              centered
+            >
+              {changeInCost(locale, total)}
+            </Text>
+          )}
+        </Box>
+      ))}
+      {note && (
+        <Text variant="caption" color="secondary" centered testID="year-compared-with">
+          {note}
+        </Text>
+      )}
+    </Box>
+  );
+}

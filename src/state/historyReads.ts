@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { repository } from '@/data/appRepository';
+import type { Day, Month } from '@/domain/day';
+import type { RecordScope, StoredRecord } from '@/domain/onTimeRecord';
+import type { Spending } from '@/domain/spending';
+import type { StoredYear } from '@/domain/yearReview';
+import { queryClient } from './queryClient';
+import { useRead, type Read } from './useRead';
+
+// Each of these screens is one statement.
+
+const spendingIn = (month: Month | null): Read<Spending> => ({
+  queryKey: ['spending', month],
+  queryFn: () => repository.getSpending(month),
+});
+
+/** With null, the categories are those of the latest month with a payment. */
+export const useSpending = (month: Month | null): UseQueryResult<Spending> => useRead(spendingIn(month));
+
+/** Starts Charts' read, so that SQLite works while the screen is being made. */
+export const prefetchSpending = (): void => void queryClient.prefetchQuery(spendingIn(null));
+
+export const useStoredRecord = (scope: RecordScope, today: Day): UseQueryResult<StoredRecord> =>
+  useRead({ queryKey: ['record', scope, today], queryFn: () => repository.getRecord(scope, today) });
+
+export const useStoredYear = (year: number, today: Day): UseQueryResult<StoredYear> =>
+  useRead({ queryKey: ['year', year, today], queryFn: () => repository.getYear(year, today) });

@@ -1,0 +1,68 @@
+import type { BillRecord } from '@/domain/bill';
+import { addDays } from '@/domain/day';
+import type { PaymentEntry } from '@/domain/paying';
+import { overdueDates } from '@/domain/schedule';
+import type { Terms } from '@/domain/timeline';
+import { createRandom } from './household';
+import { DETAILS, monthly, openLedger } from './ledger';
+
+export const TODAY = '2029-02-28';
+const DAYS_LIVED = 900;
+
+/** Each text with what a search sees in it. */
+export const FOLDED: Record<string, string> = {
+  Électricité: 'electricite',
+  RENT: 'rent',
+  '100%_off': '100%_off',
+  Straße: 'strasse',
+  Ёлка: 'елка',
+  'Réf. AB-12': 'ref. ab-12',
+  '': '',
+};
+const NAMES = Object.keys(FOLDED).slice(0, 5);
+
+const kindsFrom = (first: string): [Partial<Terms>, Partial<BillRecord>][] => [
+  [{}, {}],
+  [{ repeatUnit: 'week', repeatEvery: 3, currency: 'JPY' }, {}],
+  [{ repeatUnit: 'year', amount: 1e9 }, {}],
+  [{ daysOfMonth: [15, 31] }, {}],
+  [{}, { endsOn: first }],
+  [{}, { instalments: 6 }],
+  [{}, { endsOn: addDays(first, 200) }],
+  [{}, { pausedOn: addDays(first, 40) }],
+  [{}, { varies: true }],
+  [{}, { autopayFrom: addDays(first, 40) }],
+  [{}, { autopayFrom: addDays(first, 40), varies: true }],
+];
+
+/** Bills of every kind, paid early, late, in parts, by the bank, or not at all, all through the app's own rules. */
+export async function mixedHousehold(seed: number) {
+  const { between, chance, pick } = createRandom(seed);
+  const ledger = await openLedger(TODAY);
+  const forgetfulness = pick([0, 0.01, 0.1]);
+  for (const kind of kindsFrom(TODAY).keys()) {
+    // Few first dates, so that bills share due dates.
+    const first = addDays(TODAY, -DAYS_LIVED + pick([0, 0, 9, 400, 800]));
+    const [terms, fields] = kindsFrom(first)[kind];
+    ledger.calendar.today = first;
+    const bill = await ledger.add(
+      { ...DETAILS, name: pick(NAMES), categoryId: between(1, 3), ...fields },
+      monthly(first, terms),
+    );
+    ledger.calendar.today = TODAY;
+    const dayNear = (dueDate: string) =>
+      [addDays(dueDate, chance(0.2) ? between(1, 40) : -between(0, 9)), TODAY].sort()[0];
+    const dates = overdueDates(bill, TODAY).filter(({ dueDate }) => dueDate < (bill.autopayFrom ?? TODAY));
+    const entries = dates.flatMap(({ dueDate, amount }): PaymentEntry[] => {
+      const parts = chance(0.15)
+        ? [{ dueDate, paidDate: dayNear(dueDate), amount: 700, settles: false }]
+        : [];
+      if (chance(forgetfulness)) return parts;
+      const rest = pick([amount, amount, amount + 900]) - 700 * parts.length;
+      const paidDate = chance(0.08) ? null : dayNear(dueDate);
+      return [...parts, { dueDate, paidDate, amount: rest, note: chance(0.05) ? 'Réf. AB-12' : '' }];
+    });
+    await ledger.settle(bill.id, entries);
+  }
+  return ledger;
+}
