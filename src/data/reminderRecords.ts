@@ -1,17 +1,14 @@
-import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
 import { billOf } from '@/domain/ledger';
 import { Refusal } from '@/domain/refusal';
-import type { ScheduledReminder, Snooze } from '@/domain/reminder';
+import { isRemindableOn, type ScheduledReminder, type Snooze } from '@/domain/reminder';
 import { DAYS_KEPT_AFTER_DELIVERY } from '@/domain/reminderDelivery';
-import { openDateOn } from '@/domain/schedule';
-import { selectBills, selectLedgers } from './billRows';
+import { selectLedgers } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
 import type { Stamps } from './stamps';
 
 export interface ReminderSources {
-  bills: Bill[];
   snoozes: Snooze[];
   records: ScheduledReminder[];
 }
@@ -20,6 +17,7 @@ export interface ReminderRepository {
   /** Read together, so that no write falls between them. */
   getReminderSources: () => Promise<ReminderSources>;
   replaceReminderRecords: (records: readonly ScheduledReminder[]) => Promise<void>;
+  /** Refuses when no reminder would come of it. */
   snoozeUntilTomorrow: (billId: string, dueDate: Day) => Promise<void>;
 }
 
@@ -31,7 +29,6 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
            fire_at AS fireAt, time, delivered FROM scheduled_reminders`,
       );
       return {
-        bills: await selectBills(sql),
         snoozes: await sql.all<Snooze>(
           'SELECT bill_id AS billId, due_date AS dueDate, remind_on AS remindOn FROM snoozes',
         ),
@@ -44,7 +41,7 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
       // A bill may have been deleted since the plan was made.
       const billIds = new Set((await sql.all<{ id: string }>('SELECT id FROM bills')).map(({ id }) => id));
       const rows = records
-        .filter(({ billId }) => billIds.has(billId))
+        .filter(({ billId }) => (billId === null ? billIds.size > 0 : billIds.has(billId)))
         .map((record) => ({
           notification_id: record.notificationId,
           bill_id: record.billId,
@@ -62,8 +59,8 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
     database.write(async (sql) => {
       const [ledger] = (await selectLedgers(sql, [billId])).ledgers;
       if (!ledger) throw new Refusal('billGone');
-      if (!openDateOn(billOf(ledger), dueDate)) throw new Refusal('notOwed');
       const today = stamps.today();
+      if (!isRemindableOn(billOf(ledger), dueDate, addDays(today, 1))) throw new Refusal('notOwed');
       await sql.run('DELETE FROM snoozes WHERE remind_on < ?', [addDays(today, -DAYS_KEPT_AFTER_DELIVERY)]);
       await sql.run('REPLACE INTO snoozes (bill_id, due_date, remind_on) VALUES (?, ?, ?)', [
         billId,

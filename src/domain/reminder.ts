@@ -1,11 +1,25 @@
+import { isPaidAutomatically, type Autopay, type Bill } from './bill';
 import { addDays, type Day } from './day';
+import { openDateOn, type Schedule } from './schedule';
+import { isPaused } from './timeline';
 import type { WallTime } from './zone';
 
-/** One reminder for one date. A snooze is the same thing, with an offset that can be zero or below. */
-export interface ReminderKey {
-  billId: string;
+export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {
+  /** Left out for a bill that is being added now. */
+  createdAt?: string;
+}
+
+/** What a notification is about. One that merges a day's reminders has no bill, and that day as its date. */
+export interface NoticeKey {
+  billId: string | null;
   dueDate: Day;
+  /** Days before the due date. Zero or below for the due day and after. */
   offsetDays: number;
+}
+
+/** One reminder for one date. */
+export interface ReminderKey extends NoticeKey {
+  billId: string;
 }
 
 export interface PlannedReminder extends ReminderKey {
@@ -13,10 +27,14 @@ export interface PlannedReminder extends ReminderKey {
   fireAt: number;
 }
 
-/** The record of a reminder that was handed to the system. */
-export interface ScheduledReminder extends PlannedReminder {
+export interface TimedNotice extends NoticeKey {
   notificationId: string;
-  /** The wall time that it was set for, which iOS follows into another zone. */
+  fireAt: number;
+}
+
+/** The record of a notification that was handed to the system. */
+export interface ScheduledReminder extends TimedNotice {
+  /** The wall time that it was set for, which iOS may follow into another zone. */
   time: WallTime;
   delivered: boolean;
 }
@@ -28,8 +46,17 @@ export interface Snooze {
 }
 
 /** The same reminder always has the same id, so scheduling it again replaces it and cannot double it. */
-export const reminderId = ({ billId, dueDate, offsetDays }: ReminderKey): string =>
-  `${billId}/${dueDate}/${offsetDays}`;
+export const reminderId = ({ billId, dueDate, offsetDays }: NoticeKey): string =>
+  `${billId ?? 'all'}/${dueDate}/${offsetDays}`;
 
-export const reminderDay = ({ dueDate, offsetDays }: Omit<ReminderKey, 'billId'>): Day =>
+export const reminderDay = ({ dueDate, offsetDays }: Omit<NoticeKey, 'billId'>): Day =>
   addDays(dueDate, -offsetDays);
+
+export const wantsReminders = (bill: RemindedBill): boolean =>
+  bill.reminderOffsets.length > 0 && bill.nextDueDate !== null && !isPaused(bill);
+
+/** Whether, as things stand, a date can be reminded of on a day. Autopay will have settled it by its due day. */
+export const isRemindableOn = (bill: RemindedBill, dueDate: Day, day: Day): boolean =>
+  !isPaused(bill) &&
+  (day < dueDate || !isPaidAutomatically(bill, dueDate)) &&
+  openDateOn(bill, dueDate) !== undefined;

@@ -1,51 +1,70 @@
-import { isPaused } from './timeline';
 import { addDays } from './day';
-import { reminderDay, type ReminderKey, type ScheduledReminder, type Snooze } from './reminder';
-import { firstReminderDay, type Moment, type RemindedBill } from './reminderPlan';
-import { openDateOn } from './schedule';
+import { reminderDay, type ScheduledReminder, type TimedNotice } from './reminder';
+import type { Notice } from './reminderLimit';
+import { firstReminderDay, remindersOn, type Moment, type PlanInput } from './reminderPlan';
 import { instantAt, wallClockAt } from './zone';
 
 /** Time zones are up to 26 hours apart, so a record older than this can no longer come round again. */
 export const DAYS_KEPT_AFTER_DELIVERY = 3;
 
-/** The recent records whose time came and which the system no longer holds. They are never scheduled again. */
+export interface SystemView {
+  /** What the system lists as pending. */
+  held: readonly TimedNotice[];
+  /** What is in the tray. */
+  shown: readonly TimedNotice[];
+}
+
+export const idsOf = (notices: readonly TimedNotice[]): Set<string> =>
+  new Set(notices.map(({ notificationId }) => notificationId));
+
+/** The notifications of the last few days that have come. They are never scheduled again. */
 export function findDelivered(
   records: readonly ScheduledReminder[],
-  heldIds: ReadonlySet<string>,
-  { now, timeZone }: Moment,
+  { held, shown }: SystemView,
+  { now, timeZone, reminderTime }: Moment,
 ): ScheduledReminder[] {
   const today = wallClockAt(now, timeZone).day;
-  const oldestKept = addDays(today, -DAYS_KEPT_AFTER_DELIVERY);
+  const [heldIds, shownIds] = [idsOf(held), idsOf(shown)];
+  // After a flight the system may have kept to the instant or to the local clock, so either counts.
   const timeCame = (record: ScheduledReminder): boolean =>
     record.fireAt <= now ||
     (reminderDay(record) <= today && instantAt(reminderDay(record), record.time, timeZone) <= now);
-  return records
-    .filter((record) => reminderDay(record) >= oldestKept)
-    .filter((record) => record.delivered || (!heldIds.has(record.notificationId) && timeCame(record)))
-    .map((record) => ({ ...record, delivered: true }));
+  const gone = records.filter(
+    (record) =>
+      !shownIds.has(record.notificationId) &&
+      (record.delivered || (!heldIds.has(record.notificationId) && timeCame(record))),
+  );
+  // One in the tray has come, whatever its record says, and though Android may go on listing it for a moment.
+  return (
+    [...gone, ...shown.map((notice) => ({ ...notice, time: reminderTime }))]
+      .filter((record) => reminderDay(record) >= addDays(today, -DAYS_KEPT_AFTER_DELIVERY))
+      // One for a day still further off came on a clock that was wrong, and is owed again.
+      .filter((record) => reminderDay(record) < addDays(today, DAYS_KEPT_AFTER_DELIVERY))
+      .map((record) => ({ ...record, delivered: true }))
+  );
 }
 
-/** Of the reminders that the system holds, those from earlier today that are still called for. */
-export function findLate<Held extends ReminderKey>(
-  held: readonly Held[],
-  bills: ReadonlyMap<string, RemindedBill>,
-  snoozes: readonly Snooze[],
-  moment: Moment,
-): Held[] {
-  const today = wallClockAt(moment.now, moment.timeZone).day;
-  if (firstReminderDay(moment) <= today) return [];
-  return held.filter((reminder) => {
-    const { billId, dueDate, offsetDays } = reminder;
-    const bill = bills.get(billId);
-    if (reminderDay(reminder) !== today || !bill || isPaused(bill) || !openDateOn(bill, dueDate))
-      return false;
-    return (
-      bill.reminderOffsets.some((offset) => offset === offsetDays) ||
-      snoozes.some(
-        (snooze) => snooze.billId === billId && snooze.dueDate === dueDate && snooze.remindOn === today,
-      )
-    );
-  });
+export interface Late {
+  /** What to show at once. */
+  notice: Notice;
+  /** What the system holds in its place. */
+  heldId: string;
+}
+
+/** What the system still holds from earlier today, as far as it is still called for. */
+export function findLate(held: readonly TimedNotice[], input: PlanInput): Late[] {
+  const today = wallClockAt(input.now, input.timeZone).day;
+  const fromToday = held.filter((notice) => reminderDay(notice) === today);
+  if (fromToday.length === 0 || firstReminderDay(input) <= today) return [];
+  const calledFor = remindersOn(input, today);
+  const merged = fromToday.find(({ billId }) => billId === null);
+  const heldByBill = new Map(fromToday.map((notice) => [notice.billId, notice]));
+  return (merged ? [merged] : [...heldByBill.values()])
+    .map(({ notificationId, billId }) => {
+      const reminders = calledFor.filter((reminder) => billId === null || reminder.billId === billId);
+      return { heldId: notificationId, notice: { day: today, fireAt: input.now, reminders, isLast: false } };
+    })
+    .filter(({ notice }) => notice.reminders.length > 0);
 }
 
 /**

@@ -1,13 +1,20 @@
-import { isPaused } from './timeline';
-import type { Bill } from './bill';
-import { addDays, daysBetween, fromDayNumber, toDayNumber, type Day } from './day';
-import { memoize } from './memoize';
-import { reminderId, type PlannedReminder, type ReminderKey, type Snooze } from './reminder';
-import { openDateOn, openDates, type Schedule } from './schedule';
+import { addDays, fromDayNumber, toDayNumber, type Day } from './day';
+import {
+  reminderDay,
+  wantsReminders,
+  type PlannedReminder,
+  type RemindedBill,
+  type Snooze,
+  type TimedNotice,
+} from './reminder';
+import { offsetsOf, reminderDaysOf } from './reminderDays';
+import { fitWithin, type Fitted, type ReminderDay } from './reminderLimit';
+import { countsInMonths, stepOf } from './repeat';
 import { compareText } from './text';
+import { currentPeriod } from './timeline';
 import { instantAt, wallClockAt, type WallTime } from './zone';
 
-export type RemindedBill = Schedule & Pick<Bill, 'id' | 'reminderOffsets'>;
+export type { RemindedBill };
 
 export interface Moment {
   now: number;
@@ -17,26 +24,26 @@ export interface Moment {
 
 export interface PlanInput extends Moment {
   bills: readonly RemindedBill[];
+  /** How many notifications may be pending. */
   limit: number;
   furtherAhead?: boolean;
+  untilPaid?: boolean;
   snoozes?: readonly Snooze[];
-  /** Ids of reminders that have been shown already. */
-  delivered?: ReadonlySet<string>;
+  /** Notifications that have been shown. Their bills get no other on the same day. */
+  delivered?: readonly TimedNotice[];
 }
 
-export interface Plan {
-  /** Soonest first. */
+export interface Plan extends Fitted {
+  /** All that the notifications cover, by time, due date and bill. */
   reminders: PlannedReminder[];
-  /** The day of the soonest reminder that the limit left out. */
-  firstDayLeftOut: Day | null;
 }
 
-interface Candidate extends ReminderKey {
-  dayNumber: number;
-}
-
-/** Further ahead widens by these steps and stops once over the limit, so many bills do not cost a year each. */
-const REACH_IN_DAYS = [1, 7, 31, 92, 366];
+const YEAR = 366;
+/** Each sync words the whole plan, so several hundred bills get less than a year, though never less than this. */
+const SHORTEST_REACH = 60;
+const REMINDERS_WITHIN_REACH = 20_000;
+/** A bill added longer ago than its longest offset is no longer too late for anything. */
+const DAYS_COUNTED_AS_NEW = 9;
 
 /** The first day whose reminder time is still to come. */
 export function firstReminderDay({ now, timeZone, reminderTime }: Moment): Day {
@@ -45,100 +52,76 @@ export function firstReminderDay({ now, timeZone, reminderTime }: Moment): Day {
   return day;
 }
 
-/** The reminders of the bill's earliest open date that has any left, and all others up to `lastDayNumber`. */
-function candidatesOf(
-  bill: RemindedBill,
-  isAhead: (candidate: Candidate) => boolean,
-  firstDay: Day,
-  lastDayNumber: number,
-): Candidate[] {
-  const offsets = bill.reminderOffsets;
-  if (offsets.length === 0) return [];
-  const remindersFor = (dueDate: Day): Candidate[] =>
-    offsets
-      .map((offsetDays) => ({
-        billId: bill.id,
-        dueDate,
-        offsetDays,
-        dayNumber: toDayNumber(dueDate) - offsetDays,
-      }))
-      .filter(isAhead);
-
-  let found: Candidate[] = [];
-  let from = addDays(firstDay, Math.min(...offsets));
-  while (found.length === 0) {
-    const next = openDates(bill, { from, max: 1 })[0];
-    if (!next) return [];
-    found = remindersFor(next.dueDate);
-    from = addDays(next.dueDate, 1);
+/** How many days Further ahead plans. */
+function reachOf({ bills, untilPaid = false }: PlanInput): number {
+  let perDay = 0;
+  for (const bill of bills.filter(wantsReminders)) {
+    const period = currentPeriod(bill);
+    const gap = (stepOf(period) * (countsInMonths(period) ? 30 : 1)) / (period.daysOfMonth?.length ?? 1);
+    perDay += Math.min(1, offsetsOf(bill, untilPaid).length / gap);
   }
-  if (lastDayNumber < toDayNumber(firstDay)) return found;
-  for (const { dueDate } of openDates(bill, {
-    from,
-    to: fromDayNumber(lastDayNumber + Math.max(...offsets)),
-  })) {
-    for (const candidate of remindersFor(dueDate))
-      if (candidate.dayNumber <= lastDayNumber) found.push(candidate);
+  return Math.max(SHORTEST_REACH, Math.min(YEAR, Math.floor(REMINDERS_WITHIN_REACH / perDay)));
+}
+
+/** Every bill's reminders from `first` on: those of its next date, and of later dates for `reach` days. */
+function remindersByDay(input: PlanInput, first: Day, reach: number): ReminderDay[] {
+  const { timeZone, reminderTime, untilPaid = false, snoozes = [] } = input;
+  const firstDay = toDayNumber(first);
+  const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= first);
+  const newSince = addDays(first, -DAYS_COUNTED_AS_NEW);
+  const idsByDueByDay = new Map<number, Map<number, string[]>>();
+
+  for (const bill of [...input.bills].sort((a, b) => compareText(a.id, b.id))) {
+    const { id, createdAt } = bill;
+    const addedAt = (): number => (createdAt === undefined ? input.now : Date.parse(createdAt));
+    const isNew = createdAt === undefined || createdAt >= newSince;
+    const dueByDay = reminderDaysOf(bill, {
+      firstDay,
+      lastDay: firstDay + reach - 1,
+      untilPaid,
+      addedBefore: isNew ? toDayNumber(firstReminderDay({ ...input, now: addedAt() })) : null,
+      shownOn: delivered
+        .filter(({ billId, fireAt }) => (billId === null ? addedAt() < fireAt : billId === id))
+        .map((notice) => toDayNumber(reminderDay(notice))),
+      snoozes: snoozes.filter(({ billId }) => billId === id),
+    });
+    dueByDay.forEach((due, day) => {
+      let idsByDue = idsByDueByDay.get(day);
+      if (!idsByDue) idsByDueByDay.set(day, (idsByDue = new Map<number, string[]>()));
+      const ids = idsByDue.get(due);
+      if (ids) ids.push(id);
+      else idsByDue.set(due, [id]);
+    });
   }
-  return found;
+
+  return inOrder(idsByDueByDay).map(([dayNumber, idsByDue]) => {
+    const day = fromDayNumber(dayNumber);
+    const fireAt = instantAt(day, reminderTime, timeZone);
+    const reminders: PlannedReminder[] = [];
+    for (const [due, ids] of inOrder(idsByDue)) {
+      const [dueDate, offsetDays] = [fromDayNumber(due), due - dayNumber];
+      for (const billId of ids) reminders.push({ billId, dueDate, offsetDays, fireAt });
+    }
+    return { day, fireAt, reminders };
+  });
 }
 
-function snoozedCandidates(bills: readonly RemindedBill[], snoozes: readonly Snooze[]): Candidate[] {
-  return snoozes
-    .filter(({ billId, dueDate }) => bills.some((bill) => bill.id === billId && openDateOn(bill, dueDate)))
-    .map(({ billId, dueDate, remindOn }) => ({
-      billId,
-      dueDate,
-      offsetDays: daysBetween(remindOn, dueDate),
-      dayNumber: toDayNumber(remindOn),
-    }));
-}
-
-/** The soonest `count`, in order. Only the days that can hold them are sorted. */
-function soonest(candidates: Candidate[], count: number): Candidate[] {
-  const cutoff = Int32Array.from(candidates.map(({ dayNumber }) => dayNumber)).sort()[count - 1] ?? Infinity;
-  return candidates
-    .filter(({ dayNumber }) => dayNumber <= cutoff)
-    .sort(
-      (a, b) =>
-        a.dayNumber - b.dayNumber || compareText(a.dueDate, b.dueDate) || compareText(a.billId, b.billId),
-    )
-    .slice(0, count);
-}
+const inOrder = <Value>(byDay: Map<number, Value>): [number, Value][] =>
+  [...byDay].sort((a, b) => a[0] - b[0]);
 
 /** Everything that should be pending at this moment. */
 export function planReminders(input: PlanInput): Plan {
-  const { limit, delivered, snoozes = [] } = input;
-  const bills = input.bills.filter((bill) => !isPaused(bill));
-  const firstDay = firstReminderDay(input);
-  const firstDayNumber = toDayNumber(firstDay);
-  const isAhead = (candidate: Candidate): boolean =>
-    candidate.dayNumber >= firstDayNumber && !(delivered?.size && delivered.has(reminderId(candidate)));
-
-  let candidates: Candidate[] = [];
-  for (const reach of input.furtherAhead ? REACH_IN_DAYS : [0]) {
-    const lastDayNumber = firstDayNumber + reach - 1;
-    candidates = bills.flatMap((bill) => candidatesOf(bill, isAhead, firstDay, lastDayNumber));
-    if (candidates.filter(({ dayNumber }) => dayNumber <= lastDayNumber).length > limit) break;
-  }
-  for (const snoozed of snoozedCandidates(bills, snoozes).filter(isAhead)) {
-    const isTwin = ({ billId, dueDate, offsetDays }: Candidate): boolean =>
-      billId === snoozed.billId && dueDate === snoozed.dueDate && offsetDays === snoozed.offsetDays;
-    if (!candidates.some(isTwin)) candidates.push(snoozed);
-  }
-
-  const kept = soonest(candidates, limit + 1);
-  const leftOut = kept[limit];
-  const fireAtOn = memoize((dayNumber: number) =>
-    instantAt(fromDayNumber(dayNumber), input.reminderTime, input.timeZone),
-  );
+  const first = firstReminderDay(input);
+  const reach = input.furtherAhead ? reachOf(input) : 0;
+  const days = remindersByDay(input, first, reach);
+  const outOfReach = input.furtherAhead && reach < YEAR ? addDays(first, reach) : null;
+  const fitted = fitWithin(days, input.limit, outOfReach);
   return {
-    reminders: kept.slice(0, limit).map(({ billId, dueDate, offsetDays, dayNumber }) => ({
-      billId,
-      dueDate,
-      offsetDays,
-      fireAt: fireAtOn(dayNumber),
-    })),
-    firstDayLeftOut: leftOut ? fromDayNumber(leftOut.dayNumber) : null,
+    ...fitted,
+    reminders: ([] as PlannedReminder[]).concat(...fitted.notices.map(({ reminders }) => reminders)),
   };
 }
+
+/** What is called for on one day, whether or not its time has passed. */
+export const remindersOn = (input: PlanInput, day: Day): PlannedReminder[] =>
+  remindersByDay(input, day, 1).find((found) => found.day === day)?.reminders ?? [];

@@ -1,11 +1,12 @@
 import { vi } from 'vitest';
-import type { ReminderOffset } from '@/domain/bill';
+import { isBehindClock } from '@/domain/autopay';
+import type { Bill, BillRecord, ReminderOffset } from '@/domain/bill';
 import type { Terms } from '@/domain/timeline';
-import { createReminderSync } from '@/features/reminders/reminderSync';
-import { createLocale } from '@/i18n/locale';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
-import { ledgerOn } from '../support/ledger';
+import { createReminderSync, type Coverage } from '@/state/reminders/reminderSync';
+import { DETAILS, ledgerOn, monthly } from '../support/ledger';
+import { localeOf } from '../support/localeOf';
 import { createFakePhone, type PhoneOptions } from '../support/fakePhone';
 import { instantOf, localTime } from '../support/fakePhone/localTime';
 
@@ -14,31 +15,18 @@ vi.mock('expo-notifications', () => library);
 
 export const SYSTEMS = ['ios', 'android'] as const;
 
-interface Start extends Pick<PhoneOptions, 'os' | 'permission'> {
+/** With iOS twice, once for each thing that it may do after a flight. */
+export const TRAVELLING_PHONES = [
+  { os: 'ios', travel: 'followsClock' },
+  { os: 'ios', travel: 'keepsInstant' },
+  { os: 'android', travel: 'keepsInstant' },
+] as const;
+
+interface Start extends Pick<PhoneOptions, 'os' | 'permission' | 'travel'> {
   /** On the local clock, as `YYYY-MM-DD HH:mm`. */
   at?: string;
   timeZone?: string;
 }
-
-export const localeOf = (language: string) =>
-  createLocale(language, { languageTags: ['en-US'], region: 'US', currency: 'USD', uses24HourClock: false });
-
-export const detailsOf = (name: string, reminderOffsets: ReminderOffset[]) => ({
-  name,
-  reminderOffsets,
-  categoryId: 1,
-  notes: '',
-});
-
-export const termsOf = (dueDate: string, changes?: Partial<Terms>): Terms => ({
-  dueDate,
-  repeatUnit: 'month',
-  repeatEvery: 1,
-  daysOfMonth: null,
-  amount: 120000,
-  currency: 'USD',
-  ...changes,
-});
 
 /** Puts a new phone behind expo-notifications. One phone is in use at a time. */
 export function switchOnPhone({ at = '2027-05-01 12:00', timeZone = 'America/New_York', ...rest }: Start) {
@@ -57,9 +45,28 @@ export async function installApp(start: Start) {
     now: phone.now,
     today: () => local(phone.now()).slice(0, 10),
   });
-  const settings = { reminderTime: '09:00', hideAmounts: false, furtherAhead: false, locale: localeOf('en') };
+  const settings = {
+    reminderTime: '09:00',
+    hideAmounts: false,
+    furtherAhead: false,
+    untilPaid: false,
+    locale: localeOf('en'),
+  };
   const permissionsReported: PermissionStatus[] = [];
+  const errors: unknown[] = [];
+  const today = () => local(phone.now()).slice(0, 10);
+  let bills: Bill[] = [];
+  let coverage: Coverage | undefined;
   let isKilled = false;
+
+  /** What the state layer does ahead of a sync: it records autopay, and holds the bills in memory. */
+  async function readBills() {
+    bills = await repository.listBills();
+    const behind = bills.filter((bill) => isBehindClock(bill, today()));
+    if (behind.length === 0) return;
+    await repository.changeBills(new Map(behind.map(({ id }) => [id, (ledger) => ledger])));
+    bills = await repository.listBills();
+  }
 
   function startProcess() {
     const scheduler = newScheduler();
@@ -72,11 +79,14 @@ export async function installApp(start: Start) {
       scheduler,
       now: phone.now,
       timeZone: phone.timeZone,
+      bills: () => bills,
       settings: () => settings,
       locale: () => settings.locale,
       onPermission: (status) => permissionsReported.push(status),
+      onCoverage: (held) => (coverage = held),
+      onError: (error) => errors.push(error),
     });
-    return { scheduler, sync };
+    return { scheduler, sync: (options?: { rearm: boolean }) => readBills().then(() => sync(options)) };
   }
   let running = startProcess();
 
@@ -85,6 +95,9 @@ export async function installApp(start: Start) {
     repository,
     settings,
     permissionsReported,
+    errors,
+    readBills,
+    coverage: () => coverage!,
     sync: (options?: { rearm: boolean }) => running.sync(options),
     /** A cold start, which keeps only what was stored. */
     launch() {
@@ -103,14 +116,26 @@ export async function installApp(start: Start) {
       phone.beforeEachCall();
       isKilled = false;
     },
-    addBill: async (name: string, dueDate: string, offsets: ReminderOffset[], changes?: Partial<Terms>) =>
-      (await repository.add(detailsOf(name, offsets), termsOf(dueDate, changes))).id,
-    pay: async (billId: string, dueDate: string) =>
-      (await repository.settle(billId, [{ dueDate, paidDate: local(phone.now()).slice(0, 10) }]))[0].id,
+    /** $1,200 a month, unless the terms say otherwise. */
+    add: async (
+      name: string,
+      dueDate: string,
+      reminderOffsets: ReminderOffset[],
+      terms?: Partial<Terms>,
+      more?: Partial<BillRecord>,
+    ) =>
+      (
+        await repository.add(
+          { ...DETAILS, name, reminderOffsets, ...more },
+          monthly(dueDate, { amount: 120_000, ...terms }),
+        )
+      ).id,
+    pay: (billId: string, dueDate: string) => repository.pay(billId, dueDate, today()),
     waitUntil: (time: string) => phone.advanceTo(instantOf(time, phone.timeZone())),
     /** Each as its local time and title. */
     pending: () =>
       phone.pending().map(({ firesAt, title }) => `${firesAt ? local(firesAt) : 'never'} ${title}`),
+    bodies: () => phone.pending().map(({ body }) => body),
     shown: () => phone.shown.map(({ at, title }) => `${local(at)} ${title}`),
   };
 }

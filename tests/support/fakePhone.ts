@@ -1,4 +1,4 @@
-import { createAlarms, type Os, type Request } from './fakePhone/alarms';
+import { createAlarms, type Os, type Request, type Travel } from './fakePhone/alarms';
 import {
   AndroidImportance,
   createPermissions,
@@ -13,6 +13,7 @@ export interface PhoneOptions {
   now: number;
   timeZone: string;
   permission?: Permission;
+  travel?: Travel;
 }
 
 type Calls = Record<string, (...args: never[]) => unknown>;
@@ -24,9 +25,15 @@ type Promised<Sync extends Calls> = {
  * A stand-in for expo-notifications and the system behind it, written from the library's Swift and Kotlin.
  * Mock the library with `module`; the rest is the phone's side. It imports no test runner, so both can use it.
  */
-export function createFakePhone({ os, now, timeZone, permission = 'granted' }: PhoneOptions) {
+export function createFakePhone({
+  os,
+  now,
+  timeZone,
+  permission = 'granted',
+  travel = 'followsClock',
+}: PhoneOptions) {
   const clock = { now, timeZone };
-  const alarms = createAlarms(os, clock);
+  const alarms = createAlarms(os, clock, travel);
   const permissions = createPermissions(os, permission);
   const tray = createTray(os, clock);
   const callsBeforeFailure = new Map<string, number>();
@@ -51,7 +58,7 @@ export function createFakePhone({ os, now, timeZone, permission = 'granted' }: P
     async scheduleNotificationAsync(input: Omit<Request, 'identifier'> & { identifier?: string }) {
       const { identifier = `unnamed-${(unnamedCount += 1)}`, trigger } = input;
       const request = { identifier, trigger, content: JSON.parse(JSON.stringify(input.content)) };
-      if (trigger) alarms.add(request, trigger, isDueToFail('setAlarm'));
+      if (trigger?.type) alarms.add(request, trigger, isDueToFail('setAlarm'));
       else {
         // Android shows it without touching a pending one of the same id.
         if (os === 'ios') alarms.remove(identifier);
@@ -89,6 +96,7 @@ export function createFakePhone({ os, now, timeZone, permission = 'granted' }: P
 
   return {
     os,
+    travel,
     module: {
       ...(Object.fromEntries(bridged) as Promised<typeof calls>),
       ...tray.instantCalls,
@@ -121,6 +129,8 @@ export function createFakePhone({ os, now, timeZone, permission = 'granted' }: P
         .sort((a, b) => (a.firesAt ?? 0) - (b.firesAt ?? 0)),
     /** Android without the exact-alarm permission, or in Doze. */
     delayAlarms: (milliseconds: number) => void (alarmDelay = milliseconds),
+    /** A busy Android phone, on which a request takes this long to reach the alarm service. */
+    slowBroadcasts: alarms.slowBroadcasts,
     /** Android shows a notification first, and takes it off the list two broadcasts later. */
     keepListedAfterFiring: (milliseconds: number) => void (staysListedFor = milliseconds),
     /** On Android this drops the alarms and the tray, but not the list. */

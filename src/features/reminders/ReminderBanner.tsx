@@ -3,17 +3,20 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useStore } from 'zustand';
-import { syncReminders } from './appReminders';
+import { householdStore } from '@/state/bills';
+import { syncReminders } from '@/state/reminders/commands';
+import { outcomeStore, permissionStore, useSomeBillWantsReminders } from '@/state/reminders/stores';
 import { managePermission } from './permission';
-import { outcomeStore, permissionStore } from './reminderState';
 
-/** Says when reminders will not come. Before the first ask it stays away, unless a bill wants reminders. */
-export function ReminderBanner({ isWanted }: { isWanted: boolean }): ReactElement | null {
+/** Says when reminders will not come. Where no bill wants any, only a refusal before the first bill is worth saying. */
+export function ReminderBanner(): ReactElement | null {
   const { t, format } = useLocale();
   const permission = useStore(permissionStore);
   const outcome = useStore(outcomeStore);
+  const isWanted = useSomeBillWantsReminders();
+  const hasBills = useStore(householdStore, ({ bills }) => bills.length > 0);
 
-  if (permission === 'denied' || (permission === 'askable' && isWanted)) {
+  if (permission === 'denied' ? isWanted || !hasBills : permission === 'askable' && isWanted) {
     return (
       <Notice
         icon="notifications-off"
@@ -31,7 +34,7 @@ export function ReminderBanner({ isWanted }: { isWanted: boolean }): ReactElemen
       </Notice>
     );
   }
-  if (outcome?.problem !== 'failed') return null;
+  if (outcome.problem !== 'failed') return null;
   const text = outcome.setUntil
     ? t('reminders.setUntil', { date: format.dayWithYear(outcome.setUntil) })
     : t('reminders.failedText');

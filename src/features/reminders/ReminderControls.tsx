@@ -1,22 +1,54 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { changeSetting } from '@/components/commit';
 import { Divider } from '@/components/list/CardSlice';
-import { SettingRow } from '@/components/list/SettingRow';
+import { SettingRow, SwitchRow } from '@/components/list/SettingRow';
 import { showToast } from '@/components/overlay/toast';
-import { hasExactAlarmSetting, openExactAlarmSettings } from '@/platform/notifications/systemSettings';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { noteError } from '@/platform/errorLog';
 import { scheduler } from '@/platform/notifications/scheduler';
-import { managePermission } from './permission';
-import { permissionStore } from './reminderState';
+import { hasExactAlarmSetting } from '@/platform/notifications/systemSettings';
+import { permissionStore } from '@/state/reminders/stores';
+import { useSetting } from '@/state/settings';
+import { manageExactAlarms, managePermission } from './permission';
+
+/** The two switches that Home's offer turns on. Two tabs show them, each under its own ids. */
+export function KeepRemindingRows({ idPrefix = '' }: { idPrefix?: string }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <SwitchRow
+        icon="autorenew"
+        title={t('reminders.untilPaid')}
+        caption={t('reminders.untilPaidText')}
+        value={useSetting('untilPaid')}
+        onChange={(value) => void changeSetting('untilPaid', value)}
+        testID={`${idPrefix}until-paid`}
+      />
+      <Divider />
+      <SwitchRow
+        icon="event"
+        title={t('reminders.furtherAhead')}
+        caption={t('reminders.furtherAheadText')}
+        value={useSetting('furtherAhead')}
+        onChange={(value) => void changeSetting('furtherAhead', value)}
+        testID={`${idPrefix}further-ahead`}
+      />
+    </>
+  );
+}
 
 export function TestReminderRow(): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   async function send(): Promise<void> {
     if (permissionStore.getState() === 'askable') await managePermission();
     if (permissionStore.getState() !== 'granted') return showToast(t('reminders.offText'), { isError: true });
-    await scheduler.showTest({ title: t('notification.testTitle'), body: t('notification.testBody') }).then(
-      () => showToast(t('reminders.testSent')),
-      () => showToast(t('reminders.testFailed'), { isError: true }),
-    );
+    try {
+      await scheduler.showTest({ title: t('notification.testTitle'), body: t('notification.testBody') });
+      showToast(t('reminders.testSent'));
+    } catch (error) {
+      noteError('test reminder', error);
+      showToast(t('reminders.testFailed'), { isError: true });
+    }
   }
   return (
     <SettingRow
@@ -29,10 +61,8 @@ export function TestReminderRow(): ReactElement {
 }
 
 export function ExactAlarmRow(): ReactElement | null {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   if (!hasExactAlarmSetting) return null;
-  const open = (): void =>
-    void openExactAlarmSettings().catch(() => showToast(t('reminders.changeInSettings')));
   return (
     <>
       <Divider />
@@ -40,7 +70,7 @@ export function ExactAlarmRow(): ReactElement | null {
         icon="alarm"
         title={t('reminders.exactTitle')}
         caption={t('reminders.exactText')}
-        onPress={open}
+        onPress={() => void manageExactAlarms()}
         testID="exact-alarms"
       />
     </>

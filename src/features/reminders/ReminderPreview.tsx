@@ -1,82 +1,84 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/Text';
-import { useSetting } from '@/state/settings';
-import { layout } from '@/design/layout';
-import { isPaused } from '@/domain/timeline';
-import type { RemindedBill } from '@/domain/reminderPlan';
-import { previewReminders, type OffsetPreview } from '@/domain/reminderPreview';
-import { useLocale } from '@/i18n/LocaleProvider';
-import { offsetName } from '@/i18n/phrases';
-import { timeZoneStore, useMinute, useToday } from '@/platform/clock';
+import { Box } from '@/components/Box';
 import { useStore } from 'zustand';
-import { permissionStore } from './reminderState';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import type { Day } from '@/domain/day';
+import type { RemindedBill } from '@/domain/reminder';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { outcomeStore, permissionStore } from '@/state/reminders/stores';
+import { useSetting } from '@/state/settings';
+import { usePreview, whySilent } from './usePreview';
 
-function OffsetLine({ offset, day, isPast, needsFurtherAhead }: OffsetPreview): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const when = format.facts(format.day(day, useToday()), format.time(useSetting('reminderTime')));
+/** A daily bill that is overdue has reminders for a week of dates. */
+const DATES_SHOWN = 3;
+
+function Line({ name, value, isSet = true, testID }: LineProps): ReactElement {
   return (
-    <View accessible testID="reminder-preview">
-      <View style={layout.spread}>
-        <Text variant="caption" color={isPast ? 'faint' : 'secondary'} style={layout.shrink}>
-          {offsetName(locale, offset)}
-        </Text>
-        <Text
-          variant={isPast ? 'caption' : 'captionStrong'}
-          color={isPast ? 'faint' : 'text'}
-          style={layout.shrink}
-        >
-          {isPast ? t('reminders.alreadyPast') : when}
-        </Text>
-      </View>
-      {needsFurtherAhead && (
-        <Text variant="caption" color="due">
-          {t('reminders.needsFurtherAhead')}
-        </Text>
-      )}
-    </View>
+    <Box accessible style={layout.spread} testID={testID}>
+      <Text variant="caption" color={isSet ? 'secondary' : 'due'} style={layout.shrink}>
+        {name}
+      </Text>
+      <Text
+        variant={isSet ? 'captionStrong' : 'caption'}
+        color={isSet ? 'text' : 'due'}
+        style={layout.shrink}
+      >
+        {value}
+      </Text>
+    </Box>
   );
 }
 
-/** When a bill's reminders will come, by the same plan that schedules them. */
+interface LineProps {
+  name: string;
+  value: string;
+  isSet?: boolean;
+  testID?: string;
+}
+
+/** The days on which a bill will be reminded of, apart from those that the system does not hold. */
 export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement {
   const { t, format } = useLocale();
-  const today = useToday();
-  const moment = {
-    now: useMinute(),
-    timeZone: useStore(timeZoneStore),
-    reminderTime: useSetting('reminderTime'),
-  };
-  const dates = previewReminders(bill, moment, useSetting('furtherAhead'));
-  const isOff = useStore(permissionStore) === 'denied';
+  const [today, time] = [useToday(), useSetting('reminderTime')];
+  const dates = usePreview(bill).slice(0, DATES_SHOWN);
+  const permission = useStore(permissionStore);
+  const { problem, setUntil } = useStore(outcomeStore);
 
   if (dates.length === 0) {
     return (
       <Text variant="caption" color="secondary">
-        {isPaused(bill) ? t('reminders.why.paused') : t('reminders.why.noneChosen')}
+        {t(`reminders.why.${whySilent(bill)}`)}
       </Text>
     );
   }
+  const isOff = permission === 'denied' || permission === 'askable';
+  const isSet = (day: Day): boolean => !isOff && (setUntil === null || day <= setUntil);
+  const list = (days: Day[]): string => format.facts(...days.map((day) => format.day(day, today)));
+  const set = dates
+    .map(({ dueDate, days }) => ({ dueDate, days: days.filter(isSet) }))
+    .filter(({ days }) => days.length > 0);
+  const unset = dates.flatMap(({ days }) => days.filter((day) => !isSet(day))).sort();
   return (
-    <>
-      {dates.map(({ dueDate, offsets }, index) => (
-        <View key={dueDate} style={layout.tightStack}>
-          <Text variant="label">{t('due.on', { date: format.day(dueDate, today) })}</Text>
-          {offsets.map((preview) => (
-            <OffsetLine
-              key={preview.offset}
-              {...preview}
-              needsFurtherAhead={preview.needsFurtherAhead && index === dates.length - 1}
-            />
-          ))}
-        </View>
+    <Box style={layout.tightStack}>
+      {set.map(({ dueDate, days }) => (
+        <Line
+          key={dueDate}
+          name={t('due.on', { date: format.day(dueDate, today) })}
+          value={list(days)}
+          testID="reminder-preview"
+        />
       ))}
-      {isOff && (
-        <Text variant="captionStrong" color="due">
-          {t('reminders.offText')}
-        </Text>
+      {set.length > 0 && <Line name={t('settings.reminderTime')} value={format.time(time)} />}
+      {unset.length > 0 && (
+        <Line
+          name={t(`reminders.why.${isOff ? 'off' : (problem ?? 'failed')}`)}
+          value={list(unset)}
+          isSet={false}
+          testID="reminder-unset"
+        />
       )}
-    </>
+    </Box>
   );
 }

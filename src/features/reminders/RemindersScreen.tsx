@@ -1,151 +1,100 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { Box } from '@/components/Box';
+import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { BillRow } from '@/components/list/BillRow';
 import { CardSlice, Divider } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
-import { SwitchRow } from '@/components/list/SettingRow';
-import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
+import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
-import { Text } from '@/components/Text';
-import { repository } from '@/data/appRepository';
-import { useSetting } from '@/state/settings';
 import { layout } from '@/design/layout';
-import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { offsetName } from '@/i18n/phrases';
-import type { ScreenProps } from '@/components/routes';
-import { timeZoneStore, useToday } from '@/platform/clock';
-import { scheduler } from '@/platform/notifications/scheduler';
 import { remindsWhenClosed } from '@/platform/notifications/systemSettings';
-import { useStore } from 'zustand';
-import { byName } from '@/domain/bill';
-import { changeSetting } from '@/components/commit';
-import { useRead } from '@/state/useRead';
-import { syncReminders } from './appReminders';
+import { useBills } from '@/state/bills';
+import { syncReminders } from '@/state/reminders/commands';
+import { coverageStore, outcomeStore } from '@/state/reminders/stores';
 import { ReminderBanner } from './ReminderBanner';
-import { ExactAlarmRow, TestReminderRow } from './ReminderControls';
+import { ExactAlarmRow, KeepRemindingRows, TestReminderRow } from './ReminderControls';
 import { reminderItems, type ReminderItem } from './reminderItems';
-import { outcomeStore, permissionStore } from './reminderState';
+import { PendingRow, SilentRow } from './ReminderRows';
 
 function Header(): ReactElement {
   const { t, format } = useLocale();
-  const outcome = useStore(outcomeStore);
+  const { problem, setUntil } = useStore(outcomeStore);
+  const mergedFrom = useStore(coverageStore, (coverage) => coverage?.mergedFrom);
   return (
-    <View style={layout.stack}>
-      <ReminderBanner isWanted />
-      {outcome?.problem === 'limit' && outcome.setUntil && (
+    <Box style={layout.stack}>
+      <ReminderBanner />
+      {problem === 'limit' && setUntil && (
         <Notice
           icon="event-busy"
           tone="due"
-          title={t('reminders.setUntil', { date: format.dayWithYear(outcome.setUntil) })}
+          title={t('reminders.setUntil', { date: format.dayWithYear(setUntil) })}
           text={t('reminders.limitText')}
           testID="reminders-limit"
         />
       )}
+      {mergedFrom && (
+        <Notice
+          icon="list"
+          text={t('reminders.mergedText', { date: format.dayWithYear(mergedFrom) })}
+          testID="reminders-merged"
+        />
+      )}
       {!remindsWhenClosed && <Notice icon="info-outline" text={t('reminders.browserNote')} />}
       <Card flush>
-        <SwitchRow
-          title={t('reminders.furtherAhead')}
-          caption={t('reminders.furtherAheadText')}
-          value={useSetting('furtherAhead')}
-          onChange={(value) => void changeSetting('furtherAhead', value)}
-          testID="further-ahead"
-        />
+        <KeepRemindingRows />
         <ExactAlarmRow />
         <Divider />
         <TestReminderRow />
       </Card>
-    </View>
+    </Box>
   );
 }
 
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const today = useToday();
-  const timeZone = useStore(timeZoneStore);
-  const isAllowed = useStore(permissionStore) === 'granted';
-  const problem = useStore(outcomeStore)?.problem ?? 'failed';
-  // The list is the system's own, read after a sync so that it is never caught half way through one.
-  const query = useRead({
-    queryKey: ['pending'],
-    queryFn: async () => ({ bills: await repository.listBills(), pending: await scheduler.listPending() }),
-  });
-  const { refetch } = query;
-  useEffect(() => {
-    const stop = outcomeStore.subscribe(() => void refetch());
-    void syncReminders();
-    return stop;
-  }, [refetch]);
+  const { t, format } = useLocale();
+  const bills = useBills();
+  const pending = useStore(coverageStore, (coverage) => coverage?.reminders);
+  const items = useMemo(
+    () => (pending ? reminderItems(pending, bills, format.compareNames) : []),
+    [pending, bills, format],
+  );
+  useEffect(() => void syncReminders(), []);
 
   function renderItem(item: ReminderItem): ReactElement {
     if (item.kind === 'silentHeading') return <SectionHeading title={t('reminders.without')} />;
-    if (item.kind === 'day') {
-      return (
-        <Text role="heading" variant="strong" style={styles.day}>
-          {format.dayWithWeekday(item.day)}
-        </Text>
-      );
-    }
-    const { bill, place } = item;
-    if (item.kind === 'silent') {
-      return (
-        <CardSlice {...place} testID="silent-bill">
-          <BillRow
-            categoryId={bill.categoryId}
-            name={bill.name}
-            caption={t(`reminders.why.${item.why}`)}
-            onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
-          />
-        </CardSlice>
-      );
-    }
-    const offset = bill.reminderOffsets.find((days) => days === item.reminder.offsetDays);
-    return (
-      <CardSlice {...place} testID="reminder-row">
-        <BillRow
-          categoryId={bill.categoryId}
-          name={bill.name}
-          caption={format.facts(format.day(item.day, today), format.time(item.time))}
-          status={{ text: offset ? offsetName(locale, offset) : t('reminders.snoozed'), color: 'brand' }}
-          onPress={() =>
-            navigation.navigate('BillDetail', { billId: bill.id, dueDate: item.reminder.dueDate })
-          }
-        />
+    if (item.kind === 'month') return <SectionHeading title={format.month(item.month)} />;
+    return item.kind === 'silent' ? (
+      <CardSlice {...item.place} testID="silent-bill">
+        <SilentRow bill={item.bill} />
+      </CardSlice>
+    ) : (
+      <CardSlice {...item.place} testID="reminder-row">
+        <PendingRow bill={item.bill} reminder={item.reminder} />
       </CardSlice>
     );
   }
 
   return (
     <Screen title={t('reminders.title')} onBack={navigation.goBack}>
-      <Loaded query={query}>
-        {({ bills, pending }) => (
-          <List
-            testID="reminders-list"
-            items={reminderItems(
-              pending,
-              byName(bills, format.compareNames),
-              timeZone,
-              isAllowed ? problem : 'off',
-            )}
-            renderItem={renderItem}
-            header={<Header />}
-            empty={
-              <EmptyState
-                icon="notifications-none"
-                title={t('reminders.emptyTitle')}
-                text={t('dashboard.emptyText')}
-              />
-            }
-          />
-        )}
-      </Loaded>
+      <List
+        testID="reminders-list"
+        items={items}
+        renderItem={renderItem}
+        header={<Header />}
+        empty={
+          pending && (
+            <EmptyState
+              icon="notifications-none"
+              title={t('reminders.emptyTitle')}
+              text={t('dashboard.emptyText')}
+            />
+          )
+        }
+      />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ day: { paddingTop: SPACE.lg, paddingBottom: SPACE.xs } });

@@ -1,56 +1,41 @@
 import { placeOf, type Place } from '@/components/list/CardSlice';
-import { isPaused } from '@/domain/timeline';
-import type { Bill } from '@/domain/bill';
-import type { Day } from '@/domain/day';
-import { compareText } from '@/domain/text';
-import { wallClockAt, type WallTime } from '@/domain/zone';
-import type { PendingReminder } from '@/platform/notifications/ReminderScheduler';
-
-/** Why a bill that wants reminders has none. */
-export type Obstacle = 'off' | 'limit' | 'failed';
+import { byName, isFinished, type Bill } from '@/domain/bill';
+import { monthOf, type Month } from '@/domain/day';
+import { reminderDay, reminderId, type PlannedReminder } from '@/domain/reminder';
 
 export type ReminderItem = { key: string } & (
-  | { kind: 'day'; day: Day }
-  | { kind: 'reminder'; bill: Bill; reminder: PendingReminder; day: Day; time: WallTime; place: Place }
+  | { kind: 'month'; month: Month }
+  | { kind: 'reminder'; bill: Bill; reminder: PlannedReminder; place: Place }
   | { kind: 'silentHeading' }
-  | { kind: 'silent'; bill: Bill; why: Obstacle | 'paused' | 'noneChosen'; place: Place }
+  | { kind: 'silent'; bill: Bill; place: Place }
 );
 
-/** What is pending by day, then the bills that have nothing pending. */
+/** What is pending by month, then the bills that have nothing pending. */
 export function reminderItems(
-  pending: readonly PendingReminder[],
+  pending: readonly PlannedReminder[],
   bills: readonly Bill[],
-  timeZone: string,
-  obstacle: Obstacle,
+  compareNames: (a: string, b: string) => number,
 ): ReminderItem[] {
   const billsById = new Map(bills.map((bill) => [bill.id, bill]));
-  const timed = [...pending]
-    .sort((a, b) => a.fireAt - b.fireAt || compareText(a.dueDate, b.dueDate) || compareText(a.title, b.title))
-    .flatMap((reminder) => {
-      const bill = billsById.get(reminder.billId);
-      return bill ? [{ bill, reminder, ...wallClockAt(reminder.fireAt, timeZone) }] : [];
-    });
-  const byDay = timed.flatMap((entry, index): ReminderItem[] => {
-    const place = {
-      isFirst: timed[index - 1]?.day !== entry.day,
-      isLast: timed[index + 1]?.day !== entry.day,
-    };
-    const row = { key: entry.reminder.notificationId, kind: 'reminder', ...entry, place } as const;
-    return place.isFirst ? [{ key: entry.day, kind: 'day', day: entry.day }, row] : [row];
+  const dated = pending.flatMap((reminder) => {
+    const bill = billsById.get(reminder.billId);
+    return bill ? [{ bill, reminder, month: monthOf(reminderDay(reminder)) }] : [];
+  });
+  const byMonth = dated.flatMap(({ bill, reminder, month }, index): ReminderItem[] => {
+    const place = { isFirst: dated[index - 1]?.month !== month, isLast: dated[index + 1]?.month !== month };
+    const row = { key: reminderId(reminder), kind: 'reminder', bill, reminder, place } as const;
+    return place.isFirst ? [{ key: month, kind: 'month', month }, row] : [row];
   });
 
   const remindedIds = new Set(pending.map(({ billId }) => billId));
-  const silent = bills
-    .filter(({ id }) => !remindedIds.has(id))
-    .map((bill, index, all): ReminderItem => {
-      const ownReason = bill.reminderOffsets.length === 0 ? 'noneChosen' : obstacle;
-      return {
-        key: bill.id,
-        kind: 'silent',
-        bill,
-        why: isPaused(bill) ? 'paused' : ownReason,
-        place: placeOf(index, all.length),
-      };
-    });
-  return silent.length > 0 ? [...byDay, { key: 'silent', kind: 'silentHeading' }, ...silent] : byDay;
+  const silent = byName(
+    bills.filter((bill) => !remindedIds.has(bill.id) && !isFinished(bill)),
+    compareNames,
+  ).map((bill, index, all): ReminderItem => ({
+    key: bill.id,
+    kind: 'silent',
+    bill,
+    place: placeOf(index, all.length),
+  }));
+  return silent.length > 0 ? [...byMonth, { key: 'silent', kind: 'silentHeading' }, ...silent] : byMonth;
 }

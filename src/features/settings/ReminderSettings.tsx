@@ -15,8 +15,8 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useStore } from 'zustand';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { managePermission } from '../reminders/permission';
-import { ExactAlarmRow } from '../reminders/ReminderControls';
-import { permissionStore } from '../reminders/reminderState';
+import { ExactAlarmRow, KeepRemindingRows } from '../reminders/ReminderControls';
+import { permissionStore } from '@/state/reminders/stores';
 import { changeSetting } from '@/components/commit';
 
 /** Saved by its button: a wheel that passes an earlier hour must not set off today's reminders. */
@@ -66,6 +66,8 @@ export function ReminderSettings(): ReactElement {
         onPress={() => openSheet(<ReminderTimeSheet />)}
         testID="open-reminder-time"
       />
+      <Divider />
+      <KeepRemindingRows idPrefix="settings-" />
       <Divider />
       <SwitchRow
         icon="visibility-off"

@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/day';
-import type { PlannedReminder, ReminderKey } from '@/domain/reminder';
+import type { TimedNotice } from '@/domain/reminder';
 
 /** `askable` is off, but the system will still show its prompt. */
 export type PermissionStatus = 'granted' | 'askable' | 'denied';
@@ -9,16 +9,18 @@ export interface ReminderText {
   body: string;
 }
 
-export interface PendingReminder extends PlannedReminder, ReminderText {
-  notificationId: string;
+export interface ReminderContent extends ReminderText {
+  /** What Mark paid does, which comes with Snooze. */
+  buttons: 'pay' | 'enterAmount' | 'none';
 }
 
-export interface ShownReminder extends ReminderKey {
-  notificationId: string;
-}
+export interface PendingReminder extends TimedNotice, ReminderContent {}
 
-export interface ReminderResponse extends ReminderKey {
+export interface ReminderResponse {
+  reminder: PendingReminder;
   action: 'open' | 'pay' | 'snooze';
+  /** The button left the app closed, so no screen can report on it. */
+  isInBackground: boolean;
   /** The same each time that the system reports this one tap. */
   responseId: string;
 }
@@ -34,23 +36,24 @@ export interface ReminderEvents {
   onResponse: (response: ReminderResponse) => void;
 }
 
+/** A null bill stands for the notifications that merge a day's reminders. */
 export interface ReminderScheduler {
-  /** How many reminders may be pending. */
+  /** How many notifications may be pending. */
   readonly limit: number;
   /** Replaces the same reminder if it is pending. Null, with nothing done, without permission or for a past time. */
   schedule: (
-    billId: string,
+    billId: string | null,
     dueDate: Day,
     offsetDays: number,
     fireAt: number,
-    text: ReminderText,
+    content: ReminderContent,
   ) => Promise<string | null>;
-  /** Brings a pending reminder forward to now in one step, so that it is neither lost nor shown twice. */
+  /** Takes the place of the same one in the tray. A pending one has to be cancelled afterwards. */
   showNow: (reminder: PendingReminder) => Promise<void>;
-  /** Cancels the bill's pending reminders, other than those whose ids are in `keep`. */
-  cancelForBill: (billId: string, keep?: ReadonlySet<string>) => Promise<void>;
+  /** Cancels the bill's pending reminders: all of them, or those with these ids. */
+  cancelForBill: (billId: string | null, only?: readonly string[]) => Promise<void>;
   listPending: () => Promise<PendingReminder[]>;
-  listShown: () => Promise<ShownReminder[]>;
+  listShown: () => Promise<PendingReminder[]>;
   dismiss: (notificationId: string) => Promise<void>;
   permissionStatus: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<void>;

@@ -3,7 +3,7 @@ import { switchOnPhone, SYSTEMS } from '../../../tests/simulation/appOnPhone';
 import { HOUR, instantOf } from '../../../tests/support/fakePhone/localTime';
 
 const LABELS = { channel: 'Bill reminders', markPaid: 'Mark paid', snooze: 'Snooze' };
-const TEXT = { title: 'Rent due in 1 day', body: '$1,200.00 · May 10' };
+const TEXT = { title: 'Rent due in 1 day', body: '$1,200.00 · May 10', buttons: 'pay' } as const;
 const KEY = { billId: 'rent', dueDate: '2027-05-10', offsetDays: 1 };
 const ID = 'rent/2027-05-10/1';
 const NINE = instantOf('2027-05-09 09:00', 'America/New_York');
@@ -26,7 +26,7 @@ describe.each(SYSTEMS)('the phone adapter on %s', (os) => {
       await phone.advanceTo(NINE - 1);
       expect(await scheduler.listPending()).toEqual([{ notificationId: ID, ...KEY, fireAt: NINE, ...TEXT }]);
       await phone.advanceTo(NINE);
-      expect(phone.shown).toEqual([{ id: ID, at: NINE, ...TEXT }]);
+      expect(phone.shown).toEqual([{ id: ID, at: NINE, title: TEXT.title, body: TEXT.body }]);
       expect(await scheduler.listPending()).toEqual([]);
     });
 
@@ -69,22 +69,36 @@ describe.each(SYSTEMS)('the phone adapter on %s', (os) => {
       expect(phone.pending()).toMatchObject([{ firesAt: NINE }]);
     });
 
-    it("cancels one bill's reminders, other than those to keep", async () => {
+    it("cancels one bill's reminders, some or all", async () => {
       const { phone, scheduler, schedule } = await setUp({ os });
       for (const reminder of [{}, { offsetDays: 3 }, { billId: 'rent2' }]) await schedule(reminder);
-      await scheduler.cancelForBill('rent', new Set([ID]));
+      await scheduler.cancelForBill('rent', ['rent/2027-05-10/3']);
       expect(phone.pending().map(({ id }) => id)).toEqual([ID, 'rent2/2027-05-10/1']);
       await scheduler.cancelForBill('rent');
       expect(phone.pending().map(({ id }) => id)).toEqual(['rent2/2027-05-10/1']);
     });
 
-    it('shows a reminder that it brings forward once, and not again at the old time', async () => {
+    it('shows a late reminder and the test one, however long a request takes', async () => {
       const { phone, scheduler, schedule } = await setUp({ os });
       await schedule();
       const start = phone.now();
+      phone.slowBroadcasts(3000);
       await scheduler.showNow((await scheduler.listPending())[0]);
-      await phone.advanceTo(NINE + HOUR);
-      expect(phone.shown).toMatchObject([{ id: ID, at: start + 1000 }]);
+      await scheduler.showTest(TEXT);
+      await phone.advanceBy(HOUR);
+      expect(phone.shown).toMatchObject([
+        { id: ID, at: start },
+        { id: 'test', at: start },
+      ]);
+    });
+
+    it('hands over a merged notification with no null, and no buttons', async () => {
+      const { phone, scheduler } = await setUp({ os });
+      await scheduler.schedule(null, '2027-05-09', 0, NINE, { ...TEXT, buttons: 'none' });
+      expect(Object.values(phone.pending()[0].data!)).not.toContain(null);
+      expect(await scheduler.listPending()).toMatchObject([{ billId: null, buttons: 'none' }]);
+      await phone.advanceTo(NINE);
+      expect(phone.buttonsOf('all/2027-05-09/0')).toEqual([]);
     });
   });
 
@@ -149,7 +163,9 @@ describe.each(SYSTEMS)('the phone adapter on %s', (os) => {
       const stop = scheduler.listen(events);
       stop();
       scheduler.listen(events);
-      expect(events.onResponse.mock.calls).toMatchObject([[{ ...KEY, action }]]);
+      expect(events.onResponse.mock.calls).toMatchObject([
+        [{ reminder: KEY, action, isInBackground: os === 'android' && action !== 'open' }],
+      ]);
     });
 
     it('gives a press the same id each time that it is reported, until listening stops', async () => {
@@ -179,7 +195,7 @@ describe.each(SYSTEMS)('the phone adapter on %s', (os) => {
 });
 
 describe('the phone adapter on iOS alone', () => {
-  it('keeps to the local clock when the phone travels', async () => {
+  it('names no zone, so that a reminder is free to follow the local clock', async () => {
     const { phone, schedule } = await setUp({ os: 'ios' });
     await schedule();
     phone.setTimeZone('Asia/Tokyo');

@@ -1,63 +1,29 @@
 import * as Notifications from 'expo-notifications';
-import { reminderId, type PlannedReminder } from '@/domain/reminder';
+import { reminderId } from '@/domain/reminder';
 import { minutesOf, wallClockAt } from '@/domain/zone';
-import type {
-  PendingReminder,
-  PermissionStatus,
-  ReminderResponse,
-  ReminderScheduler,
-  ReminderText,
-} from './ReminderScheduler';
+import { CATEGORIES, contentOf, readRequest, readResponse } from './expoPayload';
+import type { PendingReminder, PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 
 const CHANNEL_ID = 'due-dates';
-const CATEGORY_ID = 'dueDate';
 const TEST_ID = 'test';
 
 /** iOS keeps 64 pending and Android throws past 500. The rest is room for the test reminder. */
 const LIMITS = { ios: 60, android: 450 };
 
+/** A request crosses a broadcast on Android, and is silently deleted if its time passes on the way. */
+const ANDROID_LEAD_MS = 10_000;
+/** For the same reason, what is to show now has no time at all. */
+const AT_ONCE = { channelId: CHANNEL_ID };
+
 export interface Phone {
   os: 'ios' | 'android';
   now: () => number;
   timeZone: () => string;
+  isInForeground: () => boolean;
 }
 
-/** The reminder travels in `data`, because iOS does not report a trigger's date back. */
-function readRequest({ identifier, content }: Notifications.NotificationRequest): PendingReminder[] {
-  const { billId, dueDate, offsetDays, fireAt } = (content.data ?? {}) as Partial<PlannedReminder>;
-  if (billId === undefined || dueDate === undefined || offsetDays === undefined || fireAt === undefined)
-    return [];
-  return [
-    {
-      notificationId: identifier,
-      billId,
-      dueDate,
-      offsetDays,
-      fireAt,
-      title: content.title ?? '',
-      body: content.body ?? '',
-    },
-  ];
-}
-
-function readResponse({
-  actionIdentifier,
-  notification,
-}: Notifications.NotificationResponse): ReminderResponse[] {
-  const action = actionIdentifier === 'pay' || actionIdentifier === 'snooze' ? actionIdentifier : 'open';
-  return readRequest(notification.request).map(({ notificationId, billId, dueDate, offsetDays }) => ({
-    billId,
-    dueDate,
-    offsetDays,
-    action,
-    responseId: `${notificationId}/${action}`,
-  }));
-}
-
-export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderScheduler {
-  const { CALENDAR, DATE, TIME_INTERVAL } = Notifications.SchedulableTriggerInputTypes;
-  // A null trigger would show at once too, but Android would keep the old alarm and show it again.
-  const inASecond = { type: TIME_INTERVAL, seconds: 1, channelId: CHANNEL_ID } as const;
+export function createExpoScheduler({ os, now, timeZone, isInForeground }: Phone): ReminderScheduler {
+  const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   // Saves a call to the system for each reminder. Every run of the sync reads it afresh first.
   let lastStatus: PermissionStatus | undefined;
   // Android tells the app of a reminder before it takes it off the list, where it would pass for a late one.
@@ -74,8 +40,9 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
   });
 
   function triggerAt(fireAt: number): Notifications.NotificationTriggerInput {
-    if (os === 'android') return { type: DATE, date: fireAt, channelId: CHANNEL_ID };
-    // With no zone named, iOS keeps to the local clock when the phone travels.
+    if (os === 'android')
+      return { type: DATE, date: Math.max(fireAt, now() + ANDROID_LEAD_MS), channelId: CHANNEL_ID };
+    // With no zone named, iOS may keep to the local clock when the phone travels. The sync is right either way.
     const wall = wallClockAt(fireAt, timeZone());
     const [year, month, day] = wall.day.split('-').map(Number);
     const minutes = minutesOf(wall.time);
@@ -91,22 +58,12 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
   }
 
   function hand(
-    reminder: PlannedReminder & ReminderText,
+    reminder: Omit<PendingReminder, 'notificationId'>,
     trigger: Notifications.NotificationTriggerInput,
   ): Promise<string> {
-    const { billId, dueDate, offsetDays, fireAt, title, body } = reminder;
-    arrived.delete(reminderId(reminder));
-    return Notifications.scheduleNotificationAsync({
-      identifier: reminderId(reminder),
-      content: {
-        title,
-        body,
-        sound: true,
-        categoryIdentifier: CATEGORY_ID,
-        data: { billId, dueDate, offsetDays, fireAt },
-      },
-      trigger,
-    });
+    const identifier = reminderId(reminder);
+    arrived.delete(identifier);
+    return Notifications.scheduleNotificationAsync({ identifier, content: contentOf(reminder), trigger });
   }
 
   async function readPermission(): Promise<PermissionStatus> {
@@ -130,18 +87,16 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
     limit: LIMITS[os],
     permissionStatus,
     listPending,
-    async schedule(billId, dueDate, offsetDays, fireAt, text) {
+    async schedule(billId, dueDate, offsetDays, fireAt, content) {
       if ((lastStatus ?? (await permissionStatus())) !== 'granted' || fireAt <= now()) return null;
-      return hand({ billId, dueDate, offsetDays, fireAt, ...text }, triggerAt(fireAt));
+      return hand({ billId, dueDate, offsetDays, fireAt, ...content }, triggerAt(fireAt));
     },
-    showNow: async (reminder) => void (await hand({ ...reminder, fireAt: now() }, inASecond)),
-    async cancelForBill(billId, keep) {
-      const unwanted = (await listPending()).filter(
-        (held) => held.billId === billId && !keep?.has(held.notificationId),
-      );
-      await Promise.all(
-        unwanted.map(({ notificationId }) => Notifications.cancelScheduledNotificationAsync(notificationId)),
-      );
+    showNow: async (reminder) => void (await hand(reminder, AT_ONCE)),
+    async cancelForBill(billId, only) {
+      const ids =
+        only ??
+        (await listPending()).filter((held) => held.billId === billId).map((held) => held.notificationId);
+      await Promise.all(ids.map((id) => Notifications.cancelScheduledNotificationAsync(id)));
     },
     listShown: async () =>
       (await Notifications.getPresentedNotificationsAsync()).flatMap(({ request }) => readRequest(request)),
@@ -157,24 +112,29 @@ export function createExpoScheduler({ os, now, timeZone }: Phone): ReminderSched
           importance: Notifications.AndroidImportance.HIGH,
         });
       }
-      // An app that is not running hears a button only if the button opens it.
-      const options = { opensAppToForeground: true };
-      await Notifications.setNotificationCategoryAsync(CATEGORY_ID, [
+      // On iOS, an app that is not running hears a button only if the button opens it.
+      const options = { opensAppToForeground: os === 'ios' };
+      const snoozeButton = { identifier: 'snooze', buttonTitle: snooze, options };
+      await Notifications.setNotificationCategoryAsync(CATEGORIES.pay, [
         { identifier: 'pay', buttonTitle: markPaid, options },
-        { identifier: 'snooze', buttonTitle: snooze, options },
+        snoozeButton,
+      ]);
+      await Notifications.setNotificationCategoryAsync(CATEGORIES.enterAmount, [
+        { identifier: 'enterAmount', buttonTitle: markPaid, options: { opensAppToForeground: true } },
+        snoozeButton,
       ]);
     },
     async showTest(text) {
       await Notifications.scheduleNotificationAsync({
         identifier: TEST_ID,
         content: { ...text, sound: true },
-        trigger: inASecond,
+        trigger: AT_ONCE,
       });
     },
     listen({ onShown, onResponse }) {
       const respond = (response: Notifications.NotificationResponse | null): void => {
         if (!response) return;
-        readResponse(response).forEach((read) => onResponse(read));
+        readResponse(response, os === 'android' && !isInForeground()).forEach((read) => onResponse(read));
         Notifications.clearLastNotificationResponse();
       };
       const subscriptions = [

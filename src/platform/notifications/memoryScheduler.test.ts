@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createMemoryRepository } from '@/data/memoryRepository';
-import { createReminderSync } from '@/features/reminders/reminderSync';
-import { detailsOf, localeOf, termsOf } from '../../../tests/simulation/appOnPhone';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { createReminderSync } from '@/state/reminders/reminderSync';
+import { DETAILS, ledgerOn, monthly } from '../../../tests/support/ledger';
+import { localeOf } from '../../../tests/support/localeOf';
 import { createMemoryScheduler } from './memoryScheduler';
 import type { PermissionStatus } from './ReminderScheduler';
 
@@ -18,16 +19,25 @@ async function syncRentDueInFiveDays(permission: PermissionStatus) {
       return () => onScreen.delete(title);
     },
   });
-  const repository = await createMemoryRepository({ newId: () => 'rent', now, today: () => '2027-05-01' });
-  await repository.add(detailsOf('Rent', [1, 3]), termsOf('2027-05-06'));
-  const sync = createReminderSync({
+  const repository = await ledgerOn({ newId: () => 'rent', now, today: () => '2027-05-01' });
+  await repository.add({ ...DETAILS, reminderOffsets: [1, 3] }, monthly('2027-05-06'));
+  let bills = await repository.listBills();
+  const run = createReminderSync({
     repository,
     scheduler,
     now,
     timeZone: () => 'UTC',
-    settings: () => ({ reminderTime: '09:00', hideAmounts: false, furtherAhead: false }),
+    bills: () => bills,
+    settings: () => DEFAULT_SETTINGS,
     locale: () => localeOf('en'),
+    onPermission: () => undefined,
+    onCoverage: () => undefined,
+    onError: (error) => expect.fail(String(error)),
   });
+  async function sync() {
+    bills = await repository.listBills();
+    await run();
+  }
   await sync();
   return { clock, scheduler, repository, sync, onScreen };
 }
@@ -43,7 +53,7 @@ describe('the in-memory scheduler', () => {
 
   it('schedules nothing when permission is denied', async () => {
     const { scheduler, clock } = await syncRentDueInFiveDays('denied');
-    const text = { title: 'Rent', body: '' };
+    const text = { title: 'Rent', body: '', buttons: 'pay' } as const;
     expect(await scheduler.schedule('rent', '2027-05-06', 1, clock.now + 1000, text)).toBeNull();
     expect(await scheduler.listPending()).toEqual([]);
   });

@@ -28,13 +28,12 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
   let events: ReminderEvents | undefined;
 
   function show(reminder: PendingReminder): void {
-    const { notificationId, billId, dueDate, offsetDays } = reminder;
+    const { notificationId } = reminder;
     const onTap = (): void =>
       events?.onResponse({
-        billId,
-        dueDate,
-        offsetDays,
+        reminder,
         action: 'open',
+        isInBackground: false,
         responseId: `${notificationId}/${surroundings.now()}`,
       });
     pending.delete(notificationId);
@@ -44,18 +43,16 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
 
   return {
     limit,
-    async schedule(billId, dueDate, offsetDays, fireAt, text) {
+    async schedule(billId, dueDate, offsetDays, fireAt, content) {
       if (surroundings.permission() !== 'granted' || fireAt <= surroundings.now()) return null;
       const notificationId = reminderId({ billId, dueDate, offsetDays });
-      pending.set(notificationId, { notificationId, billId, dueDate, offsetDays, fireAt, ...text });
+      pending.set(notificationId, { notificationId, billId, dueDate, offsetDays, fireAt, ...content });
       return notificationId;
     },
-    async showNow(reminder) {
-      if (pending.has(reminder.notificationId)) show(reminder);
-    },
-    async cancelForBill(billId, keep) {
+    showNow: async (reminder) => show(reminder),
+    async cancelForBill(billId, only) {
       for (const [id, reminder] of pending)
-        if (reminder.billId === billId && !keep?.has(id)) pending.delete(id);
+        if (reminder.billId === billId && (only?.includes(id) ?? true)) pending.delete(id);
     },
     listPending: async () => [...pending.values()],
     listShown: async () => [...shown.values()].map(({ reminder }) => reminder),

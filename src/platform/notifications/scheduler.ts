@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { now, timeZone } from '../clock';
 import { createExpoScheduler } from './expoScheduler';
 
@@ -6,4 +6,5 @@ export const scheduler = createExpoScheduler({
   os: Platform.OS === 'ios' ? 'ios' : 'android',
   now,
   timeZone,
+  isInForeground: () => AppState.currentState === 'active',
 });

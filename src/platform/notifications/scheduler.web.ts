@@ -1,8 +1,8 @@
-import { now, today } from '../clock';
+import { minuteStore, now, today } from '../clock';
+import { noteError } from '../errorLog';
 import { createMemoryScheduler } from './memoryScheduler';
 import type { PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 
-const MINUTE_MS = 60_000;
 const STATUSES: Record<NotificationPermission, PermissionStatus> = {
   granted: 'granted',
   default: 'askable',
@@ -23,20 +23,20 @@ const inMemory = createMemoryScheduler({
   },
 });
 
+function deliverDue(): void {
+  try {
+    inMemory.deliverDue(today());
+  } catch (error) {
+    // Browsers on phones refuse to show one, which must not stop the clock's other listeners.
+    noteError('reminder delivery', error);
+  }
+}
+
 export const scheduler: ReminderScheduler = {
   ...inMemory,
   listen(events) {
-    let timer: ReturnType<typeof setTimeout>;
-    // Reminders fall on whole minutes, and one long timer would stall while the computer sleeps.
-    const tick = (): void => {
-      timer = setTimeout(tick, MINUTE_MS - (now() % MINUTE_MS));
-      inMemory.deliverDue(today());
-    };
-    const stopListening = inMemory.listen(events);
-    tick();
-    return () => {
-      clearTimeout(timer);
-      stopListening();
-    };
+    // Reminders fall on whole minutes.
+    const stops = [inMemory.listen(events), minuteStore.subscribe(deliverDue)];
+    return () => stops.forEach((stop) => stop());
   },
 };

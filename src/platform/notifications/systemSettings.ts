@@ -13,6 +13,9 @@ export async function openNotificationSettings(): Promise<boolean> {
 /** From Android 12, reminders keep to the minute only with the "Alarms & reminders" permission. */
 export const hasExactAlarmSetting: boolean = Platform.OS === 'android' && Platform.Version >= 31;
 
+/** From Android 14 it starts out off. */
+export const isExactAlarmOffAtFirst: boolean = Platform.OS === 'android' && Platform.Version >= 34;
+
 export async function openExactAlarmSettings(): Promise<void> {
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
     data: `package:${Constants.expoConfig?.android?.package}`,

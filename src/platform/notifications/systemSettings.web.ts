@@ -6,3 +6,5 @@ export const remindsWhenClosed: typeof Phone.remindsWhenClosed = false;
 export const openNotificationSettings: typeof Phone.openNotificationSettings = async () => false;
 
 export const hasExactAlarmSetting: typeof Phone.hasExactAlarmSetting = false;
+
+export const isExactAlarmOffAtFirst: typeof Phone.isExactAlarmOffAtFirst = false;

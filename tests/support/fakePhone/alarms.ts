@@ -2,6 +2,10 @@ import { instantOfWall } from './localTime';
 
 export type Os = 'ios' | 'android';
 
+/** What iOS does with a calendar trigger when the phone travels. Neither its docs nor the library's source settle it. */
+export const TRAVEL_BEHAVIOURS = ['followsClock', 'keepsInstant'] as const;
+export type Travel = (typeof TRAVEL_BEHAVIOURS)[number];
+
 export interface Clock {
   now: number;
   timeZone: string;
@@ -18,7 +22,8 @@ export type Trigger = { channelId?: string } & (
 export interface Request {
   identifier: string;
   content: { title?: string; body?: string; categoryIdentifier?: string; data?: Record<string, unknown> };
-  trigger: Trigger | null;
+  /** With only a channel, or null, it shows at once. */
+  trigger: Trigger | { type?: undefined; channelId?: string } | null;
 }
 
 interface Entry {
@@ -33,7 +38,8 @@ const IOS_LIMIT = 64;
 const ANDROID_LIMIT = 500;
 
 /** The system's list of pending requests, and the alarms behind it. */
-export function createAlarms(os: Os, clock: Clock) {
+export function createAlarms(os: Os, clock: Clock, travel: Travel) {
+  let broadcastTakes = 0;
   const entries = new Map<string, Entry>();
   const armed = () => [...entries.values()].filter(({ firesAt }) => firesAt !== null);
 
@@ -53,7 +59,8 @@ export function createAlarms(os: Os, clock: Clock) {
   }
 
   function addOnAndroid(request: Request, firesAt: number, alarmFails: boolean) {
-    if (firesAt < clock.now) return void entries.delete(request.identifier);
+    // The time was fixed at the call. If it has passed when the broadcast arrives, the call still succeeds.
+    if (firesAt < clock.now + broadcastTakes) return void entries.delete(request.identifier);
     // The library stores the request before it sets the alarm, so a refused alarm is still listed.
     const entry = { request, firesAt: entries.get(request.identifier)?.firesAt ?? null };
     entries.set(request.identifier, entry);
@@ -83,9 +90,11 @@ export function createAlarms(os: Os, clock: Clock) {
     remove: (id: string) => void entries.delete(id),
     markFired: (entry: Entry, staysListedFor: number) =>
       void Object.assign(entry, { firesAt: null, unlistAt: clock.now + staysListedFor }),
+    slowBroadcasts: (milliseconds: number) => void (broadcastTakes = milliseconds),
     disarmAll: () => entries.forEach((entry) => (entry.firesAt = null)),
-    /** A calendar trigger follows the local clock. One that the clock has jumped over stays listed, unfired. */
+    /** Where a calendar trigger follows the local clock, one that the clock has jumped over stays listed, unfired. */
     followZone() {
+      if (travel === 'keepsInstant') return;
       for (const entry of entries.values()) {
         const { trigger } = entry.request;
         if (trigger?.type !== 'calendar' || entry.unlistAt !== undefined) continue;

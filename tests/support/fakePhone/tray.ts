@@ -22,6 +22,13 @@ interface Handler {
   handleNotification: (notification: Notification) => Promise<{ shouldShowList?: boolean }>;
 }
 
+/** What Android gives the background task: the response, with its data still as text. */
+function taskPayloadOf({ actionIdentifier, notification }: Response) {
+  const { data, ...content } = notification.request.content;
+  const request = { ...notification.request, content: { ...content, dataString: JSON.stringify(data) } };
+  return { actionIdentifier, notification: { ...notification, request } };
+}
+
 function subscribe<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener);
   return { remove: () => void listeners.delete(listener) };
@@ -37,6 +44,7 @@ export function createTray(os: Os, clock: Clock) {
   let handler: Handler | null = null;
   let lastResponse: Response | null = null;
   let isInForeground = false;
+  let buttonTask: ((payload: ReturnType<typeof taskPayloadOf>) => unknown) | undefined;
 
   return {
     async present(request: Request) {
@@ -69,8 +77,14 @@ export function createTray(os: Os, clock: Clock) {
       shown,
       categories,
       tray: () => [...visible.keys()],
+      /** The buttons of a notification in the tray. */
+      buttonsOf: (id: string) =>
+        categories.get(visible.get(id)?.request.content.categoryIdentifier ?? '') ?? [],
       clearTray: () => visible.clear(),
       setForeground: (isOpen: boolean) => void (isInForeground = isOpen),
+      isInForeground: () => isInForeground,
+      /** Registers Android's task for buttons, which outlives the process. */
+      onButtonTask: (task: typeof buttonTask) => void (buttonTask = task),
       /** Ends the app's process. Alarms and the tray live on. */
       quit() {
         receivedListeners.clear();
@@ -91,9 +105,11 @@ export function createTray(os: Os, clock: Clock) {
         // Android leaves a notification up after one of its buttons is pressed.
         if (isTap || os === 'ios') visible.delete(id);
         const opensApp = isTap || button?.options?.opensAppToForeground === true;
+        const response = { actionIdentifier, notification };
+        // Android runs the task for every button, also one that opens the app, and tells the listeners as well.
+        if (os === 'android' && !isTap && !isInForeground) buttonTask?.(taskPayloadOf(response));
         const report = () => {
-          if (!opensApp && responseListeners.size === 0) return;
-          const response = { actionIdentifier, notification };
+          if (os === 'ios' && !opensApp && responseListeners.size === 0) return;
           isInForeground ||= opensApp;
           lastResponse = response;
           responseListeners.forEach((listener) => listener(response));

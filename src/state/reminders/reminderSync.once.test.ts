@@ -1,13 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { installApp, SYSTEMS, type App } from '../../../tests/simulation/appOnPhone';
+import { installApp, TRAVELLING_PHONES, type App } from '../../../tests/simulation/appOnPhone';
 import { HOUR } from '../../../tests/support/fakePhone/localTime';
 
-describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
+describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os that $travel', (system) => {
   let app: App;
   let rent: string;
 
   beforeEach(async () => {
-    app = await installApp({ os, at: '2027-05-08 08:00', timeZone: 'Europe/Berlin' });
+    app = await installApp({ ...system, at: '2027-05-08 08:00', timeZone: 'Europe/Berlin' });
     rent = await app.add('Rent', '2027-05-10', [1]);
     await app.launch();
   });
@@ -39,6 +39,41 @@ describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
     await app.launch();
     await app.sync({ rearm: true });
     expect(await timesShown()).toEqual([time]);
+  });
+
+  it('is shown at a launch on a phone that takes seconds over each request', async () => {
+    app.phone.delayAlarms(HOUR);
+    app.phone.slowBroadcasts(3000);
+    await app.waitUntil('2027-05-09 09:01');
+    await app.launch();
+    expect(await timesShown()).toEqual(['05-09 09:01']);
+  });
+
+  it('survives being set again in its last second on such a phone', async () => {
+    app.phone.slowBroadcasts(3000);
+    await app.waitUntil('2027-05-09 08:59');
+    await app.phone.advanceBy(59_000);
+    await app.launch();
+    expect(await timesShown()).toEqual(['05-09 09:00']);
+  });
+
+  it('is shown when its time comes in the middle of the run that first sets it', async () => {
+    await app.waitUntil('2027-05-09 08:00');
+    await app.add('Water', '2027-05-10', [1]);
+    app.phone.beforeEachCall(
+      (call) => call === 'getPresentedNotificationsAsync' && app.waitUntil('2027-05-09 09:00'),
+    );
+    await app.sync();
+    expect(app.shown()).toContain('2027-05-09 09:00 Water due in 1 day');
+  });
+
+  it('is left to the system when showing it late fails', async () => {
+    app.phone.delayAlarms(HOUR);
+    await app.waitUntil('2027-05-09 09:01');
+    app.phone.failNext('scheduleNotificationAsync');
+    expect((await app.sync()).problem).toBe('failed');
+    await app.waitUntil('2027-05-09 11:00');
+    expect(await timesShown()).toEqual(['05-09 10:00']);
   });
 
   it('is not shown late once it is paid', async () => {
@@ -74,7 +109,7 @@ describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
     expect(await timesShown()).toEqual(['05-09 08:00']);
   });
 
-  it('is brought forward a second time after being put off in between', async () => {
+  it('is not shown again after being brought forward, put off and brought forward', async () => {
     await app.waitUntil('2027-05-09 08:00');
     for (const time of ['07:00', '20:00', '07:00']) await moveReminderTimeTo(time);
     expect(await timesShown()).toEqual(['05-09 08:00']);
@@ -84,7 +119,7 @@ describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
     await app.waitUntil('2027-05-09 10:00');
     const payment = await app.pay(rent, '2027-05-10');
     await moveReminderTimeTo('20:00');
-    await app.repository.deletePayments(rent, [payment]);
+    await app.repository.unpay(payment);
     await app.sync();
     expect(await timesShown()).toEqual(['05-09 09:00']);
   });
@@ -135,7 +170,7 @@ describe.each(SYSTEMS)('a reminder for 10 May with offset 1 on %s', (os) => {
     await app.syncUntilKilled((call) => call === 'cancelScheduledNotificationAsync');
     await app.waitUntil('2027-05-09 10:00');
     app.phone.clearTray();
-    await app.repository.deletePayments(rent, [payment]);
+    await app.repository.unpay(payment);
     app.settings.reminderTime = '20:00';
     await app.launch();
     expect(await timesShown()).toEqual(['05-09 09:00']);

@@ -3,8 +3,9 @@ import { installApp, SYSTEMS } from '../../../tests/simulation/appOnPhone';
 
 describe.each(SYSTEMS)('a snooze on %s', (os) => {
   async function snoozeRentOn(day: string) {
-    const app = await installApp({ os, at: `${day} 10:00` });
+    const app = await installApp({ os });
     const rent = await app.add('Rent', '2027-05-10', [1, 3]);
+    await app.waitUntil(`${day} 10:00`);
     await app.repository.snoozeUntilTomorrow(rent, '2027-05-10');
     await app.launch();
     return { app, rent };
@@ -52,6 +53,12 @@ describe.each(SYSTEMS)('a snooze on %s', (os) => {
     await app.repository.setPaused(rent, true);
     await app.sync();
     expect(app.pending()).toEqual([]);
+  });
+
+  it('is refused for a paused bill, where it would promise what never comes', async () => {
+    const { app, rent } = await snoozeRentOn('2027-05-12');
+    await app.repository.setPaused(rent, true);
+    await expect(app.repository.snoozeUntilTomorrow(rent, '2027-05-10')).rejects.toThrow('notOwed');
   });
 
   it('is shown at a launch if the system is late with it', async () => {

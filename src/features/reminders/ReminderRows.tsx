@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { BillRow } from '@/components/list/BillRow';
+import type { Bill } from '@/domain/bill';
+import { reminderDay, type PlannedReminder } from '@/domain/reminder';
+import { subjectOf } from '@/domain/reminderSubject';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { outcomeStore, permissionStore } from '@/state/reminders/stores';
+import { useSetting } from '@/state/settings';
+import { usePreview, whySilent } from './usePreview';
+
+/** When it comes, and the date and amount that it speaks of. */
+export function PendingRow({ bill, reminder }: { bill: Bill; reminder: PlannedReminder }): ReactElement {
+  const { t, format } = useLocale();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { owed } = subjectOf(bill, reminder);
+  return (
+    <BillRow
+      categoryId={bill.categoryId}
+      name={bill.name}
+      money={owed}
+      caption={format.facts(
+        format.day(reminderDay(reminder), today),
+        format.time(useSetting('reminderTime')),
+      )}
+      status={{ text: t('due.on', { date: format.day(owed.dueDate, today) }), color: 'brand' }}
+      onPress={() => navigation.navigate('BillDetail', { billId: bill.id, dueDate: owed.dueDate })}
+    />
+  );
+}
+
+/** A bill with nothing pending, and why. */
+export function SilentRow({ bill }: { bill: Bill }): ReactElement {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isAllowed = useStore(permissionStore) === 'granted';
+  const problem = useStore(outcomeStore, (outcome) => outcome.problem ?? 'failed');
+  const obstacle = isAllowed ? problem : 'off';
+  const why = usePreview(bill).length > 0 ? obstacle : whySilent(bill);
+  return (
+    <BillRow
+      categoryId={bill.categoryId}
+      name={bill.name}
+      caption={t(`reminders.why.${why}`)}
+      onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
+    />
+  );
+}

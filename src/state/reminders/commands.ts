@@ -1,0 +1,74 @@
+import { repository } from '@/data/appRepository';
+import type { Day } from '@/domain/day';
+import { afterPaint } from '@/platform/afterPaint';
+import { registerBackgroundTasks } from '@/platform/background';
+import { now, timeZone, timeZoneStore, todayStore } from '@/platform/clock';
+import { noteError } from '@/platform/errorLog';
+import { onForeground } from '@/platform/foreground';
+import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
+import { scheduler } from '@/platform/notifications/scheduler';
+import { householdStore } from '../bills';
+import { databaseStore } from '../database';
+import { currentLocale, localeStore } from '../locale';
+import { settingsStore } from '../settings';
+import { createReminderSync, SYNCED_SETTINGS } from './reminderSync';
+import { coverageStore, outcomeStore, permissionStore } from './stores';
+
+const sync = createReminderSync({
+  repository,
+  scheduler,
+  now,
+  timeZone,
+  bills: () => householdStore.getState().bills,
+  settings: settingsStore.getState,
+  locale: currentLocale,
+  onPermission: permissionStore.setState,
+  onCoverage: coverageStore.setState,
+  onError: (error) => noteError('reminder sync', error),
+});
+
+/** It never rejects. */
+export async function syncReminders(options?: { rearm: boolean }): Promise<void> {
+  // Until the bills are read there seem to be none, and everything would be cancelled.
+  if (databaseStore.getState().status === 'ready') outcomeStore.setState(await sync(options));
+}
+
+/** Rejects when nothing was stored. */
+export async function snoozeUntilTomorrow(
+  billId: string,
+  dueDate: Day,
+  notificationId: string,
+): Promise<void> {
+  await repository.snoozeUntilTomorrow(billId, dueDate);
+  // Android leaves a notification up after one of its buttons is pressed.
+  await scheduler.dismiss(notificationId).catch((error) => noteError('snooze', error));
+  await syncReminders();
+}
+
+/** If asking fails the permission stays off, which the banner shows. */
+export async function requestPermission(): Promise<void> {
+  await scheduler.requestPermission().catch((error) => noteError('notification permission', error));
+  await syncReminders();
+}
+
+/** Keeps reminders in step with everything that they depend on, and reports taps. */
+export function keepRemindersInStep(onResponse: (response: ReminderResponse) => void): () => void {
+  const syncNow = (): void => void syncReminders();
+  // What a tap changed is drawn first. The clock's changes do not wait, since a hidden page never paints.
+  const syncAfterPaint = (): void => void afterPaint(syncNow);
+  const stops = [
+    householdStore.subscribe((next, last) => next.bills !== last.bills && syncAfterPaint()),
+    settingsStore.subscribe(
+      (next, last) => SYNCED_SETTINGS.some((name) => next[name] !== last[name]) && syncAfterPaint(),
+    ),
+    localeStore.subscribe(syncAfterPaint),
+    todayStore.subscribe(syncNow),
+    timeZoneStore.subscribe(syncNow),
+    // Permissions may have changed meanwhile, and an alarm becomes exact only when it is set again.
+    onForeground(() => void syncReminders({ rearm: true })),
+    scheduler.listen({ onShown: syncNow, onResponse }),
+  ];
+  syncNow();
+  registerBackgroundTasks().catch((error) => noteError('background registration', error));
+  return () => stops.forEach((stop) => stop());
+}
