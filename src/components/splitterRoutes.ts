@@ -8,8 +8,9 @@ export interface SplitSource extends Money {
 }
 
 export type SplitterRoutes = {
-  /** Params start the form again, from `split` or empty. `isFormSpent` says that what it holds was calculated. */
-  Splitter: { split?: SplitInput; isFormSpent?: boolean; from?: SplitSource } | undefined;
-  SplitResult: { split: SplitInput; isReopened?: boolean };
+  /** `from` starts the form again, filled in. */
+  Splitter: { from?: SplitSource } | undefined;
+  /** What the form holds, or with `reopenedId` a saved split. */
+  SplitResult: { split: SplitInput; reopenedId?: string };
   SavedSplits: undefined;
 };

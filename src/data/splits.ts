@@ -1,6 +1,6 @@
 import { Refusal } from '@/domain/refusal';
 import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/split';
-import { ownName } from '@/domain/splitNames';
+import { distinctNames, ownName } from '@/domain/splitNames';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
@@ -9,10 +9,19 @@ import { timestamp, type Stamps } from './stamps';
 export interface SplitRepository {
   /** Newest first. */
   listSplits: () => Promise<Split[]>;
+  getSplit: (id: string) => Promise<Split | null>;
+  getLastSplitOfBill: (billId: string) => Promise<Split | null>;
+  /** The people of the latest splits, the most recent first. */
+  listSplitNames: () => Promise<string[]>;
   saveSplit: (input: SplitInput) => Promise<Split>;
+  /** Applies the rule to those that are still stored, and gives them back as they were. */
+  changeSplits: (ids: readonly string[], rule: (split: Split) => Split) => Promise<Split[]>;
   deleteSplit: (id: string) => Promise<void>;
   restoreSplit: (split: Split) => Promise<void>;
 }
+
+/** Names are read again after every write, so they must not cost more as splits pile up. */
+const SPLITS_TO_NAME_FROM = 200;
 
 type SplitRow = Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number };
 type PersonRow = Omit<SplitPerson, 'hasPaidBack'> & { splitId: string; hasPaidBack: number };
@@ -59,8 +68,8 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
     tip_basis_points: split.tipBasisPoints,
     tip_on_pre_tax: Number(split.tipOnPreTax),
     method: split.method,
-    bill_id: split.billId ?? null,
-    paid_by: split.paidBy ?? null,
+    bill_id: split.billId,
+    paid_by: split.paidBy,
     created_at: split.createdAt,
   }));
   const peopleRows = splits.flatMap((split) => {
@@ -72,20 +81,43 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
       basis_points: person.basisPoints,
       custom_amount: person.customAmount,
       computed_total: people[position]?.total ?? 0,
-      has_paid_back: Number(person.hasPaidBack ?? false),
+      has_paid_back: Number(person.hasPaidBack),
     }));
   });
   await insertRows(sql, 'splits', splitRows);
   await insertRows(sql, 'split_people', peopleRows);
 }
 
+async function selectNames(sql: SqlConnection): Promise<string[]> {
+  const rows = await sql.all<{ name: string }>(
+    `SELECT name FROM (SELECT id, created_at FROM splits ORDER BY created_at DESC LIMIT ${SPLITS_TO_NAME_FROM})
+     JOIN split_people ON split_id = id GROUP BY name ORDER BY max(created_at) DESC, position`,
+  );
+  return distinctNames(rows.map(({ name }) => ownName(name)));
+}
+
+const LAST_OF_BILL = 'id = (SELECT id FROM splits WHERE bill_id = ? ORDER BY created_at DESC, id LIMIT 1)';
+const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
+
 export const createSplitRepository = ({ read, write }: Database, stamps: Stamps): SplitRepository => ({
   listSplits: () => read(selectSplits),
+  getSplit: (id) => read(async (sql) => (await selectSplits(sql, 'id = ?', [id]))[0] ?? null),
+  getLastSplitOfBill: (billId) =>
+    read(async (sql) => (await selectSplits(sql, LAST_OF_BILL, [billId]))[0] ?? null),
+  listSplitNames: () => read(selectNames),
   saveSplit: (input) =>
     write(async (sql) => {
       const split = { ...input, id: stamps.newId(), createdAt: timestamp(stamps) };
       await insertSplits(sql, [split]);
       return split;
+    }),
+  changeSplits: (ids, rule) =>
+    write(async (sql) => {
+      const values = [JSON.stringify(ids)];
+      const before = await selectSplits(sql, AMONG_IDS, values);
+      await sql.run(`DELETE FROM splits WHERE ${AMONG_IDS}`, values);
+      await insertSplits(sql, before.map(rule));
+      return before;
     }),
   deleteSplit: (id) => write(async (sql) => void (await sql.run('DELETE FROM splits WHERE id = ?', [id]))),
   restoreSplit: (split) => write((sql) => insertSplits(sql, [split])),

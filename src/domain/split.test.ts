@@ -1,36 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { anySplit } from '../../tests/support/splits';
 import { apportion, sumOf } from './rounding';
 import { axisMaximum } from './spending';
-import { breakDown, findSplitProblem, SPLIT_METHODS } from './split';
+import { breakDown, findSplitProblem, lacksOnlyTax, scaleAmounts } from './split';
 
-const amount = fc.oneof(fc.integer({ min: 1, max: 50 }), fc.integer({ min: 1, max: 10_000_000_000 }));
 const weights = fc.array(fc.nat(1000), { minLength: 2, maxLength: 20 }).filter((list) => sumOf(list) > 0);
-
-const anySplit = fc
-  .record({
-    subtotal: amount,
-    tax: fc.nat(1_000_000),
-    tipBasisPoints: fc.nat(10_000),
-    tipOnPreTax: fc.boolean(),
-    method: fc.constantFrom(...SPLIT_METHODS),
-    weights,
-    slack: fc.constantFrom(-1, 0, 1),
-  })
-  .map(({ weights, slack, ...split }) => {
-    const [percents, amounts] = [
-      apportion(10_000 + slack, weights),
-      apportion(split.subtotal + split.tax, weights),
-    ];
-    return {
-      ...split,
-      people: weights.map((_, index) => ({
-        name: '',
-        basisPoints: percents[index],
-        customAmount: amounts[index],
-      })),
-    };
-  });
 
 it('makes every column add up, with nothing negative', () => {
   fc.assert(
@@ -59,6 +34,22 @@ it('keeps equal shares within one minor unit, the larger ones first', () => {
       const totals = breakDown({ ...split, method: 'equal' }).people.map(({ total }) => total);
       expect(totals).toEqual([...totals].sort((a, b) => b - a));
       expect(totals[0] - totals.at(-1)!).toBeLessThanOrEqual(1);
+    }),
+  );
+});
+
+it('spreads the tax over amounts that lack only it, to the last minor unit and taking from nobody', () => {
+  fc.assert(
+    fc.property(anySplit, fc.integer({ min: 1, max: 1_000_000 }), (any, tax) => {
+      const split = { ...any, method: 'custom' as const, subtotal: any.subtotal + any.tax, tax };
+      expect(lacksOnlyTax(split)).toBe(true);
+      const amounts = scaleAmounts(split, split.subtotal + tax);
+      const people = split.people.map((person, index) => ({ ...person, customAmount: amounts[index] }));
+      expect(findSplitProblem({ ...split, people })).toBeNull();
+      for (const [index, { customAmount }] of split.people.entries())
+        expect(
+          Math.abs(amounts[index] - customAmount! - (tax * customAmount!) / split.subtotal),
+        ).toBeLessThan(1);
     }),
   );
 });

@@ -22,7 +22,7 @@ export interface SplitPerson {
   /** Set only for the custom method. */
   customAmount: number | null;
   /** Never true of the payer, nor while nobody is named as the payer. */
-  hasPaidBack?: boolean;
+  hasPaidBack: boolean;
 }
 
 export interface SplitInput {
@@ -36,9 +36,9 @@ export interface SplitInput {
   method: SplitMethod;
   people: SplitPerson[];
   /** The bill that it came from, which may since have been deleted. */
-  billId?: string | null;
+  billId: string | null;
   /** The position in `people` of whoever paid the whole bill. */
-  paidBy?: number | null;
+  paidBy: number | null;
 }
 
 export interface Split extends SplitInput {
@@ -128,3 +128,31 @@ export function breakDown(split: Figures): Breakdown {
   });
   return { tip, grand, people };
 }
+
+/** Each person's total while the shares are being typed. Once they add up, it is the breakdown's. */
+export function totalsSoFar(split: Figures): number[] {
+  if (!findSplitProblem(split)) return breakDown(split).people.map(({ total }) => total);
+  if (split.subtotal <= 0) return split.people.map(() => 0);
+  const { tip, grand } = tipAndGrand(split);
+  return split.method === 'percent'
+    ? percentsOf(split).map((percent) => divideHalfUp(grand, percent, HUNDRED_PERCENT))
+    : amountsOf(split).map((amount) => amount + divideHalfUp(tip, amount, split.subtotal + split.tax));
+}
+
+/** The amounts come to the total before tax, as the items of a receipt do. */
+export const lacksOnlyTax = (split: Figures): boolean =>
+  split.method === 'custom' && split.subtotal > 0 && split.tax > 0 && remainingAmount(split) === split.tax;
+
+/** The custom amounts in the same proportions, coming to `total`. */
+export const scaleAmounts = (split: Pick<Figures, 'people'>, total: number): number[] =>
+  apportion(total, amountsOf(split));
+
+const termsOf = (split: SplitInput): string =>
+  JSON.stringify([
+    [split.title, split.currency, split.subtotal, split.tax, split.tipBasisPoints, split.tipOnPreTax],
+    split.method,
+    split.people.map(({ name, basisPoints, customAmount }) => [name, basisPoints, customAmount]),
+  ]);
+
+/** Compares what the form can change. */
+export const haveSameTerms = (a: SplitInput, b: SplitInput): boolean => termsOf(a) === termsOf(b);

@@ -1,5 +1,5 @@
-import type { App } from './support/App';
 import { expectFailedWrite } from './support/failingWrite';
+import { clipboard, expectValues, fillEach } from './support/splitting';
 import { expect, NOON, test } from './support/test';
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
@@ -9,20 +9,16 @@ test.beforeEach(async ({ app }) => {
   await app.tap('tab-splitter');
 });
 
-async function fillEach(app: App, testId: string, values: string[]) {
-  for (const [index, value] of values.entries()) await app.id(testId).nth(index).fill(value);
-}
-
-const clipboard = (app: App) => app.page.evaluate(() => navigator.clipboard.readText());
-
 test('acceptance 6 and 9: 100.00 among three, copied as text', async ({ app }) => {
   await expect(app.id('split-calculate')).toBeDisabled();
   await expect(app.id('split-obstacle')).toHaveText('Enter a bill total above zero.');
   await app.id('split-total').fill('100.00');
   await app.tap('split-add-person');
   await fillEach(app, 'split-person-name', ['Ada']);
+  await expect(app.id('split-person-figure')).toHaveText(['Pays $33.34', 'Pays $33.33', 'Pays $33.33']);
   await app.tap('split-calculate');
   await expect(app.id('split-person-total')).toHaveText(['$33.34', '$33.33', '$33.33']);
+  await expect(app.page.getByText(/Tip/).filter({ visible: true })).toHaveCount(0);
   await app.tap('split-copy');
   await expect(app.id('toast')).toHaveText('Copied to the clipboard');
   expect(await clipboard(app)).toBe(
@@ -38,6 +34,10 @@ test('acceptance 7: 50 and 40 percent leave 10% remaining', async ({ app }) => {
   await expect(app.id('split-calculate')).toBeDisabled();
   await fillEach(app, 'split-person-percent', ['50', '62,5']);
   await expect(app.id('split-remaining')).toHaveText('12.5% too much');
+  await expect(app.id('split-add-rest')).toHaveCount(0);
+  await fillEach(app, 'split-person-percent', ['50', '12,5']);
+  await app.id('split-add-rest').first().click();
+  await expectValues(app, 'split-person-percent', ['87.5', '12,5']);
 });
 
 test('acceptance 8: 15% on 80.00, and a custom tip after tax', async ({ app }) => {
@@ -91,35 +91,34 @@ test('there are 2 to 20 people, and removing one keeps the others as typed', asy
   await expect(app.id('split-person-name').nth(1)).toHaveValue('Cy');
 });
 
-test('a saved 20/30/50 split reopens valid and the same, and a swipe deletes it with Undo', async ({
+test('a receipt is summed in the fields, and one tap each gives out the rest and the tax', async ({
   app,
 }) => {
-  await app.id('split-total').fill('200');
-  await app.id('split-title').fill('Cabin');
+  await app.id('split-total').fill('60');
   await app.tap('split-add-person');
-  await app.tap('method-percent');
-  await fillEach(app, 'split-person-percent', ['20', '30', '50']);
-  await app.tap('split-calculate');
-  await expectFailedWrite(app, () => app.tap('split-save'));
-  await app.id('split-save').dblclick();
-  await expect(app.id('split-save')).toHaveText('Saved');
-  await app.tap('split-new');
-  await expect(app.id('split-total')).toHaveValue('');
+  await app.tap('method-custom');
+  await app.tap('tip-10');
+  await fillEach(app, 'split-person-amount', ['18.50+6+4', '20']);
+  await expect(app.id('split-person-figure')).toHaveText(['Pays $31.35', 'Pays $22.00', 'Pays $0.00']);
+  await app.id('split-add-rest').last().click();
+  await expectValues(app, 'split-person-amount', ['18.50+6+4', '20', '11.50']);
+  await expect(app.id('split-spread-tax')).toBeHidden();
 
-  await app.restart();
+  await app.id('split-tax').fill('5');
+  await expect(app.id('split-obstacle')).toHaveText('The shares must add up to $65.00, tax included.');
+  await expect(app.id('split-calculate')).toBeDisabled();
+  await app.tap('split-spread-tax');
+  await expectValues(app, 'split-person-amount', ['30.87', '21.67', '12.46']);
+  await app.tap('split-calculate');
+  await expect(app.id('split-person-total')).toHaveText(['$33.72', '$23.67', '$13.61']);
+});
+
+test('a switch of language keeps the amounts, and rewords an error', async ({ app }) => {
+  await app.id('split-total').fill('1,200');
+  await app.id('split-tax').fill('1.2.3');
+  const error = await app.page.getByRole('alert').filter({ visible: true }).innerText();
+  await app.setLanguage('de');
   await app.tap('tab-splitter');
-  await app.tap('open-saved-splits');
-  await app.id('saved-split').getByText('Cabin').click();
-  await expect(app.id('split-person-total')).toHaveText(['$40.00', '$60.00', '$100.00']);
-  await app.tap('split-edit');
-  await expect(app.id('split-person-percent').nth(2)).toHaveValue('50');
-  await app.tap('split-calculate');
-  await expect(app.id('split-person-total')).toHaveText(['$40.00', '$60.00', '$100.00']);
-
-  await app.tap('back');
-  await app.tap('open-saved-splits');
-  await app.swipe(app.id('saved-split'));
-  await expect(app.page.getByText('No saved splits yet')).toBeVisible();
-  await app.tap('undo');
-  await expect(app.id('saved-split')).toHaveText([/Cabin\$200\.00/]);
+  await expect(app.id('split-grand')).toHaveText(/^1\.200,00\s\$$/);
+  await expect(app.page.getByRole('alert').filter({ visible: true })).not.toHaveText(error);
 });

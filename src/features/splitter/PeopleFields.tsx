@@ -1,86 +1,77 @@
-import type { ReactElement } from 'react';
-import { useFieldArray, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { FormText } from '@/components/form/FormText';
-import { IconButton } from '@/components/IconButton';
 import { layout } from '@/design/layout';
-import { useTheme } from '@/design/theme';
-import { SPACE } from '@/design/tokens';
-import { MAX_PEOPLE, MIN_PEOPLE, type SplitMethod } from '@/domain/split';
-import { NEW_PERSON, type SplitForm, type SplitReading } from './splitForm';
+import { MAX_PEOPLE, MIN_PEOPLE } from '@/domain/split';
+import { namesToOffer } from '@/domain/splitNames';
+import { isBlank } from '@/domain/text';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useSplitNames } from '@/state/splits';
+import { useReading } from './draft';
+import { NameOffers } from './NameOffers';
+import { PersonFields } from './PersonFields';
+import { newPerson, type SplitForm } from './splitForm';
 
-interface PeopleFieldsProps {
-  control: Control<SplitForm>;
-  method: SplitMethod;
-  errors: SplitReading['errors'];
-}
+type PeopleFieldsProps = Pick<UseFormReturn<SplitForm>, 'control' | 'setValue' | 'getValues'>;
 
-export function PeopleFields({ control, method, errors }: PeopleFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const { isCramped } = useTheme();
+export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps): ReactElement {
+  const { t } = useLocale();
   const { fields, append, remove } = useFieldArray({ control, name: 'people' });
-  const part = method === 'percent' ? 'percent' : 'amount';
-  const partLabel = method === 'percent' ? t('split.method.percent') : t('field.amount');
+  const known = useSplitNames() ?? [];
+  // Not cleared on blur: in a browser, the tap on an offer blurs the field first.
+  const [lastFocused, setLastFocused] = useState<number>();
+  const completing = useReading(({ split, serials }) => {
+    const index = serials.findIndex((serial) => serial === lastFocused);
+    const names = split.people.map(({ name }) => name);
+    return names[index] && namesToOffer(known, names, names[index]).length > 0 ? index : null;
+  });
+  const hasRoom = useReading(
+    ({ split }) => fields.length < MAX_PEOPLE || split.people.some(({ name }) => !name),
+  );
+
+  /** The name goes to the person whose field was tapped, or to the first without one, or to a new person. */
+  function addName(name: string): void {
+    const people = getValues('people');
+    const unnamed = people.filter((person) => isBlank(person.name));
+    const person = unnamed.find(({ serial }) => serial === lastFocused) ?? unnamed[0];
+    if (person) setValue(`people.${people.indexOf(person)}.name`, name);
+    else if (people.length < MAX_PEOPLE) append(newPerson(name), { shouldFocus: false });
+  }
 
   return (
-    <View style={layout.stack}>
-      {fields.map(({ id }, index) => {
-        const name = t('split.person', { number: index + 1 });
-        return (
-          <View key={id} style={styles.person}>
-            <View style={[layout.fill, layout.wrap]}>
-              <FormText
-                control={control}
-                name={`people.${index}.name`}
-                label={name}
-                placeholder={t('split.personName')}
-                error={errors[`people.${index}.name`]}
-                autoCapitalize="words"
-                testID="split-person-name"
-                style={isCramped ? styles.ownLine : styles.name}
-              />
-              {method !== 'equal' && (
-                <FormText
-                  key={part}
-                  control={control}
-                  name={`people.${index}.${part}`}
-                  label={partLabel}
-                  aria-label={t('common.nameAndValue', { name, value: partLabel })}
-                  error={errors[`people.${index}.${part}`]}
-                  inputMode="decimal"
-                  testID={`split-person-${part}`}
-                  style={isCramped ? styles.ownLine : styles.part}
-                />
-              )}
-            </View>
-            {fields.length > MIN_PEOPLE && (
-              <IconButton
-                icon="remove-circle-outline"
-                label={t('split.removePerson', { name })}
-                onPress={() => remove(index)}
-                testID="split-remove-person"
-              />
-            )}
-          </View>
-        );
-      })}
+    <Box style={layout.stack}>
+      {fields.map(({ id, serial }, index) => (
+        <Fragment key={id}>
+          <PersonFields
+            control={control}
+            setValue={setValue}
+            index={index}
+            onFocusName={() => setLastFocused(serial)}
+            onRemove={fields.length > MIN_PEOPLE ? () => remove(index) : undefined}
+          />
+          {completing === index && (
+            <NameOffers
+              known={known}
+              completing={index}
+              onChoose={(name) => {
+                setValue(`people.${index}.name`, name);
+                setLastFocused(undefined);
+              }}
+            />
+          )}
+        </Fragment>
+      ))}
+      {completing === null && hasRoom && <NameOffers known={known} onChoose={addName} />}
       <Button
         title={t('split.addPerson')}
         kind="outlined"
         icon="person-add-alt"
-        onPress={() => append(NEW_PERSON, { shouldFocus: false })}
+        onPress={() => getValues('people').length < MAX_PEOPLE && append(newPerson(), { shouldFocus: false })}
         disabled={fields.length >= MAX_PEOPLE}
+        repeats
         testID="split-add-person"
       />
-    </View>
+    </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  person: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xxs },
-  name: { flexGrow: 3, flexBasis: 110 },
-  part: { flexGrow: 1, flexBasis: 110 },
-  ownLine: { width: '100%' },
-});

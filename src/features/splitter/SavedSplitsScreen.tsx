@@ -1,85 +1,128 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { CardSlice, placeOf, type Place } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
-import { SwipeRow } from '@/components/list/SwipeRow';
 import { Loaded } from '@/components/Loaded';
-import { showToast } from '@/components/overlay/toast';
-import { Screen } from '@/components/Screen';
-import { tipAndGrand, type Split } from '@/domain/split';
-import { wallClockAt } from '@/domain/zone';
-import { useLocale } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/components/routes';
-import { timeZoneStore, useToday } from '@/platform/clock';
-import { useStore } from 'zustand';
-import { commit } from '@/components/commit';
-import { deleteSplit, restoreSplit, useSplits } from '@/state/splits';
-import { splitTitle } from './splitText';
+import { Screen } from '@/components/Screen';
+import { SectionHeading } from '@/components/Section';
+import type { Split } from '@/domain/split';
+import { debtsOf, type Debt } from '@/domain/splitDebts';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useSplits } from '@/state/splits';
+import { DebtRow, SplitRow } from './SavedRows';
+import { shareMessage } from './splitActions';
+import { debtsText, useSplitDate } from './splitText';
 
-function SavedSplit({ split, onOpen }: { split: Split; onOpen: () => void }): ReactElement {
+/** More would push the splits themselves out of sight. */
+const DEBTS_AT_FIRST = 5;
+
+type Item = { key: string } & (
+  | { kind: 'owed' | 'showAll' | 'splits' }
+  | { kind: 'debt'; debt: Debt; place: Place }
+  | { kind: 'split'; split: Split; place: Place }
+);
+
+function itemsOf(splits: readonly Split[], debts: readonly Debt[], showsAll: boolean): Item[] {
+  const rows = splits.map((split, index): Item => ({
+    key: `split ${split.id}`,
+    kind: 'split',
+    split,
+    place: placeOf(index, splits.length),
+  }));
+  if (debts.length === 0) return rows;
+  const shown = showsAll ? debts : debts.slice(0, DEBTS_AT_FIRST);
+  const single = (kind: 'owed' | 'showAll' | 'splits'): Item => ({ key: kind, kind });
+  return [
+    single('owed'),
+    ...shown.map((debt, index): Item => ({
+      key: debt.key,
+      kind: 'debt',
+      debt,
+      place: placeOf(index, shown.length),
+    })),
+    ...(shown.length < debts.length ? [single('showAll')] : []),
+    single('splits'),
+    ...rows,
+  ];
+}
+
+interface SavedListProps {
+  splits: Split[];
+  onOpen: (split: Split) => void;
+  onNew: () => void;
+}
+
+function SavedList({ splits, onOpen, onNew }: SavedListProps): ReactElement {
   const locale = useLocale();
-  const { t, format } = locale;
-  const name = splitTitle(locale, split);
-  const date = format.day(wallClockAt(Date.parse(split.createdAt), useStore(timeZoneStore)).day, useToday());
+  const { t } = locale;
+  const dateOf = useSplitDate();
+  const [showsAll, setShowsAll] = useState(false);
+  const debts = debtsOf(splits);
 
-  async function remove(): Promise<void> {
-    if (await commit(() => deleteSplit(split.id))) {
-      showToast(t('split.deleted'), { onUndo: () => void commit(() => restoreSplit(split)) });
+  function renderItem(item: Item): ReactElement {
+    switch (item.kind) {
+      case 'owed':
+        return (
+          <SectionHeading title={t('split.stillOwed')} isFirst>
+            <Button
+              title={t('common.share')}
+              kind="link"
+              icon="share"
+              onPress={() => void shareMessage(debtsText(locale, debts, dateOf))}
+              testID="share-owed"
+            />
+          </SectionHeading>
+        );
+      case 'debt':
+        return (
+          <CardSlice {...item.place} testID="owed-row">
+            <DebtRow debt={item.debt} onOpen={onOpen} />
+          </CardSlice>
+        );
+      case 'showAll':
+        return (
+          <Button
+            title={t('split.showAllOwed')}
+            kind="link"
+            onPress={() => setShowsAll(true)}
+            testID="show-all-owed"
+          />
+        );
+      case 'splits':
+        return <SectionHeading title={t('split.listTitle')} />;
+      case 'split':
+        return (
+          <CardSlice {...item.place} testID="saved-split">
+            <SplitRow split={item.split} onOpen={onOpen} />
+          </CardSlice>
+        );
     }
   }
 
   return (
-    <SwipeRow icon="delete" tone="danger" onSwipe={remove}>
-      <BillRow
-        name={name}
-        money={{ amount: tipAndGrand(split).grand, currency: split.currency }}
-        caption={format.facts(date, t('split.people', { count: split.people.length }))}
-        onPress={onOpen}
-        action={
-          <IconButton
-            icon="delete-outline"
-            label={t('split.deleteLabel', { name })}
-            onPress={remove}
-            testID="delete-split"
-          />
-        }
-      />
-    </SwipeRow>
+    <List
+      items={itemsOf(splits, debts, showsAll)}
+      renderItem={renderItem}
+      hasSwipes
+      empty={
+        <EmptyState icon="bookmarks" title={t('split.noneSaved')}>
+          <Button title={t('split.new')} onPress={onNew} />
+        </EmptyState>
+      }
+    />
   );
 }
 
 export function SavedSplitsScreen({ navigation }: ScreenProps<'SavedSplits'>): ReactElement {
   const { t } = useLocale();
   const query = useSplits();
+  const open = (split: Split): void => navigation.navigate('SplitResult', { split, reopenedId: split.id });
   return (
     <Screen title={t('split.savedTitle')} onBack={navigation.goBack}>
       <Loaded query={query}>
-        {(splits) => (
-          <List
-            items={splits.map((split, index) => ({
-              key: split.id,
-              kind: 'split',
-              split,
-              place: placeOf(index, splits.length),
-            }))}
-            renderItem={({ split, place }) => (
-              <CardSlice {...place} testID="saved-split">
-                <SavedSplit
-                  split={split}
-                  onOpen={() => navigation.navigate('SplitResult', { split, isReopened: true })}
-                />
-              </CardSlice>
-            )}
-            empty={
-              <EmptyState icon="bookmarks" title={t('split.noneSaved')}>
-                <Button title={t('split.new')} onPress={navigation.goBack} />
-              </EmptyState>
-            }
-          />
-        )}
+        {(splits) => <SavedList splits={splits} onOpen={open} onNew={navigation.goBack} />}
       </Loaded>
     </Screen>
   );

@@ -1,128 +1,128 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Amount } from '@/components/Amount';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { CardSlice, placeOf } from '@/components/list/CardSlice';
-import { showToast } from '@/components/overlay/toast';
+import { Notice } from '@/components/Notice';
+import { confirmDiscard } from '@/components/overlay/confirm';
+import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { saveSplit } from '@/state/splits';
+import { BarAction } from '@/components/TopBar';
+import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { breakDown } from '@/domain/split';
+import { haveSameTerms } from '@/domain/split';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/components/routes';
-import { copyText } from '@/platform/clipboard';
-import { shareText } from '@/platform/sharing';
-import { commit } from '@/components/commit';
-import { useSingleFlight } from '@/components/useSingleFlight';
+import { useSplit } from '@/state/splits';
+import { draftStore, mayReplaceDraft, startDraft, startEditing } from './draft';
+import { copyMessage, saveAsNew, saveChanges, shareMessage } from './splitActions';
+import { PayerChoice, SplitPeople } from './SplitPeople';
 import { SplitSums } from './SplitSums';
 import { splitText, splitTitle } from './splitText';
 
 export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResult'>): ReactElement {
-  const { split, isReopened = false } = route.params;
+  const { split, reopenedId } = route.params;
   const locale = useLocale();
   const { t, format } = locale;
-  const [isSaved, setSaved] = useState(isReopened);
   const [isBusy, run] = useSingleFlight();
-  const { currency } = split;
-  const { people } = breakDown(split);
-  const detail = (name: string, amount: number): string =>
-    t('common.nameAndValue', { name, value: format.money({ amount, currency }) });
+  const isReopened = reopenedId !== undefined;
+  const inForm = useStore(draftStore, (draft) => draft.original);
+  const original = isReopened ? null : inForm;
+  const changed = original && !haveSameTerms(original.terms, split) ? original : null;
+  const savedId = changed ? undefined : (reopenedId ?? original?.id);
+  const saved = useSplit(savedId);
 
-  async function copy(confirmation: string): Promise<void> {
-    const isCopied = await copyText(splitText(locale, split)).catch(() => false);
-    showToast(isCopied ? confirmation : t('split.copyFailed'), { isError: !isCopied });
+  async function edit(): Promise<void> {
+    if (isReopened) {
+      if (!(await mayReplaceDraft())) return;
+      startEditing(saved ?? split, reopenedId);
+    }
+    navigation.popTo('Splitter');
   }
 
-  async function share(): Promise<void> {
-    if (!(await shareText(splitText(locale, split)).catch(() => false))) await copy(t('split.copiedInstead'));
+  async function startNew(): Promise<void> {
+    if (!(await (savedId === undefined ? confirmDiscard(t) : mayReplaceDraft()))) return;
+    startDraft();
+    navigation.popTo('Splitter');
   }
 
-  async function save(): Promise<void> {
-    if (!(await commit(() => saveSplit(split)))) return;
-    setSaved(true);
-    showToast(t('split.savedToast'));
-  }
+  const saveTitle = changed ? t('split.saveChanges') : t('common.save');
+  const footer = (
+    <Box style={[layout.wrap, styles.footer]}>
+      <Button
+        title={t('common.share')}
+        icon="share"
+        onPress={() => void shareMessage(splitText(locale, saved ?? split))}
+        testID="split-share"
+        style={styles.half}
+      />
+      <Button
+        title={t('split.copy')}
+        icon="content-copy"
+        onPress={() => void copyMessage(splitText(locale, saved ?? split))}
+        testID="split-copy"
+        style={styles.half}
+      />
+      <Button
+        title={savedId === undefined ? saveTitle : t('split.saved')}
+        kind="outlined"
+        onPress={() => run(() => (changed ? saveChanges(changed, split) : saveAsNew(split)))}
+        disabled={savedId !== undefined}
+        busy={isBusy}
+        testID="split-save"
+        style={styles.half}
+      />
+      <Button
+        title={t('split.new')}
+        kind="outlined"
+        onPress={startNew}
+        testID="split-new"
+        style={styles.half}
+      />
+    </Box>
+  );
 
   return (
-    <Screen title={t('split.resultTitle')} onBack={navigation.goBack}>
-      <Body>
-        <View style={layout.stack}>
-          <Text role="heading" variant="section">
-            {format.userText(splitTitle(locale, split))}
-          </Text>
-          <View>
-            {people.map(({ name, share: own, tip, total }, index) => (
-              <CardSlice key={index} {...placeOf(index, people.length)}>
-                <View accessible style={styles.person}>
-                  <View style={layout.spread}>
-                    <Text variant="strong" style={layout.shrink}>
-                      {format.userText(name)}
-                    </Text>
-                    <Amount
-                      money={{ amount: total, currency }}
-                      variant="emphasis"
-                      testID="split-person-total"
-                    />
-                  </View>
-                  <Text variant="caption" color="secondary">
-                    {format.facts(detail(t('split.share'), own), detail(t('split.tip'), tip))}
-                  </Text>
-                </View>
-              </CardSlice>
-            ))}
-          </View>
-          <SplitSums split={split} />
-          <View style={layout.wrap}>
-            <Button
-              title={t('common.share')}
-              icon="share"
-              onPress={() => void share()}
-              testID="split-share"
-              style={styles.half}
-            />
-            <Button
-              title={t('split.copy')}
-              icon="content-copy"
-              onPress={() => void copy(t('split.copied'))}
-              testID="split-copy"
-              style={styles.half}
-            />
-            {isReopened ? (
+    <Screen
+      title={t('split.resultTitle')}
+      onBack={navigation.goBack}
+      actions={<BarAction title={t('common.edit')} onPress={edit} testID="split-edit" />}
+    >
+      <Body footer={footer}>
+        <Box style={layout.stack}>
+          {changed && (
+            <Notice
+              icon="info-outline"
+              text={t('split.replaces', { name: splitTitle(locale, changed.terms) })}
+            >
               <Button
-                title={t('common.edit')}
-                kind="outlined"
-                onPress={() => navigation.popTo('Splitter', { split })}
-                testID="split-edit"
-                style={styles.half}
-              />
-            ) : (
-              <Button
-                title={isSaved ? t('split.saved') : t('common.save')}
-                kind="outlined"
-                onPress={() => run(save)}
-                disabled={isSaved}
+                title={t('split.saveAsNew')}
+                kind="link"
+                onPress={() => run(() => saveAsNew(split))}
                 busy={isBusy}
-                testID="split-save"
-                style={styles.half}
+                testID="split-save-as-new"
               />
-            )}
-            <Button
-              title={t('split.new')}
-              kind="outlined"
-              onPress={() => navigation.popTo('Splitter', { isFormSpent: !isReopened })}
-              testID="split-new"
-              style={styles.half}
-            />
-          </View>
-        </View>
+            </Notice>
+          )}
+          <Text role="heading" variant="section">
+            {format.userText(splitTitle(locale, saved ?? split))}
+          </Text>
+          <SplitPeople split={saved ?? split} saved={saved} />
+          {saved && <PayerChoice split={saved} />}
+          <SplitSums split={saved ?? split} />
+          {savedId === undefined && !changed && (
+            <Text variant="caption" color="secondary">
+              {t('split.saveToTrack')}
+            </Text>
+          )}
+        </Box>
       </Body>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  person: { padding: SPACE.sm, paddingHorizontal: SPACE.md },
+  footer: { paddingTop: SPACE.xxs },
   half: { flexGrow: 1, minWidth: '45%' },
 });

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
-import { FormText } from '@/components/form/FormText';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { DraftText } from './DraftFields';
 import { TIP_CHOICES, type SplitForm } from './splitForm';
 
 const TIP_BASES = ['beforeTax', 'afterTax'] as const;
 
-export function TipFields({ control, error }: { control: Control<SplitForm>; error?: string }): ReactElement {
+export function TipFields({ control }: { control: Control<SplitForm> }): ReactElement {
   const { t, format } = useLocale();
   const tip = useController({ control, name: 'tip' }).field;
   const onPreTax = useController({ control, name: 'tipOnPreTax' }).field;
@@ -23,11 +23,10 @@ export function TipFields({ control, error }: { control: Control<SplitForm>; err
         testID="tip"
       />
       {tip.value === 'custom' && (
-        <FormText
+        <DraftText
           control={control}
           name="customTip"
           label={t('split.customTip')}
-          error={error}
           inputMode="decimal"
           testID="split-custom-tip"
         />

@@ -1,0 +1,147 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
+import { SPACE, TOUCH_TARGET } from '@/design/tokens';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { currentReading, useReading } from './draft';
+import { DraftAmount, DraftText } from './DraftFields';
+import { amountText, type SplitForm } from './splitForm';
+import { personName, placeholderName } from './splitText';
+
+interface PersonProps extends Pick<UseFormReturn<SplitForm>, 'setValue'> {
+  index: number;
+}
+
+/** What the person would pay, with tax and tip. */
+function Figure({ index }: { index: number }): ReactElement {
+  const { t, format } = useLocale();
+  const value = useReading(({ split, totals }) =>
+    split.subtotal > 0 ? format.money({ amount: totals[index] ?? 0, currency: split.currency }) : null,
+  );
+  return (
+    <Text variant="captionStrong" color="brand" testID="split-person-figure" style={layout.shrink}>
+      {value && t('split.pays', { value })}
+    </Text>
+  );
+}
+
+function AddRest({ index, setValue, name }: PersonProps & { name: string }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const hasRest = useReading(({ left, errors }) => left > 0 && Object.keys(errors).length === 0);
+
+  function addRest(): void {
+    const { split, left } = currentReading();
+    const { basisPoints, customAmount } = split.people[index] ?? {};
+    if (split.method === 'percent')
+      setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + left));
+    else setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + left, split.currency));
+  }
+
+  return (
+    <Box style={styles.rest}>
+      {hasRest && (
+        <Button
+          title={t('split.addRest')}
+          label={t('common.nameAndValue', { name, value: t('split.addRest') })}
+          kind="link"
+          onPress={addRest}
+          testID="split-add-rest"
+        />
+      )}
+    </Box>
+  );
+}
+
+interface PersonFieldsProps extends PersonProps, Pick<UseFormReturn<SplitForm>, 'control'> {
+  onFocusName: () => void;
+  onRemove?: () => void;
+}
+
+export function PersonFields({
+  control,
+  setValue,
+  index,
+  onFocusName,
+  onRemove,
+}: PersonFieldsProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { isCramped } = useTheme();
+  const method = useReading(({ split }) => split.method);
+  const name = useReading(({ split }) => personName(locale, split, index));
+  const part = (label: string) => ({
+    control,
+    label,
+    'aria-label': t('common.nameAndValue', { name, value: label }),
+  });
+
+  return (
+    <Box style={styles.person}>
+      <Box style={[layout.fill, layout.tightStack]}>
+        <Box style={layout.wrap}>
+          <DraftText
+            control={control}
+            name={`people.${index}.name`}
+            label={placeholderName(locale, index)}
+            placeholder={t('split.personName')}
+            autoCapitalize="words"
+            onFocus={onFocusName}
+            testID="split-person-name"
+            style={isCramped ? styles.ownLine : styles.name}
+          />
+          {method === 'percent' && (
+            <DraftText
+              {...part(t('split.method.percent'))}
+              name={`people.${index}.percent`}
+              inputMode="decimal"
+              testID="split-person-percent"
+              style={isCramped ? styles.ownLine : styles.percent}
+            />
+          )}
+          {method === 'custom' && (
+            <DraftAmount
+              {...part(t('field.amount'))}
+              name={`people.${index}.amount`}
+              offersSum
+              testID="split-person-amount"
+              style={isCramped ? styles.ownLine : styles.amount}
+            />
+          )}
+        </Box>
+        <Box style={layout.spread}>
+          <Figure index={index} />
+          {method !== 'equal' && <AddRest index={index} setValue={setValue} name={name} />}
+        </Box>
+      </Box>
+      {onRemove && (
+        <Box style={styles.remove}>
+          <IconButton
+            icon="remove-circle-outline"
+            label={t('split.removePerson', { name })}
+            onPress={onRemove}
+            testID="split-remove-person"
+          />
+        </Box>
+      )}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xxs },
+  name: { flexGrow: 3, flexBasis: 100 },
+  percent: { flexGrow: 1, flexBasis: 110 },
+  amount: { flexGrow: 2, flexBasis: 160 },
+  ownLine: { width: '100%' },
+  // Keeps its room, so that fields do not move under a finger as the rest comes and goes.
+  rest: { minHeight: TOUCH_TARGET, maxWidth: '100%' },
+  // Level with the field, under its label.
+  remove: { paddingTop: SPACE.xl },
+});

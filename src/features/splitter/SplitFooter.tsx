@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import type { UseFormSetValue } from 'react-hook-form';
+import { Box } from '@/components/Box';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { lacksOnlyTax, scaleAmounts } from '@/domain/split';
+import type { Locale } from '@/i18n/locale';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { currentReading, useReading } from './draft';
+import type { SplitReading } from './readSplitForm';
+import { amountText, type SplitForm } from './splitForm';
+
+function describeLeft({ t, format }: Locale, { split, left }: SplitReading): string | null {
+  if (split.method === 'equal') return null;
+  const value =
+    split.method === 'percent'
+      ? format.basisPoints(Math.abs(left))
+      : format.money({ amount: Math.abs(left), currency: split.currency });
+  return left < 0 ? t('split.over', { value }) : t('split.remaining', { value });
+}
+
+function describeObstacle({ t, format }: Locale, { split, obstacle }: SplitReading): string | null {
+  if (obstacle === 'badField') return t('split.fixFields');
+  if (obstacle === 'percentSum') return t('split.mustAddUp', { value: format.percent(100) });
+  if (obstacle !== 'customSum') return obstacle && t('split.enterTotal');
+  const value = format.money({ amount: split.subtotal + split.tax, currency: split.currency });
+  return split.tax > 0 ? t('split.mustAddUpWithTax', { value }) : t('split.mustAddUp', { value });
+}
+
+interface SplitFooterProps {
+  setValue: UseFormSetValue<SplitForm>;
+  onCalculate: () => void;
+}
+
+/** Calculate, under what still stands in its way. */
+export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const left = useReading((reading) => describeLeft(locale, reading));
+  const obstacle = useReading((reading) => describeObstacle(locale, reading));
+  const canSpreadTax = useReading(
+    (reading) => reading.obstacle === 'customSum' && lacksOnlyTax(reading.split),
+  );
+
+  function spreadTax(): void {
+    const { split } = currentReading();
+    for (const [index, amount] of scaleAmounts(split, split.subtotal + split.tax).entries())
+      setValue(`people.${index}.amount`, amountText(locale, amount, split.currency));
+  }
+
+  return (
+    <Box style={layout.tightStack}>
+      <Box style={layout.spread}>
+        {left && (
+          <Text
+            variant="captionStrong"
+            color={obstacle ? 'due' : 'brand'}
+            aria-live="polite"
+            testID="split-remaining"
+            style={layout.shrink}
+          >
+            {left}
+          </Text>
+        )}
+        {obstacle && (
+          <Text
+            variant="caption"
+            color="secondary"
+            aria-live="polite"
+            testID="split-obstacle"
+            style={layout.shrink}
+          >
+            {obstacle}
+          </Text>
+        )}
+      </Box>
+      {canSpreadTax && (
+        <Button title={t('split.spreadTax')} kind="outlined" onPress={spreadTax} testID="split-spread-tax" />
+      )}
+      <Button
+        title={t('split.calculate')}
+        onPress={onCalculate}
+        disabled={obstacle !== null}
+        testID="split-calculate"
+      />
+    </Box>
+  );
+}

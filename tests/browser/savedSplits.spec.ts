@@ -1,0 +1,220 @@
+import { splitAmong } from '../support/splits';
+import { expectFailedWrite } from './support/failingWrite';
+import { clipboard, expectValues, fillEach, openWithSplits, reopen } from './support/splitting';
+import { expect, NOON, test } from './support/test';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const CABIN = splitAmong(['Ada', 'Bo', 'Cy'], { title: 'Cabin' });
+
+test('a saved 20/30/50 split is stored once and reopens the same, and a swipe deletes it with Undo', async ({
+  app,
+}) => {
+  await app.openAt(NOON);
+  await app.tap('tab-splitter');
+  await app.id('split-total').fill('200');
+  await app.id('split-title').fill('Cabin');
+  await app.tap('split-add-person');
+  await app.tap('method-percent');
+  await fillEach(app, 'split-person-percent', ['20', '30', '50']);
+  await app.tap('split-calculate');
+  await expectFailedWrite(app, () => app.tap('split-save'));
+  await app.id('split-save').dblclick();
+  await expect(app.id('split-save')).toHaveText('Saved');
+  await app.tap('back');
+  await app.tap('split-calculate');
+  await expect(app.id('split-save')).toBeDisabled();
+  await app.tap('split-new');
+  await expect(app.id('split-total')).toHaveValue('');
+
+  await app.restart();
+  await app.tap('tab-splitter');
+  await app.tap('open-saved-splits');
+  await app.id('saved-split').getByText('Cabin').click();
+  await expect(app.id('split-person-total')).toHaveText(['$40.00', '$60.00', '$100.00']);
+  await app.tap('split-edit');
+  await expect(app.id('split-person-percent').nth(2)).toHaveValue('50');
+  await app.tap('split-calculate');
+  await expect(app.id('split-person-total')).toHaveText(['$40.00', '$60.00', '$100.00']);
+
+  await app.tap('back');
+  await app.tap('open-saved-splits');
+  await app.swipe(app.id('saved-split'));
+  await expect(app.page.getByText('No saved splits yet')).toBeVisible();
+  await app.tap('undo');
+  await expect(app.id('saved-split')).toHaveText([/Cabin\$200\.00/]);
+});
+
+test('an edit replaces the saved split with its ticks, and can be undone or saved as a new one', async ({
+  app,
+}) => {
+  await openWithSplits(app, [{ ...CABIN, paidBy: 1 }]);
+  await reopen(app, 'Cabin');
+  await app.id('split-paid-back').last().click();
+  await expect(app.id('split-paid-back').last()).toBeChecked();
+  await app.tap('split-edit');
+  await app.id('split-remove-person').first().click();
+  await app.id('split-total').fill('50');
+  await app.tap('split-calculate');
+  await expectFailedWrite(app, () => app.tap('split-save'));
+  await app.tap('split-save');
+  await expect(app.id('split-person')).toHaveText([/Bo\$25\.00Paid the bill/, /Cy\$25\.00/]);
+  await expect(app.id('split-paid-back')).toBeChecked();
+  await app.tap('back');
+  await app.tap('open-saved-splits');
+  await expect(app.id('saved-split')).toHaveText([/Cabin\$50\.00Mar 1 · 2 peopleSettled/]);
+
+  await app.tap('back');
+  await app.id('split-total').fill('70');
+  await app.tap('split-calculate');
+  await app.tap('split-save');
+  await app.tap('undo');
+  await app.tap('split-save-as-new');
+  await expect(app.id('split-save')).toHaveText('Saved');
+  await app.tap('back');
+  await app.tap('open-saved-splits');
+  await expect(app.id('saved-split')).toHaveText([/Cabin\$70\.00/, /Cabin\$50\.00/]);
+});
+
+test('Edit and New ask exactly when something unsaved would be lost', async ({ app }) => {
+  await openWithSplits(app, [CABIN]);
+  await app.tap('back');
+  await app.id('split-total').fill('12');
+  await app.tap('split-calculate');
+  await app.tap('split-new');
+  await app.tap('dialog-cancel');
+  await app.tap('split-save');
+  await expect(app.id('split-save')).toHaveText('Saved');
+  await app.tap('back');
+
+  await app.tap('open-saved-splits');
+  await reopen(app, 'Cabin');
+  await app.tap('split-edit');
+  await expect(app.id('split-total')).toHaveValue('30.00');
+
+  await app.id('split-total').fill('31');
+  await app.tap('open-saved-splits');
+  await reopen(app, 'Bill split');
+  await app.tap('split-edit');
+  await app.tap('dialog-confirm');
+  await expect(app.id('split-total')).toHaveValue('12.00');
+  await app.tap('split-clear');
+  await expect(app.id('split-total')).toHaveValue('');
+});
+
+test('unnamed people are numbered by their place, in the language of the moment', async ({ app }) => {
+  await openWithSplits(app, [splitAmong([1, 2, 3, 4].map((number) => `Участник ${number}`))]);
+  await reopen(app, 'Bill split');
+  await app.tap('split-edit');
+  await app.id('split-remove-person').first().click();
+  await app.tap('split-add-person');
+  await app.tap('split-calculate');
+  await expect(app.id('split-person')).toHaveText([/^Person 1/, /^Person 2/, /^Person 3/, /^Person 4/]);
+  await app.setLanguage('fr');
+  await app.tap('tab-splitter');
+  await expect(app.id('split-person')).toHaveText([
+    /^Personne 1/,
+    /^Personne 2/,
+    /^Personne 3/,
+    /^Personne 4/,
+  ]);
+});
+
+test('Undo stands clear of Calculate, and a deleted split can be saved again from the form', async ({
+  app,
+}) => {
+  await openWithSplits(app, [CABIN]);
+  await reopen(app, 'Cabin');
+  await app.tap('split-edit');
+  await app.tap('open-saved-splits');
+  await app.tap('delete-split');
+  await app.id('undo').waitFor();
+  await app.tap('back');
+  const { y: top } = (await app.id('split-calculate').boundingBox())!;
+  await expect
+    .poll(
+      () =>
+        app
+          .id('toast')
+          .boundingBox()
+          .then((box) => box && box.y + box.height),
+      { timeout: 5000 },
+    )
+    .toBeLessThanOrEqual(top);
+  await app.tap('split-calculate');
+  await expect(app.id('split-save')).toHaveText('Save');
+});
+
+test('what each person owes is listed by currency, shared as one message and ticked off', async ({ app }) => {
+  await openWithSplits(app, [
+    { ...CABIN, id: 'a', paidBy: null },
+    splitAmong(['Ada', 'Bo'], { id: 'b', title: 'Taxi' }),
+    splitAmong(['Ada', 'Bo', ''], { id: 'c', title: 'Paris', currency: 'EUR' }),
+  ]);
+  await reopen(app, 'Cabin');
+  await app.tap('split-payer-0');
+  await app.id('split-paid-back').last().click();
+  await expect(app.id('split-paid-back').last()).toBeChecked();
+  await app.tap('split-payer-none');
+  await app.tap('undo');
+  await expect(app.id('split-paid-back').last()).toBeChecked();
+  await app.tap('back');
+
+  await app.page.evaluate('delete Navigator.prototype.share');
+  await app.tap('share-owed');
+  await expect
+    .poll(() => clipboard(app))
+    .toBe(
+      'Still owed\nBo owes Ada $20.00 · 2 splits\nBo owes Ada €10.00 · Paris\nPerson 3 owes Ada €10.00 · Paris',
+    );
+  await app.id('settle-debt').first().click();
+  await expect(app.id('owed-row')).toHaveText([/Bo€10\.00/, /Person 3€10\.00/]);
+  await expect(app.id('saved-split')).toHaveText([/Settled/, /Settled/, /€20\.00 owed/]);
+  await app.tap('undo');
+  await expect(app.id('saved-split')).toHaveText([/\$10\.00 owed/, /\$10\.00 owed/, /€20\.00 owed/]);
+});
+
+test('names used before fill a blank, complete what is typed, or add a person', async ({ app }) => {
+  await openWithSplits(app, [CABIN]);
+  await app.tap('back');
+  await app.id('split-name-offer').getByText('Bo').click();
+  await app.id('split-person-name').last().fill('c');
+  await expect(app.id('split-name-offer')).toHaveText([/Cy/]);
+  await app.tap('split-name-offer');
+  await app.id('split-name-offer').getByText('Ada').click();
+  await expectValues(app, 'split-person-name', ['Bo', 'Cy', 'Ada']);
+  await expect(app.id('split-name-offer')).toHaveCount(0);
+});
+
+test("Split this fills the form with the bill, and then with its last split's people", async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '1200' });
+  await app.openBill('Rent');
+  await app.tap('split-this');
+  await expect(app.id('split-total')).toHaveValue('1200.00');
+  await expect(app.id('split-title')).toHaveValue('Rent');
+  await app.tap('method-custom');
+  await fillEach(app, 'split-person-name', ['Ada', 'Bo']);
+  await fillEach(app, 'split-person-amount', ['700', '500']);
+  await app.tap('split-calculate');
+  await app.tap('split-save');
+  await expect(app.id('split-save')).toHaveText('Saved');
+
+  await app.tap('tab-dashboard');
+  await app.markPaid({ amount: '1260' });
+  await app.tap('tab-history');
+  await app.tap('payment-row');
+  await app.tap('split-this');
+  await expect(app.id('split-total')).toHaveValue('1260.00');
+  await expectValues(app, 'split-person-name', ['Ada', 'Bo']);
+  await expectValues(app, 'split-person-amount', ['735.00', '525.00']);
+
+  await app.id('split-title').fill('March');
+  await app.tap('tab-history');
+  await app.tap('tab-splitter');
+  await app.tap('split-calculate');
+  await app.tap('split-save');
+  await app.tap('back');
+  await app.tap('open-saved-splits');
+  await expect(app.id('saved-split')).toHaveText([/March/, /Rent/]);
+});

@@ -1,0 +1,62 @@
+import fc from 'fast-check';
+import { apportion, sumOf } from '@/domain/rounding';
+import { SPLIT_METHODS, type Split } from '@/domain/split';
+import { withPayer } from '@/domain/splitDebts';
+
+/** 10.00 each, paid by the first. */
+export const splitAmong = (names: string[], changes: Partial<Split> = {}): Split => ({
+  id: 'split',
+  title: '',
+  currency: 'USD',
+  subtotal: 1000 * names.length,
+  tax: 0,
+  tipBasisPoints: 0,
+  tipOnPreTax: true,
+  method: 'equal',
+  people: names.map((name) => ({ name, basisPoints: null, customAmount: null, hasPaidBack: false })),
+  billId: null,
+  paidBy: 0,
+  createdAt: '2027-03-01T12:00:00.000Z',
+  ...changes,
+});
+
+const person = fc.record({
+  name: fc.constantFrom('', 'Ada', 'ada', 'Bo', 'Cy', 'علي'),
+  weight: fc.nat(1000),
+  hasPaidBack: fc.boolean(),
+});
+
+export const anySplit: fc.Arbitrary<Split> = fc
+  .record({
+    currency: fc.constantFrom('USD', 'JPY', 'KWD'),
+    subtotal: fc.oneof(fc.integer({ min: 1, max: 50 }), fc.integer({ min: 1, max: 10_000_000_000 })),
+    tax: fc.nat(1_000_000),
+    tipBasisPoints: fc.nat(10_000),
+    tipOnPreTax: fc.boolean(),
+    method: fc.constantFrom(...SPLIT_METHODS),
+    people: fc
+      .oneof(
+        fc.array(person, { minLength: 2, maxLength: 3 }),
+        fc.array(person, { minLength: 2, maxLength: 20 }),
+      )
+      .filter((people) => sumOf(people.map(({ weight }) => weight)) > 0),
+    slack: fc.constantFrom(-1, 0, 1),
+    payer: fc.option(fc.nat()),
+  })
+  .map(({ people, slack, payer, ...terms }) => {
+    const weights = people.map(({ weight }) => weight);
+    const [percents, amounts] = [
+      apportion(10_000 + slack, weights),
+      apportion(terms.subtotal + terms.tax, weights),
+    ];
+    const split = splitAmong([], {
+      ...terms,
+      people: people.map(({ name, hasPaidBack }, index) => ({
+        name,
+        basisPoints: percents[index],
+        customAmount: amounts[index],
+        hasPaidBack,
+      })),
+    });
+    return withPayer(split, payer === null ? null : payer % people.length);
+  });
