@@ -28,15 +28,15 @@ test('a failed migration changes nothing, and Retry opens the app', async ({ app
   await expect(app.id('add-first-bill')).toBeVisible();
 });
 
-test('a row that cannot be read gets a message, and the other tabs go on', async ({ app }) => {
+test('a row that cannot be read is left as it is behind a message, and Retry opens it once it can be', async ({
+  app,
+}) => {
   await app.open();
   await app.addBill(RENT);
   await firstRowOf(app.page, "UPDATE bills SET reminder_offsets = '{'");
-  await app.restart();
-  await expect(app.page.getByText('Your data could not be read')).toBeVisible();
-  await app.tap('tab-splitter');
+  await app.page.reload();
+  await expect(app.id('cannot-open')).toContainText('left untouched');
   await firstRowOf(app.page, "UPDATE bills SET reminder_offsets = '[]'");
-  await app.tap('tab-dashboard');
   await app.tap('retry');
   await expect(app.id('row-upcoming').first()).toContainText('Rent');
 });
@@ -45,6 +45,7 @@ test('an error in one screen is caught, with a way back', async ({ app }) => {
   await app.open();
   await app.addBill(RENT);
   await firstRowOf(app.page, "UPDATE bills SET reminder_offsets = 'null'");
+  await app.restart();
   await app.tap('open-all-bills');
   await app.tap('bill-row');
   await expect(app.page.getByText('This screen ran into a problem')).toBeVisible();
@@ -69,8 +70,8 @@ test('closed 50 times in the middle of a write, it keeps what was confirmed and 
   test.setTimeout(900_000);
   const IMPORTED = { bills: 10, payments: 1200 };
   const STATE = `SELECT (SELECT count(*) FROM bills), (SELECT count(*) FROM payments), (SELECT integrity_check FROM pragma_integrity_check),
-    (SELECT count(*) FROM bills WHERE id NOT IN (SELECT bill_id FROM periods) OR next_due_date IS NULL
-       OR EXISTS (SELECT 1 FROM payments WHERE bill_id = bills.id AND due_date = next_due_date))`;
+    (SELECT count(*) FROM bills WHERE id NOT IN (SELECT bill_id FROM periods) OR standing ->> 'nextDueDate' IS NULL
+       OR EXISTS (SELECT 1 FROM payments WHERE bill_id = bills.id AND due_date = standing ->> 'nextDueDate'))`;
   const random = createRandom(7);
   const today = new Date().toISOString().slice(0, 10);
 

@@ -99,10 +99,11 @@ export class App {
   }
 
   /** On Bill Detail. */
-  async markPaid({ on, amount }: { on?: string; amount?: string } = {}) {
+  async markPaid({ on, amount, rest }: { on?: string; amount?: string; rest?: 'partial' | 'settles' } = {}) {
     await this.tap('mark-paid');
     if (on) await this.id('paid-date').fill(on);
     if (amount) await this.id('paid-amount').fill(amount);
+    if (rest) await this.tap(`payment-${rest}`);
     await this.tap('payment-save');
     await expect(this.id('sheet')).toBeHidden();
   }

@@ -3,7 +3,7 @@ import type { App } from './App';
 import { firstRowOf, insteadOfCommit } from './spies';
 
 const EVERYTHING = `SELECT
-  (SELECT group_concat(id || name || coalesce(next_due_date, '') || coalesce(paused_on, '')) FROM bills),
+  (SELECT group_concat(id || name || standing || date_amounts || coalesce(paused_on, '')) FROM bills),
   (SELECT group_concat(starts_on || amount) FROM periods),
   (SELECT group_concat(id || listed_on || amount_paid) FROM payments),
   (SELECT group_concat(id) FROM splits)`;

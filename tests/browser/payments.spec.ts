@@ -1,0 +1,88 @@
+import { billsOf } from '../support/billsOf';
+import { expectFailedWrite } from './support/failingWrite';
+import { expect, NOON, test } from './support/test';
+
+test('everything overdue is caught up at once, with a choice for each bill and one Undo', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.importBackup(
+    billsOf(
+      ['Gym', 3900, '2027-01-03'],
+      ['Power', 8000, '2027-02-08', {}, { varies: true }],
+      ['Rent', 120_000, '2027-01-01'],
+      ['Water', 3000, '2027-03-02'],
+    ),
+  );
+  await expect(app.id('on-time-unpaid')).toHaveText('9');
+  await app.tap('catch-up-all');
+  await expect(app.id('catch-up-confirm')).toBeDisabled();
+  await app.tap('catch-up-all-onDueDates');
+  await app.id('catch-up-bill-skip').first().click();
+  await app.id('catch-up-bill-leave').last().click();
+  await expect(app.id('catch-up-confirm')).toHaveText('Settle 8 dates');
+  await app.id('catch-up-amount').first().fill('91.20');
+  await app.tap('catch-up-confirm');
+  await expect(app.id('toast')).toContainText('varies');
+  await app.id('catch-up-amount').last().fill('88');
+  await expectFailedWrite(app, () => app.tap('catch-up-confirm'));
+  await app.tap('catch-up-confirm');
+  await expect(app.id('row-overdue')).toHaveText([/Water/]);
+  await expect(app.id('heading-paid')).toContainText('$1,288.00');
+  await expect(app.id('on-time-percent')).toHaveText('100%');
+  await expect(app.id('on-time-unpaid')).toHaveText('1');
+  await app.tap('undo');
+  await expect(app.id('on-time-unpaid')).toHaveText('9');
+  await expect(app.id('on-time-percent')).toHaveText('—');
+});
+
+test('a payment is moved, turned into a skip and given a note, each with Undo', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-03-05' });
+  await app.id('row-upcoming').getByText('Rent').click();
+  await app.markPaid({ amount: '510' });
+
+  await app.tap('bill-payment-row');
+  await expect(app.id('undo')).toBeVisible();
+  await app.tap('payment-move');
+  await app.tap('payment-for-2027-03-05');
+  await app.id('payment-note').fill('Ref 77-A');
+  await app.tap('payment-save');
+  await expect(app.id('bill-payment-row')).toHaveText([/\$510\.00.*Due Mar 5 · Ref 77-A.*5 days late/]);
+  await expect(app.id('next-due-date')).toHaveText('Apr 5, 2027');
+
+  await app.tap('bill-payment-row');
+  await app.tap('payment-state-skipped');
+  await app.tap('payment-save');
+  await expect(app.id('bill-payment-row')).toHaveText([/Skipped/]);
+  await app.tap('undo');
+  await expect(app.id('bill-payment-row')).toHaveText([/Paid Mar 10.*\$510\.00/]);
+  await app.tap('tab-history');
+  await app.id('history-search').fill('77-a');
+  await expect(app.id('payment-row')).toHaveText([/Rent/]);
+});
+
+test('a paid date of 1972 is questioned before it counts as on time', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-03-05' });
+  await app.openBill('Rent');
+  await app.tap('mark-paid');
+  await app.id('paid-date').fill('1972-03-08');
+  await app.tap('payment-save');
+  await expect(app.id('dialog')).toContainText('Paid on Mar 8, 1972?');
+  await app.tap('dialog-cancel');
+  await app.id('paid-date').fill('2027-03-08');
+  await app.tap('payment-save');
+  await expect(app.id('bill-payment-row')).toHaveText([/3 days late/]);
+});
+
+test.describe('on a narrow phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+  test('the add button lies over no part of the list', async ({ app }) => {
+    await app.openAt(NOON);
+    await app.addBill({ name: 'Milk', amount: '5', repeat: 'week' });
+    const [list, button] = [
+      (await app.id('dashboard-list').boundingBox())!,
+      (await app.id('add-bill').boundingBox())!,
+    ];
+    expect(list.y + list.height).toBeLessThanOrEqual(button.y);
+  });
+});
