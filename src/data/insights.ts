@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/day';
-import { rangeAYearBefore, type DayRange } from '@/domain/history';
+import { presetRange, rangeAYearBefore, type DayRange } from '@/domain/history';
 import { comparedRange, LATEST_DATES, type RecordScope, type StoredRecord } from '@/domain/onTimeRecord';
 import type { StoredYear } from '@/domain/yearReview';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
@@ -25,11 +25,12 @@ export interface InsightRepository {
 
 interface RecordColumns extends Pick<StoredRecord, 'foundBillIds' | 'dates' | 'lateBills' | 'trail'> {
   tallies: TallyCells[];
+  counts: CountCells;
   recent: CountCells;
   yearBefore: CountCells;
 }
 
-const countsIn = (range: DayRange, bills: Clause): Clause =>
+const countsIn = (range: Partial<DayRange>, bills: Clause): Clause =>
   clause`(SELECT ${COUNTS} FROM payments WHERE ${listedInByMonth(range)} AND ${bills})`;
 
 /** By due date, since by paid date a range would lose a payment for being late. */
@@ -65,10 +66,11 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
   getRecord: (scope, today) =>
     read(async (sql) => {
       const [bills, compared] = [ofBills(scope), comparedRange(scope.range, today)];
-      const { tallies, recent, yearBefore, ...rest } = await selectJson<RecordColumns>(
+      const { tallies, counts, recent, yearBefore, ...rest } = await selectJson<RecordColumns>(
         sql,
         clause`SELECT ${foundBillIds(scope.search)} AS foundBillIds,
-          ${talliesAsJson(tallyRows(bills))} AS tallies,
+          ${talliesAsJson(tallyRows(allOf(listedInByMonth(presetRange('last12Months', today)), bills)))} AS tallies,
+          ${countsIn(scope.range ?? {}, bills)} AS counts,
           ${countsIn(compared, bills)} AS recent,
           ${countsIn(rangeAYearBefore(compared), bills)} AS yearBefore,
           ${datesDueIn(scope.range, bills)} AS dates,
@@ -78,6 +80,7 @@ export const createInsightRepository = ({ read }: Database): InsightRepository =
       return {
         ...rest,
         tallies: tallies.map(toTally),
+        counts: toCounts(counts),
         recent: toCounts(recent),
         yearBefore: toCounts(yearBefore),
       };

@@ -7,24 +7,26 @@ import { allOf, clause, fixed, type Clause } from './clause';
 /** The payments that the on-time figure counts: one for each date that was settled by paying. */
 export const COUNTED = clause`state = 'paid' AND settles = 1`;
 
+// Written without `=` on a column, which would lure SQLite from the index that has the payments in order.
 const STATUS_CONDITIONS: Record<StatusFilter, Clause> = {
-  onTime: clause`on_time = 1`,
-  late: clause`${COUNTED} AND on_time = 0`,
-  partial: clause`settles = 0`,
-  skipped: clause`state = 'skipped'`,
-  automatic: clause`is_automatic = 1`,
-  byHand: clause`state = 'paid' AND is_automatic = 0`,
+  onTime: clause`on_time`,
+  late: clause`state != 'skipped' AND settles AND NOT on_time`,
+  partial: clause`NOT settles`,
+  skipped: clause`state != 'paid'`,
+  automatic: clause`is_automatic`,
+  byHand: clause`state != 'skipped' AND NOT is_automatic`,
 };
 
 const billsNamed = (folded: string): Clause =>
   clause`SELECT id FROM bills WHERE instr(search_name, ${folded})`;
 
+/** The first test lets SQLite use the index of the few payments that have a note. */
+const paymentsNoted = (folded: string): Clause =>
+  clause`FROM payments WHERE search_note != '' AND instr(search_note, ${folded})`;
+
 function billsFoundBy(search = ''): Clause | false {
   const folded = foldForSearch(search);
-  return (
-    folded !== '' &&
-    clause`${billsNamed(folded)} UNION SELECT bill_id FROM payments WHERE instr(search_note, ${folded})`
-  );
+  return folded !== '' && clause`${billsNamed(folded)} OR id IN (SELECT bill_id ${paymentsNoted(folded)})`;
 }
 
 /** The bills whose name, or the note of one of whose payments, matches. Null without a search. */
@@ -61,6 +63,7 @@ export function conditionFor(filter: PaymentFilter, inRange = listedIn): Clause 
     ofBills({ billId, categoryId }),
     inRange(filter),
     status !== undefined && STATUS_CONDITIONS[status],
-    folded !== '' && clause`(+bill_id IN (${billsNamed(folded)}) OR instr(search_note, ${folded}))`,
+    folded !== '' &&
+      clause`(+bill_id IN (${billsNamed(folded)}) OR +rowid IN (SELECT rowid ${paymentsNoted(folded)}))`,
   );
 }

@@ -54,8 +54,9 @@ export interface BillTrail {
 export interface StoredRecord {
   /** The bills that a search found. Null without one. */
   foundBillIds: string[] | null;
-  /** Of all time, whatever the range. */
+  /** Of the last twelve months, whatever the range. */
   tallies: MonthTally[];
+  counts: OnTimeCounts;
   /** Of the compared range, and of the same days a year earlier. */
   recent: OnTimeCounts;
   yearBefore: OnTimeCounts;
@@ -126,7 +127,7 @@ export function buildRecord(
   const bills = billsChosenBy(allBills, scope, stored.foundBillIds);
   const byId = new Map(bills.map((bill) => [bill.id, bill]));
   return {
-    figure: figureOf(scope.range ? [stored.recent] : stored.tallies),
+    figure: figureOf([stored.counts]),
     overdueCount: countOverdueIn(bills, scope.range ?? {}, today),
     comparison: compare(stored.recent, stored.yearBefore),
     lateBills: stored.lateBills.flatMap((late) => {

@@ -20,8 +20,17 @@ export const useSpending = (month: Month | null): UseQueryResult<Spending> => us
 /** Starts Charts' read, so that SQLite works while the screen is being made. */
 export const prefetchSpending = (): void => void queryClient.prefetchQuery(spendingIn(null));
 
+const recordOf = (scope: RecordScope, today: Day): Read<StoredRecord> => ({
+  queryKey: ['record', scope, today],
+  queryFn: () => repository.getRecord(scope, today),
+});
+
 export const useStoredRecord = (scope: RecordScope, today: Day): UseQueryResult<StoredRecord> =>
-  useRead({ queryKey: ['record', scope, today], queryFn: () => repository.getRecord(scope, today) });
+  useRead(recordOf(scope, today));
+
+/** The streaks go through every payment, so this read starts while the finger is still down. */
+export const prefetchRecord = (scope: RecordScope, today: Day): void =>
+  void queryClient.prefetchQuery(recordOf(scope, today));
 
 export const useStoredYear = (year: number, today: Day): UseQueryResult<StoredYear> =>
   useRead({ queryKey: ['year', year, today], queryFn: () => repository.getYear(year, today) });

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { openSheet } from '@/components/overlay/sheets';
 import { countOverdue } from '@/domain/agenda';
@@ -15,7 +14,6 @@ import { OnTimeFigure, spokenFigure } from './OnTimeFigure';
 /** One bill's figure, leading to its record. It shares its read with the list of the bill's payments. */
 export function BillTrackRecord({ billId }: { billId: string }): ReactElement | null {
   const locale = useLocale();
-  const navigation = useNavigation();
   const today = useToday();
   const bill = useBill(billId);
   const figure = figureOf(usePaymentPages({ billId }).data?.tallies ?? []);
@@ -28,11 +26,7 @@ export function BillTrackRecord({ billId }: { billId: string }): ReactElement | 
 
   return (
     <FigureCard overdueCount={countOverdue([bill], today)} onShowOverdue={payOldest} testID="bill-unpaid">
-      <RecordLink
-        label={spokenFigure(locale, figure)}
-        onPress={() => navigation.navigate('OnTime', { billId })}
-        testID="open-bill-record"
-      >
+      <RecordLink label={spokenFigure(locale, figure)} billId={billId} testID="open-bill-record">
         <OnTimeFigure figure={figure} isCompact testID="bill-on-time" />
       </RecordLink>
     </FigureCard>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -7,6 +8,9 @@ import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { filtersStore, toRecordScope } from '@/state/historyFilters';
+import { prefetchRecord } from '@/state/historyReads';
 
 interface FigureCardProps {
   overdueCount: number;
@@ -37,17 +41,27 @@ export function FigureCard({ overdueCount, onShowOverdue, testID, children }: Fi
 }
 
 interface RecordLinkProps {
+  /** Without one, the record is of what History is filtered to. */
+  billId?: string;
   label: string;
-  onPress: () => void;
   testID: string;
   children: ReactNode;
 }
 
 /** The top of a `FigureCard` that opens the record. */
-export function RecordLink({ children, ...props }: RecordLinkProps): ReactElement {
+export function RecordLink({ billId, children, ...props }: RecordLinkProps): ReactElement {
+  const navigation = useNavigation();
   const { isCramped } = useTheme();
+  const today = useToday();
   return (
-    <Touchable style={useStyles().row} {...props}>
+    <Touchable
+      onPressIn={() =>
+        prefetchRecord(toRecordScope(billId ? { billId } : filtersStore.getState(), today), today)
+      }
+      onPress={() => navigation.navigate('OnTime', { billId })}
+      style={useStyles().row}
+      {...props}
+    >
       {children}
       {!isCramped && <Icon name="chevron-right" color="faint" />}
     </Touchable>

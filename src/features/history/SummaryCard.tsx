@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Totals } from '@/components/Amount';
@@ -20,7 +19,6 @@ import { useHistoryLinks } from './useHistoryLinks';
 export function SummaryCard({ filter, tallies, foundBillIds }: Omit<PaymentPages, 'payments'>): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const navigation = useNavigation();
   const { showOverdue } = useHistoryLinks();
   const { totals, ...figure } = summarize(tallies, useSetting('currency'));
   const overdueCount = countOverdueIn(billsChosenBy(useBills(), filter, foundBillIds), filter, useToday());
@@ -29,7 +27,7 @@ export function SummaryCard({ filter, tallies, foundBillIds }: Omit<PaymentPages
   );
   return (
     <FigureCard overdueCount={overdueCount} onShowOverdue={showOverdue} testID="history-unpaid">
-      <RecordLink label={label} onPress={() => navigation.navigate('OnTime')} testID="open-on-time">
+      <RecordLink label={label} testID="open-on-time">
         <Box style={[layout.fill, layout.spread]}>
           <OnTimeFigure figure={figure} testID="history-on-time" />
           <Box style={styles.totals}>
