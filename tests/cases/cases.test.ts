@@ -122,7 +122,7 @@ const RUNNERS = {
         paidDate: state === 'paid' ? paidDate : null,
       })),
     );
-    return summarize(await ledger.tallyPayments({}), 'USD').percent;
+    return summarize((await ledger.getHistory({}, 1)).tallies, 'USD').percent;
   },
 
   async reminders({

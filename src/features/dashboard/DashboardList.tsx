@@ -25,7 +25,7 @@ const ROWS_AT_A_TIME = 40;
 
 const Header = (): ReactElement => (
   <View style={layout.stack}>
-    <ReminderBanner isWanted />
+    <ReminderBanner />
     <MonthSummary />
   </View>
 );

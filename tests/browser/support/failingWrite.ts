@@ -6,7 +6,7 @@ const EVERYTHING = `SELECT
   (SELECT group_concat(id || name || standing || date_amounts || coalesce(paused_on, '')) FROM bills),
   (SELECT group_concat(starts_on || amount) FROM periods),
   (SELECT group_concat(id || listed_on || amount_paid) FROM payments),
-  (SELECT group_concat(id) FROM splits)`;
+  (SELECT group_concat(id || subtotal || coalesce(paid_by, '')) FROM splits)`;
 
 /** Does something while every commit fails: the person must be told, and nothing may change. */
 export async function expectFailedWrite(app: App, action: () => Promise<unknown>) {
