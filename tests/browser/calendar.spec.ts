@@ -27,7 +27,7 @@ test('a day lists its bills, totals all that is owed by then, and each can be pa
   await expect(app.id('calendar-total')).toHaveText('$2,440.00');
   await expect(app.id('calendar-day-2027-03-25')).toHaveAccessibleName(/Paid$/);
 
-  await app.tap('calendar-previous');
+  await app.tap('previous-month');
   await expect(app.id('calendar-day-2027-02-28')).toHaveAccessibleName(/Overdue$/);
   await expect(app.id('calendar-day-2027-02-29')).toHaveCount(0);
   await app.tap('calendar-today');

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
+import { PeriodStepper } from '@/components/PeriodStepper';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
@@ -83,34 +83,14 @@ export function MonthGrid({ chosen, today, marks, onChoose, onTurn }: MonthGridP
   const has = (day: Day, mark: DayMark): boolean => marks.get(day)?.has(mark) ?? false;
   return (
     <Card flush style={styles.card}>
-      <View style={layout.tightRow}>
-        <IconButton
-          icon="chevron-left"
-          label={t('charts.previousMonth')}
-          onPress={() => onTurn(shiftMonth(month, -1))}
-          disabled={month <= monthOf(FIRST_DAY)}
-          repeats
-          testID="calendar-previous"
-        />
-        <Text
-          role="heading"
-          variant="bar"
-          centered
-          aria-live="polite"
-          style={layout.fill}
-          testID="calendar-month"
-        >
-          {format.month(month)}
-        </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('charts.nextMonth')}
-          onPress={() => onTurn(shiftMonth(month, 1))}
-          disabled={month >= monthOf(LAST_DAY)}
-          repeats
-          testID="calendar-next"
-        />
-      </View>
+      <PeriodStepper
+        title={format.month(month)}
+        unit="month"
+        previous={{ label: t('charts.previousMonth'), disabled: month <= monthOf(FIRST_DAY) }}
+        next={{ label: t('charts.nextMonth'), disabled: month >= monthOf(LAST_DAY) }}
+        onStep={(step) => onTurn(shiftMonth(month, step))}
+        testID="calendar-month"
+      />
       <View aria-hidden style={styles.week} testID="calendar-weekdays">
         {weeks[1]?.map((day) => (
           <Text key={day} variant="fixed" color="faint" centered style={layout.fill}>
