@@ -62,7 +62,6 @@ export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps
           )}
         </Fragment>
       ))}
-      {completing === null && hasRoom && <NameOffers known={known} onChoose={addName} />}
       <Button
         title={t('split.addPerson')}
         kind="outlined"
@@ -72,6 +71,7 @@ export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps
         repeats
         testID="split-add-person"
       />
+      {completing === null && hasRoom && <NameOffers known={known} onChoose={addName} />}
     </Box>
   );
 }

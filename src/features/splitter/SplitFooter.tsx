@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import type { UseFormSetValue } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
 import { lacksOnlyTax, scaleAmounts } from '@/domain/split';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -76,7 +78,13 @@ export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactE
         )}
       </Box>
       {canSpreadTax && (
-        <Button title={t('split.spreadTax')} kind="outlined" onPress={spreadTax} testID="split-spread-tax" />
+        <Button
+          title={t('split.spreadTax')}
+          kind="outlined"
+          onPress={spreadTax}
+          testID="split-spread-tax"
+          style={styles.spreadTax}
+        />
       )}
       <Button
         title={t('split.calculate')}
@@ -87,3 +95,5 @@ export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactE
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ spreadTax: { marginBottom: SPACE.xxs } });

@@ -3,14 +3,15 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { BarAction } from '@/components/TopBar';
 import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { haveSameTerms } from '@/domain/split';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -47,6 +48,8 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
     navigation.popTo('Splitter');
   }
 
+  // Their titles wrap, or a third row of buttons would crowd out the people.
+  const wordy = useTheme().isCramped ? styles.half : layout.flexible;
   const saveTitle = changed ? t('split.saveChanges') : t('common.save');
   const footer = (
     <Box style={[layout.wrap, styles.footer]}>
@@ -71,15 +74,9 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
         disabled={savedId !== undefined}
         busy={isBusy}
         testID="split-save"
-        style={styles.half}
+        style={wordy}
       />
-      <Button
-        title={t('split.new')}
-        kind="outlined"
-        onPress={startNew}
-        testID="split-new"
-        style={styles.half}
-      />
+      <Button title={t('split.new')} kind="outlined" onPress={startNew} testID="split-new" style={wordy} />
     </Box>
   );
 
@@ -87,7 +84,9 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
     <Screen
       title={t('split.resultTitle')}
       onBack={navigation.goBack}
-      actions={<BarAction title={t('common.edit')} onPress={edit} testID="split-edit" />}
+      actions={
+        <IconButton icon="edit" color="onBar" label={t('common.edit')} onPress={edit} testID="split-edit" />
+      }
     >
       <Body footer={footer}>
         <Box style={layout.stack}>

@@ -1,11 +1,9 @@
 import { commit, reportUnreadable } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
+import { copyAndSay, shareOrCopy } from '@/components/shareOrCopy';
 import type { SplitSource } from '@/components/splitterRoutes';
 import type { Split, SplitInput } from '@/domain/split';
 import { withPayer, withTerms, type Debt } from '@/domain/splitDebts';
-import { copyText } from '@/platform/clipboard';
-import { noteError } from '@/platform/errorLog';
-import { shareText } from '@/platform/sharing';
 import { currentLocale } from '@/state/locale';
 import {
   changeSplit,
@@ -46,7 +44,7 @@ export async function saveChanges(original: Original, terms: SplitInput): Promis
   const before = done.result;
   if (!before) return saveAsNew(terms);
   tie({ id: original.id, terms, serials });
-  const undo = () => changeSplit(before.id, () => before).then(() => tie(original));
+  const undo = (): Promise<unknown> => changeSplit(before.id, () => before).then(() => tie(original));
   showToast(currentLocale().t('split.updated'), { onUndo: () => void commit(undo) });
 }
 
@@ -55,7 +53,7 @@ export async function removeSplit(split: Split): Promise<void> {
   const isInForm = original?.id === split.id;
   if (!(await commit(() => deleteSplit(split.id)))) return;
   if (isInForm) tie(null);
-  const undo = () => restoreSplit(split).then(() => isInForm && tie(original));
+  const undo = (): Promise<unknown> => restoreSplit(split).then(() => isInForm && tie(original));
   showToast(currentLocale().t('split.deleted'), { onUndo: () => void commit(undo) });
 }
 
@@ -63,7 +61,7 @@ export async function removeSplit(split: Split): Promise<void> {
 export async function choosePayer(id: string, paidBy: number | null): Promise<void> {
   const before = (await commit(() => changeSplit(id, (split) => withPayer(split, paidBy))))?.result;
   if (before?.people.some(({ hasPaidBack }, position) => hasPaidBack && (paidBy ?? position) === position)) {
-    const undo = () => changeSplit(id, () => before);
+    const undo = (): Promise<unknown> => changeSplit(id, () => before);
     showToast(currentLocale().t('split.payerChanged'), { onUndo: () => void commit(undo) });
   }
 }
@@ -73,20 +71,11 @@ export async function settleDebt(debt: Debt, confirmation: string): Promise<void
     showToast(confirmation, { onUndo: () => void commit(() => setDebtPaid(debt, false)) });
 }
 
-function failed(error: unknown): false {
-  noteError('shareSplit', error);
-  return false;
+function copyToasts(copied: 'copied' | 'copiedInstead'): { copied: string; failed: string } {
+  const { t } = currentLocale();
+  return { copied: t(`split.${copied}`), failed: t('split.copyFailed') };
 }
 
-export async function copyMessage(
-  text: string,
-  confirmation = currentLocale().t('split.copied'),
-): Promise<void> {
-  const isCopied = await copyText(text).catch(failed);
-  showToast(isCopied ? confirmation : currentLocale().t('split.copyFailed'), { isError: !isCopied });
-}
+export const copyMessage = (text: string): Promise<void> => copyAndSay(text, copyToasts('copied'));
 
-export async function shareMessage(text: string): Promise<void> {
-  if (!(await shareText(text).catch(failed)))
-    await copyMessage(text, currentLocale().t('split.copiedInstead'));
-}
+export const shareMessage = (text: string): Promise<void> => shareOrCopy(text, copyToasts('copiedInstead'));
