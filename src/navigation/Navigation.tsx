@@ -1,34 +1,30 @@
-import { createNavigationContainerRef, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTheme } from '@/design/theme';
 import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
-import { followReminders } from '@/features/reminders/appReminders';
-import type { OpenBill } from '@/features/reminders/responses';
+import { followReminders, type Destinations } from '@/features/reminders/followReminders';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
-import type { Routes } from '@/components/routes';
+import { navigationRef, type TabRoutes } from '@/components/routes';
 import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
 
-const navigation = createNavigationContainerRef<Routes>();
+/** An editor with unsaved changes asks before it makes way. */
+const openOnHomeTab = (params: TabRoutes['DashboardTab']): void =>
+  navigationRef.navigate('Tabs', { screen: 'DashboardTab', params }, { pop: true });
 
-/** Where a notification leads. An editor with unsaved changes asks before it makes way. */
-const openBill: OpenBill = (billId, dueDate) =>
-  navigation.navigate(
-    'Tabs',
-    {
-      screen: 'DashboardTab',
-      params: { screen: 'BillDetail', params: { billId, dueDate }, initial: false, pop: true },
-    },
-    { pop: true },
-  );
+const DESTINATIONS: Destinations = {
+  openBill: (billId, dueDate) =>
+    openOnHomeTab({ screen: 'BillDetail', params: { billId, dueDate }, initial: false, pop: true }),
+  openHome: () => openOnHomeTab({ screen: 'Dashboard', pop: true }),
+};
 
 /** What no screen waits for starts once the first one is painted. */
 function startBackgroundWork(): () => void {
   let stop = afterPaint(() => {
     clearOldTransfers();
-    stop = followReminders(openBill);
+    stop = followReminders(DESTINATIONS);
   });
   return () => stop();
 }
@@ -40,7 +36,7 @@ export function Navigation(): ReactElement {
 
   return (
     <NavigationContainer
-      ref={navigation}
+      ref={navigationRef}
       direction={isRtl ? 'rtl' : 'ltr'}
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}

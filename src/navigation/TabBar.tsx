@@ -9,15 +9,24 @@ import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
 import type { TabRoutes } from '@/components/routes';
+import { prefetchHistory } from '@/state/historyPages';
+import { prefetchSpending } from '@/state/historyReads';
 import { useLocale } from '@/i18n/LocaleProvider';
 
-const TABS = {
+interface TabLook {
+  id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
+  icon: IconName;
+  /** Called as the finger comes down, so that SQLite answers while it lifts. */
+  startReading?: () => void;
+}
+
+const TABS: Record<keyof TabRoutes, TabLook> = {
   DashboardTab: { id: 'dashboard', icon: 'home' },
-  HistoryTab: { id: 'history', icon: 'history' },
-  ChartsTab: { id: 'charts', icon: 'insights' },
+  HistoryTab: { id: 'history', icon: 'history', startReading: () => prefetchHistory() },
+  ChartsTab: { id: 'charts', icon: 'insights', startReading: () => prefetchSpending() },
   SplitterTab: { id: 'splitter', icon: 'call-split' },
   SettingsTab: { id: 'settings', icon: 'settings' },
-} as const satisfies Record<keyof TabRoutes, { id: string; icon: IconName }>;
+};
 
 type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
 
@@ -30,7 +39,7 @@ interface TabProps extends Pick<TabBarProps, 'navigation'> {
 /** As wide as its label needs, so that no language is cut on a narrow phone. */
 const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps): ReactElement {
   const styles = useStyles();
-  const { id, icon } = TABS[name];
+  const { id, icon, startReading } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
   function open(): void {
@@ -43,6 +52,7 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
       role="tab"
       aria-selected={isActive}
       label={title}
+      onPressIn={startReading}
       onPress={open}
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}

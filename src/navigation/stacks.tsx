@@ -3,10 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AllBillsScreen } from '@/features/bills/AllBillsScreen';
 import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
+import { CalendarScreen } from '@/features/calendar/CalendarScreen';
+import { CatchUpScreen } from '@/features/catchUp/CatchUpScreen';
 import { ChartsScreen } from '@/features/charts/ChartsScreen';
 import { DashboardScreen } from '@/features/dashboard/DashboardScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { OnTimeScreen } from '@/features/history/OnTimeScreen';
+import { YearReviewScreen } from '@/features/history/year/YearReviewScreen';
 import { RemindersScreen } from '@/features/reminders/RemindersScreen';
 import { LanguageScreen } from '@/features/settings/LanguageScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
@@ -45,6 +48,8 @@ export const DashboardStack = (): ReactElement => (
     <Screen name="BillDetail" getComponent={() => BillDetailScreen} getId={({ params }) => params.billId} />
     <Screen name="OnTime" getComponent={() => OnTimeScreen} />
     <Screen name="AllBills" getComponent={() => AllBillsScreen} />
+    <Screen name="Calendar" getComponent={() => CalendarScreen} />
+    <Screen name="CatchUp" getComponent={() => CatchUpScreen} />
     <Screen name="Reminders" getComponent={() => RemindersScreen} />
   </Stack>
 );
@@ -52,6 +57,7 @@ export const DashboardStack = (): ReactElement => (
 export const HistoryStack = (): ReactElement => (
   <Stack>
     <Screen name="History" getComponent={() => HistoryScreen} />
+    <Screen name="YearReview" getComponent={() => YearReviewScreen} />
     <Screen name="OnTime" getComponent={() => OnTimeScreen} />
   </Stack>
 );

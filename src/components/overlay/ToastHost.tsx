@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { layout } from '@/design/layout';
@@ -7,10 +7,11 @@ import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/design/tokens';
 import { useStore } from 'zustand';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { footerHeight, toastHeight, type ToastOptions } from './toast';
+import { footerHeight, type ToastOptions } from './toast';
 
 function ToastCard({
   text,
@@ -21,27 +22,23 @@ function ToastCard({
   const { t } = useLocale();
   const styles = useStyles();
   const footer = useStore(footerHeight);
-  useEffect(() => () => toastHeight.setState(0), []);
   const undo = (): void => {
     Toast.hide();
     onUndo?.();
   };
   return (
-    <View
-      style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}
-      onLayout={({ nativeEvent }) => toastHeight.setState(nativeEvent.layout.height)}
-    >
-      <View
+    <Box style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}>
+      <Box
         testID="toast"
         role={Platform.OS === 'web' ? 'alert' : undefined}
         style={[styles.card, styles.passThrough]}
       >
-        <View style={[layout.row, layout.flexible, styles.words]}>
+        <Box style={[layout.row, layout.flexible, styles.words]}>
           {isError && <Icon name="error-outline" size={20} color="onToast" />}
           <Text variant="label" color="onToast" style={layout.fill}>
             {text}
           </Text>
-        </View>
+        </Box>
         {onUndo && (
           <Touchable label={t('common.undo')} onPress={undo} testID="undo" style={layout.centered}>
             <Text variant="strong" color="toastAction">
@@ -49,8 +46,8 @@ function ToastCard({
             </Text>
           </Touchable>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -8,9 +8,6 @@ export interface ToastOptions {
   onUndo?: () => void;
 }
 
-/** Zero while no toast shows. The add button moves up by this much, so that nothing covers it. */
-export const toastHeight = createStore(() => 0);
-
 /** Of the pinned footer in sight. A toast moves up by this much. */
 export const footerHeight = createStore(() => 0);
 

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Totals } from '@/components/Amount';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -29,7 +30,7 @@ export const DashboardHeading = memo(function DashboardHeading({
     );
   }
   return (
-    <View style={[layout.spread, styles.overdue]} testID="heading-overdue">
+    <Box style={[layout.spread, styles.overdue]} testID="heading-overdue">
       <Text role="heading" variant="section" color="danger" style={layout.shrink}>
         {t('dashboard.overdue')}
       </Text>
@@ -41,10 +42,10 @@ export const DashboardHeading = memo(function DashboardHeading({
           testID="catch-up-all"
         />
       )}
-      <View style={styles.totals}>
+      <Box style={styles.totals}>
         <Totals totals={totals} color="danger" />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -24,10 +24,10 @@ import { UrgentCard } from './UrgentCard';
 const ROWS_AT_A_TIME = 40;
 
 const Header = (): ReactElement => (
-  <View style={layout.stack}>
+  <Box style={layout.stack}>
     <ReminderBanner />
     <MonthSummary />
-  </View>
+  </Box>
 );
 
 function NoBills(): ReactElement {
@@ -78,6 +78,7 @@ export function DashboardList(): ReactElement {
   return (
     <List
       testID="dashboard-list"
+      hasSwipes
       items={bills.length > 0 ? dashboardItems(sources, rowCount) : []}
       renderItem={renderItem}
       onEndReached={() => hasMoreRows && setRowCount(rowCount + ROWS_AT_A_TIME)}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/components/routes';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { DashboardList } from './DashboardList';
 import { HomeActions } from './HomeActions';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useLocale();
   const bell = (
     <IconButton
       icon="notifications-none"

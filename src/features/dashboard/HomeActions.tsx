@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -36,7 +36,7 @@ export function HomeActions(): ReactElement {
 
   return (
     <PinnedFooter>
-      <View style={layout.row}>
+      <Box style={layout.row}>
         {hasBills && link('AllBills', t('bills.title'), 'list', 'open-all-bills')}
         {hasBills && link('Calendar', t('calendar.title'), 'calendar-month', 'open-calendar')}
         <Touchable
@@ -47,7 +47,7 @@ export function HomeActions(): ReactElement {
         >
           <Icon name="add" size={30} color="onBrand" />
         </Touchable>
-      </View>
+      </Box>
     </PinnedFooter>
   );
 }

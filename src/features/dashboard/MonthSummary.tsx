@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Totals } from '@/components/Amount';
+import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -38,17 +39,17 @@ function DueCard(): ReactElement {
       <Text variant="caption" color="secondary">
         {t('dashboard.dueThisMonth')}
       </Text>
-      <View testID="due-this-month">
+      <Box testID="due-this-month">
         <Totals
           totals={left.length > 0 ? left : [{ amount: 0, currency }]}
           variant="total"
           color={left.length > 0 ? 'due' : 'text'}
         />
-      </View>
+      </Box>
       {share !== null && (
-        <View style={styles.bar}>
+        <Box style={styles.bar}>
           <ProgressBar fraction={share} label={t('dashboard.paid')} />
-        </View>
+        </Box>
       )}
       {paid.length > 0 && (
         <Text variant="caption" color="secondary" testID="paid-this-month">
@@ -85,12 +86,12 @@ function OnTimeCard(): ReactElement {
         <Text variant="caption" color="secondary">
           {t('status.onTime')}
         </Text>
-        <View style={layout.spread}>
+        <Box style={layout.spread}>
           <Text testID="on-time-percent" variant="total" color="brand">
             {figure}
           </Text>
           <Icon name="chevron-right" size={20} color="faint" />
-        </View>
+        </Box>
       </Touchable>
       {overdue > 0 && (
         <Touchable
@@ -114,15 +115,15 @@ function OnTimeCard(): ReactElement {
 export function MonthSummary(): ReactElement {
   const { format } = useLocale();
   return (
-    <View style={styles.summary}>
+    <Box style={styles.summary}>
       <Text role="heading" variant="title">
         {format.month(monthOf(useToday()))}
       </Text>
-      <View style={styles.cards}>
+      <Box style={styles.cards}>
         <DueCard />
         <OnTimeCard />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -7,7 +7,8 @@ import { databaseStore, openData } from '@/state/database';
 import { noteError } from '@/platform/errorLog';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { holdSplash } from '@/platform/shell';
-import { permissionStore } from '../reminders/reminderState';
+import { defineBackgroundWork } from '@/state/reminders/background';
+import { permissionStore } from '@/state/reminders/stores';
 
 /** A phone does not draw text again when its font arrives, so the first screen waits for the icons'. */
 export const iconFontSettled = createStore(() => false);
@@ -26,5 +27,7 @@ function prepareTheRest(): void {
 export function startUp(): void {
   holdSplash();
   void openData();
+  // Not on the timer: when Android starts the app with no screen, timers wait for a task, which must exist by then.
+  defineBackgroundWork();
   setTimeout(prepareTheRest);
 }
