@@ -53,6 +53,7 @@ export const GLYPHS = {
   'person-add-alt': 0xea4d,
   pets: 0xe91d,
   'priority-high': 0xe645,
+  'radio-button-checked': 0xe837,
   'radio-button-unchecked': 0xe836,
   'receipt-long': 0xef6e,
   remove: 0xe15b,
