@@ -84,22 +84,26 @@ test.describe('with a few payments', () => {
     await expect(app.page.getByText('No payments match these filters')).toBeVisible();
   });
 
-  test('the summary opens to its method, trend, streaks and the bills most often late', async ({ app }) => {
+  test('the summary opens to its trend, streaks and the bills most often late', async ({ app }) => {
     await app.tap('open-on-time');
     await expect(app.id('on-time-trend')).toHaveAccessibleName(
       /December 2026: 100% January 2027: 0% February 2027: 100%/,
     );
-    await expect(app.id('current-streak')).toHaveText('2');
-    await expect(app.id('best-streak')).toHaveText('2');
+    // The old loan's unpaid dates end the current streak.
+    await expect(app.id('record-unpaid')).toHaveText('14 overdue dates');
+    await expect(app.id('current-streak')).toHaveText('0');
+    await expect(app.id('best-streak')).toHaveText('1');
     await expect(app.id('average-late')).toHaveText('7');
     await expect(app.id('late-bill')).toHaveText([/Électricité1 of 2 late/, /Rent1 of 3 late/]);
-    await app.id('late-bill').first().click();
+    await app.id('late-bill').first().getByText('Électricité').click();
     await expect(app.id('payment-row')).toHaveText([/Électricité/, /Électricité/]);
   });
 
   test('Bill Detail shows the same figures for one bill', async ({ app }) => {
     await app.openBill('Rent');
     await expect(app.id('bill-on-time')).toHaveText('67%');
+    await app.tap('open-bill-record');
+    await expect(app.id('on-time-detail')).toHaveText('67%');
     await expect(app.id('current-streak')).toHaveText('1');
     await expect(app.id('latest-dates')).toHaveAccessibleName(
       'Dec 5, 2026: On time Jan 5, 2027: 3 days late Feb 5, 2027: Skipped Mar 5, 2027: On time',

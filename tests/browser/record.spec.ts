@@ -1,0 +1,185 @@
+import { ORDINARY_BILL, type BillRecord } from '@/domain/bill';
+import { BY_HAND, outcomeOf, type Payment } from '@/domain/payment';
+import { startTimeline } from '@/domain/timeline';
+import { DETAILS, monthly } from '../support/ledger';
+import { expectFailedWrite } from './support/failingWrite';
+import { expect, NOON, test } from './support/test';
+
+const createdAt = '2025-01-01T00:00:00.000Z';
+
+const bill = (name: string, first: string, amount: number, more: Partial<BillRecord> = {}): BillRecord => ({
+  ...DETAILS,
+  ...ORDINARY_BILL,
+  ...startTimeline(monthly(first, { amount }), first),
+  id: name,
+  name,
+  createdAt,
+  updatedAt: createdAt,
+  ...more,
+});
+
+const paid = (
+  billId: string,
+  dueDate: string,
+  paidDate: string,
+  amount: number,
+  more: Partial<Payment> = {},
+): Payment => ({
+  id: `${billId} ${dueDate} ${paidDate}`,
+  billId,
+  dueDate,
+  currency: 'USD',
+  createdAt,
+  ...BY_HAND,
+  ...outcomeOf(dueDate, paidDate, amount, more.settles),
+  ...more,
+});
+
+// By due date, with x for late: Loan o o | Rent o, Rent o, Card x (in two parts), Rent o, Card o, Rent o.
+const BY_HAND_ONLY = {
+  bills: [
+    bill('Loan', '2026-01-15', 10_000, { categoryId: 6, instalments: 2 }),
+    bill('Rent', '2026-12-05', 50_000),
+    bill('Card', '2027-01-20', 60_000, { categoryId: 9, reminderOffsets: [3] }),
+  ],
+  payments: [
+    paid('Loan', '2026-01-15', '2026-01-15', 10_000),
+    paid('Loan', '2026-02-15', '2026-02-15', 10_000),
+    paid('Rent', '2026-12-05', '2026-12-05', 50_000),
+    paid('Rent', '2027-01-05', '2027-01-05', 55_000, { note: 'Réf. AB-12' }),
+    paid('Card', '2027-01-20', '2027-01-19', 25_000, { settles: false }),
+    paid('Card', '2027-01-20', '2027-02-02', 35_000),
+    paid('Rent', '2027-02-05', '2027-02-05', 55_000),
+    paid('Card', '2027-02-20', '2027-02-20', 60_000),
+    paid('Rent', '2027-03-05', '2027-03-01', 55_000),
+  ],
+  splits: [],
+};
+
+test.beforeEach(async ({ app }) => {
+  await app.openAt(NOON);
+  await app.importBackup(BY_HAND_ONLY);
+});
+
+test('no filter hides a late payment from a streak, and an overdue date ends the current one', async ({
+  app,
+}) => {
+  await app.tap('tab-history');
+  await expect(app.id('history-on-time-counts')).toHaveText('7 of 8 on time');
+  await expect(app.id('history-unpaid')).toBeHidden();
+  await app.choose('filter-status', 'onTime');
+  await app.tap('open-on-time');
+  await expect(app.id('on-time-detail')).toHaveText('88%');
+  await expect(app.id('current-streak')).toHaveText('3');
+  await expect(app.id('best-streak')).toHaveText('4');
+  await expect(app.id('average-late')).toHaveText('13');
+
+  await app.jumpTo('2027-03-21T12:00:00Z');
+  await expect(app.id('record-unpaid')).toHaveText('1 overdue date');
+  await expect(app.id('current-streak')).toHaveText('0');
+  await app.tap('back');
+  await app.tap('history-unpaid');
+  await expect(app.id('tab-dashboard')).toHaveAttribute('aria-selected', 'true');
+
+  await app.openBill('Card');
+  await app.tap('bill-unpaid');
+  await expect(app.id('sheet')).toContainText('Mar 20');
+  await app.tap('payment-save');
+  await expect(app.id('bill-on-time')).toHaveText('33%');
+  await expect(app.id('bill-unpaid')).toBeHidden();
+});
+
+test('the record compares with the year before, and gives the bill that slips an earlier reminder', async ({
+  app,
+}) => {
+  await app.tap('tab-history');
+  await app.tap('open-on-time');
+  await expect(app.id('year-comparison')).toContainText(
+    'Worse than the year beforeLast 12 months: 83% · A year earlier: 100%',
+  );
+  await expect(app.id('late-bill')).toHaveText([/Card1 of 2 late/]);
+  await expectFailedWrite(app, () => app.tap('remind-earlier'));
+  await app.tap('remind-earlier');
+  await expect(app.id('toast')).toContainText('Card: reminder added (1 week before)');
+  await expect(app.id('late-bill')).toContainText('already has the earliest reminder');
+  await app.tap('undo');
+  await app.tap('remind-earlier');
+  await app.tap('remind-until-paid');
+  await expect(app.id('remind-until-paid')).toBeHidden();
+  await app.tap('on-time-method');
+  await expect(app.id('sheet')).toContainText('A date paid in parts counts once');
+  await app.tap('sheet-close');
+
+  await app.openBill('Card');
+  await app.tap('edit-bill');
+  await expect(app.id('offset-7')).toBeChecked();
+  await expect(app.id('offset-3')).toBeChecked();
+  await expect(app.id('offset-1')).not.toBeChecked();
+});
+
+test('History finds part payments, automatic ones and notes, and forgets a deleted bill', async ({ app }) => {
+  const power = bill('Power', '2027-02-08', 8000, { varies: true, autopayFrom: '2027-02-08' });
+  await app.importBackup({ bills: [power], payments: [], splits: [] });
+  await app.tap('tab-history');
+  await expect(app.id('history-on-time')).toHaveText('90%');
+  await expect(app.id('history-on-time-by-hand')).toHaveText('Paid by hand: 88%');
+  await expect(app.id('history-totals')).toHaveText('≈ $3,710.00');
+  await app.choose('filter-status', 'automatic');
+  await expect(app.id('payment-row')).toHaveText([/Power.*Automatic/, /Power.*Automatic/]);
+  await app.choose('filter-status', 'partial');
+  await expect(app.id('payment-row')).toHaveText([/Card\$250\.00.*Part payment/]);
+  await app.tap('clear-filters');
+  await app.id('history-search').fill('ref. ab');
+  await expect(app.id('payment-row')).toHaveText([/Rent.*Paid Jan 5/]);
+  await app.tap('clear-filters');
+
+  await app.choose('filter-bill', 'Power');
+  await app.openBill('Power');
+  await app.tap('edit-bill');
+  await app.tap('bill-delete');
+  await app.tap('dialog-confirm');
+  await app.tap('tab-history');
+  await expect(app.id('filter-bill')).toHaveText('Bill');
+  await expect(app.id('history-totals')).toHaveText('$3,550.00');
+});
+
+test('the year in review compares the same days, and is shared as text', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const share = async () => {
+    await page.evaluate('navigator.clipboard.writeText("")');
+    await app.tap('year-share');
+    return expect.poll(() => page.evaluate('navigator.clipboard.readText()'));
+  };
+  await app.tap('tab-history');
+  await app.tap('open-year-review');
+  await expect(app.id('year-total')).toHaveText('$2,850.00$2,650.00 more');
+  await expect(app.id('price-rise')).toHaveText([/RentFrom \$500\.00 to \$550\.00.*10% more/]);
+  await expect(app.id('year-cost')).toHaveText([
+    /Rent\$1,650\.003 payments/,
+    /Card\$1,200\.003 payments/,
+    /Loan\$0\.000 payments\$200\.00 less/,
+  ]);
+  await (
+    await share()
+  ).toBe(
+    `Bills paid: Jan 1, 2027 – Mar 10, 2027
+Compared with Jan 1, 2026 – Mar 10, 2026
+
+Rent: $1,650.00 · $1,650.00 more
+Card: $1,200.00 · $1,200.00 more
+
+Total paid: $2,850.00 · $2,650.00 more
+
+Prices that rose
+Rent: From $500.00 to $550.00`,
+  );
+
+  await app.tap('previous-year');
+  await expect(app.id('previous-year')).toBeDisabled();
+  await app.choose('year-category', 1);
+  await expect(app.id('year-total')).toHaveText('$500.00');
+  await (await share()).toBe('Bills paid: 2026\n\nRent: $500.00\n\nTotal paid: $500.00');
+  await app.tap('year-cost');
+  await expect(app.id('filter-range')).toHaveText('2026');
+  await expect(app.id('payment-row')).toHaveText([/Rent.*Dec 5/]);
+});
