@@ -16,12 +16,10 @@ export const Layers = ({ children }: { children: ReactNode }): ReactElement => (
   </ScreenContainer>
 );
 
-/** Out of sight it is detached, and frozen: it catches up with the data when it is shown again. */
+/** Out of sight, its views are detached. */
 export const Layer = ({ isShown, children }: LayerProps): ReactElement => (
   <Screen
     activityState={isShown ? 2 : 0}
-    freezeOnBlur
-    shouldFreeze={!isShown}
     accessibilityElementsHidden={!isShown}
     importantForAccessibility={isShown ? 'auto' : 'no-hide-descendants'}
     style={StyleSheet.absoluteFill}

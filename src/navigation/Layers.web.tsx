@@ -1,6 +1,3 @@
-import { useDeferredValue } from 'react';
-import { ThemeContext, useTheme } from '@/design/theme';
-import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
 import type * as Phone from './Layers';
 
 const FRAME = { position: 'relative', flex: 1, isolation: 'isolate' } as const;
@@ -16,18 +13,12 @@ const HIDDEN = { ...SHOWN, contentVisibility: 'hidden', zIndex: -1 } as const;
 
 export const Layers: typeof Phone.Layers = ({ children }) => <div style={FRAME}>{children}</div>;
 
-/** Out of sight it is not laid out, cannot take the focus, and takes a new language or theme when there is time. */
-export const Layer: typeof Phone.Layer = function Layer({ isShown, children }) {
-  const [locale, theme] = [useLocale(), useTheme()];
-  const [laterLocale, laterTheme] = [useDeferredValue(locale), useDeferredValue(theme)];
-  return (
-    <div aria-hidden={!isShown} style={isShown ? SHOWN : HIDDEN}>
-      <LocaleProvider locale={isShown ? locale : laterLocale}>
-        <ThemeContext value={isShown ? theme : laterTheme}>{children}</ThemeContext>
-      </LocaleProvider>
-    </div>
-  );
-};
+/** Out of sight it is not laid out, and cannot take the focus. */
+export const Layer: typeof Phone.Layer = ({ isShown, children }) => (
+  <div aria-hidden={!isShown} style={isShown ? SHOWN : HIDDEN}>
+    {children}
+  </div>
+);
 
 /** A browser has no stack of its own to hand the screens to. */
 export const stackLayout: typeof Phone.stackLayout = ({ state, descriptors }) => (

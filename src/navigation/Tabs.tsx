@@ -17,14 +17,14 @@ type TabsViewProps = Parameters<NonNullable<BottomTabNavigatorProps['layout']>>[
 
 /** The library's own view renders three times for a switch, to animate and to measure headers. These tabs do neither. */
 function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactElement {
-  const [visited] = useState(() => new Set<number>());
-  visited.add(state.index);
+  const [visited, setVisited] = useState([state.index]);
+  if (!visited.includes(state.index)) setVisited([...visited, state.index]);
   return (
     <Box style={layout.fill}>
       <Layers>
         {state.routes.map(
           ({ key }, index) =>
-            visited.has(index) && (
+            visited.includes(index) && (
               <Layer key={key} isShown={index === state.index}>
                 {descriptors[key]?.render()}
               </Layer>

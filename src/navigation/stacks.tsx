@@ -18,10 +18,11 @@ import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import type { Routes } from '@/components/routes';
 import { stackLayout } from './Layers';
+import { Scene } from './Scene';
 
 export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
-const OPTIONS = { headerShown: false, freezeOnBlur: true };
+const OPTIONS = { headerShown: false };
 
 /** An error in a screen stays in that screen. */
 export function Stack({ children }: { children: ReactNode }): ReactElement {
@@ -30,9 +31,11 @@ export function Stack({ children }: { children: ReactNode }): ReactElement {
       layout={stackLayout}
       screenOptions={OPTIONS}
       screenLayout={({ navigation, children: screen }) => (
-        <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-          {screen}
-        </ErrorBoundary>
+        <Scene>
+          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+            {screen}
+          </ErrorBoundary>
+        </Scene>
       )}
     >
       {children}

@@ -20,6 +20,7 @@ import { DashboardHeading } from './DashboardHeading';
 import { dashboardItems, type DashboardItem } from './dashboardItems';
 import { MonthSummary } from './MonthSummary';
 import { UrgentCard } from './UrgentCard';
+import { WithSuggestions } from './WithSuggestions';
 
 const ROWS_AT_A_TIME = 40;
 
@@ -64,15 +65,21 @@ export function DashboardList(): ReactElement {
     if (item.kind === 'paid')
       return <PaymentRow payment={item.payment} onPress={openPaid} testID="row-paid" {...item.place} />;
     if (item.kind === 'nothingUpcoming') {
-      return (
+      const card = (
         <Card>
           <Text color="secondary">{t('dashboard.nothingUpcoming')}</Text>
         </Card>
       );
+      return agenda.overdue.count > 0 ? card : <WithSuggestions>{card}</WithSuggestions>;
     }
     const { bill, dueDate } = item.owed;
     const props = { bill, dueDate, today, onOpen, testID: dueDate < today ? 'row-overdue' : 'row-upcoming' };
-    return item.kind === 'urgent' ? <UrgentCard {...props} /> : <OwedRow {...props} {...item.place} />;
+    if (item.kind === 'owed') return <OwedRow {...props} {...item.place} />;
+    return (
+      <WithSuggestions>
+        <UrgentCard {...props} />
+      </WithSuggestions>
+    );
   }
 
   return (

@@ -67,7 +67,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.medium,
     backgroundColor: colors.card,
     overflow: 'hidden',
-    marginBottom: SPACE.sm,
   },
   overdue: { borderColor: colors.danger },
   summary: { padding: SPACE.sm, paddingTop: SPACE.md, minHeight: 88 },
