@@ -1,4 +1,3 @@
-import { expectFailedWrite } from './support/failingWrite';
 import { clipboard, expectValues, fillEach } from './support/splitting';
 import { expect, NOON, test } from './support/test';
 

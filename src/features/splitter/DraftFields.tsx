@@ -6,7 +6,7 @@ import type { SplitForm } from './splitForm';
 
 // The splitter has no Submit to wait for: its fields take their errors from the running reading.
 
-type DraftFieldProps = FormTextProps<SplitForm, SplitForm>;
+export type DraftFieldProps = FormTextProps<SplitForm, SplitForm>;
 
 export function DraftText(props: DraftFieldProps): ReactElement {
   return <FormText error={useReading(({ errors }) => errors[props.name])} {...props} />;

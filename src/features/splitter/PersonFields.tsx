@@ -10,7 +10,7 @@ import { useTheme } from '@/design/theme';
 import { SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { currentReading, useReading } from './draft';
-import { DraftAmount, DraftText } from './DraftFields';
+import { DraftAmount, DraftText, type DraftFieldProps } from './DraftFields';
 import { amountText, type SplitForm } from './splitForm';
 import { personName, placeholderName } from './splitText';
 
@@ -34,14 +34,14 @@ function Figure({ index }: { index: number }): ReactElement {
 function AddRest({ index, setValue, name }: PersonProps & { name: string }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const hasRest = useReading(({ left, errors }) => left > 0 && Object.keys(errors).length === 0);
+  const hasRest = useReading(({ rest, errors }) => rest > 0 && Object.keys(errors).length === 0);
 
   function addRest(): void {
-    const { split, left } = currentReading();
+    const { split, rest } = currentReading();
     const { basisPoints, customAmount } = split.people[index] ?? {};
     if (split.method === 'percent')
-      setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + left));
-    else setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + left, split.currency));
+      setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
+    else setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
   }
 
   return (
@@ -76,7 +76,7 @@ export function PersonFields({
   const { isCramped } = useTheme();
   const method = useReading(({ split }) => split.method);
   const name = useReading(({ split }) => personName(locale, split, index));
-  const part = (label: string) => ({
+  const part = (label: string): Omit<DraftFieldProps, 'name'> => ({
     control,
     label,
     'aria-label': t('common.nameAndValue', { name, value: label }),

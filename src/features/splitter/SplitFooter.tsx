@@ -13,13 +13,13 @@ import { currentReading, useReading } from './draft';
 import type { SplitReading } from './readSplitForm';
 import { amountText, type SplitForm } from './splitForm';
 
-function describeLeft({ t, format }: Locale, { split, left }: SplitReading): string | null {
+function describeRest({ t, format }: Locale, { split, rest }: SplitReading): string | null {
   if (split.method === 'equal') return null;
   const value =
     split.method === 'percent'
-      ? format.basisPoints(Math.abs(left))
-      : format.money({ amount: Math.abs(left), currency: split.currency });
-  return left < 0 ? t('split.over', { value }) : t('split.remaining', { value });
+      ? format.basisPoints(Math.abs(rest))
+      : format.money({ amount: Math.abs(rest), currency: split.currency });
+  return rest < 0 ? t('split.over', { value }) : t('split.remaining', { value });
 }
 
 function describeObstacle({ t, format }: Locale, { split, obstacle }: SplitReading): string | null {
@@ -39,7 +39,7 @@ interface SplitFooterProps {
 export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const left = useReading((reading) => describeLeft(locale, reading));
+  const rest = useReading((reading) => describeRest(locale, reading));
   const obstacle = useReading((reading) => describeObstacle(locale, reading));
   const canSpreadTax = useReading(
     (reading) => reading.obstacle === 'customSum' && lacksOnlyTax(reading.split),
@@ -54,7 +54,7 @@ export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactE
   return (
     <Box style={layout.tightStack}>
       <Box style={layout.spread}>
-        {left && (
+        {rest && (
           <Text
             variant="captionStrong"
             color={obstacle ? 'due' : 'brand'}
@@ -62,7 +62,7 @@ export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactE
             testID="split-remaining"
             style={layout.shrink}
           >
-            {left}
+            {rest}
           </Text>
         )}
         {obstacle && (

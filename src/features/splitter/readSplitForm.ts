@@ -22,7 +22,7 @@ export interface SplitReading {
   serials: number[];
   totals: number[];
   /** What is left to hand out, in basis points or in minor units. Below zero, too much has been. */
-  left: number;
+  rest: number;
   /** By the field's path. */
   errors: Record<string, string | undefined>;
   /** Why it cannot be calculated yet. */
@@ -71,7 +71,7 @@ export function readSplitForm(form: SplitForm, defaultCurrency: string, locale: 
     split,
     serials: form.people.map(({ serial }) => serial),
     totals: totalsSoFar(split),
-    left: method === 'percent' ? remainingBasisPoints(split) : remainingAmount(split),
+    rest: method === 'percent' ? remainingBasisPoints(split) : remainingAmount(split),
     errors,
     obstacle: Object.keys(errors).length > 0 ? 'badField' : findSplitProblem(split),
   };
