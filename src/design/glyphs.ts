@@ -59,6 +59,7 @@ export const GLYPHS = {
   remove: 0xe15b,
   'remove-circle-outline': 0xe15d,
   restaurant: 0xe56c,
+  'save-alt': 0xe171,
   schedule: 0xe8b5,
   school: 0xe80c,
   search: 0xe8b6,
