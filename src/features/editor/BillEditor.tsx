@@ -1,112 +1,117 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useController, useForm, useFormState, type FieldErrors } from 'react-hook-form';
-import { View, type ScrollView } from 'react-native';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { CurrencyField } from '@/components/form/CurrencyField';
 import { FormText } from '@/components/form/FormText';
 import { Later } from '@/components/Later';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { Body, Screen } from '@/components/Screen';
 import { BarAction } from '@/components/TopBar';
-import { settingsStore } from '@/state/settings';
 import { layout } from '@/design/layout';
-import type { Bill } from '@/domain/bill';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { today } from '@/platform/clock';
-import { useSingleFlight } from '@/components/useSingleFlight';
-import { deleteBill, saveBill } from './billActions';
-import { billSchema, initialForm, type BillDraft, type BillForm } from './billForm';
-import { CategoryGrid } from './CategoryGrid';
+import { settingsStore } from '@/state/settings';
+import type { BillDraft } from './billDraft';
+import { billSchema, blankForm, formOf, type BillControl, type BillForm, type OpenedBill } from './billForm';
+import { CategoryField } from './CategoryField';
 import { DateFields } from './DateFields';
+import { askAndDelete } from './deleteBill';
+import { PriceFields } from './PriceFields';
+import { ReminderFields } from './ReminderFields';
+import { saveBill } from './saveBill';
 
-export function BillEditor({ bill }: { bill: Bill | null }): ReactElement {
+/** It is no React state, since nothing is drawn between the tap on Save and leaving. */
+type Progress = RefObject<'editing' | 'busy' | 'done'>;
+
+/** Apart from the editor, so that the first keystroke does not draw every field again. */
+function LeaveGuard({ control, progress }: { control: BillControl; progress: Progress }): null {
+  const navigation = useNavigation();
+  const { t } = useLocale();
+  usePreventRemove(useFormState({ control }).isDirty, async ({ data }) => {
+    if (progress.current === 'done' || (await confirmDiscard(t))) navigation.dispatch(data.action);
+  });
+  return null;
+}
+
+export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElement {
   const navigation = useNavigation();
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
   const body = useRef<ScrollView>(null);
-  const [isBusy, run] = useSingleFlight();
-  const [isFinished, setFinished] = useState(false);
-  const [defaultValues] = useState(() => initialForm(bill, settingsStore.getState(), locale, today()));
-
-  const { control, handleSubmit, trigger } = useForm<BillForm, unknown, BillDraft>({
+  const progress: Progress = useRef('editing');
+  const [defaultValues] = useState(() =>
+    opened ? formOf(opened.draft, locale) : blankForm(settingsStore.getState(), locale, today()),
+  );
+  const form = useForm<BillForm, unknown, BillDraft>({
     defaultValues,
-    resolver: (form, ...rest) =>
-      standardSchemaResolver(billSchema(form, bill, locale, today()))(form, ...rest),
+    resolver: (values, ...rest) =>
+      standardSchemaResolver(billSchema(values, opened, locale))(values, ...rest),
   });
-  const { isDirty, isSubmitted } = useFormState({ control });
-  const currency = useController({ control, name: 'currency' }).field;
+  const { control } = form;
 
-  usePreventRemove(isDirty && !isFinished, async ({ data }) => {
-    if (await confirmDiscard(t)) navigation.dispatch(data.action);
-  });
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
-  // The date is picked, not typed, so it cannot be brought into view by taking the focus.
-  function showDateError({ dueDate }: FieldErrors<BillForm>): void {
-    if (dueDate) body.current?.scrollTo({ y: 0 });
+  function leave(): void {
+    progress.current = 'done';
+    if (navigation.isFocused()) navigation.goBack();
   }
-  const save = (): void =>
-    run(handleSubmit(async (draft) => setFinished(await saveBill(bill, draft)), showDateError));
 
-  function changeCurrency(code: string): void {
-    currency.onChange(code);
-    if (isSubmitted) void trigger('amount');
+  function run(action: () => Promise<unknown>): void {
+    if (progress.current !== 'editing') return;
+    progress.current = 'busy';
+    void action().finally(() => {
+      if (progress.current === 'busy') progress.current = 'editing';
+    });
+  }
+
+  // Dates are picked, not typed, so they cannot be brought into view by taking the focus.
+  function showDateError({ dates }: FieldErrors<BillForm>): void {
+    if (dates?.dueDate || dates?.endsOn) body.current?.scrollTo({ y: 0 });
+  }
+
+  /** Submitting draws every field again, so it is kept for a form that has errors to show. */
+  function save(): Promise<void> {
+    const values = form.getValues();
+    const draft = billSchema(values, opened, locale).safeParse(values).data;
+    const store = (valid: BillDraft): Promise<void> => saveBill(opened, valid, leave);
+    return draft ? store(draft) : form.handleSubmit(store, showDateError)();
   }
 
   return (
     <Screen
-      title={bill ? t('editor.editTitle') : t('editor.addTitle')}
+      title={opened ? t('editor.editTitle') : t('editor.addTitle')}
       onCancel={navigation.goBack}
-      actions={
-        <BarAction
-          title={t('common.save')}
-          onPress={save}
-          disabled={isBusy || isFinished}
-          testID="bill-save"
-        />
-      }
+      actions={<BarAction title={t('common.save')} onPress={() => run(save)} testID="bill-save" />}
     >
+      <LeaveGuard control={control} progress={progress} />
       <Body ref={body}>
-        <View style={layout.looseStack}>
+        <Box style={layout.looseStack}>
           <FormText
             control={control}
             name="name"
             label={t('field.name')}
             placeholder={t('editor.nameExample')}
             autoCapitalize="sentences"
+            autoFocus={!opened}
             testID="bill-name"
           />
-          <View style={layout.wrap}>
-            <FormText
-              control={control}
-              name="amount"
-              label={t('field.amount')}
-              placeholder={format.amountForField({ amount: 0, currency: currency.value })}
-              inputMode="decimal"
-              testID="bill-amount"
-              style={layout.flexible}
-            />
-            <CurrencyField value={currency.value} onChange={changeCurrency} testID="bill-currency" />
-          </View>
-          <DateFields control={control} bill={bill} />
+          <PriceFields form={form} opened={opened} />
+          <DateFields form={form} opened={opened} />
           <Later>
-            <CategoryGrid control={control} />
+            <CategoryField form={form} opened={opened} />
+            <ReminderFields form={form} opened={opened} />
             <FormText control={control} name="notes" label={t('field.notes')} multiline testID="bill-notes" />
-            {bill && (
+            {opened && (
               <Button
                 title={t('editor.delete')}
                 kind="danger"
-                onPress={() => run(async () => setFinished(await deleteBill(bill)))}
-                busy={isBusy || isFinished}
+                onPress={() => run(async () => (await askAndDelete(opened.bill)) && leave())}
                 testID="bill-delete"
               />
             )}
           </Later>
-        </View>
+        </Box>
       </Body>
     </Screen>
   );

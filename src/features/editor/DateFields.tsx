@@ -1,83 +1,83 @@
 import type { ReactElement } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
-import { View } from 'react-native';
-import { Card } from '@/components/Card';
-import { Field } from '@/components/form/Field';
-import { MomentField } from '@/components/form/MomentField';
+import { useWatch } from 'react-hook-form';
+import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import type { Bill } from '@/domain/bill';
-import { FIRST_DAY, LAST_DAY } from '@/domain/day';
-import { firstEditableDay } from '@/domain/billEdit';
+import { clampedDay, isDay, monthNumberOf, type Day } from '@/domain/day';
+import { openDates, type Schedule } from '@/domain/schedule';
+import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { OffsetChips } from '../reminders/OffsetChips';
-import { ReminderPreview } from '../reminders/ReminderPreview';
-import type { BillDraft, BillForm } from './billForm';
-import { previewDraft } from './draftPreview';
+import type { EditorProps } from './billForm';
+import { DayField } from './DayField';
+import { useDraftSchedule } from './draftSchedule';
 import { RepeatField } from './RepeatField';
+import { RepeatOptions } from './RepeatOptions';
 
-/** When the bill is due and when it reminds, each with what that comes to. */
-export function DateFields({
-  control,
-  bill,
-}: {
-  control: Control<BillForm, unknown, BillDraft>;
-  bill: Bill | null;
-}): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const today = useToday();
-  const { field: date, fieldState } = useController({ control, name: 'dueDate' });
-  const offsets = useController({ control, name: 'reminderOffsets' }).field;
-  const [repeat, customEvery, customUnit] = useWatch({
-    control,
-    name: ['repeat', 'customEvery', 'customUnit'],
-  });
-  const preview = previewDraft(
-    { dueDate: date.value, repeat, customEvery, customUnit, reminderOffsets: offsets.value },
-    bill,
-    locale,
-    today,
+const DATES_SHOWN = 3;
+
+function describeDates({ t, format }: Locale, schedule: Schedule, today: Day): string {
+  const next = openDates(schedule, { from: today, max: DATES_SHOWN }).map(({ dueDate }) =>
+    format.day(dueDate, today),
   );
-  const earliest = bill && firstEditableDay(bill, today);
+  const { lastInstalment } = schedule;
+  return [
+    next.length > 0 && t('editor.nextDates', { dates: format.facts(...next) }),
+    lastInstalment && t('editor.lastDate', { date: format.dayWithYear(lastInstalment) }),
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** When the bill is due, and what that comes to. */
+export function DateFields({ form, opened }: EditorProps): ReactElement {
+  const { control } = form;
+  const locale = useLocale();
+  const { t } = locale;
+  const today = useToday();
+  const dates = useWatch({ control, name: 'dates' });
+  const schedule = useDraftSchedule(dates, opened);
+  const repeats = dates.repeat !== 'once';
+  const label = !repeats
+    ? t('field.dueDate')
+    : opened?.hasPast
+      ? t('field.nextDueDate')
+      : t('field.firstDueDate');
+  const summary =
+    schedule === 'asks'
+      ? t('editor.askedOnSave')
+      : repeats && schedule && describeDates(locale, schedule, today);
+
+  /** A picked date names its own day, unless it is the chosen day in a shorter month. */
+  function followDate(day: string): void {
+    const { monthDay } = dates;
+    if (
+      typeof monthDay === 'number' &&
+      isDay(day) &&
+      day !== dates.dueDate &&
+      clampedDay(monthNumberOf(day), monthDay) !== day
+    )
+      form.setValue('dates.monthDay', 'own');
+  }
 
   return (
     <>
-      <MomentField
-        mode="date"
-        label={earliest ? t('field.nextDueDate') : t('field.firstDueDate')}
-        value={date.value}
-        onChange={date.onChange}
-        min={earliest ?? FIRST_DAY}
-        max={LAST_DAY}
-        error={fieldState.error?.message}
-        hint={earliest ? t('editor.pastKept') : undefined}
+      <DayField
+        control={control}
+        name="dates.dueDate"
+        label={label}
+        onPick={followDate}
         testID="bill-due-date"
       />
-      <View style={layout.tightStack}>
+      <Box style={layout.tightStack}>
         <RepeatField control={control} />
-        {preview && (
+        {repeats && <RepeatOptions form={form} dates={dates} opened={opened} />}
+        {summary ? (
           <Text variant="caption" color="secondary" testID="next-dates">
-            {t('editor.nextDates', {
-              dates: format.facts(...preview.nextDates.map((day) => format.day(day, today))),
-            })}
+            {summary}
           </Text>
-        )}
-      </View>
-      <Field label={t('reminders.title')}>
-        <OffsetChips
-          label={t('reminders.title')}
-          offsets={offsets.value}
-          onChange={offsets.onChange}
-          testID="offset"
-        />
-        {preview && (
-          <Card>
-            <ReminderPreview bill={preview.bill} />
-          </Card>
-        )}
-      </Field>
+        ) : null}
+      </Box>
     </>
   );
 }

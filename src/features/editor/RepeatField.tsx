@@ -1,44 +1,52 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useController } from 'react-hook-form';
+import { Platform, StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field, useBoxStyles } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
 import { useInputText } from '@/components/form/inputText';
 import { layout } from '@/design/layout';
 import { REPEAT_UNITS } from '@/domain/repeat';
-import { REPEAT_CHOICES, type BillDraft, type BillForm } from './billForm';
+import { useLocale } from '@/i18n/LocaleProvider';
+import type { BillControl } from './billForm';
+import { REPEAT_CHOICES } from './datesForm';
 
-export function RepeatField({ control }: { control: Control<BillForm, unknown, BillDraft> }): ReactElement {
-  const { t } = useTranslation();
+export function RepeatField({ control }: { control: BillControl }): ReactElement {
+  const { t } = useLocale();
   const { box } = useBoxStyles();
   const { color, fontSize } = useInputText().style;
-  const repeat = useController({ control, name: 'repeat' }).field;
-  const unit = useController({ control, name: 'customUnit' }).field;
+  const repeat = useController({ control, name: 'dates.repeat' }).field;
+  const unit = useController({ control, name: 'dates.customUnit' }).field;
   return (
     <Field label={t('field.repeat')}>
       <ChoiceChips
         label={t('field.repeat')}
         values={REPEAT_CHOICES}
         chosen={repeat.value}
-        titleOf={(choice) => (choice === 'custom' ? t('common.custom') : t(`repeat.once.${choice}`))}
+        titleOf={(choice) =>
+          choice === 'once'
+            ? t('schedule.once')
+            : choice === 'custom'
+              ? t('common.custom')
+              : t(`repeat.once.${choice}`)
+        }
         onPress={repeat.onChange}
         testID="repeat"
       />
       {repeat.value === 'custom' && (
-        <View style={layout.wrap}>
+        <Box style={layout.wrap}>
           <FormText
             control={control}
-            name="customEvery"
+            name="dates.customEvery"
             label={t('field.interval')}
             inputMode="numeric"
             testID="repeat-every"
             style={layout.flexible}
           />
           <Field label={t('field.unit')} style={layout.flexible}>
-            <View style={[box, styles.frame]}>
+            <Box style={[box, styles.frame]}>
               <Picker
                 accessibilityLabel={t('field.unit')}
                 selectedValue={unit.value}
@@ -53,9 +61,9 @@ export function RepeatField({ control }: { control: Control<BillForm, unknown, B
                   <Picker.Item key={value} value={value} label={t(`repeat.unit.${value}`)} />
                 ))}
               </Picker>
-            </View>
+            </Box>
           </Field>
-        </View>
+        </Box>
       )}
     </Field>
   );

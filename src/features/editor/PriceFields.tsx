@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { Box } from '@/components/Box';
+import { Chip } from '@/components/Chip';
+import { AmountField } from '@/components/form/AmountField';
+import { chipRow } from '@/components/form/ChoiceChips';
+import { CurrencyField } from '@/components/form/CurrencyField';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { dateAtOtherPrice } from '@/domain/billEdit/cycles';
+import { isSamePrice, relabel } from '@/domain/billEdit/reprice';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { readAmount } from '@/i18n/readAmount';
+import { useToday } from '@/platform/clock';
+import type { BillControl, EditorProps } from './billForm';
+
+interface TickProps {
+  control: BillControl;
+  name: 'varies' | 'autopay' | 'isPriceForAll';
+  title: string;
+  testID: string;
+}
+
+function Tick({ control, name, ...chip }: TickProps): ReactElement {
+  const { value, onChange } = useController({ control, name }).field;
+  return <Chip role="checkbox" isActive={value} onPress={() => onChange(!value)} {...chip} />;
+}
+
+const Hint = ({ text }: { text: string }): ReactElement => (
+  <Text variant="caption" color="secondary">
+    {text}
+  </Text>
+);
+
+/** What a date costs, and how it is paid. */
+export function PriceFields({ form, opened }: EditorProps): ReactElement {
+  const { control } = form;
+  const locale = useLocale();
+  const { t, format } = locale;
+  const today = useToday();
+  const currency = useController({ control, name: 'currency' }).field;
+  const [varies, autopay] = useWatch({ control, name: ['varies', 'autopay'] });
+  const other = opened && dateAtOtherPrice(opened.bill, opened.draft.price);
+
+  /** "900.00" is no amount in yen, so a figure that the new currency can hold is spelt its way. */
+  function changeCurrency(code: string): void {
+    const text = form.getValues('amount');
+    const { value: amount } = readAmount(locale, text, currency.value);
+    const typed = amount === undefined ? null : { amount, currency: currency.value };
+    const same = typed && relabel(typed, code);
+    const isExact = typed && same && isSamePrice(relabel(same, typed.currency), typed);
+    if (isExact && readAmount(locale, text, code).value === undefined)
+      form.setValue('amount', format.amountForField(same), { shouldDirty: true });
+    currency.onChange(code);
+    if (form.getFieldState('amount').invalid) void form.trigger('amount');
+  }
+
+  return (
+    <Box style={layout.tightStack}>
+      <Box style={layout.wrap}>
+        <AmountField
+          control={control}
+          name="amount"
+          currency={currency.value}
+          label={t('field.amount')}
+          testID="bill-amount"
+          style={layout.flexible}
+        />
+        <CurrencyField value={currency.value} onChange={changeCurrency} testID="bill-currency" />
+      </Box>
+      {other && (
+        <>
+          <Hint
+            text={t('editor.otherAmount', {
+              date: format.day(other.dueDate, today),
+              amount: format.money(other),
+            })}
+          />
+          <Box style={chipRow}>
+            <Tick
+              control={control}
+              name="isPriceForAll"
+              title={t('editor.amountForAll')}
+              testID="bill-amount-for-all"
+            />
+          </Box>
+        </>
+      )}
+      <Box style={chipRow}>
+        <Tick control={control} name="varies" title={t('editor.varies')} testID="bill-varies" />
+        <Tick control={control} name="autopay" title={t('bill.autopay')} testID="bill-autopay" />
+      </Box>
+      {varies && <Hint text={t('editor.variesHint')} />}
+      {autopay && <Hint text={t('editor.autopayHint')} />}
+    </Box>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Totals } from '@/components/Amount';
+import { Box } from '@/components/Box';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { layout } from '@/design/layout';
+import { themedStyles } from '@/design/theme';
+import { RADIUS, SPACE } from '@/design/tokens';
+import type { EditPreview } from '@/domain/billEdit/preview';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
+import { previewLines, type PreviewLine } from './previewLines';
+
+const Line = ({ text, amounts = [], isWarning, color = 'secondary' }: PreviewLine): ReactElement => (
+  <Box style={layout.spread}>
+    <Text
+      variant={isWarning ? 'captionStrong' : 'caption'}
+      color={isWarning ? 'due' : color}
+      style={layout.shrink}
+    >
+      {text}
+    </Text>
+    <Totals totals={amounts} variant="captionStrong" color={color} />
+  </Box>
+);
+
+interface AnswerCardProps {
+  title: string;
+  text: string;
+  /** Null when the answer would be refused. */
+  preview: EditPreview | null;
+  isChosen: boolean;
+  onChoose: () => void;
+  testID: string;
+  /** Its own choices, shown once it is chosen. */
+  children: ReactNode;
+}
+
+/** One answer, with the dates and amounts that it gives. */
+export function AnswerCard({
+  title,
+  text,
+  preview,
+  isChosen,
+  onChoose,
+  testID,
+  children,
+}: AnswerCardProps): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const styles = useStyles();
+  const today = useToday();
+  const lines = preview
+    ? previewLines(locale, preview, today)
+    : [{ text: t('refusal.outOfRange'), isWarning: true }];
+  const spoken = lines.flatMap((line) => [line.text, ...(line.amounts ?? []).map(format.money)]);
+  return (
+    <Box style={[styles.card, isChosen && styles.chosen]}>
+      <Touchable
+        role="radio"
+        aria-checked={isChosen}
+        label={[title, text, ...spoken].join(', ')}
+        onPress={onChoose}
+        testID={testID}
+        style={styles.answer}
+      >
+        <Box style={layout.row}>
+          <Icon
+            name={isChosen ? 'radio-button-checked' : 'radio-button-unchecked'}
+            color={isChosen ? 'brand' : 'secondary'}
+          />
+          <Box style={layout.fill}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="caption" color="secondary">
+              {text}
+            </Text>
+          </Box>
+        </Box>
+        <Box style={styles.lines}>
+          {lines.map((line) => (
+            <Line key={line.text} {...line} />
+          ))}
+        </Box>
+      </Touchable>
+      {isChosen && children ? <Box style={styles.choices}>{children}</Box> : null}
+    </Box>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.medium },
+  chosen: { borderColor: colors.brand, boxShadow: `inset 0 0 0 1px ${colors.brand}` },
+  answer: { padding: SPACE.sm, gap: SPACE.xs },
+  lines: { gap: 2, paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.hairline },
+  choices: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm, gap: SPACE.xs },
+}));

@@ -1,0 +1,65 @@
+import { reportUnreadable } from '@/components/commit';
+import { openSheet } from '@/components/overlay/sheets';
+import { changesDates, changesWhatIsOwed, type BillEdit } from '@/domain/billEdit/edit';
+import { needsAnswer } from '@/domain/billEdit/editBill';
+import { previewEdit } from '@/domain/billEdit/preview';
+import { billOf, type BillLedger } from '@/domain/ledger';
+import { overdueWindow, owedIn } from '@/domain/schedule';
+import { countDueDates, startTimeline } from '@/domain/timeline';
+import { today } from '@/platform/clock';
+import { readLedger } from '@/state/bills';
+import { changesBetween, newBillOf, termsOf, type BillDraft } from './billDraft';
+import type { OpenedBill } from './billForm';
+import { askAboutEarlierDates } from './earlierDates';
+import { EditQuestion } from './question/EditQuestion';
+import { storeEdit, storeNewBill } from './storeBill';
+
+const SIMPLY = { kind: 'simply' } as const;
+
+async function saveNewBill(draft: BillDraft): Promise<boolean> {
+  const bill = newBillOf(draft, today());
+  const count = Math.min(countDueDates(bill, overdueWindow(today())), bill.instalments ?? Infinity);
+  const earlier = await askAboutEarlierDates(count, { startsAutopay: draft.autopay, hasNewStart: true });
+  if (earlier === null) return false;
+  const terms = { ...termsOf(draft.dates, draft.price), startsToday: earlier === 'notOwed' };
+  const autopayFrom = earlier === 'paid' ? terms.dueDate : bill.autopayFrom;
+  return storeNewBill({ ...bill, ...startTimeline(terms, today()), autopayFrom });
+}
+
+/** False also while the question is open, which then stores the edit itself. */
+async function saveWithPayments(ledger: BillLedger, typed: BillEdit, onStored: () => void): Promise<boolean> {
+  const asks = needsAnswer(ledger, typed, today());
+  const bill = (!asks && previewEdit(ledger, typed, SIMPLY, today())?.bill) || billOf(ledger);
+  const hasNewStart = !asks && changesDates(typed);
+  const earlier = await askAboutEarlierDates(owedIn(bill, overdueWindow(today())).count, {
+    startsAutopay: typed.autopay === 'fromToday' || (hasNewStart && bill.autopayFrom !== null),
+    hasNewStart,
+  });
+  if (earlier === null) return false;
+  const edit: BillEdit = earlier === 'paid' ? { ...typed, autopay: 'withOpenDates' } : typed;
+  if (!asks) return storeEdit(bill.id, edit, { ...SIMPLY, startsToday: earlier === 'notOwed' });
+  openSheet(<EditQuestion opened={ledger} edit={edit} onStored={onStored} />);
+  return false;
+}
+
+async function saveEdit(
+  { bill, draft: opened }: OpenedBill,
+  draft: BillDraft,
+  onStored: () => void,
+): Promise<boolean> {
+  const edit = changesBetween(opened, draft);
+  if (Object.keys(edit).length === 0) return true;
+  const mayAsk = changesWhatIsOwed(edit) || edit.autopay === 'fromToday';
+  if (!mayAsk) return storeEdit(bill.id, edit, SIMPLY);
+  const ledger = await readLedger(bill.id).catch(reportUnreadable);
+  return ledger !== null && saveWithPayments(ledger, edit, onStored);
+}
+
+/** Asks what needs asking and stores the bill. `onStored` is not called if the person backs out or the write fails. */
+export async function saveBill(
+  opened: OpenedBill | null,
+  draft: BillDraft,
+  onStored: () => void,
+): Promise<void> {
+  if (await (opened ? saveEdit(opened, draft, onStored) : saveNewBill(draft))) onStored();
+}

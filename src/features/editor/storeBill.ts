@@ -1,0 +1,37 @@
+import { commit, commitWithUndo } from '@/components/commit';
+import { showToast } from '@/components/overlay/toast';
+import { isPaidAutomatically } from '@/domain/bill';
+import type { BillEdit } from '@/domain/billEdit/edit';
+import { editBill, type Answer } from '@/domain/billEdit/editBill';
+import type { BillChange } from '@/domain/ledger';
+import { isPaused } from '@/domain/timeline';
+import { addBill, changeBill, type NewBill } from '@/state/bills';
+import { currentLocale } from '@/state/locale';
+import { askAtFirstBill } from '../reminders/permission';
+
+/** A bill that is paused, finished or due far ahead is not on Home, and must not seem to have vanished. */
+function describeSave([change]: BillChange[]): string {
+  const { t, format } = currentLocale();
+  const bill = change?.after;
+  if (bill && isPaused(bill)) return t('editor.savedPaused');
+  if (!bill?.nextDueDate) return t('editor.savedFinished');
+  const date = format.dayWithYear(bill.nextDueDate);
+  if (change && change.added.length > change.removed.length) return t('editor.savedRecorded', { date });
+  return isPaidAutomatically(bill, bill.nextDueDate)
+    ? t('editor.savedAutopay', { date })
+    : t('editor.saved', { date });
+}
+
+export async function storeNewBill(bill: NewBill): Promise<boolean> {
+  const done = await commit(() => addBill(bill));
+  if (!done) return false;
+  showToast(describeSave(done.result));
+  if (bill.reminderOffsets.length > 0) void askAtFirstBill();
+  return true;
+}
+
+export async function storeEdit(id: string, edit: BillEdit, answer: Answer): Promise<boolean> {
+  const isStored = await commitWithUndo(() => changeBill(id, editBill(edit, answer)), describeSave);
+  if (isStored && edit.details?.reminderOffsets?.length) void askAtFirstBill();
+  return isStored;
+}
