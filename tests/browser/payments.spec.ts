@@ -86,3 +86,14 @@ test.describe('on a narrow phone', () => {
     expect(list.y + list.height).toBeLessThanOrEqual(button.y);
   });
 });
+
+test('undoing a part payment under an open sheet makes the remainder a part again', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Card', amount: '600', due: '2027-03-20' });
+  await app.openBill('Card');
+  await app.markPaid({ amount: '400', rest: 'partial' });
+  await app.tap('mark-paid');
+  await expect(app.id('paid-amount')).toHaveValue('200.00');
+  await app.tap('undo');
+  await expect(app.id('sheet')).toContainText('That is $400.00 less than is owed');
+});

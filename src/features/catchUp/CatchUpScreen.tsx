@@ -44,7 +44,7 @@ function AnswerChips({ answer, onAnswer, ...props }: AnswerProps): ReactElement 
     <ChoiceChips<Answer | ''>
       values={ANSWERS}
       chosen={answer ?? ''}
-      titleOf={(value) => t(`catchUp.${value || 'leave'}`)}
+      titleOf={(value) => (value === 'skip' ? t('bill.skip') : t(`catchUp.${value || 'leave'}`))}
       onPress={(value) => value && onAnswer(value)}
       {...props}
     />
@@ -61,7 +61,7 @@ interface BillCardProps extends Pick<AnswerProps, 'onAnswer'> {
 function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): ReactElement {
   const { t, format } = useLocale();
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
-  const since = t('catchUp.since', { date: format.dayWithYear(bill.nextDueDate ?? until) });
+  const first = format.day(bill.nextDueDate ?? until, until);
   return (
     <Card style={styles.card} testID="catch-up-bill">
       <View accessible>
@@ -74,7 +74,10 @@ function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): Re
           </View>
         </View>
         <Text variant="caption" color="danger">
-          {count > 1 ? format.facts(t('catchUp.count', { count }), since) : since}
+          {format.facts(
+            t('catchUp.since', { date: first }),
+            ...(count > 1 ? [t('catchUp.dates', { count })] : []),
+          )}
         </Text>
       </View>
       <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />

@@ -14,6 +14,7 @@ import { CATCH_UP_WAYS, type CatchUpWay } from '@/domain/catchUp';
 import { addDays, earlierOf, isDay } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
+import { useBill } from '@/state/bills';
 import { useSetting } from '@/state/settings';
 import { RealAmounts } from './RealAmounts';
 import { useCatchUp } from './useCatchUp';
@@ -25,7 +26,9 @@ const TEST_IDS: Record<CatchUpWay, string> = {
 };
 
 /** Settles one bill's overdue dates at once, up to a chosen one. */
-export function CatchUpSheet({ bill }: { bill: Bill }): ReactElement {
+export function CatchUpSheet({ bill: openedWith }: { bill: Bill }): ReactElement {
+  // An Undo can still be tapped while the sheet is open.
+  const bill = useBill(openedWith.id) ?? openedWith;
   const { t, format } = useLocale();
   const yesterday = addDays(useToday(), -1);
   const first = bill.nextDueDate ?? yesterday;

@@ -14,9 +14,10 @@ import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { laterOf, type Day } from '@/domain/day';
 import type { Correction } from '@/domain/paying';
-import type { Occurrence } from '@/domain/schedule';
+import { openDateOn, type Occurrence } from '@/domain/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
+import { useBill } from '@/state/bills';
 import { PaidFields } from './PaidFields';
 import { changePayment, confirmPaidDate, deletePayment, record, type NamedBill } from './paymentActions';
 import { initialForm, paymentSchema, STATES, type FullEntry, type PaymentForm } from './paymentForm';
@@ -30,12 +31,15 @@ interface PaymentSheetProps {
   correction?: Correction;
 }
 
-export function PaymentSheet({ bill, owed: ownDate, correction }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentSheetProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
   const [isBusy, run] = useSingleFlight();
   const [isMoving, setMoving] = useState(false);
+  // An Undo can still be tapped while the sheet is open, and may change what is owed.
+  const current = useBill(bill.id);
+  const ownDate = (!correction && current && openDateOn(current, openedWith.dueDate)) || openedWith;
   const { payment, otherDates = [] } = correction ?? {};
   // One made while the clock was fast must still take a note.
   const lastDay = laterOf(today, payment?.paidDate ?? today);
