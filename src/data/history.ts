@@ -27,7 +27,6 @@ export interface HistoryRepository {
   getHistory: (filter: PaymentFilter, limit: number) => Promise<History>;
   /** Newest first, from after the given payment. With no `limit`, all of them. */
   listPayments: (filter: PaymentFilter, page?: Page) => Promise<Payment[]>;
-  tallyPayments: (filter: PaymentFilter) => Promise<MonthTally[]>;
   /** With null, the categories of each currency's latest month. */
   getSpending: (month: Month | null) => Promise<Spending>;
 }
@@ -64,9 +63,6 @@ export const createHistoryRepository = ({ read }: Database): HistoryRepository =
       const { text, values } = pageOf(filter, page);
       return selectPayments(sql, text, values);
     }),
-
-  tallyPayments: async (filter) =>
-    (await createHistoryRepository({ read } as Database).getHistory(filter, 0)).tallies,
 
   getSpending: (month) =>
     read(async (sql) => {

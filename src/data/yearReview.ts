@@ -46,7 +46,10 @@ export async function selectYear(sql: SqlConnection, year: number, today: Day): 
         SELECT json_array(bill_id, currency, sum(now), sum(amount_paid * now), max(is_estimate * now),
           sum(amount_paid * NOT now), max(is_estimate * NOT now)) AS cells
         FROM paid GROUP BY +bill_id, currency)) AS costs,
-      (SELECT json_group_array(json_object('billId', id, 'before', json(earlier), 'after', json(latest))) FROM prices
+      (SELECT json_group_array(json_object('billId', id, 'before', json(earlier), 'after', json(latest), 'spread',
+          json((SELECT json_array(count(*), count(DISTINCT ${DATE_TOTAL})) FROM payments
+            WHERE bill_id = prices.id AND ${PRICED} AND due_date BETWEEN ${compared.from} AND ${to}))))
+        FROM prices
         WHERE latest ->> 'amount' > earlier ->> 'amount' AND latest ->> 'currency' = earlier ->> 'currency') AS rises`,
   );
   return {

@@ -56,6 +56,27 @@ it('offers one step earlier than the earliest reminder, to a bill that can still
   expect(others.map((fields) => canStillSlip({ ...bill, ...fields }))).toEqual([true, false, false, false]);
 });
 
+it('finds no rise in amounts that are seldom the same, but one after a late fee', async () => {
+  const ledger = await openLedger('2027-06-30');
+  for (const [name, amounts] of Object.entries({
+    Water: [31, 35, 30, 38, 36],
+    Rent: [500, 525, 500, 550, 550],
+  })) {
+    const { id } = await ledger.add({ ...DETAILS, name }, monthly('2027-01-05'));
+    for (const [index, amount] of amounts.entries())
+      await ledger.pay(id, `2027-0${index + 1}-05`, '2027-06-01', amount);
+  }
+  const review = reviewYear(
+    await ledger.getYear(2027, '2027-06-30'),
+    await ledger.listBills(),
+    'USD',
+    '2027-06-30',
+  );
+  expect(review.rises).toMatchObject([
+    { bill: { name: 'Rent' }, before: { amount: 500 }, after: { amount: 550 } },
+  ]);
+});
+
 it("takes a year's fee for no rise over a month's, and reviews the last year with a payment", async () => {
   const ledger = await openLedger('2028-01-02');
   const { id, periods } = await ledger.add(DETAILS, monthly('2027-01-05'));

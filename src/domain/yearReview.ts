@@ -24,6 +24,8 @@ export interface PriceRise {
   billId: string;
   before: Price;
   after: Price;
+  /** How many dates were paid in this year and the one before, and at how many different amounts. */
+  spread: [dateCount: number, amountCount: number];
 }
 
 export interface StoredYear {
@@ -57,13 +59,17 @@ export function yearToReview(bills: readonly Bill[], today: Day): number {
   return yearOf(earlierOf(latest || today, today));
 }
 
-/** Amounts that vary have no price, and a year's fee is no rise over a month's. */
+/** Even if nobody has marked it as a bill that varies. A few late fees or rises are not enough. */
+const isSeldomTheSame = ({ spread: [dateCount, amountCount] }: PriceRise): boolean =>
+  amountCount > Math.max(3, dateCount / 2);
+
+/** A year's fee is no rise over a month's. */
 function isLikeForLike(bill: Bill, { before, after }: PriceRise): boolean {
   const [rhythmBefore, rhythmAfter] = [before, after].map(({ dueDate }) => {
     const { repeatUnit, repeatEvery, daysOfMonth } = periodOn(bill, dueDate);
     return [repeatUnit, repeatEvery, daysOfMonth?.length ?? 1].join();
   });
-  return !bill.varies && rhythmBefore === rhythmAfter;
+  return rhythmBefore === rhythmAfter;
 }
 
 /** Of the given bills only. */
@@ -99,7 +105,7 @@ export function reviewYear(
         compareText(a.bill.name, b.bill.name),
     ),
     rises: withBills(stored.rises)
-      .filter((rise) => isLikeForLike(rise.bill, rise))
+      .filter((rise) => !rise.bill.varies && !isSeldomTheSame(rise) && isLikeForLike(rise.bill, rise))
       .sort((a, b) => steepness(b) - steepness(a) || compareText(a.bill.name, b.bill.name)),
   };
 }

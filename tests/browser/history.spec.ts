@@ -119,6 +119,7 @@ test.describe('with a few payments', () => {
     await app.tap('paid-on-due-date');
     await expect(app.id('paid-status')).toHaveText('On time');
     await app.id('paid-amount').fill('499.99');
+    await app.tap('payment-settles');
     await expectFailedWrite(app, () => app.tap('payment-save'));
     await app.tap('payment-save');
     await expect(app.id('payment-row').nth(4)).toHaveText(/\$499\.99Paid Jan 5 · Due Jan 5On time/);

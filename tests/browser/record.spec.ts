@@ -95,7 +95,7 @@ test('the record compares with the year before, and gives the bill that slips an
   await app.tap('tab-history');
   await app.tap('open-on-time');
   await expect(app.id('year-comparison')).toContainText(
-    'Worse than the year beforeLast 12 months: 83% · A year earlier: 100%',
+    'Worse than the year beforeLast 12 months: 83%A year earlier: 100%',
   );
   await expect(app.id('late-bill')).toHaveText([/Card1 of 2 late/]);
   await expectFailedWrite(app, () => app.tap('remind-earlier'));

@@ -25,7 +25,12 @@ export function BillTrackRecord({ billId }: { billId: string }): ReactElement | 
   };
 
   return (
-    <FigureCard overdueCount={countOverdue([bill], today)} onShowOverdue={payOldest} testID="bill-unpaid">
+    <FigureCard
+      overdueCount={countOverdue([bill], today)}
+      onShowOverdue={payOldest}
+      isCompact
+      testID="bill-unpaid"
+    >
       <RecordLink label={spokenFigure(locale, figure)} billId={billId} testID="open-bill-record">
         <OnTimeFigure figure={figure} isCompact testID="bill-on-time" />
       </RecordLink>

@@ -4,7 +4,6 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -15,25 +14,33 @@ import { prefetchRecord } from '@/state/historyReads';
 interface FigureCardProps {
   overdueCount: number;
   onShowOverdue: () => void;
-  /** That of the overdue line. */
+  /** Both on one line where they fit. */
+  isCompact?: boolean;
+  /** That of the overdue count. */
   testID: string;
   children: ReactNode;
 }
 
-/** Holds an on-time figure. The figure counts only what was paid, so what is still unpaid always stands under it. */
-export function FigureCard({ overdueCount, onShowOverdue, testID, children }: FigureCardProps): ReactElement {
+/** Holds an on-time figure. The figure counts only what was paid, so what is still unpaid always stands by it. */
+export function FigureCard({
+  overdueCount,
+  onShowOverdue,
+  isCompact,
+  testID,
+  children,
+}: FigureCardProps): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const text = t('catchUp.count', { count: overdueCount });
   return (
-    <Card flush>
+    <Card flush style={isCompact && styles.compact}>
       {children}
       {overdueCount > 0 && (
         <Touchable label={text} onPress={onShowOverdue} style={[styles.row, styles.overdue]}>
-          <Text variant="label" color="danger" style={layout.fill} testID={testID}>
+          <Text variant="label" color="danger" style={styles.count} testID={testID}>
             {text}
           </Text>
-          <Icon name="chevron-right" color="danger" />
+          {!isCompact && <Icon name="chevron-right" color="danger" />}
         </Touchable>
       )}
     </Card>
@@ -69,7 +76,11 @@ export function RecordLink({ billId, children, ...props }: RecordLinkProps): Rea
 }
 
 const useStyles = themedStyles((colors) => ({
+  compact: { flexDirection: 'row', flexWrap: 'wrap' },
+  count: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingEnd: SPACE.xs },
   row: {
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xxs,

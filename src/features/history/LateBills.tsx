@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice, placeOf } from '@/components/list/CardSlice';
 import { SectionHeading } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { canStillSlip } from '@/domain/earlierReminder';
 import type { OnTimeRecord } from '@/domain/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -18,19 +19,23 @@ interface LateBillsProps extends Pick<OnTimeRecord, 'lateBills'> {
 
 /** The bills that slip, with a remedy for the first one that a reminder could help. */
 export function LateBills({ lateBills, isOneBill, when, onOpen }: LateBillsProps): ReactElement | null {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const slipping = lateBills.find(({ bill }) => canStillSlip(bill));
   const shown = lateBills.filter((late, index) => index < BILLS_SHOWN || late === slipping);
   if (shown.length === 0) return null;
   return (
     <>
-      <SectionHeading title={isOneBill ? t('status.late') : t('onTime.mostOftenLate')} />
+      <SectionHeading title={isOneBill ? t('status.late') : t('onTime.mostOftenLate')}>
+        <Text variant="label" color="secondary">
+          {when}
+        </Text>
+      </SectionHeading>
       {shown.map(({ bill, lateCount, paidCount }, index) => (
         <CardSlice key={bill.id} {...placeOf(index, shown.length)} testID="late-bill">
           <BillRow
             categoryId={bill.categoryId}
             name={bill.name}
-            caption={format.facts(t('onTime.lateCounts', { late: lateCount, paid: paidCount }), when)}
+            caption={t('onTime.lateCounts', { late: lateCount, paid: paidCount })}
             onPress={() => onOpen(bill.id)}
           />
           {bill === slipping?.bill && <EarlierReminder bill={bill} />}

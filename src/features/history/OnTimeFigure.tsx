@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
 import type { Figure } from '@/domain/history';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -36,7 +38,7 @@ export function OnTimeFigure({ figure, isCompact, testID }: OnTimeFigureProps): 
   const locale = useLocale();
   const byHand = byHandOf(locale, figure);
   return (
-    <Box style={isCompact ? [layout.fill, layout.row] : layout.shrink}>
+    <Box style={isCompact ? styles.compact : layout.shrink}>
       <Text variant={isCompact ? 'total' : 'figure'} color="brand" testID={testID}>
         {percentOrDash(locale, figure.percent)}
       </Text>
@@ -53,3 +55,14 @@ export function OnTimeFigure({ figure, isCompact, testID }: OnTimeFigureProps): 
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.xs,
+  },
+});

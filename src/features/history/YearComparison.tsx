@@ -24,8 +24,11 @@ export function YearComparison({
   const { t, format } = useLocale();
   const { isCramped } = useTheme();
   const { icon, color } = LOOKS[verdict];
-  const figure = (name: string, value: number): string =>
-    t('common.nameAndValue', { name, value: format.percent(value) });
+  const figure = (name: string, value: number): ReactElement => (
+    <Text variant="caption" color="secondary">
+      {t('common.nameAndValue', { name, value: format.percent(value) })}
+    </Text>
+  );
   return (
     <Box accessible style={layout.row} testID="year-comparison">
       {!isCramped && <Icon name={icon} color={color} />}
@@ -33,9 +36,8 @@ export function YearComparison({
         <Text variant="strong" color={color}>
           {t(`onTime.verdict.${verdict}`)}
         </Text>
-        <Text variant="caption" color="secondary">
-          {format.facts(figure(name, percent), figure(t('onTime.yearBefore'), percentBefore))}
-        </Text>
+        {figure(name, percent)}
+        {figure(t('onTime.yearBefore'), percentBefore)}
       </Box>
     </Box>
   );
