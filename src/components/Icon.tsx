@@ -1,3 +1,6 @@
+// Cheaper to run again than for the compiler to remember.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';

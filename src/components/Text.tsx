@@ -1,3 +1,6 @@
+// Cheaper to run again than for the compiler to remember.
+'use no memo';
+
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';

@@ -1,3 +1,6 @@
+// Cheaper to run again than for the compiler to remember.
+'use no memo';
+
 import { useRef, type ReactElement } from 'react';
 import { useHostButton } from './host/host';
 import type { HostButtonProps } from './host/HostProps';

@@ -28,20 +28,35 @@ const TABS: Record<keyof TabRoutes, TabLook> = {
   SettingsTab: { id: 'settings', icon: 'settings' },
 };
 
-type TabBarProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
+  /** A finger has come down on this tab. */
+  onAim: (index: number) => void;
+}
 
-interface TabProps extends Pick<TabBarProps, 'navigation'> {
+interface TabProps extends Omit<TabBarProps, 'state'> {
+  index: number;
   name: keyof TabRoutes;
   routeKey: string;
   isActive: boolean;
 }
 
 /** As wide as its label needs, so that no language is cut on a narrow phone. */
-const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps): ReactElement {
+const Tab = memo(function Tab({
+  index,
+  name,
+  routeKey,
+  isActive,
+  navigation,
+  onAim,
+}: TabProps): ReactElement {
   const styles = useStyles();
   const { id, icon, startReading } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
+  function aim(): void {
+    startReading?.();
+    onAim(index);
+  }
   function open(): void {
     // The event is what sends an open tab back to its first screen.
     if (isActive) navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
@@ -52,7 +67,7 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
       role="tab"
       aria-selected={isActive}
       label={title}
-      onPressIn={startReading}
+      onPressIn={aim}
       onPress={open}
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}
@@ -67,7 +82,7 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
   );
 });
 
-export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement {
   const styles = useStyles();
   return (
     <Box style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
@@ -79,6 +94,8 @@ export function TabBar({ state, navigation }: TabBarProps): ReactElement {
             routeKey={key}
             isActive={index === state.index}
             navigation={navigation}
+            index={index}
+            onAim={onAim}
           />
         ))}
       </Box>

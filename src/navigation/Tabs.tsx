@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigatorProps,
 } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { Box } from '@/components/Box';
 import type { TabRoutes } from '@/components/routes';
 import { layout } from '@/design/layout';
@@ -19,6 +19,9 @@ type TabsViewProps = Parameters<NonNullable<BottomTabNavigatorProps['layout']>>[
 function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactElement {
   const [visited, setVisited] = useState([state.index]);
   if (!visited.includes(state.index)) setVisited([...visited, state.index]);
+  // A press lasts about as long as a screen takes to make. Lifting the finger interrupts it, and loses nothing.
+  const prepare = (index: number): void =>
+    startTransition(() => setVisited((tabs) => (tabs.includes(index) ? tabs : [...tabs, index])));
   return (
     <Box style={layout.fill}>
       <Layers>
@@ -31,7 +34,7 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
             ),
         )}
       </Layers>
-      <TabBar state={state} navigation={navigation as BottomTabBarProps['navigation']} />
+      <TabBar onAim={prepare} state={state} navigation={navigation as BottomTabBarProps['navigation']} />
     </Box>
   );
 }

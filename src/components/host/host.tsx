@@ -1,3 +1,6 @@
+// Cheaper to run again than for the compiler to remember.
+'use no memo';
+
 import type { ComponentType, ReactElement } from 'react';
 import {
   Platform,

@@ -1,3 +1,6 @@
+// Cheaper to run again than for the compiler to remember.
+'use no memo';
+
 import type { MouseEventHandler } from 'react';
 import { TOUCH_TARGET } from '@/design/tokens';
 import type * as Phone from './host';

@@ -1,13 +1,14 @@
 import type { CSSProperties } from 'react';
-import * as ReactNative from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useLocaleContext } from 'react-native-web';
 
 type Direction = 'ltr' | 'rtl';
 
 /** react-native-web's StyleSheet is also the function that turns styles into classes and inline rules. */
-const { StyleSheet, useLocaleContext } = ReactNative as unknown as {
-  StyleSheet: (styles: unknown, options: { writingDirection: Direction }) => [string, CSSProperties | null];
-  useLocaleContext: () => { direction: Direction };
-};
+const resolve = StyleSheet as unknown as (
+  styles: unknown,
+  options: { writingDirection: Direction },
+) => [string, CSSProperties | null];
 
 export interface Css {
   className: string;
@@ -36,6 +37,6 @@ export function useCss(style: unknown): Css {
   const { direction } = useLocaleContext();
   const run = runOf(RUNS[direction], style);
   if (run.css) return run.css;
-  const [className, inline] = StyleSheet([style], { writingDirection: direction });
+  const [className, inline] = resolve([style], { writingDirection: direction });
   return (run.css = { className, style: inline ?? undefined });
 }

@@ -9,7 +9,9 @@ import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';
 import { SwipeArea } from './SwipeArea';
 
 const FIRST_ROWS: RowWindow = { start: 0, end: 8 };
-const SCREENS_AROUND = 2;
+const SCREENS_AROUND = 1.5;
+/** A list this short is drawn whole, so that the browser's search and a screen reader find all of it. */
+const SHORT_LIST = 48;
 
 // A finger that moves sideways is left to the rows.
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', touchAction: 'pan-y pinch-zoom' } as const;
@@ -40,7 +42,7 @@ export function List<Item extends { key: string; kind: string }>({
     const scrolled = top - rows.current.getBoundingClientRect().top;
     for (const [index, row] of [...rows.current.children].entries())
       measured.set(drawn[index]?.key ?? '', row.getBoundingClientRect().height);
-    const reach = SCREENS_AROUND * height;
+    const reach = items.length <= SHORT_LIST ? Infinity : SCREENS_AROUND * height;
     const { start, end } = rowsBetween(items.map(heightOf), scrolled - reach, scrolled + height + reach);
     if (start !== near.start || end > near.end || end < drawn.length + start)
       startTransition(() => setNear({ start, end: Math.max(end, FIRST_ROWS.end) }));

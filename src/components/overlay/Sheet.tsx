@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
@@ -11,7 +12,7 @@ import { IconButton } from '../IconButton';
 import { acceptTap } from '../recentTap';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
-import { closeSheet } from './sheets';
+import { closeSheet, toastReach } from './sheets';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 200 };
@@ -38,6 +39,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   const { top, bottom } = useSafeAreaInsets();
   const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);
 
+  const roomForToast = useStore(toastReach) + SPACE.xs;
   const heading = useRef<View>(null);
 
   async function dismiss(): Promise<void> {
@@ -85,7 +87,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         handleComponent={Handle}
         backgroundComponent={null}
         style={[styles.sheet, { marginHorizontal: sideMargin }]}
-        topInset={top + SPACE.xxl}
+        topInset={top + Math.max(SPACE.xxl, roomForToast)}
         snapPoints={isTall ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!isTall}
         enablePanDownToClose={!hasChanges && !isLocked}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { useStore } from 'zustand';
@@ -7,6 +7,9 @@ import { closeSheet, currentSheet } from './sheets';
 
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const sheet = useStore(currentSheet);
+  // A closed sheet vanishes at once, and is taken apart once what it did has been painted.
+  const closed = useDeferredValue(sheet);
+  const mounted = sheet ?? closed;
   return (
     <>
       {/* `inert` does for a browser's keyboard what `aria-hidden` does for screen readers. */}
@@ -18,11 +21,18 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       >
         {children}
       </View>
-      {sheet && (
-        <View key={sheet.id} style={StyleSheet.absoluteFill}>
-          <ErrorBoundary onBack={closeSheet}>{sheet.content}</ErrorBoundary>
+      {mounted && (
+        <View
+          key={mounted.id}
+          collapsable={false}
+          aria-hidden={!sheet}
+          style={[StyleSheet.absoluteFill, !sheet && styles.closed]}
+        >
+          <ErrorBoundary onBack={closeSheet}>{mounted.content}</ErrorBoundary>
         </View>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ closed: { opacity: 0, pointerEvents: 'none' } });

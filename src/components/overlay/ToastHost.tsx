@@ -1,5 +1,5 @@
 import { type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { layout } from '@/design/layout';
@@ -11,7 +11,11 @@ import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { toastReach } from './sheets';
 import { footerHeight, type ToastOptions } from './toast';
+
+const keepSheetBelow = ({ nativeEvent }: LayoutChangeEvent): void =>
+  toastReach.setState((reach) => Math.max(reach, SPACE.xs + nativeEvent.layout.height));
 
 function ToastCard({
   text,
@@ -27,7 +31,11 @@ function ToastCard({
     onUndo?.();
   };
   return (
-    <Box style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}>
+    <View
+      key={String(isAtTop)}
+      onLayout={isAtTop ? keepSheetBelow : undefined}
+      style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}
+    >
       <Box
         testID="toast"
         role={Platform.OS === 'web' ? 'alert' : undefined}
@@ -47,7 +55,7 @@ function ToastCard({
           </Touchable>
         )}
       </Box>
-    </Box>
+    </View>
   );
 }
 
@@ -58,6 +66,9 @@ const CONFIG: ToastConfig = {
     isVisible && <ToastCard text={text1} isAtTop={position === 'top'} {...(props as ToastOptions)} />,
 };
 
+// Android and browsers draw each frame of it in JavaScript, and the library's spring goes on for a second.
+const SLIDE = { enter: { type: 'timing', duration: 160 }, exit: { type: 'timing', duration: 0 } } as const;
+
 export function ToastHost(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -66,6 +77,7 @@ export function ToastHost(): ReactElement {
       topOffset={top + SPACE.xs}
       bottomOffset={bottom + TAB_BAR_HEIGHT + SPACE.xs}
       swipeable={false}
+      animationConfig={SLIDE}
     />
   );
 }

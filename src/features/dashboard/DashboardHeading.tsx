@@ -50,6 +50,6 @@ export const DashboardHeading = memo(function DashboardHeading({
 });
 
 const styles = StyleSheet.create({
-  overdue: { minHeight: 56, paddingTop: SPACE.xs },
+  overdue: { minHeight: 56, paddingTop: SPACE.xs, paddingBottom: SPACE.xxs },
   totals: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
 });

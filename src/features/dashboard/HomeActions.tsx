@@ -12,11 +12,13 @@ import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useHasBills } from '@/state/bills';
 
+const WIDTH_FOR_ICONS = 330;
+
 /** The add button has a strip of its own: wherever it floated over the list, it would hide an amount or a tick. */
 export function HomeActions(): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocale();
-  const { isCramped } = useTheme();
+  const { isCramped, contentWidth } = useTheme();
   const styles = useStyles();
   const hasBills = useHasBills();
 
@@ -26,11 +28,17 @@ export function HomeActions(): ReactElement {
     icon: IconName,
     testID: string,
   ): ReactElement {
-    const shared = { icon, testID, onPress: () => navigation.navigate(screen) };
+    const shared = { testID, onPress: () => navigation.navigate(screen) };
     return isCramped ? (
-      <IconButton label={title} color="brand" {...shared} />
+      <IconButton label={title} icon={icon} color="brand" {...shared} />
     ) : (
-      <Button title={title} kind="link" style={layout.shrink} {...shared} />
+      <Button
+        title={title}
+        kind="link"
+        icon={contentWidth < WIDTH_FOR_ICONS ? undefined : icon}
+        style={layout.shrink}
+        {...shared}
+      />
     );
   }
 
