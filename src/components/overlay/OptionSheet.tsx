@@ -28,6 +28,8 @@ interface OptionSheetProps<Value> {
   isSearchable?: boolean;
   chosen: Value;
   onChoose: (value: Value) => void;
+  /** A finger is on this option, so work for it may start. */
+  onAim?: (value: Value) => void;
 }
 
 export function OptionSheet<Value extends string | number | undefined>({
@@ -36,6 +38,7 @@ export function OptionSheet<Value extends string | number | undefined>({
   isSearchable,
   chosen,
   onChoose,
+  onAim,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useLocale();
   const [search, setSearch] = useState('');
@@ -48,6 +51,7 @@ export function OptionSheet<Value extends string | number | undefined>({
       start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
       isChosen={value === chosen}
       testID={`option-${value ?? 'all'}`}
+      onPressIn={() => onAim?.(value)}
       onPress={() => {
         closeSheet();
         onChoose(value);
