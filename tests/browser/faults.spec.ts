@@ -44,7 +44,7 @@ test('a row that cannot be read is left as it is behind a message, and Retry ope
 test('an error in one screen is caught, with a way back', async ({ app }) => {
   await app.open();
   await app.addBill(RENT);
-  await firstRowOf(app.page, "UPDATE bills SET reminder_offsets = 'null'");
+  await firstRowOf(app.page, "UPDATE bills SET standing = json_set(standing, '$.notes', NULL)");
   await app.restart();
   await app.tap('open-all-bills');
   await app.tap('bill-row');
