@@ -1,13 +1,11 @@
-import { addDays, earlierOf, fromDayNumber, LAST_DAY, laterOf, toDayNumber, type Day } from './day';
+import { daysBetween, fromDayNumber, LAST_DAY, toDayNumber, type Day } from './day';
 import { isRemindableOn, wantsReminders, type RemindedBill, type Snooze } from './reminder';
 import { countsInMonths, stepOf, walkDates } from './repeat';
-import { openDates } from './schedule';
-import { stretchOf } from './timeline';
 
-// The days on which one bill is reminded. Days are numbers here, because this runs for every date of every bill.
+// What one bill asks to be reminded of. Days are numbers here, because this runs for every date of every bill.
 
-/** 1, 3 and 7 days after the due day, and that day itself. */
-const UNTIL_PAID_OFFSETS = [-1, -3, -7, 0];
+/** The due day, and 7, 3 and 1 days after. */
+export const UNTIL_PAID_OFFSETS = [0, -7, -3, -1];
 const LONGEST_OFFSET = 7;
 
 export interface BillOutlook {
@@ -23,84 +21,91 @@ export interface BillOutlook {
   snoozes: readonly Snooze[];
 }
 
-/** In an order in which each outranks those before it: on any one day, it belongs to an earlier date, or to that day. */
-export const offsetsOf = ({ reminderOffsets, autopayFrom }: RemindedBill, untilPaid: boolean): number[] => [
-  ...[...reminderOffsets].sort((a, b) => b - a),
-  ...(untilPaid && autopayFrom === null ? UNTIL_PAID_OFFSETS : []),
-];
+/** A reminder at one offset, for each of these dates up to the last. */
+export interface Wish {
+  offset: number;
+  dates: readonly number[];
+  lastDate: number;
+}
 
-/** The dates of `openDates`, by arithmetic where the repeat allows it, and without their amounts. */
-export function openDayNumbers(bill: RemindedBill, first: number, last: number): number[] {
-  if (bill.nextDueDate === null) return [];
-  const window = {
-    from: laterOf(fromDayNumber(first), bill.nextDueDate),
-    to: earlierOf(fromDayNumber(last), bill.lastInstalment ?? LAST_DAY),
-  };
+export const remindsUntilPaid = (bill: RemindedBill, untilPaid: boolean): boolean =>
+  untilPaid && bill.autopayFrom === null;
+
+/** The dates of `openDates` from `first` through `last`, and then on until one is enough. */
+export function openDayNumbers(
+  { periods, nextDueDate, settledAhead, pausedOn, endsOn, lastInstalment }: RemindedBill,
+  first: number,
+  last: number,
+  isEnough: (day: number) => boolean,
+): number[] {
   const days: number[] = [];
-  for (const period of bill.periods) {
-    const { from, to } = stretchOf(bill, period, window);
-    if (from > to) continue;
-    walkDates(period, from, to, (date) => {
-      if (countsInMonths(period)) return days.push(toDayNumber(date)) > 0;
+  if (nextDueDate === null) return days;
+  const from = Math.max(first, toDayNumber(nextDueDate));
+  const to = Math.min(endOf(pausedOn), endOf(endsOn), endOf(lastInstalment));
+  const settled = settledAhead.length > 0 ? new Set(settledAhead.map(toDayNumber)) : null;
+  const visit = (day: number): boolean => {
+    if (day > last && days.some(isEnough)) return false;
+    if (!settled?.has(day)) days.push(day);
+    return true;
+  };
+  for (const period of periods) {
+    const start = Math.max(from, toDayNumber(period.startsOn));
+    const end = Math.min(to, endOf(period.endsOn));
+    if (start > end) continue;
+    if (countsInMonths(period)) {
+      walkDates(period, fromDayNumber(start), fromDayNumber(end), (date) => visit(toDayNumber(date)));
+    } else {
       const step = stepOf(period);
-      for (let day = toDayNumber(date), end = toDayNumber(to); day <= end; day += step) days.push(day);
-      return false;
-    });
-  }
-  if (bill.settledAhead.length === 0) return days;
-  const settled = new Set(bill.settledAhead.map(toDayNumber));
-  return days.filter((day) => !settled.has(day));
-}
-
-const firstOpenFrom = (bill: RemindedBill, from: Day): Day | undefined =>
-  openDates(bill, { from, max: 1 })[0]?.dueDate;
-
-/** The earliest open date that still has one of the bill's own reminders ahead. */
-function nextToRemind(bill: RemindedBill, { firstDay, shownOn }: BillOutlook): number | undefined {
-  const offsets = bill.reminderOffsets;
-  let date = firstOpenFrom(bill, fromDayNumber(firstDay + Math.min(...offsets)));
-  for (; date !== undefined; date = firstOpenFrom(bill, addDays(date, 1))) {
-    const due = toDayNumber(date);
-    if (offsets.some((offset) => due - offset >= firstDay && !shownOn.includes(due - offset))) return due;
-  }
-  return undefined;
-}
-
-/** The date that was next when the bill was added, if all of its reminders had passed by then. */
-function addedTooLateFor(bill: RemindedBill, addedBefore: number): number | undefined {
-  const date = firstOpenFrom(bill, fromDayNumber(addedBefore));
-  if (date === undefined || !isRemindableOn(bill, date, date)) return undefined;
-  return toDayNumber(date) - Math.min(...bill.reminderOffsets) < addedBefore ? toDayNumber(date) : undefined;
-}
-
-/** For each day with a reminder, the date that it is for: the one due that day, else the earliest. */
-export function reminderDaysOf(bill: RemindedBill, outlook: BillOutlook): Map<number, number> {
-  const { firstDay, lastDay, addedBefore } = outlook;
-  const dueByDay = new Map<number, number>();
-
-  if (wantsReminders(bill)) {
-    const offsets = bill.reminderOffsets;
-    const next = nextToRemind(bill, outlook);
-    // With no date left to reach, none lies further off than this.
-    const lastOfAll = Math.max(firstDay, ...outlook.shownOn) + LONGEST_OFFSET;
-    const lastReached = Math.max(next ?? lastOfAll, lastDay < firstDay ? 0 : lastDay + Math.max(...offsets));
-    const dates = openDayNumbers(bill, firstDay - LONGEST_OFFSET, lastReached);
-    for (const offset of offsetsOf(bill, outlook.untilPaid)) {
-      for (const due of dates) {
-        const day = due - offset;
-        if (day >= firstDay && (day <= lastDay || due === next || offset <= 0)) dueByDay.set(day, due);
-      }
+      let day = toDayNumber(period.firstDueDate);
+      if (day < start) day += Math.ceil((start - day) / step) * step;
+      while (day <= end && visit(day)) day += step;
     }
-    const tooLate = addedBefore === null ? undefined : addedTooLateFor(bill, addedBefore);
-    if (tooLate !== undefined && tooLate >= firstDay) dueByDay.set(tooLate, tooLate);
   }
+  return days;
+}
 
-  for (const { dueDate, remindOn } of outlook.snoozes) {
-    const [due, day] = [toDayNumber(dueDate), toDayNumber(remindOn)];
-    const rival = dueByDay.get(day) ?? Infinity;
-    const comesFirst = due === day || (rival !== day && due < rival);
-    if (day >= firstDay && comesFirst && isRemindableOn(bill, dueDate, remindOn)) dueByDay.set(day, due);
+const NO_END = toDayNumber(LAST_DAY);
+const endOf = (day: Day | null): number => (day === null ? NO_END : toDayNumber(day));
+
+function ownWishes(bill: RemindedBill, outlook: BillOutlook): Wish[] {
+  const { firstDay, lastDay, addedBefore, shownOn } = outlook;
+  const offsets = bill.reminderOffsets;
+  const shortest = offsets[0] ?? 0;
+  const hasOneAhead = (due: number): boolean =>
+    due - shortest >= firstDay &&
+    (shownOn.length === 0 ||
+      offsets.some((offset) => due - offset >= firstDay && !shownOn.includes(due - offset)));
+  const reach = lastDay < firstDay ? 0 : lastDay + (offsets[offsets.length - 1] ?? 0);
+  // The last of these is the last that the plan reaches, or else the bill's last of all.
+  const dates = openDayNumbers(bill, firstDay - LONGEST_OFFSET, reach, hasOneAhead);
+  const next = dates.find(hasOneAhead) ?? 0;
+
+  const wishes = remindsUntilPaid(bill, outlook.untilPaid)
+    ? UNTIL_PAID_OFFSETS.map((offset) => ({ offset, dates, lastDate: NO_END }))
+    : [];
+  // Added too late for any reminder of the date that was next then.
+  const first = addedBefore === null ? undefined : dates.find((due) => due >= addedBefore);
+  if (first !== undefined && first - shortest < (addedBefore ?? 0)) {
+    const date = fromDayNumber(first);
+    if (isRemindableOn(bill, date, date)) wishes.unshift({ offset: 0, dates: [first], lastDate: first });
   }
-  for (const day of outlook.shownOn) dueByDay.delete(day);
-  return dueByDay;
+  for (const offset of offsets)
+    wishes.push({ offset, dates, lastDate: Math.max(next, reach && lastDay + offset) });
+  return wishes;
+}
+
+/** A day goes to the first wish that has it: the one for a date due that day, else for the earliest date. */
+export function wishesOf(bill: RemindedBill, outlook: BillOutlook): Wish[] {
+  const wishes = wantsReminders(bill) ? ownWishes(bill, outlook) : [];
+  if (outlook.snoozes.length === 0) return wishes;
+  const snoozed = outlook.snoozes
+    .filter(({ dueDate, remindOn }) => isRemindableOn(bill, dueDate, remindOn))
+    .map(({ dueDate, remindOn }) => ({
+      offset: daysBetween(remindOn, dueDate),
+      dates: [toDayNumber(dueDate)],
+      lastDate: NO_END,
+    }));
+  return [...wishes, ...snoozed].sort(
+    (a, b) => Number(b.offset === 0) - Number(a.offset === 0) || a.offset - b.offset,
+  );
 }

@@ -1,6 +1,6 @@
 import { addDays } from './day';
 import { reminderDay, type ScheduledReminder, type TimedNotice } from './reminder';
-import type { Notice } from './reminderLimit';
+import { oneByOne, remindersIn, type Notice } from './reminderLimit';
 import { firstReminderDay, remindersOn, type Moment, type PlanInput } from './reminderPlan';
 import { instantAt, wallClockAt } from './zone';
 
@@ -57,14 +57,15 @@ export function findLate(held: readonly TimedNotice[], input: PlanInput): Late[]
   const fromToday = held.filter((notice) => reminderDay(notice) === today);
   if (fromToday.length === 0 || firstReminderDay(input) <= today) return [];
   const calledFor = remindersOn(input, today);
-  const merged = fromToday.find(({ billId }) => billId === null);
-  const heldByBill = new Map(fromToday.map((notice) => [notice.billId, notice]));
-  return (merged ? [merged] : [...heldByBill.values()])
-    .map(({ notificationId, billId }) => {
-      const reminders = calledFor.filter((reminder) => billId === null || reminder.billId === billId);
-      return { heldId: notificationId, notice: { day: today, fireAt: input.now, reminders, isLast: false } };
-    })
-    .filter(({ notice }) => notice.reminders.length > 0);
+  if (!calledFor) return [];
+  const heldIds = new Map(fromToday.map(({ billId, notificationId }) => [billId, notificationId]));
+  const whole = { ...calledFor, fireAt: input.now, isLast: false };
+  const mergedId = heldIds.get(null);
+  if (mergedId) return [{ notice: whole, heldId: mergedId }];
+  return oneByOne(whole).flatMap((notice) => {
+    const heldId = heldIds.get(remindersIn(notice)[0]?.billId ?? null);
+    return heldId ? [{ notice, heldId }] : [];
+  });
 }
 
 /**

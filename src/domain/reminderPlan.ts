@@ -7,10 +7,9 @@ import {
   type Snooze,
   type TimedNotice,
 } from './reminder';
-import { offsetsOf, reminderDaysOf } from './reminderDays';
-import { fitWithin, type Fitted, type ReminderDay } from './reminderLimit';
+import { remindsUntilPaid, UNTIL_PAID_OFFSETS, wishesOf, type BillOutlook } from './reminderDays';
+import { fitWithin, remindersIn, type Fitted, type ReminderDay } from './reminderLimit';
 import { countsInMonths, stepOf } from './repeat';
-import { compareText } from './text';
 import { currentPeriod } from './timeline';
 import { instantAt, wallClockAt, type WallTime } from './zone';
 
@@ -34,8 +33,16 @@ export interface PlanInput extends Moment {
 }
 
 export interface Plan extends Fitted {
-  /** All that the notifications cover, by time, due date and bill. */
-  reminders: PlannedReminder[];
+  /** All that the notifications cover, by time, due date and bill. Listed only when asked for. */
+  readonly reminders: PlannedReminder[];
+}
+
+interface Span {
+  first: Day;
+  /** For this many days, dates later than each bill's next get their reminders too. */
+  reach: number;
+  /** Nothing at all is planned after this many days. */
+  length: number;
 }
 
 const YEAR = 366;
@@ -58,70 +65,105 @@ function reachOf({ bills, untilPaid = false }: PlanInput): number {
   for (const bill of bills.filter(wantsReminders)) {
     const period = currentPeriod(bill);
     const gap = (stepOf(period) * (countsInMonths(period) ? 30 : 1)) / (period.daysOfMonth?.length ?? 1);
-    perDay += Math.min(1, offsetsOf(bill, untilPaid).length / gap);
+    const perDate =
+      bill.reminderOffsets.length + (remindsUntilPaid(bill, untilPaid) ? UNTIL_PAID_OFFSETS.length : 0);
+    perDay += Math.min(1, perDate / gap);
   }
   return Math.max(SHORTEST_REACH, Math.min(YEAR, Math.floor(REMINDERS_WITHIN_REACH / perDay)));
 }
 
-/** Every bill's reminders from `first` on: those of its next date, and of later dates for `reach` days. */
-function remindersByDay(input: PlanInput, first: Day, reach: number): ReminderDay[] {
-  const { timeZone, reminderTime, untilPaid = false, snoozes = [] } = input;
+/** Where each bill stands. Most have no past that matters, and share one outlook. */
+function outlooksOf(input: PlanInput, { first, reach }: Span): (bill: RemindedBill) => BillOutlook {
+  const { untilPaid = false, snoozes = [] } = input;
   const firstDay = toDayNumber(first);
+  const usual = {
+    firstDay,
+    lastDay: firstDay + reach - 1,
+    untilPaid,
+    addedBefore: null,
+    shownOn: [],
+    snoozes: [],
+  };
   const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= first);
+  const withPast = new Set([...delivered, ...snoozes].map(({ billId }) => billId));
   const newSince = addDays(first, -DAYS_COUNTED_AS_NEW);
-  const idsByDueByDay = new Map<number, Map<number, string[]>>();
 
-  for (const bill of [...input.bills].sort((a, b) => compareText(a.id, b.id))) {
-    const { id, createdAt } = bill;
-    const addedAt = (): number => (createdAt === undefined ? input.now : Date.parse(createdAt));
+  return ({ id, createdAt }) => {
     const isNew = createdAt === undefined || createdAt >= newSince;
-    const dueByDay = reminderDaysOf(bill, {
-      firstDay,
-      lastDay: firstDay + reach - 1,
-      untilPaid,
-      addedBefore: isNew ? toDayNumber(firstReminderDay({ ...input, now: addedAt() })) : null,
+    if (!isNew && !withPast.has(id) && !withPast.has(null)) return usual;
+    const addedAt = createdAt === undefined ? input.now : Date.parse(createdAt);
+    return {
+      ...usual,
+      addedBefore: isNew ? toDayNumber(firstReminderDay({ ...input, now: addedAt })) : null,
       shownOn: delivered
-        .filter(({ billId, fireAt }) => (billId === null ? addedAt() < fireAt : billId === id))
+        .filter(({ billId, fireAt }) => (billId === null ? addedAt <= fireAt : billId === id))
         .map((notice) => toDayNumber(reminderDay(notice))),
       snoozes: snoozes.filter(({ billId }) => billId === id),
-    });
-    dueByDay.forEach((due, day) => {
-      let idsByDue = idsByDueByDay.get(day);
-      if (!idsByDue) idsByDueByDay.set(day, (idsByDue = new Map<number, string[]>()));
-      const ids = idsByDue.get(due);
-      if (ids) ids.push(id);
-      else idsByDue.set(due, [id]);
-    });
-  }
-
-  return inOrder(idsByDueByDay).map(([dayNumber, idsByDue]) => {
-    const day = fromDayNumber(dayNumber);
-    const fireAt = instantAt(day, reminderTime, timeZone);
-    const reminders: PlannedReminder[] = [];
-    for (const [due, ids] of inOrder(idsByDue)) {
-      const [dueDate, offsetDays] = [fromDayNumber(due), due - dayNumber];
-      for (const billId of ids) reminders.push({ billId, dueDate, offsetDays, fireAt });
-    }
-    return { day, fireAt, reminders };
-  });
+    };
+  };
 }
 
-const inOrder = <Value>(byDay: Map<number, Value>): [number, Value][] =>
-  [...byDay].sort((a, b) => a[0] - b[0]);
+/** For each offset, the ids of the bills reminded on each day, counted from the first. One bill has a day once. */
+function shareOutDays(input: PlanInput, span: Span): Map<number, string[][]> {
+  const outlookOf = outlooksOf(input, span);
+  const { length } = span;
+  const firstDay = toDayNumber(span.first);
+  const idsByOffset = new Map<number, string[][]>();
+  const lastTakenBy: RemindedBill[] = [];
+  for (const bill of [...input.bills].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    const outlook = outlookOf(bill);
+    let taken = 0;
+    for (const day of outlook.shownOn) lastTakenBy[day - firstDay] = bill;
+    for (const { offset, dates, lastDate } of wishesOf(bill, outlook)) {
+      if (taken === length) break;
+      let idsByDay = idsByOffset.get(offset);
+      if (!idsByDay) idsByOffset.set(offset, (idsByDay = []));
+      const shift = offset + firstDay;
+      // Counted, because an iterator would double the cost of this, the hottest loop.
+      for (let index = 0, count = dates.length; index < count; index += 1) {
+        const due = dates[index] as number;
+        const day = due - shift;
+        if (day < 0 || lastTakenBy[day] === bill) continue;
+        if (due > lastDate || day >= length) break;
+        lastTakenBy[day] = bill;
+        taken += 1;
+        (idsByDay[day] ??= []).push(bill.id);
+      }
+    }
+  }
+  return idsByOffset;
+}
+
+function remindersByDay(input: PlanInput, span: Span): ReminderDay[] {
+  const days: ReminderDay[] = [];
+  const emptyDay = (day: Day): ReminderDay => ({
+    day,
+    fireAt: instantAt(day, input.reminderTime, input.timeZone),
+    groups: [],
+  });
+  for (const [offsetDays, idsByDay] of [...shareOutDays(input, span)].sort((a, b) => a[0] - b[0])) {
+    idsByDay.forEach((billIds, index) => {
+      (days[index] ??= emptyDay(addDays(span.first, index))).groups.push({ offsetDays, billIds });
+    });
+  }
+  return days.filter(Boolean);
+}
 
 /** Everything that should be pending at this moment. */
 export function planReminders(input: PlanInput): Plan {
   const first = firstReminderDay(input);
   const reach = input.furtherAhead ? reachOf(input) : 0;
-  const days = remindersByDay(input, first, reach);
-  const outOfReach = input.furtherAhead && reach < YEAR ? addDays(first, reach) : null;
-  const fitted = fitWithin(days, input.limit, outOfReach);
+  const isShort = reach > 0 && reach < YEAR;
+  const days = remindersByDay(input, { first, reach, length: isShort ? reach : Infinity });
+  const fitted = fitWithin(days, input.limit, isShort ? addDays(first, reach) : null);
   return {
     ...fitted,
-    reminders: ([] as PlannedReminder[]).concat(...fitted.notices.map(({ reminders }) => reminders)),
+    get reminders() {
+      return fitted.notices.flatMap(remindersIn);
+    },
   };
 }
 
 /** What is called for on one day, whether or not its time has passed. */
-export const remindersOn = (input: PlanInput, day: Day): PlannedReminder[] =>
-  remindersByDay(input, day, 1).find((found) => found.day === day)?.reminders ?? [];
+export const remindersOn = (input: PlanInput, day: Day): ReminderDay | undefined =>
+  remindersByDay(input, { first: day, reach: 1, length: 1 })[0];

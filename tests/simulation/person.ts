@@ -1,172 +1,169 @@
-import type { ReminderOffset } from '@/domain/bill';
-import type { createRandom } from '../support/household';
-import { detailsOf, termsOf, type App } from './appOnPhone';
+import { cancelBill } from '@/domain/lifecycle';
+import { setDateAmount } from '@/domain/paying';
+import { cutAfter, startTimeline } from '@/domain/timeline';
+import { monthly } from '../support/ledger';
+import type { App } from './appOnPhone';
 import {
   datesOf,
   dayAt,
   dayName,
   dayNumber,
-  editableFrom,
-  isRemindable,
+  isAutomatic,
   openDatesOf,
+  USUAL_DOLLARS,
   type ModelBill,
-  type Recurrence,
 } from './model';
+import { addToBoth, KINDS, OFFSETS, REPEATS, type Random } from './modelBills';
 
-const OFFSETS: ReminderOffset[][] = [[1, 3, 7], [1, 3, 7], [1, 3, 7], [1, 3], [1, 7], [1], [3], [7], []];
-const REPEATS = [
-  ...Array<['month', 1]>(6).fill(['month', 1]),
-  ['month', 3],
-  ['year', 1],
-  ['week', 1],
-  ['week', 2],
-  ['day', 2],
-  ['day', 10],
-] as const;
 // 01:30 and 02:30 are repeated and skipped when the clocks change.
 const TIMES = ['09:00', '09:00', '07:15', '13:00', '20:00', '23:30', '00:00', '01:30', '02:30'];
+const EVERY_OTHER_DAY = { repeatUnit: 'day', repeatEvery: 2 } as const;
+
+/** How often each thing is done. */
+export const HABITS = {
+  pay: 14,
+  skip: 2,
+  undo: 3,
+  payPart: 3,
+  enterStatement: 3,
+  editDetails: 3,
+  editDates: 4,
+  pause: 2,
+  resume: 3,
+  cancel: 1,
+  replaceBill: 6,
+  snooze: 8,
+  changeTime: 3,
+  setSwitches: 3,
+};
 
 /** Does each thing twice: to the app's repository, and to the model. An action that found nothing to do is false. */
-export function createPerson(app: App, random: ReturnType<typeof createRandom>) {
+export function createPerson(app: App, random: Random) {
   const { repository, phone, settings } = app;
   const bills: ModelBill[] = [];
+  const everNamed = new Map<string, ModelBill>();
   const today = () => dayAt(phone.now(), phone.timeZone());
-  let nameCount = 0;
-  const newName = () => `Bill ${(nameCount += 1)}`;
-
-  function recurrenceFrom(first: number): Recurrence {
-    const [repeatUnit, repeatEvery] = random.pick(REPEATS);
-    return { first, repeatUnit, repeatEvery };
-  }
-
-  function save(bill: ModelBill, dueDate: number) {
-    const { repeatUnit, repeatEvery } = bill.recurrence;
-    const terms = termsOf(dayName(dueDate), { repeatUnit, repeatEvery });
-    return repository.editBill(bill.id, detailsOf(bill.name, bill.offsets), terms);
-  }
+  const newName = () => `Bill ${everNamed.size + 1}`;
+  const newRepeat = () => (random.chance(0.04) ? EVERY_OTHER_DAY : random.pick(REPEATS));
 
   async function add() {
-    const [name, offsets] = [newName(), random.pick(OFFSETS)];
-    const recurrence = recurrenceFrom(today() + random.between(-5, 35));
-    const { first, ...repeat } = recurrence;
-    const id = await app.add(name, dayName(first), offsets, repeat);
-    const dates = datesOf(recurrence);
-    bills.push({
-      id,
-      name,
-      offsets,
-      recurrence,
-      dates,
-      settled: new Map(),
-      snoozes: new Map(),
-      pausedOn: null,
-    });
+    const first = today() + (random.chance(0.3) ? random.between(1, 2) : random.between(-5, 35));
+    const [name, offsets, kind] = [newName(), random.pick(OFFSETS), random.pick(KINDS)];
+    const bill = await addToBoth(app, { name, offsets, kind, first, ...newRepeat() });
+    bills.push(bill);
+    everNamed.set(name, bill);
   }
 
-  async function settle(paidDate: string | null) {
+  /** Often a coming date, so that older ones stay overdue and some are paid out of order. */
+  async function onSomeDate(act: (bill: ModelBill, due: number) => Promise<unknown> | false) {
     const bill = random.pick(bills);
-    const open = openDatesOf(bill);
-    // Often a coming date, so that older ones stay overdue and some are paid out of order.
+    const open = openDatesOf(bill, today());
     const choices = random.chance(0.7) ? open.filter((date) => date >= today()) : open;
     const due = choices[random.chance(0.1) ? 1 : 0];
-    if (due === undefined || due > today() + 45) return false;
-    const [payment] = await repository.settle(bill.id, [{ dueDate: dayName(due), paidDate }]);
-    bill.settled.set(due, payment.id);
-    return true;
+    return due !== undefined && due <= today() + 45 && (await act(bill, due)) !== false;
   }
 
-  const actions = {
-    pay: () => settle(dayName(today())),
-    skip: () => settle(null),
+  const settle = (isSkip: boolean) =>
+    onSomeDate(async (bill, due) => {
+      // A bill that varies is paid at its usual figure, so that its estimate stays known.
+      const amount = bill.varies ? USUAL_DOLLARS * 100 : undefined;
+      const { id } = await repository.pay(bill.id, dayName(due), isSkip ? null : dayName(today()), amount);
+      bill.settled.set(due, { id, isSkip });
+    });
+
+  const actions: Record<keyof typeof HABITS, () => Promise<unknown>> = {
+    pay: () => settle(false),
+    skip: () => settle(true),
     async undo() {
       const bill = random.pick(bills);
-      const [due, paymentId] = [...bill.settled].at(-1) ?? [];
+      const [due, payment] = [...bill.settled].at(-1) ?? [];
       if (due === undefined) return false;
-      await repository.deletePayments(bill.id, [paymentId!]);
+      await repository.unpay({ billId: bill.id, id: payment!.id });
       return bill.settled.delete(due);
     },
-    async editDetails() {
-      const bill = random.pick(bills);
-      const from = editableFrom(bill, today());
-      Object.assign(bill, { name: newName(), offsets: random.pick(OFFSETS) });
-      await save(bill, from === null ? bill.recurrence.first : bill.dates.find((date) => date >= from)!);
-      return true;
+    payPart: () =>
+      onSomeDate((bill, due) => {
+        if (bill.varies || bill.partPaid.has(due)) return false;
+        bill.partPaid.set(due, 300);
+        const part = { dueDate: dayName(due), paidDate: dayName(today()), amount: 30_000, settles: false };
+        return repository.settle(bill.id, [part]);
+      }),
+    enterStatement: () =>
+      onSomeDate((bill, due) => {
+        bill.ownAmounts.set(due, 875);
+        return repository.change(bill.id, setDateAmount(dayName(due), 87_500));
+      }),
+    editDetails() {
+      const bill = Object.assign(random.pick(bills), { name: newName(), offsets: random.pick(OFFSETS) });
+      everNamed.set(bill.name, bill);
+      return repository.set(bill.id, { name: bill.name, reminderOffsets: bill.offsets });
     },
     async editDates() {
       const bill = random.pick(bills);
-      const from = editableFrom(bill, today());
-      const first = (from ?? today() - 5) + random.between(0, 20);
-      // A date that the bill already has would read as the field left alone.
-      if (first === bill.recurrence.first || bill.dates.includes(first)) return false;
-      bill.recurrence = recurrenceFrom(first);
-      bill.dates = [
-        ...bill.dates.filter((date) => from !== null && date < from),
-        ...datesOf(bill.recurrence),
-      ];
-      await save(bill, first);
-      return true;
+      const stored = await repository.bill(bill.id);
+      const lastKept = Math.max(today(), ...bill.settled.keys(), ...bill.partPaid.keys());
+      if (stored.endsOn !== null || bill.pausedOn !== null || bill.instalments !== null) return false;
+      const [first, repeat] = [lastKept + random.between(1, 20), newRepeat()];
+      const terms = monthly(dayName(first), { ...repeat, amount: USUAL_DOLLARS * 100 });
+      bill.dates = [...bill.dates.filter((date) => date <= lastKept), ...datesOf({ first, ...repeat })];
+      const [kept] = cutAfter(stored.periods, dayName(lastKept));
+      return repository.set(bill.id, { periods: [...kept, ...startTimeline(terms, terms.dueDate).periods] });
     },
-    async pause() {
+    pause() {
       const bill = random.pick(bills);
       bill.pausedOn ??= today();
-      await repository.setPaused(bill.id, true);
-      return true;
+      return repository.setPaused(bill.id, true);
     },
     async resume() {
       const bill = bills.find(({ pausedOn }) => pausedOn !== null);
       if (!bill) return false;
-      const [pausedOn, resumedOn] = [bill.pausedOn!, today()];
-      bill.dates = bill.dates.filter((date) => date <= pausedOn || date >= resumedOn);
+      bill.dates = bill.dates.filter((date) => date <= bill.pausedOn! || date >= today());
       bill.pausedOn = null;
-      await repository.setPaused(bill.id, false);
-      return true;
+      return repository.setPaused(bill.id, false);
+    },
+    cancel() {
+      const bill = random.pick(bills);
+      bill.dates = bill.dates.filter((date) => date <= Math.min(today(), bill.pausedOn ?? Infinity));
+      bill.pausedOn = null;
+      return repository.change(bill.id, cancelBill('keep'));
     },
     async replaceBill() {
-      const [bill] = bills.splice(random.between(0, bills.length - 1), 1);
+      const ended = bills.findIndex((bill) => !openDatesOf(bill, today()).some((date) => date > today() - 9));
+      const [bill] = bills.splice(ended >= 0 ? ended : random.between(0, bills.length - 1), 1);
       await repository.deleteBill(bill.id);
       await add();
-      return true;
     },
     async snooze() {
-      const [billId, dueDate] = random.pick(phone.tray())?.split('/') ?? [];
+      const withButton = phone.tray().filter((id) => phone.buttonsOf(id).length > 0);
+      const [billId, dueDate] = random.pick(withButton)?.split('/') ?? [];
       const bill = bills.find(({ id }) => id === billId);
-      if (!bill || !isRemindable(bill, dayNumber(dueDate))) return false;
-      await repository.snoozeUntilTomorrow(billId, dueDate);
-      bill.snoozes.set(dayNumber(dueDate), today() + 1);
-      return true;
+      const due = dayNumber(dueDate);
+      if (
+        !bill ||
+        bill.pausedOn !== null ||
+        isAutomatic(bill, due) ||
+        !openDatesOf(bill, today()).includes(due)
+      )
+        return false;
+      bill.snoozes.set(due, today() + 1);
+      return repository.snoozeUntilTomorrow(billId, dueDate);
     },
-    async changeTime() {
-      settings.reminderTime = random.pick(TIMES);
-      return true;
-    },
-    async toggleFurtherAhead() {
-      settings.furtherAhead = random.chance(0.2);
-      return true;
-    },
+    changeTime: async () => (settings.reminderTime = random.pick(TIMES)),
+    setSwitches: async () =>
+      Object.assign(settings, { furtherAhead: random.chance(0.2), untilPaid: random.chance(0.5) }),
   };
-
-  const weights: Record<keyof typeof actions, number> = {
-    pay: 14,
-    skip: 2,
-    undo: 4,
-    editDetails: 3,
-    editDates: 3,
-    pause: 2,
-    resume: 3,
-    replaceBill: 1,
-    snooze: 5,
-    changeTime: 3,
-    toggleFurtherAhead: 1,
-  };
-  const habits = Object.entries(weights).flatMap(([name, weight]) => Array<string>(weight).fill(name));
+  const habits = Object.entries(HABITS).flatMap(([name, weight]) => Array<string>(weight).fill(name));
 
   return {
     bills,
+    everNamed,
     add,
     /** Returns what was done, if anything. */
     async act() {
       const name = random.pick(habits) as keyof typeof actions;
-      return (await actions[name]()) ? name : null;
+      return (await actions[name]()) === false ? null : name;
     },
   };
 }
+
+export type Person = ReturnType<typeof createPerson>;

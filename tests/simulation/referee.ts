@@ -1,107 +1,148 @@
 import { expect } from 'vitest';
-import type { SyncOutcome } from '@/features/reminders/reminderSync';
+import type { SyncOutcome } from '@/state/reminders/reminderSync';
 import { instantOfWall, localTime, MINUTE, wallAt } from '../support/fakePhone/localTime';
 import type { App } from './appOnPhone';
-import { calledFor, dayNumber, idOf, openDatesOf, titleOf, type ModelBill } from './model';
+import { faultsInPending, LEAD, LIMITS, slotOf } from './checkPending';
+import { dayAt, dayNumber, instantOn, openDatesOf } from './model';
+import type { Person } from './person';
+import { read } from './reading';
+import { messagesFor, type Message } from './rules';
 
 export const LONGEST_DELAY = 120 * MINUTE;
-const LIMITS = { ios: 60, android: 450 };
+/** No bill's next reminder is further off. */
+const DAYS_LOOKED_AT = 430;
 
-/** When a reminder has to come. `wall` is set for one that iOS moves with the local clock. */
+/** A message that has to come. `wall` is set for one that iOS moves with the local clock. */
 interface Appointment {
-  earliest: number;
-  latest: number;
+  message: Message;
+  at: number;
   wall?: number;
 }
 
-/** Holds what the phone does against what the model calls for. */
-export function createReferee(app: App, bills: ModelBill[], count: (event: string) => void) {
+/** Holds what the phone does against the rules. A slot is one bill's one notification of a day. */
+export function createReferee(app: App, { bills, everNamed }: Person, count: (event: string) => void) {
   const { phone } = app;
-  const slack = phone.os === 'android' ? LONGEST_DELAY : 0;
-  const shown = new Set<string>();
+  const slack = phone.os === 'android' ? LONGEST_DELAY + LEAD : 0;
+  const shownSlots = new Set<string>();
+  /** A merged notification is the one of its day for every bill that there was. */
+  const mergedShownAt = new Map<number, number>();
+  let judged = 0;
   let appointments = new Map<string, Appointment>();
   /** Called for at the last successful run, or at a failed one since. */
   let allowed = new Set<string>();
+  let wasOverLimit = false;
+  let holdsLeftovers = false;
 
   const fail = (what: string) => expect.fail(`${localTime(phone.now(), phone.timeZone())}: ${what}`);
 
   function expectation() {
-    const held = phone.pending().flatMap(({ id }) => {
-      const [billId, dueDate, offset] = id.split('/');
-      const bill = bills.find((candidate) => candidate.id === billId);
-      return bill ? [{ bill, due: dayNumber(dueDate), day: dayNumber(dueDate) - Number(offset) }] : [];
-    });
-    const moment = { now: phone.now(), timeZone: phone.timeZone() };
-    return calledFor({ ...app.settings, ...moment, bills, shown, held, limit: LIMITS[phone.os] });
-  }
-
-  function checkSuccess({ ahead, late, setUntil }: ReturnType<typeof expectation>, outcome: SyncOutcome) {
-    const pending = new Map(phone.pending().map((request) => [request.id, request]));
-    appointments = new Map();
-    for (const reminder of ahead) {
-      const [id, { at }] = [idOf(reminder), reminder];
-      const { firesAt, title } = pending.get(id) ?? {};
-      if (firesAt !== at) fail(`${id} should be set for ${at}, not ${firesAt}`);
-      if (title !== titleOf(reminder)) fail(`${id} reads "${title}"`);
-      const wall = phone.os === 'ios' ? wallAt(at, phone.timeZone()) : undefined;
-      appointments.set(id, { earliest: at, latest: at + slack, wall });
+    const situation = { ...app.settings, now: phone.now(), timeZone: phone.timeZone() };
+    const today = dayAt(situation.now, situation.timeZone);
+    const firstDay =
+      instantOn(today, situation.reminderTime, situation.timeZone) > situation.now ? today : today + 1;
+    const heldFromEarlier = phone
+      .pending()
+      .filter(({ id }) => firstDay > today && read({ id }).day === today)
+      .map(({ id }) => id.split('/')[0]);
+    const [ahead, late]: Message[][] = [[], []];
+    for (const bill of bills) {
+      const hasHad = (day: number) =>
+        day <= today + 2 &&
+        (shownSlots.has(slotOf({ bill, day })) || bill.addedAt <= (mergedShownAt.get(day) ?? 0));
+      const messageOn = messagesFor(bill, situation, hasHad);
+      for (let day = firstDay; day < today + DAYS_LOOKED_AT; day += 1) {
+        const message = messageOn(day);
+        if (message) ahead.push(message);
+      }
+      const isHeld = heldFromEarlier.includes(bill.id) || heldFromEarlier.includes('all');
+      const owed = isHeld && messagesFor(bill, situation, hasHad, true)(today);
+      if (owed) late.push(owed);
     }
-    for (const id of late.map(idOf)) {
-      const soon = phone.now() + 1000;
-      if ((pending.get(id)?.firesAt ?? Infinity) > soon) fail(`${id} is late, and is not about to be shown`);
-      appointments.set(id, { earliest: phone.now(), latest: soon + slack });
-      count('late');
+    return { situation, today, ahead, late };
+  }
+  type Expectation = ReturnType<typeof expectation>;
+
+  function checkSuccess({ situation, today, ahead, late }: Expectation, outcome: SyncOutcome) {
+    for (const fault of faultsInPending(phone, ahead, situation, outcome)) fail(fault);
+    for (const message of late)
+      if (!shownSlots.has(slotOf(message))) fail(`${slotOf(message)} is late, and not shown`);
+    for (const [billId, dueDate] of phone.tray().map((id) => id.split('/'))) {
+      const bill = bills.find(({ id }) => id === billId);
+      const stands = bill && bill.pausedOn === null && openDatesOf(bill, today).includes(dayNumber(dueDate));
+      if (billId !== 'all' && !stands) fail(`${billId}/${dueDate} is still in the tray`);
+    }
+    const lastDay = outcome.setUntil ? dayNumber(outcome.setUntil) : Infinity;
+    appointments = new Map();
+    for (const message of ahead.filter(({ day }) => day <= lastDay)) {
+      const at = instantOn(message.day, situation.reminderTime, situation.timeZone);
+      const wall =
+        phone.os === 'ios' && phone.travel === 'followsClock' ? wallAt(at, situation.timeZone) : undefined;
+      appointments.set(slotOf(message), { message, at, wall });
     }
     allowed = new Set(appointments.keys());
-    for (const id of pending.keys()) if (!allowed.has(id)) fail(`${id} is pending but not called for`);
-    for (const id of phone.tray()) {
-      const [billId, dueDate] = id.split('/');
-      const bill = bills.find((candidate) => candidate.id === billId);
-      if (!bill || !openDatesOf(bill).includes(dayNumber(dueDate))) fail(`${id} is still in the tray`);
-    }
-    expect(outcome).toEqual({ problem: setUntil && 'limit', setUntil });
-    count(setUntil ? 'runAtLimit' : 'runUnderLimit');
+    wasOverLimit = ahead.length > LIMITS[phone.os];
+    holdsLeftovers = false;
+    late.forEach(() => count('late'));
+    count(wasOverLimit ? 'runOverLimit' : 'runUnderLimit');
   }
 
   /** A failed run may or may not make a change, but it must not lose what it had no cause to touch. */
-  function allowForFailure({ ahead, late }: ReturnType<typeof expectation>) {
-    const instants = new Map(ahead.map((reminder) => [idOf(reminder), reminder.at]));
-    for (const [id, { earliest }] of appointments) if (instants.get(id) !== earliest) appointments.delete(id);
-    for (const id of [...instants.keys(), ...late.map(idOf)]) allowed.add(id);
+  function allowForFailure({ situation, ahead }: Expectation) {
+    const isUntouched = ({ message, at }: Appointment, now?: Message) =>
+      now?.due === message.due && at === instantOn(now.day, situation.reminderTime, situation.timeZone);
+    const bySlot = new Map(ahead.map((message) => [slotOf(message), message]));
+    wasOverLimit ||= ahead.length > LIMITS[phone.os];
+    for (const [slot, appointment] of appointments)
+      if (wasOverLimit || !isUntouched(appointment, bySlot.get(slot))) appointments.delete(slot);
+    for (const slot of bySlot.keys()) allowed.add(slot);
+  }
+
+  function judgeShown() {
+    for (const notification of phone.shown.slice(judged)) {
+      const { day, names, isMerged } = read(notification);
+      if (isMerged) mergedShownAt.set(day, notification.at);
+      if (isMerged) count('mergedShown');
+      for (const slot of names.map((name) => slotOf({ bill: everNamed.get(name)!, day }))) {
+        if (shownSlots.has(slot) && !holdsLeftovers) fail(`${slot} came twice`);
+        if (!allowed.has(slot)) fail(`${slot} came though settled, paused, deleted or never called for`);
+        const { at = notification.at, message } = appointments.get(slot) ?? {};
+        if (notification.at < at || notification.at > at + slack) fail(`${slot} came at the wrong time`);
+        shownSlots.add(slot);
+        appointments.delete(slot);
+        if (message) count(`shown:${message.reason}`);
+      }
+    }
+    judged = phone.shown.length;
   }
 
   return {
-    /** Judges one run, which gives no outcome if it was killed. Returns whether it succeeded. */
-    async watch(run: () => Promise<SyncOutcome | undefined>) {
+    /** Judges one run, which gives no outcome if it was killed. Only one that cannot cancel may leave a double. */
+    async watch(run: () => Promise<SyncOutcome | undefined>, cannotCancel = false) {
       const expected = expectation();
       const outcome = await run();
+      for (const slot of expected.late.map(slotOf)) {
+        allowed.add(slot);
+        appointments.delete(slot);
+      }
+      judgeShown();
       const succeeded = outcome !== undefined && outcome.problem !== 'failed';
       if (succeeded) checkSuccess(expected, outcome);
       else allowForFailure(expected);
+      holdsLeftovers ||= !succeeded && cannotCancel;
       return succeeded;
     },
     async wait(milliseconds: number) {
       await phone.advanceBy(milliseconds);
-      for (const { id, at } of phone.shown.slice(shown.size)) {
-        if (shown.has(id)) fail(`${id} came twice`);
-        if (!allowed.has(id)) fail(`${id} came though settled, paused, deleted or never called for`);
-        const { earliest = at, latest = at } = appointments.get(id) ?? {};
-        if (at < earliest || at > latest) fail(`${id} came at the wrong time`);
-        shown.add(id);
-        appointments.delete(id);
-        count('shown');
-        if (![1, 3, 7].includes(Number(id.split('/')[2]))) count('snoozeShown');
-      }
-      for (const [id, { latest }] of appointments) if (latest <= phone.now()) fail(`${id} was missed`);
+      judgeShown();
+      for (const [slot, { at }] of appointments) if (at + slack <= phone.now()) fail(`${slot} was missed`);
     },
     fly(timeZone: string) {
       phone.setTimeZone(timeZone);
-      for (const [id, { wall }] of appointments) {
-        if (wall === undefined) continue;
-        const at = instantOfWall(wall, timeZone);
-        // One that the clock jumped over is owed again only if the app is opened that day.
-        if (at <= phone.now()) appointments.delete(id);
-        else appointments.set(id, { earliest: at, latest: at, wall });
+      for (const [slot, appointment] of appointments) {
+        if (appointment.wall === undefined) continue;
+        appointment.at = instantOfWall(appointment.wall, timeZone);
+        // One that the clock jumped over is owed again only if the app runs that day.
+        if (appointment.at <= phone.now()) appointments.delete(slot);
       }
     },
     forceStop() {

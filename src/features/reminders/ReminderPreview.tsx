@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { Day } from '@/domain/day';
@@ -11,32 +13,8 @@ import { outcomeStore, permissionStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';
 import { usePreview, whySilent } from './usePreview';
 
-/** A daily bill that is overdue has reminders for a week of dates. */
+/** A daily bill has reminders for a week of dates. */
 const DATES_SHOWN = 3;
-
-function Line({ name, value, isSet = true, testID }: LineProps): ReactElement {
-  return (
-    <Box accessible style={layout.spread} testID={testID}>
-      <Text variant="caption" color={isSet ? 'secondary' : 'due'} style={layout.shrink}>
-        {name}
-      </Text>
-      <Text
-        variant={isSet ? 'captionStrong' : 'caption'}
-        color={isSet ? 'text' : 'due'}
-        style={layout.shrink}
-      >
-        {value}
-      </Text>
-    </Box>
-  );
-}
-
-interface LineProps {
-  name: string;
-  value: string;
-  isSet?: boolean;
-  testID?: string;
-}
 
 /** The days on which a bill will be reminded of, apart from those that the system does not hold. */
 export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement {
@@ -46,39 +24,45 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
   const permission = useStore(permissionStore);
   const { problem, setUntil } = useStore(outcomeStore);
 
-  if (dates.length === 0) {
-    return (
-      <Text variant="caption" color="secondary">
-        {t(`reminders.why.${whySilent(bill)}`)}
-      </Text>
-    );
-  }
   const isOff = permission === 'denied' || permission === 'askable';
   const isSet = (day: Day): boolean => !isOff && (setUntil === null || day <= setUntil);
-  const list = (days: Day[]): string => format.facts(...days.map((day) => format.day(day, today)));
   const set = dates
     .map(({ dueDate, days }) => ({ dueDate, days: days.filter(isSet) }))
     .filter(({ days }) => days.length > 0);
   const unset = dates.flatMap(({ days }) => days.filter((day) => !isSet(day))).sort();
+
+  const list = (days: Day[]): string => format.facts(...days.map((day) => format.day(day, today)));
+  const named = (name: string, days: Day[]): string => t('common.nameAndValue', { name, value: list(days) });
   return (
-    <Box style={layout.tightStack}>
-      {set.map(({ dueDate, days }) => (
-        <Line
-          key={dueDate}
-          name={t('due.on', { date: format.day(dueDate, today) })}
-          value={list(days)}
-          testID="reminder-preview"
-        />
-      ))}
-      {set.length > 0 && <Line name={t('settings.reminderTime')} value={format.time(time)} />}
-      {unset.length > 0 && (
-        <Line
-          name={t(`reminders.why.${isOff ? 'off' : (problem ?? 'failed')}`)}
-          value={list(unset)}
-          isSet={false}
-          testID="reminder-unset"
-        />
-      )}
+    <Box accessible style={[layout.row, styles.top]}>
+      <Icon
+        name={set.length > 0 ? 'notifications-active' : 'notifications-off'}
+        color={set.length > 0 ? 'brand' : 'faint'}
+      />
+      <Box style={layout.fill}>
+        <Text>
+          {set.length > 0 ? format.facts(t('reminders.title'), format.time(time)) : t('reminders.title')}
+        </Text>
+        {set.map(({ dueDate, days }) => (
+          <Text key={dueDate} variant="caption" color="secondary" testID="reminder-preview">
+            {dueDate === bill.nextDueDate
+              ? list(days)
+              : named(t('due.on', { date: format.day(dueDate, today) }), days)}
+          </Text>
+        ))}
+        {unset.length > 0 && (
+          <Text variant="caption" color="due" testID="reminder-unset">
+            {isOff ? t('reminders.why.off') : named(t(`reminders.why.${problem ?? 'failed'}`), unset)}
+          </Text>
+        )}
+        {dates.length === 0 && (
+          <Text variant="caption" color="secondary">
+            {t(`reminders.why.${whySilent(bill)}`)}
+          </Text>
+        )}
+      </Box>
     </Box>
   );
 }
+
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });

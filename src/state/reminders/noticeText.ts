@@ -1,7 +1,7 @@
 import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
 import { reminderId, type NoticeKey } from '@/domain/reminder';
-import type { Notice } from '@/domain/reminderLimit';
+import { countOf, remindersIn, type Notice } from '@/domain/reminderLimit';
 import { subjectOf, type Subject } from '@/domain/reminderSubject';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
@@ -55,7 +55,7 @@ function single({ locale, hideAmounts }: Wording, subject: Named, day: Day): Dra
 }
 
 /** A line for each due date, the most pressing first: "In 3 days: Rent · Water". */
-function merged({ locale }: Wording, subjects: readonly Named[], { day, reminders }: Notice): Draft {
+function merged({ locale }: Wording, subjects: readonly Named[], day: Day, count: number): Draft {
   const { t, format } = locale;
   const namesByHeading = new Map<string, string[]>();
   const list = (heading: string, name: string): unknown =>
@@ -70,12 +70,12 @@ function merged({ locale }: Wording, subjects: readonly Named[], { day, reminder
   }
   for (const { name, overdueSince } of subjects)
     if (overdueSince) list(t('notification.earlierOverdue'), name);
-  const unnamed = reminders.length - subjects.length;
+  const unnamed = count - subjects.length;
   return {
     billId: null,
     dueDate: day,
     offsetDays: 0,
-    title: t('notification.merged', { count: reminders.length }),
+    title: t('notification.merged', { count }),
     lines: [
       ...[...namesByHeading].map(([name, names]) =>
         t('common.nameAndValue', { name, value: format.facts(...names) }),
@@ -87,13 +87,17 @@ function merged({ locale }: Wording, subjects: readonly Named[], { day, reminder
 }
 
 export function wordNotice(wording: Wording, notice: Notice): PendingReminder {
-  const subjects = notice.reminders.slice(0, MOST_NAMES).flatMap((reminder) => {
-    const bill = wording.bills.get(reminder.billId);
-    return bill ? [{ ...subjectOf(bill, reminder), name: bill.name }] : [];
-  });
+  const subjects = remindersIn(notice)
+    .slice(0, MOST_NAMES)
+    .flatMap((reminder) => {
+      const bill = wording.bills.get(reminder.billId);
+      return bill ? [{ ...subjectOf(bill, reminder), name: bill.name }] : [];
+    });
   const [only, second] = subjects;
   const { lines, ...draft } =
-    only && !second ? single(wording, only, notice.day) : merged(wording, subjects, notice);
+    only && !second
+      ? single(wording, only, notice.day)
+      : merged(wording, subjects, notice.day, countOf(notice));
   // First, where a long list cannot push it out of sight.
   const body = notice.isLast ? [wording.locale.t('notification.openApp'), ...lines] : lines;
   return { ...draft, notificationId: reminderId(draft), fireAt: notice.fireAt, body: body.join('\n') };

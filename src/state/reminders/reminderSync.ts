@@ -2,8 +2,9 @@ import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
 import { createQueue } from '@/domain/queue';
-import { reminderDay, type PlannedReminder, type ScheduledReminder, type Snooze } from '@/domain/reminder';
+import { reminderDay, type ScheduledReminder, type Snooze } from '@/domain/reminder';
 import { coverEither, findLate } from '@/domain/reminderDelivery';
+import type { Notice } from '@/domain/reminderLimit';
 import { planReminders } from '@/domain/reminderPlan';
 import type { Settings } from '@/domain/settings';
 import type { Locale } from '@/i18n/locale';
@@ -21,7 +22,7 @@ export const SYNCED_SETTINGS = ['reminderTime', 'hideAmounts', 'furtherAhead', '
 
 /** What the system holds after a run. */
 export interface Coverage {
-  reminders: PlannedReminder[];
+  notices: Notice[];
   mergedFrom: Day | null;
   snoozes: Snooze[];
 }
@@ -91,11 +92,9 @@ async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Pr
   await store([...after.filter((record) => !hasFailed(record)), ...before.filter(hasFailed)]);
   await attempt(dismissOutdated(scheduler, system.shown, wording.bills));
 
-  const unset = new Set(
-    wanted.flatMap((notice, index) => (hasFailed(notice) && plan.notices[index]?.reminders) || []),
-  );
+  const isSet = wanted.map((notice) => !hasFailed(notice));
   parts.onCoverage({
-    reminders: plan.reminders.filter((reminder) => !unset.has(reminder)),
+    notices: plan.notices.filter((_, index) => isSet[index]),
     mergedFrom: plan.mergedFrom,
     snoozes,
   });

@@ -1,1 +1,0 @@
-export { permissionStore } from '@/state/reminders/stores';

@@ -1,1 +1,0 @@
-export type OpenBill = (billId: string, dueDate: string) => void;

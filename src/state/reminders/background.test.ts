@@ -1,0 +1,173 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { ledgerOn, DETAILS, monthly, type Ledger } from '../../../tests/support/ledger';
+import { createFakePhone, type FakePhone } from '../../../tests/support/fakePhone';
+import { instantOf, localTime } from '../../../tests/support/fakePhone/localTime';
+
+// The real state layer and tasks with no screen, on a stand-in Android phone. Each start is a new process.
+
+type Task = (body: { data: unknown }) => Promise<unknown>;
+
+let phone: FakePhone;
+let ledger: Omit<Ledger, 'calendar'>;
+let tasks: Map<string, Task>;
+let stored: Record<string, unknown>;
+let opens: boolean;
+
+const today = () => localTime(phone.now(), 'UTC').slice(0, 10);
+const waitUntil = (time: string) => phone.advanceTo(instantOf(time, 'UTC'));
+const paidDates = async (id: string) => (await ledger.getLedger(id))!.payments.map(({ dueDate }) => dueDate);
+const pendingDays = () => phone.pending().map(({ firesAt }) => localTime(firesAt!, 'UTC').slice(5, 10));
+
+async function startProcess() {
+  phone.quit();
+  vi.resetModules();
+  const open = () => (opens ? ledger.open() : Promise.reject(new Error('damaged')));
+  const { Refusal } = await import('@/domain/refusal');
+  // The repository outlives the process, and its errors have to be of this process's class.
+  const refusing =
+    (call: (...args: never[]) => Promise<unknown>) =>
+    (...args: never[]) =>
+      call(...args).catch((error) => Promise.reject(error.reason ? new Refusal(error.reason) : error));
+  const repository = {
+    ...ledger,
+    open,
+    changeBills: refusing(ledger.changeBills),
+    snoozeUntilTomorrow: refusing(ledger.snoozeUntilTomorrow),
+  };
+  vi.doMock('@/data/appRepository', () => ({ repository }));
+  vi.doMock('@/data/settings', () => ({
+    readSettings: async () => ({ settings: stored, isFirstLaunch: false }),
+    writeSettings: async (settings: object) => void Object.assign(stored, settings),
+  }));
+  vi.doMock('@/platform/clock', () => ({ now: phone.now, timeZone: phone.timeZone, today }));
+  vi.doMock('@/platform/deviceLocale', () => ({
+    readDeviceLocale: () => ({ languageTags: ['en-US'], region: 'US' }),
+  }));
+  vi.doMock('@/platform/errorLog', () => ({ noteError: () => undefined }));
+  vi.doMock('@/platform/afterPaint', () => ({ afterPaint: () => undefined }));
+  vi.doMock('react-native', () => ({
+    Platform: { OS: 'android' },
+    AppState: { currentState: 'background' },
+  }));
+  vi.doMock('expo-notifications', () => phone.module);
+  vi.doMock('expo-background-fetch', () => ({ BackgroundFetchResult: { NewData: 2 } }));
+  vi.doMock('expo-task-manager', () => ({ defineTask: (name: string, task: Task) => tasks.set(name, task) }));
+  (await import('./background')).defineBackgroundWork();
+}
+
+async function runInBackground() {
+  await startProcess();
+  await tasks.get('roll-reminders')!({ data: {} });
+}
+
+/** Returns a way to report the same press again. */
+async function press(button: string) {
+  let payload: unknown;
+  phone.onButtonTask((data) => (payload = data));
+  phone.press(phone.tray()[0], button);
+  const report = () => tasks.get('reminder-button')!({ data: payload });
+  await report();
+  return report;
+}
+
+let rent: string;
+
+beforeEach(async () => {
+  phone = createFakePhone({ os: 'android', now: instantOf('2027-05-01 12:00', 'UTC'), timeZone: 'UTC' });
+  let ids = 0;
+  ledger = await ledgerOn({ newId: () => `id${(ids += 1)}`, now: phone.now, today });
+  [tasks, stored, opens] = [new Map(), {}, true];
+  rent = (await ledger.add({ ...DETAILS, reminderOffsets: [3] }, monthly('2027-05-10'))).id;
+  await runInBackground();
+  await waitUntil('2027-05-07 10:00');
+});
+
+describe('a background run', () => {
+  it('records autopay once, and rolls the window on', async () => {
+    const gym = await ledger.add(
+      { ...DETAILS, reminderOffsets: [1], autopayFrom: today() },
+      monthly('2027-05-09'),
+    );
+    await waitUntil('2027-05-09 03:00');
+    await runInBackground();
+    await tasks.get('roll-reminders')!({ data: {} });
+    expect(await paidDates(gym.id)).toEqual(['2027-05-09']);
+    expect(pendingDays()).toEqual(['06-07', '06-08']);
+  });
+
+  it('cancels nothing when the database does not open', async () => {
+    await runInBackground();
+    opens = false;
+    await runInBackground();
+    expect(pendingDays()).toEqual(['06-07']);
+  });
+});
+
+describe('a button with the app closed', () => {
+  beforeEach(startProcess);
+
+  it('pays once, takes the notification down, and sets the next date', async () => {
+    await press('pay');
+    expect(await paidDates(rent)).toEqual(['2027-05-10']);
+    expect([phone.tray(), pendingDays(), phone.isInForeground()]).toEqual([[], ['06-07'], false]);
+  });
+
+  it('does not pay again when the press is reported anew after the payment was deleted', async () => {
+    const reportAgain = await press('pay');
+    await ledger.unpay((await ledger.getLedger(rent))!.payments[0]);
+    await startProcess();
+    await reportAgain();
+    expect(await paidDates(rent)).toEqual([]);
+  });
+
+  it('never pays the next date for one that is settled already', async () => {
+    await ledger.pay(rent, '2027-05-10', today());
+    await press('pay');
+    expect([await paidDates(rent), phone.tray()]).toEqual([['2027-05-10'], []]);
+  });
+
+  it('snoozes until tomorrow', async () => {
+    await press('snooze');
+    expect([phone.tray(), pendingDays()]).toEqual([[], ['05-08', '06-07']]);
+  });
+
+  it.each([
+    ['pay', /^Not marked paid/, ['06-07']],
+    ['snooze', /^Not snoozed/, ['05-08', '06-07']],
+  ])(
+    'says so when %s cannot be stored, and tries again only at a new press',
+    async (button, words, afterwards) => {
+      ledger.failNextWrite();
+      const reportAgain = await press(button);
+      await reportAgain();
+      expect(phone.shown.at(-1)!.body).toMatch(words);
+      expect([await paidDates(rent), pendingDays(), phone.tray().length]).toEqual([[], ['06-07'], 1]);
+      await press(button);
+      expect([phone.tray(), pendingDays()]).toEqual([[], afterwards]);
+      expect(await paidDates(rent)).toHaveLength(button === 'pay' ? 1 : 0);
+    },
+  );
+
+  it('says so when the database does not open', async () => {
+    opens = false;
+    await press('pay');
+    expect(phone.shown.at(-1)!.body).toMatch(/^Not marked paid/);
+  });
+
+  it('promises no snooze for a paused bill', async () => {
+    await waitUntil('2027-05-11 10:00');
+    await ledger.setPaused(rent, true);
+    await press('snooze');
+    expect(phone.shown.at(-1)!.body).toBe('Not snoozed: a paused bill has no reminders.');
+    expect((await ledger.getReminderSources()).snoozes).toEqual([]);
+  });
+
+  it('never pays an estimate: it asks for the amount, with a button that is left to the app', async () => {
+    await ledger.set(rent, { varies: true });
+    await press('pay');
+    expect(phone.shown.at(-1)!.body).toMatch(/^This amount is an estimate/);
+    await press('enterAmount');
+    expect([await paidDates(rent), phone.isInForeground()]).toEqual([[], true]);
+    expect(stored.handledResponses).toHaveLength(1);
+  });
+});
