@@ -1,7 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Box } from '@/components/Box';
-import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { clampedDay, isDay, monthNumberOf, type Day } from '@/domain/day';
 import { openDates, type Schedule } from '@/domain/schedule';
@@ -10,7 +9,8 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
 import { DayField } from './DayField';
-import { useDraftSchedule } from './draftSchedule';
+import { useDraftSchedule } from './useDraftSchedule';
+import { Hint } from './Hint';
 import { RepeatField } from './RepeatField';
 import { RepeatOptions } from './RepeatOptions';
 
@@ -31,7 +31,7 @@ function describeDates({ t, format }: Locale, schedule: Schedule, today: Day): s
 
 /** When the bill is due, and what that comes to. */
 export function DateFields({ form, opened }: EditorProps): ReactElement {
-  const { control } = form;
+  const { control, getFieldState, trigger } = form;
   const locale = useLocale();
   const { t } = locale;
   const today = useToday();
@@ -47,6 +47,12 @@ export function DateFields({ form, opened }: EditorProps): ReactElement {
     schedule === 'asks'
       ? t('editor.askedOnSave')
       : repeats && schedule && describeDates(locale, schedule, today);
+
+  // These fields depend on each other, so an error at one can be put right at another.
+  const typed = JSON.stringify(dates);
+  useEffect(() => {
+    if (getFieldState('dates').invalid) void trigger('dates');
+  }, [typed, getFieldState, trigger]);
 
   /** A picked date names its own day, unless it is the chosen day in a shorter month. */
   function followDate(day: string): void {
@@ -72,11 +78,7 @@ export function DateFields({ form, opened }: EditorProps): ReactElement {
       <Box style={layout.tightStack}>
         <RepeatField control={control} />
         {repeats && <RepeatOptions form={form} dates={dates} opened={opened} />}
-        {summary ? (
-          <Text variant="caption" color="secondary" testID="next-dates">
-            {summary}
-          </Text>
-        ) : null}
+        {summary ? <Hint text={summary} testID="next-dates" /> : null}
       </Box>
     </>
   );

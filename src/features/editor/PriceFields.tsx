@@ -5,7 +5,6 @@ import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/form/AmountField';
 import { chipRow } from '@/components/form/ChoiceChips';
 import { CurrencyField } from '@/components/form/CurrencyField';
-import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { dateAtOtherPrice } from '@/domain/billEdit/cycles';
 import { isSamePrice, relabel } from '@/domain/billEdit/reprice';
@@ -13,6 +12,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { readAmount } from '@/i18n/readAmount';
 import { useToday } from '@/platform/clock';
 import type { BillControl, EditorProps } from './billForm';
+import { Hint } from './Hint';
 
 interface TickProps {
   control: BillControl;
@@ -25,12 +25,6 @@ function Tick({ control, name, ...chip }: TickProps): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
   return <Chip role="checkbox" isActive={value} onPress={() => onChange(!value)} {...chip} />;
 }
-
-const Hint = ({ text }: { text: string }): ReactElement => (
-  <Text variant="caption" color="secondary">
-    {text}
-  </Text>
-);
 
 /** What a date costs, and how it is paid. */
 export function PriceFields({ form, opened }: EditorProps): ReactElement {

@@ -6,7 +6,7 @@ import { useToday } from '@/platform/clock';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { ReminderLine } from '../reminders/ReminderLine';
 import type { EditorProps } from './billForm';
-import { useDraftSchedule } from './draftSchedule';
+import { useDraftSchedule } from './useDraftSchedule';
 
 export function ReminderFields({ form: { control }, opened }: EditorProps): ReactElement {
   const { t } = useLocale();

@@ -14,6 +14,7 @@ import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
 import { DayField } from './DayField';
 import { END_CHOICES, halfMonthDays, unitOf, type DatesForm } from './datesForm';
+import { Hint } from './Hint';
 
 interface MenuProps<Value> {
   title: string;
@@ -103,16 +104,18 @@ export function RepeatOptions({
         />
       </Box>
       {isMonthly && dates.monthDay === 'twice' && (
-        <Box style={layout.wrap}>
-          <FormText {...count} name="dates.firstDay" label={t('editor.firstDay')} testID="bill-first-day" />
-          <FormText
-            {...count}
-            name="dates.secondDay"
-            label={t('editor.secondDay')}
-            hint={t('editor.lastDayHint', { day: LAST_OF_MONTH })}
-            testID="bill-second-day"
-          />
-        </Box>
+        <>
+          <Box style={layout.wrap}>
+            <FormText {...count} name="dates.firstDay" label={t('editor.firstDay')} testID="bill-first-day" />
+            <FormText
+              {...count}
+              name="dates.secondDay"
+              label={t('editor.secondDay')}
+              testID="bill-second-day"
+            />
+          </Box>
+          <Hint text={t('editor.lastDayHint', { day: LAST_OF_MONTH })} />
+        </>
       )}
       {dates.end === 'date' && (
         <DayField control={control} name="dates.endsOn" label={t('editor.endsOn')} testID="bill-ends-on" />

@@ -7,7 +7,7 @@ import { billOf, type BillLedger } from '@/domain/ledger';
 import { overdueWindow, owedIn } from '@/domain/schedule';
 import { countDueDates, startTimeline } from '@/domain/timeline';
 import { today } from '@/platform/clock';
-import { readLedger } from '@/state/bills';
+import { findBill, readLedger } from '@/state/bills';
 import { changesBetween, newBillOf, termsOf, type BillDraft } from './billDraft';
 import type { OpenedBill } from './billForm';
 import { askAboutEarlierDates } from './earlierDates';
@@ -50,7 +50,8 @@ async function saveEdit(
   const edit = changesBetween(opened, draft);
   if (Object.keys(edit).length === 0) return true;
   const mayAsk = changesWhatIsOwed(edit) || edit.autopay === 'fromToday';
-  if (!mayAsk) return storeEdit(bill.id, edit, SIMPLY);
+  // The write is what reports a bill that has been deleted meanwhile.
+  if (!mayAsk || !findBill(bill.id)) return storeEdit(bill.id, edit, SIMPLY);
   const ledger = await readLedger(bill.id).catch(reportUnreadable);
   return ledger !== null && saveWithPayments(ledger, edit, onStored);
 }

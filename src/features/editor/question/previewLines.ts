@@ -6,7 +6,7 @@ import { moneyOf } from '@/domain/payment';
 import { overdueDates } from '@/domain/schedule';
 import { currentPeriod, isPaused } from '@/domain/timeline';
 import type { Locale } from '@/i18n/locale';
-import { paymentStatusName } from '@/i18n/phrases';
+import { paymentStatusName, relativeDue } from '@/i18n/phrases';
 
 export interface PreviewLine {
   text: string;
@@ -53,8 +53,9 @@ const payments: Lines = (locale, { corrected, recordedCount, takenBackCount }, t
   ];
 };
 
-const overdueLines: Lines = ({ t, format }, { bill, overdue: { count, amounts } }, today) =>
-  count > MAX_LISTED
+const overdueLines: Lines = (locale, { bill, overdue: { count, amounts } }, today) => {
+  const { t, format } = locale;
+  return count > MAX_LISTED
     ? [
         {
           text: t('edit.overdue', { number: count }),
@@ -63,10 +64,11 @@ const overdueLines: Lines = ({ t, format }, { bill, overdue: { count, amounts } 
         },
       ]
     : overdueDates(bill, today).map((date) => ({
-        text: format.facts(format.day(date.dueDate, today), t('dashboard.overdue')),
+        text: format.facts(format.day(date.dueDate, today), relativeDue(locale, date.dueDate, today)),
         amounts: [date],
         color: 'danger',
       }));
+};
 
 const comingLines: Lines = ({ t, format }, { bill, coming, lastDate }, today) => [
   isPaused(bill) && { text: t('edit.whenResumed') },
