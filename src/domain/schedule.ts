@@ -116,3 +116,8 @@ export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
 
 /** What a date usually costs from here on. */
 export const usualAmount = (schedule: Schedule): Money => usualPrice(schedule, currentPeriod(schedule));
+
+export function costsAsUsual(schedule: Schedule, { amount, currency }: Occurrence): boolean {
+  const usual = usualAmount(schedule);
+  return amount === usual.amount && currency === usual.currency;
+}

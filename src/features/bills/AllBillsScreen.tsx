@@ -19,7 +19,7 @@ import { SPACE } from '@/design/tokens';
 import { isFinished, type Bill } from '@/domain/bill';
 import { runningCosts } from '@/domain/cost';
 import type { Money } from '@/domain/money';
-import { usualAmount } from '@/domain/schedule';
+import { costsAsUsual, openDates, usualAmount } from '@/domain/schedule';
 import { matchesSearch } from '@/domain/text';
 import { isPaused } from '@/domain/timeline';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -37,6 +37,13 @@ const Row = memo(function Row({
   const { t, format } = locale;
   const today = useToday();
   const due = bill.nextDueDate === null ? [] : [t('due.on', { date: format.day(bill.nextDueDate, today) })];
+  // The amount is that of the date beside it, as on Home and in Bill details.
+  const [owed] = openDates(bill, { max: 1 });
+  const usual = usualAmount(bill);
+  const usually =
+    owed && !costsAsUsual(bill, owed)
+      ? [t('common.nameAndValue', { name: t('bill.usualAmount'), value: format.money(usual) })]
+      : [];
   const autopay =
     bill.autopayFrom !== null && !isFinished(bill)
       ? ({ text: t('bill.autopay'), color: 'brand' } as const)
@@ -46,8 +53,8 @@ const Row = memo(function Row({
       <BillRow
         categoryId={bill.categoryId}
         name={bill.name}
-        money={usualAmount(bill)}
-        caption={format.facts(scheduleName(locale, bill), ...due)}
+        money={owed ?? usual}
+        caption={format.facts(scheduleName(locale, bill), ...due, ...usually)}
         captionColor={(bill.nextDueDate ?? today) < today ? 'danger' : 'secondary'}
         status={isPaused(bill) ? { text: t('bill.paused'), color: 'due' } : autopay}
         onPress={() => onOpen(bill.id)}

@@ -13,7 +13,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { isFinished, type Bill } from '@/domain/bill';
 import { leftToPay } from '@/domain/cost';
-import { usualAmount, type Occurrence } from '@/domain/schedule';
+import { costsAsUsual, usualAmount, type Occurrence } from '@/domain/schedule';
 import { isOnce, isPaused } from '@/domain/timeline';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName, relativeDue } from '@/i18n/phrases';
@@ -28,8 +28,6 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
   const today = useToday();
   const defaultCurrency = useSetting('currency');
   const usual = usualAmount(bill);
-  const isUnusual =
-    owed && (owed.amount + (owed.paidSoFar ?? 0) !== usual.amount || owed.currency !== usual.currency);
   const hasEnd = (bill.instalments !== null || bill.endsOn !== null) && !isOnce(bill);
   const left = hasEnd ? leftToPay(bill, defaultCurrency) : [];
   const note = owed && owedDateNote(locale, bill, owed);
@@ -81,7 +79,7 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
           {bill.nextDueDate === null ? '—' : format.dayWithYear(bill.nextDueDate)}
         </Text>
       </Fact>
-      {isUnusual && (
+      {owed && !costsAsUsual(bill, owed) && (
         <Fact name={t('bill.usualAmount')}>
           <Amount money={usual} testID="usual-amount" />
         </Fact>
