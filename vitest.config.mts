@@ -8,6 +8,12 @@ const project = (name: string, include: string[], setupFiles: string[] = []) => 
   test: { name, include, setupFiles: ['tests/support/seed.ts', ...setupFiles], testTimeout: 180_000 },
 });
 
+const phone = (os: 'android' | 'ios') => {
+  const { test } = project(os, ['tests/phones/*.test.ts'], ['tests/phones/support/setup.ts']);
+  const globalSetup = 'tests/phones/support/exportBundles.ts';
+  return { resolve, test: { ...test, globalSetup, provide: { os }, hookTimeout: test.testTimeout } };
+};
+
 export default defineConfig({
   test: {
     projects: [
@@ -19,6 +25,8 @@ export default defineConfig({
       ),
       project('cases', ['tests/cases/*.test.ts']),
       project('cases-hermes-intl', ['tests/cases/*.test.ts'], ['tests/support/hermesIntl.ts']),
+      phone('android'),
+      phone('ios'),
       project('native', ['tests/native/*.test.ts']),
     ],
   },

@@ -18,6 +18,8 @@ export function expo(args: string[], cwd = '.'): void {
   });
 }
 
+export type PhoneOs = 'ios' | 'android';
+
 export interface PhoneExport {
   bundle: string;
   bundleBytes: number;
@@ -27,27 +29,29 @@ export interface PhoneExport {
 /** Hermes' compiler is not built for Linux on Arm. */
 export const canCompileBytecode = !(process.platform === 'linux' && process.arch === 'arm64');
 
-export function exportForPhone(platform: 'ios' | 'android', folder: string, cwd = '.'): PhoneExport {
-  expo(
-    [
-      'export',
-      '--platform',
-      platform,
-      '--output-dir',
-      folder,
-      ...(canCompileBytecode ? [] : ['--no-bytecode']),
-    ],
-    cwd,
-  );
-  const metadata = JSON.parse(readFileSync(join(cwd, folder, 'metadata.json'), 'utf8'));
+export function readExport(platform: PhoneOs, folder: string): PhoneExport {
+  const metadata = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
   const { bundle, assets } = metadata.fileMetadata[platform] as {
     bundle: string;
     assets: { path: string }[];
   };
-  const sizeOf = (path: string): number => statSync(join(cwd, folder, path)).size;
+  const sizeOf = (path: string): number => statSync(join(folder, path)).size;
   return {
-    bundle: join(cwd, folder, bundle),
+    bundle: join(folder, bundle),
     bundleBytes: sizeOf(bundle),
     assetBytes: [...new Set(assets.map(({ path }) => path))].reduce((sum, path) => sum + sizeOf(path), 0),
   };
+}
+
+/** What ships: Hermes' bytecode, or the minified script where its compiler cannot run. */
+export function exportForPhone(platform: PhoneOs, folder: string, cwd = '.'): PhoneExport {
+  const flags = canCompileBytecode ? [] : ['--no-bytecode'];
+  expo(['export', '--platform', platform, '--output-dir', folder, ...flags], cwd);
+  return readExport(platform, join(cwd, folder));
+}
+
+/** The production scripts as Hermes' compiler is given them, which Node can run, with their source maps. */
+export function exportScripts(platforms: PhoneOs[], folder: string, cwd = '.'): void {
+  const flags = ['--no-bytecode', '--no-minify', '--source-maps', '--output-dir', folder];
+  expo(['export', ...platforms.flatMap((platform) => ['--platform', platform]), ...flags], cwd);
 }

@@ -1,10 +1,9 @@
-import { beforeEach, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { beforeEach, expect, test } from 'vitest';
 import { launch, restart } from './support/appProcess';
 import { device } from './support/device';
 import {
   addRent,
-  count,
+  declineExactAlarms,
   fillBill,
   openRow,
   pendingReminders,
@@ -12,19 +11,20 @@ import {
   storedPayments,
   swipe,
   tap,
-  textOf,
   type,
 } from './support/person';
+import { count, textOf, wordsIn } from './support/screen';
 
 const FEBRUARY_REMINDERS = ['2027-01-30 09:00 Rent due in 3 days', '2027-02-01 09:00 Rent due in 1 day'];
 
-beforeEach(launch);
+beforeEach(() => launch());
 
 test('a bill is added, reminds at 09:00, is paid through the sheet, and is still there after a restart', async () => {
-  expect(screen.getByText('No bills yet')).toBeTruthy();
+  expect(wordsIn()).toContain('No bills yet');
   await fillBill('Rent', '1200.00', '2027-02-02');
   expect(textOf('bill-due-date')).toBe('Feb 2, 2027');
   await tap('bill-save');
+  await declineExactAlarms();
   expect(textOf('row-upcoming')).toMatch(/Rent.*\$1,200\.00.*Feb 2 · in 5 days/);
   expect(pendingReminders()).toEqual(FEBRUARY_REMINDERS);
   expect(device.phone.pending()[0].body).toBe('$1,200.00 · Feb 2');
@@ -34,7 +34,7 @@ test('a bill is added, reminds at 09:00, is paid through the sheet, and is still
   await tap('mark-paid');
   await pick('paid-date', '2027-01-27');
   await type('paid-amount', '1190.50');
-  await tap('payment-save');
+  await tap('payment-settles', 'payment-save');
   expect(count('sheet')).toBe(0);
   expect(textOf('next-due-date')).toBe('Mar 2, 2027');
   expect(storedPayments()).toEqual([['2027-02-02', '2027-01-27', 119050]]);

@@ -1,10 +1,18 @@
-import { beforeEach, expect, test } from '@jest/globals';
-import { Platform } from 'react-native';
+import { beforeEach, expect, inject, test } from 'vitest';
 import { launch, whileAway } from './support/appProcess';
 import { device } from './support/device';
-import { addRent, count, pendingReminders, tap, textOf } from './support/person';
+import {
+  addRent,
+  answerAlert,
+  declineExactAlarms,
+  EXACT_ALARMS,
+  fillBill,
+  pendingReminders,
+  tap,
+} from './support/person';
+import { count, textOf } from './support/screen';
 
-beforeEach(launch);
+beforeEach(() => launch());
 
 test('after a refusal the banner opens system settings, and allowing there schedules on return', async () => {
   expect(count('reminders-off')).toBe(0);
@@ -15,10 +23,11 @@ test('after a refusal the banner opens system settings, and allowing there sched
   expect(pendingReminders()).toEqual([]);
 
   await tap('turn-on-reminders');
-  expect(device.system.openSettings).toHaveBeenCalledTimes(1);
+  expect(device.system.opened).toEqual(['settings']);
   expect(device.phone.promptCount()).toBe(1);
 
   await whileAway(() => device.phone.setPermission('granted'));
+  await declineExactAlarms();
   expect(count('reminders-off')).toBe(0);
   expect(pendingReminders()).toEqual([
     '2027-01-30 09:00 Rent due in 3 days',
@@ -26,12 +35,14 @@ test('after a refusal the banner opens system settings, and allowing there sched
   ]);
 });
 
-if (Platform.OS === 'android') {
-  test("the exact-alarm row opens the app's own page in system settings", async () => {
+if (inject('os') === 'android') {
+  test("the offer after the prompt, and the exact-alarm row, open the app's own page in system settings", async () => {
+    await fillBill('Rent', '1200.00', '2027-02-02');
+    await tap('bill-save');
+    await answerAlert(EXACT_ALARMS, 'Turn on');
     await tap('tab-settings', 'exact-alarms');
-    expect(device.system.startActivity.mock.calls).toEqual([
-      ['android.settings.REQUEST_SCHEDULE_EXACT_ALARM', { data: 'package:app.billreminder.splitter' }],
-    ]);
+    const page = 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM package:app.billreminder.splitter';
+    expect(device.system.opened).toEqual([page, page]);
   });
 } else {
   test('there is no exact-alarm row', async () => {

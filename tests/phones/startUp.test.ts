@@ -1,8 +1,9 @@
-import { beforeEach, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { beforeEach, expect, test } from 'vitest';
 import { launch, quit, restart } from './support/appProcess';
-import { device } from './support/device';
-import { addRent, count, pendingReminders, tap, textOf } from './support/person';
+import { device, takeKeptErrors } from './support/device';
+import { addRent, pendingReminders, tap } from './support/person';
+import { count, textOf } from './support/screen';
 
 const FAULTS = [
   {
@@ -36,7 +37,7 @@ beforeEach(async () => {
 test.each(FAULTS)(
   'a $kind database is explained and left untouched, and Retry opens a sound one',
   async ({ message, spoil }) => {
-    await quit();
+    quit();
     const sound = device.database.readFile();
     spoil();
     const spoilt = device.database.readFile();
@@ -46,6 +47,7 @@ test.each(FAULTS)(
     expect(textOf('cannot-open')).toContain(message);
     expect(device.database.readFile().equals(spoilt)).toBe(true);
     expect(pendingReminders()).toHaveLength(2);
+    expect(takeKeptErrors()).not.toEqual([]);
 
     device.database.writeFile(sound);
     await tap('retry');
@@ -54,13 +56,14 @@ test.each(FAULTS)(
 );
 
 test('a database that opens but cannot be read is reported, and its reminders are kept', async () => {
-  await quit();
-  // The second page is the bills table's first.
-  const pageBytes = 4096;
-  device.database.writeFile(device.database.readFile().fill(0x5a, pageBytes, 2 * pageBytes));
+  quit();
+  const [[page]] = device.database.query("SELECT rootpage FROM sqlite_master WHERE name = 'bills'");
+  const end = Number(page) * 4096;
+  device.database.writeFile(device.database.readFile().fill(0x5a, end - 4096, end));
   await launch();
   await tap('retry');
-  expect(screen.getByText('Your data could not be read')).toBeTruthy();
+  expect(textOf('cannot-open')).toContain('The file is damaged');
+  expect(takeKeptErrors()).not.toEqual([]);
   expect(pendingReminders()).toHaveLength(2);
 });
 
@@ -85,4 +88,19 @@ test('damaged settings give way to defaults, and are not overwritten', async () 
   expect(textOf('row-upcoming')).toContain('Rent');
   expect(pendingReminders()[0]).toBe('2027-01-30 09:00 Rent due in 3 days');
   expect(device.settings.items).toEqual(stored);
+});
+
+test("the last release's database upgrades itself, and keeps every bill and payment", async () => {
+  quit();
+  device.database.writeFile(readFileSync('tests/fixtures/format-1.db'));
+  const contents = () =>
+    ['SELECT id, name FROM bills', 'SELECT id, due_date, paid_date, amount_paid FROM payments'].map((sql) =>
+      device.database.query(`${sql} ORDER BY id`),
+    );
+  const before = contents();
+  await launch();
+  await tap('tab-history');
+  expect(count('payment-row')).toBe(before[1].length);
+  expect(contents()).toEqual(before);
+  expect(device.database.query('PRAGMA user_version')).not.toEqual([[1]]);
 });

@@ -1,62 +1,76 @@
-import { jest } from '@jest/globals';
-import { act, cleanup, render } from '@testing-library/react-native';
-import { createElement, type ComponentType } from 'react';
 import { instantOf } from '../../support/fakePhone/localTime';
 import { device } from './device';
+import { startProcess } from './startProcess';
+import type { TaskKind } from './standIns/tasks';
 
-const STEP_MS = 50;
-const STEPS = 12;
+/** Outlasts every animation, and the guard against double taps. */
+const SETTLE_MS = 600;
 
-/** Lets 0.6 s pass, which outlasts every animation and the guard against double taps. */
-export async function settle() {
-  for (let step = 0; step < STEPS; step += 1) {
-    await act(async () => {
-      await jest.advanceTimersByTimeAsync(STEP_MS);
-      await device.phone.advanceTo(Date.now());
-    });
-  }
+let running: ReturnType<typeof startProcess> | undefined;
+
+export function app() {
+  if (!running) throw new Error('The app is not running');
+  return running;
 }
+
+export const settle = (milliseconds = SETTLE_MS) => app().loop.runFor(milliseconds);
 
 /** Does something to the app, and waits for all that follows from it. */
 export async function perform(action: () => unknown) {
-  await act(async () => void action());
+  action();
   await settle();
 }
 
-/** A cold start: the app's entry file and all its modules are evaluated afresh. */
-export async function launch() {
-  let Root: ComponentType | undefined;
-  jest.doMock('expo', () => ({ registerRootComponent: (root: ComponentType) => (Root = root) }));
-  jest.isolateModules(() => jest.requireActual('../../../index'));
-  jest.dontMock('expo');
+/** The tap on the app's icon, with no time for it to answer yet. */
+export function open() {
+  running ??= startProcess();
   device.phone.setForeground(true);
-  render(createElement(Root!));
-  await settle();
+  running.showWindow();
 }
 
-export async function quit() {
-  await act(async () => cleanup());
-  jest.clearAllTimers();
+export const launch = () => perform(open);
+
+/** The system starts the process, with no window, if it has ended. */
+function startTask(kind: TaskKind, data: object) {
+  running ??= startProcess();
+  device.tasks.start(kind, data);
+}
+
+export const runInBackground = () => perform(() => startTask('backgroundFetch', {}));
+
+/** Presses a notification or one of its buttons, and returns a way to report that again, as Android's Recents does. */
+export async function pressNotification(id: string, button?: string) {
+  const { phone } = device;
+  phone.onButtonTask((data) => startTask('notificationButton', data));
+  const reportAgain = phone.press(id, button);
+  if (phone.isInForeground()) open();
+  await settle();
+  return reportAgain;
+}
+
+export function quit() {
+  running = undefined;
   device.phone.quit();
   device.database.close();
 }
 
 export async function restart() {
-  await quit();
+  quit();
   await launch();
 }
 
 /** Moves to a local `YYYY-MM-DD HH:mm` while the app is closed or suspended, so its timers do not run. */
-export async function waitUntil(moment: string) {
-  await device.phone.advanceTo(instantOf(moment, device.phone.timeZone()));
-  jest.setSystemTime(device.phone.now());
+export const waitUntil = (moment: string) =>
+  device.phone.advanceTo(instantOf(moment, device.phone.timeZone()));
+
+export function leave() {
+  device.phone.setForeground(false);
+  return perform(() => app().setAppState('background'));
 }
 
 /** Leaves the app for as long as `meanwhile` takes. */
 export async function whileAway(meanwhile: () => unknown) {
-  device.phone.setForeground(false);
-  await perform(() => device.system.setAppState('background'));
-  await act(async () => void (await meanwhile()));
-  device.phone.setForeground(true);
-  await perform(() => device.system.setAppState('active'));
+  await leave();
+  await meanwhile();
+  await launch();
 }

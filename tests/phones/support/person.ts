@@ -1,64 +1,103 @@
-import { expect } from '@jest/globals';
-import { fireEvent, screen, userEvent, within } from '@testing-library/react-native';
-import { GestureDetector, State } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { localTime } from '../../support/fakePhone/localTime';
-import { perform, settle } from './appProcess';
+import { app, perform, quit, settle, waitUntil } from './appProcess';
 import { device } from './device';
-import { chooseInPicker } from './standIns/datePicker';
+import type { View } from './runtime/fabric';
+import { byId, count, findAll } from './screen';
+import type { PickerRequest } from './standIns/datePicker';
 
-type Element = ReturnType<typeof screen.getByTestId>;
+const PRESS_MS = 80;
+export const EXACT_ALARMS = 'Remind on the minute';
+const GESTURE = { undetermined: 0, began: 2, active: 4, end: 5 };
 
-export const count = (testID: string) => screen.queryAllByTestId(testID).length;
+/** A finger comes down on a view, or lifts from it. React Native works out who answers. */
+export function touch(view: View, phase: 'Start' | 'End' | 'Cancel') {
+  const place = { pageX: 20, pageY: 20, locationX: 20, locationY: 20 };
+  const finger = { identifier: 0, target: view.tag, timestamp: device.phone.now(), ...place };
+  app().fabric.send(view, `topTouch${phase}`, {
+    ...finger,
+    touches: phase === 'Start' ? [finger] : [],
+    changedTouches: [finger],
+  });
+}
 
-/** The words inside the first element with this id, without icons. */
-export const textOf = (testID: string) =>
-  within(screen.getAllByTestId(testID)[0])
-    .getAllByText(/./)
-    .map(({ children }) => children.filter((child: unknown) => typeof child === 'string').join(''))
-    .join(' | ');
-
-export async function press(element: Element) {
-  await userEvent.press(element);
-  await settle();
+export async function press(view: View) {
+  const [alert] = device.system.alerts;
+  if (alert) throw new Error(`The alert "${alert.title}" covers the screen`);
+  touch(view, 'Start');
+  await settle(PRESS_MS);
+  await perform(() => touch(view, 'End'));
 }
 
 export async function tap(...testIDs: string[]) {
-  for (const testID of testIDs) await press(screen.getAllByTestId(testID)[0]);
+  for (const testID of testIDs) await press(byId(testID));
 }
 
-/** Opens a list's row, whose id is on the frame around its buttons. */
-export const openRow = (testID: string) =>
-  press(within(screen.getAllByTestId(testID)[0]).getAllByRole('button')[0]);
+/** A row's id is on the frame around its buttons. */
+const buttonIn = (testID: string, words?: string) =>
+  findAll(({ props }) => (props.role ?? props.accessibilityRole) === 'button', [byId(testID, words)])[0];
 
-export const flip = (testID: string) =>
-  perform(() =>
-    fireEvent(screen.getByTestId(testID), 'valueChange', !screen.getByTestId(testID).props.value),
-  );
+export const openRow = (testID: string, words?: string) => press(buttonIn(testID, words));
 
-export const type = (testID: string, text: string) =>
-  perform(() => fireEvent.changeText(screen.getByTestId(testID), text));
+export function flip(testID: string) {
+  const view = byId(testID);
+  return perform(() => app().fabric.send(view, 'topChange', { value: !(view.props.value ?? view.props.on) }));
+}
 
-export async function pick(testID: string, choice: string) {
+export function type(testID: string, text: string) {
+  const view = byId(testID);
+  const eventCount = view.props.mostRecentEventCount + 1;
+  return perform(() => app().fabric.send(view, 'topChange', { text, eventCount }));
+}
+
+/** Opens a field's picker. */
+export async function openPicker(
+  testID: string,
+): Promise<{ request: PickerRequest; close: (timestamp: number) => void }> {
   await tap(testID);
-  await perform(() => chooseInPicker(choice, device.phone.timeZone()));
+  if (device.os === 'android') return device.datePicker.dialog();
+  const [view] = findAll(({ name }) => name === 'RNDateTimePicker');
+  return {
+    request: { ...view.props, value: view.props.date },
+    close: (timestamp) => app().fabric.send(view, 'topChange', { timestamp }),
+  };
 }
 
-export function swipe(testID: string, distance: number) {
-  const { gesture } = screen.getAllByTestId(testID)[0].findByType(GestureDetector).props;
-  return perform(() =>
-    fireGestureHandler(gesture, [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: distance / 2 },
-      { state: State.END, translationX: distance },
-    ]),
-  );
+/** Chooses `YYYY-MM-DD` or `HH:mm`. */
+export async function pick(testID: string, choice: string) {
+  const { request, close } = await openPicker(testID);
+  await perform(() => close(device.datePicker.timestampFor(request, choice)));
 }
+
+/** Drags a row sideways. The gesture's events go to its worklets on the UI thread, as on a phone. */
+export async function swipe(testID: string, distance: number) {
+  const { uiThread } = app();
+  const button = buttonIn(testID);
+  const { tag } = findAll(
+    (view) => uiThread.gestures.has(view.tag) && findAll((inner) => inner === button, [view]).length,
+  ).at(-1)!;
+  const send = (event: string, state: number, more: object) =>
+    uiThread.send(tag, `onGestureHandler${event}`, {
+      handlerTag: uiThread.gestures.get(tag),
+      state,
+      ...more,
+    });
+
+  touch(button, 'Start');
+  send('StateChange', GESTURE.began, { oldState: GESTURE.undetermined, translationX: 0 });
+  await settle(PRESS_MS);
+  touch(button, 'Cancel');
+  send('StateChange', GESTURE.active, { oldState: GESTURE.began, translationX: 0 });
+  send('Event', GESTURE.active, { translationX: distance });
+  await settle(PRESS_MS);
+  await perform(() => send('StateChange', GESTURE.end, { oldState: GESTURE.active, translationX: distance }));
+}
+
+export const pressBack = () => perform(() => app().emit('hardwareBackPress'));
 
 export async function answerAlert(title: string, button: string) {
   const alert = device.system.alerts.shift();
-  expect(alert?.title).toBe(title);
-  await perform(() => alert!.buttons.find(({ text }) => text === button)!.onPress!());
+  if (alert?.title !== title) throw new Error(`The alert is "${alert?.title}", not "${title}"`);
+  await perform(alert.buttons[button]);
 }
 
 export async function fillBill(name: string, amount: string, dueDate: string) {
@@ -68,11 +107,19 @@ export async function fillBill(name: string, amount: string, dueDate: string) {
   await pick('bill-due-date', dueDate);
 }
 
-/** Due in five days, so it has the reminders of three days and one day before. */
-export async function addRent() {
-  await fillBill('Rent', '1200.00', '2027-02-02');
+/** Android follows the first grant of permission with an offer, which this declines. */
+export async function addBill(name: string, amount: string, dueDate: string) {
+  await fillBill(name, amount, dueDate);
   await tap('bill-save');
+  await declineExactAlarms();
 }
+
+export async function declineExactAlarms() {
+  if (device.system.alerts[0]?.title === EXACT_ALARMS) await answerAlert(EXACT_ALARMS, 'No thanks');
+}
+
+/** Due in five days, so it has the reminders of three days and one day before. */
+export const addRent = () => addBill('Rent', '1200.00', '2027-02-02');
 
 /** What the system will show, as local time and title. */
 export const pendingReminders = () =>
@@ -82,3 +129,33 @@ export const pendingReminders = () =>
 
 export const storedPayments = () =>
   device.database.query('SELECT due_date, paid_date, amount_paid FROM payments ORDER BY due_date');
+
+/** Ends on Home. */
+export const chooseLanguage = (tag: string) =>
+  tap('tab-settings', 'open-language', `language-${tag}`, 'back', 'tab-dashboard');
+
+/** In Settings. */
+export async function deleteAllData() {
+  await tap('delete-all');
+  await answerAlert('Delete all data?', 'Continue');
+  await answerAlert('Are you sure?', 'Delete everything');
+}
+
+/** Taps a button that opens the share sheet, and closes the sheet. */
+export async function share(testID: string) {
+  await tap(testID);
+  await perform(device.files.closeShareSheet);
+}
+
+/** In Settings. */
+export async function importShared() {
+  device.files.willPick(device.files.shared);
+  await tap('import-csv', 'import-confirm');
+}
+
+/** Closes the app until Rent's first reminder has come, and returns its id. */
+export async function firstReminder() {
+  quit();
+  await waitUntil('2027-01-30 09:05');
+  return device.phone.tray()[0];
+}

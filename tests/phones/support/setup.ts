@@ -1,27 +1,28 @@
-import { afterEach, beforeAll, beforeEach, expect, jest } from '@jest/globals';
-import { format } from 'node:util';
-import initSqlJs, { type SqlJsStatic } from 'sql.js';
+import initSqlJs from 'sql.js';
+import { afterEach, beforeEach, expect, inject } from 'vitest';
+import { readExport } from '../../../scripts/expo';
 import { quit } from './appProcess';
-import { device, replaceDevice } from './device';
-import { prepareLibraries } from './libraries';
-import { warnings } from './warnings';
+import { device, replaceDevice, takeKeptErrors } from './device';
+import { readBundle } from './runtime/bundle';
+import { createSqlite } from './standIns/sqlite';
 
-let engine: SqlJsStatic;
+// Date stays in this zone while the phone travels, as it does in Hermes.
+process.env.TZ = 'America/Chicago';
 
-prepareLibraries();
+const os = inject('os');
+const bundle = readBundle(readExport(os, inject('phoneExport')).bundle);
+const engine = await initSqlJs();
 
-beforeAll(async () => {
-  engine = await initSqlJs();
-});
+const noteRejection = (error: unknown) =>
+  device.problems.push(`Unhandled: ${(error as Error)?.stack ?? error}`);
 
 beforeEach(() => {
-  replaceDevice(engine);
-  jest.useFakeTimers({ now: device.phone.now(), doNotFake: ['nextTick', 'queueMicrotask'] });
-  for (const level of ['warn', 'error'] as const)
-    jest.spyOn(console, level).mockImplementation((...parts) => void warnings.push(format(...parts)));
+  replaceDevice({ os, bundle, database: createSqlite(engine) });
+  process.on('unhandledRejection', noteRejection);
 });
 
-afterEach(async () => {
-  await quit();
-  expect(warnings.splice(0)).toEqual([]);
+afterEach(() => {
+  quit();
+  process.off('unhandledRejection', noteRejection);
+  expect([...device.problems, ...takeKeptErrors()]).toEqual([]);
 });

@@ -1,42 +1,53 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import type { FakePhone } from '../../../support/fakePhone';
 import { instantOf, localTime } from '../../../support/fakePhone/localTime';
+import type { Bridge } from '../runtime/bridge';
 
-interface Request {
+export interface PickerRequest {
   value: number;
+  minimumDate?: number;
+  maximumDate?: number;
   timeZoneName?: string;
 }
 
-let dialog: (Request & { resolve: (result: object) => void }) | undefined;
+/** The system's date and time pickers. iOS draws its own as a view; Android opens a dialog. */
+export function createDatePicker(phone: FakePhone) {
+  let dialog: { request: PickerRequest; close: (timestamp: number) => void } | undefined;
+  const zoneOf = ({ timeZoneName }: PickerRequest) => timeZoneName || phone.timeZone();
 
-/** Only the native half is replaced, so the library's own checks and conversions run. */
-export const androidDialog = (action: string) => ({
-  __esModule: true,
-  default: {
-    open: (request: Request) =>
-      new Promise(
-        (resolve) => (dialog = { ...request, resolve: (result) => resolve({ action, ...result }) }),
-      ),
-  },
-});
+  const dialogModule = ({ expose }: Bridge, action: string) =>
+    expose({
+      open: (request: PickerRequest) =>
+        new Promise(
+          (resolve) => (dialog = { request, close: (timestamp) => resolve({ action, timestamp }) }),
+        ),
+    });
 
-/** A picker changes only the day or the time of its value, in the zone that it was given, else in the phone's. */
-function timestampFor(choice: string, { value, timeZoneName }: Request, phoneZone: string) {
-  const zone = timeZoneName ?? phoneZone;
-  const [day, time] = localTime(value, zone).split(' ');
-  return instantOf(choice.includes(':') ? `${day} ${choice}` : `${choice} ${time}`, zone);
-}
-
-/** Chooses `YYYY-MM-DD` or `HH:mm` in the picker that is open. */
-export function chooseInPicker(choice: string, phoneZone: string) {
-  if (Platform.OS === 'android') {
-    dialog!.resolve({ timestamp: timestampFor(choice, dialog!, phoneZone) });
-    dialog = undefined;
-    return;
+  function limitOf(request: PickerRequest, instant: number | undefined, edge: string) {
+    if (!instant) return undefined;
+    const day = localTime(instant, zoneOf(request)).slice(0, 10);
+    // Android takes the edge of that day in the zone that was named, and its calendar reads that in the phone's.
+    if (phone.os === 'ios') return day;
+    return localTime(instantOf(`${day} ${edge}`, zoneOf(request)), phone.timeZone()).slice(0, 10);
   }
-  const picker = screen.root.find(({ type }) => String(type) === 'RNDateTimePicker');
-  const { date: value, timeZoneName } = picker.props;
-  fireEvent(picker, 'change', {
-    nativeEvent: { timestamp: timestampFor(choice, { value, timeZoneName }, phoneZone) },
-  });
+
+  return {
+    modules: (bridge: Bridge) => ({
+      RNCDatePicker: dialogModule(bridge, 'dateSetAction'),
+      RNCTimePicker: dialogModule(bridge, 'timeSetAction'),
+      RNCMaterialDatePicker: {},
+      RNCMaterialTimePicker: {},
+    }),
+    dialog: () => dialog!,
+    /** The day that a picker opens on, and the first and last that it offers. */
+    daysOf: (request: PickerRequest) => ({
+      first: limitOf(request, request.minimumDate, '00:00'),
+      chosen: localTime(request.value, zoneOf(request)).slice(0, 10),
+      last: limitOf(request, request.maximumDate, '23:59'),
+    }),
+    /** A picker changes only the day (`YYYY-MM-DD`) or the time (`HH:mm`) of its value. */
+    timestampFor(request: PickerRequest, choice: string) {
+      const [day, time] = localTime(request.value, zoneOf(request)).split(' ');
+      return instantOf(choice.includes(':') ? `${day} ${choice}` : `${choice} ${time}`, zoneOf(request));
+    },
+  };
 }

@@ -1,25 +1,35 @@
 import { basename, dirname } from 'node:path/posix';
+import type { FakePhone } from '../../../support/fakePhone';
+import type { Bridge } from '../runtime/bridge';
 
 const CACHE = 'file:///cache';
+/** How long an iPhone's share sheet takes to slide away after it has reported that it is done. */
+const CLOSING_MS = 300;
 
-type Place = string | { uri: string };
+export interface NamedFile {
+  name: string;
+  bytes: Buffer;
+}
 
-const uriOf = (parts: Place[]) => parts.map((part) => (typeof part === 'string' ? part : part.uri)).join('/');
-
-/** expo-file-system, expo-sharing and expo-document-picker, over one cache folder. */
-export function createFiles() {
+/** The native halves of expo-file-system, expo-sharing and expo-document-picker, over one cache folder. */
+export function createFiles(phone: FakePhone) {
   const folders = new Set([CACHE]);
-  const contents = new Map<string, string>();
-  const shared: { name: string; text: string; mimeType?: string }[] = [];
-  let toPick: { name: string; text: string }[] = [];
+  const contents = new Map<string, Buffer>();
+  const shared: (NamedFile & { mimeType?: string })[] = [];
+  let toPick: NamedFile[] = [];
   let closeShareSheet: (() => void) | undefined;
+  let closedAt = -Infinity;
   let isFull = false;
 
-  class Directory {
+  class Entry {
     uri: string;
-    constructor(...parts: Place[]) {
-      this.uri = uriOf(parts);
+    constructor(uri: string) {
+      this.uri = uri.replace(/\/$/, '');
     }
+    validatePath() {}
+  }
+
+  class FileSystemDirectory extends Entry {
     get exists() {
       return folders.has(this.uri);
     }
@@ -33,55 +43,64 @@ export function createFiles() {
     }
   }
 
-  class File {
-    uri: string;
-    constructor(...parts: Place[]) {
-      this.uri = uriOf(parts);
-    }
-    get size() {
-      return Buffer.byteLength(contents.get(this.uri) ?? '');
-    }
-    create({ overwrite = false } = {}) {
-      if (!folders.has(dirname(this.uri))) throw new Error(`${this.uri} has no folder`);
-      if (contents.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
-      contents.set(this.uri, '');
-    }
-    write(text: string) {
-      if (isFull) throw new Error('No space left on device');
-      contents.set(this.uri, text);
-    }
-    async bytes() {
-      return Uint8Array.from(Buffer.from(contents.get(this.uri)!));
-    }
-  }
+  const fileClass = ({ expose }: Bridge) =>
+    class FileSystemFile extends Entry {
+      get size() {
+        return contents.get(this.uri)?.length ?? 0;
+      }
+      create({ overwrite = false } = {}) {
+        if (!folders.has(dirname(this.uri))) throw new Error(`${this.uri} has no folder`);
+        if (contents.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
+        contents.set(this.uri, Buffer.of());
+      }
+      write(content: string | Uint8Array) {
+        if (isFull) throw new Error('No space left on device');
+        contents.set(this.uri, Buffer.from(content));
+      }
+      bytes = expose({ read: async () => contents.get(this.uri)! }).read;
+    };
 
   async function shareAsync(uri: string, { mimeType }: { mimeType?: string }) {
-    if (closeShareSheet) throw new Error('Another share request is being processed now');
-    shared.push({ name: basename(uri), text: contents.get(uri)!, mimeType });
+    const isBusy = closeShareSheet !== undefined;
+    if (phone.os === 'android' && isBusy) throw new Error('Another share request is being processed now');
+    // UIKit shows nothing over a sheet that is open or closing, and only a sheet that was shown settles the call.
+    if (phone.os === 'ios' && (isBusy || phone.now() < closedAt + CLOSING_MS)) return new Promise(() => {});
+    shared.push({ name: basename(uri), bytes: contents.get(uri)!, mimeType });
     await new Promise<void>((resolve) => (closeShareSheet = resolve));
     closeShareSheet = undefined;
+    closedAt = phone.now();
   }
 
   async function getDocumentAsync({ multiple = false }) {
     if (toPick.length === 0) return { canceled: true, assets: null };
     folders.add(`${CACHE}/DocumentPicker`);
-    const assets = toPick.slice(0, multiple ? undefined : 1).map(({ name, text }, index) => {
+    const assets = toPick.slice(0, multiple ? undefined : 1).map(({ name, bytes }, index) => {
       const uri = `${CACHE}/DocumentPicker/copy-${index}`;
-      contents.set(uri, text);
-      return { name, uri };
+      contents.set(uri, bytes);
+      return { name, uri, size: bytes.length };
     });
     return { canceled: false, assets };
   }
 
   return {
-    fileSystem: { Directory, File, Paths: { cache: new Directory(CACHE) } },
-    sharing: { shareAsync },
-    documentPicker: { getDocumentAsync },
+    modules: (bridge: Bridge) => ({
+      FileSystem: bridge.expoModule({
+        cacheDirectory: `${CACHE}/`,
+        FileSystemDirectory,
+        FileSystemFile: fileClass(bridge),
+        FileSystemDownloadTask: Entry,
+        FileSystemUploadTask: Entry,
+      }),
+      ExpoSharing: bridge.expoModule({ shareAsync }),
+      ExpoDocumentPicker: bridge.expoModule({ getDocumentAsync }),
+    }),
     shared,
     stored: () => [...contents.keys()].map((uri) => basename(uri)),
     isSharing: () => closeShareSheet !== undefined,
     closeShareSheet: () => closeShareSheet!(),
-    willPick: (files: typeof toPick) => void (toPick = files),
+    /** The sheet goes away without its completion handler being called. */
+    loseShareSheet: () => void (closeShareSheet = undefined),
+    willPick: (files: NamedFile[]) => void (toPick = files),
     fillStorage: () => void (isFull = true),
   };
 }

@@ -1,9 +1,12 @@
-import type { Database, SqlJsStatic, SqlValue } from 'sql.js';
+import type { Database, SqlJsStatic, SqlValue, Statement } from 'sql.js';
+import type { Bridge } from '../runtime/bridge';
 
-/** expo-sqlite's asynchronous API over one file, which outlives the app. */
+/** One database file, which outlives the app, and the calls that expo-sqlite's native half makes on it. */
 export function createSqlite(engine: SqlJsStatic) {
+  const statements = new Map<number, Statement>();
   let file: Uint8Array | undefined;
   let connection: Database | undefined;
+  let isFull = false;
   const connect = () => (connection ??= new engine.Database(file?.slice()));
 
   function close() {
@@ -16,36 +19,35 @@ export function createSqlite(engine: SqlJsStatic) {
     connection = undefined;
   }
 
-  function prepare(database: Database, sql: string) {
-    const statement = database.prepare(sql);
-    return {
-      async executeAsync(values: SqlValue[]) {
-        const rows: unknown[] = [];
-        statement.bind(values);
-        while (statement.step()) rows.push(statement.getAsObject());
-        return { changes: database.getRowsModified(), getAllAsync: async () => rows };
-      },
-      finalizeAsync: async () => void statement.free(),
-    };
-  }
+  const calls = {
+    exec(sql: string) {
+      if (isFull && sql === 'COMMIT') throw new Error('database or disk is full');
+      connect().exec(sql);
+    },
+    prepare: (id: number, sql: string) => void statements.set(id, connect().prepare(sql)),
+    run(id: number, values: SqlValue[]) {
+      const statement = statements.get(id)!;
+      statement.bind(values);
+      const firstRowValues = statement.step() ? statement.get() : [];
+      return { firstRowValues, changes: connect().getRowsModified() };
+    },
+    rest(id: number) {
+      const statement = statements.get(id)!;
+      const rows: SqlValue[][] = [];
+      while (statement.step()) rows.push(statement.get());
+      return rows;
+    },
+    columns: (id: number) => statements.get(id)!.getColumnNames(),
+    finalize: (id: number) => void statements.get(id)!.free(),
+  };
 
   return {
-    module: {
-      async openDatabaseAsync() {
-        const database = connect();
-        return {
-          execAsync: async (sql: string) => void database.exec(sql),
-          prepareAsync: async (sql: string) => prepare(database, sql),
-        };
-      },
-      // The app never calls this. It is here so that a test would notice if it did.
-      async deleteDatabaseAsync() {
-        close();
-        file = undefined;
-      },
-    },
+    call: async (name: keyof typeof calls, ...args: unknown[]): Promise<unknown> =>
+      Reflect.apply(calls[name], undefined, args),
     close,
     query: (sql: string) => connect().exec(sql)[0]?.values ?? [],
+    /** While it is, every transaction fails at its end. */
+    setFull: (full: boolean) => void (isFull = full),
     /** Closes the connection, like `writeFile`. */
     readFile() {
       close();
@@ -55,5 +57,40 @@ export function createSqlite(engine: SqlJsStatic) {
       close();
       file = Uint8Array.from(bytes);
     },
+  };
+}
+
+export type Sqlite = ReturnType<typeof createSqlite>;
+
+/** It has no way to delete the file, so a call that would fails the test. */
+export function sqliteModules({ expose, expoModule }: Bridge, call: Sqlite['call']) {
+  let lastId = 0;
+
+  function NativeStatement() {
+    const id = (lastId += 1);
+    return expose({
+      id,
+      runAsync: (_database: unknown, values: object) => call('run', id, Object.values(values)),
+      getAllAsync: () => call('rest', id),
+      getColumnNamesAsync: () => call('columns', id),
+      finalizeAsync: () => call('finalize', id),
+    });
+  }
+
+  function NativeDatabase() {
+    return expose({
+      initAsync: async () => undefined,
+      execAsync: (sql: string) => call('exec', sql),
+      prepareAsync: ({ id }: { id: number }, sql: string) => call('prepare', id, sql),
+    });
+  }
+
+  return {
+    ExpoSQLite: expoModule({
+      defaultDatabaseDirectory: '/documents/SQLite',
+      ensureDatabasePathExistsAsync: async () => undefined,
+      NativeDatabase,
+      NativeStatement,
+    }),
   };
 }

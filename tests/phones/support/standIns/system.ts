@@ -1,38 +1,94 @@
-import { jest } from '@jest/globals';
-import {
-  Alert,
-  AppState,
-  BackHandler,
-  Linking,
-  Share,
-  type AlertButton,
-  type AppStateStatus,
-} from 'react-native';
+import { inert, type Bridge } from '../runtime/bridge';
 
-/** What React Native asks of the system: alerts, settings, sharing, the foreground and the back button. */
+interface Alert {
+  title: string;
+  /** By their words. */
+  buttons: Record<string, () => void>;
+}
+
+type Callback = (...args: unknown[]) => void;
+type IosAlert = { title: string; buttons: Record<string, string>[] };
+
+const ANDROID_BUTTONS = { buttonPositive: -1, buttonNegative: -2, buttonNeutral: -3 };
+
+/** What the app asks the system to show or open, kept for the test to look at. */
 export function createSystem() {
-  const alerts: { title: string; buttons: AlertButton[] }[] = [];
-  const stateListeners = new Set<(state: AppStateStatus) => void>();
-  const backListeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
-
-  jest
-    .spyOn(Alert, 'alert')
-    .mockImplementation((title, _, buttons = []) => void alerts.push({ title, buttons }));
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
-    stateListeners.add(listener);
-    return { remove: () => void stateListeners.delete(listener) };
-  });
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
-    backListeners.add(listener);
-    return { remove: () => void backListeners.delete(listener) };
-  });
-
-  return {
-    alerts,
-    openSettings: jest.spyOn(Linking, 'openSettings').mockClear().mockResolvedValue(),
-    share: jest.spyOn(Share, 'share').mockClear().mockResolvedValue({ action: 'sharedAction' }),
-    startActivity: jest.fn(async (..._request: unknown[]) => ({ resultCode: 0 })),
-    setAppState: (state: AppStateStatus) => stateListeners.forEach((listener) => listener(state)),
-    pressBack: () => [...backListeners].reverse().some((listener) => (listener as () => unknown)()),
+  const seen = {
+    alerts: [] as Alert[],
+    sharedTexts: [] as string[],
+    /** `settings`, or an Android intent's action and data. */
+    opened: [] as string[],
+    clipboard: '',
   };
+
+  function modules({ callBack, expose }: Bridge) {
+    const showAlert = (title: string, answers: [string, ...unknown[]][], answer: Callback) =>
+      void seen.alerts.push({
+        title,
+        buttons: Object.fromEntries(
+          answers.map(([text, ...args]) => [text, () => callBack(answer, ...args)]),
+        ),
+      });
+    const linking = inert(
+      expose({
+        getInitialURL: async () => null,
+        openSettings: async () => void seen.opened.push('settings'),
+      }),
+    );
+
+    return {
+      AlertManager: {
+        alertWithArgs: ({ title, buttons }: IosAlert, answer: Callback) =>
+          showAlert(
+            title,
+            buttons.flatMap(Object.entries).map(([id, text]) => [text, id]),
+            answer,
+          ),
+      },
+      DialogManagerAndroid: {
+        getConstants: () => ({ buttonClicked: 'clicked', dismissed: 'dismissed', ...ANDROID_BUTTONS }),
+        showAlert: (alert: Record<string, string>, _onError: Callback, answer: Callback) =>
+          showAlert(
+            alert.title,
+            Object.entries(ANDROID_BUTTONS).map(([button, key]) => [alert[button], 'clicked', key]),
+            answer,
+          ),
+      },
+      ActionSheetManager: {
+        showShareActionSheetWithOptions(
+          { message }: { message: string },
+          _onError: Callback,
+          onDone: Callback,
+        ) {
+          seen.sharedTexts.push(message);
+          callBack(onDone, true);
+        },
+      },
+      ShareModule: expose({
+        async share({ message }: { message: string }) {
+          seen.sharedTexts.push(message);
+          return { action: 'sharedAction' };
+        },
+      }),
+      LinkingManager: linking,
+      IntentAndroid: linking,
+    };
+  }
+
+  const expoModules = ({ expoModule }: Bridge) => ({
+    ExpoClipboard: expoModule({
+      async setStringAsync(text: string) {
+        seen.clipboard = text;
+        return true;
+      },
+    }),
+    ExpoIntentLauncher: expoModule({
+      async startActivity(action: string, { data }: { data: string }) {
+        seen.opened.push(`${action} ${data}`);
+        return { resultCode: 0 };
+      },
+    }),
+  });
+
+  return Object.assign(seen, { modules, expoModules });
 }
