@@ -8,7 +8,7 @@ import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
-import { BillFilterSheet, CategorySheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
+import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 import { useFilterNames, type FilterName } from './filterNames';
 
 export function FilterBar(): ReactElement {
@@ -39,14 +39,7 @@ export function FilterBar(): ReactElement {
       />
       <Box style={chipRow}>
         {pill('bill', t('filter.bill'), () => openSheet(<BillFilterSheet />))}
-        {pill('category', t('field.category'), () =>
-          openSheet(
-            <CategorySheet
-              chosen={filters.categoryId}
-              onChoose={(categoryId) => changeFilters({ categoryId })}
-            />,
-          ),
-        )}
+        {pill('category', t('field.category'), () => openSheet(<CategoryFilterSheet />))}
         {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
         {pill('status', t('filter.status'), () => openSheet(<StatusFilterSheet />))}
         {hasFilters(filters) && (

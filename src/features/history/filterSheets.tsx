@@ -12,8 +12,22 @@ import { categoryName } from '@/i18n/phrases';
 import { today } from '@/platform/clock';
 import { byName } from '@/domain/bill';
 import { useBills } from '@/state/bills';
-import { changeFilters, filtersStore } from '@/state/historyFilters';
+import { changeFilters, filtersStore, type Filters } from '@/state/historyFilters';
+import { prefetchHistory } from '@/state/historyPages';
 import { statusFilterName } from './filterNames';
+
+interface Choice<Value> {
+  chosen: Value;
+  onChoose: (value: Value) => void;
+  onAim?: (value: Value) => void;
+}
+
+/** The read starts as the finger comes down, so that the sheet's closing and the new payments are one frame. */
+const choiceOf = <Name extends keyof Filters>(name: Name): Required<Choice<Filters[Name]>> => ({
+  chosen: filtersStore.getState()[name],
+  onAim: (value) => prefetchHistory({ ...filtersStore.getState(), [name]: value }),
+  onChoose: (value) => changeFilters({ [name]: value }),
+});
 
 export function BillFilterSheet(): ReactElement {
   const { t, format } = useLocale();
@@ -27,18 +41,12 @@ export function BillFilterSheet(): ReactElement {
       title={t('filter.bill')}
       options={[{ value: undefined, title: t('filter.all') }, ...options]}
       isSearchable
-      chosen={filtersStore.getState().billId}
-      onChoose={(billId) => changeFilters({ billId })}
+      {...choiceOf('billId')}
     />
   );
 }
 
-interface CategorySheetProps {
-  chosen: number | undefined;
-  onChoose: (categoryId: number | undefined) => void;
-}
-
-export function CategorySheet(choice: CategorySheetProps): ReactElement {
+export function CategorySheet(choice: Choice<number | undefined>): ReactElement {
   const locale = useLocale();
   const options = CATEGORIES.map(({ id }) => ({
     value: id,
@@ -58,6 +66,8 @@ export function CategorySheet(choice: CategorySheetProps): ReactElement {
   );
 }
 
+export const CategoryFilterSheet = (): ReactElement => <CategorySheet {...choiceOf('categoryId')} />;
+
 export function StatusFilterSheet(): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -68,8 +78,7 @@ export function StatusFilterSheet(): ReactElement {
         value,
         title: value ? statusFilterName(locale, value) : t('filter.all'),
       }))}
-      chosen={filtersStore.getState().status}
-      onChoose={(status) => changeFilters({ status })}
+      {...choiceOf('status')}
     />
   );
 }
@@ -120,7 +129,7 @@ function CustomRangeSheet(): ReactElement {
 
 export function RangeFilterSheet(): ReactElement {
   const { t } = useLocale();
-  const { range } = filtersStore.getState();
+  const { chosen, onAim, onChoose } = choiceOf('range');
   const presets = RANGE_PRESETS.map((value) => ({ value, title: t(`filter.range.${value}`) }));
   return (
     <OptionSheet
@@ -130,10 +139,9 @@ export function RangeFilterSheet(): ReactElement {
         ...presets,
         { value: 'custom' as const, title: t('common.custom') },
       ]}
-      chosen={typeof range === 'object' ? 'custom' : range}
-      onChoose={(choice) =>
-        choice === 'custom' ? openSheet(<CustomRangeSheet />) : changeFilters({ range: choice })
-      }
+      chosen={typeof chosen === 'object' ? 'custom' : chosen}
+      onAim={(choice) => choice !== 'custom' && onAim(choice)}
+      onChoose={(choice) => (choice === 'custom' ? openSheet(<CustomRangeSheet />) : onChoose(choice))}
     />
   );
 }
