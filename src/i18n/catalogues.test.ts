@@ -53,6 +53,11 @@ describe.each(LANGUAGE_TAGS)('%s', (language) => {
   });
 });
 
+it('writes no Latin digit into Arabic, whose digits depend on the region', () => {
+  const shown = [...read('ar')].filter(([key]) => !/^\w+Words\b/.test(key));
+  expect(shown.filter(([, text]) => /\d/.test(text.replaceAll('UTF-8', '')))).toEqual([]);
+});
+
 it.each(LANGUAGE_TAGS.filter((tag) => tag !== 'en'))('%s leaves no sentence in English', (language) => {
   expect(
     [...read(language)].filter(

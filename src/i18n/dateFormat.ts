@@ -15,6 +15,9 @@ export interface DateFormat {
   shortMonth: (month: Month) => string;
 }
 
+/** French says "1er février", which Intl does not know. */
+export const FRENCH_FIRST = '1er';
+
 /** Some languages write months in lower case, which looks wrong as a heading. */
 export const capitalize = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -23,8 +26,7 @@ export function createDateFormat(language: Language, locale: string): DateFormat
     const formatter = lazy(() => dateFormat(locale, { ...options, timeZone: 'UTC' }));
     return memoize((day: Day) => {
       const text = formatter().format(toDayNumber(day) * DAY_MS);
-      // French says "1er février", which Intl does not know.
-      return language === 'fr' && dayOfMonth(day) === 1 ? text.replace(/\b1(?=\s)/, '1er') : text;
+      return language === 'fr' && dayOfMonth(day) === 1 ? text.replace(/\b1(?=\s)/, FRENCH_FIRST) : text;
     });
   }
 

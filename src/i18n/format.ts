@@ -4,7 +4,7 @@ import { memoize } from '@/domain/memoize';
 import { minutesOf, type WallTime } from '@/domain/zone';
 import type { DeviceLocale } from '@/platform/deviceLocale';
 import { asLine, isolate } from './bidi';
-import { capitalize, createDateFormat, type DateFormat } from './dateFormat';
+import { capitalize, createDateFormat, FRENCH_FIRST, type DateFormat } from './dateFormat';
 import { formatLocale, LANGUAGES, type Language } from './languages';
 import { createMoneyFormat, decimal, type MoneyFormat } from './moneyFormat';
 import { lazy } from './remember';
@@ -18,6 +18,8 @@ export interface Format extends MoneyFormat, DateFormat {
   number: (value: number) => string;
   /** Gives text such as a year the region's digits, and changes nothing else. */
   digits: (text: string) => string;
+  /** A day of the month on its own, as in "on day 1". */
+  monthDay: (day: number) => string;
   percent: (whole: number) => string;
   basisPoints: (basisPoints: number) => string;
   time: (time: WallTime) => string;
@@ -61,6 +63,7 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
     percentForField: numbers(2, { useGrouping: false }),
     number,
     digits,
+    monthDay: (day) => (language === 'fr' && day === 1 ? FRENCH_FIRST : number(day)),
     percent: (whole) => basisPoints(whole * 100),
     basisPoints,
     // Hermes cannot be asked for a 24-hour clock: iOS ignores it, and Android writes 00:30 as 24:30.

@@ -96,6 +96,7 @@ describe('formats', () => {
       'Lundi 1er février 2021',
       'Février 2021',
     ]);
+    expect([1, 2].map(format.monthDay)).toEqual(['1er', '2']);
   });
 
   it('mark an estimate', () => {
