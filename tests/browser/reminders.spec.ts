@@ -1,6 +1,5 @@
-import { household } from '../support/household';
 import { shownNotifications } from './support/spies';
-import { expect, NOON, test, TODAY } from './support/test';
+import { expect, NOON, test } from './support/test';
 
 const RENT = { name: 'Rent', amount: '1200', due: '2027-03-15', offsets: [1, 3] };
 
@@ -11,10 +10,16 @@ test('acceptance 11: with notifications denied the banner shows, and a bill stil
   await context.grantPermissions([]);
   await app.openAt(NOON);
   await expect(app.id('reminders-off')).toContainText('Reminders are off');
+  await app.addBill({ name: 'Cash', amount: '5', due: '2027-06-01', offsets: [] });
+  await expect(app.id('reminders-off')).toBeHidden();
   await app.addBill(RENT);
+  await expect(app.id('reminders-off')).toBeVisible();
   await expect(app.id('row-upcoming')).toHaveCount(1);
   await app.tap('open-reminders');
-  await expect(app.id('silent-bill')).toHaveText([/Rent.*Notifications are not allowed/]);
+  await expect(app.id('silent-bill')).toHaveText([
+    /Cash.*No reminders chosen/,
+    /Rent.*Notifications are not allowed/,
+  ]);
 
   await context.grantPermissions(['notifications']);
   await app.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
@@ -30,8 +35,8 @@ test.describe('with notifications allowed', () => {
     await app.addBill(RENT);
     await app.tap('open-reminders');
     await expect(app.id('reminder-row')).toHaveText([
-      /Rent.*Mar 12 · 9:00\sAM.*3 days before/,
-      /Rent.*Mar 14 · 9:00\sAM.*1 day before/,
+      /Rent.*1,200.00.*Mar 12 · 9:00\sAM.*Due Mar 15/,
+      /Rent.*Mar 14 · 9:00\sAM.*Due Mar 15/,
     ]);
     await expect(app.page.getByText('Only the phone app reminds you when it is closed')).toBeVisible();
   });
@@ -45,7 +50,7 @@ test.describe('with notifications allowed', () => {
     await app.jumpTo('2027-03-12T09:05:00Z');
     await expect.poll(() => shownNotifications(page)).toEqual(['Rent due in 3 days | $1,200.00 · Mar 15']);
     await page.evaluate('notifications[0].onclick()');
-    await expect(app.id('date-to-pay')).toContainText('Mar 15');
+    await expect(app.id('next-due-date')).toContainText('Mar 15');
     await app.markPaid();
     await expect.poll(() => shownNotifications(page)).toEqual([]);
   });
@@ -94,22 +99,72 @@ test.describe('with notifications allowed', () => {
     await expect.poll(() => shownNotifications(page)).toEqual([expect.stringContaining('Test reminder')]);
   });
 
-  test('past the limit, the screen says up to which date reminders are set', async ({ app }) => {
-    await app.importBackup(household({ bills: 200, payments: 0, today: TODAY }));
+  test('past the limit, a day shares one notification, which lists its bills and opens Home', async ({
+    app,
+    page,
+  }) => {
+    const rows = Array.from({ length: 460 }, (_, index) => `Bill ${index},10,2027-03-14,1`);
+    await app.importFiles({ 'bills.csv': ['name,amount,first_due_date,reminder_days', ...rows].join('\n') });
     await app.tap('open-reminders');
-    await expect(app.id('reminders-limit')).toContainText(/Reminders are set up to (Mar|Apr) \d+, 2027/);
+    await expect(app.id('reminders-merged')).toContainText('From Mar 13, 2027 on');
+    await app.jumpTo('2027-03-13T09:05:00Z');
+    await expect
+      .poll(() => shownNotifications(page))
+      .toEqual([expect.stringMatching(/^Reminders for 460 bills \| Tomorrow: Bill .*\nand 360 more$/)]);
+    await page.evaluate('notifications[0].onclick()');
+    await expect(app.id('add-bill')).toBeVisible();
   });
 
-  test('the editor shows when reminders will come, which are past, and which need Further ahead', async ({
+  test('where the plan is cut, the screen and Bill details both say so', async ({ app }) => {
+    const rows = Array.from({ length: 340 }, (_, index) => `Daily ${index},1,2027-03-20,1,day`);
+    const head = 'name,amount,first_due_date,reminder_days,repeat_unit';
+    await app.importFiles({ 'bills.csv': [head, 'Tax,900,2027-12-01,7,year', ...rows].join('\n') });
+    await app.tap('keep-reminding');
+    await app.tap('open-reminders');
+    await expect(app.id('reminders-limit')).toContainText('Reminders are set up to May 9, 2027');
+    await app.openBill('Tax');
+    await expect(app.id('reminder-unset')).toContainText('Waiting for room on this device: Nov 24');
+    await expect(app.id('reminder-preview')).toHaveCount(0);
+  });
+
+  test('the offer comes with the first bill that has reminders, and one tap turns on both switches', async ({
     app,
   }) => {
+    await app.addBill({ name: 'Cash', amount: '5', offsets: [] });
+    await expect(app.id('keep-reminding')).toBeHidden();
+    await app.addBill({ ...RENT, repeat: 'once' });
+    await app.tap('keep-reminding');
+    await expect(app.id('reminder-offer')).toBeHidden();
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveText(
+      [12, 14, 15, 16, 18, 22].map((day) => new RegExp(`Mar ${day} · `)),
+    );
+    await expect(app.id('further-ahead').getByRole('switch')).toBeChecked();
+    await app.tap('tab-settings');
+    await app.tap('settings-until-paid');
+    await app.tap('tab-dashboard');
+    await expect(app.id('reminder-row')).toHaveCount(2);
+    await app.restart();
+    await expect(app.id('reminder-offer')).toBeHidden();
+  });
+
+  test('declining the offer removes it for good, and changes nothing', async ({ app }) => {
+    await app.addBill(RENT);
+    await app.tap('decline-reminding');
+    await expect(app.id('reminder-offer')).toBeHidden();
+    await app.restart();
+    await expect(app.id('reminder-offer')).toBeHidden();
+    await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveCount(2);
+  });
+
+  test('a bill added too late for its reminders gets one on its due day', async ({ app }) => {
     await app.tap('add-bill');
-    await app.fillBill({ due: '2027-03-15', repeat: 'week' });
-    await expect(app.id('reminder-preview')).toHaveText([
-      /1 week before.*Already past.*Further ahead/,
-      /3 days before.*Mar 12/,
-      /1 day before.*Mar 14/,
-    ]);
+    await app.fillBill({ ...RENT, due: '2027-03-11' });
+    await expect(app.id('reminder-line')).toHaveText(/Next reminder: Mar 11 · 9:00\sAM/);
+    await app.saveBill();
+    await app.openBill('Rent');
+    await expect(app.id('reminder-preview')).toHaveText(['Mar 11', 'Due Apr 11: Apr 8 · Apr 10']);
   });
 
   test('deleting an early payment brings back its date, its reminders and the dash', async ({ app }) => {

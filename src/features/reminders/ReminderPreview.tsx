@@ -31,7 +31,9 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
     .filter(({ days }) => days.length > 0);
   const unset = dates.flatMap(({ days }) => days.filter((day) => !isSet(day))).sort();
 
-  const list = (days: Day[]): string => format.facts(...days.map((day) => format.day(day, today)));
+  // A line breaks between days, never inside one.
+  const list = (days: Day[]): string =>
+    format.facts(...days.map((day) => format.day(day, today).replaceAll(' ', '\u00a0')));
   const named = (name: string, days: Day[]): string => t('common.nameAndValue', { name, value: list(days) });
   return (
     <Box accessible style={[layout.row, styles.top]}>

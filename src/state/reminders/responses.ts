@@ -65,9 +65,12 @@ async function write({ action, reminder }: ReminderResponse): Promise<Complaint 
 export const actInBackground = (response: ReminderResponse): Promise<void> =>
   actOnce(response, async () => {
     const complaint = await write(response);
+    if (!complaint)
+      await scheduler
+        .dismiss(response.reminder.notificationId)
+        .catch((error) => noteError('reminder tap', error));
     await syncReminders();
-    // With a time of its own, a press on the new notification is a new tap.
+    // After the sync, which clears the tray. With a time of its own, a press on this one is a new tap.
     if (complaint) await scheduler.showNow({ ...response.reminder, ...complaint, fireAt: now() });
-    else await scheduler.dismiss(response.reminder.notificationId);
     return true;
   });
