@@ -4,26 +4,33 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
+import { MAX_PEOPLE } from '@/domain/split';
 import { namesToOffer } from '@/domain/splitNames';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useSplitNames } from '@/state/splits';
 import { draftStore } from './draft';
 
 const MAX_OFFERS = 6;
 
 interface NameOffersProps {
-  known: readonly string[];
-  /** The position of a person whose name is being typed, to offer only what starts like it. */
-  completing?: number;
+  /** The position of the person whose name was last being typed, or -1. */
+  typing: number;
+  /** Offers only what starts like that name. The other kind gives way while there is any such. */
+  completes?: boolean;
   onChoose: (name: string) => void;
 }
 
-export function NameOffers({ known, completing, onChoose }: NameOffersProps): ReactElement | null {
+export function NameOffers({ typing, completes, onChoose }: NameOffersProps): ReactElement | null {
   const { t, format } = useLocale();
+  const known = useSplitNames() ?? [];
   const offers = useStore(
     draftStore,
     useShallow(({ reading }) => {
       const names = reading.split.people.map(({ name }) => name);
-      return namesToOffer(known, names, names[completing ?? -1]).slice(0, MAX_OFFERS);
+      const completions = names[typing] ? namesToOffer(known, names, names[typing]) : [];
+      if (completes) return completions.slice(0, MAX_OFFERS);
+      const hasRoom = names.length < MAX_PEOPLE || names.includes('');
+      return hasRoom && completions.length === 0 ? namesToOffer(known, names).slice(0, MAX_OFFERS) : [];
     }),
   );
   if (offers.length === 0) return null;

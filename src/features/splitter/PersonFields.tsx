@@ -60,8 +60,8 @@ function AddRest({ index, setValue, name }: PersonProps & { name: string }): Rea
 }
 
 interface PersonFieldsProps extends PersonProps, Pick<UseFormReturn<SplitForm>, 'control'> {
-  onFocusName: () => void;
-  onRemove?: () => void;
+  onFocusName: (index: number) => void;
+  onRemove?: (index: number) => void;
 }
 
 export function PersonFields({
@@ -92,7 +92,7 @@ export function PersonFields({
             label={placeholderName(locale, index)}
             placeholder={t('split.personName')}
             autoCapitalize="words"
-            onFocus={onFocusName}
+            onFocus={() => onFocusName(index)}
             testID="split-person-name"
             style={isCramped ? styles.ownLine : styles.name}
           />
@@ -125,7 +125,7 @@ export function PersonFields({
           <IconButton
             icon="remove-circle-outline"
             label={t('split.removePerson', { name })}
-            onPress={onRemove}
+            onPress={() => onRemove(index)}
             testID="split-remove-person"
           />
         </Box>

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useController, useForm, type Control } from 'react-hook-form';
+import { useForm, type UseFormSetValue } from 'react-hook-form';
 import { useShallow } from 'zustand/react/shallow';
 import { useStore } from 'zustand';
 import { Box } from '@/components/Box';
@@ -20,28 +20,27 @@ import type { SplitForm } from './splitForm';
 import { SplitSums } from './SplitSums';
 import { TipFields } from './TipFields';
 
-function Currency({ control }: { control: Control<SplitForm> }): ReactElement {
-  const { onChange } = useController({ control, name: 'currency' }).field;
+function Currency({ setValue }: { setValue: UseFormSetValue<SplitForm> }): ReactElement {
   return (
     <CurrencyField
       value={useReading(({ split }) => split.currency)}
-      onChange={onChange}
+      onChange={(currency) => setValue('currency', currency)}
       testID="split-currency"
     />
   );
 }
 
-function Method({ control }: { control: Control<SplitForm> }): ReactElement {
+function Method({ setValue }: { setValue: UseFormSetValue<SplitForm> }): ReactElement {
   const { t } = useLocale();
-  const { value, onChange } = useController({ control, name: 'method' }).field;
+  const chosen = useReading(({ split }) => split.method);
   return (
     <Field label={t('split.how')}>
       <ChoiceChips
         label={t('split.how')}
         values={SPLIT_METHODS}
-        chosen={value}
+        chosen={chosen}
         titleOf={(method) => t(`split.method.${method}`)}
-        onPress={onChange}
+        onPress={(method) => setValue('method', method)}
         testID="method"
       />
     </Field>
@@ -89,13 +88,13 @@ export function SplitFields({ start, onCalculate }: SplitFieldsProps): ReactElem
             testID="split-total"
             style={layout.flexible}
           />
-          <Currency control={control} />
+          <Currency setValue={setValue} />
         </Box>
         <DraftAmount control={control} name="tax" label={t('split.taxField')} testID="split-tax" />
-        <TipFields control={control} />
-        <Method control={control} />
+        <TipFields control={control} setValue={setValue} />
+        <Method setValue={setValue} />
+        <PeopleFields control={control} setValue={setValue} getValues={getValues} />
         <Later>
-          <PeopleFields control={control} setValue={setValue} getValues={getValues} />
           <DraftText control={control} name="title" label={t('split.titleField')} testID="split-title" />
           <RunningSums />
         </Later>

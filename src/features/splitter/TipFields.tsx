@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -8,21 +8,23 @@ import { TIP_CHOICES, type SplitForm } from './splitForm';
 
 const TIP_BASES = ['beforeTax', 'afterTax'] as const;
 
-export function TipFields({ control }: { control: Control<SplitForm> }): ReactElement {
+export function TipFields({
+  control,
+  setValue,
+}: Pick<UseFormReturn<SplitForm>, 'control' | 'setValue'>): ReactElement {
   const { t, format } = useLocale();
-  const tip = useController({ control, name: 'tip' }).field;
-  const onPreTax = useController({ control, name: 'tipOnPreTax' }).field;
+  const [tip, isOnPreTax] = useWatch({ control, name: ['tip', 'tipOnPreTax'], exact: true });
   return (
     <Field label={t('split.tip')}>
       <ChoiceChips
         label={t('split.tip')}
         values={TIP_CHOICES}
-        chosen={tip.value}
+        chosen={tip}
         titleOf={(choice) => (choice === 'custom' ? t('common.custom') : format.percent(choice))}
-        onPress={tip.onChange}
+        onPress={(choice) => setValue('tip', choice)}
         testID="tip"
       />
-      {tip.value === 'custom' && (
+      {tip === 'custom' && (
         <DraftText
           control={control}
           name="customTip"
@@ -31,13 +33,13 @@ export function TipFields({ control }: { control: Control<SplitForm> }): ReactEl
           testID="split-custom-tip"
         />
       )}
-      {tip.value !== 0 && (
+      {tip !== 0 && (
         <ChoiceChips
           label={t('split.tip')}
           values={TIP_BASES}
-          chosen={onPreTax.value ? 'beforeTax' : 'afterTax'}
+          chosen={isOnPreTax ? 'beforeTax' : 'afterTax'}
           titleOf={(base) => t(`split.${base}`)}
-          onPress={(base) => onPreTax.onChange(base === 'beforeTax')}
+          onPress={(base) => setValue('tipOnPreTax', base === 'beforeTax')}
           testID="tip"
         />
       )}
