@@ -24,10 +24,14 @@ function byNumber(bill: BillRecord, first: Day, series: Series): Successors {
   const period: Period = { ...periodOn(bill, first), ...series, startsOn: series.firstDueDate, endsOn: null };
   const timeline: Timeline = endless(withPauses([period], pausesOf(bill)));
   let dates: DueDate[] = [];
+  let max = 0;
   return (day) => {
     if (day < first || countDueDates(old, { from: day, to: day }) === 0) return null;
     const index = countDueDates(old, { from: first, to: day }) - 1;
-    if (index >= dates.length) dates = dueDates(timeline, { max: 2 * index + 1 });
+    if (index >= max) {
+      max = 2 * index + 1;
+      dates = dueDates(timeline, { max });
+    }
     return dates[index]?.dueDate ?? addDays(LAST_DAY, 1);
   };
 }

@@ -55,7 +55,7 @@ export function RepeatOptions({
   const isMonthly = unitOf(dates) === 'month';
   const paidCount = opened?.bill.paidCount ?? 0;
 
-  const onDay = (day: number): string => t('editor.onDay', { day });
+  const onDay = (day: number): string => t('editor.onDay', { day: format.monthDay(day) });
   const meant =
     typeof dates.monthDay === 'number' && dates.monthDay !== LAST_OF_MONTH ? [dates.monthDay] : [];
   const monthDays: Option<DatesForm['monthDay']>[] = [
