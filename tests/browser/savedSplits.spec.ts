@@ -68,6 +68,7 @@ test('an edit replaces the saved split with its ticks, and can be undone or save
   await app.id('split-total').fill('70');
   await app.tap('split-calculate');
   await app.tap('split-save');
+  await expect(app.id('split-save')).toHaveText('Saved');
   await app.tap('undo');
   await app.tap('split-save-as-new');
   await expect(app.id('split-save')).toHaveText('Saved');
@@ -204,7 +205,7 @@ test("Split this fills the form with the bill, and then with its last split's pe
   await app.markPaid({ amount: '1260' });
   await app.tap('tab-history');
   await app.tap('payment-row');
-  await app.tap('split-this');
+  await app.tap('split-payment');
   await expect(app.id('split-total')).toHaveValue('1260.00');
   await expectValues(app, 'split-person-name', ['Ada', 'Bo']);
   await expectValues(app, 'split-person-amount', ['735.00', '525.00']);
