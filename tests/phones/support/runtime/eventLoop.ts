@@ -27,6 +27,7 @@ export function createEventLoop(clock: Clock, onError: (error: unknown) => void,
   const tasks = new Map<number, Task>();
   const elsewhere: { at: number; work: WorkElsewhere }[] = [];
   let lastId = 0;
+  let worked = 0;
   let taskStart: number | undefined;
 
   const now = () => clock.now() + (taskStart === undefined ? 0 : meter() - taskStart);
@@ -52,6 +53,7 @@ export function createEventLoop(clock: Clock, onError: (error: unknown) => void,
     }
     await drainMicrotasks();
     const end = now();
+    worked += end - clock.now();
     taskStart = undefined;
     await clock.advanceTo(end);
     for (const { at, work } of elsewhere.splice(0)) {
@@ -62,6 +64,8 @@ export function createEventLoop(clock: Clock, onError: (error: unknown) => void,
 
   return {
     now,
+    /** Milliseconds that the app's thread has been busy. */
+    worked: () => worked,
     post: (run: Task['run'], delay = 0) => add('js', run, delay),
     postToUi: (run: Task['run'], delay = 0) => add('native', run, delay),
     repeat(run: Task['run'], interval: number) {
