@@ -1,19 +1,22 @@
 import type { Backup, ReportProgress } from '@/domain/backup';
-import { MAX_BILLS, MAX_PAYMENTS, type BillLedger } from '@/domain/ledger';
+import { MAX_BILLS, MAX_PAYMENTS, settleCoveredDates, type BillLedger } from '@/domain/ledger';
 import type { Payment } from '@/domain/payment';
 import { Refusal } from '@/domain/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
 import { selectBills, selectLedgers, toBillRow, toPeriodRows, updateBillRow } from './billRows';
 import type { Database } from './database';
-import { insertRows } from './insertRows';
+import { insertEach, insertRows } from './insertRows';
 import { orderKeyOf, PAYMENT_ORDER, selectPayments, toPaymentRow } from './paymentRows';
 import { insertSplits, selectSplits } from './splits';
+import { wipe } from './wipe';
 
 export interface BackupRepository {
   readEverything: (report?: ReportProgress) => Promise<Backup>;
-  /** Only ever inserts. A row that is stored already fails the whole write. */
+  /** A row that is stored already fails the whole write. */
   addBackup: (additions: Backup, report?: ReportProgress) => Promise<void>;
-  deleteEverything: () => Promise<void>;
+  /** Takes `addBackup` back. */
+  removeBackup: (additions: Backup) => Promise<void>;
+  deleteEverything: (report?: ReportProgress) => Promise<void>;
 }
 
 const PAYMENTS_PER_READ = 2000;
@@ -38,34 +41,74 @@ async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): P
   return payments;
 }
 
-export const createBackupRepository = ({ read, write }: Database): BackupRepository => ({
+/** Sorting once is far quicker than keeping each index in order row by row. A failure rolls them back too. */
+async function withoutIndexes(sql: SqlConnection, table: string, work: () => Promise<void>): Promise<void> {
+  const indexes = await sql.all<{ name: string; sql: string }>(
+    "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND tbl_name = ? AND sql IS NOT NULL",
+    [table],
+  );
+  await sql.exec(indexes.map(({ name }) => `DROP INDEX ${name}`).join('; '));
+  await work();
+  await sql.exec(indexes.map((index) => index.sql).join('; '));
+}
+
+const deleteRows = (sql: SqlConnection, table: string, rows: readonly { id: string }[]): Promise<unknown> =>
+  sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
+    JSON.stringify(rows.map(({ id }) => id)),
+  ]);
+
+const billIdsOf = (payments: readonly Payment[]): string[] => [
+  ...new Set(payments.map(({ billId }) => billId)),
+];
+
+async function addBackup(
+  sql: SqlConnection,
+  { bills, payments, splits }: Backup,
+  report?: ReportProgress,
+): Promise<void> {
+  const stored = await selectLedgers(sql, billIdsOf(payments));
+  if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
+    throw new Refusal('full');
+  const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
+  const byId = new Map([...stored.ledgers, ...fresh].map((ledger) => [ledger.bill.id, ledger]));
+  for (const payment of payments) byId.get(payment.billId)?.payments.push(payment);
+  // Part payments from two sources may add up to a date's amount, and then the latest of them settles it.
+  const settling: Payment[] = [];
+  for (const ledger of byId.values()) {
+    const covered = settleCoveredDates(ledger).payments;
+    settling.push(...covered.filter((payment, index) => payment !== ledger.payments[index]));
+    ledger.payments = covered;
+  }
+
+  await insertEach(sql, 'bills', fresh, (ledger) => toBillRow(ledger));
+  await insertRows(sql, 'periods', bills.flatMap(toPeriodRows));
+  const insertPayments = (): Promise<void> =>
+    insertEach(sql, 'payments', payments, toPaymentRow, (count) => report?.(count / payments.length));
+  await (payments.length > stored.paymentCount
+    ? withoutIndexes(sql, 'payments', insertPayments)
+    : insertPayments());
+  if (settling.length > 0) await deleteRows(sql, 'payments', settling);
+  await insertEach(sql, 'payments', settling, toPaymentRow);
+  await insertSplits(sql, splits);
+  for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));
+}
+
+async function removeBackup(sql: SqlConnection, { bills, payments, splits }: Backup): Promise<void> {
+  await deleteRows(sql, 'payments', payments);
+  await deleteRows(sql, 'bills', bills);
+  await deleteRows(sql, 'splits', splits);
+  const { ledgers } = await selectLedgers(sql, billIdsOf(payments));
+  for (const ledger of ledgers) await updateBillRow(sql, toBillRow(ledger));
+}
+
+export const createBackupRepository = (database: Database): BackupRepository => ({
   readEverything: (report) =>
-    read(async (sql) => ({
+    database.read(async (sql) => ({
       bills: await selectBills(sql),
       payments: await selectAllPayments(sql, report),
       splits: await selectSplits(sql),
     })),
-
-  addBackup: ({ bills, payments, splits }, report) =>
-    write(async (sql) => {
-      const stored = await selectLedgers(sql, [...new Set(payments.map(({ billId }) => billId))]);
-      if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
-        throw new Refusal('full');
-      const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
-      const byId = new Map([...stored.ledgers, ...fresh].map((ledger) => [ledger.bill.id, ledger]));
-      for (const payment of payments) byId.get(payment.billId)?.payments.push(payment);
-      let done = 0;
-      const advance = (count: number): Promise<void> | void => report?.((done += count) / payments.length);
-      await insertRows(
-        sql,
-        'bills',
-        fresh.map((ledger) => toBillRow(ledger)),
-      );
-      await insertRows(sql, 'periods', bills.flatMap(toPeriodRows));
-      await insertRows(sql, 'payments', payments.map(toPaymentRow), advance);
-      await insertSplits(sql, splits);
-      for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));
-    }),
-
-  deleteEverything: () => write((sql) => sql.exec('DELETE FROM bills; DELETE FROM splits')),
+  addBackup: (additions, report) => database.write((sql) => addBackup(sql, additions, report)),
+  removeBackup: (additions) => database.write((sql) => removeBackup(sql, additions)),
+  deleteEverything: (report) => wipe(database, report),
 });

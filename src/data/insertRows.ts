@@ -1,20 +1,30 @@
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 
-const ROWS_PER_STATEMENT = 500;
+const ROWS_PER_STATEMENT = 2000;
 
-/** Inserts rows that all have the same columns. They cross to SQLite as one JSON value, far faster than one by one. */
-export async function insertRows(
+type Row = Record<string, SqlValue>;
+
+/** Inserts a row for each item, all with the same columns. They cross to SQLite as one JSON value, far faster than one by one. */
+export async function insertEach<Item>(
   sql: SqlConnection,
   table: string,
-  rows: readonly Record<string, SqlValue>[],
+  items: readonly Item[],
+  toRow: (item: Item) => Row,
   onInserted?: (count: number) => Promise<void> | void,
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
+  if (items[0] === undefined) return;
+  const columns = Object.keys(toRow(items[0]));
   const cells = columns.map((_, index) => `value ->> ${index}`);
   const statement = `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM json_each(?)`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    await sql.run(statement, [JSON.stringify(batch.map((row) => Object.values(row)))]);
-    await onInserted?.(batch.length);
+  const batchFrom = async (start: number): Promise<string> =>
+    JSON.stringify(items.slice(start, start + ROWS_PER_STATEMENT).map((item) => Object.values(toRow(item))));
+  let batch = await batchFrom(0);
+  for (let end = ROWS_PER_STATEMENT; end - ROWS_PER_STATEMENT < items.length; end += ROWS_PER_STATEMENT) {
+    // The next batch is made ready while SQLite's thread stores this one.
+    [, batch] = await Promise.all([sql.run(statement, [batch]), batchFrom(end)]);
+    await onInserted?.(Math.min(end, items.length));
   }
 }
+
+export const insertRows = (sql: SqlConnection, table: string, rows: readonly Row[]): Promise<void> =>
+  insertEach(sql, table, rows, (row) => row);

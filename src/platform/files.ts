@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { createQueue } from '@/domain/queue';
 
 export interface ExportedFile {
   name: string;
@@ -16,8 +15,8 @@ export interface PickedFile {
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
-// Android throws when a share sheet is asked for while another is open.
-const oneSheetAtATime = createQueue();
+const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
 
 /** Removes exports, and the picker's copies of imports. A receiver may read late, so not straight after sharing. */
 export function deleteTransferredFiles(): void {
@@ -26,14 +25,21 @@ export function deleteTransferredFiles(): void {
   }
 }
 
-export function writeExport(name: string, text: string): ExportedFile {
+/** Text is a CSV file, and bytes are a zip. */
+export function writeExport(name: string, content: string | Uint8Array): ExportedFile {
   exportFolder().create({ idempotent: true });
   const file = new File(exportFolder(), name);
   file.create({ overwrite: true });
-  file.write(text);
-  const options = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text', dialogTitle: name };
-  return { name, share: () => oneSheetAtATime(() => shareAsync(file.uri, options)) };
+  file.write(content);
+  const type = typeof content === 'string' ? CSV : ZIP;
+  return { name, share: () => shareAsync(file.uri, { ...type, dialogTitle: name }) };
 }
+
+/**
+ * Opens the sheet for the first file only. A sheet takes one file, and on iOS one that is asked for while
+ * the last is closing never opens and never settles. So each further sheet waits for a tap of its own.
+ */
+export const offerFiles = async ([first]: readonly ExportedFile[]): Promise<void> => first?.share();
 
 /** Any type may be picked, since apps label CSV in many ways. Empty when the person backs out. */
 export async function pickFiles(): Promise<PickedFile[]> {

@@ -8,13 +8,19 @@ export const deleteTransferredFiles: typeof Phone.deleteTransferredFiles = () =>
   exportUrls = [];
 };
 
-export const writeExport: typeof Phone.writeExport = (name, text) => {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+export const writeExport: typeof Phone.writeExport = (name, content) => {
+  const type = typeof content === 'string' ? 'text/csv;charset=utf-8' : 'application/zip';
+  const href = URL.createObjectURL(new Blob([content as BlobPart], { type }));
   exportUrls.push(href);
   return {
     name,
     share: async () => Object.assign(document.createElement('a'), { href, download: name }).click(),
   };
+};
+
+/** A browser can download them all at once. */
+export const offerFiles: typeof Phone.offerFiles = async (files) => {
+  for (const file of files) await file.share();
 };
 
 export const pickFiles: typeof Phone.pickFiles = async () => {

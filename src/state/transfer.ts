@@ -9,7 +9,12 @@ export async function addBackup(additions: Backup, report?: ReportProgress): Pro
   await reloadHousehold();
 }
 
-export async function deleteEverything(): Promise<void> {
-  await repository.deleteEverything();
+export async function removeBackup(additions: Backup): Promise<void> {
+  await repository.removeBackup(additions);
+  await reloadHousehold();
+}
+
+export async function deleteEverything(report?: ReportProgress): Promise<void> {
+  await repository.deleteEverything(report);
   await reloadHousehold();
 }

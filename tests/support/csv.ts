@@ -1,28 +1,41 @@
 import { exportFiles } from '@/domain/csv/exportFiles';
-import { planImport } from '@/domain/csv/planImport';
+import { openImport } from '@/domain/csv/openImport';
+import { isAnswered, planImport } from '@/domain/csv/planImport';
+import type { Answers } from '@/domain/csv/questions';
+import { importWords } from '@/i18n/importWords';
 import type { Ledger } from './ledger';
 
 export type Texts = Record<string, string | Uint8Array>;
 
-export const exported = async (ledger: Ledger) =>
+export const exported = async (ledger: Pick<Ledger, 'readEverything'>) =>
   Object.fromEntries(
     (await exportFiles(await ledger.readEverything())).map(({ name, text }) => [name, text]),
   );
 
-export async function importInto(ledger: Ledger, texts: Texts) {
+/** What the import's sheet would show. */
+export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}, defaultCurrency = 'USD') {
   const files = Object.entries(texts).map(([name, text]) => ({
     name,
     size: text.length,
-    read: async () => Buffer.from(text),
+    read: async () => (typeof text === 'string' ? Buffer.from(text) : text),
   }));
-  const plan = await planImport(files, ledger.readEverything, {
-    newId: ledger.stamps.newId,
-    timestamp: '2027-04-20T12:00:00.000Z',
-    today: ledger.calendar.today,
-    defaultCurrency: 'USD',
-    defaultOffsets: [1, 3, 7],
-    categoryNames: ['Miete'],
-  });
+  const opened = await openImport(files, importWords);
+  const { today } = ledger.calendar;
+  const context = {
+    today,
+    timestamp: `${today}T12:00:00.000Z`,
+    defaultCurrency,
+    defaultOffsets: [1 as const, 3 as const, 7 as const],
+  };
+  const source = { ...opened, ...context, stored: await ledger.readEverything(), words: importWords };
+  return { ...(await planImport(source, answers)), settings: opened.settings };
+}
+
+/** Imports files that have no problem and leave no question open. */
+export async function importInto(ledger: Ledger, texts: Texts, answers?: Answers) {
+  const plan = await review(ledger, texts, answers);
+  if (plan.problems.length > 0 || !isAnswered(plan))
+    throw new Error(JSON.stringify([plan.problems, plan.questions.map(({ key }) => key)]));
   await ledger.addBackup(plan.additions);
   return plan;
 }

@@ -64,28 +64,21 @@ export const COLUMNS = {
 } as const;
 
 export type FileKind = keyof typeof COLUMNS;
-export type Column = (typeof COLUMNS)[FileKind][number];
 
-/** The columns by which a header is recognised, tried in this order. One of each list must be there. */
-export const REQUIRED: [FileKind, Column[][]][] = [
-  ['splits', [['id'], ['person'], ['subtotal'], ['method']]],
-  ['payments', [['bill_id', 'bill_name'], ['due_date'], ['paid_date']]],
-  ['bills', [['name'], ['amount'], ['first_due_date']]],
+/** What people's own lists say in a column of its own, and an export does not. */
+type ListColumn = 'active' | 'archived' | 'type' | 'autopay' | 'paid';
+
+export type Column = (typeof COLUMNS)[FileKind][number] | ListColumn;
+
+/** Where each column is in a file. */
+export type Positions = Partial<Record<Column, number>>;
+
+/** A header with all of these is the app's own, from any version. */
+export const OWN_HEADERS: [FileKind, Column[]][] = [
+  ['bills', ['id', 'name', 'amount', 'first_due_date', 'repeat_unit', 'earlier_periods', 'created_at']],
+  ['payments', ['id', 'bill_id', 'due_date', 'paid_date', 'amount', 'state', 'created_at']],
+  ['splits', ['id', 'person', 'subtotal', 'method']],
 ];
-
-/** Other headers that people type. Each counts only where the column's own header is missing. */
-export const ALIASES: Record<FileKind, Partial<Record<Column, string[]>>> = {
-  bills: {
-    name: ['bill name', 'bill'],
-    first_due_date: ['first due', 'due date', 'due', 'next due date', 'date'],
-    repeat_unit: ['repeat', 'repeats', 'frequency'],
-    reminder_days: ['reminder offsets', 'reminders'],
-    category: ['category id'],
-    notes: ['note'],
-  },
-  payments: { bill_name: ['bill', 'name'], amount: ['amount paid'], state: ['status'] },
-  splits: {},
-};
 
 export const DATE_COLUMNS: Column[] = [
   'first_due_date',

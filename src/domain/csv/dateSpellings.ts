@@ -4,10 +4,12 @@ import { dateFormat } from '../intl';
 import { memoize } from '../memoize';
 import { foldForSearch } from '../text';
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
 
 const LANGUAGES_OF_MONTH_NAMES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'ar', 'hi'];
-const TIME_OF_DAY = /[t ,]+\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?$/;
+const LONGEST_DATE = 80;
+const TIME_OF_DAY = /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?$/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
 // With dashes and a short year, 27-01-05 could as well start with its year.
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
@@ -34,7 +36,10 @@ const monthNamed = memoize((word: string): number => {
   return new Set(matches).size === 1 ? (matches[0] ?? 0) : 0;
 });
 
-const tidy = (cell: string): string => toPlainDigits(foldForSearch(cell)).replace(TIME_OF_DAY, '');
+function tidy(cell: string): string {
+  const text = cell.replace(/\s+/g, ' ');
+  return text.length > LONGEST_DATE ? '' : toPlainDigits(foldForSearch(text)).replace(TIME_OF_DAY, '');
+}
 
 function toDay(year = '', month = '', date = ''): Day | null {
   const day = `${year.length === 2 ? `20${year}` : year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
@@ -50,7 +55,7 @@ function readNamedMonth(text: string): Day | null {
 }
 
 /** The orders that these dates prove: 13/04/2027 can only have its day first. */
-export function provenOrders(cells: readonly string[]): DateOrder[] {
+export function provenOrders(cells: Iterable<string>): DateOrder[] {
   const orders = new Set<DateOrder>();
   for (const cell of cells) {
     const [, first, , second] = (isDay(cell) ? null : YEAR_LAST.exec(tidy(cell))) ?? [];

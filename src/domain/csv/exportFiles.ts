@@ -6,10 +6,10 @@ import { decimalsOf } from '../currency';
 import { standingOf } from '../ledger';
 import { toDecimalString } from '../money';
 import { countsForOnTime, type Payment } from '../payment';
-import { isPaused, currentPeriod } from '../timeline';
+import { currentPeriod, isPaused } from '../timeline';
 import { breakDown, type Split } from '../split';
 import { COLUMNS, NEEDS_GUARD, type FileKind } from './columns';
-import { writeDateAmounts, writeDates, writePeriods } from './periodText';
+import { writeDateAmounts, writeDates, writePeriods } from './listCells';
 
 type Cells<Kind extends FileKind> = Record<(typeof COLUMNS)[Kind][number], string | number | null>;
 
@@ -97,36 +97,50 @@ const splitCells = (split: Split): Cells<'splits'>[] =>
     paid_back: yesOrNo(split.people[index]?.hasPaidBack === true),
   }));
 
+export interface CsvSource {
+  name: string;
+  /** Hands the text over a piece at a time, so that a zip need never hold all of it. */
+  write: (take: (piece: string) => void) => Promise<void>;
+}
+
 /** `bills.csv` and `payments.csv`, and `splits.csv` when there are saved splits. */
-export async function exportFiles(
-  { bills, payments, splits }: Backup,
-  report?: ReportProgress,
-): Promise<CsvFile[]> {
+export function csvSources({ bills, payments, splits }: Backup, report?: ReportProgress): CsvSource[] {
   const byBill = new Map(bills.map(({ id, name }) => [id, { name, payments: [] as Payment[] }]));
   for (const payment of payments) byBill.get(payment.billId)?.payments.push(payment);
   let done = 0;
 
-  async function write<Kind extends FileKind, Item>(
+  const source = <Kind extends FileKind, Item>(
     kind: Kind,
     items: Item[],
     cellsOf: (item: Item) => Cells<Kind> | Cells<Kind>[],
-  ): Promise<CsvFile> {
-    const columns: (keyof Cells<Kind>)[] = [...COLUMNS[kind]];
-    const lines = [columns.join(',')];
-    for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
-      const step = items.slice(start, start + ROWS_PER_STEP);
-      const rows = step.flatMap(cellsOf).map((cells) => columns.map((column) => cells[column]));
-      lines.push(unparse(rows, { escapeFormulae: NEEDS_GUARD }));
-      await report?.((done += step.length) / (bills.length + payments.length + splits.length));
-    }
-    return { name: `${kind}.csv`, text: `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n` };
-  }
+  ): CsvSource => ({
+    name: `${kind}.csv`,
+    async write(take) {
+      const columns: (keyof Cells<Kind>)[] = [...COLUMNS[kind]];
+      take(`${BYTE_ORDER_MARK}${columns.join(',')}\r\n`);
+      for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
+        const step = items.slice(start, start + ROWS_PER_STEP);
+        const rows = step.flatMap(cellsOf).map((cells) => columns.map((column) => cells[column]));
+        // Joined rather than added, which would keep every cell as a string of its own.
+        take([unparse(rows, { escapeFormulae: NEEDS_GUARD }), ''].join('\r\n'));
+        await report?.((done += step.length) / (bills.length + payments.length + splits.length));
+      }
+    },
+  });
 
   return [
-    await write('bills', bills, (bill) => billCells(bill, byBill.get(bill.id)?.payments ?? [])),
-    await write('payments', payments, (payment) =>
-      paymentCells(payment, byBill.get(payment.billId)?.name ?? ''),
-    ),
-    ...(splits.length > 0 ? [await write('splits', splits, splitCells)] : []),
+    source('bills', bills, (bill) => billCells(bill, byBill.get(bill.id)?.payments ?? [])),
+    source('payments', payments, (payment) => paymentCells(payment, byBill.get(payment.billId)?.name ?? '')),
+    ...(splits.length > 0 ? [source('splits', splits, splitCells)] : []),
   ];
+}
+
+export async function exportFiles(backup: Backup, report?: ReportProgress): Promise<CsvFile[]> {
+  const files: CsvFile[] = [];
+  for (const { name, write } of csvSources(backup, report)) {
+    const pieces: string[] = [];
+    await write((piece) => pieces.push(piece));
+    files.push({ name, text: pieces.join('') });
+  }
+  return files;
 }

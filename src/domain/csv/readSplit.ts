@@ -1,23 +1,30 @@
+import { sumOf } from '../rounding';
 import {
   findSplitProblem,
   MAX_PERSON_NAME_LENGTH,
   MAX_TITLE_LENGTH,
   SPLIT_METHODS,
+  tipAndGrand,
   type Split,
 } from '../split';
 import { ownName } from '../splitNames';
-import type { ImportContext } from './importContext';
+import type { ImportContext } from './readBill';
 import type { Row } from './row';
 
-const METHODS = new Map(SPLIT_METHODS.map((method) => [method as string, method]));
+/** Two exports pasted into one file list everyone twice, which an equal split would take for more people. */
+function isListedAgain(split: Split, rows: readonly Row[]): boolean {
+  const total = sumOf(rows.map((row) => row.amount('total', split.currency, { allowZero: true }) ?? 0));
+  const { grand } = tipAndGrand(split);
+  return total > grand && total % grand === 0;
+}
 
 /** A split has one row for each person. What they share is read from the first. */
-export function readSplit(first: Row, rows: readonly Row[], context: ImportContext): Split {
-  const currency = first.currency() ?? context.defaultCurrency;
-  const method = first.choice('method', METHODS) ?? first.fail('missing', 'method');
+export function readSplit(first: Row, rows: readonly Row[], id: string, context: ImportContext): Split {
+  const currency = first.currency(context.defaultCurrency, 'subtotal');
+  const method = first.oneOf('method', SPLIT_METHODS) ?? first.fail('missing', 'method');
   const payer = rows.findIndex((row) => row.isYes('is_payer'));
   const split: Split = {
-    id: first.text('id') ?? first.fail('missing', 'id'),
+    id,
     title: first.text('title', MAX_TITLE_LENGTH) ?? '',
     currency,
     subtotal: first.amount('subtotal', currency) ?? first.fail('missing', 'subtotal'),
@@ -30,11 +37,11 @@ export function readSplit(first: Row, rows: readonly Row[], context: ImportConte
     paidBy: payer < 0 ? null : payer,
     people: rows.map((row, index) => ({
       name: ownName(row.text('person', MAX_PERSON_NAME_LENGTH) ?? ''),
-      hasPaidBack: payer >= 0 && payer !== index && row.isYes('paid_back') === true,
       basisPoints: method === 'percent' ? (row.percent('percent') ?? 0) : null,
       customAmount:
         method === 'custom' ? (row.amount('custom_amount', currency, { allowZero: true }) ?? 0) : null,
+      hasPaidBack: payer >= 0 && payer !== index && row.isYes('paid_back') === true,
     })),
   };
-  return findSplitProblem(split) ? first.fail('badSplit') : split;
+  return findSplitProblem(split) || isListedAgain(split, rows) ? first.fail('badSplit') : split;
 }

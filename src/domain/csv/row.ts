@@ -1,112 +1,195 @@
-import { parsePercent } from '../amount';
+import { parsePercent, type AmountProblem } from '../amount';
 import { isCurrency } from '../currency';
-import type { Day } from '../day';
-import { lengthOf } from '../text';
+import { isDay, type Day } from '../day';
+import { parseWholeNumber } from '../digits';
+import { cleanText, isBlank, lengthOf } from '../text';
 import { withoutGuard, type Column } from './columns';
-import { readDate, type DateOrder } from './dateSpellings';
-import { ImportError, type ImportProblem, type RowProblem } from './importError';
-import { readAmountCell, type DecimalMark } from './numberSpellings';
-import { toWord, type Table } from './table';
+import { canMean, currenciesOf, signInHeader } from './currencySpellings';
+import { DATE_ORDERS, readDate, type DateOrder } from './dateSpellings';
+import { ImportError, type Cause, type RowProblem } from './importError';
+import { MAX_CELL_LENGTH } from './limits';
+import type { Layout } from './matchColumns';
+import { readExportedAmount, readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
+import type { Questions } from './questions';
+import { isFilled, type SourceRow } from './sourceRows';
+import { toWord, type Vocabulary } from './vocabulary';
 
-const IS_YES = new Map([
-  ...['yes', 'y', 'true', '1'].map((word) => [word, true] as const),
-  ...['no', 'n', 'false', '0'].map((word) => [word, false] as const),
-]);
-
-/** How a file spells its dates and numbers. */
-export interface Spelling {
-  orders: DateOrder[];
-  marks: DecimalMark[];
+/** All that the rows of one table are read with. */
+export interface Reader extends Layout {
+  words: Vocabulary;
+  questions: Questions;
+  notation: Notation;
+  /** The orders of day and month that the files' dates prove. */
+  orders: () => DateOrder[];
+  /** Cells read before. A long file has few different dates. */
+  days: Map<string, Day>;
 }
+
+const MEANS_EMPTY = new Set(['-', '--', '–', '—', 'n/a', 'N/A']);
+const MAX_ID_LENGTH = 200;
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
 export class Row {
-  constructor(
-    private readonly table: Table,
-    private readonly spelling: Spelling,
-    private readonly source: Table['rows'][number],
-  ) {}
+  /** The app wrote it, so its id is an identity and the rules for new input do not apply. */
+  readonly isExported: boolean;
 
-  private failWith(cause: ImportProblem['cause'], column?: Column): never {
-    const header = column && (this.table.headers[this.table.positions[column] ?? -1] ?? column);
+  constructor(
+    readonly reader: Reader,
+    readonly source: SourceRow,
+  ) {
+    const id = this.whole('id');
+    const isOwn = reader.table.ownKind !== undefined;
+    // A spreadsheet may have dropped columns of an export, but its ids are still no row numbers.
+    this.isExported =
+      id !== undefined && ((isOwn && this.whole('created_at') !== undefined) || UUID.test(id));
+  }
+
+  fail(cause: RowProblem | Cause, column?: Column): never {
     throw new ImportError({
-      file: this.table.file,
+      file: this.reader.table.file,
       row: this.source.number,
-      column: header,
-      value: column && this.cell(column),
-      cause,
+      column: column && (this.header(column) || undefined),
+      value: column && this.whole(column),
+      cause: typeof cause === 'string' ? { is: cause } : cause,
     });
   }
 
-  fail(problem: RowProblem, column?: Column): never {
-    return this.failWith({ row: problem }, column);
+  /** Refuses a row whose cells may not be under their headers. */
+  checkShape(): void {
+    const { cells, hasOpenQuote } = this.source;
+    const { table, positions } = this.reader;
+    if (hasOpenQuote) this.fail('openQuote');
+    if (cells.length <= table.headers.length) return;
+    // An unquoted "1,200.50" makes a cell too many, and would be read as 1.
+    const isCut =
+      table.delimiter === ',' &&
+      /\d,(\d\d|\d{3}(\.\d+)?)$/.test(cells.slice(positions.amount).slice(0, 2).join());
+    if (isCut || cells.slice(table.headers.length).some(isFilled)) this.fail('extraCells');
+  }
+
+  header(column: Column): string {
+    return this.reader.table.headers[this.reader.positions[column] ?? -1] ?? '';
+  }
+
+  /** Of any length, for a cell that holds a list. */
+  whole(column: Column): string | undefined {
+    const position = this.reader.positions[column];
+    return position === undefined ? undefined : this.source.cells[position]?.trim() || undefined;
   }
 
   cell(column: Column): string | undefined {
-    return this.source.cells[this.table.positions[column] ?? -1]?.trim() || undefined;
+    const cell = this.whole(column);
+    if (cell && cell.length > MAX_CELL_LENGTH) this.fail({ is: 'tooLong', max: MAX_CELL_LENGTH }, column);
+    return cell === undefined || MEANS_EMPTY.has(cell) ? undefined : cell;
   }
 
-  /** Equal for two rows that say the same. */
-  get content(): string {
-    return this.source.cells.join('\0');
+  text(column: Column, max = MAX_ID_LENGTH): string | undefined {
+    const cell = this.whole(column);
+    if (cell === undefined) return undefined;
+    const text = this.isExported ? withoutGuard(cell) : cleanText(withoutGuard(cell));
+    if (text.length > max && (text.length > 2 * max || lengthOf(text) > max))
+      this.fail({ is: 'tooLong', max }, column);
+    return this.isExported || !isBlank(text) ? text : undefined;
   }
 
-  text(column: Column, maxLength = 200): string | undefined {
+  oneOf<Value extends string>(column: Column, accepted: readonly Value[]): Value | undefined {
     const cell = this.cell(column);
-    const text = cell && withoutGuard(cell);
-    return text && text.length > maxLength && lengthOf(text) > maxLength
-      ? this.fail('tooLong', column)
-      : text;
-  }
-
-  /** `choices` is keyed by words in the form that `toWord` gives. */
-  choice<Value>(column: Column, choices: ReadonlyMap<string, Value>): Value | undefined {
-    const cell = this.cell(column);
-    return cell === undefined
-      ? undefined
-      : (choices.get(cell) ?? choices.get(toWord(cell)) ?? this.fail('unknownValue', column));
+    if (cell === undefined) return undefined;
+    return (
+      accepted.find((value) => value === toWord(cell)) ?? this.fail({ is: 'notOneOf', accepted }, column)
+    );
   }
 
   isYes(column: Column): boolean | undefined {
-    return this.choice(column, IS_YES);
+    const cell = this.cell(column);
+    if (cell === undefined) return undefined;
+    const meaning = cell === 'yes' || cell === 'no' ? cell : this.reader.words.meaningOf(cell, ['yes', 'no']);
+    return (meaning ?? this.fail('notYesOrNo', column)) === 'yes';
   }
 
-  currency(): string | undefined {
-    const code = this.cell('currency')?.toUpperCase();
-    return code === undefined || isCurrency(code) ? code : this.fail('unknownValue', 'currency');
+  count(column: Column, max: number): number | undefined {
+    const cell = this.cell(column);
+    if (cell === undefined) return undefined;
+    const count = parseWholeNumber(cell.replace(/[.,]0+$/, '')) ?? 0;
+    return count >= 1 && count <= max ? count : this.fail({ is: 'badCount', max }, column);
   }
 
   date(column: Column): Day | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
-    const day = readDate(cell, this.spelling.orders) ?? this.fail('badDate', column);
-    return day === 'ambiguous' ? this.fail('ambiguousDate', column) : day;
+    const { days } = this.reader;
+    if (!days.has(cell)) days.set(cell, isDay(cell) ? cell : this.spelledDate(cell, column));
+    return days.get(cell);
+  }
+
+  private spelledDate(cell: string, column: Column): Day {
+    const { orders, questions } = this.reader;
+    const day = readDate(cell, orders()) ?? this.fail('badDate', column);
+    if (day !== 'ambiguous') return day;
+    // The file has dates in both orders, so no one answer would be right.
+    if (orders().length > 0) this.fail('ambiguousDate', column);
+    const days = DATE_ORDERS.map((order) => readDate(cell, [order]) as Day);
+    const order = questions.ask('dateOrder', { topic: 'dateOrder', example: cell, days }, DATE_ORDERS);
+    return days[DATE_ORDERS.indexOf(order)] as Day;
   }
 
   /** A time that a spreadsheet has respelled keeps its day. It only orders lists. */
   timestamp(column: Column): string | undefined {
     const cell = this.cell(column);
-    if (
-      cell === undefined ||
-      (/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/.test(cell) && !Number.isNaN(Date.parse(cell)))
-    )
-      return cell;
-    return `${this.date(column)}T12:00:00.000Z`;
+    return cell === undefined || TIMESTAMP.test(cell) ? cell : `${this.date(column)}T12:00:00.000Z`;
+  }
+
+  price(column: Column): Price | undefined {
+    const cell = this.cell(column);
+    return cell === undefined ? undefined : takeApart(withoutGuard(cell), this.reader.words);
+  }
+
+  /** From its own column, else from beside the amount, else from the amount's header. `usual` settles a sign such as $. */
+  currency(usual: string, amountColumn: Column = 'amount'): string {
+    const cell = this.cell('currency');
+    if (cell !== undefined && (cell === usual || isCurrency(cell))) return cell;
+    const [beside, above] = [this.price(amountColumn)?.sign, signInHeader(this.header(amountColumn))];
+    // Under "Amount (CAD)", the header says which dollar is meant.
+    const isNarrowed = beside && above && currenciesOf(above).some((code) => canMean(beside, code));
+    const sign = cell ?? (isNarrowed ? above : (beside ?? above));
+    if (sign === undefined || canMean(sign, usual)) return usual;
+    const [only, other] = currenciesOf(sign);
+    if (only === undefined) return cell === undefined ? usual : this.fail('badCurrency', 'currency');
+    return other
+      ? this.reader.questions.ask(`currency-${sign}`, { topic: 'currency', sign }, currenciesOf(sign))
+      : only;
+  }
+
+  /** Zero is left for the caller to judge, and so is a minus sign where `price` shows one. */
+  magnitude(column: Column, currency: string): number | undefined {
+    const cell = this.cell(column);
+    if (cell === undefined) return undefined;
+    const exported = this.isExported ? readExportedAmount(cell, currency) : undefined;
+    if (exported !== undefined) return exported;
+    const price = this.price(column);
+    if (!price || (price.sign && !canMean(price.sign, currency)))
+      this.failAmount(column, 'notANumber', currency);
+    const { value, problem } = readFigureCell(price.figure, currency, this.reader.notation);
+    return problem ? this.failAmount(column, problem, currency) : value;
   }
 
   amount(column: Column, currency: string, { allowZero = false } = {}): number | undefined {
-    const cell = this.cell(column);
-    if (cell === undefined) return undefined;
-    const { value, problem } = readAmountCell(cell, currency, this.table, this.spelling.marks);
-    return value || (value === 0 && allowZero)
-      ? value
-      : this.failWith({ amount: problem ?? 'zero', currency }, column);
+    const amount = this.magnitude(column, currency);
+    if (/[^\d.]/.test(this.cell(column) ?? '') && this.price(column)?.isNegative)
+      this.failAmount(column, 'negative', currency);
+    return amount === 0 && !allowZero ? this.failAmount(column, 'zero', currency) : amount;
+  }
+
+  failAmount(column: Column, problem: AmountProblem, currency?: string): never {
+    return this.fail({ is: 'amount', problem, currency }, column);
   }
 
   percent(column: Column): number | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
-    const { value, problem } = parsePercent(cell, this.spelling.marks[0] === ',' ? 'de' : 'en');
-    return problem ? this.failWith({ amount: problem }, column) : value;
+    const { value, problem } = parsePercent(cell, this.reader.notation.marks()[0] === ',' ? 'de' : 'en');
+    return problem ? this.failAmount(column, problem) : value;
   }
 }

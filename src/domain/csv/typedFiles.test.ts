@@ -1,84 +1,186 @@
-import { expect, it } from 'vitest';
-import { importInto } from '../../../tests/support/csv';
-import { openLedger } from '../../../tests/support/ledger';
+import { describe, expect, it } from 'vitest';
+import { importInto, review } from '../../../tests/support/csv';
+import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
+import { lineOf, linesOf, TODAY, understood } from '../../../tests/support/listedBills';
 
-const HEADER = 'name,amount,first_due_date';
-const RENT = `${HEADER}\nRent,1200,2027-01-05`;
+const HEADER = 'name,amount,due';
+const RENT = `${HEADER}\nRent,1200,2027-03-05`;
 const PAYMENTS = 'bill,due date,paid date';
 
-it('takes name, amount and first due date as monthly bills, once', async () => {
-  const ledger = await openLedger('2027-04-20');
-  const files = {
-    'mine.csv': 'Name,Amount,First due date\nRent,"$1,200.50",1 May 2027\nGym,39,2027-05-31\n',
+it.each([
+  ['"$1,200.50",1 May 2027', '1200.50 USD / 1 month, due 2027-05-01'],
+  ['"1.200,50 €",2027-05-01', '1200.50 EUR / 1 month, due 2027-05-01'],
+  ['JPY 80000.00,2027-05-01', '80000 JPY / 1 month, due 2027-05-01'],
+  ['$.50,2027-05-01', '0.50 USD / 1 month, due 2027-05-01'],
+  ['"12,-",2027-05-01', '12.00 USD / 1 month, due 2027-05-01'],
+  ['~80,2027-05-01', '80.00 USD / 1 month, due 2027-05-01, varies'],
+  ['5,18th', '5.00 USD / 1 month, due 2027-03-18'],
+  ['5,10', '5.00 USD / 1 month, due 2027-03-10'],
+  ['5,毎月27日', '5.00 USD / 1 month, due 2027-03-27'],
+  ['5,1st and 15th', '5.00 USD / 1 month, on 1 15, due 2027-03-15'],
+  ['5,Last day', '5.00 USD / 1 month, due 2027-03-31'],
+  ['5,2027-04-15,"Monthly (1, 15)"', '5.00 USD / 1 month, on 1 15, due 2027-04-15'],
+  ['5,2027-04-15,every other week', '5.00 USD / 2 week, due 2027-04-15'],
+  ['5,2027-04-15,Semi-annually', '5.00 USD / 6 month, due 2027-04-15'],
+  ['5,2027-04-15,One-time', '5.00 USD / once, due 2027-04-15'],
+  ['5,2027-04-15,,Cancelled', '5.00 USD / 1 month, finished'],
+  ['5,1970-01-01,,Cancelled', '5.00 USD / once, finished'],
+  ['5,2027-04-01,,Autopay', '5.00 USD / 1 month, due 2027-04-01, autopay'],
+  ['5,2027-03-01,,Paid', '5.00 USD / 1 month, due 2027-04-01'],
+  ['5,2027-03-01,,Overdue', '5.00 USD / 1 month, due 2027-03-01'],
+])('reads %s', async (cells, line) => {
+  expect(await understood(`${HEADER},repeat,status\nRent,${cells}`)).toEqual([`Rent ${line}`]);
+});
+
+it('lists every row that it cannot read, with the cause, and keeps the rest', async () => {
+  const rows = {
+    'A,5,2027-02-31': 'due badDate',
+    'A,5,27-01-05': 'due badDate',
+    'A,5,46392': 'due badDate',
+    'A,5,May 2027': 'due badDate',
+    'A,5,3/15': 'due badDate',
+    'A,5,15,Yearly': 'due badDate',
+    'A,5,03/04/2027': 'due ambiguousDate',
+    'A,0,2027-05-01': 'amount zero',
+    'A,-5,2027-05-01': 'amount negative',
+    'A,(5),2027-05-01': 'amount negative',
+    'A,1E+3,2027-05-01': 'amount notANumber',
+    'A,5k,2027-05-01': 'amount notANumber',
+    'A,10-20,2027-05-01': 'amount notANumber',
+    'A,99999999,2027-05-01': 'amount tooLarge',
+    'A,"1,250",2027-05-01,,KWD': 'amount ambiguous',
+    'A,£5,2027-05-01,,EUR': 'amount notANumber',
+    'A,5,2027-05-01,,dollars': 'currency badCurrency',
+    'A,5,2027-05-01,Bimonthly': 'repeat badRepeat',
+    'A,5,2027-05-01,1.5 months': 'repeat badRepeat',
+    'A,5,2027-05-01,Every 366 days': 'repeat badCount',
+    'A,5,2027-05-01,Twice a month': 'repeat needsDays',
+    'A,5,2027-05-01,,,6': 'extraCells',
+    ',5,2027-05-01': 'name missing',
+    '\u200b,5,2027-05-01': 'name missing',
+    [`${'x'.repeat(61)},5,2027-05-01`]: 'name tooLong',
+    '"A,5,2027-05-01': 'openQuote',
   };
-  await importInto(ledger, files);
-  expect(await ledger.listBills()).toMatchObject([
-    {
-      name: 'Rent',
-      nextDueDate: '2027-05-01',
-      reminderOffsets: [1, 3, 7],
-      periods: [{ amount: 120_050, currency: 'USD', repeatUnit: 'month', repeatEvery: 1 }],
-    },
-    { name: 'Gym', nextDueDate: '2027-05-31', periods: [{ amount: 3900 }] },
+  const text = [
+    `${HEADER},repeat,currency`,
+    'B,5,13/04/2027',
+    '',
+    'C,5,04/13/2027',
+    ...Object.keys(rows),
+  ].join('\n');
+  expect(await understood(text)).toEqual([
+    ...Object.values(rows).map((problem, index) => `! ${index + 5} ${problem}`),
+    'B 5.00 USD / 1 month, due 2027-04-13',
+    'C 5.00 USD / 1 month, due 2027-04-13',
   ]);
-  expect(await importInto(ledger, files)).toMatchObject({ additions: { bills: [] }, alreadyStored: 2 });
-});
-
-it('takes repeats and categories in words, and payments by the name of their bill', async () => {
-  const ledger = await openLedger('2027-04-20');
-  await importInto(ledger, {
-    a: `${PAYMENTS}\nrent,2027-01-05,2027-01-06`,
-    b: `${HEADER},repeat,category\nRent,1200,2027-01-05,Quarterly,Miete`,
-  });
-  expect(await ledger.listBills()).toMatchObject([{ categoryId: 1, nextDueDate: '2027-04-05' }]);
-  expect(await ledger.listPayments({})).toMatchObject([{ amountPaid: 120_000, onTime: false }]);
-});
-
-it('reads yen padded with decimals', async () => {
-  const { additions } = await importInto(await openLedger('2027-04-20'), {
-    a: `${HEADER},currency\nRent,80000.00,2027-05-01,jpy`,
-  });
-  expect(additions.bills[0].periods[0]).toMatchObject({ amount: 80_000, currency: 'JPY' });
 });
 
 it.each([
-  [
-    `Title\n${HEADER}\n\nRent,1200,03/04/2027`,
-    { row: 4, column: 'first_due_date', value: '03/04/2027', cause: { row: 'ambiguousDate' } },
-  ],
-  [`${HEADER}\nA,1,13/04/2027\nB,1,04/13/2027\nC,1,03/04/2027`, { row: 4, cause: { row: 'ambiguousDate' } }],
-  [`${HEADER}\nRent,1200,2027-02-31`, { row: 2, cause: { row: 'badDate' } }],
-  [`${HEADER}\nRent,1200,27-01-05`, { row: 2, cause: { row: 'badDate' } }],
-  [`${HEADER}\nRent,1200,46392`, { row: 2, cause: { row: 'badDate' } }],
-  [`${HEADER}\nRent,1200,May 2027`, { row: 2, cause: { row: 'badDate' } }],
-  [`name,first_due_date,amount\nRent,2027-05-01,1,200.50`, { row: 2, cause: { row: 'extraCells' } }],
-  [`${HEADER}\nRent,0,2027-05-01`, { column: 'amount', cause: { amount: 'zero' } }],
-  [`${HEADER},currency\nRent,"1,250",2027-05-01,KWD`, { cause: { amount: 'ambiguous' } }],
-  [`${HEADER},currency\nRent,5,2027-05-01,dollars`, { column: 'currency', cause: { row: 'unknownValue' } }],
-  [`${HEADER},repeat_every\nRent,5,2027-05-01,366`, { cause: { row: 'badRepeat' } }],
-  [`${HEADER}\n,5,2027-05-01`, { column: 'name', cause: { row: 'missing' } }],
-  [`${HEADER}\n${'x'.repeat(61)},5,2027-05-01`, { cause: { row: 'tooLong' } }],
-  [
-    `${HEADER}\nOk,5,2027-05-01\n"Rent,5,2027-05-01\nGym,5,2027-05-01`,
-    { row: 3, cause: { row: 'openQuote' } },
-  ],
-  [`id,${HEADER}\n1,A,5,2027-05-01\n1,B,5,2027-05-01`, { row: 3, cause: { row: 'conflict' } }],
-  [`${HEADER},Amount\nRent,5,2027-05-01,6`, { cause: { file: 'repeatedColumn' } }],
-  [`${PAYMENTS}\nWater,2027-01-05,2027-01-05`, { row: 2, value: 'Water', cause: { row: 'unknownBill' } }],
-  [`${PAYMENTS}\nRent,2027-01-06,2027-01-05`, { cause: { row: 'notADueDate' } }],
-  [`${PAYMENTS}\nRent,2027-01-05,2028-01-05`, { cause: { row: 'paidInFuture' } }],
-  [
-    'id,subtotal,method,person,percent\n1,10,percent,A,50\n1,10,percent,B,40',
-    { row: 2, cause: { row: 'badSplit' } },
-  ],
-  [Buffer.from(`${HEADER}\nÉlectricité,5,2027-05-01`, 'latin1'), { cause: { file: 'notUtf8' } }],
-  [Buffer.from(RENT, 'utf16le'), { cause: { file: 'notUtf8' } }],
-  ['', { cause: { file: 'noHeader' } }],
-  [new Uint8Array(20 * 2 ** 20 + 1), { cause: { file: 'tooBig' } }],
-])('refuses bad file %#, naming the place and the cause, and writes nothing', async (text, problem) => {
-  const ledger = await openLedger('2027-04-20');
-  await expect(importInto(ledger, { 'good.csv': RENT, 'bad.csv': text })).rejects.toMatchObject({
-    problem: { file: 'bad.csv', ...problem },
+  ['name,due,amount,notes\nRent,2027-05-01,1,200.50,', '! 2 extraCells'],
+  [Buffer.from(`${HEADER}\nÉlectricité,5,2027-05-01`, 'latin1'), '! notUtf8'],
+  [Buffer.from(RENT, 'utf16le'), '! notUtf8'],
+  ['', '! noHeader'],
+  ['Dear Sam,\nthe rent, as agreed, is due.', '! noHeader'],
+  ['id,subtotal,method,person,percent\n1,10,percent,A,50\n1,10,percent,B,40', '! 2 badSplit'],
+])('refuses %s', async (text, problem) => {
+  expect(await understood(text)).toEqual([problem]);
+});
+
+describe('asks rather than guess', () => {
+  it.each([
+    [`${HEADER}\nA,5,04/05/2027`, 'dateOrder', { dayFirst: 'due 2027-05-04', monthFirst: 'due 2027-04-05' }],
+    [`${HEADER}\nA,¥500,2027-05-01`, 'currency-¥', { JPY: '500 JPY', CNY: '500.00 CNY' }],
+    [`${HEADER},paid\nA,5,2027-03-20,Yes`, 'paidAhead', { owed: 'due 2027-03-20', paid: 'due 2027-04-20' }],
+    [`${HEADER},paid\nA,5,20,x`, 'paidAhead', { owed: 'due 2027-03-20', paid: 'due 2027-04-20' }],
+    [
+      `${HEADER},autopay\nA,5,2027-03-01,Yes`,
+      'pastDates',
+      { track: 'due 2027-03-01', today: 'due 2027-04-01' },
+    ],
+  ])('%s', async (text, key, results) => {
+    expect((await understood(text))[0]).toBe(`? ${key}: ${Object.keys(results).join(' ')}`);
+    for (const [answer, result] of Object.entries(results))
+      expect(await understood(text, { [key]: answer })).toEqual([expect.stringContaining(result)]);
   });
-  expect(await ledger.listBills()).toEqual([]);
+
+  it('which dollar is meant, unless the default currency is one', async () => {
+    const text = `${HEADER}\nA,$5,2027-05-01`;
+    expect(await understood(text, {}, 'CAD')).toEqual(['A 5.00 CAD / 1 month, due 2027-05-01']);
+    expect((await understood(text, {}, 'EUR'))[0]).toMatch(/^\? currency-\$: USD CAD/);
+  });
+
+  it('whether the negative amounts are the bills', async () => {
+    expect(
+      await understood(`${HEADER}\nRent,-5,2027-05-01\nWages,9,2027-05-01`, { negative: 'yes' }),
+    ).toEqual(['Rent 5.00 USD / 1 month, due 2027-05-01', '- Wages: income']);
+  });
+});
+
+it('never takes a next date for paid', async () => {
+  expect(await understood('Name,Amount,Next due,Status\nA,5,2027-03-20,Paid')).toEqual([
+    'A 5.00 USD / 1 month, due 2027-03-20',
+  ]);
+});
+
+it('matches each stored bill with one row at most', async () => {
+  const ledger = await openLedger(TODAY);
+  await ledger.add({ ...DETAILS, name: 'mobile', notes: 'line 2' }, monthly('2027-04-05', { amount: 2500 }));
+  const text = `${HEADER},notes\nMobile,25,2027-04-05,line 1\nMobile,25,2027-04-05,line 2`;
+  expect(linesOf(await review(ledger, { text }))).toEqual([
+    'Mobile 25.00 USD / 1 month, due 2027-04-05, line 1',
+    '- Mobile: known',
+  ]);
+});
+
+describe('payments', () => {
+  it.each([
+    [RENT, `${PAYMENTS}\nrent,2027-03-05,2027-03-06`],
+    [RENT, `${PAYMENTS},amount due,amount paid\nRent,2027-03-05,2027-03-06,1,1200`],
+    [`id,${HEADER}\n1,Rent,1200,2027-03-05`, 'id,bill_id,due_date,paid_date\n1,1,2027-03-05,2027-03-06'],
+    [`${HEADER},paid date\nRent,1200,2027-03-05,2027-03-06`, `${PAYMENTS}\n`],
+  ])('are added once, and taken back whole: %s with %s', async (bills, payments) => {
+    const ledger = await openLedger(TODAY);
+    const empty = ledger.dump();
+    const { additions } = await importInto(ledger, { payments, bills });
+    expect((await ledger.listBills()).map(lineOf)).toEqual(['Rent 1200.00 USD / 1 month, due 2027-04-05']);
+    expect((await ledger.readEverything()).payments).toMatchObject([{ amountPaid: 120_000, onTime: false }]);
+    expect((await importInto(ledger, { payments, bills })).additions).toEqual({
+      bills: [],
+      payments: [],
+      splits: [],
+    });
+    await ledger.removeBackup(additions);
+    expect(ledger.dump()).toEqual(empty);
+  });
+
+  it('of a stored bill open its date again when they are taken back', async () => {
+    const ledger = await openLedger(TODAY);
+    await importInto(ledger, { RENT });
+    const before = ledger.dump();
+    const { additions } = await importInto(ledger, { a: `${PAYMENTS}\nRent,2027-03-05,2027-03-06` });
+    expect(ledger.dump()).not.toEqual(before);
+    await ledger.removeBackup(additions);
+    expect(ledger.dump()).toEqual(before);
+  });
+
+  it('are held to the rules for new input', async () => {
+    const rows = [
+      'Water,2027-03-05,2027-03-05',
+      'Rent,2027-03-06,2027-03-05',
+      'Rent,2027-03-05,2028-01-05',
+      'Rent,2027-03-05,2027-03-01',
+      'Rent,2027-03-05,2027-03-02',
+    ];
+    const { problems, additions } = await review(await openLedger(TODAY), {
+      RENT,
+      a: [PAYMENTS, ...rows].join('\n'),
+    });
+    expect(problems.map(({ row, cause }) => [row, cause.is])).toEqual([
+      [2, 'unknownBill'],
+      [3, 'notADueDate'],
+      [4, 'paidInFuture'],
+      [6, 'conflict'],
+    ]);
+    expect(additions.payments).toHaveLength(1);
+  });
 });

@@ -1,116 +1,118 @@
-import { useQuery } from '@tanstack/react-query';
-import { useId, useState, type ReactElement } from 'react';
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/overlay/Sheet';
-import { closeSheet } from '@/components/overlay/sheets';
-import { showToast } from '@/components/overlay/toast';
+import { Sheet, SheetFrame } from '@/components/overlay/Sheet';
 import { ProgressBar } from '@/components/ProgressBar';
-import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { addBackup, readEverything } from '@/state/transfer';
-import { settingsStore } from '@/state/settings';
-import type { Backup, ReportProgress } from '@/domain/backup';
-import { CATEGORIES } from '@/domain/categories';
-import { ImportError } from '@/domain/csv/importError';
-import { planImport, type ImportPlan } from '@/domain/csv/planImport';
-import type { Locale } from '@/i18n/locale';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { isAnswered } from '@/domain/csv/planImport';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { categoryName } from '@/i18n/phrases';
-import { now, today } from '@/platform/clock';
-import type { PickedFile } from '@/platform/files';
-import { newId } from '@/platform/ids';
-import { askAtFirstBill } from '../reminders/permission';
-import { commit } from '@/components/commit';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { importProblemText } from './importProblemText';
-import { stage } from './progress';
+import type { ImportSession } from './importSession';
+import { addsSomething, ImportSummary } from './ImportSummary';
+import { reviewItems, type ReviewItem } from './reviewItems';
+import { ReviewRow } from './ReviewRow';
 
-const KINDS = ['bills', 'payments', 'splits'] as const;
-
-async function readFiles(files: PickedFile[], locale: Locale, report: ReportProgress): Promise<ImportPlan> {
-  const { currency: defaultCurrency, defaultOffsets } = settingsStore.getState();
-  const categoryNames = CATEGORIES.map(({ id }) => categoryName(locale, id));
-  const context = {
-    newId,
-    timestamp: new Date(now()).toISOString(),
-    today: today(),
-    defaultCurrency,
-    defaultOffsets,
-    categoryNames,
-  };
-  return planImport(files, readEverything, context, report);
-}
-
-/** Shows what the files would add, and writes it only when asked. */
-export function ImportSheet({ files }: { files: PickedFile[] }): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const [progress, setProgress] = useState(0);
-  const [isWriting, run] = useSingleFlight();
-  const { data: plan, error } = useQuery({
-    queryKey: ['import', useId()],
-    queryFn: () => readFiles(files, locale, stage(setProgress, 0.1, 1)),
-    staleTime: 'static',
-    gcTime: 0,
-  });
-
-  async function write(additions: Backup): Promise<void> {
-    setProgress(0);
-    if (!(await commit(() => addBackup(additions, stage(setProgress, 0, 1))))) return;
-    closeSheet();
-    showToast(t('transfer.imported'));
-    if (additions.bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)) void askAtFirstBill();
-  }
-
-  const problem =
-    error instanceof ImportError
-      ? importProblemText(locale, error.problem)
-      : error && { place: undefined, cause: t('transfer.unreadable') };
-  const addsSomething = plan && KINDS.some((kind) => plan.additions[kind].length > 0);
-  const count = (name: string, value: number, testID: string): ReactElement => (
-    <Fact key={testID} name={name}>
-      <Text variant="strong" testID={testID}>
-        {format.number(value)}
-      </Text>
-    </Fact>
-  );
-
+function Confirm({ session }: { session: ImportSession }): ReactElement {
+  const { t } = useLocale();
+  const { step, progress, plan, settings, restoresSettings } = useStore(session.store);
+  const isAsking = plan !== undefined && !isAnswered(plan);
+  const hasWork = plan && (addsSomething(plan) || (restoresSettings && Object.keys(settings).length > 0));
   return (
-    <Sheet title={t('transfer.import')} isLocked={isWriting}>
-      {problem && (
-        <Notice
-          icon="error-outline"
-          tone="danger"
-          title={problem.cause}
-          text={problem.place ?? ''}
-          testID="import-problem"
-        />
+    <>
+      {(step === 'writing' || (step === 'reading' && !plan)) && (
+        <ProgressBar fraction={progress} label={t('transfer.import')} />
       )}
-      {problem && <Text color="secondary">{t('transfer.nothingImported')}</Text>}
-      {plan && (
-        <Card>
-          {KINDS.map((kind) =>
-            count(t(`transfer.new.${kind}`), plan.additions[kind].length, `import-${kind}`),
-          )}
-          {plan.alreadyStored > 0 && count(t('transfer.alreadyStored'), plan.alreadyStored, 'import-stored')}
-        </Card>
-      )}
-      {plan && (
-        <Text color="secondary">
-          {addsSomething ? t('transfer.neverOverwrites') : t('transfer.nothingNew')}
+      {isAsking && (
+        <Text variant="caption" color="secondary" centered>
+          {t('transfer.answerFirst')}
         </Text>
       )}
-      {(isWriting || (!plan && !problem)) && <ProgressBar fraction={progress} label={t('transfer.import')} />}
-      {addsSomething && (
+      {(hasWork || isAsking) && (
         <Button
-          title={t('transfer.confirm')}
-          onPress={() => run(() => write(plan.additions))}
-          disabled={isWriting}
+          title={plan?.problems.length ? t('transfer.confirmRest') : t('transfer.confirm')}
+          onPress={() => void session.confirm()}
+          disabled={isAsking || step === 'writing'}
+          busy={step === 'reading'}
           testID="import-confirm"
         />
       )}
-    </Sheet>
+    </>
   );
 }
+
+/** Shows what was understood of the files, and writes it only when asked. */
+export function ImportSheet({ session }: { session: ImportSession }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const [plan, answers, step] = [
+    useStore(session.store, (state) => state.plan),
+    useStore(session.store, (state) => state.answers),
+    useStore(session.store, (state) => state.step),
+  ];
+  const items = useMemo(() => (plan ? reviewItems(plan) : []), [plan]);
+  const frame = { title: t('transfer.import'), isLocked: step === 'writing' };
+  // One file that cannot be read at all leaves nothing to review.
+  const [problem, another] = plan?.problems ?? [];
+  const isRefused =
+    plan && problem && !another && items.length === 2 && !addsSomething(plan) && plan.alreadyStored === 0;
+
+  if (step === 'failed' || isRefused) {
+    const { cause, place } = isRefused
+      ? importProblemText(locale, problem)
+      : { cause: t('transfer.unreadable'), place: '' };
+    return (
+      <Sheet {...frame}>
+        <Notice icon="error-outline" tone="danger" title={cause} text={place} testID="import-problem" />
+        <Text color="secondary">{t('transfer.nothingImported')}</Text>
+      </Sheet>
+    );
+  }
+  if (!plan || items.length === 0) {
+    return (
+      <Sheet {...frame}>
+        {plan && <ImportSummary plan={plan} session={session} />}
+        <Confirm session={session} />
+      </Sheet>
+    );
+  }
+  return (
+    <SheetFrame {...frame} isTall hasChanges={Object.keys(answers).length > 0}>
+      {(header, paddingBottom) => (
+        <>
+          {header}
+          <BottomSheetFlatList
+            data={items}
+            keyExtractor={({ key }: ReviewItem) => key}
+            renderItem={({ item }: { item: ReviewItem }) => (
+              <ReviewRow item={item} answers={answers} onAnswer={session.answer} />
+            )}
+            ListHeaderComponent={
+              addsSomething(plan) || plan.alreadyStored > 0 ? (
+                <Box style={[layout.stack, styles.summary]}>
+                  <ImportSummary plan={plan} session={session} />
+                </Box>
+              ) : null
+            }
+            initialNumToRender={30}
+            contentContainerStyle={layout.column}
+            testID="import-review"
+          />
+          <Box style={[layout.column, layout.tightStack, styles.footer, { paddingBottom }]}>
+            <Confirm session={session} />
+          </Box>
+        </>
+      )}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingBottom: SPACE.sm },
+  footer: { paddingTop: SPACE.xs },
+});

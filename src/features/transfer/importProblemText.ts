@@ -1,27 +1,65 @@
-import type { ImportProblem } from '@/domain/csv/importError';
-import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/planImport';
-import { REPEAT_RANGE } from '@/domain/repeat';
+import { REMINDER_OFFSETS } from '@/domain/bill';
+import type { Cause, ImportProblem } from '@/domain/csv/importError';
+import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/limits';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';
 
 const VALUE_SHOWN = 60;
 
-function causeText(locale: Locale, cause: ImportProblem['cause']): string {
-  const { t } = locale;
-  if ('amount' in cause) return amountProblemText(locale, cause.amount, cause.currency);
-  if ('file' in cause) return t(`importProblem.${cause.file}`, { megabytes: MAX_IMPORT_MEGABYTES });
-  if (cause.row === 'badRepeat') return t('problem.repeatRange', REPEAT_RANGE);
-  return cause.row === 'paidInFuture' ? t('refusal.paidInFuture') : t(`importProblem.${cause.row}`);
+/** Enough of a cell to find it by. */
+export const excerpt = (cell: string): string =>
+  cell.length > VALUE_SHOWN ? `${[...cell.slice(0, VALUE_SHOWN + 1)].slice(0, -1).join('')}…` : cell;
+
+function causeText(locale: Locale, cause: Cause): string {
+  const { t, format } = locale;
+  switch (cause.is) {
+    case 'amount':
+      return amountProblemText(locale, cause.problem, cause.currency);
+    case 'tooLong':
+      return t('problem.tooLong', { count: cause.max });
+    case 'badCount':
+      return t('problem.repeatRange', { min: 1, max: cause.max });
+    case 'notOneOf':
+      return t('importProblem.notOneOf', { words: format.facts(...cause.accepted) });
+    case 'badStatus': {
+      const states = [
+        t('importField.active'),
+        t('bill.paused'),
+        t('bill.finished'),
+        t('status.paid'),
+        t('dashboard.overdue'),
+      ];
+      return t('importProblem.notOneOf', { words: format.facts(...states) });
+    }
+    case 'badReminders':
+      return t('importProblem.badReminders', { days: format.digits(REMINDER_OFFSETS.join(' ')) });
+    case 'badRepeat':
+      return t('importProblem.badRepeat', {
+        named: t('repeat.once.year'),
+        counted: t('repeat.every.month', { count: 3 }),
+      });
+    case 'needsDays':
+      return t('importProblem.needsDays', { example: format.digits('1 & 15') });
+    case 'badDate':
+    case 'ambiguousDate':
+      return t(`importProblem.${cause.is}`, { example: format.digits('2027-03-31') });
+    case 'tooBig':
+      return t('importProblem.tooBig', { megabytes: MAX_IMPORT_MEGABYTES });
+    case 'paidInFuture':
+      return t('refusal.paidInFuture');
+    default:
+      return t(`importProblem.${cause.is}`);
+  }
 }
 
-/** Where the problem is, and what it is. */
+/** Where the problem is, and what would be accepted. */
 export function importProblemText(
   locale: Locale,
   { file, row, column, value, cause }: ImportProblem,
 ): { place: string; cause: string } {
   const { t, format } = locale;
-  const cell =
-    column && value ? t('common.nameAndValue', { name: column, value: value.slice(0, VALUE_SHOWN) }) : column;
+  const [name, shown] = [column && excerpt(column), value && excerpt(value)];
+  const cell = name && shown ? t('common.nameAndValue', { name, value: shown }) : (name ?? shown);
   const parts = [file, row === undefined ? undefined : t('transfer.row', { number: row }), cell];
   return { place: format.facts(...parts.flatMap((part) => part ?? [])), cause: causeText(locale, cause) };
 }

@@ -1,10 +1,11 @@
-import { parseAmount } from '../amount';
 import type { BillRecord } from '../bill';
 import { decimalsOf, isCurrency } from '../currency';
 import { isDay, type Day } from '../day';
 import { toDecimalString } from '../money';
-import { isRepeatCount, LAST_OF_MONTH, REPEAT_UNITS } from '../repeat';
+import { isRepeatCount, REPEAT_UNITS } from '../repeat';
 import { periodOn, type Period } from '../timeline';
+import { toDaysOfMonth } from './repeatSpellings';
+import { readExportedAmount } from './numberSpellings';
 
 // Cells that hold a list. They are in words, so that a spreadsheet leaves them alone.
 
@@ -17,13 +18,6 @@ function readList<Item>(text: string, readItem: (text: string) => Item | null): 
 }
 
 const figureOf = (amount: number, currency: string): string => toDecimalString(amount, decimalsOf(currency));
-
-/** One or two days, as `15 31`. */
-export function readDaysOfMonth(text: string): number[] | null {
-  const days = [...new Set(text.split(' ').map(Number))].sort((a, b) => a - b);
-  const isDate = (day: number): boolean => Number.isInteger(day) && day >= 1 && day <= LAST_OF_MONTH;
-  return days.length <= 2 && days.every(isDate) ? days : null;
-}
 
 export const writePeriods = (periods: readonly Period[]): string =>
   periods
@@ -39,12 +33,11 @@ function readPeriod(text: string): Period | null {
     /^from (\S+) to (\S+) at (\S+) (\S+) every (\d+) (\S+) since (\S+)(?: on (.+))?$/.exec(text) ?? [];
   const repeatUnit = REPEAT_UNITS.find((known) => known === unit);
   const repeatEvery = Number(every);
-  const daysOfMonth = days === undefined ? null : readDaysOfMonth(days);
+  const daysOfMonth = days === undefined ? null : toDaysOfMonth(days.split(' '));
   if (!repeatUnit || !isCurrency(currency) || !isRepeatCount(repeatEvery) || (days && !daysOfMonth))
     return null;
-  const amount = parseAmount(price, 'en', currency).value;
-  if (amount === undefined || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn)
-    return null;
+  const amount = readExportedAmount(price, currency);
+  if (!amount || ![startsOn, endsOn, firstDueDate].every(isDay) || endsOn < startsOn) return null;
   return { startsOn, endsOn, firstDueDate, repeatUnit, repeatEvery, daysOfMonth, amount, currency };
 }
 
@@ -68,7 +61,7 @@ export const writeDateAmounts = (bill: BillRecord): string =>
 export function readDateAmounts(text: string, periods: Period[]): Record<Day, number> | null {
   const entries = readList(text, (item): [Day, number] | null => {
     const [price = '', day = ''] = item.split(' on ');
-    const amount = isDay(day) && parseAmount(price, 'en', periodOn({ periods }, day).currency).value;
+    const amount = isDay(day) && readExportedAmount(price, periodOn({ periods }, day).currency);
     return amount ? [day, amount] : null;
   });
   return entries && Object.fromEntries(entries);

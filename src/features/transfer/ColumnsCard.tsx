@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/components/Box';
+import { Card } from '@/components/Card';
+import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Icon } from '@/components/Icon';
+import { Divider } from '@/components/list/CardSlice';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
+import { MATCHABLE, type ListKind, type Matchable } from '@/domain/csv/columnScores';
+import { columnAt, withMatch, type Layout } from '@/domain/csv/matchColumns';
+import { kindKey, NO_COLUMN, type Answers } from '@/domain/csv/questions';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { firstValue, headerName, meaningName } from './columnNames';
+
+interface ColumnsProps {
+  file: Layout;
+  answers: Answers;
+  onAnswer: (answers: Answers) => void;
+}
+
+const KINDS: ListKind[] = ['bills', 'payments'];
+
+function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { position: number }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const [isOpen, setOpen] = useState(false);
+  const choices: readonly Matchable[] = MATCHABLE[file.kind as ListKind];
+  const column = columnAt(file, position);
+  const chosen = choices.find((choice) => choice === column);
+  const [header, value] = [headerName(locale, file.table, position), firstValue(file.table, position)];
+  // One of the export's other columns goes by its own name. A list's id only links its payments.
+  const isUsed = column !== undefined && column !== 'id';
+  const meaning = chosen ? meaningName(locale, chosen) : isUsed ? column : t('importReview.unused');
+
+  function choose(choice: Matchable | typeof NO_COLUMN): void {
+    setOpen(false);
+    onAnswer(withMatch(answers, file, position, choice === NO_COLUMN ? undefined : choice));
+  }
+
+  return (
+    <>
+      <Divider />
+      <Touchable
+        label={t('common.nameAndValue', { name: header, value: meaning })}
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={[layout.spread, styles.row]}
+        testID={`import-column-${position}`}
+      >
+        <Box style={layout.flexible}>
+          <Text>{format.userText(header)}</Text>
+          {value !== '' && (
+            <Text variant="caption" color="secondary">
+              {format.userText(value)}
+            </Text>
+          )}
+        </Box>
+        <Box style={[layout.tightRow, layout.shrink]}>
+          <Text variant="label" color={isUsed ? 'brand' : 'faint'} style={layout.shrink}>
+            {meaning}
+          </Text>
+          <Icon name="arrow-drop-down" color="faint" />
+        </Box>
+      </Touchable>
+      {isOpen && (
+        <Box style={styles.row}>
+          <ChoiceChips<Matchable | typeof NO_COLUMN>
+            label={header}
+            values={[NO_COLUMN, ...choices]}
+            chosen={chosen ?? (isUsed ? [] : NO_COLUMN)}
+            titleOf={(choice) =>
+              choice === NO_COLUMN ? t('importReview.unused') : meaningName(locale, choice)
+            }
+            onPress={choose}
+            testID="import-match"
+          />
+        </Box>
+      )}
+    </>
+  );
+}
+
+/** What each column of one file is used for, and the means to change it. */
+export function ColumnsCard(props: ColumnsProps): ReactElement {
+  const { t, format } = useLocale();
+  const { file, answers, onAnswer } = props;
+  const { headers } = file.table;
+  const shown = headers.flatMap((header, position) =>
+    header || firstValue(file.table, position) ? position : [],
+  );
+  return (
+    <Card flush testID="import-columns">
+      <Box style={styles.row}>
+        <Text variant="strong">{format.userText(file.table.file)}</Text>
+        <Text variant="caption" color="secondary">
+          {t('importReview.columnsHint')}
+        </Text>
+        <ChoiceChips
+          label={file.table.file}
+          values={KINDS}
+          chosen={file.kind as ListKind}
+          titleOf={(kind) => t(`importReview.holds.${kind}`)}
+          onPress={(kind) => onAnswer({ ...answers, [kindKey(file.index)]: kind })}
+          testID="import-kind"
+        />
+      </Box>
+      {shown.map((position) => (
+        <ColumnRow key={position} position={position} {...props} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs } });

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Amount } from '@/components/Amount';
+import { scheduleName } from '@/components/billWords';
+import { Box } from '@/components/Box';
+import { CategoryTile } from '@/components/CategoryTile';
+import { Text } from '@/components/Text';
+import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
+import { SPACE } from '@/design/tokens';
+import { isFinished, type Bill } from '@/domain/bill';
+import { overdueWindow, owedIn, usualAmount } from '@/domain/schedule';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { categoryName } from '@/i18n/phrases';
+import { useToday } from '@/platform/clock';
+
+/** A bill as the import will store it. */
+export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { isCramped } = useTheme();
+  const overdue = owedIn(bill, overdueWindow(useToday())).count;
+  const facts = isFinished(bill)
+    ? [t('bill.finished')]
+    : [
+        scheduleName(locale, bill),
+        bill.nextDueDate && t('due.on', { date: format.dayWithYear(bill.nextDueDate) }),
+        bill.pausedOn && t('bill.paused'),
+        bill.autopayFrom && t('bill.autopay'),
+      ];
+  return (
+    <Box accessible style={[layout.row, styles.row]}>
+      {!isCramped && <CategoryTile categoryId={bill.categoryId} />}
+      <Box style={layout.fill}>
+        <Box style={layout.spread}>
+          <Text variant="strong" style={layout.flexible}>
+            {format.userText(bill.name)}
+          </Text>
+          <Amount money={usualAmount(bill)} />
+        </Box>
+        <Text variant="caption" color="secondary">
+          {format.facts(...facts.flatMap((fact) => fact ?? []), categoryName(locale, bill.categoryId))}
+        </Text>
+        {overdue > 0 && (
+          <Text variant="captionStrong" color="danger">
+            {t('catchUp.count', { count: overdue })}
+          </Text>
+        )}
+      </Box>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({ row: { padding: SPACE.sm } });

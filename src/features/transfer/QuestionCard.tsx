@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { Text } from '@/components/Text';
+import { DATE_ORDERS } from '@/domain/csv/dateSpellings';
+import { NO_COLUMN, type Question } from '@/domain/csv/questions';
+import type { Locale } from '@/i18n/locale';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { firstValue, headerName, meaningName } from './columnNames';
+
+interface Wording {
+  title: string;
+  text?: string;
+  titleOf: (option: string) => string;
+}
+
+function wordingOf(locale: Locale, question: Question): Wording {
+  const { t, format } = locale;
+  switch (question.topic) {
+    case 'column': {
+      const { table, column } = question;
+      const nameOf = (at: number): string =>
+        format.facts(...[headerName(locale, table, at), firstValue(table, at)].filter(Boolean));
+      return {
+        title: t('importQuestion.column', { name: meaningName(locale, column) }),
+        text: format.userText(table.file),
+        titleOf: (option) => (option === NO_COLUMN ? t('importReview.none') : nameOf(Number(option))),
+      };
+    }
+    case 'dateOrder':
+      return {
+        title: t('importQuestion.dateOrder', { example: question.example }),
+        titleOf: (option) =>
+          format.dayWithYear(question.days[DATE_ORDERS.findIndex((order) => order === option)] ?? ''),
+      };
+    case 'currency':
+      return { title: t('importQuestion.currency', { sign: question.sign }), titleOf: (code) => code };
+    case 'negative':
+      return {
+        title: t('importQuestion.negative'),
+        titleOf: (option) =>
+          t(option === 'yes' ? 'importQuestion.negativeOnes' : 'importQuestion.positiveOnes'),
+      };
+    case 'paidAhead':
+      return {
+        title: t('importQuestion.paidAhead'),
+        titleOf: (option) => t(option === 'paid' ? 'status.paid' : 'bill.endKeep'),
+      };
+    case 'pastDates':
+      return {
+        title: t('editor.pastTitle', { count: question.count }),
+        text: t('importQuestion.pastDates'),
+        titleOf: (option) => t(option === 'track' ? 'editor.pastTrack' : 'editor.pastStartToday'),
+      };
+  }
+}
+
+export function QuestionCard({
+  question,
+  onAnswer,
+}: {
+  question: Question;
+  onAnswer: (option: string) => void;
+}): ReactElement {
+  const { title, text, titleOf } = wordingOf(useLocale(), question);
+  return (
+    <Card testID="import-question">
+      <Text variant="strong" color={question.answer === undefined ? 'due' : 'text'}>
+        {title}
+      </Text>
+      {text && (
+        <Text variant="caption" color="secondary">
+          {text}
+        </Text>
+      )}
+      <ChoiceChips
+        label={title}
+        values={question.options}
+        chosen={question.answer ?? ''}
+        titleOf={titleOf}
+        onPress={onAnswer}
+        testID={`answer-${question.topic}`}
+      />
+    </Card>
+  );
+}

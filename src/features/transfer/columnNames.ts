@@ -1,0 +1,41 @@
+import type { Matchable } from '@/domain/csv/columnScores';
+import type { Table } from '@/domain/csv/table';
+import type { Locale } from '@/i18n/locale';
+import { excerpt } from './importProblemText';
+
+const KEYS = {
+  name: 'field.name',
+  bill_name: 'filter.bill',
+  amount: 'field.amount',
+  first_due_date: 'importField.dueDate',
+  due_date: 'importField.dueDate',
+  repeat_unit: 'field.repeat',
+  repeat_every: 'field.interval',
+  currency: 'field.currency',
+  category: 'field.category',
+  notes: 'field.notes',
+  note: 'field.notes',
+  status: 'filter.status',
+  state: 'filter.status',
+  paid: 'status.paid',
+  paid_date: 'payment.paidDate',
+  active: 'importField.active',
+  archived: 'bill.finished',
+  type: 'importField.type',
+  autopay: 'bill.autopay',
+  varies: 'importField.varies',
+  ends_on: 'importField.endsOn',
+  instalments: 'importField.instalments',
+  reminder_days: 'reminders.title',
+} as const satisfies Record<Matchable, string>;
+
+/** What the app uses a column for. */
+export const meaningName = ({ t }: Locale, column: Matchable): string => t(KEYS[column]);
+
+/** What the file calls it. */
+export const headerName = ({ t }: Locale, { headers }: Table, position: number): string =>
+  excerpt(headers[position] ?? '') || t('importReview.column', { number: position + 1 });
+
+/** Its first value, which tells columns apart where headers do not. */
+export const firstValue = ({ rows }: Table, position: number): string =>
+  excerpt(rows.find(({ cells }) => cells[position]?.trim())?.cells[position]?.trim() ?? '');

@@ -1,0 +1,24 @@
+import { openSheet } from '@/components/overlay/sheets';
+import { showToast } from '@/components/overlay/toast';
+import { useSingleFlight } from '@/components/useSingleFlight';
+import { noteError } from '@/platform/errorLog';
+import { pickFiles } from '@/platform/files';
+import { currentLocale } from '@/state/locale';
+import { ImportSheet } from './ImportSheet';
+import { startImport } from './importSession';
+
+async function pickAndReview(): Promise<void> {
+  try {
+    const files = await pickFiles();
+    if (files.length > 0) openSheet(<ImportSheet session={startImport(files)} />);
+  } catch (error) {
+    noteError('import', error);
+    showToast(currentLocale().t('transfer.unreadable'), { isError: true });
+  }
+}
+
+/** Gives a handler that opens the file picker, and then the import's sheet. */
+export function useImport(): () => void {
+  const [, run] = useSingleFlight();
+  return () => run(pickAndReview);
+}

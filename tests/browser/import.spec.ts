@@ -1,0 +1,50 @@
+import { firstRowOf } from './support/spies';
+import { expect, NOON, test } from './support/test';
+
+const LIST = `Bill;Whole flat;My part;Due;Billing cycle;Type
+Rent;1800;900;01/12/2026;Monthly;Expense
+Insurance;240 €;120 €;02/04/2027;Yearly;Expense
+Gym;30;15;soon;Monthly;Expense
+Club;20;10;03/04/2027;Now and then;Expense
+Wages;3000;3000;01/04/2027;Monthly;Income`;
+
+test('a list is reviewed, asked about, corrected, imported without its bad rows, and undone', async ({
+  app,
+}) => {
+  await app.openAt(NOON);
+  await app.pickFiles({ 'mine.csv': LIST });
+  await expect(app.id('import-confirm')).toBeDisabled();
+  await app.tap('answer-column-1');
+  await app.tap('answer-dateOrder-dayFirst');
+  await expect(app.id('import-question').last()).toContainText('4 due dates have already passed');
+  await expect(app.id('import-confirm')).toBeDisabled();
+  await app.tap('answer-pastDates-today');
+
+  await expect(app.id('import-problem')).toContainText(/like 2027-03-31.*mine\.csv · Row 4 · Due: soon/);
+  await expect(app.id('import-further-problem')).toContainText(/“Yearly” or “Every 3 months”.*Row 5/);
+  await expect(app.id('import-left-out')).toContainText('WagesIncome, not a bill');
+  await expect(app.id('import-column-2')).toContainText('Not used');
+  await app.tap('import-column-2');
+  await app.tap('import-match-amount');
+  await expect(app.id('import-column-1')).toContainText('Not used');
+  await expect(app.id('import-bill')).toHaveText([
+    /Rent\$900\.00Monthly · Due Apr 1, 2027/,
+    /Insurance€120\.00Yearly · Due Apr 2, 2027/,
+  ]);
+  expect(await firstRowOf(app.page, 'SELECT count(*) FROM bills')).toEqual([0]);
+
+  await app.tap('import-confirm');
+  await expect(app.id('sheet')).toBeHidden();
+  await app.tap('tab-dashboard');
+  await expect(app.id('row-upcoming')).toHaveCount(2);
+  await app.page.getByRole('button', { name: 'Undo' }).click();
+  await expect(app.id('add-first-bill')).toBeVisible();
+  expect(await firstRowOf(app.page, 'SELECT count(*) FROM bills')).toEqual([0]);
+});
+
+test('a file that is no list says what is needed', async ({ app }) => {
+  await app.open();
+  await app.pickFiles({ 'letter.txt': 'Dear Sam' });
+  await expect(app.id('import-problem')).toContainText(/the name, the amount and the due date.*letter\.txt/);
+  await expect(app.id('import-confirm')).toBeHidden();
+});

@@ -1,0 +1,52 @@
+import { isFinished, type Bill } from '@/domain/bill';
+import { categoryOf } from '@/domain/categories';
+import { decimalsOf } from '@/domain/currency';
+import type { ImportPlan } from '@/domain/csv/planImport';
+import type { Answers } from '@/domain/csv/questions';
+import { toDecimalString } from '@/domain/money';
+import { currentPeriod, isOnce } from '@/domain/timeline';
+import { review } from './csv';
+import { openLedger } from './ledger';
+
+export const TODAY = '2027-03-10';
+
+/** A bill in one line, with whatever is not as usual: "Flat 900.00 USD / 1 month, due 2027-04-01, paused". */
+export function lineOf(bill: Bill): string {
+  const { amount, currency, repeatEvery, repeatUnit, daysOfMonth } = currentPeriod(bill);
+  const repeat = isOnce(bill) ? 'once' : `${repeatEvery} ${repeatUnit}`;
+  return [
+    `${bill.name} ${toDecimalString(amount, decimalsOf(currency))} ${currency} / ${repeat}`,
+    daysOfMonth && `on ${daysOfMonth.join(' ')}`,
+    bill.nextDueDate && `due ${bill.nextDueDate}`,
+    bill.varies && 'varies',
+    bill.autopayFrom && 'autopay',
+    bill.pausedOn && 'paused',
+    isFinished(bill) && 'finished',
+    bill.instalments && `${bill.instalments} instalments`,
+    categoryOf(bill.categoryId).key !== 'other' && categoryOf(bill.categoryId).key,
+    bill.notes,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** All that a review shows, a line each. */
+export const linesOf = ({ questions, problems, listed, leftOut }: ImportPlan): string[] => [
+  ...questions
+    .filter(({ answer }) => answer === undefined)
+    .map(({ key, options }) => `? ${key}: ${options.join(' ')}`),
+  ...problems.map(({ row, column, cause }) =>
+    ['!', row, column, cause.is === 'amount' ? cause.problem : cause.is].filter(Boolean).join(' '),
+  ),
+  ...listed.map(lineOf),
+  ...leftOut.map(({ name, reason }) => `- ${name ?? ''}: ${reason}`),
+];
+
+const emptyApp = openLedger(TODAY);
+
+/** The review of one file in an empty app. */
+export const understood = async (text: string | Uint8Array, answers?: Answers, currency?: string) =>
+  linesOf(await review(await emptyApp, { 'list.csv': text }, answers, currency));
+
+export const reviewOf = async (text: string, answers?: Answers) =>
+  review(await emptyApp, { 'list.csv': text }, answers);
