@@ -6,12 +6,14 @@ import { currentPeriod, isOnce, type Timeline } from '@/domain/timeline';
 import type { Locale } from '@/i18n/locale';
 import { repeatName } from '@/i18n/phrases';
 
-function daysOfMonthName({ t }: Locale, [first = 0, second]: number[]): string {
+function daysOfMonthName({ t, format }: Locale, [first = 0, second]: number[]): string {
   if (second === undefined)
-    return first === LAST_OF_MONTH ? t('schedule.onLastDay') : t('schedule.onDay', { day: first });
+    return first === LAST_OF_MONTH
+      ? t('schedule.onLastDay')
+      : t('schedule.onDay', { day: format.monthDay(first) });
   return second === LAST_OF_MONTH
-    ? t('schedule.onDayAndLast', { day: first })
-    : t('schedule.onDays', { first, second });
+    ? t('schedule.onDayAndLast', { day: format.monthDay(first) })
+    : t('schedule.onDays', { first: format.monthDay(first), second: format.monthDay(second) });
 }
 
 /** How a bill repeats and ends, such as "Monthly · on the last day · 14 instalments". */
