@@ -42,6 +42,8 @@ const WRITES: Record<string, Write> = {
   deleteSplit: (ledger, { splits }) => ledger.deleteSplit(splits[0].id),
   restoreSplit: (ledger, { splits }) => ledger.restoreSplit({ ...splits[0], id: 'restored' }),
   addBackup: (ledger) => ledger.addBackup(household({ bills: 5, payments: 600, today: '2027-04-20' })),
+  removeBackup: (ledger, { bills, payments, splits }) =>
+    ledger.removeBackup({ bills: bills.slice(0, 1), payments, splits }),
   deleteEverything: (ledger) => ledger.deleteEverything(),
 };
 
