@@ -50,7 +50,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
 
   const header = (
     <View style={styles.header}>
-      <View ref={heading} accessible role="heading" style={layout.fill}>
+      <View ref={heading} accessible role="heading" style={styles.title}>
         <Text variant="section">{title}</Text>
       </View>
       <IconButton
@@ -140,5 +140,6 @@ const useStyles = themedStyles((colors) => ({
   handleArea: { alignItems: 'center', paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.outline },
   header: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACE.md, paddingEnd: SPACE.xxs },
+  title: { flex: 1, paddingVertical: SPACE.xs },
   content: { paddingHorizontal: SPACE.md, gap: SPACE.md },
 }));

@@ -16,6 +16,7 @@ import { useBills, useHousehold } from '@/state/bills';
 import { OwedRow } from '../payments/OwedRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { RestoreButton } from '../transfer/RestoreButton';
 import { DashboardHeading } from './DashboardHeading';
 import { dashboardItems, type DashboardItem } from './dashboardItems';
 import { MonthSummary } from './MonthSummary';
@@ -41,6 +42,7 @@ function NoBills(): ReactElement {
         onPress={() => navigation.navigate('BillEditor', {})}
         testID="add-first-bill"
       />
+      <RestoreButton />
     </EmptyState>
   );
 }
