@@ -280,11 +280,14 @@ it('recounts the year in review, comparing a year under way only up to the same 
       );
       const rises = bills.flatMap((bill) => {
         const priced = byDueDate(of(bill, rows).filter((row) => counts(row) && !bill.varies));
-        const inYear = priced.filter(({ due }) => due.startsWith(`${year}`));
+        const inYear = priced.filter(({ paid }) => paid!.startsWith(`${year}`));
         if (inYear.length === 0) return [];
-        const ends = [priced.findLast(({ due }) => due < `${year}`) ?? inYear[0], inYear.at(-1)!];
+        const ends = [
+          priced.findLast(({ paid }) => paid!.startsWith(`${year - 1}`)) ?? inYear[0],
+          inYear.at(-1)!,
+        ];
         const [was, is] = ends.map((row) => totalOfDate(rows, row));
-        return is > was ? [`${bill.id} ${was} ${is}`] : [];
+        return is > was && ends[1].due > ends[0].due ? [`${bill.id} ${was} ${is}`] : [];
       });
       expect(
         review.rises.map(({ billId, before, after }) => `${billId} ${before.amount} ${after.amount}`).sort(),

@@ -41,9 +41,10 @@ export const toTally = ([month, currency, amount, isEstimate, counts]: TallyCell
   ...toCounts(counts),
 });
 
-/** In a query of `payments`: all that was paid towards the row's date, its part payments included. */
-export const DATE_TOTAL = clause`(SELECT sum(part.amount_paid) FROM payments AS part
-  WHERE part.bill_id = payments.bill_id AND part.due_date = payments.due_date AND part.currency = payments.currency)`;
+/** For a row of `payments` that settles a date: all that was paid towards it, its part payments included. */
+export const DATE_TOTAL = clause`(amount_paid + coalesce((SELECT sum(part.amount_paid) FROM payments AS part
+  WHERE NOT part.settles AND part.bill_id = payments.bill_id AND part.due_date = payments.due_date
+    AND part.currency = payments.currency), 0))`;
 
 /** The dates whose total is a real price, which autopay's estimate is not. */
 export const PRICED = clause`${COUNTED} AND NOT is_estimate`;

@@ -96,6 +96,10 @@ it("takes a year's fee for no rise over a month's, and reviews the last year wit
   await ledger.pay(id, '2027-02-05');
   const bills = await ledger.listBills();
   const stored = await ledger.getYear(yearToReview(bills, '2028-01-02'), '2028-01-02');
-  expect(stored).toMatchObject({ year: 2027, firstYear: 2027, rises: [{ billId: id }] });
+  expect(stored).toMatchObject({
+    year: 2027,
+    firstYear: 2027,
+    prices: [{ billId: id, after: { amount: 500_000 } }],
+  });
   expect(reviewYear(stored, bills, 'USD', '2028-01-02').rises).toEqual([]);
 });

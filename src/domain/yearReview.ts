@@ -19,13 +19,14 @@ export interface BillCost extends Cost {
 
 export type Price = Omit<SettledDate, 'paidDate'>;
 
-/** The year's last price, against the last one before the year, or else the year's first. */
-export interface PriceRise {
+/** Of the dates paid in the year, the last one's price. Before it, the last of the year before, or else the first. */
+export interface PriceChange {
   billId: string;
   before: Price;
   after: Price;
   /** How many dates were paid in this year and the one before, and at how many different amounts. */
-  spread: [dateCount: number, amountCount: number];
+  dateCount: number;
+  amountCount: number;
 }
 
 export interface StoredYear {
@@ -33,7 +34,7 @@ export interface StoredYear {
   /** Of the first payment of all. Null when there is none. */
   firstYear: number | null;
   costs: BillCost[];
-  rises: PriceRise[];
+  prices: PriceChange[];
 }
 
 export interface YearReview {
@@ -44,7 +45,7 @@ export interface YearReview {
   /** By currency, then dearest first. */
   costs: (BillCost & { bill: Bill })[];
   /** Steepest first. */
-  rises: (PriceRise & { bill: Bill })[];
+  rises: (PriceChange & { bill: Bill })[];
 }
 
 /** A year under way is compared with the one before only up to the same day. */
@@ -59,12 +60,15 @@ export function yearToReview(bills: readonly Bill[], today: Day): number {
   return yearOf(earlierOf(latest || today, today));
 }
 
+const hasRisen = ({ before, after }: PriceChange): boolean =>
+  after.dueDate > before.dueDate && after.amount > before.amount;
+
 /** Even if nobody has marked it as a bill that varies. A few late fees or rises are not enough. */
-const isSeldomTheSame = ({ spread: [dateCount, amountCount] }: PriceRise): boolean =>
+const isSeldomTheSame = ({ dateCount, amountCount }: PriceChange): boolean =>
   amountCount > Math.max(3, dateCount / 2);
 
 /** A year's fee is no rise over a month's. */
-function isLikeForLike(bill: Bill, { before, after }: PriceRise): boolean {
+function isLikeForLike(bill: Bill, { before, after }: PriceChange): boolean {
   const [rhythmBefore, rhythmAfter] = [before, after].map(({ dueDate }) => {
     const { repeatUnit, repeatEvery, daysOfMonth } = periodOn(bill, dueDate);
     return [repeatUnit, repeatEvery, daysOfMonth?.length ?? 1].join();
@@ -93,7 +97,7 @@ export function reviewYear(
     );
   const [paid, paidBefore] = [totalOf('paid'), totalOf('paidBefore')];
   const currencies = paid.map(({ currency }) => currency);
-  const steepness = ({ before, after }: PriceRise): number => after.amount / before.amount;
+  const steepness = ({ before, after }: PriceChange): number => after.amount / before.amount;
   return {
     year,
     comparedWith: paidBefore.some(({ amount }) => amount > 0) ? daysComparedWith(year, today) : null,
@@ -104,7 +108,7 @@ export function reviewYear(
         b.paid.amount - a.paid.amount ||
         compareText(a.bill.name, b.bill.name),
     ),
-    rises: withBills(stored.rises)
+    rises: withBills(stored.prices.filter(hasRisen))
       .filter((rise) => !rise.bill.varies && !isSeldomTheSame(rise) && isLikeForLike(rise.bill, rise))
       .sort((a, b) => steepness(b) - steepness(a) || compareText(a.bill.name, b.bill.name)),
   };

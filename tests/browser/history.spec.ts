@@ -72,6 +72,8 @@ test.describe('with a few payments', () => {
     app,
   }) => {
     await app.choose('filter-range', 'custom');
+    await app.id('range-from').fill('1900-01-08');
+    await expect(app.id('sheet')).toContainText('1970');
     await app.id('range-from').fill('2027-01-08');
     await app.id('range-to').fill('2027-01-07');
     await expect(app.id('range-apply')).toBeDisabled();

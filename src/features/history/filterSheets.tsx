@@ -1,19 +1,15 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import { MomentField } from '@/components/form/MomentField';
+import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
-import { Sheet } from '@/components/overlay/Sheet';
-import { closeSheet, openSheet } from '@/components/overlay/sheets';
+import { openSheet } from '@/components/overlay/sheets';
 import { CATEGORIES } from '@/domain/categories';
-import { isDay } from '@/domain/day';
-import { presetRange, RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history';
+import { RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
-import { today } from '@/platform/clock';
 import { byName } from '@/domain/bill';
 import { useBills } from '@/state/bills';
 import { changeFilters, filtersStore, type Filters } from '@/state/historyFilters';
 import { prefetchHistory } from '@/state/historyPages';
+import { CustomRangeSheet } from './CustomRangeSheet';
 import { statusFilterName } from './filterNames';
 
 interface Choice<Value> {
@@ -80,50 +76,6 @@ export function StatusFilterSheet(): ReactElement {
       }))}
       {...choiceOf('status')}
     />
-  );
-}
-
-function CustomRangeSheet(): ReactElement {
-  const { t, format } = useLocale();
-  const [{ from, to }, setRange] = useState(() => {
-    const { range = 'thisMonth' } = filtersStore.getState();
-    return typeof range === 'string' ? presetRange(range, today()) : range;
-  });
-  const fromError = isDay(from) ? undefined : t('problem.badDate');
-  const orderError =
-    !fromError && to < from ? t('problem.dateFrom', { date: format.dayWithYear(from) }) : undefined;
-  const toError = isDay(to) ? orderError : t('problem.badDate');
-
-  function apply(): void {
-    closeSheet();
-    changeFilters({ range: { from, to } });
-  }
-
-  return (
-    <Sheet title={t('filter.dates')}>
-      <MomentField
-        mode="date"
-        label={t('filter.from')}
-        value={from}
-        onChange={(day) => setRange({ from: day, to })}
-        error={fromError}
-        testID="range-from"
-      />
-      <MomentField
-        mode="date"
-        label={t('filter.to')}
-        value={to}
-        onChange={(day) => setRange({ from, to: day })}
-        error={toError}
-        testID="range-to"
-      />
-      <Button
-        title={t('common.done')}
-        onPress={apply}
-        disabled={Boolean(fromError ?? toError)}
-        testID="range-apply"
-      />
-    </Sheet>
   );
 }
 

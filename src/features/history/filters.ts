@@ -1,1 +1,0 @@
-export { clearFilters } from '@/state/historyFilters';
