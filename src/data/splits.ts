@@ -23,8 +23,24 @@ export interface SplitRepository {
 /** Names are read again after every write, so they must not cost more as splits pile up. */
 const SPLITS_TO_NAME_FROM = 200;
 
-type SplitRow = Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number };
-type PersonRow = Omit<SplitPerson, 'hasPaidBack'> & { splitId: string; hasPaidBack: number };
+type SplitRow = Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number; people: string };
+type PersonCells = [
+  name: string,
+  basisPoints: number | null,
+  customAmount: number | null,
+  hasPaidBack: number,
+];
+
+// As one JSON value a split: rows are slow to cross from SQLite.
+const PEOPLE = `SELECT json_group_array(json_array(name, basis_points, custom_amount, has_paid_back))
+  FROM (SELECT * FROM split_people WHERE split_id = splits.id ORDER BY position)`;
+
+const toPerson = ([name, basisPoints, customAmount, hasPaidBack]: PersonCells): SplitPerson => ({
+  name: ownName(name),
+  basisPoints,
+  customAmount,
+  hasPaidBack: hasPaidBack === 1,
+});
 
 /** Newest first. `which` is a condition on the table `splits`. */
 export async function selectSplits(
@@ -34,22 +50,15 @@ export async function selectSplits(
 ): Promise<Split[]> {
   const rows = await sql.all<SplitRow>(
     `SELECT id, title, currency, subtotal, tax, tip_basis_points AS tipBasisPoints, tip_on_pre_tax AS tipOnPreTax,
-       method, bill_id AS billId, paid_by AS paidBy, created_at AS createdAt
+       method, bill_id AS billId, paid_by AS paidBy, created_at AS createdAt, (${PEOPLE}) AS people
      FROM splits WHERE ${which} ORDER BY created_at DESC, id`,
     values,
   );
-  const splits = new Map(
-    rows.map((row): [string, Split] => [row.id, { ...row, tipOnPreTax: row.tipOnPreTax === 1, people: [] }]),
-  );
-  const people = await sql.all<PersonRow>(
-    `SELECT split_id AS splitId, name, basis_points AS basisPoints, custom_amount AS customAmount,
-       has_paid_back AS hasPaidBack
-     FROM split_people WHERE split_id IN (SELECT id FROM splits WHERE ${which}) ORDER BY split_id, position`,
-    values,
-  );
-  for (const { splitId, name, hasPaidBack, ...person } of people)
-    splits.get(splitId)?.people.push({ ...person, name: ownName(name), hasPaidBack: hasPaidBack === 1 });
-  return [...splits.values()];
+  return rows.map((row) => ({
+    ...row,
+    tipOnPreTax: row.tipOnPreTax === 1,
+    people: (JSON.parse(row.people) as PersonCells[]).map(toPerson),
+  }));
 }
 
 /** Refuses to pass `MAX_SPLITS`. */
