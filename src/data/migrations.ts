@@ -153,7 +153,9 @@ const FORMAT_2: Migration = [
   'CREATE UNIQUE INDEX payments_settle_once ON payments (bill_id, due_date, nullif(settles, 0))',
   'CREATE INDEX payments_in_order ON payments (listed_on, due_date, bill_id, settles, id)',
   `CREATE INDEX payments_by_month ON payments
-    (listed_month, currency, state, settles, on_time, is_automatic, is_estimate, amount_paid, listed_on, bill_id);
+    (listed_month, currency, state, settles, on_time, is_automatic, is_estimate, amount_paid, listed_on, bill_id,
+    due_date);
+  CREATE INDEX payments_in_part ON payments (bill_id, due_date, currency, amount_paid) WHERE NOT settles;
   CREATE INDEX payments_with_note ON payments (search_note, bill_id) WHERE search_note != ''`,
 ];
 
