@@ -4,18 +4,20 @@ import { billIn, openEditor, type Typed } from '../../../tests/support/editing';
 import { DETAILS, openLedger } from '../../../tests/support/ledger';
 import { buildAgenda } from '../agenda';
 import type { Bill } from '../bill';
-import { addDays, isDay, type Day } from '../day';
+import { addDays, earlierOf, isDay, type Day } from '../day';
 import { billOf, settledDatesOf, type BillLedger } from '../ledger';
 import { cancelBill } from '../lifecycle';
+import type { Money } from '../money';
 import { setDateAmount } from '../paying';
 import type { Payment } from '../payment';
 import { openDates, overdueDates } from '../schedule';
-import { dueDates, isOnce } from '../timeline';
+import { currentPeriod, dueDates, isOnce, periodOn } from '../timeline';
 import { changeStart } from './changeFromDate';
 import { pausesOf } from './cycles';
 import { changesDates, changesEnd, changesPrice, type BillEdit } from './edit';
 import { editBill, needsAnswer, type Answer } from './editBill';
 import { previewEdit, type EditPreview } from './preview';
+import { daysOf } from './series';
 
 const START = '2027-01-06';
 const days = (min: number, max: number) => fc.integer({ min, max });
@@ -157,17 +159,7 @@ function expectOnlyWhatWasShown({ before, after, edit, answer, preview, today }:
     expect(dueDates(is, { from: addDays(lastOwed, 1), to: addDays(resumesOn, -1) })).toEqual([]);
 
   // With nothing said to be dropped, and no pause to cross, each date has the same story as before.
-  const keepsRhythm =
-    !edit.repeat &&
-    was.periods.every(
-      (period) =>
-        [period.repeatUnit, period.repeatEvery, period.daysOfMonth?.length ?? 1].join() ===
-        [
-          is.periods.at(-1)!.repeatUnit,
-          is.periods.at(-1)!.repeatEvery,
-          is.periods.at(-1)!.daysOfMonth?.length ?? 1,
-        ].join(),
-    );
+  const keepsRhythm = !edit.repeat && daysOf(currentPeriod(was)).length === daysOf(currentPeriod(is)).length;
   const isPlain = was.periods.length === 1 && pausesOf(was).length === 0 && was.pausedOn === null;
   const isOnDates = before.payments.every(
     ({ dueDate }) => dueDates(was, { from: dueDate, to: dueDate }).length > 0,
@@ -178,6 +170,17 @@ function expectOnlyWhatWasShown({ before, after, edit, answer, preview, today }:
     was.endsOn === null ? keepsRhythm || answer.kind !== 'fromDate' : keepsRhythm && answer.kind !== 'simply'
   )
     expect(story(after)).toEqual(story(before));
+}
+
+/** From a date, the old prices end and the new one begins exactly there. */
+function expectPricesDivide({ before, after, edit, answer, preview, today }: Edited) {
+  if (answer.kind !== 'fromDate' || !changesPrice(edit)) return;
+  const from = changeStart(before, edit, today, answer.from)!;
+  const price = ({ amount, currency }: Money) => ({ amount, currency });
+  for (const date of dueDates(after.bill, { to: addDays(earlierOf(from, preview.startsOn), -1) }))
+    expect(price(date)).toEqual(price(periodOn(before.bill, date.dueDate)));
+  for (const date of dueDates(after.bill, { from: preview.startsOn, max: 30 }))
+    expect(date).toMatchObject(edit.amount ?? { currency: edit.currency });
 }
 
 function expectScreensAgree(bill: Bill, today: Day) {
@@ -231,6 +234,7 @@ async function edit(stored: Stored, step: Extract<Step, { do: 'edit' }>, seen: S
   seen.add(answer.kind);
   expectPaymentsKept(edited);
   expectOnlyWhatWasShown(edited);
+  expectPricesDivide(edited);
   if (isOnce(was) && !edit.repeat && !changesEnd(edit)) expect(isOnce(edited.after.bill)).toBe(true);
   if (Object.keys(edit).length === 0) expect(edited.after).toEqual(before);
   if (!step.undo) return;
