@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
-import { Notice } from '@/components/Notice';
 import { CurrencySheet } from '@/components/overlay/CurrencySheet';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
@@ -11,16 +9,13 @@ import { showToast } from '@/components/overlay/toast';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { useSetting } from '@/state/settings';
-import { layout } from '@/design/layout';
 import { THEME_CHOICES } from '@/domain/settings';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ScreenProps } from '@/components/routes';
 import { changeSetting } from '@/components/commit';
 import { copyErrorReport } from '@/platform/errorReport';
-import { ExportRow } from '../transfer/ExportRow';
-import { ImportRow } from '../transfer/ImportRow';
-import { deleteAllData } from './deleteAllData';
+import { DataSettings } from './DataSettings';
 import { ReminderSettings } from './ReminderSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
@@ -38,12 +33,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         onChoose={(value) => void changeSetting('theme', value)}
       />,
     );
-  }
-
-  async function wipe(): Promise<void> {
-    // Other tabs may have a bill or a split open, so every screen starts afresh.
-    if (await deleteAllData())
-      navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'SettingsTab' } }] });
   }
 
   async function copyDetails(): Promise<void> {
@@ -89,22 +78,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ReminderSettings />
 
         <SectionHeading title={t('settings.data')} />
-        <View style={layout.stack}>
-          <Notice icon="lock-outline" text={t('settings.dataNote')} />
-          <Card flush>
-            <ExportRow />
-            <Divider />
-            <ImportRow />
-            <Divider />
-            <SettingRow
-              icon="delete-outline"
-              title={t('wipe.title')}
-              isDestructive
-              onPress={() => void wipe()}
-              testID="delete-all"
-            />
-          </Card>
-        </View>
+        <DataSettings />
 
         <SectionHeading title={t('details.heading')} />
         <Card flush>
