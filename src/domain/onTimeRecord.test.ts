@@ -99,7 +99,7 @@ it("takes a year's fee for no rise over a month's, and reviews the last year wit
   expect(stored).toMatchObject({
     year: 2027,
     firstYear: 2027,
-    prices: [{ billId: id, after: { amount: 500_000 } }],
+    rises: [{ billId: id, after: { amount: 500_000 } }],
   });
   expect(reviewYear(stored, bills, 'USD', '2028-01-02').rises).toEqual([]);
 });

@@ -20,7 +20,7 @@ export interface BillCost extends Cost {
 export type Price = Omit<SettledDate, 'paidDate'>;
 
 /** Of the dates paid in the year, the last one's price. Before it, the last of the year before, or else the first. */
-export interface PriceChange {
+export interface PriceRise {
   billId: string;
   before: Price;
   after: Price;
@@ -34,7 +34,7 @@ export interface StoredYear {
   /** Of the first payment of all. Null when there is none. */
   firstYear: number | null;
   costs: BillCost[];
-  prices: PriceChange[];
+  rises: PriceRise[];
 }
 
 export interface YearReview {
@@ -45,7 +45,7 @@ export interface YearReview {
   /** By currency, then dearest first. */
   costs: (BillCost & { bill: Bill })[];
   /** Steepest first. */
-  rises: (PriceChange & { bill: Bill })[];
+  rises: (PriceRise & { bill: Bill })[];
 }
 
 /** A year under way is compared with the one before only up to the same day. */
@@ -60,15 +60,12 @@ export function yearToReview(bills: readonly Bill[], today: Day): number {
   return yearOf(earlierOf(latest || today, today));
 }
 
-const hasRisen = ({ before, after }: PriceChange): boolean =>
-  after.dueDate > before.dueDate && after.amount > before.amount;
-
 /** Even if nobody has marked it as a bill that varies. A few late fees or rises are not enough. */
-const isSeldomTheSame = ({ dateCount, amountCount }: PriceChange): boolean =>
+const isSeldomTheSame = ({ dateCount, amountCount }: PriceRise): boolean =>
   amountCount > Math.max(3, dateCount / 2);
 
 /** A year's fee is no rise over a month's. */
-function isLikeForLike(bill: Bill, { before, after }: PriceChange): boolean {
+function isLikeForLike(bill: Bill, { before, after }: PriceRise): boolean {
   const [rhythmBefore, rhythmAfter] = [before, after].map(({ dueDate }) => {
     const { repeatUnit, repeatEvery, daysOfMonth } = periodOn(bill, dueDate);
     return [repeatUnit, repeatEvery, daysOfMonth?.length ?? 1].join();
@@ -97,7 +94,7 @@ export function reviewYear(
     );
   const [paid, paidBefore] = [totalOf('paid'), totalOf('paidBefore')];
   const currencies = paid.map(({ currency }) => currency);
-  const steepness = ({ before, after }: PriceChange): number => after.amount / before.amount;
+  const steepness = ({ before, after }: PriceRise): number => after.amount / before.amount;
   return {
     year,
     comparedWith: paidBefore.some(({ amount }) => amount > 0) ? daysComparedWith(year, today) : null,
@@ -108,7 +105,7 @@ export function reviewYear(
         b.paid.amount - a.paid.amount ||
         compareText(a.bill.name, b.bill.name),
     ),
-    rises: withBills(stored.prices.filter(hasRisen))
+    rises: withBills(stored.rises)
       .filter((rise) => !rise.bill.varies && !isSeldomTheSame(rise) && isLikeForLike(rise.bill, rise))
       .sort((a, b) => steepness(b) - steepness(a) || compareText(a.bill.name, b.bill.name)),
   };

@@ -1,6 +1,6 @@
 import { earlierOf, type Day } from '@/domain/day';
 import { yearRange } from '@/domain/history';
-import type { Cost, PriceChange, YearReview } from '@/domain/yearReview';
+import type { Cost, PriceRise, YearReview } from '@/domain/yearReview';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { rangeName } from '../filterNames';
@@ -13,7 +13,7 @@ export function changeInCost({ t, format }: Locale, { paid, paidBefore }: Cost):
   return change > 0 ? t('year.more', { amount }) : t('year.less', { amount });
 }
 
-export const riseInPrice = ({ t, format }: Locale, { before, after }: PriceChange): string =>
+export const riseInPrice = ({ t, format }: Locale, { before, after }: PriceRise): string =>
   t('year.rose', { before: format.money(before), after: format.money(after) });
 
 export const comparisonNote = (locale: Locale, { comparedWith }: YearReview): string | null =>
