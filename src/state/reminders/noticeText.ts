@@ -1,5 +1,5 @@
 import type { Bill } from '@/domain/bill';
-import { addDays, type Day } from '@/domain/day';
+import type { Day } from '@/domain/day';
 import { reminderId, type NoticeKey } from '@/domain/reminder';
 import { countOf, remindersIn, type Notice } from '@/domain/reminderLimit';
 import { subjectOf, type Subject } from '@/domain/reminderSubject';
@@ -19,7 +19,10 @@ export interface Wording {
   bills: ReadonlyMap<string, Bill>;
 }
 
-type Named = Subject & { name: string };
+interface Entry {
+  name: string;
+  subject: Subject;
+}
 
 interface Draft extends NoticeKey, Omit<ReminderContent, 'body'> {
   lines: string[];
@@ -32,9 +35,9 @@ function titleOf({ t }: Locale, name: string, daysLeft: number): string {
     : t('notification.overdue', { name, count: -daysLeft });
 }
 
-function single({ locale, hideAmounts }: Wording, subject: Named, day: Day): Draft {
+function single({ locale, hideAmounts }: Wording, { name, subject }: Entry, day: Day): Draft {
   const { t, format } = locale;
-  const { key, name, owed, isAutomatic, overdueSince } = subject;
+  const { key, owed, isAutomatic, overdueSince } = subject;
   const money = format.money(owed);
   const amount = owed.paidSoFar === undefined ? money : t('notification.remainder', { amount: money });
   const facts = [
@@ -54,32 +57,39 @@ function single({ locale, hideAmounts }: Wording, subject: Named, day: Day): Dra
   };
 }
 
-/** A line for each due date, the most pressing first: "In 3 days: Rent · Water". */
-function merged({ locale }: Wording, subjects: readonly Named[], day: Day, count: number): Draft {
+function headingOf(locale: Locale, { key, isAutomatic }: Subject, day: Day): string {
   const { t, format } = locale;
-  const namesByHeading = new Map<string, string[]>();
-  const list = (heading: string, name: string): unknown =>
-    namesByHeading.get(heading)?.push(name) ?? namesByHeading.set(heading, [name]);
-  for (const { key, name, isAutomatic } of [...subjects].sort(
-    (a, b) => a.key.offsetDays - b.key.offsetDays,
-  )) {
-    const days = key.offsetDays;
-    const when =
-      days < 0 ? t('due.daysOverdue', { count: -days }) : relativeDue(locale, addDays(day, days), day);
-    list(isAutomatic ? format.facts(capitalize(when), t('notification.autopay')) : capitalize(when), name);
+  const when = capitalize(
+    key.offsetDays < 0
+      ? t('due.daysOverdue', { count: -key.offsetDays })
+      : relativeDue(locale, key.dueDate, day),
+  );
+  return isAutomatic ? format.facts(when, t('notification.autopay')) : when;
+}
+
+/** A line for each due date, the most pressing first: "In 3 days: Rent · Water". */
+function merged({ locale }: Wording, entries: readonly Entry[], day: Day, count: number): Draft {
+  const { t, format } = locale;
+  const line = (name: string, listed: readonly Entry[]): string =>
+    t('common.nameAndValue', { name, value: format.facts(...listed.map((entry) => entry.name)) });
+  const groups = new Map<number, [Entry, ...Entry[]]>();
+  for (const entry of entries) {
+    // Autopay has a line of its own, after the one for the same date.
+    const rank = entry.subject.key.offsetDays * 2 + Number(entry.subject.isAutomatic);
+    if (!groups.get(rank)?.push(entry)) groups.set(rank, [entry]);
   }
-  for (const { name, overdueSince } of subjects)
-    if (overdueSince) list(t('notification.earlierOverdue'), name);
-  const unnamed = count - subjects.length;
+  const behind = entries.filter(({ subject }) => subject.overdueSince !== null);
+  const unnamed = count - entries.length;
   return {
     billId: null,
     dueDate: day,
     offsetDays: 0,
     title: t('notification.merged', { count }),
     lines: [
-      ...[...namesByHeading].map(([name, names]) =>
-        t('common.nameAndValue', { name, value: format.facts(...names) }),
-      ),
+      ...[...groups]
+        .sort((a, b) => a[0] - b[0])
+        .map(([, group]) => line(headingOf(locale, group[0].subject, day), group)),
+      ...(behind.length > 0 ? [line(t('notification.earlierOverdue'), behind)] : []),
       ...(unnamed > 0 ? [t('notification.more', { number: unnamed })] : []),
     ],
     buttons: 'none',
@@ -87,17 +97,17 @@ function merged({ locale }: Wording, subjects: readonly Named[], day: Day, count
 }
 
 export function wordNotice(wording: Wording, notice: Notice): PendingReminder {
-  const subjects = remindersIn(notice)
+  const entries = remindersIn(notice)
     .slice(0, MOST_NAMES)
     .flatMap((reminder) => {
       const bill = wording.bills.get(reminder.billId);
-      return bill ? [{ ...subjectOf(bill, reminder), name: bill.name }] : [];
+      return bill ? [{ name: bill.name, subject: subjectOf(bill, reminder) }] : [];
     });
-  const [only, second] = subjects;
+  const [only, second] = entries;
   const { lines, ...draft } =
     only && !second
       ? single(wording, only, notice.day)
-      : merged(wording, subjects, notice.day, countOf(notice));
+      : merged(wording, entries, notice.day, countOf(notice));
   // First, where a long list cannot push it out of sight.
   const body = notice.isLast ? [wording.locale.t('notification.openApp'), ...lines] : lines;
   return { ...draft, notificationId: reminderId(draft), fireAt: notice.fireAt, body: body.join('\n') };
