@@ -17,7 +17,7 @@ const phone = (os: 'android' | 'ios') => {
 export default defineConfig({
   test: {
     projects: [
-      project('unit', ['src/**/*.test.ts', 'tests/{simulation,checks}/*.test.ts']),
+      project('unit', ['{src,scripts}/**/*.test.ts', 'tests/{simulation,checks}/*.test.ts']),
       project(
         'hermes-intl',
         ['src/i18n/*.test.ts', 'src/**/{amount,zone,reminderSync}.test.ts'],

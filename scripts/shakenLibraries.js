@@ -1,0 +1,80 @@
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { dirname, extname, join } = require('node:path');
+const { buildSync, transformSync } = require('esbuild');
+
+const ROOT = dirname(require.resolve('../package.json'));
+const FOLDER = join(ROOT, '.expo/shaken');
+
+/** Plain JavaScript that only the app imports, and of which it uses a small part. */
+const LIBRARIES = ['zod/mini', 'fflate', 'react-i18next', '@tanstack/react-query'];
+const SVG = 'react-native-svg';
+
+const readSources = () =>
+  readdirSync(join(ROOT, 'src'), { recursive: true })
+    .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
+    .map((file) => ({ loader: extname(file).slice(1), text: readFileSync(join(ROOT, 'src', file), 'utf8') }));
+
+/** The values that one file takes from a library: by name, as the default, or as members of a namespace. */
+function namesIn({ text, loader }, library) {
+  // With the types gone and the spacing made regular, what is left is simple to read.
+  const { code } = transformSync(text, { loader, minifyWhitespace: true });
+  const statements = [
+    ...code.matchAll(new RegExp(`\\b(?:import|export) ?([\\w$,{}* ]+?) ?from"${library}"`, 'g')),
+  ];
+  if (statements.length !== code.split(`"${library}"`).length - 1)
+    throw new Error(`Take from ${library} only with import statements, so that its copy holds what is used.`);
+  return statements.flatMap(([, clause]) => {
+    const [, namespace] = /^\*as (\w+)/.exec(clause) ?? [];
+    if (namespace) return code.match(new RegExp(`(?<=\\b${namespace}\\.)\\w+`, 'g')) ?? [];
+    const named = /\{(.+)\}/.exec(clause)?.[1].split(',') ?? [];
+    return [...named.map((part) => part.split(' as ')[0]), ...(/^\w/.test(clause) ? ['default'] : [])];
+  });
+}
+
+function namesUsed(library, sources) {
+  const importers = sources.filter(({ text }) => text.includes(`'${library}'`));
+  return [...new Set(importers.flatMap((source) => namesIn(source, library)))].sort();
+}
+
+const shake = (library, names) =>
+  buildSync({
+    stdin: { contents: `export { ${names} } from '${library}';`, resolveDir: ROOT },
+    bundle: true,
+    format: 'esm',
+    external: ['react', 'i18next', 'use-sync-external-store'],
+    define: { 'process.env.NODE_ENV': '"production"' },
+    // Outside node_modules, React Compiler would take it for the app's own code.
+    banner: { js: "'use no memo';" },
+    write: false,
+  }).outputFiles[0].text;
+
+/** Its native components have to go through Babel, so it is not bundled: each element comes from its own file. */
+const pickSvgElements = (names) =>
+  names
+    .map(
+      (name) =>
+        `export { default as ${name} } from '${SVG}/src/elements/${name === 'default' ? 'Svg' : name}';`,
+    )
+    .join('\n');
+
+function write(library, code) {
+  const filePath = join(FOLDER, `${library.replace(/\W/g, '_')}.js`);
+  writeFileSync(filePath, code);
+  return { type: 'sourceFile', filePath };
+}
+
+/**
+ * Metro bundles all of a library, used or not. This writes copies that hold only what `src` imports, and returns a
+ * function that gives Metro's resolution for one. Expo's own tree shaking saves less, and loads every screen at launch.
+ */
+function writeShakenLibraries() {
+  const sources = readSources();
+  mkdirSync(FOLDER, { recursive: true });
+  const copies = new Map(
+    LIBRARIES.map((library) => [library, write(library, shake(library, namesUsed(library, sources)))]),
+  );
+  const svg = write(SVG, pickSvgElements(namesUsed(SVG, sources)));
+  return (name, platform) => (name === SVG && platform !== 'web' ? svg : copies.get(name));
+}
+
+module.exports = { namesUsed, writeShakenLibraries };
