@@ -58,7 +58,7 @@ export function readSplitForm(form: SplitForm, defaultCurrency: string, locale: 
     tipOnPreTax,
     method,
     people: form.people.map((person, index) => ({
-      name: ownName(read(`people.${index}.name`, name, person.name) ?? ''),
+      name: person.name && ownName(read(`people.${index}.name`, name, person.name) ?? ''),
       basisPoints:
         method === 'percent' ? (read(`people.${index}.percent`, percent, person.percent) ?? 0) : null,
       customAmount: method === 'custom' ? (read(`people.${index}.amount`, amount, person.amount) ?? 0) : null,
