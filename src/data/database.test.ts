@@ -90,6 +90,14 @@ it('keeps a fixture of every format version', () => {
   );
 });
 
+it.each(versions)('has not edited the migration that wrote format %i', async (version) => {
+  const schemaOf = (sqlite) => sqlite.exec('SELECT sql FROM sqlite_master ORDER BY name');
+  const fresh = await openMemorySqlite();
+  await createDatabase(async () => connectTo(fresh), MIGRATIONS.slice(0, version)).open();
+  const stored = await openMemorySqlite(readFileSync(`${FIXTURES}/format-${version}.db`));
+  expect(schemaOf(fresh)).toEqual(schemaOf(stored));
+});
+
 it.each(versions)('opens a database of format %i whole, and can write to it', async (version) => {
   const ledger = await openLedger('2027-04-20', readFileSync(`${FIXTURES}/format-${version}.db`));
   const { snoozes, records } = await ledger.getReminderSources();
