@@ -1,5 +1,6 @@
 import { idsOf } from '@/domain/reminderDelivery';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
+import type { Wanted } from './noticeText';
 
 /** Notes a step's failure and goes on. False when it failed. */
 export type Attempt = (step: Promise<unknown>) => Promise<boolean>;
@@ -8,15 +9,17 @@ export interface HandOver {
   /** What the system holds now. */
   held: readonly PendingReminder[];
   /** What it should hold, soonest first. */
-  wanted: readonly PendingReminder[];
+  wanted: readonly Wanted[];
   /** Ids to leave as they are. */
   spared: ReadonlySet<string>;
   /** Schedule even those that it lists: Android's list outlives its alarms. */
   rearm: boolean;
 }
 
-const isSame = (a: PendingReminder, b: PendingReminder): boolean =>
-  a.fireAt === b.fireAt && a.title === b.title && a.body === b.body && a.buttons === b.buttons;
+function isSame(held: PendingReminder, { fireAt, content }: Wanted): boolean {
+  const { title, body, buttons } = content();
+  return held.fireAt === fireAt && held.title === title && held.body === body && held.buttons === buttons;
+}
 
 /** Makes the system hold what is wanted. One failure does not stop the rest. Returns the ids that failed. */
 export async function handOver(
@@ -37,11 +40,11 @@ export async function handOver(
     else failed.add(notificationId);
   }
 
-  async function set(reminder: PendingReminder, isHeld: boolean): Promise<void> {
-    const { billId, dueDate, offsetDays, fireAt, title, body, buttons } = reminder;
-    const id = await scheduler.schedule(billId, dueDate, offsetDays, fireAt, { title, body, buttons });
+  async function set(reminder: Wanted, isHeld: boolean): Promise<void> {
+    const { billId, dueDate, offsetDays, fireAt, content } = reminder;
+    const id = await scheduler.schedule(billId, dueDate, offsetDays, fireAt, content());
     // Its time came since the plan was made.
-    if (id === null && !isHeld) await scheduler.showNow(reminder);
+    if (id === null && !isHeld) await scheduler.showNow({ ...reminder, ...content() });
   }
 
   const heldById = new Map(held.map((reminder) => [reminder.notificationId, reminder]));

@@ -1,12 +1,12 @@
 import type { Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
-import { reminderId, type NoticeKey } from '@/domain/reminder';
+import { reminderId, type TimedNotice } from '@/domain/reminder';
 import { countOf, remindersIn, type Notice } from '@/domain/reminderLimit';
 import { subjectOf, type Subject } from '@/domain/reminderSubject';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
 import { relativeDue } from '@/i18n/phrases';
-import type { PendingReminder, ReminderContent } from '@/platform/notifications/ReminderScheduler';
+import type { ReminderContent } from '@/platform/notifications/ReminderScheduler';
 
 // Worded for the day on which it is shown, not the day on which it is scheduled.
 
@@ -24,7 +24,7 @@ interface Entry {
   subject: Subject;
 }
 
-interface Draft extends NoticeKey, Omit<ReminderContent, 'body'> {
+interface Draft extends Omit<ReminderContent, 'body'> {
   lines: string[];
 }
 
@@ -47,7 +47,6 @@ function single({ locale, hideAmounts }: Wording, { name, subject }: Entry, day:
   ];
   const byHand = owed.isEstimate ? 'enterAmount' : 'pay';
   return {
-    ...key,
     title: titleOf(locale, name, key.offsetDays),
     lines: [
       format.facts(...facts),
@@ -81,9 +80,6 @@ function merged({ locale }: Wording, entries: readonly Entry[], day: Day, count:
   const behind = entries.filter(({ subject }) => subject.overdueSince !== null);
   const unnamed = count - entries.length;
   return {
-    billId: null,
-    dueDate: day,
-    offsetDays: 0,
     title: t('notification.merged', { count }),
     lines: [
       ...[...groups]
@@ -96,19 +92,43 @@ function merged({ locale }: Wording, entries: readonly Entry[], day: Day, count:
   };
 }
 
-export function wordNotice(wording: Wording, notice: Notice): PendingReminder {
-  const entries = remindersIn(notice)
-    .slice(0, MOST_NAMES)
-    .flatMap((reminder) => {
-      const bill = wording.bills.get(reminder.billId);
-      return bill ? [{ name: bill.name, subject: subjectOf(bill, reminder) }] : [];
-    });
-  const [only, second] = entries;
-  const { lines, ...draft } =
-    only && !second
-      ? single(wording, only, notice.day)
-      : merged(wording, entries, notice.day, countOf(notice));
-  // First, where a long list cannot push it out of sight.
-  const body = notice.isLast ? [wording.locale.t('notification.openApp'), ...lines] : lines;
-  return { ...draft, notificationId: reminderId(draft), fireAt: notice.fireAt, body: body.join('\n') };
+// Every sync compares the words of all that is pending, and an unchanged bill has the same subjects.
+const lastWorded = new WeakMap<Subject, { draft: Draft } & Omit<Wording, 'bills'>>();
+
+function singleAsBefore(wording: Wording, entry: Entry, day: Day): Draft {
+  const { locale, hideAmounts } = wording;
+  const last = lastWorded.get(entry.subject);
+  if (last?.locale === locale && last.hideAmounts === hideAmounts) return last.draft;
+  const draft = single(wording, entry, day);
+  lastWorded.set(entry.subject, { draft, locale, hideAmounts });
+  return draft;
+}
+
+/** Its words are made when asked for, so that a long plan is worded between the calls to the system. */
+export interface Wanted extends TimedNotice {
+  content: () => ReminderContent;
+}
+
+export function toWanted(wording: Wording, notice: Notice): Wanted {
+  const { day, fireAt, isLast } = notice;
+  const count = countOf(notice);
+  const entries = (): Entry[] =>
+    remindersIn(notice)
+      .slice(0, MOST_NAMES)
+      .flatMap((reminder) => {
+        const bill = wording.bills.get(reminder.billId);
+        return bill ? [{ name: bill.name, subject: subjectOf(bill, reminder) }] : [];
+      });
+  const [only] = count === 1 ? entries() : [];
+  const key = only?.subject.key ?? { billId: null, dueDate: day, offsetDays: 0 };
+
+  function content(): ReminderContent {
+    const { title, lines, buttons } = only
+      ? singleAsBefore(wording, only, day)
+      : merged(wording, entries(), day, count);
+    // First, where a long list cannot push it out of sight.
+    const body = isLast ? [wording.locale.t('notification.openApp'), ...lines] : lines;
+    return { title, body: body.join('\n'), buttons };
+  }
+  return { ...key, notificationId: reminderId(key), fireAt, content };
 }

@@ -156,6 +156,17 @@ describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os tha
     expect(await timesShown()).toHaveLength(1);
   });
 
+  it('is shown once when the app is opened in the east after it came, and again at home that day', async () => {
+    app.phone.setTimeZone('Asia/Tokyo');
+    await app.waitUntil('2027-05-09 10:00');
+    app.phone.clearTray();
+    await app.launch();
+    app.phone.clearTray();
+    app.phone.setTimeZone('Europe/Berlin');
+    await app.launch();
+    expect(await timesShown()).toHaveLength(1);
+  });
+
   it('is shown once when the app is killed before it can move it', async () => {
     app.settings.reminderTime = '20:00';
     await app.syncUntilKilled((call) => call === 'scheduleNotificationAsync');

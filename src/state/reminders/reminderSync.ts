@@ -2,19 +2,15 @@ import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bill';
 import { addDays, type Day } from '@/domain/day';
 import { createQueue } from '@/domain/queue';
-import { reminderDay, type ScheduledReminder, type Snooze } from '@/domain/reminder';
+import { reminderDay, type ScheduledReminder, type Snooze, type TimedNotice } from '@/domain/reminder';
 import { coverEither, findLate } from '@/domain/reminderDelivery';
 import type { Notice } from '@/domain/reminderLimit';
 import { planReminders } from '@/domain/reminderPlan';
 import type { Settings } from '@/domain/settings';
 import type { Locale } from '@/i18n/locale';
-import type {
-  PendingReminder,
-  PermissionStatus,
-  ReminderScheduler,
-} from '@/platform/notifications/ReminderScheduler';
+import type { PermissionStatus, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import { handOver, type Attempt } from './handOver';
-import { wordNotice } from './noticeText';
+import { toWanted } from './noticeText';
 import { dismissOutdated, recordKeeper, showLate, surveySystem } from './syncSteps';
 
 /** The settings that what is pending depends on. */
@@ -76,9 +72,9 @@ async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Pr
   };
   const { shownNow, spared } = await showLate(scheduler, findLate(system.waiting, input), wording, attempt);
   const plan = planReminders(input);
-  const wanted = plan.notices.map((notice) => wordNotice(wording, notice));
+  const wanted = plan.notices.map((notice) => toWanted(wording, notice));
 
-  const asRecords = (notices: PendingReminder[], delivered: boolean): ScheduledReminder[] =>
+  const asRecords = (notices: TimedNotice[], delivered: boolean): ScheduledReminder[] =>
     notices.map((notice) => ({ ...notice, time: reminderTime, delivered }));
   const [before, after] = [system.waitingRecords, asRecords(wanted, false)];
   const keep = recordKeeper(repository, records);
@@ -88,7 +84,7 @@ async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Pr
   // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
   await store(coverEither(before, after));
   const failed = await handOver(scheduler, { held: system.held, wanted, spared, rearm }, attempt);
-  const hasFailed = ({ notificationId }: { notificationId: string }): boolean => failed.has(notificationId);
+  const hasFailed = ({ notificationId }: TimedNotice): boolean => failed.has(notificationId);
   await store([...after.filter((record) => !hasFailed(record)), ...before.filter(hasFailed)]);
   await attempt(dismissOutdated(scheduler, system.shown, wording.bills));
 

@@ -7,7 +7,7 @@ import { openDateOn } from '@/domain/schedule';
 import { isPaused } from '@/domain/timeline';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import type { Attempt } from './handOver';
-import { wordNotice, type Wording } from './noticeText';
+import { toWanted, type Wording } from './noticeText';
 
 export interface Survey {
   held: PendingReminder[];
@@ -46,7 +46,8 @@ export async function showLate(
   const shownNow: PendingReminder[] = [];
   const spared = new Set<string>();
   for (const { notice, heldId } of late) {
-    const reminder = wordNotice(wording, notice);
+    const { content, ...timed } = toWanted(wording, notice);
+    const reminder = { ...timed, ...content() };
     if (await attempt(scheduler.showNow(reminder))) shownNow.push(reminder);
     else spared.add(heldId);
   }
