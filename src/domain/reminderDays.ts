@@ -4,7 +4,7 @@ import { countsInMonths, stepOf, walkDates } from './repeat';
 
 // What one bill asks to be reminded of. Days are numbers here, because this runs for every date of every bill.
 
-/** The due day, and 7, 3 and 1 days after. */
+/** The due day, and 7, 3 and 1 days after, in the order in which they claim a day. */
 export const UNTIL_PAID_OFFSETS = [0, -7, -3, -1];
 const LONGEST_OFFSET = 7;
 
@@ -69,7 +69,7 @@ const endOf = (day: Day | null): number => (day === null ? NO_END : toDayNumber(
 
 function ownWishes(bill: RemindedBill, outlook: BillOutlook): Wish[] {
   const { firstDay, lastDay, addedBefore, shownOn } = outlook;
-  const offsets = bill.reminderOffsets;
+  const offsets = [...bill.reminderOffsets].sort((a, b) => a - b);
   const shortest = offsets[0] ?? 0;
   const hasOneAhead = (due: number): boolean =>
     due - shortest >= firstDay &&

@@ -1,4 +1,5 @@
-import { addDays, fromDayNumber, toDayNumber, type Day } from './day';
+import { addDays, toDayNumber, type Day } from './day';
+import { memoize } from './memoize';
 import {
   reminderDay,
   wantsReminders,
@@ -87,6 +88,8 @@ function outlooksOf(input: PlanInput, { first, reach }: Span): (bill: RemindedBi
   const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= first);
   const withPast = new Set([...delivered, ...snoozes].map(({ billId }) => billId));
   const newSince = addDays(first, -DAYS_COUNTED_AS_NEW);
+  // An import adds all its bills at one instant.
+  const firstDayAfter = memoize((now: number) => toDayNumber(firstReminderDay({ ...input, now })));
 
   return ({ id, createdAt }) => {
     const isNew = createdAt === undefined || createdAt >= newSince;
@@ -94,7 +97,7 @@ function outlooksOf(input: PlanInput, { first, reach }: Span): (bill: RemindedBi
     const addedAt = createdAt === undefined ? input.now : Date.parse(createdAt);
     return {
       ...usual,
-      addedBefore: isNew ? toDayNumber(firstReminderDay({ ...input, now: addedAt })) : null,
+      addedBefore: isNew ? firstDayAfter(addedAt) : null,
       shownOn: delivered
         .filter(({ billId, fireAt }) => (billId === null ? addedAt <= fireAt : billId === id))
         .map((notice) => toDayNumber(reminderDay(notice))),
