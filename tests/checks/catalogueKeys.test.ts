@@ -2,13 +2,15 @@ import { readFileSync } from 'node:fs';
 import ts from 'typescript';
 import { expect, it } from 'vitest';
 
-const keysOf = (node: object, prefix = ''): string[] =>
+const entriesOf = (node: object, prefix = ''): [string, string][] =>
   Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string' ? prefix + key.replace(/_(one|other)$/, '') : keysOf(value, `${prefix}${key}.`),
+    typeof value === 'string'
+      ? [[prefix + key.replace(/_(one|other)$/, ''), value]]
+      : entriesOf(value, `${prefix}${key}.`),
   );
 
 /** By the compiler's types, so that a key built from a union counts only for the members of that union. */
-function keysInUse() {
+function findCalls() {
   const { fileNames, options } = ts.parseJsonConfigFileContent(
     ts.readConfigFile('tsconfig.json', ts.sys.readFile).config,
     ts.sys,
@@ -16,20 +18,34 @@ function keysInUse() {
   );
   const program = ts.createProgram(fileNames, options);
   const checker = program.getTypeChecker();
-  const used = new Set<string>();
+  const calls: { key: string; given: string[]; file: string }[] = [];
   function visit(node: ts.Node) {
     if (ts.isCallExpression(node) && /(^|\.)t$/.test(node.expression.getText())) {
-      const type = checker.getTypeAtLocation(node.arguments[0]);
-      for (const member of type.isUnion() ? type.types : [type])
-        used.add(member.isStringLiteral() ? member.value : `unknown: ${node.getText()}`);
+      const [keys, values] = node.arguments.map((argument) => checker.getTypeAtLocation(argument));
+      const given = values?.getProperties().map(({ name }) => name) ?? [];
+      for (const member of keys.isUnion() ? keys.types : [keys]) {
+        const key = member.isStringLiteral() ? member.value : `unknown: ${node.getText()}`;
+        calls.push({ key, given, file: node.getSourceFile().fileName });
+      }
     }
     ts.forEachChild(node, visit);
   }
   for (const name of fileNames) visit(program.getSourceFile(name)!);
-  return used;
+  return calls;
 }
 
+const english = new Map(entriesOf(JSON.parse(readFileSync('src/i18n/locales/en.json', 'utf8'))));
+const calls = findCalls();
+
 it('uses every English key, and no other', () => {
-  const defined = new Set(keysOf(JSON.parse(readFileSync('src/i18n/locales/en.json', 'utf8'))));
-  expect([...keysInUse()].sort()).toEqual([...defined].sort());
+  expect([...new Set(calls.map(({ key }) => key))].sort()).toEqual([...english.keys()].sort());
+});
+
+it('fills every placeholder', () => {
+  const unfilled = calls.flatMap(({ key, given, file }) =>
+    [...(english.get(key) ?? '').matchAll(/\{\{(\w+)\}\}/g)]
+      .filter(([, name]) => !given.includes(name))
+      .map(([, name]) => `${file}: ${key} lacks ${name}`),
+  );
+  expect(unfilled).toEqual([]);
 });
