@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import { showcase } from '../support/household';
-import { expect, NOON, test, TODAY } from './support/test';
+import { expect, NOON, test } from './support/test';
 import { tour } from './support/tour';
+import { tourHousehold } from './support/tourHousehold';
 
 const MIN_TARGET = 44;
 
@@ -10,7 +10,13 @@ for (const [colorScheme, locale, width] of [
   ['dark', 'ar-EG', 834],
 ] as const) {
   test.describe(`${colorScheme}, ${locale}, ${width} wide`, () => {
-    test.use({ colorScheme, locale, viewport: { width, height: 844 }, permissions: ['notifications'] });
+    test.use({
+      colorScheme,
+      locale,
+      viewport: { width, height: 844 },
+      permissions: ['notifications'],
+      contextOptions: { reducedMotion: 'reduce' },
+    });
     test('no screen has a serious or critical violation, or a control too small for a thumb', async ({
       app,
       page,
@@ -19,8 +25,13 @@ for (const [colorScheme, locale, width] of [
       const faults: string[] = [];
       async function check(screen: string) {
         // A toast that is fading in or out has no steady contrast to measure.
-        await page.waitForTimeout(500);
-        const { violations } = await new AxeBuilder({ page }).analyze();
+        await page.clock.runFor(500);
+        // Sending axe to the page takes longer than running it, so it is sent once.
+        const axeSource = (await page.evaluate("'axe' in window")) ? ';' : undefined;
+        const { violations } = await new AxeBuilder({ page, axeSource })
+          .options({ resultTypes: ['violations'] })
+          .setLegacyMode()
+          .analyze();
         for (const { id, nodes } of violations.filter(
           ({ impact }) => impact === 'serious' || impact === 'critical',
         )) {
@@ -40,7 +51,7 @@ for (const [colorScheme, locale, width] of [
       }
       await app.openAt(NOON);
       await check('empty');
-      await app.importBackup(showcase(TODAY));
+      await app.importBackup(tourHousehold('USD'));
       await tour(app, check);
       expect(faults).toEqual([]);
     });

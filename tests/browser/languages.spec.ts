@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { LANGUAGE_TAGS } from '@/i18n/languages';
-import { showcase } from '../support/household';
 import { findMisfits } from './support/findMisfits';
 import { shownNotifications } from './support/spies';
-import { expect, NOON, test, TODAY } from './support/test';
+import { expect, NOON, test } from './support/test';
 import { tour } from './support/tour';
+import { LONG_WORD, tourHousehold } from './support/tourHousehold';
 
 const catalogueOf = (language: string) =>
   JSON.parse(readFileSync(`src/i18n/locales/${language}.json`, 'utf8'));
@@ -14,17 +14,17 @@ test.use({ permissions: ['notifications'] });
 
 for (const locale of LANGUAGE_TAGS) {
   test.describe(locale, () => {
-    test.use({ locale, viewport: { width: 320, height: 640 } });
+    test.use({ locale, viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
     for (const scale of [1, 2]) {
       test(`every screen fits 320 wide with text at ${scale * 100}%`, async ({ app, page, context }) => {
         await (
           await context.newCDPSession(page)
         ).send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
         const misfits: string[] = [];
+        // At 200% a long word of the app's own may have no room either.
+        const rules = { keyPrefixes: KEY_PREFIXES, mayBreak: scale === 1 ? LONG_WORD : '.' };
         const check = async (screen: string) => {
-          misfits.push(
-            ...(await page.evaluate(findMisfits, KEY_PREFIXES)).map((misfit) => `${screen}: ${misfit}`),
-          );
+          misfits.push(...(await page.evaluate(findMisfits, rules)).map((misfit) => `${screen}: ${misfit}`));
         };
         await app.openAt('2027-02-27T12:00:00Z');
         await expect(app.id('tab-history')).toContainText(catalogueOf(locale).tab.history);
@@ -34,9 +34,9 @@ for (const locale of LANGUAGE_TAGS) {
         );
         await check('empty');
         await app.jumpTo(NOON);
-        await app.importBackup(showcase(TODAY, 'EUR', 999_999_999));
+        await app.importBackup(tourHousehold('EUR', 999_999_999));
         await tour(app, check);
-        await app.jumpTo('2027-04-01T12:00:00Z');
+        await app.jumpTo('2027-05-15T12:00:00Z');
         await app.openBill('Rent');
         await check('largest amount');
         await app.tap('mark-paid');
@@ -44,7 +44,14 @@ for (const locale of LANGUAGE_TAGS) {
         await check('paying the largest amount');
         await app.tap('sheet-close');
         await app.goHome();
+        await app.id('backup-nudge').waitFor();
         await check('largest total');
+
+        const secondTab = await context.newPage();
+        await secondTab.goto('/');
+        await secondTab.getByTestId('copy-details').click();
+        await secondTab.getByTestId('details-answer').waitFor();
+        misfits.push(...(await secondTab.evaluate(findMisfits, rules)));
         expect(misfits).toEqual([]);
       });
     }
@@ -53,10 +60,14 @@ for (const locale of LANGUAGE_TAGS) {
 
 test('the check for misfits finds each kind', async ({ page }) => {
   await page.setContent(`<div style="width: 60px; overflow: hidden; white-space: nowrap">Far too long to fit</div>
-    <div style="width: 30px; overflow-wrap: anywhere">9.999.999,99</div><div>editor.saved</div>
+    <div style="width: 30px; overflow-wrap: anywhere">9.999.999,99 Speichern</div><div>editor.saved</div>
     <div style="height: 0">Above</div><div>Below</div><input style="width: 30px" placeholder="A long placeholder">`);
-  const kinds = (await page.evaluate(findMisfits, KEY_PREFIXES)).map((misfit) => misfit.split(':')[0]);
-  expect(new Set(kinds)).toEqual(new Set(['spills', 'broken number', 'raw', 'overlaps', 'cut in its field']));
+  const kinds = (await page.evaluate(findMisfits, { keyPrefixes: KEY_PREFIXES, mayBreak: LONG_WORD })).map(
+    (misfit) => misfit.split(':')[0],
+  );
+  expect(new Set(kinds)).toEqual(
+    new Set(['spills', 'broken number', 'broken word', 'raw', 'overlaps', 'cut in its field']),
+  );
 });
 
 test('switching is immediate, loses nothing, and is there in the first frame after a restart', async ({
@@ -71,7 +82,7 @@ test('switching is immediate, loses nothing, and is there in the first frame aft
   await app.tap('tab-splitter');
   await expect(app.id('split-grand')).toHaveText(/12,50\s\$/);
   await app.openBill('Rent');
-  await expect(page.getByText(catalogueOf('de').category.rent, { exact: true })).toBeVisible();
+  await expect(app.id('bill-schedule')).toContainText(catalogueOf('de').category.rent);
   await app.jumpTo('2027-03-12T08:59:30Z');
   await expect
     .poll(() => shownNotifications(page))

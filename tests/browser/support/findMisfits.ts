@@ -1,6 +1,15 @@
-/** Runs in the page. Lists text that is cut, spills out, overlaps other text or is a raw catalogue key. */
-export function findMisfits(keyPrefixes: string[]): string[] {
+interface Rules {
+  keyPrefixes: string[];
+  /** A pattern for the words that may break across lines. */
+  mayBreak: string;
+}
+
+/** Runs in the page. Lists text that is cut, broken, spills out, overlaps other text or is a raw catalogue key. */
+export function findMisfits({ keyPrefixes, mayBreak }: Rules): string[] {
   const SLACK = 1.5;
+  const NUMBER = /\p{Nd}([\p{Nd}.,٫٬\u202f\u00a0]*\p{Nd})?/gu;
+  // Chinese and Japanese may break anywhere.
+  const WORD = /[\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Arabic}\p{sc=Devanagari}]{4,}/gu;
   const rawKey = new RegExp(`\\b(${keyPrefixes.join('|')})\\.(?!csv)[a-z]\\w+|\\{\\{|undefined|NaN`);
   const root =
     document.querySelector('[data-testid="dialog"]') ??
@@ -17,7 +26,8 @@ export function findMisfits(keyPrefixes: string[]): string[] {
       : layerOf(node.parentElement));
 
   const walker = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
-  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
     const [text, owner] = [node.textContent?.trim() ?? '', node.parentElement!];
     if (!text || !isShown(owner)) continue;
     if (rawKey.test(text)) misfits.push(`raw: ${text}`);
@@ -35,13 +45,16 @@ export function findMisfits(keyPrefixes: string[]): string[] {
     if (owner.scrollHeight > owner.clientHeight + 4 && getComputedStyle(owner).overflowY !== 'visible')
       misfits.push(`cut: ${text}`);
 
-    for (const number of node.textContent!.matchAll(/\p{Nd}([\p{Nd}.,٫٬\u202f\u00a0]*\p{Nd})?/gu)) {
-      const digits = document.createRange();
-      digits.setStart(node, number.index);
-      digits.setEnd(node, number.index + number[0].length);
-      const tops = [...digits.getClientRects()].map(({ top }) => top);
-      if (Math.max(...tops) - Math.min(...tops) > 10) misfits.push(`broken number: ${text}`);
-    }
+    const isBroken = ({ index, 0: { length } }: RegExpExecArray) => {
+      const part = document.createRange();
+      part.setStart(node, index);
+      part.setEnd(node, index + length);
+      const tops = [...part.getClientRects()].map(({ top }) => top);
+      return Math.max(...tops) - Math.min(...tops) > 10;
+    };
+    if ([...node.textContent!.matchAll(NUMBER)].some(isBroken)) misfits.push(`broken number: ${text}`);
+    for (const word of node.textContent!.matchAll(WORD))
+      if (!word[0].match(mayBreak) && isBroken(word)) misfits.push(`broken word: ${word[0]}`);
     for (const rect of range.getClientRects()) lines.push({ text, rect, layer: layerOf(owner) });
   }
 
@@ -61,7 +74,9 @@ export function findMisfits(keyPrefixes: string[]): string[] {
     const { font, paddingLeft, paddingRight } = getComputedStyle(input);
     canvas.font = font;
     const room = input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
-    const shown = input.inputMode === 'decimal' ? input.value || input.placeholder : input.placeholder;
+    // Typed text may scroll in its field, but an amount has to be seen whole.
+    if (input.value !== '' && input.inputMode !== 'decimal') continue;
+    const shown = input.value || input.placeholder;
     if (canvas.measureText(shown).width > room + SLACK) misfits.push(`cut in its field: ${shown}`);
   }
   return [...new Set(misfits)];
