@@ -1,4 +1,4 @@
-import type { Backup, ReportProgress } from '@/domain/backup';
+import type { Backup, Inventory, PaymentKeys, ReportProgress } from '@/domain/backup';
 import { MAX_BILLS, MAX_PAYMENTS, settleCoveredDates, type BillLedger } from '@/domain/ledger';
 import type { Payment } from '@/domain/payment';
 import { Refusal } from '@/domain/refusal';
@@ -12,6 +12,7 @@ import { wipe } from './wipe';
 
 export interface BackupRepository {
   readEverything: (report?: ReportProgress) => Promise<Backup>;
+  readInventory: () => Promise<Inventory>;
   /** A row that is stored already fails the whole write. */
   addBackup: (additions: Backup, report?: ReportProgress) => Promise<void>;
   /** Takes `addBackup` back. */
@@ -39,6 +40,14 @@ async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): P
     await report?.(payments.length / total);
   }
   return payments;
+}
+
+async function selectPaymentKeys(sql: SqlConnection): Promise<PaymentKeys[]> {
+  const [row] = await sql.all<{ keys: string }>(
+    'SELECT json_group_array(json_array(id, bill_id, due_date, settles)) AS keys FROM payments',
+  );
+  const keys = JSON.parse(row?.keys ?? '[]') as [string, string, string, number][];
+  return keys.map(([id, billId, dueDate, settles]) => ({ id, billId, dueDate, settles: settles === 1 }));
 }
 
 /** Sorting once is far quicker than keeping each index in order row by row. A failure rolls them back too. */
@@ -106,6 +115,12 @@ export const createBackupRepository = (database: Database): BackupRepository => 
     database.read(async (sql) => ({
       bills: await selectBills(sql),
       payments: await selectAllPayments(sql, report),
+      splits: await selectSplits(sql),
+    })),
+  readInventory: () =>
+    database.read(async (sql) => ({
+      bills: await selectBills(sql),
+      payments: await selectPaymentKeys(sql),
       splits: await selectSplits(sql),
     })),
   addBackup: (additions, report) => database.write((sql) => addBackup(sql, additions, report)),

@@ -1,8 +1,10 @@
 import { repository } from '@/data/appRepository';
-import type { Backup, ReportProgress } from '@/domain/backup';
+import type { Backup, Inventory, ReportProgress } from '@/domain/backup';
 import { reloadHousehold } from './bills';
 
 export const readEverything = (report?: ReportProgress): Promise<Backup> => repository.readEverything(report);
+
+export const readInventory = (): Promise<Inventory> => repository.readInventory();
 
 export async function addBackup(additions: Backup, report?: ReportProgress): Promise<void> {
   await repository.addBackup(additions, report);

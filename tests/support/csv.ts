@@ -27,7 +27,7 @@ export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}
     defaultCurrency,
     defaultOffsets: [1 as const, 3 as const, 7 as const],
   };
-  const source = { ...opened, ...context, stored: await ledger.readEverything(), words: importWords };
+  const source = { ...opened, ...context, stored: await ledger.readInventory(), words: importWords };
   return { ...(await planImport(source, answers)), settings: opened.settings };
 }
 

@@ -1,4 +1,4 @@
-import type { Backup, ReportProgress } from '../backup';
+import type { Backup, PaymentKeys, ReportProgress } from '../backup';
 import type { BillRecord } from '../bill';
 import type { Day } from '../day';
 import type { Payment } from '../payment';
@@ -11,6 +11,7 @@ import { readListedBill, type LeftOutReason, type ListedBill } from './readListe
 import { createBillFinder, readPayment } from './readPayment';
 import { readSplit } from './readSplit';
 import { Row, type Reader } from './row';
+import { findSpareRows } from './sameBill';
 
 export interface LeftOutRow {
   file: string;
@@ -37,8 +38,8 @@ export class Additions implements Backup {
   private readonly stored: Set<object>;
   private readonly billsById: Map<string, BillRecord>;
   private readonly billsByListedId = new Map<string, BillRecord | 'several'>();
-  private readonly paymentsById: Map<string, Payment>;
-  private readonly settlers = new Map<string, Map<Day, Payment>>();
+  private readonly paymentsById: Map<string, PaymentKeys>;
+  private readonly settlers = new Map<string, Map<Day, PaymentKeys>>();
   private readonly splitsById: Map<string, Split>;
 
   constructor(
@@ -82,7 +83,7 @@ export class Additions implements Backup {
     this.billsById.set(bill.id, bill);
   }
 
-  private remember(payment: Payment): void {
+  private remember(payment: PaymentKeys): void {
     const { id, billId, dueDate, settles } = payment;
     this.paymentsById.set(id, payment);
     if (!settles) return;
@@ -98,6 +99,18 @@ export class Additions implements Backup {
     if (!this.isNew(row, payment, known)) return;
     this.payments.push(payment);
     this.remember(payment);
+  }
+
+  private dropSpareRows(typed: Map<Row, ListedBill>, { questions }: Reader): void {
+    const spare = findSpareRows([...typed.values()]);
+    const [example] = spare;
+    if (!example) return;
+    if (
+      questions.ask('sameBill', { topic: 'sameBill', name: example.bill.name }, ['one', 'separate']) !== 'one'
+    )
+      return;
+    for (const [row, listed] of typed)
+      if (spare.has(listed) && typed.delete(row)) this.leaveOut(row, 'sameBill');
   }
 
   addBills(reader: Reader): void {
@@ -119,6 +132,7 @@ export class Additions implements Backup {
         else typed.set(row, read);
       });
 
+    this.dropSpareRows(typed, reader);
     const known = findKnown(
       [...typed.values()].map(({ bill }) => bill),
       this.billsById,

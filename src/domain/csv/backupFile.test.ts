@@ -60,7 +60,14 @@ const anyStep = fc.record({
   bill: anyBill(START),
   action: anyAction,
   edit: anyEdit,
-  split: anySplit,
+  split: anySplit.map((split) => ({
+    ...split,
+    people: split.people.map((person) => ({
+      ...person,
+      basisPoints: split.method === 'percent' ? person.basisPoints : null,
+      customAmount: split.method === 'custom' ? person.customAmount : null,
+    })),
+  })),
   name: anyText.filter((text) => !isBlank(text)),
   note: anyText,
 });
@@ -135,7 +142,7 @@ it('restores any state that the app can reach, under another clock, zone and lan
         for (const { sqlite } of [ledger, other]) sqlite.close();
       },
     ),
-    { numRuns: Number(process.env.RUNS ?? 40) },
+    { numRuns: Number(process.env.RUNS ?? 40), endOnFailure: true },
   );
   if (zone === undefined) delete process.env.TZ;
   else process.env.TZ = zone;

@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from '
 import type { Backup, ReportProgress } from '../backup';
 import { earlierOf, laterOf, type Day } from '../day';
 import { readSetting, type Settings } from '../settings';
-import { csvSources } from './exportFiles';
+import { csvSources, type CsvSource } from './exportFiles';
 import { failFile, ImportError } from './importError';
 
 const FORMAT = 2;
@@ -50,10 +50,11 @@ export async function writeBackup(
     chunks.push(chunk);
   });
   const chosen = Object.fromEntries(BACKED_UP_SETTINGS.map((name) => [name, settings[name]]));
-  const json = JSON.stringify({ format: FORMAT, ...chosen }, null, 2);
+  const sources = csvSources(data, report);
+  const json = JSON.stringify({ format: FORMAT, files: sources.map(({ name }) => name), ...chosen }, null, 2);
   for (const { name, write } of [
-    ...csvSources(data, report),
-    { name: SETTINGS_FILE, write: async (take: (text: string) => void) => take(json) },
+    { name: SETTINGS_FILE, write: async (take) => take(json) } satisfies CsvSource,
+    ...sources,
   ]) {
     const entry = new ZipDeflate(name, { level: 1 });
     // A zip holds no year outside these, and a wrong clock must not stop a backup.
@@ -100,9 +101,12 @@ function unpack({ name, bytes }: NamedBytes, room: number): NamedBytes[] {
   return entries.map(([path, content]) => ({ name: baseName(path), bytes: content }));
 }
 
-function readSettings(file: string, bytes: Uint8Array): Partial<Settings> {
+function readSettings(file: string, bytes: Uint8Array, files: NamedBytes[]): Partial<Settings> {
   const stored = JSON.parse(strFromU8(bytes)) as Record<string, unknown>;
   if (Number(stored.format) > FORMAT) failFile(file, 'tooNew');
+  // No checksum covers the names, and without its payments every bill would look overdue.
+  const listed = Array.isArray(stored.files) ? stored.files : [];
+  if (!listed.every((name) => files.some((found) => found.name === name))) failFile(file, 'damaged');
   return Object.assign(
     {},
     ...BACKED_UP_SETTINGS.map((name) => readSetting(name, JSON.stringify(stored[name]))),
@@ -119,7 +123,7 @@ export function readBackup(
     const files = entries.filter(({ name }) => name !== SETTINGS_FILE);
     const settings = entries.find(({ name }) => name === SETTINGS_FILE);
     if (files.length === 0) failFile(zip.name, 'notABackup');
-    return { files, settings: settings ? readSettings(zip.name, settings.bytes) : {} };
+    return { files, settings: settings ? readSettings(zip.name, settings.bytes, files) : {} };
   } catch (error) {
     if (error instanceof ImportError) throw error;
     return failFile(zip.name, 'damaged');

@@ -44,6 +44,7 @@ export interface FileColumn {
   header: string;
   /** Its first filled cells. */
   cells: string[];
+  allValues: () => string[];
 }
 
 type Check = (cell: string, words: Vocabulary) => unknown;
@@ -128,14 +129,20 @@ export const couldBe = (column: Matchable, { cells }: FileColumn, words: Vocabul
   shareOf(cells, RULES[column].holds ?? isText, words) > 0;
 
 /** How well a file's column fits, from its header and its values. Zero is not at all. */
-export function scoreOf(column: Matchable, { header, cells }: FileColumn, words: Vocabulary): number {
+export function scoreOf(
+  column: Matchable,
+  { header, cells, allValues }: FileColumn,
+  words: Vocabulary,
+): number {
   const { term, holds, shows, isLoose } = RULES[column];
   const isOwnName = toWord(header) === toWord(column) && column.includes('_');
   const fit = isLoose ? words.fit(header, term) : words.wholeFit(header, term);
   if (isOwnName) return SCORE.ownName;
   // Only a list that has income in it needs its column of types.
   if (column === 'type')
-    return cells.some((cell) => words.means(cell, 'income')) && (fit || header === '') ? SCORE.ownName : 0;
+    return (fit || header === '') && allValues().some((cell) => words.means(cell, 'income'))
+      ? SCORE.ownName
+      : 0;
   if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
   if (cells.length === 0) return column === 'paid_date' ? fit : 0;
   if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;

@@ -62,6 +62,8 @@ it.each([
   ['Bill,Monthly cost,Due,Yearly cost\nFlat,75,2027-04-01,900', '0-bills-amount', '1 3'],
   ['Bill,Monthly cost,Due,Aaa,Cycle\nFlat,75,2027-04-01,900,Yearly', '0-bills-amount', '1 3'],
   ['Name,Amount,Aaa,Bbb\nFlat,900,2027-03-20,2027-04-01', '0-bills-first_due_date', '2 3'],
+  ['Name,Amount,Date,Due date\nFlat,900,2027-03-01,46478', '0-bills-first_due_date', '2 3'],
+  ['Category,Amount,Due,Account\nRent,900,2027-04-01,Main', '0-bills-name', '0 3'],
   ['Aaa,Amount,Due,Bbb\nSam,900,2027-04-01,Flat', '0-bills-name', '0 3'],
   [
     'Name,Amount,Due,Aaa\nA,9,2027-04-01,Card\nB,9,2027-04-01,Cash\nC,9,2027-04-01,Yearly',

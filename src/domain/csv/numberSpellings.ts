@@ -34,7 +34,8 @@ export function provenMarks(cells: Iterable<string>): DecimalMark[] {
 export function readExportedAmount(text: string, currency: string): number | undefined {
   const decimals = decimalsOf(currency);
   const point = text.indexOf('.');
-  const isExported = /^\d{1,9}(\.\d+)?$/.test(text) && (point < 0 ? 0 : text.length - point - 1) === decimals;
+  const isExported =
+    /^\d{1,10}(\.\d+)?$/.test(text) && (point < 0 ? 0 : text.length - point - 1) === decimals;
   return isExported ? Number(text.replace('.', '')) : undefined;
 }
 

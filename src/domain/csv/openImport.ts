@@ -1,4 +1,4 @@
-import type { Backup, ReportProgress } from '../backup';
+import type { Inventory, ReportProgress } from '../backup';
 import type { Settings } from '../settings';
 import { isZip, readBackup, type NamedBytes } from './backupFile';
 import { failFile, problemOf, type ImportProblem } from './importError';
@@ -23,7 +23,7 @@ export interface OpenedFiles {
 
 /** All that a plan is made from, but for the person's answers. */
 export interface ImportSource extends OpenedFiles, ImportContext {
-  stored: Backup;
+  stored: Inventory;
   words: Vocabulary;
 }
 

@@ -16,6 +16,7 @@ export const kindKey = (table: number): string => `${table}-kind`;
 type Subject =
   | { topic: 'column'; table: Table; column: Matchable }
   | { topic: 'dateOrder'; example: string; days: Day[] }
+  | { topic: 'sameBill'; name: string }
   | { topic: 'currency'; sign: string }
   | { topic: 'negative' | 'paidAhead' }
   | { topic: 'pastDates'; count: number };

@@ -121,7 +121,7 @@ export function readBill(
   const periods =
     readPeriods(row.whole('earlier_periods') ?? '', last) ?? row.fail('badList', 'earlier_periods');
   const [status, pausedOn] = [statusOf(row), row.date('paused_on')];
-  const category = row.cell('category');
+  const category = row.cell('category') ?? row.cell('type');
   const createdAt = row.timestamp('created_at') ?? context.timestamp;
   return {
     id,

@@ -1,14 +1,15 @@
 import type { BillRecord } from '../bill';
-import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from '../day';
+import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../day';
 import { BY_HAND, outcomeOf, type Payment } from '../payment';
 import { currentPeriod } from '../timeline';
 import type { Column } from './columns';
 import { readBill, statusOf, type ImportContext } from './readBill';
+import { readDaysOfMonth } from './repeatSpellings';
 import type { Row } from './row';
 import { isFilled } from './sourceRows';
 import type { Term } from './vocabulary';
 
-export type LeftOutReason = 'total' | 'income' | 'known';
+export type LeftOutReason = 'total' | 'income' | 'sameBill' | 'known';
 
 export interface ListedBill {
   bill: BillRecord;
@@ -19,9 +20,15 @@ export interface ListedBill {
 const says = (row: Row, column: Column, term: Term): boolean =>
   row.reader.words.means(row.cell(column) ?? '', term);
 
+const isDayOfMonth = (row: Row): boolean =>
+  readDaysOfMonth(row.cell('first_due_date') ?? '', row.reader.words) !== null;
+
 function isTotal(row: Row): boolean {
   const { words } = row.reader;
-  if (row.cell('first_due_date') !== undefined && !says(row, 'first_due_date', 'total')) return false;
+  // A column of days of the month may have been added up too. With a real date, "Total" is a company.
+  const date = row.cell('first_due_date') ?? '';
+  if (/^\d+$/.test(date) && date.length < 5) return says(row, 'name', 'total');
+  if (date !== '' && !says(row, 'first_due_date', 'total')) return false;
   const filled = row.source.cells.filter(isFilled);
   const isBareSum = filled.length === 1 && row.cell('amount') !== undefined;
   return isBareSum || filled.some((cell) => words.fit(cell, 'total') > 0);
@@ -46,8 +53,7 @@ function isFirstDatePaid(row: Row, dueDate: Day, today: Day): boolean {
   if (!isMarked || words.fit(row.header('first_due_date'), 'next') > 0) return false;
   if (dueDate <= today) return true;
   // The day of the month has passed, and the date that was worked out from it is next month's.
-  if (!/\d{4}|\d[-/.]\d/.test(row.cell('first_due_date') ?? '') && dueDate.slice(0, 7) !== today.slice(0, 7))
-    return false;
+  if (isDayOfMonth(row) && monthOf(dueDate) !== monthOf(today)) return false;
   return questions.ask('paidAhead', { topic: 'paidAhead' }, ['owed', 'paid']) === 'paid';
 }
 

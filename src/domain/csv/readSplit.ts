@@ -8,12 +8,13 @@ import {
   type Split,
 } from '../split';
 import { ownName } from '../splitNames';
+import { readExportedAmount } from './numberSpellings';
 import type { ImportContext } from './readBill';
 import type { Row } from './row';
 
 /** Two exports pasted into one file list everyone twice, which an equal split would take for more people. */
 function isListedAgain(split: Split, rows: readonly Row[]): boolean {
-  const total = sumOf(rows.map((row) => row.amount('total', split.currency, { allowZero: true }) ?? 0));
+  const total = sumOf(rows.map((row) => readExportedAmount(row.cell('total') ?? '', split.currency) ?? 0));
   const { grand } = tipAndGrand(split);
   return total > grand && total % grand === 0;
 }

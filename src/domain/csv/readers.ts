@@ -1,12 +1,14 @@
 import { MAX_BILLS } from '../ledger';
+import { memoize } from '../memoize';
 import { foldForSearch } from '../text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
 import { provenOrders, type DateOrder } from './dateSpellings';
 import { failFile, problemOf, type ImportProblem } from './importError';
-import { listLayout, ownLayout, proposeColumns, REQUIRED, type Layout } from './matchColumns';
+import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { provenMarks } from './numberSpellings';
 import type { ImportSource } from './openImport';
+import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
 import type { Reader } from './row';
 import { isFilled } from './sourceRows';
@@ -15,54 +17,49 @@ import { cellsIn, type Table } from './table';
 /** Room for totals and income among the most bills that can be stored. */
 const MAX_BILL_ROWS = 2 * MAX_BILLS;
 
-function once<Value>(compute: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= compute());
-}
-
 const cellsOf = ({ table, positions }: Layout, columns: Column[]): Set<string> =>
   cellsIn(
     table,
     columns.map((column) => positions[column]),
   );
 
-/** A list of bills can have a paid date too. It is payments when it names bills that are known, or one bill many times. */
-function likelyKind(table: Table, source: ImportSource, knownNames: () => Set<string>): ListKind {
+/** Of the stored bills, and of those in the other files. */
+function knownNames(table: Table, { tables, stored, words }: ImportSource): Set<string> {
+  const others = tables.filter((other) => other !== table && other.rows.length <= MAX_BILL_ROWS);
+  const listed = others.flatMap((other) => [
+    ...cellsIn(other, [proposeColumns(other, 'bills', words).positions.name]),
+  ]);
+  return new Set([...stored.bills.map(({ name }) => name), ...listed].map(foldForSearch));
+}
+
+/** A list of bills can have a paid date too. It is payments when all of it is paid, and it is of bills that are known. */
+function likelyKind(table: Table, source: ImportSource): ListKind {
   const { positions } = proposeColumns(table, 'payments', source.words);
-  const { bill_id: id, bill_name: name, paid_date: paid, amount, state } = positions;
+  const { bill_id: id, bill_name: name, due_date: due, paid_date: paid, amount, state } = positions;
   if (paid === undefined || (id ?? name) === undefined) return 'bills';
-  if (amount === undefined || name === undefined) return 'payments';
-  const isSettled = (cells: string[]): boolean =>
-    isFilled(cells[paid]) || source.words.means(cells[state ?? -1] ?? '', 'skipped');
-  if (!table.rows.every(({ cells }) => isSettled(cells) || !isFilled(cells[positions.due_date ?? -1])))
-    return 'bills';
-  const names = [...cellsIn(table, [name])];
-  const isLog = names.length * 2 <= table.rows.length;
-  return id !== undefined || isLog || names.some((each) => knownNames().has(foldForSearch(each)))
-    ? 'payments'
-    : 'bills';
+  const dated = table.rows.filter(({ cells }) => isFilled(cells[due ?? paid]));
+  const settled = dated.filter(
+    ({ cells }) => isFilled(cells[paid]) || source.words.means(cells[state ?? -1] ?? '', 'skipped'),
+  );
+  if (name === undefined || (amount === undefined && settled.length > 0)) return 'payments';
+  if (settled.length < dated.length) return 'bills';
+  const known = knownNames(table, source);
+  return [...cellsIn(table, [name])].some((each) => known.has(foldForSearch(each))) ? 'payments' : 'bills';
 }
 
 function layOut(table: Table, index: number, source: ImportSource, questions: Questions): Layout {
   if (table.ownKind) return ownLayout(table, index, table.ownKind);
-  const { tables, stored, words } = source;
-  const knownNames = once(() => {
-    const chosen = tables.filter((other) => other !== table && other.rows.length <= MAX_BILL_ROWS);
-    const listed = chosen.flatMap((other) => [
-      ...cellsIn(other, [proposeColumns(other, 'bills', words).positions.name]),
-    ]);
-    return new Set([...stored.bills.map(({ name }) => name), ...listed].map(foldForSearch));
-  });
-  const kind =
-    (questions.answers[kindKey(index)] as ListKind | undefined) ?? likelyKind(table, source, knownNames);
-  return listLayout(table, index, kind, proposeColumns(table, kind, words), questions);
+  const kind = (questions.answers[kindKey(index)] as ListKind | undefined) ?? likelyKind(table, source);
+  return listLayout(table, index, kind, proposeColumns(table, kind, source.words), questions);
 }
 
 function checkLayout({ table, kind, positions }: Layout): void {
   if (kind === 'bills' && table.rows.length > MAX_BILL_ROWS) failFile(table.file, 'tooManyRows');
-  const isThere = (column: Column): boolean =>
-    column in positions || (column === 'bill_name' && 'bill_id' in positions);
-  if (kind !== 'splits' && table.rows.length > 0 && !REQUIRED[kind].every(isThere))
+  if (
+    kind !== 'splits' &&
+    table.rows.length > 0 &&
+    REQUIRED[kind].some((column) => isMissing(column, positions))
+  )
     failFile(table.file, 'noHeader');
 }
 
@@ -85,21 +82,21 @@ export function createReaders(
     }
   });
 
-  const ordersIn = usable.map((layout) => once(() => provenOrders(cellsOf(layout, DATE_COLUMNS))));
+  // Both scan a whole file, which one spelled as the export spells it never needs.
+  const marksIn = memoize((layout: Layout) => provenMarks(cellsOf(layout, NUMBER_COLUMNS)));
+  const ordersIn = memoize((layout: Layout) => provenOrders(cellsOf(layout, DATE_COLUMNS)));
   // Files picked together come from one spreadsheet, so one can settle the order of another's dates.
-  const ordersOfAll = (): DateOrder[] => [...new Set(ordersIn.flatMap((orders) => orders()))];
-  const readers = usable.map((layout, at): Reader => {
+  const ordersFor = (layout: Layout): DateOrder[] =>
+    ordersIn(layout).length > 0 ? ordersIn(layout) : [...new Set(usable.flatMap(ordersIn))];
+  const readers = usable.map((layout): Reader => {
     const { delimiter, ownKind } = layout.table;
+    const notation = { marks: () => marksIn(layout), delimiter, isOwn: ownKind !== undefined };
     return {
       ...layout,
       words: source.words,
       questions,
-      notation: {
-        marks: once(() => provenMarks(cellsOf(layout, NUMBER_COLUMNS))),
-        delimiter,
-        isOwn: ownKind !== undefined,
-      },
-      orders: once(() => (ordersIn[at]?.().length ? ordersIn[at]() : ordersOfAll())),
+      notation,
+      orders: () => ordersFor(layout),
       days: new Map(),
     };
   });

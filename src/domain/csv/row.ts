@@ -27,7 +27,6 @@ export interface Reader extends Layout {
 
 const MEANS_EMPTY = new Set(['-', '--', '–', '—', 'n/a', 'N/A']);
 const MAX_ID_LENGTH = 200;
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
 const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
@@ -39,11 +38,8 @@ export class Row {
     readonly reader: Reader,
     readonly source: SourceRow,
   ) {
-    const id = this.whole('id');
-    const isOwn = reader.table.ownKind !== undefined;
-    // A spreadsheet may have dropped columns of an export, but its ids are still no row numbers.
     this.isExported =
-      id !== undefined && ((isOwn && this.whole('created_at') !== undefined) || UUID.test(id));
+      reader.table.ownKind !== undefined && Boolean(this.whole('id') && this.whole('created_at'));
   }
 
   fail(cause: RowProblem | Cause, column?: Column): never {

@@ -1,6 +1,6 @@
 import type { ReportProgress } from '../backup';
 import type { NamedBytes } from './backupFile';
-import { OWN_HEADERS, type FileKind } from './columns';
+import { OWN_HEADERS, type Column, type FileKind, type Positions } from './columns';
 import { readDate } from './dateSpellings';
 import { failFile } from './importError';
 import { MAX_COLUMNS, MIN_CELLS_PER_ROW } from './limits';
@@ -136,4 +136,12 @@ export function cellsIn({ rows }: Table, positions: (number | undefined)[]): Set
     if (position !== undefined) for (const row of rows) cells.add(row.cells[position]?.trim() ?? '');
   cells.delete('');
   return cells;
+}
+
+/** The export's columns that a header names outright. */
+export function namedPositions({ headers }: Table, columns: readonly Column[]): Positions {
+  const words = headers.map(toWord);
+  return Object.fromEntries(
+    columns.map((column) => [column, words.indexOf(toWord(column))] as const).filter(([, at]) => at >= 0),
+  );
 }

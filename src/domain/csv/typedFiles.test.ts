@@ -103,6 +103,18 @@ describe('asks rather than guess', () => {
       expect(await understood(text, { [key]: answer })).toEqual([expect.stringContaining(result)]);
   });
 
+  it('whether a row for each month is one bill, and then starts it at the first unpaid', async () => {
+    const text = `${HEADER},paid\nGas,5,2027-02-05,yes\nGas,7,2027-04-05,no\nGas,6,2027-03-05,yes\nGas,9,2027-04-20,no`;
+    expect((await understood(text))[0]).toBe('? sameBill: one separate');
+    expect(await understood(text, { sameBill: 'separate' })).toHaveLength(4);
+    expect(await understood(text, { sameBill: 'one' })).toEqual([
+      'Gas 7.00 USD / 1 month, due 2027-04-05',
+      'Gas 9.00 USD / 1 month, due 2027-04-20',
+      '- Gas: sameBill',
+      '- Gas: sameBill',
+    ]);
+  });
+
   it('which dollar is meant, unless the default currency is one', async () => {
     const text = `${HEADER}\nA,$5,2027-05-01`;
     expect(await understood(text, {}, 'CAD')).toEqual(['A 5.00 CAD / 1 month, due 2027-05-01']);
@@ -114,6 +126,19 @@ describe('asks rather than guess', () => {
       await understood(`${HEADER}\nRent,-5,2027-05-01\nWages,9,2027-05-01`, { negative: 'yes' }),
     ).toEqual(['Rent 5.00 USD / 1 month, due 2027-05-01', '- Wages: income']);
   });
+});
+
+it('leaves out totals and income, however far down they stand and whatever the ids', async () => {
+  const id = '0b9f1c1e-7a52-4c1d-9d0e-3f6a8b2c4d5e';
+  const rows = Array.from({ length: 60 }, (_, index) => `${id},Bill ${index},5,1,Expense`);
+  const lines = await understood(
+    [`id,${HEADER},type`, ...rows, `${id},Wages,9,1,Income`, ',Total,309,61,'].join('\n'),
+  );
+  expect(lines.slice(59)).toEqual([
+    'Bill 59 5.00 USD / 1 month, due 2027-04-01',
+    '- Wages: income',
+    '- Total: total',
+  ]);
 });
 
 it('never takes a next date for paid', async () => {

@@ -35,6 +35,11 @@ function wordingOf(locale: Locale, question: Question): Wording {
       };
     case 'currency':
       return { title: t('importQuestion.currency', { sign: question.sign }), titleOf: (code) => code };
+    case 'sameBill':
+      return {
+        title: t('importQuestion.sameBill', { name: question.name }),
+        titleOf: (option) => t(option === 'one' ? 'importQuestion.oneBill' : 'importQuestion.separateBills'),
+      };
     case 'negative':
       return {
         title: t('importQuestion.negative'),

@@ -13,7 +13,7 @@ import { noteError } from '@/platform/errorLog';
 import type { PickedFile } from '@/platform/files';
 import { currentLocale } from '@/state/locale';
 import { saveSettings, settingsStore } from '@/state/settings';
-import { addBackup, readEverything, removeBackup } from '@/state/transfer';
+import { addBackup, readInventory, removeBackup } from '@/state/transfer';
 import { askAtFirstBill } from '../reminders/permission';
 import { stage, type ShowProgress } from './progress';
 
@@ -37,7 +37,7 @@ export interface ImportSession {
 
 async function readSource(files: readonly PickedFile[], show: ShowProgress): Promise<ImportSource> {
   const [stored, opened] = await Promise.all([
-    readEverything(),
+    readInventory(),
     openImport(files, importWords, stage(show, 0, 0.5)),
   ]);
   const { currency: defaultCurrency, defaultOffsets } = settingsStore.getState();
