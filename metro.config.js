@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { writeShakenLibraries } = require('./scripts/shakenLibraries');
 
 const onPhones = (_context, platform) => platform !== 'web';
 const inProduction = (context) => !context.dev;
@@ -8,10 +9,6 @@ const inProduction = (context) => !context.dev;
  * Each is tied to its importer, so any other file that asks for the part still gets the real one.
  */
 const UNUSED_IMPORTS = [
-  {
-    from: /zod\/v4\/(core\/index|mini\/external)\.c?js$/,
-    part: /locales\/|json-schema|serialize|\/compile|deep-partial/,
-  },
   {
     from: /reanimated\/(src|lib\/module)\/(layoutReanimation\/)?index\.[jt]s$/,
     part: /defaultAnimations|defaultTransitions|screenTransition/,
@@ -32,8 +29,12 @@ const UNUSED_IMPORTS = [
 ];
 
 const config = getDefaultConfig(__dirname);
+const shakenCopyOf = writeShakenLibraries();
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  // A development server has to serve imports that are added while it runs.
+  const shaken = inProduction(context) && shakenCopyOf(name, platform);
+  if (shaken) return shaken;
   // One importer requires it and the others import it, which would bundle both of its builds.
   if (name === 'react-hook-form')
     return context.resolveRequest({ ...context, isESMImport: true }, name, platform);
