@@ -36,7 +36,7 @@ export function HomeActions(): ReactElement {
         title={title}
         kind="link"
         icon={contentWidth < WIDTH_FOR_ICONS ? undefined : icon}
-        style={layout.shrink}
+        style={screen === 'AllBills' && layout.shrink}
         {...shared}
       />
     );
