@@ -20,7 +20,10 @@ power,2027-02-20,2027-02-20,80,paid`,
 test.describe('with a few payments', () => {
   test.beforeEach(async ({ app }) => {
     await app.openAt(NOON);
-    await app.importFiles(FILES);
+    await app.pickFiles(FILES);
+    await app.tap('answer-pastDates-track');
+    await app.tap('import-confirm');
+    await expect(app.id('sheet')).toBeHidden();
     await app.tap('tab-history');
   });
 
