@@ -59,7 +59,7 @@ const FLIGHTS = TRAVEL_BEHAVIOURS.flatMap((travel) => [
 test.each(FLIGHTS)(
   'leaving for $to at $leaves on its day, a reminder comes once (iOS: $travel)',
   async ({ travel, leaves, to }) => {
-    replaceDevice({ os: device.os, bundle: device.bundle, database: device.database, travel });
+    replaceDevice({ ...device, travel });
     await launch();
     await addRent();
     await whileAway(async () => {

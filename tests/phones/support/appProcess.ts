@@ -5,6 +5,7 @@ import type { TaskKind } from './standIns/tasks';
 
 /** Outlasts every animation, and the guard against double taps. */
 const SETTLE_MS = 600;
+const TASK_LIMIT_MS = 15_000;
 
 let running: ReturnType<typeof startProcess> | undefined;
 
@@ -36,15 +37,20 @@ function startTask(kind: TaskKind, data: object) {
   device.tasks.start(kind, data);
 }
 
-export const runInBackground = () => perform(() => startTask('backgroundFetch', {}));
+/** The system may stop the process as soon as its tasks say that they are done, so nothing later counts. */
+const finishTasks = () => app().loop.runFor(TASK_LIMIT_MS, () => !device.tasks.isBusy());
+
+export async function runInBackground() {
+  startTask('backgroundFetch', {});
+  await finishTasks();
+}
 
 /** Presses a notification or one of its buttons, and returns a way to report that again, as Android's Recents does. */
 export async function pressNotification(id: string, button?: string) {
   const { phone } = device;
   phone.onButtonTask((data) => startTask('notificationButton', data));
   const reportAgain = phone.press(id, button);
-  if (phone.isInForeground()) open();
-  await settle();
+  await (phone.isInForeground() ? launch() : finishTasks());
   return reportAgain;
 }
 

@@ -15,6 +15,8 @@ const HOME_ZONE = 'America/Chicago';
 export interface DeviceOptions {
   os: Os;
   bundle: Bundle;
+  /** The app's config, which a native build embeds. */
+  config: object;
   database: Sqlite;
   meter?: Meter;
   travel?: Travel;

@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import { afterEach, beforeEach, expect, inject } from 'vitest';
+import config from '../../../app.config';
 import { readExport } from '../../../scripts/expo';
 import { quit } from './appProcess';
 import { device, replaceDevice, takeKeptErrors } from './device';
@@ -17,7 +18,7 @@ const noteRejection = (error: unknown) =>
   device.problems.push(`Unhandled: ${(error as Error)?.stack ?? error}`);
 
 beforeEach(() => {
-  replaceDevice({ os, bundle, database: createSqlite(engine) });
+  replaceDevice({ os, bundle, config, database: createSqlite(engine) });
   process.on('unhandledRejection', noteRejection);
 });
 

@@ -1,4 +1,3 @@
-import { version } from '../../../package.json';
 import { imitateHermesIntl } from '../../support/imitateHermesIntl';
 import { device } from './device';
 import { createBridge } from './runtime/bridge';
@@ -15,7 +14,6 @@ import { sqliteModules } from './standIns/sqlite';
 const WARNING_LEVEL = 2;
 /** Its successor runs only while the phone has a connection. */
 const KNOWN_WARNING = 'expo-background-fetch: This library is deprecated';
-const CONFIG = { slug: 'bill-reminder-splitter', version, android: { package: 'app.billreminder.splitter' } };
 
 /** A new engine with the phone's native side around it. The bundle is its first task. */
 export function startProcess() {
@@ -48,7 +46,7 @@ export function startProcess() {
       ...device.system.modules(bridge),
       ...device.datePicker.modules(bridge),
     },
-    expo: expoGlobal(bridge, phone, region, CONFIG, {
+    expo: expoGlobal(bridge, phone, region, device.config, {
       ...sqliteModules(bridge, device.database.call),
       ...notificationModules(bridge, phone),
       ...device.tasks.modules(bridge),

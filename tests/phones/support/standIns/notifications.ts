@@ -34,7 +34,7 @@ export function notificationModules({ expoModule }: Bridge, phone: FakePhone) {
     emitter.send('onDidReceiveNotificationResponse', native(response)),
   );
 
-  // The fake phone asks while its clock stands still, so the answer is the one that the app gave last.
+  // The fake phone cannot wait for the app's thread. It shows one if the app has a handler that did not last say no.
   let behaviour = {};
   const handler = expoModule({
     handleNotificationAsync: async (_id: string, answer: object) => void (behaviour = answer),

@@ -50,7 +50,9 @@ export function createSystem() {
         showAlert: (alert: Record<string, string>, _onError: Callback, answer: Callback) =>
           showAlert(
             alert.title,
-            Object.entries(ANDROID_BUTTONS).map(([button, key]) => [alert[button], 'clicked', key]),
+            Object.entries(ANDROID_BUTTONS)
+              .filter(([button]) => alert[button])
+              .map(([button, key]) => [alert[button], 'clicked', key]),
             answer,
           ),
       },
