@@ -51,7 +51,7 @@ test.describe('with a few payments', () => {
 
   test('each filter narrows the list and the summary, and one tap clears them', async ({ app }) => {
     const FILTERS = [
-      ['bill', 'rent', 'Rent', 4, '67%'],
+      ['bill', null, 'Rent', 4, '67%'],
       ['category', 2, 'Utilities', 2, '50%'],
       ['status', 'late', 'Late', 2, '0%'],
       ['status', 'onTime', 'On time', 4, '100%'],
@@ -62,7 +62,11 @@ test.describe('with a few payments', () => {
       ['range', 'last12Months', 'Last 12 months', 6, '60%'],
     ] as const;
     for (const [filter, value, name, rows, percent] of FILTERS) {
-      await app.choose(`filter-${filter}`, value);
+      await app.tap(`filter-${filter}`);
+      // An imported bill gets a new id.
+      await (
+        value === null ? app.id('sheet').getByRole('radio', { name }) : app.id(`option-${value}`)
+      ).click();
       await expect(app.id(`filter-${filter}`)).toHaveText(name);
       await expect(app.id('payment-row')).toHaveCount(rows);
       await expect(app.id('history-on-time')).toHaveText(percent);
