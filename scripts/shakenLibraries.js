@@ -65,7 +65,7 @@ function write(library, code) {
 
 /**
  * Metro bundles all of a library, used or not. This writes copies that hold only what `src` imports, and returns a
- * function that gives Metro's resolution for one. Expo's own tree shaking saves less, and loads every screen at launch.
+ * function that gives Metro's resolution for one. Expo's own tree shaking saves less, and evaluates far more modules at launch.
  */
 function writeShakenLibraries() {
   const sources = readSources();

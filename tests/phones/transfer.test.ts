@@ -72,6 +72,14 @@ test('Delete all data leaves no reminder or file, and the backup brings everythi
   expect([storedPayments(), pendingReminders()]).toEqual([payments, reminders]);
 });
 
+test('a list typed in a spreadsheet is imported, and gets its reminders', async () => {
+  const bytes = Buffer.from('Name,Amount,Due date,Repeat\nWater,34.10,2027-02-22,Monthly\n');
+  device.files.willPick([{ name: 'my bills.csv', bytes }]);
+  await tap('import-csv', 'import-confirm', 'tab-dashboard');
+  expect(textOf('row-upcoming')).toMatch(/Water.*\$34\.10/);
+  expect(pendingReminders()).toContain('2027-02-21 09:00 Water due in 1 day');
+});
+
 test('backing out at the second question deletes nothing', async () => {
   await tap('delete-all');
   await answerAlert('Delete all data?', 'Continue');

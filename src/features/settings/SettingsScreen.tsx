@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
+import { Later } from '@/components/Later';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
 import { CurrencySheet } from '@/components/overlay/CurrencySheet';
@@ -77,19 +78,21 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <SectionHeading title={t('reminders.title')} />
         <ReminderSettings />
 
-        <SectionHeading title={t('settings.data')} />
-        <DataSettings />
+        <Later>
+          <SectionHeading title={t('settings.data')} />
+          <DataSettings />
 
-        <SectionHeading title={t('details.heading')} />
-        <Card flush>
-          <SettingRow
-            icon="content-copy"
-            title={t('details.copy')}
-            caption={t('details.caption')}
-            onPress={() => void copyDetails()}
-            testID="copy-details"
-          />
-        </Card>
+          <SectionHeading title={t('details.heading')} />
+          <Card flush>
+            <SettingRow
+              icon="content-copy"
+              title={t('details.copy')}
+              caption={t('details.caption')}
+              onPress={() => void copyDetails()}
+              testID="copy-details"
+            />
+          </Card>
+        </Later>
       </Body>
     </Screen>
   );
