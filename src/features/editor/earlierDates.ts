@@ -7,7 +7,7 @@ export type EarlierDates = 'overdue' | 'paid' | 'notOwed';
 async function askIfPaid(count: number): Promise<boolean | null> {
   const { t } = currentLocale();
   const answer = await ask({
-    title: t('editor.autopayTitle', { number: count }),
+    title: t('catchUp.count', { count }),
     message: t('editor.autopayText'),
     cancelLabel: t('common.cancel'),
     answers: [
