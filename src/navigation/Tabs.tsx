@@ -8,7 +8,7 @@ import { Box } from '@/components/Box';
 import type { TabRoutes } from '@/components/routes';
 import { layout } from '@/design/layout';
 import { Layer, Layers } from './Layers';
-import { ChartsStack, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
+import { ChartsTab, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
@@ -43,7 +43,7 @@ export const Tabs = (): ReactElement => (
   <Navigator layout={(props) => <TabsView {...props} />}>
     <Screen name="DashboardTab" component={DashboardStack} />
     <Screen name="HistoryTab" component={HistoryStack} />
-    <Screen name="ChartsTab" component={ChartsStack} />
+    <Screen name="ChartsTab" component={ChartsTab} />
     <Screen name="SplitterTab" component={SplitterStack} />
     <Screen name="SettingsTab" component={SettingsStack} />
   </Navigator>

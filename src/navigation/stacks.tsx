@@ -25,23 +25,23 @@ export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 const OPTIONS = { headerShown: false };
 
 /** An error in a screen stays in that screen. */
-export function Stack({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Navigator
-      layout={stackLayout}
-      screenOptions={OPTIONS}
-      screenLayout={({ navigation, children: screen }) => (
-        <Scene>
-          <ErrorBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-            {screen}
-          </ErrorBoundary>
-        </Scene>
-      )}
-    >
-      {children}
-    </Navigator>
-  );
-}
+const framed = (screen: ReactNode, onBack?: () => void): ReactElement => (
+  <Scene>
+    <ErrorBoundary onBack={onBack}>{screen}</ErrorBoundary>
+  </Scene>
+);
+
+export const Stack = ({ children }: { children: ReactNode }): ReactElement => (
+  <Navigator
+    layout={stackLayout}
+    screenOptions={OPTIONS}
+    screenLayout={({ navigation, children: screen }) =>
+      framed(screen, navigation.canGoBack() ? navigation.goBack : undefined)
+    }
+  >
+    {children}
+  </Navigator>
+);
 
 // Metro inlines these imports, so with `getComponent` a screen's code is evaluated when it is first opened.
 
@@ -65,11 +65,8 @@ export const HistoryStack = (): ReactElement => (
   </Stack>
 );
 
-export const ChartsStack = (): ReactElement => (
-  <Stack>
-    <Screen name="Charts" getComponent={() => ChartsScreen} />
-  </Stack>
-);
+/** Nothing opens above Charts, so it does without a navigator. */
+export const ChartsTab = (): ReactElement => framed(<ChartsScreen />);
 
 export const SplitterStack = (): ReactElement => (
   <Stack>

@@ -56,6 +56,7 @@ export function DashboardList(): ReactElement {
   const agenda = useAgenda();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   const hasMoreRows = rowCount < agenda.overdue.count + agenda.upcoming.count + paid.length;
+  const hasOverdue = agenda.overdue.count > 0;
   const sources = { bills, agenda, paid, today, compareNames: format.compareNames };
 
   const onOpen = (billId: string, dueDate?: Day): void =>
@@ -72,7 +73,7 @@ export function DashboardList(): ReactElement {
           <Text color="secondary">{t('dashboard.nothingUpcoming')}</Text>
         </Card>
       );
-      return agenda.overdue.count > 0 ? card : <WithSuggestions>{card}</WithSuggestions>;
+      return hasOverdue ? card : <WithSuggestions>{card}</WithSuggestions>;
     }
     const { bill, dueDate } = item.owed;
     const props = { bill, dueDate, today, onOpen, testID: dueDate < today ? 'row-overdue' : 'row-upcoming' };

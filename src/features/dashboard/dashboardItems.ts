@@ -25,13 +25,24 @@ interface Sources {
 
 const heading = (section: Section): DashboardItem => ({ key: section, kind: 'heading', section });
 
+/** The bills that can have one of the first `count` open dates. The others' dates need not be worked out. */
+function soonestDue(bills: readonly Bill[], count: number): readonly Bill[] {
+  const days = bills.map(({ nextDueDate }) => nextDueDate).filter((day) => day !== null);
+  const last = days.sort()[count - 1];
+  return last ? bills.filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate <= last) : bills;
+}
+
 /** The list as far as its first `rowCount` rows. Missed dates can run to millions, so the rest are never made. */
 export function dashboardItems(
   { bills, agenda, paid, today, compareNames }: Sources,
   rowCount: number,
 ): DashboardItem[] {
   const [overdue, upcoming] = [agenda.overdue.count, agenda.upcoming.count];
-  const owed = listOwed(bills, { to: upcomingWindow(today).to, max: rowCount }, compareNames);
+  const owed = listOwed(
+    soonestDue(bills, rowCount),
+    { to: upcomingWindow(today).to, max: rowCount },
+    compareNames,
+  );
   // The most urgent date is lifted out of its section's card.
   const rowsOf = (start: number, count: number): DashboardItem[] =>
     owed.slice(start, start + count).map((date, index) => {
