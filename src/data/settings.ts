@@ -3,10 +3,12 @@ import { keyValueStorage } from '@/platform/keyValue';
 
 const keyOf = (name: string): string => `settings.${name}`;
 
-export const writeSettings = (settings: Partial<Settings>): Promise<void> =>
-  keyValueStorage.multiSet(
-    Object.entries(settings).map(([name, value]) => [keyOf(name), JSON.stringify(value)]),
-  );
+export async function writeSettings(settings: Partial<Settings>): Promise<void> {
+  const entries = Object.entries(settings);
+  // On phones, async-storage refuses an empty list.
+  if (entries.length === 0) return;
+  await keyValueStorage.multiSet(entries.map(([name, value]) => [keyOf(name), JSON.stringify(value)]));
+}
 
 export interface StoredSettings {
   /** Those that could be read. */
