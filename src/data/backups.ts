@@ -21,6 +21,7 @@ export interface BackupRepository {
 }
 
 const PAYMENTS_PER_READ = 2000;
+const LARGE_IMPORT = 10_000;
 
 async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): Promise<Payment[]> {
   const [{ total } = { total: 0 }] = await sql.all<{ total: number }>(
@@ -59,6 +60,15 @@ async function withoutIndexes(sql: SqlConnection, table: string, work: () => Pro
   await sql.exec(indexes.map(({ name }) => `DROP INDEX ${name}`).join('; '));
   await work();
   await sql.exec(indexes.map((index) => index.sql).join('; '));
+}
+
+/**
+ * A commit writes each page with a call of its own, which in a browser is most of a large import's time.
+ * The size of a page changes only by rewriting the file, so it is done while that holds no history yet.
+ */
+async function enlargePages(sql: SqlConnection): Promise<void> {
+  const payments = await sql.all('SELECT 1 FROM payments LIMIT 1');
+  if (payments.length === 0) await sql.exec('PRAGMA page_size = 32768; VACUUM');
 }
 
 const deleteRows = (sql: SqlConnection, table: string, rows: readonly { id: string }[]): Promise<unknown> =>
@@ -123,7 +133,10 @@ export const createBackupRepository = (database: Database): BackupRepository => 
       payments: await selectPaymentKeys(sql),
       splits: await selectSplits(sql),
     })),
-  addBackup: (additions, report) => database.write((sql) => addBackup(sql, additions, report)),
+  async addBackup(additions, report) {
+    if (additions.payments.length >= LARGE_IMPORT) await database.read(enlargePages);
+    await database.write((sql) => addBackup(sql, additions, report));
+  },
   removeBackup: (additions) => database.write((sql) => removeBackup(sql, additions)),
   deleteEverything: (report) => wipe(database, report),
 });

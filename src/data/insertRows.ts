@@ -15,7 +15,9 @@ export async function insertEach<Item>(
   if (items[0] === undefined) return;
   const columns = Object.keys(toRow(items[0]));
   const cells = columns.map((_, index) => `value ->> ${index}`);
-  const statement = `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM json_each(?)`;
+  // OFFSET keeps the subquery apart, so that each row is parsed once rather than once for each cell.
+  const rows = 'SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0';
+  const statement = `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${cells.join(', ')} FROM (${rows})`;
   const batchFrom = async (start: number): Promise<string> =>
     JSON.stringify(items.slice(start, start + ROWS_PER_STATEMENT).map((item) => Object.values(toRow(item))));
   let batch = await batchFrom(0);

@@ -14,6 +14,7 @@ export interface SourceRow {
 
 const PIECE_BYTES = 2 ** 17;
 const SAMPLE_LENGTH = 2 ** 14;
+const MAX_SHARED_CELLS = 50_000;
 const BLANK_LINES = /^[\s,;|]*\n/;
 const [CARRIAGE_RETURN, LINE_FEED] = [13, 10];
 
@@ -62,9 +63,22 @@ const withinWidth = (cells: string[]): string[] =>
         cells.find((cell, index) => index >= MAX_COLUMNS && isFilled(cell)) ?? '',
       ];
 
+/** Most cells of a long file repeat, and as one string each they take a third less of its memory. */
+function createSharer(): (cell: string) => string {
+  const seen = new Map<string, string>();
+  return (cell) => {
+    const same = seen.get(cell);
+    if (same !== undefined) return same;
+    if (seen.size === MAX_SHARED_CELLS) seen.clear();
+    seen.set(cell, cell);
+    return cell;
+  };
+}
+
 /** The rows that are not blank, in batches, each with how much of the file has been read. */
 export function* batchesOf(file: NamedBytes, delimiter: string): Generator<[SourceRow[], done: number]> {
   const next = textReader(file);
+  const share = createSharer();
   let unfinished = '';
   let count = 0;
   for (let done = 0; done < 1;) {
@@ -80,7 +94,11 @@ export function* batchesOf(file: NamedBytes, delimiter: string): Generator<[Sour
     const rows: SourceRow[] = [];
     data.forEach((cells, index) => {
       if (cells.some(isFilled))
-        rows.push({ number: count + index + 1, cells: withinWidth(cells), hasOpenQuote: broken.has(index) });
+        rows.push({
+          number: count + index + 1,
+          cells: withinWidth(cells).map(share),
+          hasOpenQuote: broken.has(index),
+        });
     });
     count += data.length;
     unfinished = text.slice(meta.cursor);
