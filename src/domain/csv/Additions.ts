@@ -5,6 +5,7 @@ import type { Payment } from '../payment';
 import type { Split } from '../split';
 import { createIdMaker, findKnown, isSameEntry } from './identity';
 import { problemOf, type ImportProblem } from './importError';
+import { takeApart } from './numberSpellings';
 import type { ImportSource } from './openImport';
 import { readBill } from './readBill';
 import { readListedBill, type LeftOutReason, type ListedBill } from './readListedBill';
@@ -105,10 +106,8 @@ export class Additions implements Backup {
     const spare = findSpareRows([...typed.values()]);
     const [example] = spare;
     if (!example) return;
-    if (
-      questions.ask('sameBill', { topic: 'sameBill', name: example.bill.name }, ['one', 'separate']) !== 'one'
-    )
-      return;
+    const subject = { topic: 'sameBill', name: example.bill.name } as const;
+    if (questions.ask('sameBill', subject, ['one', 'separate']) === 'separate') return;
     for (const [row, listed] of typed)
       if (spare.has(listed) && typed.delete(row)) this.leaveOut(row, 'sameBill');
   }
@@ -117,7 +116,7 @@ export class Additions implements Backup {
     const idOf = createIdMaker();
     const rows = reader.table.rows.map((source) => new Row(reader, source));
     const hasNegatives = rows.some(
-      (row) => /^\D*[(−–-]/.test(row.whole('amount') ?? '') && !/~|≈/.test(row.whole('amount') ?? ''),
+      (row) => !row.isExported && takeApart(row.whole('amount') ?? '', reader.words)?.isNegative,
     );
     const typed = new Map<Row, ListedBill>();
     for (const each of rows)

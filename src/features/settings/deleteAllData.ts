@@ -14,7 +14,7 @@ import { stage, type ShowProgress } from '../transfer/progress';
 const NO_COPIES = { lastExportedOn: null, lastBackupOfferedOn: null, restoredOn: null, backupNudgedOn: null };
 
 /** Asks twice. The reminders go with the sync that follows every write. */
-export async function deleteAllData(show: ShowProgress = () => undefined): Promise<boolean> {
+export async function deleteAllData(show: ShowProgress): Promise<boolean> {
   const { t } = currentLocale();
   const isSure =
     (await confirmLoss(t, t('wipe.firstTitle'), t('wipe.firstText'), t('wipe.continue'))) &&
