@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { changeSetting } from '@/components/commit';
 import { Divider } from '@/components/list/CardSlice';
-import { SettingRow, SwitchRow } from '@/components/list/SettingRow';
+import { SettingRow } from '@/components/list/SettingRow';
+import { SwitchRow } from '@/components/list/SwitchRow';
 import { showToast } from '@/components/overlay/toast';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { noteError } from '@/platform/errorLog';
