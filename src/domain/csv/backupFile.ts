@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from '
 import type { Backup, ReportProgress } from '../backup';
 import { earlierOf, laterOf, type Day } from '../day';
 import { readSetting, type Settings } from '../settings';
-import { csvSources, type CsvSource } from './exportFiles';
+import { csvSources, type CsvSource } from './csvSources';
 import { failFile, ImportError } from './importError';
 
 const FORMAT = 2;

@@ -64,6 +64,11 @@ it.each([
   ['Name,Amount,Aaa,Bbb\nFlat,900,2027-03-20,2027-04-01', '0-bills-first_due_date', '2 3'],
   ['Name,Amount,Date,Due date\nFlat,900,2027-03-01,46478', '0-bills-first_due_date', '2 3'],
   ['Category,Amount,Due,Account\nRent,900,2027-04-01,Main', '0-bills-name', '0 3'],
+  [
+    'Bill,Amount,Due,Notes\nA,9,2027-04-01,yearly\nB,9,2027-04-01,every quarter\nC,9,2027-04-01,',
+    '0-bills-repeat_unit',
+    '3 none',
+  ],
   ['Aaa,Amount,Due,Bbb\nSam,900,2027-04-01,Flat', '0-bills-name', '0 3'],
   [
     'Name,Amount,Due,Aaa\nA,9,2027-04-01,Card\nB,9,2027-04-01,Cash\nC,9,2027-04-01,Yearly',

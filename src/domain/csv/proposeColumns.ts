@@ -109,11 +109,12 @@ function addDoubts(
   if (kind === 'payments') return;
   // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
   if ('repeat_unit' in positions && cycleInHeader(headerOf('amount'), words)) doubt('amount');
-  if (!('repeat_unit' in positions))
-    doubt(
-      'repeat_unit',
-      candidates('repeat_unit').filter((at) => !Object.values(positions).includes(at)),
-    );
+  if ('repeat_unit' in positions) return;
+  // Some repeats in an unused column, or mostly repeats in one such as the notes.
+  const mayBeRepeat = (at: number): boolean =>
+    !Object.values(positions).includes(at) ||
+    (at !== positions.name && file[at] !== undefined && scoreOf('repeat_unit', file[at], words) > 0);
+  doubt('repeat_unit', candidates('repeat_unit').filter(mayBeRepeat));
 }
 
 /** Gives each column of a list to what its header and its values fit best. */

@@ -3,10 +3,12 @@ import { memoize } from '../memoize';
 import { foldForSearch } from '../text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
+import { currenciesOf } from './currencySpellings';
 import { provenOrders, type DateOrder } from './dateSpellings';
 import { failFile, problemOf, type ImportProblem } from './importError';
+import { MAX_CELL_LENGTH } from './limits';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
-import { provenMarks } from './numberSpellings';
+import { provenMarks, takeApart } from './numberSpellings';
 import type { ImportSource } from './openImport';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
@@ -82,9 +84,16 @@ export function createReaders(
     }
   });
 
-  // Both scan a whole file, which one spelled as the export spells it never needs.
+  // These scan a whole file, which one spelled as the export spells it never needs.
   const marksIn = memoize((layout: Layout) => provenMarks(cellsOf(layout, NUMBER_COLUMNS)));
   const ordersIn = memoize((layout: Layout) => provenOrders(cellsOf(layout, DATE_COLUMNS)));
+  const signsIn = memoize((layout: Layout) => {
+    const beside = [...cellsOf(layout, ['amount'])].flatMap(
+      (cell) => takeApart(cell, source.words)?.sign ?? [],
+    );
+    const named = [...cellsOf(layout, ['currency'])].filter((cell) => cell.length <= MAX_CELL_LENGTH);
+    return [...new Set([...named, ...beside])].filter((sign) => currenciesOf(sign).length > 0);
+  });
   // Files picked together come from one spreadsheet, so one can settle the order of another's dates.
   const ordersFor = (layout: Layout): DateOrder[] =>
     ordersIn(layout).length > 0 ? ordersIn(layout) : [...new Set(usable.flatMap(ordersIn))];
@@ -96,6 +105,7 @@ export function createReaders(
       words: source.words,
       questions,
       notation,
+      signs: () => signsIn(layout),
       orders: () => ordersFor(layout),
       days: new Map(),
     };

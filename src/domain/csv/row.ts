@@ -21,6 +21,8 @@ export interface Reader extends Layout {
   notation: Notation;
   /** The orders of day and month that the files' dates prove. */
   orders: () => DateOrder[];
+  /** The codes and signs of currencies that the file has. */
+  signs: () => string[];
   /** Cells read before. A long file has few different dates. */
   days: Map<string, Day>;
 }
@@ -150,12 +152,30 @@ export class Row {
     // Under "Amount (CAD)", the header says which dollar is meant.
     const isNarrowed = beside && above && currenciesOf(above).some((code) => canMean(beside, code));
     const sign = cell ?? (isNarrowed ? above : (beside ?? above));
-    if (sign === undefined || canMean(sign, usual)) return usual;
+    if (sign === undefined) return this.unmarkedCurrency(usual, amountColumn);
+    if (canMean(sign, usual)) return usual;
     const [only, other] = currenciesOf(sign);
     if (only === undefined) return cell === undefined ? usual : this.fail('badCurrency', 'currency');
     return other
       ? this.reader.questions.ask(`currency-${sign}`, { topic: 'currency', sign }, currenciesOf(sign))
       : only;
+  }
+
+  /** In a list that names only other currencies, an amount with none may well be in one of those. */
+  private unmarkedCurrency(usual: string, amountColumn: Column): string {
+    const { kind, signs, questions } = this.reader;
+    const sign = this.cell(amountColumn);
+    if (
+      kind !== 'bills' ||
+      sign === undefined ||
+      signs().length === 0 ||
+      signs().some((other) => canMean(other, usual))
+    )
+      return usual;
+    return questions.ask('unmarked', { topic: 'currency', sign }, [
+      ...new Set(signs().flatMap(currenciesOf)),
+      usual,
+    ]);
   }
 
   /** Zero is left for the caller to judge, and so is a minus sign where `price` shows one. */

@@ -68,7 +68,7 @@ it('lists every row that it cannot read, with the cause, and keeps the rest', as
     'C,5,04/13/2027',
     ...Object.keys(rows),
   ].join('\n');
-  expect(await understood(text)).toEqual([
+  expect(await understood(text, { unmarked: 'USD' })).toEqual([
     ...Object.values(rows).map((problem, index) => `! ${index + 5} ${problem}`),
     'B 5.00 USD / 1 month, due 2027-04-13',
     'C 5.00 USD / 1 month, due 2027-04-13',
@@ -113,6 +113,13 @@ describe('asks rather than guess', () => {
       '- Gas: sameBill',
       '- Gas: sameBill',
     ]);
+  });
+
+  it('what the unmarked amounts are, in a list that names only another currency', async () => {
+    const text = `${HEADER}\nA,45 000 ₽,2027-05-01\nB,8 200,2027-05-01`;
+    expect((await understood(text))[0]).toBe('? unmarked: RUB USD');
+    expect((await understood(text, { unmarked: 'RUB' }))[1]).toContain('8200.00 RUB');
+    expect((await understood(text, { unmarked: 'USD' }))[1]).toContain('8200.00 USD');
   });
 
   it('which dollar is meant, unless the default currency is one', async () => {

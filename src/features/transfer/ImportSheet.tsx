@@ -1,6 +1,5 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -9,6 +8,7 @@ import { Sheet, SheetFrame } from '@/components/overlay/Sheet';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { isAnswered } from '@/domain/csv/planImport';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -50,6 +50,7 @@ function Confirm({ session }: { session: ImportSession }): ReactElement {
 export function ImportSheet({ session }: { session: ImportSession }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
+  const styles = useStyles();
   const [plan, answers, step] = [
     useStore(session.store, (state) => state.plan),
     useStore(session.store, (state) => state.answers),
@@ -112,7 +113,7 @@ export function ImportSheet({ session }: { session: ImportSession }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   summary: { paddingBottom: SPACE.sm },
-  footer: { paddingTop: SPACE.xs },
-});
+  footer: { paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.hairline },
+}));

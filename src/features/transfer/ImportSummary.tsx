@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
-import { SwitchRow } from '@/components/list/SettingRow';
+import { SwitchRow } from '@/components/list/SwitchRow';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { ImportPlan } from '@/domain/csv/planImport';
