@@ -17,12 +17,6 @@ const UNUSED_IMPORTS = [
     from: /gesture-handler\/(src|lib\/module)\/index\.[jt]s$/,
     part: /components\/(Pressable|DrawerLayout|Swipeable)$/,
   },
-  {
-    from: /bottom-sheet\/(src|lib\/module)\/index\.[jt]s$/,
-    part: /bottomSheetModal|bottomSheetView|Backdrop/,
-  },
-  { from: /bottomSheetScrollable\/index\.[jt]s$/, part: /(Flash|Section|Virtualized)List/ },
-  { from: /bottom-sheet\/.*\/touchables\/index\.[jt]s$/, part: /Touchables/ },
   // Called only behind IS_WEB.
   {
     from: /reanimated\/src\/createAnimatedComponent\/AnimatedComponent\.tsx$/,

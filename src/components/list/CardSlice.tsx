@@ -2,17 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { Box } from '../Box';
+import type { Place } from './place';
 
-/** Where a row stands in its card. */
-export interface Place {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-export const placeOf = (index: number, count: number): Place => ({
-  isFirst: index === 0,
-  isLast: index === count - 1,
-});
+export { placeOf, type Place } from './place';
 
 /** One row's part of a card, since a virtualised list cannot put one view around several rows. */
 export function CardSlice({

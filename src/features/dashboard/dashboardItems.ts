@@ -1,4 +1,4 @@
-import { placeOf, type Place } from '@/components/list/CardSlice';
+import { placeOf, type Place } from '@/components/list/place';
 import { listOwed, type Agenda, type OwedDate } from '@/domain/agenda';
 import type { Bill } from '@/domain/bill';
 import type { Day } from '@/domain/day';
