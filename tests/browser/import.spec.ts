@@ -15,6 +15,7 @@ test('a list is reviewed, asked about, corrected, imported without its bad rows,
   await app.pickFiles({ 'mine.csv': LIST });
   await expect(app.id('import-confirm')).toBeDisabled();
   await app.tap('answer-column-1');
+  await app.tap('answer-currency-USD');
   await app.tap('answer-dateOrder-dayFirst');
   await expect(app.id('import-question').last()).toContainText('4 due dates have already passed');
   await expect(app.id('import-confirm')).toBeDisabled();
