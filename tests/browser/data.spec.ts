@@ -5,6 +5,7 @@ import { expectFailedWrite } from './support/failingWrite';
 import { firstRowOf } from './support/spies';
 import { expect, NOON, test, TODAY } from './support/test';
 import { tour } from './support/tour';
+import { tourHousehold } from './support/tourHousehold';
 
 async function download(app: App, testId: string) {
   const [file] = await Promise.all([app.page.waitForEvent('download'), app.tap(testId)]);
@@ -131,7 +132,7 @@ test.describe('with notifications allowed', () => {
     await context.setOffline(true);
     const requests: string[] = [];
     context.on('requestfailed', (request) => requests.push(request.url()));
-    await app.importBackup(showcase(TODAY));
+    await app.importBackup(tourHousehold('USD'));
     await app.addBill({ name: 'Offline', amount: '1' });
     await app.setLanguage('ja');
     await tour(app, async () => undefined);
