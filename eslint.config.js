@@ -20,7 +20,7 @@ const DEVICE = {
   message: 'Only src/platform touches the device.',
 };
 const FRAMEWORKS = {
-  group: ['react', 'react-*', 'expo*', '@expo/*', 'i18next', 'sql.js'],
+  regex: '^(react|@?expo|i18next|sql\\.js)($|[-/])',
   message: 'The domain is pure rules.',
 };
 const RAW_CONTROLS = {

@@ -27,6 +27,7 @@ it.each([
 it.each([
   ['domain', '@/data/settings', 'downwards'],
   ['domain', 'react', 'pure rules'],
+  ['domain', 'expo-crypto', 'pure rules'],
   ['components/form', '../../features/bills/BillFacts', 'downwards'],
   ['state', '@/components/commit', 'downwards'],
   ['i18n', '@/state/settings', 'downwards'],
@@ -37,8 +38,11 @@ it.each([
   expect(await complaintsAbout(`export { thing } from '${source}';`, folder)).toContain(complaint);
 });
 
-it('lets the state layer use the repository', async () => {
-  expect(await complaintsAbout("export { thing } from '@/data/repository';", 'state')).toBe('');
+it.each([
+  ['state', '@/data/repository'],
+  ['domain/csv', './exportFiles'],
+])('lets %s import %s', async (folder, source) => {
+  expect(await complaintsAbout(`export { thing } from '${source}';`, folder)).toBe('');
 });
 
 it.each([

@@ -4,8 +4,6 @@ import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { RowWords, settingRow, type Wording } from './RowWords';
 
-export { SwitchRow } from './SwitchRow';
-
 const Chevron = (): ReactElement | null =>
   useTheme().isCramped ? null : <Icon name="chevron-right" color="faint" />;
 
