@@ -33,7 +33,7 @@ export async function tap(...testIDs: string[]) {
 }
 
 /** A row's id is on the frame around its buttons. */
-const buttonIn = (testID: string, words?: string) =>
+export const buttonIn = (testID: string, words?: string) =>
   findAll(({ props }) => (props.role ?? props.accessibilityRole) === 'button', [byId(testID, words)])[0];
 
 export const openRow = (testID: string, words?: string) => press(buttonIn(testID, words));
