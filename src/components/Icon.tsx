@@ -4,10 +4,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
-import { ICON_FONT } from '@/design/iconFont';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
 import { memoize } from '@/domain/memoize';
+import { ICON_FONT } from '@/platform/iconFont';
 import { useHostText } from './host/host';
 
 export type IconName = keyof typeof GLYPHS;

@@ -43,10 +43,14 @@ export function List<Item extends { key: string; kind: string }>({
     for (const [index, row] of [...rows.current.children].entries())
       measured.set(drawn[index]?.key ?? '', row.getBoundingClientRect().height);
     const reach = items.length <= SHORT_LIST ? Infinity : SCREENS_AROUND * height;
-    const { start, end } = rowsBetween(items.map(heightOf), scrolled - reach, scrolled + height + reach);
-    if (start !== near.start || end > near.end || end < drawn.length + start)
-      startTransition(() => setNear({ start, end: Math.max(end, FIRST_ROWS.end) }));
-    else if (end === items.length) startTransition(() => onEndReached?.());
+    const { start, end: reached } = rowsBetween(
+      items.map(heightOf),
+      scrolled - reach,
+      scrolled + height + reach,
+    );
+    const end = Math.max(reached, FIRST_ROWS.end);
+    if (start !== near.start || end !== near.end) startTransition(() => setNear({ start, end }));
+    else if (reached === items.length) startTransition(() => onEndReached?.());
   });
 
   // An observer reports once the rows are laid out, and so not while their screen is hidden.

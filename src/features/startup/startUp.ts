@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { loadIconFont } from '@/design/iconFont';
+import { loadIconFont } from '@/platform/iconFont';
 import { loadLocale } from '@/state/locale';
 import { minuteStore } from '@/platform/clock';
 import { keepUpWithToday } from '@/state/bills';
