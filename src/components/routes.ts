@@ -22,14 +22,12 @@ export type HistoryRoutes = {
   YearReview: undefined;
 };
 
-export type ChartsRoutes = { Charts: undefined };
-
 export type SettingsRoutes = { Settings: undefined; Language: undefined };
 
 export type TabRoutes = {
   DashboardTab: NavigatorScreenParams<DashboardRoutes> | undefined;
   HistoryTab: NavigatorScreenParams<HistoryRoutes> | undefined;
-  ChartsTab: NavigatorScreenParams<ChartsRoutes> | undefined;
+  ChartsTab: undefined;
   SplitterTab: NavigatorScreenParams<SplitterRoutes> | undefined;
   SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
@@ -42,7 +40,6 @@ export type RootRoutes = {
 /** Names are unique, and a request that one navigator cannot handle goes up to its parent. */
 export type Routes = DashboardRoutes &
   HistoryRoutes &
-  ChartsRoutes &
   SplitterRoutes &
   SettingsRoutes &
   TabRoutes &

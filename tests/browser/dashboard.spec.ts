@@ -133,6 +133,7 @@ test('a daily bill unpaid for ten years draws only the rows near the screen, and
 }) => {
   await app.openAt(NOON);
   await app.pickFiles({ 'bills.csv': 'name,amount,first_due_date,repeat\nCoffee,3,2017-03-10,daily' });
+  await app.tap('answer-pastDates-track');
   await app.tap('import-confirm');
   await expect(app.id('sheet')).toBeHidden();
   await page.waitForTimeout(3000);
