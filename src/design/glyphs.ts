@@ -33,7 +33,6 @@ export const GLYPHS = {
   'event-busy': 0xe615,
   'event-note': 0xe616,
   favorite: 0xe87d,
-  'file-download': 0xe2c4,
   'file-upload': 0xe2c6,
   'fitness-center': 0xeb43,
   history: 0xe889,

@@ -1,6 +1,8 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
 import { matchesSearch } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Box } from '../Box';
@@ -62,7 +64,9 @@ export function OptionSheet<Value extends string | number | undefined>({
   if (!isSearchable) {
     return (
       <Sheet title={title}>
-        <Box role="radiogroup">{options.map(renderOption)}</Box>
+        <Box role="radiogroup" style={styles.fullWidth}>
+          {options.map(renderOption)}
+        </Box>
       </Sheet>
     );
   }
@@ -101,3 +105,6 @@ export function OptionSheet<Value extends string | number | undefined>({
     </SheetFrame>
   );
 }
+
+// The rows have a gutter of their own.
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -SPACE.md } });
