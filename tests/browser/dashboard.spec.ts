@@ -112,6 +112,7 @@ test('a double tap never saves, pays or skips twice', async ({ app }) => {
   await app.id('pay-urgent').dblclick({ delay: 60 });
   await app.openBill('Milk');
   await app.id('skip').dblclick({ delay: 60 });
+  await expect(app.id('next-due-date')).toHaveText('Mar 24, 2027');
   await app.tap('mark-paid');
   await app.id('payment-save').dblclick();
   await expect(app.id('next-due-date')).toHaveText('Mar 31, 2027');
@@ -139,7 +140,19 @@ test('a daily bill unpaid for ten years draws only the rows near the screen, and
   await page.waitForTimeout(3000);
   expect(await page.getByTestId('row-overdue').count()).toBeLessThan(60);
   await app.goHome();
-  await expect(app.id('row-overdue').nth(20)).toBeVisible();
+  const rows = app.id('row-overdue');
+  const scrollUntil = (distance: number, date: string) =>
+    expect(async () => {
+      await app.id('dashboard-list').evaluate((list, top) => list.scrollBy({ top }), distance);
+      await expect(rows.filter({ hasText: date })).toHaveCount(1, { timeout: 50 });
+    }).toPass({ intervals: [0] });
+  await scrollUntil(1000, 'Aug 1, 2017');
+  const days = (await rows.allTextContents()).map(
+    (text) => Date.parse(`${/[A-Z][a-z]{2} \d+, 2017/.exec(text)} UTC`) / 864e5,
+  );
+  expect(days.length).toBeLessThan(70);
+  expect(days).toEqual(days.map((_, index) => days[0] + index));
+  await scrollUntil(-3000, 'Mar 10, 2017');
   await app.openBill('Coffee');
   await app.tap('catch-up');
   await expect(app.id('sheet')).toContainText('3,652 overdue dates$10,956.00');

@@ -9,7 +9,7 @@ import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';
 import { SwipeArea } from './SwipeArea';
 
 const FIRST_ROWS: RowWindow = { start: 0, end: 8 };
-const SCREENS_AROUND = 1.5;
+const SCREENS_AROUND = 2.5;
 /** A list this short is drawn whole, so that the browser's search and a screen reader find all of it. */
 const SHORT_LIST = 48;
 
