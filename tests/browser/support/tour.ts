@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import type { App } from './App';
 import { LONG_WORD, MIXED_NAME } from './tourHousehold';
@@ -56,6 +57,9 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
   await openSheet('mark-paid');
   await app.id('paid-amount').fill('1200+34');
   await visit('pay-estimate');
+  await app.id('paid-date').fill('2025-02-02');
+  await dialog('payment-save', 'paid-early');
+  await app.id('paid-date').fill('2027-03-01');
   await open('payment-save', 'undo', 'toast');
 
   await app.openBill('Dentist');
@@ -98,7 +102,9 @@ async function editor({ app, visit, tap, open, openSheet, sheet, dialog }: Guide
   await openSheet('bill-month-day');
   await visit('month-day');
   await tap('option-twice');
-  await app.choose('bill-end', 'count');
+  await openSheet('bill-end');
+  await visit('bill-end');
+  await tap('option-count');
   await tap('bill-varies');
   await tap('bill-autopay');
   await open('bill-save', 'bill-instalments', 'add-bill');
@@ -115,6 +121,7 @@ async function editor({ app, visit, tap, open, openSheet, sheet, dialog }: Guide
 
 async function history({ tap, open, sheet }: Guide) {
   await open('tab-history', 'payment-row', 'history');
+  await sheet('filter-bill', 'bill-filter');
   await sheet('filter-category', 'category-filter');
   await sheet('filter-status', 'status-filter');
   await tap('filter-range');
@@ -165,6 +172,15 @@ Gym;30;15;soon;Monthly;Expense
 Wages;9;9;01/04/2027;Monthly;Income`;
 
 async function importing({ app, tap, arrive, open }: Guide) {
+  await tap('tab-settings');
+  const download = app.page.waitForEvent('download');
+  await tap('back-up');
+  const backup = readFileSync(await (await download).path());
+  // With a setting changed since, the backup offers to restore the settings too.
+  await tap('hide-amounts');
+  await app.pickFiles({ 'backup.zip': backup });
+  await arrive('import-settings', 'restore');
+  await tap('sheet-close');
   await app.pickFiles({ 'letter.csv': 'Dear Sam' });
   await arrive('import-problem', 'import-problem');
   await tap('sheet-close');
