@@ -1,6 +1,6 @@
 import { createRandom, household } from '../support/household';
 import { App, filesOf } from './support/App';
-import { firstRowOf, insteadOfCommit } from './support/spies';
+import { firstRowOf, insteadOfCommit, startSlowUpgrade } from './support/spies';
 import { expect, test } from './support/test';
 
 const RENT = { name: 'Rent', amount: '500' };
@@ -26,6 +26,14 @@ test('a failed migration changes nothing, and Retry opens the app', async ({ app
   expect(await firstRowOf(page, 'SELECT count(*) FROM sqlite_master')).toEqual([0]);
   await app.tap('retry');
   await expect(app.id('add-first-bill')).toBeVisible();
+});
+
+test('a slow upgrade shows its progress, and then Home', async ({ app, page }) => {
+  const finish = await startSlowUpgrade(page);
+  await expect(app.id('upgrading').getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
+  await finish();
+  await expect(app.id('add-first-bill')).toBeVisible();
+  await expect(app.id('upgrading')).toBeHidden();
 });
 
 test('a row that cannot be read is left as it is behind a message, and Retry opens it once it can be', async ({

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { LANGUAGE_TAGS } from '@/i18n/languages';
 import { findMisfits } from './support/findMisfits';
-import { shownNotifications } from './support/spies';
+import { shownNotifications, startSlowUpgrade } from './support/spies';
 import { expect, NOON, test } from './support/test';
 import { tour } from './support/tour';
 import { LONG_WORD, tourHousehold } from './support/tourHousehold';
@@ -26,7 +26,11 @@ for (const locale of LANGUAGE_TAGS) {
         const check = async (screen: string) => {
           misfits.push(...(await page.evaluate(findMisfits, rules)).map((misfit) => `${screen}: ${misfit}`));
         };
-        await app.openAt('2027-02-27T12:00:00Z');
+        await page.clock.install({ time: '2027-02-27T12:00:00Z' });
+        const finishUpgrade = await startSlowUpgrade(page);
+        await expect(app.id('upgrading')).toContainText(catalogueOf(locale).open.upgrading);
+        await check('upgrading');
+        await finishUpgrade();
         await expect(app.id('tab-history')).toContainText(catalogueOf(locale).tab.history);
         await expect(page.getByText(catalogueOf(locale).dashboard.emptyText)).toHaveCSS(
           'font-size',

@@ -161,6 +161,7 @@ async function settings({ tap, open, sheet, dialog }: Guide) {
   await open('tab-settings', 'open-language', 'settings');
   await sheet('open-reminder-time', 'reminder-time');
   await sheet('open-theme', 'theme');
+  await open('export-csv', 'exported-file', 'exported');
   await dialog('delete-all', 'delete-all');
   await open('open-language', 'language-system', 'language');
   await tap('back');
