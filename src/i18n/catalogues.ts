@@ -1,5 +1,5 @@
-import type en from './locales/en.json';
 import type { Language } from './languages';
+import type en from './locales/en.json';
 
 /** Required on demand, so that only the language in use and English are evaluated. */
 export const CATALOGUES: Record<Language, () => typeof en> = {

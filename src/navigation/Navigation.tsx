@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { navigationRef, type TabRoutes } from '@/components/routes';
 import { useTheme } from '@/design/theme';
 import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
 import { followReminders, type Destinations } from '@/features/reminders/followReminders';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
-import { navigationRef, type TabRoutes } from '@/components/routes';
 import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
 

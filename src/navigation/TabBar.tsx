@@ -3,15 +3,15 @@ import { memo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
+import type { TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
-import type { TabRoutes } from '@/components/routes';
+import { useLocale } from '@/i18n/LocaleProvider';
 import { prefetchHistory } from '@/state/historyPages';
 import { prefetchSpending } from '@/state/historyReads';
-import { useLocale } from '@/i18n/LocaleProvider';
 
 interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';

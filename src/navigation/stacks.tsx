@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import type { Routes } from '@/components/routes';
 import { AllBillsScreen } from '@/features/bills/AllBillsScreen';
 import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
 import { CalendarScreen } from '@/features/calendar/CalendarScreen';
@@ -16,7 +17,6 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
-import type { Routes } from '@/components/routes';
 import { stackLayout } from './Layers';
 import { Scene } from './Scene';
 

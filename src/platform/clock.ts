@@ -1,8 +1,8 @@
 import { getCalendars } from 'expo-localization';
+import { createStore, useStore } from 'zustand';
 import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '@/domain/day';
 import { wallClockAt } from '@/domain/zone';
 import { onForeground } from './foreground';
-import { createStore, useStore } from 'zustand';
 
 const MINUTE_MS = 60_000;
 

@@ -1,5 +1,5 @@
-import type { Question } from './question';
 import { createStore } from 'zustand';
+import type { Question } from './question';
 
 /** A browser's own dialogs cannot name their buttons, so DialogHost draws this question instead. */
 export const openQuestion = createStore<(Question & { answer: (value: string | null) => void }) | null>(

@@ -1,9 +1,9 @@
-import { loadSettings, settingsStore } from './settings';
-import { currencyOfRegion, isCurrency } from '@/domain/currency';
-import { readDeviceLocale } from '@/platform/deviceLocale';
 import { createStore } from 'zustand';
+import { currencyOfRegion, isCurrency } from '@/domain/currency';
 import { LANGUAGES, systemLanguage } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
+import { readDeviceLocale } from '@/platform/deviceLocale';
+import { loadSettings, settingsStore } from './settings';
 
 /** Null until the settings are read, so that the first frame is already in the chosen language. */
 export const localeStore = createStore<Locale | null>(() => null);

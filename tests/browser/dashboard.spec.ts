@@ -1,5 +1,5 @@
-import { USUAL_BILLS } from '../support/household';
 import { CATEGORIES } from '@/domain/categories';
+import { USUAL_BILLS } from '../support/household';
 import { App } from './support/App';
 import { expectFailedWrite } from './support/failingWrite';
 import { expect, NOON, test } from './support/test';

@@ -1,9 +1,9 @@
 // Draws the README's pictures from the web export, with made-up bills.
 import { chromium } from '@playwright/test';
-import { App } from './support/App';
-import { showcase } from '../support/household';
 import { chromiumOptions } from '../../scripts/chromium';
 import { serve } from '../../scripts/serve';
+import { showcase } from '../support/household';
+import { App } from './support/App';
 
 const SHOTS = [
   { name: 'home', locale: 'en-US', colorScheme: 'light', taps: [] },

@@ -5,10 +5,10 @@ import type { Terms } from '@/domain/timeline';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
 import { createReminderSync, type Coverage } from '@/state/reminders/reminderSync';
-import { DETAILS, ledgerOn, monthly } from '../support/ledger';
-import { localeOf } from '../support/localeOf';
 import { createFakePhone, type PhoneOptions } from '../support/fakePhone';
 import { instantOf, localTime } from '../support/fakePhone/localTime';
+import { DETAILS, ledgerOn, monthly } from '../support/ledger';
+import { localeOf } from '../support/localeOf';
 
 const library = vi.hoisted(() => ({}));
 vi.mock('expo-notifications', () => library);

@@ -1,8 +1,8 @@
 import { isFinished, type Bill } from '@/domain/bill';
 import { categoryOf } from '@/domain/categories';
-import { decimalsOf } from '@/domain/currency';
 import type { ImportPlan } from '@/domain/csv/planImport';
 import type { Answers } from '@/domain/csv/questions';
+import { decimalsOf } from '@/domain/currency';
 import { toDecimalString } from '@/domain/money';
 import { currentPeriod, isOnce } from '@/domain/timeline';
 import { review } from './csv';

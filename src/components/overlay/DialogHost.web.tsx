@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { openQuestion } from '@/platform/dialogs.web';
-import { useStore } from 'zustand';
 import { Button } from '../Button';
 import { Text } from '../Text';
 

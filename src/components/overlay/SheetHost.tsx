@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/design/layout';
 import { useStore } from 'zustand';
+import { layout } from '@/design/layout';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { closeSheet, currentSheet } from './sheets';
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
+import { LANGUAGE_TAGS } from '@/i18n/languages';
 import { awkwardLedger } from '../../../tests/support/awkwardData';
 import { exported, importInto, review } from '../../../tests/support/csv';
 import { anyAction, anyBill } from '../../../tests/support/everyKind';
 import { openLedger, type Ledger } from '../../../tests/support/ledger';
 import { anySplit } from '../../../tests/support/splits';
-import { LANGUAGE_TAGS } from '@/i18n/languages';
 import { editBill } from '../billEdit/editBill';
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf } from '../day';
 import { Refusal } from '../refusal';

@@ -6,8 +6,8 @@ import { decimalsOf } from '../currency';
 import { standingOf } from '../ledger';
 import { toDecimalString } from '../money';
 import { countsForOnTime, type Payment } from '../payment';
-import { currentPeriod, isPaused } from '../timeline';
 import { breakDown, type Split } from '../split';
+import { currentPeriod, isPaused } from '../timeline';
 import { COLUMNS, NEEDS_GUARD, type FileKind } from './columns';
 import { writeDateAmounts, writeDates, writePeriods } from './listCells';
 

@@ -1,9 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
-import { longestData } from '../../../tests/support/longestData';
 import { review } from '../../../tests/support/csv';
 import { openLedger } from '../../../tests/support/ledger';
 import { TODAY, understood } from '../../../tests/support/listedBills';
+import { longestData } from '../../../tests/support/longestData';
 import { daysBetween, FIRST_DAY, LAST_DAY } from '../day';
 import { MAX_BILLS, MAX_PAYMENTS } from '../ledger';
 import { MAX_PEOPLE, MAX_SPLITS } from '../split';

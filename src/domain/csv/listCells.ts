@@ -4,8 +4,8 @@ import { isDay, type Day } from '../day';
 import { toDecimalString } from '../money';
 import { isRepeatCount, REPEAT_UNITS } from '../repeat';
 import { periodOn, type Period } from '../timeline';
-import { toDaysOfMonth } from './repeatSpellings';
 import { readExportedAmount } from './numberSpellings';
+import { toDaysOfMonth } from './repeatSpellings';
 
 // Cells that hold a list. They are in words, so that a spreadsheet leaves them alone.
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
-import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/components/routes';
+import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { DashboardList } from './DashboardList';
 import { HomeActions } from './HomeActions';

@@ -18,8 +18,8 @@ import { percentOrDash } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { useAgenda, usePaidTotals } from '@/state/agenda';
 import { useHousehold } from '@/state/bills';
-import { useSetting } from '@/state/settings';
 import { clearFilters } from '@/state/historyFilters';
+import { useSetting } from '@/state/settings';
 
 /** Null with several currencies, which cannot be compared. */
 function paidShare(paid: Money[], left: Money[]): number | null {

@@ -12,8 +12,8 @@ import { LAST_OF_MONTH } from '@/domain/repeat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
-import { DayField } from './DayField';
 import { END_CHOICES, halfMonthDays, unitOf, type DatesForm } from './datesForm';
+import { DayField } from './DayField';
 import { Hint } from './Hint';
 
 interface MenuProps<Value> {

@@ -9,8 +9,8 @@ import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
 import { prefetchHistory } from '@/state/historyPages';
-import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 import { useFilterNames, type FilterName } from './filterNames';
+import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 
 export function FilterBar(): ReactElement {
   const { t } = useLocale();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
+import { byName } from '@/domain/bill';
 import { CATEGORIES } from '@/domain/categories';
 import { RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
-import { byName } from '@/domain/bill';
 import { useBills } from '@/state/bills';
 import { changeFilters, filtersStore, type Filters } from '@/state/historyFilters';
 import { prefetchHistory } from '@/state/historyPages';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useStore } from 'zustand';
 import { householdStore } from '@/state/bills';
 import { syncReminders } from '@/state/reminders/commands';
 import { outcomeStore, permissionStore, useSomeBillWantsReminders } from '@/state/reminders/stores';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
 import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { commit } from '@/components/commit';

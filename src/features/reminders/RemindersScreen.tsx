@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { Box } from '@/components/Box';
 import { useStore } from 'zustand';
+import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { CardSlice, Divider } from '@/components/list/CardSlice';

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
+import { changeSetting } from '@/components/commit';
 import { CardSlice, placeOf } from '@/components/list/CardSlice';
 import { ChoiceRow } from '@/components/list/SettingRow';
+import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useSetting } from '@/state/settings';
 import { LANGUAGE_TAGS, LANGUAGES, systemLanguage } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/components/routes';
 import { useToday } from '@/platform/clock';
 import { useDeviceLocales } from '@/platform/deviceLocale';
-import { changeSetting } from '@/components/commit';
+import { useSetting } from '@/state/settings';
 
 const CHOICES = ['system', ...LANGUAGE_TAGS] as const;
 const SAMPLE_AMOUNT = 123_456_789;

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { changeSetting } from '@/components/commit';
 import { Field } from '@/components/form/Field';
 import { MomentField } from '@/components/form/MomentField';
 import { Divider } from '@/components/list/CardSlice';
@@ -9,16 +11,14 @@ import { SettingRow } from '@/components/list/SettingRow';
 import { SwitchRow } from '@/components/list/SwitchRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet, openSheet } from '@/components/overlay/sheets';
-import { useSetting } from '@/state/settings';
 import { SPACE } from '@/design/tokens';
 import { isWallTime } from '@/domain/zone';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useStore } from 'zustand';
+import { permissionStore } from '@/state/reminders/stores';
+import { useSetting } from '@/state/settings';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { managePermission } from '../reminders/permission';
 import { ExactAlarmRow, KeepRemindingRows } from '../reminders/ReminderControls';
-import { permissionStore } from '@/state/reminders/stores';
-import { changeSetting } from '@/components/commit';
 
 /** Saved by its button: a wheel that passes an earlier hour must not set off today's reminders. */
 function ReminderTimeSheet(): ReactElement {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
+import { changeSetting } from '@/components/commit';
 import { Later } from '@/components/Later';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
@@ -7,15 +8,14 @@ import { CurrencySheet } from '@/components/overlay/CurrencySheet';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
+import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
-import { useSetting } from '@/state/settings';
 import { THEME_CHOICES } from '@/domain/settings';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { ScreenProps } from '@/components/routes';
-import { changeSetting } from '@/components/commit';
 import { copyErrorReport } from '@/platform/errorReport';
+import { useSetting } from '@/state/settings';
 import { DataSettings } from './DataSettings';
 import { ReminderSettings } from './ReminderSettings';
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useForm, type UseFormSetValue } from 'react-hook-form';
-import { useShallow } from 'zustand/react/shallow';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { Box } from '@/components/Box';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { CurrencyField } from '@/components/form/CurrencyField';

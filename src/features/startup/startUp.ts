@@ -1,12 +1,12 @@
 import { createStore } from 'zustand';
-import { loadIconFont } from '@/platform/iconFont';
-import { loadLocale } from '@/state/locale';
 import { minuteStore } from '@/platform/clock';
-import { keepUpWithToday } from '@/state/bills';
-import { databaseStore, openData } from '@/state/database';
 import { noteError } from '@/platform/errorLog';
+import { loadIconFont } from '@/platform/iconFont';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { holdSplash } from '@/platform/shell';
+import { keepUpWithToday } from '@/state/bills';
+import { databaseStore, openData } from '@/state/database';
+import { loadLocale } from '@/state/locale';
 import { defineBackgroundWork } from '@/state/reminders/background';
 import { permissionStore } from '@/state/reminders/stores';
 

@@ -4,8 +4,8 @@ import { useSingleFlight } from '@/components/useSingleFlight';
 import { noteError } from '@/platform/errorLog';
 import { pickFiles } from '@/platform/files';
 import { currentLocale } from '@/state/locale';
-import { ImportSheet } from './ImportSheet';
 import { startImport } from './importSession';
+import { ImportSheet } from './ImportSheet';
 
 async function pickAndReview(): Promise<void> {
   try {

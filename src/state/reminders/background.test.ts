@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { ledgerOn, DETAILS, monthly, type Ledger } from '../../../tests/support/ledger';
 import { createFakePhone, type FakePhone } from '../../../tests/support/fakePhone';
 import { instantOf, localTime } from '../../../tests/support/fakePhone/localTime';
+import { ledgerOn, DETAILS, monthly, type Ledger } from '../../../tests/support/ledger';
 
 // The real state layer and tasks with no screen, on a stand-in Android phone. Each start is a new process.
 

@@ -1,7 +1,7 @@
 import { instantOf } from '../../support/fakePhone/localTime';
 import { device } from './device';
-import { startProcess } from './startProcess';
 import type { TaskKind } from './standIns/tasks';
+import { startProcess } from './startProcess';
 
 /** Outlasts every animation, and the guard against double taps. */
 const SETTLE_MS = 600;
