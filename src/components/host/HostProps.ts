@@ -4,9 +4,13 @@ import type { GestureResponderEvent, StyleProp, TextStyle, ViewProps, ViewStyle 
 // React Native's View, Text and Pressable each unpack dozens of props that this app never passes, and a screen
 // has hundreds of them. The parts in this folder take only what is listed here, straight to the platform's element.
 
-export type BoxProps = Pick<ViewProps, 'style' | 'children' | 'testID' | 'role' | 'accessible'> & {
+/** TypeScript lets any unknown prop with a hyphen through, and a box would drop these in silence. */
+type NoAria = Partial<Record<Extract<keyof ViewProps, `aria-${string}`>, never>>;
+
+export interface BoxProps
+  extends Pick<ViewProps, 'style' | 'children' | 'testID' | 'role' | 'accessible'>, NoAria {
   onTouchStart?: () => void;
-};
+}
 
 export interface HostTextProps {
   /** Text only: one `Text` cannot hold another. */
