@@ -4,7 +4,10 @@ import type { ColorName } from '@/design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type IconButtonProps = Pick<TouchableProps, 'label' | 'onPress' | 'testID' | 'disabled' | 'repeats'> & {
+type IconButtonProps = Pick<
+  TouchableProps,
+  'label' | 'onPress' | 'onPressIn' | 'testID' | 'disabled' | 'repeats'
+> & {
   icon: IconName;
   color?: ColorName;
   busy?: boolean;

@@ -3,7 +3,8 @@ import { repository } from '@/data/appRepository';
 import type { Day, Month } from '@/domain/day';
 import type { RecordScope, StoredRecord } from '@/domain/onTimeRecord';
 import type { Spending } from '@/domain/spending';
-import type { StoredYear } from '@/domain/yearReview';
+import { yearToReview, type StoredYear } from '@/domain/yearReview';
+import { householdStore } from './bills';
 import { queryClient } from './queryClient';
 import { useRead, type Read } from './useRead';
 
@@ -32,5 +33,14 @@ export const useStoredRecord = (scope: RecordScope, today: Day): UseQueryResult<
 export const prefetchRecord = (scope: RecordScope, today: Day): void =>
   void queryClient.prefetchQuery(recordOf(scope, today));
 
+const reviewOf = (year: number, today: Day): Read<StoredYear> => ({
+  queryKey: ['year', year, today],
+  queryFn: () => repository.getYear(year, today),
+});
+
 export const useStoredYear = (year: number, today: Day): UseQueryResult<StoredYear> =>
-  useRead({ queryKey: ['year', year, today], queryFn: () => repository.getYear(year, today) });
+  useRead(reviewOf(year, today));
+
+/** Of the year that the review opens on. */
+export const prefetchYear = (today: Day): void =>
+  void queryClient.prefetchQuery(reviewOf(yearToReview(householdStore.getState().bills, today), today));

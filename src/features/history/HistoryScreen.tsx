@@ -5,9 +5,10 @@ import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useToday } from '@/platform/clock';
+import { today, useToday } from '@/platform/clock';
 import { filtersStore, toPaymentFilter } from '@/state/historyFilters';
 import { usePaymentPages } from '@/state/historyPages';
+import { prefetchYear } from '@/state/historyReads';
 import { HistoryList } from './HistoryList';
 
 /** Apart from the screen, so that the top bar is drawn once however often the payments change. */
@@ -28,6 +29,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           icon="event-note"
           color="onBar"
           label={t('year.title')}
+          onPressIn={() => prefetchYear(today())}
           onPress={() => navigation.navigate('YearReview')}
           testID="open-year-review"
         />
