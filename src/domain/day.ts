@@ -17,19 +17,23 @@ interface MonthFacts {
   month: Month;
   firstDayNumber: number;
   length: number;
+  /** Those named so far, by date. A string that is used again need not be built or hashed again. */
+  days: Day[];
 }
 
 // dayjs is asked once for each month. Date objects are too slow on Hermes for the loops over bills.
 const factsOf = memoize((monthNumber: number): MonthFacts => {
-  const first = dayjs.utc(0).add(monthNumber, 'month');
+  const first = dayjs.utc(Date.UTC(1970, monthNumber));
   return {
     month: first.format('YYYY-MM'),
     firstDayNumber: first.valueOf() / DAY_MS,
     length: first.daysInMonth(),
+    days: [],
   };
 });
 
-const dayIn = ({ month }: MonthFacts, date: number): Day => `${month}-${date < 10 ? '0' : ''}${date}`;
+const dayIn = ({ month, days }: MonthFacts, date: number): Day =>
+  (days[date] ??= `${month}-${date < 10 ? '0' : ''}${date}`);
 
 export const monthNumberOf = (day: Day | Month): number =>
   (Number(day.slice(0, 4)) - 1970) * 12 + Number(day.slice(5, 7)) - 1;
