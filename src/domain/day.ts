@@ -15,18 +15,18 @@ export const DAY_MS = 86_400_000;
 
 interface MonthFacts {
   month: Month;
-  firstDayNumber: number;
   length: number;
   /** Those named so far, by date. A string that is used again need not be built or hashed again. */
   days: Day[];
 }
 
+const firstDayNumberOf = memoize((monthNumber: number): number => Date.UTC(1970, monthNumber) / DAY_MS);
+
 // dayjs is asked once for each month. Date objects are too slow on Hermes for the loops over bills.
 const factsOf = memoize((monthNumber: number): MonthFacts => {
-  const first = dayjs.utc(Date.UTC(1970, monthNumber));
+  const first = dayjs.utc(firstDayNumberOf(monthNumber) * DAY_MS);
   return {
     month: first.format('YYYY-MM'),
-    firstDayNumber: first.valueOf() / DAY_MS,
     length: first.daysInMonth(),
     days: [],
   };
@@ -51,14 +51,13 @@ export function isDay(text: string): boolean {
 
 /** Days since 1 January 1970. */
 export const toDayNumber = memoize(
-  (day: Day): number => factsOf(monthNumberOf(day)).firstDayNumber + dayOfMonth(day) - 1,
+  (day: Day): number => firstDayNumberOf(monthNumberOf(day)) + dayOfMonth(day) - 1,
 );
 
 export const fromDayNumber = memoize((dayNumber: number): Day => {
   let monthNumber = Math.floor(dayNumber / 30.436875) + 1;
-  while (factsOf(monthNumber).firstDayNumber > dayNumber) monthNumber -= 1;
-  const facts = factsOf(monthNumber);
-  return dayIn(facts, dayNumber - facts.firstDayNumber + 1);
+  while (firstDayNumberOf(monthNumber) > dayNumber) monthNumber -= 1;
+  return dayIn(factsOf(monthNumber), dayNumber - firstDayNumberOf(monthNumber) + 1);
 });
 
 export const addDays = (day: Day, days: number): Day => fromDayNumber(toDayNumber(day) + days);

@@ -31,31 +31,40 @@ const STEPS: Record<RepeatUnit, number> = { day: 1, week: 7, month: 1, year: 12 
 /** The interval in months, or in days for a repeat that does not count in months. */
 export const stepOf = (repeat: Repeat): number => STEPS[repeat.repeatUnit] * repeat.repeatEvery;
 
-// Slots number the dates from the first one's cycle on. Two days that clamp to one date take two slots.
-function dateInSlot(series: Series, slot: number): Day {
-  const { firstDueDate, daysOfMonth } = series;
-  if (!countsInMonths(series)) return addDays(firstDueDate, slot * stepOf(series));
-  const perCycle = daysOfMonth?.length ?? 1;
-  return clampedDay(
-    monthNumberOf(firstDueDate) + Math.floor(slot / perCycle) * stepOf(series),
-    daysOfMonth?.[slot % perCycle] ?? dayOfMonth(firstDueDate),
-  );
+/** Slots number the dates from the first one's cycle on. Two days that clamp to one date take two slots. */
+interface Slots {
+  dateIn: (slot: number) => Day;
+  firstFrom: (from: Day) => number;
 }
 
-function firstSlotFrom(series: Series, from: Day): number {
-  const day = laterOf(from, series.firstDueDate);
-  if (!countsInMonths(series)) return Math.ceil(daysBetween(series.firstDueDate, day) / stepOf(series));
-  const cycle = Math.floor((monthNumberOf(day) - monthNumberOf(series.firstDueDate)) / stepOf(series));
-  let slot = cycle * (series.daysOfMonth?.length ?? 1);
-  while (dateInSlot(series, slot) < day) slot += 1;
-  return slot;
+function slotsOf(series: Series): Slots {
+  const { firstDueDate } = series;
+  const step = stepOf(series);
+  if (!countsInMonths(series)) {
+    return {
+      dateIn: (slot) => addDays(firstDueDate, slot * step),
+      firstFrom: (from) => Math.ceil(daysBetween(firstDueDate, laterOf(from, firstDueDate)) / step),
+    };
+  }
+  const firstMonth = monthNumberOf(firstDueDate);
+  const days = series.daysOfMonth ?? [dayOfMonth(firstDueDate)];
+  const dateIn = (slot: number): Day =>
+    clampedDay(firstMonth + Math.floor(slot / days.length) * step, days[slot % days.length] as number);
+  function firstFrom(from: Day): number {
+    const day = laterOf(from, firstDueDate);
+    let slot = Math.floor((monthNumberOf(day) - firstMonth) / step) * days.length;
+    while (dateIn(slot) < day) slot += 1;
+    return slot;
+  }
+  return { dateIn, firstFrom };
 }
 
 /** Visits the dates from `from` through `to` in order, until `visit` returns false. */
 export function walkDates(series: Series, from: Day, to: Day, visit: (day: Day) => boolean): void {
+  const { dateIn, firstFrom } = slotsOf(series);
   let previous: Day | undefined;
-  for (let slot = firstSlotFrom(series, from); ; slot += 1) {
-    const day = dateInSlot(series, slot);
+  for (let slot = firstFrom(from); ; slot += 1) {
+    const day = dateIn(slot);
     if (day > to || (day !== previous && !visit(day))) return;
     previous = day;
   }
@@ -67,8 +76,10 @@ const SHORTEST_MONTH = 28;
 export function countDates(series: Series, from: Day, to: Day): number {
   if (from > to) return 0;
   const [first = 0, second] = series.daysOfMonth ?? [];
-  if (second === undefined || first < SHORTEST_MONTH)
-    return firstSlotFrom(series, addDays(to, 1)) - firstSlotFrom(series, from);
+  if (second === undefined || first < SHORTEST_MONTH) {
+    const { firstFrom } = slotsOf(series);
+    return firstFrom(addDays(to, 1)) - firstFrom(from);
+  }
   let count = 0;
   walkDates(series, from, to, () => (count += 1) > 0);
   return count;
