@@ -26,6 +26,8 @@ async function main(): Promise<void> {
     const app = new App(page);
     await app.openAt('2027-03-10T12:00:00Z', url);
     await app.importBackup(showcase('2027-03-10'));
+    await app.tap('decline-reminding');
+    await app.id('reminder-offer').waitFor({ state: 'hidden' });
     await app.restart();
     for (const tap of taps) await app.tap(tap);
     await page.waitForTimeout(1000);
