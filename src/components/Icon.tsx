@@ -18,6 +18,9 @@ const POINTS_ALONG_THE_LINE = new Set<IconName>([
   'chevron-right',
   'list',
   'send',
+  'trending-down',
+  'trending-flat',
+  'trending-up',
 ]);
 
 interface IconProps {
