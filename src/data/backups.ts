@@ -5,6 +5,7 @@ import { Refusal } from '@/domain/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
 import { selectBills, selectLedgers, toBillRow, toPeriodRows, updateBillRow } from './billRows';
 import type { Database } from './database';
+import { deleteRows } from './deleteRows';
 import { insertEach, insertRows } from './insertRows';
 import { orderKeyOf, PAYMENT_ORDER, selectPayments, toPaymentRow } from './paymentRows';
 import { insertSplits, selectSplits } from './splits';
@@ -71,11 +72,6 @@ async function enlargePages(sql: SqlConnection): Promise<void> {
   if (payments.length === 0) await sql.exec('PRAGMA page_size = 32768; VACUUM');
 }
 
-const deleteRows = (sql: SqlConnection, table: string, rows: readonly { id: string }[]): Promise<unknown> =>
-  sql.run(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, [
-    JSON.stringify(rows.map(({ id }) => id)),
-  ]);
-
 const billIdsOf = (payments: readonly Payment[]): string[] => [
   ...new Set(payments.map(({ billId }) => billId)),
 ];
@@ -106,7 +102,7 @@ async function addBackup(
   await (payments.length > stored.paymentCount
     ? withoutIndexes(sql, 'payments', insertPayments)
     : insertPayments());
-  if (settling.length > 0) await deleteRows(sql, 'payments', settling);
+  await deleteRows(sql, 'payments', settling);
   await insertEach(sql, 'payments', settling, toPaymentRow);
   await insertSplits(sql, splits);
   for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));

@@ -25,6 +25,7 @@ import {
   updateBillRow,
 } from './billRows';
 import type { Database } from './database';
+import { deleteRows } from './deleteRows';
 import { insertRows } from './insertRows';
 import { parsePayments, PAYMENTS_AS_JSON, selectPayments, toPaymentRow } from './paymentRows';
 import { contextOf, type Stamps } from './stamps';
@@ -70,10 +71,7 @@ async function writeLedger(
     if (before) await sql.run('DELETE FROM periods WHERE bill_id = ?', [bill.id]);
     await insertRows(sql, 'periods', toPeriodRows(bill));
   }
-  if (removed.length > 0) {
-    const ids = JSON.stringify(removed.map(({ id }) => id));
-    await sql.run('DELETE FROM payments WHERE id IN (SELECT value FROM json_each(?))', [ids]);
-  }
+  await deleteRows(sql, 'payments', removed);
   await insertRows(sql, 'payments', added.map(toPaymentRow));
   return { billId: bill.id, before: before?.bill ?? null, after: { ...bill, ...standing }, removed, added };
 }

@@ -3,6 +3,7 @@ import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } 
 import { distinctNames, ownName } from '@/domain/splitNames';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import type { Database } from './database';
+import { deleteRows } from './deleteRows';
 import { insertRows } from './insertRows';
 import { timestamp, type Stamps } from './stamps';
 
@@ -122,9 +123,8 @@ export const createSplitRepository = ({ read, write }: Database, stamps: Stamps)
     }),
   changeSplits: (ids, rule) =>
     write(async (sql) => {
-      const values = [JSON.stringify(ids)];
-      const before = await selectSplits(sql, AMONG_IDS, values);
-      await sql.run(`DELETE FROM splits WHERE ${AMONG_IDS}`, values);
+      const before = await selectSplits(sql, AMONG_IDS, [JSON.stringify(ids)]);
+      await deleteRows(sql, 'splits', before);
       await insertSplits(sql, before.map(rule));
       return before;
     }),
