@@ -3,7 +3,15 @@ import { MAX_BILLS, MAX_PAYMENTS, settleCoveredDates, type BillLedger } from '@/
 import type { Payment } from '@/domain/payment';
 import { Refusal } from '@/domain/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
-import { selectBills, selectLedgers, toBillRow, toPeriodRows, updateBillRow } from './billRows';
+import {
+  selectBills,
+  selectLedgers,
+  selectLedgersAndCounts,
+  toBillRow,
+  toPeriodRows,
+  updateBillRow,
+} from './billRows';
+import { fixed, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
 import { insertEach, insertRows } from './insertRows';
@@ -25,19 +33,16 @@ const PAYMENTS_PER_READ = 2000;
 const LARGE_IMPORT = 10_000;
 
 async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): Promise<Payment[]> {
-  const [{ total } = { total: 0 }] = await sql.all<{ total: number }>(
-    'SELECT count(*) AS total FROM payments',
-  );
+  const { total } = await sql.one<{ total: number }>('SELECT count(*) AS total FROM payments');
   const payments: Payment[] = [];
   for (let start = 0; start < total; start += PAYMENTS_PER_READ) {
     const last = payments[start - 1];
     const order = PAYMENT_ORDER.join(', ');
     payments.push(
-      ...(await selectPayments(
-        sql,
-        `WHERE (${order}) > (?, ?, ?, ?, ?) ORDER BY ${order} LIMIT ${PAYMENTS_PER_READ}`,
-        last ? orderKeyOf(last) : ['', '', '', 0, ''],
-      )),
+      ...(await selectPayments(sql, {
+        text: `WHERE (${order}) > (?, ?, ?, ?, ?) ORDER BY ${order} LIMIT ${PAYMENTS_PER_READ}`,
+        values: last ? orderKeyOf(last) : ['', '', '', 0, ''],
+      })),
     );
     await report?.(payments.length / total);
   }
@@ -45,10 +50,10 @@ async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): P
 }
 
 async function selectPaymentKeys(sql: SqlConnection): Promise<PaymentKeys[]> {
-  const [row] = await sql.all<{ keys: string }>(
-    'SELECT json_group_array(json_array(id, bill_id, due_date, settles)) AS keys FROM payments',
+  const { keys } = await selectJson<{ keys: [string, string, string, number][] }>(
+    sql,
+    fixed('SELECT json_group_array(json_array(id, bill_id, due_date, settles)) AS keys FROM payments'),
   );
-  const keys = JSON.parse(row?.keys ?? '[]') as [string, string, string, number][];
   return keys.map(([id, billId, dueDate, settles]) => ({ id, billId, dueDate, settles: settles === 1 }));
 }
 
@@ -81,7 +86,7 @@ async function addBackup(
   { bills, payments, splits }: Backup,
   report?: ReportProgress,
 ): Promise<void> {
-  const stored = await selectLedgers(sql, billIdsOf(payments));
+  const stored = await selectLedgersAndCounts(sql, billIdsOf(payments));
   if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
     throw new Refusal('full');
   const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
@@ -112,7 +117,7 @@ async function removeBackup(sql: SqlConnection, { bills, payments, splits }: Bac
   await deleteRows(sql, 'payments', payments);
   await deleteRows(sql, 'bills', bills);
   await deleteRows(sql, 'splits', splits);
-  const { ledgers } = await selectLedgers(sql, billIdsOf(payments));
+  const ledgers = await selectLedgers(sql, billIdsOf(payments));
   for (const ledger of ledgers) await updateBillRow(sql, toBillRow(ledger));
 }
 

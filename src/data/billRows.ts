@@ -2,9 +2,10 @@ import type { Bill, BillRecord, BillStanding } from '@/domain/bill';
 import { standingOf, type BillLedger } from '@/domain/ledger';
 import { compareText, foldForSearch } from '@/domain/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
-import { parsePayments, PAYMENTS_AS_JSON } from './paymentRows';
+import { clause, fixed, selectJson, type Clause } from './clause';
+import { paymentsAsJson, toPayments, type PaymentCells } from './paymentRows';
 
-const RECORD_AS_JSON = `json_object(
+const RECORD_AS_JSON = fixed(`json_object(
   'id', id, 'name', name, 'categoryId', category_id, 'reminderOffsets', json(reminder_offsets), 'notes', notes,
   'pausedOn', paused_on, 'endsOn', ends_on, 'instalments', instalments,
   'varies', json(iif(varies, 'true', 'false')), 'dateAmounts', json(date_amounts),
@@ -13,7 +14,7 @@ const RECORD_AS_JSON = `json_object(
   'periods', json((SELECT json_group_array(json_object(
     'firstDueDate', first_due_date, 'repeatUnit', repeat_unit, 'repeatEvery', repeat_every,
     'daysOfMonth', json(days_of_month), 'amount', amount, 'currency', currency,
-    'startsOn', starts_on, 'endsOn', periods.ends_on)) FROM periods WHERE bill_id = bills.id)))`;
+    'startsOn', starts_on, 'endsOn', periods.ends_on)) FROM periods WHERE bill_id = bills.id)))`);
 
 function inOrder(record: BillRecord): BillRecord {
   record.periods.sort((a, b) => compareText(a.startsOn, b.startsOn));
@@ -21,49 +22,53 @@ function inOrder(record: BillRecord): BillRecord {
 }
 
 /** All of them as one value, oldest first. The standing is stored so that this never reads a payment. */
-export const BILLS_AS_JSON = `(SELECT json_group_array(json_array(${RECORD_AS_JSON}, json(standing)))
+export const BILLS_AS_JSON = clause`(SELECT json_group_array(json_array(${RECORD_AS_JSON}, json(standing)))
   FROM (SELECT * FROM bills ORDER BY rowid) AS bills)`;
 
-export const parseBills = (json: string): Bill[] =>
-  (JSON.parse(json) as [BillRecord, BillStanding][]).map(([record, standing]) =>
-    Object.assign(inOrder(record), standing),
-  );
+export type BillCells = [BillRecord, BillStanding];
 
-export async function selectBills(sql: SqlConnection): Promise<Bill[]> {
-  const [row] = await sql.all<{ bills: string }>(`SELECT ${BILLS_AS_JSON} AS bills`);
-  return parseBills(row?.bills ?? '[]');
+export const toBills = (rows: readonly BillCells[]): Bill[] =>
+  rows.map(([record, standing]) => Object.assign(inOrder(record), standing));
+
+export const selectBills = async (sql: SqlConnection): Promise<Bill[]> =>
+  toBills((await selectJson<{ bills: BillCells[] }>(sql, clause`SELECT ${BILLS_AS_JSON} AS bills`)).bills);
+
+type LedgerCells = [BillRecord, PaymentCells[]];
+
+const ledgersAsJson = (ids: readonly string[]): Clause => clause`
+  (SELECT json_group_array(json_array(${RECORD_AS_JSON}, json(${paymentsAsJson(fixed('WHERE bill_id = bills.id'))})))
+  FROM bills WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)})))`;
+
+const toLedger = ([record, payments]: LedgerCells): BillLedger => ({
+  bill: inOrder(record),
+  payments: toPayments(payments),
+});
+
+/** Of those bills that exist. */
+export async function selectLedgers(sql: SqlConnection, ids: readonly string[]): Promise<BillLedger[]> {
+  const { ledgers } = await selectJson<{ ledgers: LedgerCells[] }>(
+    sql,
+    clause`SELECT ${ledgersAsJson(ids)} AS ledgers`,
+  );
+  return ledgers.map(toLedger);
 }
 
-export interface StoredLedgers {
-  /** Of the bills that exist. */
-  ledgers: BillLedger[];
-  /** Of all bills, for the limits. */
+interface Counts {
   billCount: number;
   paymentCount: number;
 }
 
-export async function selectLedgers(sql: SqlConnection, ids: readonly string[]): Promise<StoredLedgers> {
-  const rows = await sql.all<{
-    bill: string | null;
-    payments: string;
-    billCount: number;
-    paymentCount: number;
-  }>(
-    `SELECT iif(id IS NULL, NULL, ${RECORD_AS_JSON}) AS bill, billCount, paymentCount,
-       (SELECT ${PAYMENTS_AS_JSON} FROM payments WHERE bill_id = bills.id) AS payments
-     FROM (SELECT (SELECT count(*) FROM bills) AS billCount, (SELECT count(*) FROM payments) AS paymentCount)
-     LEFT JOIN bills ON id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
+/** For a write, which also needs the counts that the limits apply to. */
+export async function selectLedgersAndCounts(
+  sql: SqlConnection,
+  ids: readonly string[],
+): Promise<Counts & { ledgers: BillLedger[] }> {
+  const { ledgers, ...counts } = await selectJson<Counts & { ledgers: LedgerCells[] }>(
+    sql,
+    clause`SELECT ${ledgersAsJson(ids)} AS ledgers,
+      (SELECT count(*) FROM bills) AS billCount, (SELECT count(*) FROM payments) AS paymentCount`,
   );
-  return {
-    ledgers: rows.flatMap(({ bill, payments }) =>
-      bill === null
-        ? []
-        : { bill: inOrder(JSON.parse(bill) as BillRecord), payments: parsePayments(payments) },
-    ),
-    billCount: rows[0]?.billCount ?? 0,
-    paymentCount: rows[0]?.paymentCount ?? 0,
-  };
+  return { ledgers: ledgers.map(toLedger), ...counts };
 }
 
 export const toBillRow = (ledger: BillLedger, standing = standingOf(ledger)): Record<string, SqlValue> => {

@@ -17,17 +17,20 @@ import { Refusal } from '@/domain/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   BILLS_AS_JSON,
-  parseBills,
   selectBills,
   selectLedgers,
+  selectLedgersAndCounts,
   toBillRow,
+  toBills,
   toPeriodRows,
   updateBillRow,
+  type BillCells,
 } from './billRows';
+import { clause, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
 import { insertRows } from './insertRows';
-import { parsePayments, PAYMENTS_AS_JSON, selectPayments, toPaymentRow } from './paymentRows';
+import { paymentsAsJson, selectPayments, toPaymentRow, toPayments, type PaymentCells } from './paymentRows';
 import { contextOf, type Stamps } from './stamps';
 
 export type NewBill = Omit<BillRecord, 'id' | 'createdAt' | 'updatedAt'>;
@@ -44,6 +47,11 @@ export interface BillRepository {
   changeBills: (rules: ReadonlyMap<string, LedgerRule>) => Promise<BillChange[]>;
   /** Its payments, reminders and snoozes go with it. */
   deleteBill: (id: string) => Promise<BillChange>;
+}
+
+interface HouseholdColumns extends Pick<Household, 'paidCount' | 'onTimeCount'> {
+  bills: BillCells[];
+  paid: PaymentCells[];
 }
 
 function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
@@ -81,30 +89,29 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
 
   getHousehold: (month) =>
     read(async (sql) => {
-      const [row] = await sql.all<{ bills: string; paid: string; paidCount: number; onTimeCount: number }>(
-        `SELECT ${BILLS_AS_JSON} AS bills,
-           (SELECT ${PAYMENTS_AS_JSON} FROM payments WHERE listed_month = ? AND state = 'paid') AS paid,
+      const { bills, paid, ...counts } = await selectJson<HouseholdColumns>(
+        sql,
+        clause`SELECT ${BILLS_AS_JSON} AS bills,
+           ${paymentsAsJson(clause`WHERE listed_month = ${month} AND state = 'paid'`)} AS paid,
            count(*) AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount
          FROM payments WHERE state = 'paid' AND settles`,
-        [month],
       );
-      const { bills = '[]', paid = '[]', paidCount = 0, onTimeCount = 0 } = row ?? {};
-      const paidThisMonth = parsePayments(paid).sort((a, b) => comparePayments(b, a));
-      return { bills: parseBills(bills), month, paidThisMonth, paidCount, onTimeCount };
+      const paidThisMonth = toPayments(paid).sort((a, b) => comparePayments(b, a));
+      return { bills: toBills(bills), month, paidThisMonth, ...counts };
     }),
 
   listPaymentsDue: ({ from, to }) =>
     read(async (sql) => {
       // Naming every bill lets SQLite seek in each one's dates, rather than read all payments.
-      const ofEveryBill = 'WHERE bill_id IN (SELECT id FROM bills) AND due_date BETWEEN ? AND ?';
-      return (await selectPayments(sql, ofEveryBill, [from, to])).sort(comparePayments);
+      const ofEveryBill = clause`WHERE bill_id IN (SELECT id FROM bills) AND due_date BETWEEN ${from} AND ${to}`;
+      return (await selectPayments(sql, ofEveryBill)).sort(comparePayments);
     }),
 
-  getLedger: (id) => read(async (sql) => (await selectLedgers(sql, [id])).ledgers[0] ?? null),
+  getLedger: (id) => read(async (sql) => (await selectLedgers(sql, [id]))[0] ?? null),
 
   addBill: (fields) =>
     write(async (sql) => {
-      const { billCount, paymentCount } = await selectLedgers(sql, []);
+      const { billCount, paymentCount } = await selectLedgersAndCounts(sql, []);
       if (billCount >= MAX_BILLS) throw new Refusal('full');
       const context = contextOf(stamps);
       const bill = {
@@ -118,7 +125,7 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
 
   changeBills: (rules) =>
     write(async (sql) => {
-      const { ledgers, paymentCount } = await selectLedgers(sql, [...rules.keys()]);
+      const { ledgers, paymentCount } = await selectLedgersAndCounts(sql, [...rules.keys()]);
       const byId = new Map(ledgers.map((ledger) => [ledger.bill.id, ledger]));
       const context = contextOf(stamps);
       const changes: BillChange[] = [];
@@ -135,7 +142,7 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
 
   deleteBill: (billId) =>
     write(async (sql) => {
-      const [before] = (await selectLedgers(sql, [billId])).ledgers;
+      const [before] = await selectLedgers(sql, [billId]);
       if (!before) throw new Refusal('billGone');
       await sql.run('DELETE FROM bills WHERE id = ?', [billId]);
       return { billId, before: before.bill, after: null, removed: before.payments, added: [] };

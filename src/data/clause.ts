@@ -25,7 +25,7 @@ export const allOf = (...conditions: (Clause | false)[]): Clause =>
 
 /** Runs a SELECT of one row whose columns are JSON. That is a whole screen in one trip to SQLite's thread. */
 export async function selectJson<Columns>(sql: SqlConnection, { text, values }: Clause): Promise<Columns> {
-  const [row = {}] = await sql.all<Record<string, string | null>>(text, values);
+  const row = await sql.one<Record<string, string | null>>(text, values);
   return Object.fromEntries(
     Object.entries(row).map(([name, json]) => [name, JSON.parse(json ?? 'null')]),
   ) as Columns;

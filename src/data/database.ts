@@ -70,9 +70,7 @@ async function migrate(
   migrations: readonly Migration[],
   report?: ReportProgress,
 ): Promise<void> {
-  const [{ user_version: version } = { user_version: 0 }] = await sql.all<{ user_version: number }>(
-    'PRAGMA user_version',
-  );
+  const { user_version: version } = await sql.one<{ user_version: number }>('PRAGMA user_version');
   if (version > migrations.length) throw new OpenFailure('tooNew');
   const pending = migrations.slice(version);
   const stepCount = pending.flat().length;

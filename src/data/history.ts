@@ -5,7 +5,14 @@ import type { Spending } from '@/domain/spending';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { conditionFor, foundBillIds, listedInByMonth } from './paymentFilter';
-import { orderKeyOf, parsePayments, PAYMENT_ORDER, PAYMENTS_AS_JSON, selectPayments } from './paymentRows';
+import {
+  orderKeyOf,
+  PAYMENT_ORDER,
+  paymentsAsJson,
+  selectPayments,
+  toPayments,
+  type PaymentCells,
+} from './paymentRows';
 import { talliesAsJson, tallyRows, toMoney, toTally, type TallyCells } from './tallies';
 
 export interface History {
@@ -31,6 +38,11 @@ export interface HistoryRepository {
   getSpending: (month: Month | null) => Promise<Spending>;
 }
 
+interface HistoryColumns extends Pick<History, 'foundBillIds'> {
+  payments: PaymentCells[];
+  tallies: TallyCells[];
+}
+
 type CategoryCells = [month: Month, categoryId: number, amount: number, currency: string, isEstimate: number];
 
 const NEWEST_FIRST = fixed(PAYMENT_ORDER.map((column) => `${column} DESC`).join(', '));
@@ -46,23 +58,16 @@ function pageOf(filter: PaymentFilter, { limit, after }: Page): Clause {
 export const createHistoryRepository = ({ read }: Database): HistoryRepository => ({
   getHistory: (filter, limit) =>
     read(async (sql) => {
-      const { text, values } = clause`SELECT
-        (SELECT ${fixed(PAYMENTS_AS_JSON)} FROM (SELECT * FROM payments ${pageOf(filter, { limit })})) AS payments,
-        ${talliesAsJson(tallyRows(conditionFor(filter, listedInByMonth)))} AS tallies,
-        ${foundBillIds(filter.search)} AS found`;
-      const [row] = await sql.all<{ payments: string; tallies: string; found: string | null }>(text, values);
-      return {
-        payments: parsePayments(row?.payments ?? '[]'),
-        tallies: (JSON.parse(row?.tallies ?? '[]') as TallyCells[]).map(toTally),
-        foundBillIds: JSON.parse(row?.found ?? 'null') as string[] | null,
-      };
+      const { payments, tallies, ...found } = await selectJson<HistoryColumns>(
+        sql,
+        clause`SELECT ${paymentsAsJson(pageOf(filter, { limit }))} AS payments,
+          ${talliesAsJson(tallyRows(conditionFor(filter, listedInByMonth)))} AS tallies,
+          ${foundBillIds(filter.search)} AS foundBillIds`,
+      );
+      return { payments: toPayments(payments), tallies: tallies.map(toTally), ...found };
     }),
 
-  listPayments: (filter, page = { limit: -1 }) =>
-    read((sql) => {
-      const { text, values } = pageOf(filter, page);
-      return selectPayments(sql, text, values);
-    }),
+  listPayments: (filter, page = { limit: -1 }) => read((sql) => selectPayments(sql, pageOf(filter, page))),
 
   getSpending: (month) =>
     read(async (sql) => {

@@ -27,7 +27,9 @@ export function connectTo(sqlite: SqlJsDatabase, beforeStatement?: (sql: string)
     beforeStatement?.(sql);
     sqlite.exec(sql);
   }
-  return { all, run: all, exec };
+  const one = async <Row>(sql: string, values?: SqlValue[]): Promise<Row> =>
+    (await all(sql, values))[0] as Row;
+  return { all, one, run: all, exec };
 }
 
 export async function openMemorySqlite(file?: Uint8Array): Promise<SqlJsDatabase> {

@@ -2,6 +2,7 @@ import { monthOf } from '@/domain/day';
 import { listedOn, outcomeOf, type Payment } from '@/domain/payment';
 import { foldForSearch } from '@/domain/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
+import { clause, fixed, selectJson, type Clause } from './clause';
 
 /** The columns of the index `payments_in_order`. No two payments share them, so paging cannot drop or repeat a row. */
 export const PAYMENT_ORDER = ['listed_on', 'due_date', 'bill_id', 'settles', 'id'] as const;
@@ -15,10 +16,11 @@ export const orderKeyOf = (payment: Payment): SqlValue[] => [
 ];
 
 /** Any number of payments cross from SQLite as one value, which costs far less than a row each. */
-export const PAYMENTS_AS_JSON = `json_group_array(json_array(id, bill_id, due_date, paid_date, amount_paid, currency,
-  settles, is_automatic, is_corrected, is_estimate, note, created_at))`;
+const PAYMENTS_AS_JSON =
+  fixed(`json_group_array(json_array(id, bill_id, due_date, paid_date, amount_paid, currency,
+  settles, is_automatic, is_corrected, is_estimate, note, created_at))`);
 
-type Cells = [
+export type PaymentCells = [
   string,
   string,
   string,
@@ -33,8 +35,8 @@ type Cells = [
   string,
 ];
 
-export const parsePayments = (json: string): Payment[] =>
-  (JSON.parse(json) as Cells[]).map(
+export const toPayments = (rows: readonly PaymentCells[]): Payment[] =>
+  rows.map(
     ([
       id,
       billId,
@@ -62,17 +64,16 @@ export const parsePayments = (json: string): Payment[] =>
     }),
   );
 
-/** `clauses` is what follows `FROM payments`, and sets their order. */
-export async function selectPayments(
-  sql: SqlConnection,
-  clauses: string,
-  values: SqlValue[],
-): Promise<Payment[]> {
-  const [row] = await sql.all<{ payments: string }>(
-    `SELECT ${PAYMENTS_AS_JSON} AS payments FROM (SELECT * FROM payments ${clauses})`,
-    values,
+/** `which` is what follows `FROM payments`, and sets their order. */
+export const paymentsAsJson = (which: Clause): Clause =>
+  clause`(SELECT ${PAYMENTS_AS_JSON} FROM (SELECT * FROM payments ${which}))`;
+
+export async function selectPayments(sql: SqlConnection, which: Clause): Promise<Payment[]> {
+  const { payments } = await selectJson<{ payments: PaymentCells[] }>(
+    sql,
+    clause`SELECT ${paymentsAsJson(which)} AS payments`,
   );
-  return parsePayments(row?.payments ?? '[]');
+  return toPayments(payments);
 }
 
 export const toPaymentRow = (payment: Payment): Record<string, SqlValue> => ({

@@ -57,7 +57,7 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
 
   snoozeUntilTomorrow: (billId, dueDate) =>
     database.write(async (sql) => {
-      const [ledger] = (await selectLedgers(sql, [billId])).ledgers;
+      const [ledger] = await selectLedgers(sql, [billId]);
       if (!ledger) throw new Refusal('billGone');
       const today = stamps.today();
       if (!isRemindableOn(billOf(ledger), dueDate, addDays(today, 1))) throw new Refusal('notOwed');

@@ -65,9 +65,7 @@ export async function selectSplits(
 /** Refuses to pass `MAX_SPLITS`. */
 export async function insertSplits(sql: SqlConnection, splits: readonly Split[]): Promise<void> {
   if (splits.length === 0) return;
-  const [{ stored } = { stored: 0 }] = await sql.all<{ stored: number }>(
-    'SELECT count(*) AS stored FROM splits',
-  );
+  const { stored } = await sql.one<{ stored: number }>('SELECT count(*) AS stored FROM splits');
   if (stored + splits.length > MAX_SPLITS) throw new Refusal('full');
   const splitRows = splits.map((split) => ({
     id: split.id,

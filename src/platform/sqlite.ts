@@ -8,6 +8,8 @@ export interface SqlConnection {
   exec: (sql: string) => Promise<void>;
   run: (sql: string, values?: SqlValue[]) => Promise<unknown>;
   all: <Row>(sql: string, values?: SqlValue[]) => Promise<Row[]>;
+  /** For a statement that always gives one row. It waits for one trip fewer than `all`. */
+  one: <Row>(sql: string, values?: SqlValue[]) => Promise<Row>;
 }
 
 export async function openSqlite(): Promise<SqlConnection> {
@@ -37,5 +39,11 @@ export async function openSqlite(): Promise<SqlConnection> {
     run: (sql, values = []) => execute(sql, values, ({ changes }) => changes),
     all: <Row>(sql: string, values: SqlValue[] = []) =>
       execute<Row, Row[]>(sql, values, (cursor) => cursor.getAllAsync()),
+    one: <Row>(sql: string, values: SqlValue[] = []) =>
+      execute<Row, Row>(sql, values, async (cursor) => {
+        // The row came with the cursor. Left unfinished, the statement would keep its lock.
+        const [row] = await Promise.all([cursor.getFirstAsync(), cursor.resetAsync()]);
+        return row as Row;
+      }),
   };
 }

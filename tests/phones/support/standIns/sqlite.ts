@@ -37,6 +37,7 @@ export function createSqlite(engine: SqlJsStatic) {
       while (statement.step()) rows.push(statement.get());
       return rows;
     },
+    reset: (id: number) => void statements.get(id)!.reset(),
     columns: (id: number) => statements.get(id)!.getColumnNames(),
     finalize: (id: number) => void statements.get(id)!.free(),
   };
@@ -72,6 +73,7 @@ export function sqliteModules({ expose, expoModule }: Bridge, call: Sqlite['call
       id,
       runAsync: (_database: unknown, values: object) => call('run', id, Object.values(values)),
       getAllAsync: () => call('rest', id),
+      resetAsync: () => call('reset', id),
       getColumnNamesAsync: () => call('columns', id),
       finalizeAsync: () => call('finalize', id),
     });
