@@ -48,9 +48,20 @@ config.resolver.resolveRequest = (context, name, platform) => {
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
+// Every screen needs these, and an inlined import is looked up again at each use.
+const ON_EVERY_SCREEN = [
+  ...['react', 'react/jsx-runtime', 'react/compiler-runtime', 'react-native'],
+  ...['@/design/layout', '@/design/theme', '@/design/tokens', '@/i18n/LocaleProvider', './host/host'],
+  ...['Box', 'Text', 'Icon', 'Touchable'].flatMap((part) => [
+    `@/components/${part}`,
+    `./${part}`,
+    `../${part}`,
+  ]),
+];
+
 // A module is evaluated when it is first used, so a screen costs nothing until it is opened.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: true, nonInlinedRequires: ON_EVERY_SCREEN },
 });
 
 module.exports = config;

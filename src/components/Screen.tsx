@@ -12,17 +12,16 @@ const AboveKeyboard = (props: BoxProps): ReactElement => (
   <KeyboardAvoidingView behavior="padding" {...props} />
 );
 
-// Android draws edge to edge, and no longer makes room for the keyboard. On iOS only a pinned footer needs it made.
-const ScreenFrame = Platform.OS === 'android' ? AboveKeyboard : Box;
+// On iOS a scroll view makes room for the keyboard, but a footer pinned under it does not.
 const FormFrame = Platform.OS === 'ios' ? AboveKeyboard : Box;
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScreenFrame style={styles.screen}>
+    <Box style={styles.screen}>
       <TopBar {...bar} />
       {children}
-    </ScreenFrame>
+    </Box>
   );
 }
 

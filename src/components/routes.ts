@@ -9,6 +9,7 @@ import type { SplitterRoutes } from './splitterRoutes';
 export type DashboardRoutes = {
   Dashboard: undefined;
   BillDetail: { billId: string; dueDate?: Day };
+  BillEditor: { billId?: string };
   AllBills: undefined;
   Calendar: undefined;
   CatchUp: undefined;
@@ -32,18 +33,8 @@ export type TabRoutes = {
   SettingsTab: NavigatorScreenParams<SettingsRoutes> | undefined;
 };
 
-export type RootRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  BillEditor: { billId?: string };
-};
-
 /** Names are unique, and a request that one navigator cannot handle goes up to its parent. */
-export type Routes = DashboardRoutes &
-  HistoryRoutes &
-  SplitterRoutes &
-  SettingsRoutes &
-  TabRoutes &
-  RootRoutes;
+export type Routes = DashboardRoutes & HistoryRoutes & SplitterRoutes & SettingsRoutes & TabRoutes;
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 

@@ -54,7 +54,7 @@ export const RADIUS = { small: 10, medium: 16, large: 24, pill: 999 } as const;
 
 export const TOUCH_TARGET = 48;
 export const CONTENT_WIDTH = 720;
-export const TAB_BAR_HEIGHT = 64;
+export const TAB_BAR_HEIGHT = 65;
 
 /** `maxScale` is how far each grows with the system's text size. Large type needs less to stay legible. */
 export const TYPE = {

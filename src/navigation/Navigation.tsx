@@ -1,23 +1,33 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { CommonActions, DefaultTheme, NavigationContainer, StackActions } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { navigationRef, type TabRoutes } from '@/components/routes';
+import { navigationRef, type DashboardRoutes } from '@/components/routes';
 import { useTheme } from '@/design/theme';
-import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
 import { followReminders, type Destinations } from '@/features/reminders/followReminders';
 import { clearOldTransfers } from '@/features/transfer/clearOldTransfers';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { afterPaint } from '@/platform/afterPaint';
-import { Screen, Stack } from './stacks';
 import { Tabs } from './Tabs';
 
-/** An editor with unsaved changes asks before it makes way. */
-const openOnHomeTab = (params: TabRoutes['DashboardTab']): void =>
-  navigationRef.navigate('Tabs', { screen: 'DashboardTab', params }, { pop: true });
+function openOnHomeTab<Name extends 'Dashboard' | 'BillDetail'>(
+  screen: Name,
+  params?: DashboardRoutes[Name],
+): void {
+  // Only an action on the editor's own stack lets it ask about unsaved changes before it makes way.
+  navigationRef.dispatch(
+    navigationRef.getCurrentRoute()?.name === 'BillEditor'
+      ? StackActions.popTo(screen, params)
+      : CommonActions.navigate('DashboardTab', {
+          screen,
+          params,
+          initial: screen === 'Dashboard',
+          pop: true,
+        }),
+  );
+}
 
 const DESTINATIONS: Destinations = {
-  openBill: (billId, dueDate) =>
-    openOnHomeTab({ screen: 'BillDetail', params: { billId, dueDate }, initial: false, pop: true }),
-  openHome: () => openOnHomeTab({ screen: 'Dashboard', pop: true }),
+  openBill: (billId, dueDate) => openOnHomeTab('BillDetail', { billId, dueDate }),
+  openHome: () => openOnHomeTab('Dashboard'),
 };
 
 /** What no screen waits for starts once the first one is painted. */
@@ -41,14 +51,7 @@ export function Navigation(): ReactElement {
       theme={{ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
     >
-      <Stack>
-        <Screen name="Tabs" component={Tabs} />
-        <Screen
-          name="BillEditor"
-          getComponent={() => BillEditorScreen}
-          options={{ animation: 'slide_from_bottom', animationDuration: 250 }}
-        />
-      </Stack>
+      <Tabs />
     </NavigationContainer>
   );
 }

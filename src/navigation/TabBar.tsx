@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
@@ -17,7 +18,7 @@ interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
   icon: IconName;
   /** Called as the finger comes down, so that SQLite answers while it lifts. */
-  startReading?: () => void;
+  startReading?: () => Promise<void>;
 }
 
 const TABS: Record<keyof TabRoutes, TabLook> = {
@@ -30,32 +31,24 @@ const TABS: Record<keyof TabRoutes, TabLook> = {
 
 interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   /** A finger has come down on this tab. */
-  onAim: (index: number) => void;
+  onAim: (routeKey: string) => void;
 }
 
 interface TabProps extends Omit<TabBarProps, 'state'> {
-  index: number;
   name: keyof TabRoutes;
   routeKey: string;
   isActive: boolean;
 }
 
 /** As wide as its label needs, so that no language is cut on a narrow phone. */
-const Tab = memo(function Tab({
-  index,
-  name,
-  routeKey,
-  isActive,
-  navigation,
-  onAim,
-}: TabProps): ReactElement {
+const Tab = memo(function Tab({ name, routeKey, isActive, navigation, onAim }: TabProps): ReactElement {
   const styles = useStyles();
   const { id, icon, startReading } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
   function aim(): void {
-    startReading?.();
-    onAim(index);
+    void startReading?.();
+    onAim(routeKey);
   }
   function open(): void {
     // The event is what sends an open tab back to its first screen.
@@ -82,10 +75,17 @@ const Tab = memo(function Tab({
   );
 });
 
+/** The editor takes the whole window, so that a tab cannot lead away from unsaved changes. */
+export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
+
+export const useTabBarHeight = (): number => TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+
+/** It lies over room that the screens leave for it, so that hiding it moves nothing. */
 export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const height = useTabBarHeight();
   return (
-    <Box style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+    <Box style={[styles.bar, { height }, !hasTabBar(findFocusedRoute(state)?.name) && styles.hidden]}>
       <Box role="tablist" style={[layout.column, styles.tabs]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
@@ -94,7 +94,6 @@ export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement 
             routeKey={key}
             isActive={index === state.index}
             navigation={navigation}
-            index={index}
             onAim={onAim}
           />
         ))}
@@ -104,8 +103,17 @@ export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement 
 }
 
 const useStyles = themedStyles((colors) => ({
-  bar: { backgroundColor: colors.card, borderTopWidth: 1, borderColor: colors.hairline },
-  tabs: { flexDirection: 'row', minHeight: TAB_BAR_HEIGHT, paddingHorizontal: 2 },
+  bar: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  hidden: { display: 'none' },
+  tabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1, paddingHorizontal: 2 },
   tab: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
   pill: { width: 52, height: 30, borderRadius: RADIUS.pill },
   active: { backgroundColor: colors.brandSoft },

@@ -17,18 +17,24 @@ type TabsViewProps = Parameters<NonNullable<BottomTabNavigatorProps['layout']>>[
 
 /** The library's own view renders three times for a switch, to animate and to measure headers. These tabs do neither. */
 function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactElement {
-  const [visited, setVisited] = useState([state.index]);
-  if (!visited.includes(state.index)) setVisited([...visited, state.index]);
+  const shown = state.routes[state.index]?.key;
+  const [made, setMade] = useState([shown]);
+  if (!made.includes(shown)) setMade([...made, shown]);
   // A press lasts about as long as a screen takes to make. Lifting the finger interrupts it, and loses nothing.
-  const prepare = (index: number): void =>
-    startTransition(() => setVisited((tabs) => (tabs.includes(index) ? tabs : [...tabs, index])));
+  const [prepare] = useState(() => {
+    const aimedAt = new Set([shown]);
+    return (key: string): void => {
+      if (!aimedAt.has(key)) startTransition(() => setMade((keys) => [...keys, key]));
+      aimedAt.add(key);
+    };
+  });
   return (
     <Box style={layout.fill}>
       <Layers>
         {state.routes.map(
-          ({ key }, index) =>
-            visited.includes(index) && (
-              <Layer key={key} isShown={index === state.index}>
+          ({ key }) =>
+            made.includes(key) && (
+              <Layer key={key} isShown={key === shown}>
                 {descriptors[key]?.render()}
               </Layer>
             ),

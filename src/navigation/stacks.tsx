@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
-import { ErrorBoundary } from '@/components/ErrorBoundary';
 import type { Routes } from '@/components/routes';
 import { AllBillsScreen } from '@/features/bills/AllBillsScreen';
 import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
@@ -8,6 +7,7 @@ import { CalendarScreen } from '@/features/calendar/CalendarScreen';
 import { CatchUpScreen } from '@/features/catchUp/CatchUpScreen';
 import { ChartsScreen } from '@/features/charts/ChartsScreen';
 import { DashboardScreen } from '@/features/dashboard/DashboardScreen';
+import { BillEditorScreen } from '@/features/editor/BillEditorScreen';
 import { HistoryScreen } from '@/features/history/HistoryScreen';
 import { OnTimeScreen } from '@/features/history/OnTimeScreen';
 import { YearReviewScreen } from '@/features/history/year/YearReviewScreen';
@@ -19,25 +19,25 @@ import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import { stackLayout } from './Layers';
 import { Scene } from './Scene';
+import { hasTabBar } from './TabBar';
 
-export const { Navigator, Screen } = createNativeStackNavigator<Routes>();
+const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
 const OPTIONS = { headerShown: false };
+const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
 
-/** An error in a screen stays in that screen. */
-const framed = (screen: ReactNode, onBack?: () => void): ReactElement => (
-  <Scene>
-    <ErrorBoundary onBack={onBack}>{screen}</ErrorBoundary>
-  </Scene>
-);
-
-export const Stack = ({ children }: { children: ReactNode }): ReactElement => (
+const Stack = ({ children }: { children: ReactNode }): ReactElement => (
   <Navigator
     layout={stackLayout}
     screenOptions={OPTIONS}
-    screenLayout={({ navigation, children: screen }) =>
-      framed(screen, navigation.canGoBack() ? navigation.goBack : undefined)
-    }
+    screenLayout={({ navigation, route, children: screen }) => (
+      <Scene
+        hasTabBar={hasTabBar(route.name)}
+        onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+      >
+        {screen}
+      </Scene>
+    )}
   >
     {children}
   </Navigator>
@@ -49,6 +49,7 @@ export const DashboardStack = (): ReactElement => (
   <Stack>
     <Screen name="Dashboard" component={DashboardScreen} />
     <Screen name="BillDetail" getComponent={() => BillDetailScreen} getId={({ params }) => params.billId} />
+    <Screen name="BillEditor" getComponent={() => BillEditorScreen} options={FROM_BELOW} />
     <Screen name="OnTime" getComponent={() => OnTimeScreen} />
     <Screen name="AllBills" getComponent={() => AllBillsScreen} />
     <Screen name="Calendar" getComponent={() => CalendarScreen} />
@@ -66,7 +67,11 @@ export const HistoryStack = (): ReactElement => (
 );
 
 /** Nothing opens above Charts, so it does without a navigator. */
-export const ChartsTab = (): ReactElement => framed(<ChartsScreen />);
+export const ChartsTab = (): ReactElement => (
+  <Scene hasTabBar>
+    <ChartsScreen />
+  </Scene>
+);
 
 export const SplitterStack = (): ReactElement => (
   <Stack>

@@ -51,8 +51,8 @@ const pagesOf = (filter: PaymentFilter) =>
   });
 
 /** Starts History's read, so that SQLite works while the screen is being made. */
-export const prefetchHistory = (filters = filtersStore.getState()): void =>
-  void queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, today())));
+export const prefetchHistory = (filters = filtersStore.getState()): Promise<void> =>
+  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, today())));
 
 interface PaymentPagesResult {
   data: PaymentPages | undefined;

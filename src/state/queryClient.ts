@@ -37,3 +37,10 @@ export function readAgain(): void {
   void queryClient.refetchQueries({ predicate: isOnScreen });
   afterPaint(() => void queryClient.refetchQueries({ stale: true }, { cancelRefetch: false }));
 }
+
+/** About as long as an answer still seems to come at once. */
+const BRIEFLY_MS = 100;
+
+/** Lets a screen be drawn once, filled, rather than first empty. A slow read is not waited for. */
+export const waitBriefly = (read: Promise<void>): Promise<void> =>
+  Promise.race([read, new Promise<void>((resolve) => setTimeout(resolve, BRIEFLY_MS))]);

@@ -43,7 +43,8 @@ for (const [colorScheme, locale, width] of [
           .evaluateAll(
             (nodes: HTMLElement[], min) =>
               nodes
-                .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < min)
+                // A list may have let a row go since it was found.
+                .filter((node) => node.isConnected && Math.min(node.offsetWidth, node.offsetHeight) < min)
                 .map((node) => node.ariaLabel),
             MIN_TARGET,
           );

@@ -1,17 +1,19 @@
 // Cheaper to run again than for the compiler to remember.
 'use no memo';
 
-import type { ComponentType, ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import {
   Platform,
-  Pressable,
   StyleSheet,
   Text,
   unstable_NativeText as NativeText,
   unstable_NativeView as NativeView,
+  usePressability,
+  type PressableProps,
   type StyleProp,
   type TextProps,
   type TextStyle,
+  type ViewProps,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/design/tokens';
 import {
@@ -23,11 +25,14 @@ import {
 } from './HostProps';
 
 declare module 'react-native' {
-  export const unstable_NativeView: ComponentType<BoxProps>;
+  export const unstable_NativeView: ComponentType<ViewProps>;
   export const unstable_NativeText: ComponentType<TextProps>;
+  export function usePressability(
+    config: Pick<PressableProps, 'disabled' | 'onPress' | 'onPressIn' | 'onPressOut'>,
+  ): ViewProps;
 }
 
-export const Box: ComponentType<BoxProps> = NativeView;
+export const Box = NativeView as ComponentType<BoxProps>;
 
 export function useHostText(props: HostTextProps, style: StyleProp<TextStyle>): ReactElement {
   const isHidden = props['aria-hidden'];
@@ -52,22 +57,38 @@ export function useHostText(props: HostTextProps, style: StyleProp<TextStyle>): 
   );
 }
 
+/** React Native's Pressable, without its two components and the props that it unpacks. */
 export function useHostButton(props: HostButtonProps, onPress: PressListener): ReactElement {
+  const { disabled, onPressIn } = props;
+  const [isPressed, setPressed] = useState(false);
+  const handlers = usePressability({
+    disabled,
+    onPress,
+    onPressIn() {
+      setPressed(true);
+      onPressIn?.();
+    },
+    onPressOut: () => setPressed(false),
+  });
   return (
-    <Pressable
+    <NativeView
+      {...handlers}
+      accessible
+      focusable
+      collapsable={false}
       role={props.role ?? 'button'}
-      aria-label={props.label}
-      aria-checked={props['aria-checked']}
-      aria-selected={props['aria-selected']}
-      aria-expanded={props['aria-expanded']}
-      disabled={props.disabled}
-      onPress={onPress}
-      onPressIn={props.onPressIn}
-      style={({ pressed }) => [styles.target, props.style, pressed && styles.pressed]}
+      accessibilityLabel={props.label}
+      accessibilityState={{
+        checked: props['aria-checked'],
+        selected: props['aria-selected'],
+        expanded: props['aria-expanded'],
+        disabled,
+      }}
+      style={[styles.target, props.style, isPressed && styles.pressed]}
       testID={props.testID}
     >
       {props.children}
-    </Pressable>
+    </NativeView>
   );
 }
 

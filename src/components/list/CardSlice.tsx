@@ -4,8 +4,6 @@ import { RADIUS, SPACE } from '@/design/tokens';
 import { Box } from '../Box';
 import type { Place } from './place';
 
-export { placeOf, type Place } from './place';
-
 /** One row's part of a card, since a virtualised list cannot put one view around several rows. */
 export function CardSlice({
   isFirst,

@@ -1,26 +1,34 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, type ScrollViewProps } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
-import { SwipeArea } from './SwipeArea';
+
+// FlashList's own is animated twice over, for sticky headers.
+const plainScroller = (props: ScrollViewProps): ReactElement => <ScrollView {...props} />;
+
+// Left alone, it fills the first screen two rows to a commit.
+const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
 
 export function List<Item extends { key: string; kind: string }>({
   items,
   renderItem,
   header,
   empty,
-  hasSwipes,
   ...props
 }: ListProps<Item>): ReactElement {
   const gutter = (useWindowDimensions().width - useTheme().contentWidth) / 2;
-  const list = (
+  return (
     <FlashList
       data={items}
       renderItem={({ item }) => renderItem(item)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
+      renderScrollComponent={plainScroller}
+      CellRendererComponent={Box}
+      overrideProps={WHOLE_SCREEN_AT_ONCE}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       // Left on, a row added at the top would arrive out of sight, above the ones held in place.
@@ -32,5 +40,4 @@ export function List<Item extends { key: string; kind: string }>({
       {...props}
     />
   );
-  return hasSwipes ? <SwipeArea>{list}</SwipeArea> : list;
 }

@@ -6,7 +6,6 @@ import { sumOf } from '@/domain/rounding';
 import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
 import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';
-import { SwipeArea } from './SwipeArea';
 
 const FIRST_ROWS: RowWindow = { start: 0, end: 8 };
 const SCREENS_AROUND = 2.5;
@@ -25,7 +24,6 @@ export function List<Item extends { key: string; kind: string }>({
   renderItem,
   header,
   empty,
-  hasSwipes,
   onEndReached,
   testID,
 }: ListProps<Item>): ReactElement {
@@ -64,13 +62,13 @@ export function List<Item extends { key: string; kind: string }>({
     const onScroll = (): void => follow();
     element?.addEventListener('scroll', onScroll, { passive: true });
     return () => element?.removeEventListener('scroll', onScroll);
-  }, [hasSwipes]);
+  }, []);
 
   const room = {
     paddingTop: sumOf(items.slice(0, near.start).map(heightOf)),
     paddingBottom: sumOf(items.slice(near.end).map(heightOf)),
   };
-  const list = (
+  return (
     <div ref={scroller} style={SCROLLER} data-testid={testID}>
       <Box style={[layout.column, styles.content]}>
         {header}
@@ -85,7 +83,6 @@ export function List<Item extends { key: string; kind: string }>({
       </Box>
     </div>
   );
-  return hasSwipes ? <SwipeArea>{list}</SwipeArea> : list;
 }
 
 const styles = StyleSheet.create({

@@ -6,8 +6,6 @@ export interface ListProps<Item extends { key: string; kind: string }> {
   header?: ReactElement;
   /** Shown under the header when there are no items. */
   empty?: ReactElement;
-  /** Some of its rows are `SwipeRow`s. */
-  hasSwipes?: boolean;
   onEndReached?: () => void;
   testID?: string;
 }

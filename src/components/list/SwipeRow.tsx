@@ -16,7 +16,7 @@ interface SwipeRowProps {
 }
 
 /**
- * For a `List` that `hasSwipes`. Either direction does the same, so it needs no mirroring.
+ * For a list inside a `SwipeArea`. Either direction does the same, so it needs no mirroring.
  * The row must also have a button that does it.
  */
 export function SwipeRow(props: SwipeRowProps): ReactElement {

@@ -5,6 +5,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { matchesSearch } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { waitBriefly } from '@/state/queryClient';
 import { Box } from '../Box';
 import { CategoryTile } from '../CategoryTile';
 import { EmptyState } from '../EmptyState';
@@ -30,8 +31,8 @@ interface OptionSheetProps<Value> {
   isSearchable?: boolean;
   chosen: Value;
   onChoose: (value: Value) => void;
-  /** A finger is on this option, so work for it may start. */
-  onAim?: (value: Value) => void;
+  /** Fetches what an option will show. It starts as the finger comes down, and the sheet closes onto its result. */
+  read?: (value: Value) => Promise<void>;
 }
 
 export function OptionSheet<Value extends string | number | undefined>({
@@ -40,10 +41,16 @@ export function OptionSheet<Value extends string | number | undefined>({
   isSearchable,
   chosen,
   onChoose,
-  onAim,
+  read,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useLocale();
   const [search, setSearch] = useState('');
+
+  async function choose(value: Value): Promise<void> {
+    if (read) await waitBriefly(read(value));
+    closeSheet();
+    onChoose(value);
+  }
 
   const renderOption = ({ value, categoryId, title, caption }: Option<Value>): ReactElement => (
     <ChoiceRow
@@ -53,11 +60,8 @@ export function OptionSheet<Value extends string | number | undefined>({
       start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
       isChosen={value === chosen}
       testID={`option-${value ?? 'all'}`}
-      onPressIn={() => onAim?.(value)}
-      onPress={() => {
-        closeSheet();
-        onChoose(value);
-      }}
+      onPressIn={() => void read?.(value)}
+      onPress={() => void choose(value)}
     />
   );
 

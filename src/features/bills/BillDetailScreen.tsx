@@ -1,8 +1,9 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { placeOf } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
+import { placeOf } from '@/components/list/place';
 import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -52,7 +53,8 @@ export function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'
 
   const isGone = bill === undefined;
   useEffect(() => {
-    if (isGone) navigation.goBack();
+    // With a target it closes itself, and not the editor above it.
+    if (isGone) navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
   }, [isGone, navigation]);
 
   const edit = (

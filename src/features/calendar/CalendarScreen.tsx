@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { placeOf, type Place } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
+import { placeOf, type Place } from '@/components/list/place';
+import { SwipeArea } from '@/components/list/SwipeArea';
 import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -108,24 +109,26 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
       {/* What is owed is in memory, so the month does not wait for its payments. */}
       <Loaded query={{ ...query, data: payments }}>
         {() => (
-          <List
-            items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
-            renderItem={renderRow}
-            hasSwipes
-            header={
-              <>
-                <MonthGrid
-                  chosen={day}
-                  today={today}
-                  marks={marksOf(month, bills, payments, today)}
-                  onChoose={setTapped}
-                  onTurn={(next) => setTapped(next === monthOf(today) ? undefined : firstDayOf(next))}
-                />
-                <OwedBy day={day} today={today} />
-              </>
-            }
-            empty={<Text color="secondary">{t('calendar.nothing')}</Text>}
-          />
+          <SwipeArea>
+            {' '}
+            <List
+              items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
+              renderItem={renderRow}
+              header={
+                <>
+                  <MonthGrid
+                    chosen={day}
+                    today={today}
+                    marks={marksOf(month, bills, payments, today)}
+                    onChoose={setTapped}
+                    onTurn={(next) => setTapped(next === monthOf(today) ? undefined : firstDayOf(next))}
+                  />
+                  <OwedBy day={day} today={today} />
+                </>
+              }
+              empty={<Text color="secondary">{t('calendar.nothing')}</Text>}
+            />
+          </SwipeArea>
         )}
       </Loaded>
     </Screen>

@@ -88,7 +88,6 @@ export function DashboardList(): ReactElement {
   return (
     <List
       testID="dashboard-list"
-      hasSwipes
       items={bills.length > 0 ? dashboardItems(sources, rowCount) : []}
       renderItem={renderItem}
       onEndReached={() => hasMoreRows && setRowCount(rowCount + ROWS_AT_A_TIME)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
+import { SwipeArea } from '@/components/list/SwipeArea';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -19,7 +20,9 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
   );
   return (
     <Screen title={t('app.name')} actions={bell}>
-      <DashboardList />
+      <SwipeArea>
+        <DashboardList />
+      </SwipeArea>
       <HomeActions />
     </Screen>
   );

@@ -47,7 +47,7 @@ export function FilterBar(): ReactElement {
           <Chip
             title={t('filter.clear')}
             icon="close"
-            onPressIn={() => prefetchHistory({})}
+            onPressIn={() => void prefetchHistory({})}
             onPress={clearFilters}
             testID="clear-filters"
           />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, placeOf } from '@/components/list/CardSlice';
+import { CardSlice } from '@/components/list/CardSlice';
+import { placeOf } from '@/components/list/place';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { canStillSlip } from '@/domain/earlierReminder';

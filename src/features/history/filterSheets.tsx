@@ -15,13 +15,12 @@ import { statusFilterName } from './filterNames';
 interface Choice<Value> {
   chosen: Value;
   onChoose: (value: Value) => void;
-  onAim?: (value: Value) => void;
+  read?: (value: Value) => Promise<void>;
 }
 
-/** The read starts as the finger comes down, so that the sheet's closing and the new payments are one frame. */
 const choiceOf = <Name extends keyof Filters>(name: Name): Required<Choice<Filters[Name]>> => ({
   chosen: filtersStore.getState()[name],
-  onAim: (value) => prefetchHistory({ ...filtersStore.getState(), [name]: value }),
+  read: (value) => prefetchHistory({ ...filtersStore.getState(), [name]: value }),
   onChoose: (value) => changeFilters({ [name]: value }),
 });
 
@@ -81,7 +80,7 @@ export function StatusFilterSheet(): ReactElement {
 
 export function RangeFilterSheet(): ReactElement {
   const { t } = useLocale();
-  const { chosen, onAim, onChoose } = choiceOf('range');
+  const { chosen, read, onChoose } = choiceOf('range');
   const presets = RANGE_PRESETS.map((value) => ({ value, title: t(`filter.range.${value}`) }));
   return (
     <OptionSheet
@@ -92,7 +91,7 @@ export function RangeFilterSheet(): ReactElement {
         { value: 'custom' as const, title: t('common.custom') },
       ]}
       chosen={typeof chosen === 'object' ? 'custom' : chosen}
-      onAim={(choice) => choice !== 'custom' && onAim(choice)}
+      read={async (choice) => (choice === 'custom' ? undefined : read(choice))}
       onChoose={(choice) => (choice === 'custom' ? openSheet(<CustomRangeSheet />) : onChoose(choice))}
     />
   );

@@ -1,4 +1,4 @@
-import type { Place } from '@/components/list/CardSlice';
+import type { Place } from '@/components/list/place';
 import { monthOf, type Month } from '@/domain/day';
 import { listedOn, type Payment } from '@/domain/payment';
 

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, type Place } from '@/components/list/CardSlice';
+import { CardSlice } from '@/components/list/CardSlice';
+import type { Place } from '@/components/list/place';
 import { SwipeRow } from '@/components/list/SwipeRow';
 import { useOwedDate, type OwedProps } from './useOwedDate';
 

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { BillRow } from '@/components/list/BillRow';
-import { CardSlice, type Place } from '@/components/list/CardSlice';
+import { CardSlice } from '@/components/list/CardSlice';
+import type { Place } from '@/components/list/place';
 import { moneyOf, statusOf, type Payment } from '@/domain/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';

@@ -1,4 +1,4 @@
-import { placeOf, type Place } from '@/components/list/CardSlice';
+import { placeOf, type Place } from '@/components/list/place';
 import { byName, isFinished, type Bill } from '@/domain/bill';
 import { monthOf, type Month } from '@/domain/day';
 import { reminderDay, reminderId, type PlannedReminder } from '@/domain/reminder';

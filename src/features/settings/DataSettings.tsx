@@ -21,8 +21,7 @@ function DeleteAllRow(): ReactElement {
 
   async function wipe(show: ShowProgress): Promise<void> {
     // Other tabs may have a bill or a split open, so every screen starts afresh.
-    if (await deleteAllData(show))
-      navigation.reset({ routes: [{ name: 'Tabs', params: { screen: 'SettingsTab' } }] });
+    if (await deleteAllData(show)) navigation.reset({ routes: [{ name: 'SettingsTab' }] });
   }
 
   return (

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { CardSlice, placeOf, type Place } from '@/components/list/CardSlice';
+import { CardSlice } from '@/components/list/CardSlice';
 import { List } from '@/components/list/List';
+import { placeOf, type Place } from '@/components/list/place';
+import { SwipeArea } from '@/components/list/SwipeArea';
 import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -105,7 +107,6 @@ function SavedList({ splits, onOpen, onNew }: SavedListProps): ReactElement {
     <List
       items={itemsOf(splits, debts, showsAll)}
       renderItem={renderItem}
-      hasSwipes
       empty={
         <EmptyState icon="bookmarks" title={t('split.noneSaved')}>
           <Button title={t('split.new')} onPress={onNew} />
@@ -121,9 +122,11 @@ export function SavedSplitsScreen({ navigation }: ScreenProps<'SavedSplits'>): R
   const open = (split: Split): void => navigation.navigate('SplitResult', { split, reopenedId: split.id });
   return (
     <Screen title={t('split.savedTitle')} onBack={navigation.goBack}>
-      <Loaded query={query}>
-        {(splits) => <SavedList splits={splits} onOpen={open} onNew={navigation.goBack} />}
-      </Loaded>
+      <SwipeArea>
+        <Loaded query={query}>
+          {(splits) => <SavedList splits={splits} onOpen={open} onNew={navigation.goBack} />}
+        </Loaded>
+      </SwipeArea>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
-import { CardSlice, type Place } from '@/components/list/CardSlice';
+import { CardSlice } from '@/components/list/CardSlice';
+import type { Place } from '@/components/list/place';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/design/tokens';

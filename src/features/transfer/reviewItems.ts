@@ -1,4 +1,4 @@
-import { placeOf, type Place } from '@/components/list/CardSlice';
+import { placeOf, type Place } from '@/components/list/place';
 import type { Bill } from '@/domain/bill';
 import type { LeftOutRow } from '@/domain/csv/Additions';
 import type { ImportProblem } from '@/domain/csv/importError';

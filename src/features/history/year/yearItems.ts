@@ -1,4 +1,4 @@
-import { placeOf, type Place } from '@/components/list/CardSlice';
+import { placeOf, type Place } from '@/components/list/place';
 import type { YearReview } from '@/domain/yearReview';
 
 export type YearItem = { key: string } & (
