@@ -8,6 +8,15 @@ const FOLDER = join(ROOT, '.expo/shaken');
 /** Plain JavaScript that only the app imports, and of which it uses a small part. */
 const LIBRARIES = ['zod/mini', 'fflate', 'react-i18next', '@tanstack/react-query'];
 const SVG = 'react-native-svg';
+const SHEET = '@gorhom/bottom-sheet';
+
+/** Native components and worklets have to go through Babel, so these are not bundled: each part comes from its own file. */
+const FILE_OF_PART = {
+  [SVG]: (name) => `elements/${name === 'default' ? 'Svg' : name}`,
+  [SHEET]: (name) =>
+    ({ default: 'components/bottomSheet', BottomSheetTextInput: 'components/bottomSheetTextInput' })[name] ??
+    `components/bottomSheetScrollable/${name}`,
+};
 
 const readSources = () =>
   readdirSync(join(ROOT, 'src'), { recursive: true })
@@ -48,14 +57,13 @@ const shake = (library, names) =>
     write: false,
   }).outputFiles[0].text;
 
-/** Its native components have to go through Babel, so it is not bundled: each element comes from its own file. */
-const pickSvgElements = (names) =>
-  names
-    .map(
-      (name) =>
-        `export { default as ${name} } from '${SVG}/src/elements/${name === 'default' ? 'Svg' : name}';`,
-    )
-    .join('\n');
+/** As getters, since Metro would evaluate every re-exported default at once. */
+const pickParts = (library, names) => {
+  const getters = names.map(
+    (name) => `get ${name}() { return require('${library}/src/${FILE_OF_PART[library](name)}').default; }`,
+  );
+  return `module.exports = { __esModule: true, ${getters.join(',\n')} };`;
+};
 
 function write(library, code) {
   const filePath = join(FOLDER, `${library.replace(/\W/g, '_')}.js`);
@@ -70,11 +78,13 @@ function write(library, code) {
 function writeShakenLibraries() {
   const sources = readSources();
   mkdirSync(FOLDER, { recursive: true });
-  const copies = new Map(
-    LIBRARIES.map((library) => [library, write(library, shake(library, namesUsed(library, sources)))]),
-  );
-  const svg = write(SVG, pickSvgElements(namesUsed(SVG, sources)));
-  return (name, platform) => (name === SVG && platform !== 'web' ? svg : copies.get(name));
+  const copyOf = (cut) => (library) => [library, write(library, cut(library, namesUsed(library, sources)))];
+  const copies = new Map([
+    ...LIBRARIES.map(copyOf(shake)),
+    ...Object.keys(FILE_OF_PART).map(copyOf(pickParts)),
+  ]);
+  // In the browser, SVG's elements are all in one file.
+  return (name, platform) => (name === SVG && platform === 'web' ? undefined : copies.get(name));
 }
 
 module.exports = { namesUsed, writeShakenLibraries };
