@@ -15,22 +15,24 @@ export const DAY_MS = 86_400_000;
 
 interface MonthFacts {
   month: Month;
-  length: number;
   /** Those named so far, by date. A string that is used again need not be built or hashed again. */
   days: Day[];
 }
 
 const firstDayNumberOf = memoize((monthNumber: number): number => Date.UTC(1970, monthNumber) / DAY_MS);
 
-// dayjs is asked once for each month. Date objects are too slow on Hermes for the loops over bills.
 const factsOf = memoize((monthNumber: number): MonthFacts => {
-  const first = dayjs.utc(firstDayNumberOf(monthNumber) * DAY_MS);
-  return {
-    month: first.format('YYYY-MM'),
-    length: first.daysInMonth(),
-    days: [],
-  };
+  const years = Math.floor(monthNumber / 12);
+  const month = monthNumber - 12 * years + 1;
+  return { month: `${1970 + years}-${month < 10 ? '0' : ''}${month}`, days: [] };
 });
+
+export const SHORTEST_MONTH = 28;
+
+// dayjs is asked at most once for each month. Date objects are too slow on Hermes for the loops over bills.
+const lengthOf = memoize((monthNumber: number): number =>
+  dayjs.utc(firstDayNumberOf(monthNumber) * DAY_MS).daysInMonth(),
+);
 
 const dayIn = ({ month, days }: MonthFacts, date: number): Day =>
   (days[date] ??= `${month}-${date < 10 ? '0' : ''}${date}`);
@@ -45,8 +47,7 @@ export const monthOf = (day: Day): Month => day.slice(0, 7);
 /** Whether the text names a day that exists and that the app supports. */
 export function isDay(text: string): boolean {
   if (!/^\d{4}-\d\d-\d\d$/.test(text) || text < FIRST_DAY || text > LAST_DAY) return false;
-  const facts = factsOf(monthNumberOf(text));
-  return facts.month === monthOf(text) && dayOfMonth(text) >= 1 && dayOfMonth(text) <= facts.length;
+  return dayOfMonth(text) >= 1 && clampedDay(monthNumberOf(text), dayOfMonth(text)) === text;
 }
 
 /** Days since 1 January 1970. */
@@ -66,8 +67,7 @@ export const daysBetween = (from: Day, to: Day): number => toDayNumber(to) - toD
 
 /** The given date of a month, or the month's last day when it is too short. */
 export function clampedDay(monthNumber: number, date: number): Day {
-  const facts = factsOf(monthNumber);
-  return dayIn(facts, Math.min(date, facts.length));
+  return dayIn(factsOf(monthNumber), date <= SHORTEST_MONTH ? date : Math.min(date, lengthOf(monthNumber)));
 }
 
 export const shiftMonth = (month: Month, months: number): Month =>

@@ -1,4 +1,13 @@
-import { addDays, clampedDay, dayOfMonth, daysBetween, laterOf, monthNumberOf, type Day } from './day';
+import {
+  addDays,
+  clampedDay,
+  dayOfMonth,
+  daysBetween,
+  laterOf,
+  monthNumberOf,
+  SHORTEST_MONTH,
+  type Day,
+} from './day';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type RepeatUnit = (typeof REPEAT_UNITS)[number];
@@ -69,8 +78,6 @@ export function walkDates(series: Series, from: Day, to: Day, visit: (day: Day) 
     previous = day;
   }
 }
-
-const SHORTEST_MONTH = 28;
 
 /** By arithmetic, so that decades of a daily bill cost no more than a week. */
 export function countDates(series: Series, from: Day, to: Day): number {
