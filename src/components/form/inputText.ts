@@ -14,6 +14,8 @@ export function useInputText(
   return {
     props: {
       allowFontScaling: false,
+      // Nothing here is the person's own name or address, which is what a system would offer.
+      autoComplete: 'off',
       placeholderTextColor: colors.faint,
       cursorColor: colors.brand,
       value,

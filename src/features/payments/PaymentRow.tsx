@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice } from '@/components/list/CardSlice';
 import type { Place } from '@/components/list/place';
@@ -16,6 +17,12 @@ interface PaymentRowProps extends Place {
   onPress: (payment: Payment) => void;
   testID: string;
 }
+
+/** After a write, a list reads all its payments again, and nearly all are as they were. */
+const showsTheSame = (
+  { payment: a, ...before }: PaymentRowProps,
+  { payment: b, ...after }: PaymentRowProps,
+): boolean => shallow(a, b) && shallow(before, after);
 
 export const PaymentRow = memo(function PaymentRow({
   payment,
@@ -52,4 +59,4 @@ export const PaymentRow = memo(function PaymentRow({
       />
     </CardSlice>
   );
-});
+}, showsTheSame);
