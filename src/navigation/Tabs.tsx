@@ -3,8 +3,8 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigatorProps,
 } from '@react-navigation/bottom-tabs';
-import { startTransition, useState, type ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { startTransition, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { TabRoutes } from '@/components/routes';
 import { layout } from '@/design/layout';
 import { Layer, Layers } from './Layers';
@@ -20,16 +20,14 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
   const shown = state.routes[state.index]?.key;
   const [made, setMade] = useState([shown]);
   if (!made.includes(shown)) setMade([...made, shown]);
+  const aimedAt = useRef(new Set([shown]));
   // A press lasts about as long as a screen takes to make. Lifting the finger interrupts it, and loses nothing.
-  const [prepare] = useState(() => {
-    const aimedAt = new Set([shown]);
-    return (key: string): void => {
-      if (!aimedAt.has(key)) startTransition(() => setMade((keys) => [...keys, key]));
-      aimedAt.add(key);
-    };
-  });
+  function prepare(key: string): void {
+    if (!aimedAt.current.has(key)) startTransition(() => setMade((keys) => [...keys, key]));
+    aimedAt.current.add(key);
+  }
   return (
-    <Box style={layout.fill}>
+    <View style={layout.fill}>
       <Layers>
         {state.routes.map(
           ({ key }) =>
@@ -41,7 +39,7 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
         )}
       </Layers>
       <TabBar onAim={prepare} state={state} navigation={navigation as BottomTabBarProps['navigation']} />
-    </Box>
+    </View>
   );
 }
 
