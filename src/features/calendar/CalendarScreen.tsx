@@ -110,7 +110,6 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
       <Loaded query={{ ...query, data: payments }}>
         {() => (
           <SwipeArea>
-            {' '}
             <List
               items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
               renderItem={renderRow}

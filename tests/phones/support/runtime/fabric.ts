@@ -80,7 +80,12 @@ export function createFabric({ callBack, copy, loop }: Bridge, window: Size) {
     cloneNodeWithNewChildren: (view: View, children: View[] = []) => clone(view, children),
     cloneNodeWithNewProps: (view: View, props: Props) => clone(view, view.children, props),
     cloneNodeWithNewChildrenAndProps: (view: View, props: Props) => clone(view, [], props),
-    appendChild: (parent: View, child: View) => void parent.children.push(child),
+    appendChild(parent: View, child: View) {
+      // Only a development build of React checks this, and a phone has no view for bare text.
+      if (child.name === 'RCTRawText' && !/Text/.test(parent.name))
+        throw copy(new Error(`The text "${child.props.text}" is straight inside ${parent.name}`));
+      parent.children.push(child);
+    },
     createChildSet: () => [],
     appendChildToSet: (set: View[], child: View) => void set.push(child),
     completeRoot(_rootTag: number, set: View[]) {
