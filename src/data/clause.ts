@@ -23,7 +23,7 @@ export function clause(texts: TemplateStringsArray, ...parts: (Clause | SqlValue
 export const allOf = (...conditions: (Clause | false)[]): Clause =>
   conditions.reduce<Clause>((all, next) => (next ? clause`${all} AND ${next}` : all), fixed('true'));
 
-/** Runs a SELECT of one row whose columns are JSON. That is a whole screen in one trip to SQLite's thread. */
+/** Runs a SELECT of one row whose columns are JSON. That is a whole screen in one statement. */
 export async function selectJson<Columns>(sql: SqlConnection, { text, values }: Clause): Promise<Columns> {
   const row = await sql.one<Record<string, string | null>>(text, values);
   return Object.fromEntries(

@@ -1,5 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { CONTENT_WIDTH, SPACE } from './tokens';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, SPACE, TAB_BAR_HEIGHT } from './tokens';
+
+/** With the system's bar beneath it. */
+export const useTabBarHeight = (): number => TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
 
 export const layout = StyleSheet.create({
   // Without `minWidth`, a browser keeps text as wide as its longest word.

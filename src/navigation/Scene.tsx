@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Box } from '@/components/Box';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
-import { layout } from '@/design/layout';
+import { layout, useTabBarHeight } from '@/design/layout';
 import { ThemeContext, useTheme } from '@/design/theme';
 import { LocaleProvider, useLocale } from '@/i18n/LocaleProvider';
 import { useRoomForKeyboard } from '@/platform/keyboard';
-import { useTabBarHeight } from './TabBar';
 
 interface SceneProps {
   hasTabBar: boolean;

@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
 import type { TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { layout } from '@/design/layout';
+import { layout, useTabBarHeight } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -18,37 +17,47 @@ interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
   icon: IconName;
   /** Called as the finger comes down, so that SQLite answers while it lifts. */
-  startReading?: () => Promise<void>;
+  startReading?: () => void;
 }
 
 const TABS: Record<keyof TabRoutes, TabLook> = {
   DashboardTab: { id: 'dashboard', icon: 'home' },
-  HistoryTab: { id: 'history', icon: 'history', startReading: () => prefetchHistory() },
+  HistoryTab: { id: 'history', icon: 'history', startReading: () => void prefetchHistory() },
   ChartsTab: { id: 'charts', icon: 'insights', startReading: () => prefetchSpending() },
   SplitterTab: { id: 'splitter', icon: 'call-split' },
   SettingsTab: { id: 'settings', icon: 'settings' },
 };
 
 interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
-  /** A finger has come down on this tab. */
+  /** The keys of the tabs whose screens exist. */
+  made: readonly (string | undefined)[];
+  /** A finger has come down on a tab that is not made yet. */
   onAim: (routeKey: string) => void;
 }
 
-interface TabProps extends Omit<TabBarProps, 'state'> {
+interface TabProps extends Omit<TabBarProps, 'state' | 'made'> {
   name: keyof TabRoutes;
   routeKey: string;
   isActive: boolean;
+  isMade: boolean;
 }
 
 /** As wide as its label needs, so that no language is cut on a narrow phone. */
-const Tab = memo(function Tab({ name, routeKey, isActive, navigation, onAim }: TabProps): ReactElement {
+const Tab = memo(function Tab({
+  name,
+  routeKey,
+  isActive,
+  isMade,
+  navigation,
+  onAim,
+}: TabProps): ReactElement {
   const styles = useStyles();
   const { id, icon, startReading } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
   function aim(): void {
-    void startReading?.();
-    onAim(routeKey);
+    startReading?.();
+    if (!isMade) onAim(routeKey);
   }
   function open(): void {
     // The event is what sends an open tab back to its first screen.
@@ -78,10 +87,8 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation, onAim }: T
 /** The editor takes the whole window, so that a tab cannot lead away from unsaved changes. */
 export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
 
-export const useTabBarHeight = (): number => TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
-
 /** It lies over room that the screens leave for it, so that hiding it moves nothing. */
-export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation, made, onAim }: TabBarProps): ReactElement {
   const styles = useStyles();
   const height = useTabBarHeight();
   return (
@@ -93,6 +100,7 @@ export function TabBar({ state, navigation, onAim }: TabBarProps): ReactElement 
             name={name as keyof TabRoutes}
             routeKey={key}
             isActive={index === state.index}
+            isMade={made.includes(key)}
             navigation={navigation}
             onAim={onAim}
           />

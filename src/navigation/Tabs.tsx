@@ -3,7 +3,7 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigatorProps,
 } from '@react-navigation/bottom-tabs';
-import { startTransition, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { TabRoutes } from '@/components/routes';
 import { layout } from '@/design/layout';
@@ -20,12 +20,8 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
   const shown = state.routes[state.index]?.key;
   const [made, setMade] = useState([shown]);
   if (!made.includes(shown)) setMade([...made, shown]);
-  const aimedAt = useRef(new Set([shown]));
   // A press lasts about as long as a screen takes to make. Lifting the finger interrupts it, and loses nothing.
-  function prepare(key: string): void {
-    if (!aimedAt.current.has(key)) startTransition(() => setMade((keys) => [...keys, key]));
-    aimedAt.current.add(key);
-  }
+  const prepare = (key: string): void => startTransition(() => setMade((keys) => [...keys, key]));
   return (
     <View style={layout.fill}>
       <Layers>
@@ -38,7 +34,12 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
             ),
         )}
       </Layers>
-      <TabBar onAim={prepare} state={state} navigation={navigation as BottomTabBarProps['navigation']} />
+      <TabBar
+        made={made}
+        onAim={prepare}
+        state={state}
+        navigation={navigation as BottomTabBarProps['navigation']}
+      />
     </View>
   );
 }

@@ -19,7 +19,7 @@ const spendingIn = (month: Month | null): Read<Spending> => ({
 export const useSpending = (month: Month | null): UseQueryResult<Spending> => useRead(spendingIn(month));
 
 /** Starts Charts' read, so that SQLite works while the screen is being made. */
-export const prefetchSpending = (): Promise<void> => queryClient.prefetchQuery(spendingIn(null));
+export const prefetchSpending = (): void => void queryClient.prefetchQuery(spendingIn(null));
 
 const recordOf = (scope: RecordScope, today: Day): Read<StoredRecord> => ({
   queryKey: ['record', scope, today],

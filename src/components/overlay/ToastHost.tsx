@@ -3,9 +3,9 @@ import { Platform, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
-import { layout } from '@/design/layout';
+import { layout, useTabBarHeight } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
-import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/design/tokens';
+import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Box } from '../Box';
 import { Icon } from '../Icon';
@@ -70,12 +70,13 @@ const CONFIG: ToastConfig = {
 const SLIDE = { enter: { type: 'timing', duration: 160 }, exit: { type: 'timing', duration: 0 } } as const;
 
 export function ToastHost(): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const barHeight = useTabBarHeight();
   return (
     <Toast
       config={CONFIG}
       topOffset={top + SPACE.xs}
-      bottomOffset={bottom + TAB_BAR_HEIGHT + SPACE.xs}
+      bottomOffset={barHeight + SPACE.xs}
       swipeable={false}
       animationConfig={SLIDE}
     />
