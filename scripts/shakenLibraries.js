@@ -11,11 +11,14 @@ const SVG = 'react-native-svg';
 const SHEET = '@gorhom/bottom-sheet';
 
 /** Native components and worklets have to go through Babel, so these are not bundled: each part comes from its own file. */
-const FILE_OF_PART = {
-  [SVG]: (name) => `elements/${name === 'default' ? 'Svg' : name}`,
+const SOURCE_OF_PART = {
+  [SVG]: (name) => [`elements/${name === 'default' ? 'Svg' : name}`],
   [SHEET]: (name) =>
-    ({ default: 'components/bottomSheet', BottomSheetTextInput: 'components/bottomSheetTextInput' })[name] ??
-    `components/bottomSheetScrollable/${name}`,
+    ({
+      default: ['components/bottomSheet'],
+      BottomSheetTextInput: ['components/bottomSheetTextInput'],
+      useBottomSheetInternal: ['hooks/useBottomSheetInternal', name],
+    })[name],
 };
 
 const readSources = () =>
@@ -59,9 +62,10 @@ const shake = (library, names) =>
 
 /** As getters, since Metro would evaluate every re-exported default at once. */
 const pickParts = (library, names) => {
-  const getters = names.map(
-    (name) => `get ${name}() { return require('${library}/src/${FILE_OF_PART[library](name)}').default; }`,
-  );
+  const getters = names.map((name) => {
+    const [file, exported = 'default'] = SOURCE_OF_PART[library](name);
+    return `get ${name}() { return require('${library}/src/${file}').${exported}; }`;
+  });
   return `module.exports = { __esModule: true, ${getters.join(',\n')} };`;
 };
 
@@ -81,7 +85,7 @@ function writeShakenLibraries() {
   const copyOf = (cut) => (library) => [library, write(library, cut(library, namesUsed(library, sources)))];
   const copies = new Map([
     ...LIBRARIES.map(copyOf(shake)),
-    ...Object.keys(FILE_OF_PART).map(copyOf(pickParts)),
+    ...Object.keys(SOURCE_OF_PART).map(copyOf(pickParts)),
   ]);
   // In the browser, SVG's elements are all in one file.
   return (name, platform) => (name === SVG && platform === 'web' ? undefined : copies.get(name));

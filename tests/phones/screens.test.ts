@@ -1,8 +1,8 @@
 import { beforeEach, expect, inject, test } from 'vitest';
-import { launch } from './support/appProcess';
+import { app, launch, settle } from './support/appProcess';
 import { device } from './support/device';
 import { addRent, answerAlert, openRow, pressBack, tap, type } from './support/person';
-import { count, textOf } from './support/screen';
+import { byId, count, findAll, textOf } from './support/screen';
 
 beforeEach(async () => {
   await launch();
@@ -44,6 +44,21 @@ test('a currency is found in the searchable sheet of Settings', async () => {
   await type('option-search', 'yen');
   await tap('option-JPY');
   expect(textOf('open-currency')).toContain('JPY');
+});
+
+test('a sheet opens as high as its content, and grows with it', async () => {
+  await tap('tab-settings', 'open-theme');
+  const [scroller] = findAll(({ name }) => name === 'RCTScrollView', [byId('sheet')]);
+  const heights = () =>
+    findAll(({ tag }) => app().uiThread.animated.get(tag)?.height, [byId('sheet')]).map(
+      ({ tag }) => app().uiThread.animated.get(tag)!.height,
+    );
+  for (const height of [240, 300]) {
+    const layout = { x: 0, y: 0, width: device.window.width, height };
+    app().fabric.send(scroller.children[0], 'topLayout', { layout });
+    await settle(1000);
+    expect(heights()).toEqual([height]);
+  }
 });
 
 test.runIf(inject('os') === 'android')(

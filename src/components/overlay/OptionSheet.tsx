@@ -1,6 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { matchesSearch } from '@/domain/text';
@@ -88,7 +87,7 @@ export function OptionSheet<Value extends string | number | undefined>({
               testID="option-search"
             />
           </Box>
-          <BottomSheetFlatList
+          <FlatList
             data={
               search === ''
                 ? options
@@ -96,12 +95,13 @@ export function OptionSheet<Value extends string | number | undefined>({
                     matchesSearch([option.title, option.caption, option.keywords].join(' '), search),
                   )
             }
-            keyExtractor={(option: Option<Value>) => String(option.value)}
-            renderItem={({ item }: { item: Option<Value> }) => renderOption(item)}
+            keyExtractor={(option) => String(option.value)}
+            renderItem={({ item }) => renderOption(item)}
             ListEmptyComponent={<EmptyState icon="search-off" title={t('common.noMatch')} />}
             initialNumToRender={14}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
             contentContainerStyle={{ paddingBottom }}
           />
         </>

@@ -1,6 +1,14 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
@@ -8,6 +16,7 @@ import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { focusForReading, onDismissKey } from '@/platform/shell';
+import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { acceptTap } from '../recentTap';
 import { Text } from '../Text';
@@ -49,7 +58,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   useEffect(() => onDismissKey(() => void onKey()), []);
 
   const header = (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       <View ref={heading} accessible role="heading" style={styles.title}>
         <Text variant="section">{title}</Text>
       </View>
@@ -60,7 +69,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         disabled={isLocked}
         testID="sheet-close"
       />
-    </View>
+    </Box>
   );
 
   return (
@@ -106,16 +115,36 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   );
 }
 
+/** Only the handle drags a sheet, so its content needs none of the worklets of the library's own scroll views. */
+function FittedScroller({ children }: { children: ReactNode }): ReactElement {
+  const { animatedLayoutState } = useBottomSheetInternal();
+  const fitSheet = (_width: number, contentHeight: number): void =>
+    animatedLayoutState.modify((state) => {
+      'worklet';
+      state.contentHeight = contentHeight;
+      return state;
+    });
+  return (
+    <ScrollView
+      onContentSizeChange={fitSheet}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** A sheet as high as its content. */
 export function Sheet({ children, ...frame }: FrameProps): ReactElement {
   const styles = useStyles();
   return (
     <SheetFrame {...frame}>
       {(header, paddingBottom) => (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <FittedScroller>
           {header}
-          <View style={[styles.content, { paddingBottom }]}>{children}</View>
-        </BottomSheetScrollView>
+          <Box style={[styles.content, { paddingBottom }]}>{children}</Box>
+        </FittedScroller>
       )}
     </SheetFrame>
   );
@@ -124,9 +153,9 @@ export function Sheet({ children, ...frame }: FrameProps): ReactElement {
 function Handle(): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.handleArea}>
-      <View style={styles.handle} />
-    </View>
+    <Box style={styles.handleArea}>
+      <Box style={styles.handle} />
+    </Box>
   );
 }
 

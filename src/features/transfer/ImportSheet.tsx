@@ -1,5 +1,5 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useMemo, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -15,7 +15,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { importProblemText } from './importProblemText';
 import type { ImportSession } from './importSession';
 import { addsSomething, ImportSummary } from './ImportSummary';
-import { reviewItems, type ReviewItem } from './reviewItems';
+import { reviewItems } from './reviewItems';
 import { ReviewRow } from './ReviewRow';
 
 function Confirm({ session }: { session: ImportSession }): ReactElement {
@@ -87,12 +87,10 @@ export function ImportSheet({ session }: { session: ImportSession }): ReactEleme
       {(header, paddingBottom) => (
         <>
           {header}
-          <BottomSheetFlatList
+          <FlatList
             data={items}
-            keyExtractor={({ key }: ReviewItem) => key}
-            renderItem={({ item }: { item: ReviewItem }) => (
-              <ReviewRow item={item} answers={answers} onAnswer={session.answer} />
-            )}
+            keyExtractor={({ key }) => key}
+            renderItem={({ item }) => <ReviewRow item={item} answers={answers} onAnswer={session.answer} />}
             ListHeaderComponent={
               addsSomething(plan) || plan.alreadyStored > 0 ? (
                 <Box style={[layout.stack, styles.summary]}>

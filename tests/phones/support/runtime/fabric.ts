@@ -32,7 +32,7 @@ export function createFabric({ callBack, copy, loop }: Bridge, window: Size) {
   let dispatch: (instance: unknown, type: string, event: unknown) => void;
 
   function boxOf({ props }: View) {
-    const fills = props.flex === 1 || props.flexGrow === 1 || (props.top === 0 && props.bottom === 0);
+    const fills = props.flex === 1 || props.flexGrow === 1 || (props.top >= 0 && props.bottom === 0);
     const height = typeof props.height === 'number' ? props.height : fills ? window.height : ROW_HEIGHT;
     return { x: 0, y: 0, width: window.width, height };
   }

@@ -15,6 +15,7 @@ export function createUiThread({ realm: js, loop }: Bridge) {
   const serializers = createSerializers(js, ui);
   const eventHandlers = new Map<number, { worklet: Ref; event: string; tag: number }>();
   const gestures = new Map<number, number>();
+  const animated = new Map<number, { height?: number }>();
   let lastHandlerId = 0;
 
   function run(worklet: Ref, ...args: unknown[]) {
@@ -52,7 +53,10 @@ export function createUiThread({ realm: js, loop }: Bridge) {
     __nativeRequestAnimationFrame: (draw: Worklet) =>
       loop.postToUi(() => draw(ui.performance.now()), FRAME_MS),
     _getAnimationTimestamp: ui.performance.now,
-    _updateProps: () => undefined,
+    _updateProps(operations: { shadowNodeWrapper: { tag: number }; updates: object }[]) {
+      for (const { shadowNodeWrapper, updates } of operations)
+        animated.set(shadowNodeWrapper.tag, { ...animated.get(shadowNodeWrapper.tag), ...updates });
+    },
     _dispatchCommand: () => undefined,
     _maybeFlushUIUpdatesQueue: () => undefined,
   });
@@ -76,6 +80,8 @@ export function createUiThread({ realm: js, loop }: Bridge) {
     },
     /** Each gesture's tag, by the tag of its view. */
     gestures,
+    /** The styles that worklets have set, by the tag of their view. */
+    animated,
     /** A native event for the worklets that listen to this view. */
     send: (tag: number, event: string, payload: object) =>
       loop.postToUi(() => {
