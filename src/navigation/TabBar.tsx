@@ -12,18 +12,19 @@ import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { prefetchHistory } from '@/state/historyPages';
 import { prefetchSpending } from '@/state/historyReads';
+import { waitBriefly } from '@/state/queryClient';
 
 interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
   icon: IconName;
-  /** Called as the finger comes down, so that SQLite answers while it lifts. */
-  startReading?: () => void;
+  /** Fetches what its first screen shows, so that the screen is drawn once, filled. */
+  read?: () => Promise<void>;
 }
 
 const TABS: Record<keyof TabRoutes, TabLook> = {
   DashboardTab: { id: 'dashboard', icon: 'home' },
-  HistoryTab: { id: 'history', icon: 'history', startReading: () => void prefetchHistory() },
-  ChartsTab: { id: 'charts', icon: 'insights', startReading: () => prefetchSpending() },
+  HistoryTab: { id: 'history', icon: 'history', read: () => prefetchHistory() },
+  ChartsTab: { id: 'charts', icon: 'insights', read: () => prefetchSpending() },
   SplitterTab: { id: 'splitter', icon: 'call-split' },
   SettingsTab: { id: 'settings', icon: 'settings' },
 };
@@ -52,25 +53,29 @@ const Tab = memo(function Tab({
   onAim,
 }: TabProps): ReactElement {
   const styles = useStyles();
-  const { id, icon, startReading } = TABS[name];
+  const { id, icon, read } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
-  function aim(): void {
-    startReading?.();
-    if (!isMade) onAim(routeKey);
+  async function aim(): Promise<void> {
+    if (read) await waitBriefly(read());
+    onAim(routeKey);
   }
-  function open(): void {
-    // The event is what sends an open tab back to its first screen.
-    if (isActive) navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
-    else navigation.navigate(name);
+  async function open(): Promise<void> {
+    const { index } = navigation.getState();
+    if (read && !isMade) await waitBriefly(read());
+    // Another tab may have been tapped meanwhile.
+    if (navigation.getState().index === index) navigation.navigate(name);
   }
+  // The event is what sends an open tab back to its first screen.
+  const rewind = (): unknown =>
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       label={title}
-      onPressIn={aim}
-      onPress={open}
+      onPressIn={isMade ? undefined : aim}
+      onPress={isActive ? rewind : open}
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}
     >

@@ -21,7 +21,8 @@ function TabsView({ state, descriptors, navigation }: TabsViewProps): ReactEleme
   const [made, setMade] = useState([shown]);
   if (!made.includes(shown)) setMade([...made, shown]);
   // A press lasts about as long as a screen takes to make. Lifting the finger interrupts it, and loses nothing.
-  const prepare = (key: string): void => startTransition(() => setMade((keys) => [...keys, key]));
+  const prepare = (key: string): void =>
+    startTransition(() => setMade((keys) => (keys.includes(key) ? keys : [...keys, key])));
   return (
     <View style={layout.fill}>
       <Layers>

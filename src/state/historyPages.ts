@@ -9,7 +9,7 @@ import { repository } from '@/data/appRepository';
 import type { History } from '@/data/history';
 import type { PaymentFilter } from '@/domain/history';
 import type { Payment } from '@/domain/payment';
-import { today } from '@/platform/clock';
+import { todayStore } from '@/platform/clock';
 import { filtersStore, toPaymentFilter } from './historyFilters';
 import { queryClient } from './queryClient';
 import { useScreenMeta } from './useRead';
@@ -52,7 +52,7 @@ const pagesOf = (filter: PaymentFilter) =>
 
 /** Starts History's read, so that SQLite works while the screen is being made. */
 export const prefetchHistory = (filters = filtersStore.getState()): Promise<void> =>
-  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, today())));
+  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, todayStore.getState())));
 
 interface PaymentPagesResult {
   data: PaymentPages | undefined;

@@ -18,8 +18,8 @@ const spendingIn = (month: Month | null): Read<Spending> => ({
 /** With null, the categories are those of the latest month with a payment. */
 export const useSpending = (month: Month | null): UseQueryResult<Spending> => useRead(spendingIn(month));
 
-/** Starts Charts' read, so that SQLite works while the screen is being made. */
-export const prefetchSpending = (): void => void queryClient.prefetchQuery(spendingIn(null));
+/** What Charts opens on. */
+export const prefetchSpending = (): Promise<void> => queryClient.prefetchQuery(spendingIn(null));
 
 const recordOf = (scope: RecordScope, today: Day): Read<StoredRecord> => ({
   queryKey: ['record', scope, today],

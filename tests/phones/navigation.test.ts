@@ -24,6 +24,23 @@ test('the editor takes the room of the tabs, and gives it back', async () => {
   expect([count('tab-history'), roomBelow()]).toEqual([1, atHome]);
 });
 
+function tapAtOnce(testID: string) {
+  touch(byId(testID), 'Start');
+  touch(byId(testID), 'End');
+}
+
+test('History first shows with its payments, never empty', async () => {
+  await tap('pay-urgent');
+  tapAtOnce('tab-history');
+  await app().loop.runFor(1000, () => count('open-year-review') > 0);
+  expect(count('history-on-time')).toBe(1);
+});
+
+test('a tab that is tapped while History is being read is the one that stays', async () => {
+  await perform(() => ['tab-history', 'tab-settings'].forEach(tapAtOnce));
+  expect([count('open-language'), count('open-year-review')]).toEqual([1, 0]);
+});
+
 test('deleting a bill closes its editor and its details, and nothing under them', async () => {
   await tap('open-all-bills');
   await openRow('bill-row');

@@ -9,6 +9,7 @@ import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
 import { prefetchHistory } from '@/state/historyPages';
+import { waitBriefly } from '@/state/queryClient';
 import { useFilterNames, type FilterName } from './filterNames';
 import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 
@@ -48,7 +49,7 @@ export function FilterBar(): ReactElement {
             title={t('filter.clear')}
             icon="close"
             onPressIn={() => void prefetchHistory({})}
-            onPress={clearFilters}
+            onPress={() => void waitBriefly(prefetchHistory({})).then(clearFilters)}
             testID="clear-filters"
           />
         )}
