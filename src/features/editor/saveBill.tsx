@@ -17,21 +17,23 @@ import { storeEdit, storeNewBill } from './storeBill';
 const SIMPLY = { kind: 'simply' } as const;
 
 async function saveNewBill(draft: BillDraft): Promise<boolean> {
-  const bill = newBillOf(draft, today());
-  const count = Math.min(countDueDates(bill, overdueWindow(today())), bill.instalments ?? Infinity);
+  const day = today();
+  const bill = newBillOf(draft, day);
+  const count = Math.min(countDueDates(bill, overdueWindow(day)), bill.instalments ?? Infinity);
   const earlier = await askAboutEarlierDates(count, { startsAutopay: draft.autopay, hasNewStart: true });
   if (earlier === null) return false;
   const terms = { ...termsOf(draft.dates, draft.price), startsToday: earlier === 'notOwed' };
   const autopayFrom = earlier === 'paid' ? terms.dueDate : bill.autopayFrom;
-  return storeNewBill({ ...bill, ...startTimeline(terms, today()), autopayFrom });
+  return storeNewBill({ ...bill, ...startTimeline(terms, day), autopayFrom });
 }
 
 /** False also while the question is open, which then stores the edit itself. */
 async function saveWithPayments(ledger: BillLedger, typed: BillEdit, onStored: () => void): Promise<boolean> {
-  const asks = needsAnswer(ledger, typed, today());
-  const bill = (!asks && previewEdit(ledger, typed, SIMPLY, today())?.bill) || billOf(ledger);
+  const day = today();
+  const asks = needsAnswer(ledger, typed, day);
+  const bill = (!asks && previewEdit(ledger, typed, SIMPLY, day)?.bill) || billOf(ledger);
   const hasNewStart = !asks && changesDates(typed);
-  const earlier = await askAboutEarlierDates(owedIn(bill, overdueWindow(today())).count, {
+  const earlier = await askAboutEarlierDates(owedIn(bill, overdueWindow(day)).count, {
     startsAutopay: typed.autopay === 'fromToday' || (hasNewStart && bill.autopayFrom !== null),
     hasNewStart,
   });

@@ -4,7 +4,7 @@ import type { BillChange } from '@/domain/ledger';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/paying';
 import { isImplausiblyEarly, type Payment } from '@/domain/payment';
 import { openDateOn } from '@/domain/schedule';
-import { today } from '@/platform/clock';
+import { todayStore } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { confirmByTouch } from '@/platform/haptics';
 import { changeBill } from '@/state/bills';
@@ -16,7 +16,7 @@ function describe({ name }: NamedBill, { dueDate, paidDate }: PaymentEntry, chan
   const { t, format } = currentLocale();
   const left = change?.after && openDateOn(change.after, dueDate);
   if (left) return t('payment.partToast', { name, amount: format.money(left) });
-  const values = { name, date: format.day(dueDate, today()) };
+  const values = { name, date: format.day(dueDate, todayStore.getState()) };
   return paidDate === null ? t('payment.skippedToast', values) : t('payment.paidToast', values);
 }
 
