@@ -31,6 +31,8 @@ for (const locale of LANGUAGE_TAGS) {
         await expect(app.id('upgrading')).toContainText(catalogueOf(locale).open.upgrading);
         await check('upgrading');
         await finishUpgrade();
+        // Rows far from the screen are measured too, as they will be once scrolled to.
+        await page.addStyleTag({ content: '.box { content-visibility: visible !important }' });
         await expect(app.id('tab-history')).toContainText(catalogueOf(locale).tab.history);
         await expect(page.getByText(catalogueOf(locale).dashboard.emptyText)).toHaveCSS(
           'font-size',

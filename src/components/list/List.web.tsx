@@ -15,6 +15,13 @@ const SHORT_LIST = 48;
 // A finger that moves sideways is left to the rows.
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', touchAction: 'pan-y pinch-zoom' } as const;
 
+// Laid out and painted only near the screen. The margin leaves room for a focus ring.
+const LATER_ROW = {
+  contentVisibility: 'auto',
+  containIntrinsicHeight: `auto ${USUAL_ROW_HEIGHT}px`,
+  overflowClipMargin: '4px',
+} as const;
+
 /**
  * FlashList recycles rows out of order, and a browser's keyboard and screen reader follow that order.
  * This draws one screenful, then the rows near the screen, and keeps the room of the others.
@@ -74,8 +81,12 @@ export function List<Item extends { key: string; kind: string }>({
         {header}
         {items.length === 0 && empty}
         <div ref={rows} style={room}>
-          {drawn.map((item) => (
-            <div key={item.key} className="box">
+          {drawn.map((item, index) => (
+            <div
+              key={item.key}
+              className="box"
+              style={near.start + index < FIRST_ROWS.end ? undefined : LATER_ROW}
+            >
               {renderItem(item)}
             </div>
           ))}
