@@ -72,10 +72,10 @@ export function LineChart({
   }
 
   return (
-    <View
+    <Box
       accessible
       role="img"
-      aria-label={[title, ...figures].join('\n')}
+      accessibilityLabel={[title, ...figures].join('\n')}
       testID={testID}
       style={styles.chart}
     >
@@ -86,7 +86,7 @@ export function LineChart({
           </Text>
         ))}
       </Box>
-      <View style={layout.fill}>
+      <Box style={[layout.fill, styles.plot]}>
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
@@ -136,13 +136,14 @@ export function LineChart({
             style={StyleSheet.absoluteFill}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACE.xs },
+  plot: { position: 'relative' },
   ticks: { height: HEIGHT, justifyContent: 'space-between', alignItems: 'flex-end' },
   // Each label is centred on its month, but for the last, which ends with the plot.
   months: { flexDirection: 'row', paddingStart: `${100 / 12}%` },

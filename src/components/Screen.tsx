@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { Box, type BoxProps } from './Box';
+import { Scroller, type ScrollerHandle } from './host/Scroller';
 import { PinnedFooter } from './PinnedFooter';
 import { TopBar, type TopBarProps } from './TopBar';
 
@@ -29,7 +30,7 @@ interface BodyProps {
   children: ReactNode;
   /** Stays in sight above the keyboard, unless large text leaves no room for that. */
   footer?: ReactNode;
-  ref?: Ref<ScrollView>;
+  ref?: Ref<ScrollerHandle>;
   testID?: string;
 }
 
@@ -40,17 +41,12 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isPinned = Boolean(footer) && !isCramped;
   const scroller = (
-    <ScrollView
-      automaticallyAdjustKeyboardInsets={!isPinned}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      {...props}
-    >
+    <Scroller avoidsKeyboard={!isPinned} {...props}>
       <Box style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
         {children}
         {footer && !isPinned && <Box style={styles.content}>{footer}</Box>}
       </Box>
-    </ScrollView>
+    </Scroller>
   );
   if (!isPinned) return scroller;
   return (

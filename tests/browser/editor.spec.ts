@@ -3,6 +3,23 @@ import { expect, NOON, test } from './support/test';
 
 test.beforeEach(({ app }) => app.openAt(NOON));
 
+test('Enter leaves a field of one line, and starts a new line in the notes', async ({ app }) => {
+  await app.tap('add-bill');
+  await app.id('bill-name').pressSequentially('Rent\n');
+  await expect(app.id('bill-name')).not.toBeFocused();
+  await app.id('bill-notes').pressSequentially('Flat 2\nBy transfer');
+  await expect(app.id('bill-notes')).toHaveValue('Flat 2\nBy transfer');
+});
+
+test('a wrong date is brought into view from the end of the form', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  await app.tap('add-bill');
+  await app.fillBill({ name: 'Rent', amount: '5', due: '', notes: 'By transfer' });
+  await expect(app.id('bill-due-date')).not.toBeInViewport();
+  await app.tap('bill-save');
+  await expect(app.id('bill-due-date')).toBeInViewport();
+});
+
 test('bad input gets a message at its field, and nothing typed is lost', async ({ app }) => {
   await app.tap('add-bill');
   await app.fillBill({ name: '   ', amount: '0', due: '', repeat: 'custom', notes: 'n'.repeat(501) });

@@ -71,7 +71,7 @@ test.describe('with notifications allowed', () => {
     await app.tap('tab-settings');
     await app.id('default-offset-7').uncheck();
     await app.id('default-offset-3').uncheck();
-    await app.tap('hide-amounts');
+    await page.getByText('Hide amounts in notifications').click();
     await app.tap('open-reminder-time');
     await app.id('reminder-time').fill('18:30');
     await app.tap('reminder-time-save');
@@ -139,7 +139,7 @@ test.describe('with notifications allowed', () => {
     await expect(app.id('reminder-row')).toHaveText(
       [12, 14, 15, 16, 18, 22].map((day) => new RegExp(`Mar ${day} · `)),
     );
-    await expect(app.id('further-ahead').getByRole('switch')).toBeChecked();
+    await expect(app.id('further-ahead')).toBeChecked();
     await app.tap('tab-settings');
     await app.tap('settings-until-paid');
     await app.tap('tab-dashboard');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '@/design/tokens';
+import { Box } from '../Box';
 import { Chip } from '../Chip';
 
 interface ChoiceChipsProps<Value> {
@@ -24,7 +25,7 @@ export function ChoiceChips<Value extends string | number>({
 }: ChoiceChipsProps<Value>): ReactElement {
   const isMany = typeof chosen === 'object';
   return (
-    <View role={isMany ? 'group' : 'radiogroup'} aria-label={label} style={chipRow}>
+    <Box role={isMany ? 'group' : 'radiogroup'} accessibilityLabel={label} style={chipRow}>
       {values.map((value) => (
         <Chip
           key={value}
@@ -35,7 +36,7 @@ export function ChoiceChips<Value extends string | number>({
           testID={`${testID}-${value}`}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

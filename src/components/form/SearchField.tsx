@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { TextInput } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Box } from '../Box';
+import { Input as PlainInput } from '../host/Input';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputText } from './inputText';
@@ -21,7 +21,7 @@ export function SearchField({
   label,
   value,
   onChange,
-  Input = TextInput,
+  Input = PlainInput,
   testID,
 }: SearchFieldProps): ReactElement {
   const { t } = useLocale();

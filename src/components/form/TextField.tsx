@@ -1,19 +1,20 @@
-import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { Box } from '../Box';
+import type { InputProps } from '../host/HostProps';
+import { Input as PlainInput } from '../host/Input';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
 
 /** The plain input, or the one that a sheet needs. */
-export type InputComponent = ComponentType<TextInputProps>;
+export type InputComponent = ComponentType<InputProps>;
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onChange'> {
+export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style'> {
   onChange: (text: string) => void;
   Input?: InputComponent;
   /** A button that stands after the input. */
   action?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -23,7 +24,7 @@ export function TextField({
   style,
   value,
   onChange,
-  Input = TextInput,
+  Input = PlainInput,
   action,
   ...props
 }: TextFieldProps): ReactElement {

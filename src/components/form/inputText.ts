@@ -1,13 +1,14 @@
-import { Platform, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
+import type { InputProps } from '../host/HostProps';
 
 /** What every text input shares: its look, and the direction that its text will have once saved. */
 export function useInputText(
   value = '',
   onChange?: (text: string) => void,
-): { props: TextInputProps; style: TextStyle } {
+): { props: InputProps; style: TextStyle } {
   const { colors, type } = useTheme();
   const { isRtl } = useLocale();
   const direction = (value === '' ? isRtl : readsRightToLeft(value, isRtl)) ? 'rtl' : 'ltr';

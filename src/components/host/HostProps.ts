@@ -1,5 +1,13 @@
-import type { ReactNode } from 'react';
-import type { GestureResponderEvent, StyleProp, TextStyle, ViewProps, ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type {
+  GestureResponderEvent,
+  StyleProp,
+  TextInput,
+  TextInputProps,
+  TextStyle,
+  ViewProps,
+  ViewStyle,
+} from 'react-native';
 
 // React Native's View, Text and Pressable each unpack dozens of props that this app never passes, and a screen
 // has hundreds of them. The parts in this folder take only what is listed here, straight to the platform's element.
@@ -8,7 +16,9 @@ import type { GestureResponderEvent, StyleProp, TextStyle, ViewProps, ViewStyle 
 type NoAria = Partial<Record<Extract<keyof ViewProps, `aria-${string}`>, never>>;
 
 export interface BoxProps
-  extends Pick<ViewProps, 'style' | 'children' | 'testID' | 'role' | 'accessible'>, NoAria {
+  extends
+    Pick<ViewProps, 'style' | 'children' | 'testID' | 'role' | 'accessible' | 'accessibilityLabel'>,
+    NoAria {
   onTouchStart?: () => void;
 }
 
@@ -35,6 +45,34 @@ export interface HostButtonProps {
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
+}
+
+export interface InputProps extends Pick<
+  TextInputProps,
+  | 'value'
+  | 'onChangeText'
+  | 'placeholder'
+  | 'placeholderTextColor'
+  | 'multiline'
+  | 'inputMode'
+  | 'enterKeyHint'
+  | 'autoCapitalize'
+  | 'autoComplete'
+  | 'autoCorrect'
+  | 'autoFocus'
+  | 'allowFontScaling'
+  | 'cursorColor'
+  | 'style'
+  | 'role'
+  | 'aria-label'
+  | 'testID'
+> {
+  /** Only a browser takes these two. */
+  dir?: 'ltr' | 'rtl';
+  'aria-invalid'?: boolean;
+  onFocus?: () => void;
+  onBlur?: () => void;
+  ref?: Ref<TextInput>;
 }
 
 export type PressListener = (event: GestureResponderEvent) => void;

@@ -2,21 +2,12 @@
 'use no memo';
 
 import type { MouseEventHandler } from 'react';
-import { TOUCH_TARGET } from '@/design/tokens';
+import { BROWSER_RULES } from './browserRules';
 import type * as Phone from './host';
-import { PRESSED_OPACITY, type BoxProps } from './HostProps';
+import type { BoxProps } from './HostProps';
 import { useCss } from './useCss';
 
-const FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
-
-// React Native's defaults. `:where` has no weight, so every style of the app's own wins over them.
-document.head.appendChild(document.createElement('style')).textContent = `
-  :where(.box, .text) { box-sizing: border-box; margin: 0; padding: 0; border: 0 solid; background: none; }
-  :where(.box) { display: flex; flex-direction: column; flex-shrink: 0; align-items: stretch; align-content: flex-start; min-width: 0; min-height: 0; }
-  :where(.text) { font-family: ${FONTS}; white-space: pre-wrap; overflow-wrap: break-word; }
-  :where(.button) { min-width: ${TOUCH_TARGET}px; min-height: ${TOUCH_TARGET}px; touch-action: manipulation; }
-  :where(.button:enabled) { cursor: pointer; }
-  :where(.button:enabled:active) { opacity: ${PRESSED_OPACITY}; }`;
+document.head.appendChild(document.createElement('style')).textContent = BROWSER_RULES;
 
 export const Box: typeof Phone.Box = function Box(props: BoxProps) {
   const { className, style } = useCss(props.style);
@@ -25,6 +16,7 @@ export const Box: typeof Phone.Box = function Box(props: BoxProps) {
       className={`box ${className}`}
       style={style}
       role={props.role}
+      aria-label={props.accessibilityLabel}
       onPointerDown={props.onTouchStart}
       data-testid={props.testID}
     >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { changeSetting } from '@/components/commit';
 import { CardSlice } from '@/components/list/CardSlice';
@@ -31,7 +31,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
   return (
     <Screen title={t('settings.language')} onBack={navigation.goBack}>
       <Body>
-        <View role="radiogroup" aria-label={t('settings.language')}>
+        <Box role="radiogroup" accessibilityLabel={t('settings.language')}>
           {CHOICES.map((choice, index) => (
             <CardSlice key={choice} {...placeOf(index, CHOICES.length)}>
               <ChoiceRow
@@ -45,7 +45,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
               />
             </CardSlice>
           ))}
-        </View>
+        </Box>
         <SectionHeading title={t('settings.formats')} />
         <Card>
           <Text variant="label" testID="format-samples">
