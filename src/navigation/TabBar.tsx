@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { createStore } from 'zustand';
 import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
 import type { TabRoutes } from '@/components/routes';
@@ -28,6 +29,9 @@ const TABS: Record<keyof TabRoutes, TabLook> = {
   SplitterTab: { id: 'splitter', icon: 'call-split' },
   SettingsTab: { id: 'settings', icon: 'settings' },
 };
+
+/** A tab that waits for its read gives way to one that is tapped meanwhile. */
+const lastTapped = createStore<keyof TabRoutes | null>(() => null);
 
 interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
   /** The keys of the tabs whose screens exist. */
@@ -61,21 +65,20 @@ const Tab = memo(function Tab({
     onAim(routeKey);
   }
   async function open(): Promise<void> {
-    const { index } = navigation.getState();
+    lastTapped.setState(name);
     if (read && !isMade) await waitBriefly(read());
-    // Another tab may have been tapped meanwhile.
-    if (navigation.getState().index === index) navigation.navigate(name);
+    if (lastTapped.getState() !== name) return;
+    // The event is what sends an open tab back to its first screen.
+    if (isActive) navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    else navigation.navigate(name);
   }
-  // The event is what sends an open tab back to its first screen.
-  const rewind = (): unknown =>
-    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
   return (
     <Touchable
       role="tab"
       aria-selected={isActive}
       label={title}
       onPressIn={isMade ? undefined : aim}
-      onPress={isActive ? rewind : open}
+      onPress={open}
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}
     >

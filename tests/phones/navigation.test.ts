@@ -36,9 +36,14 @@ test('History first shows with its payments, never empty', async () => {
   expect(count('history-on-time')).toBe(1);
 });
 
-test('a tab that is tapped while History is being read is the one that stays', async () => {
-  await perform(() => ['tab-history', 'tab-settings'].forEach(tapAtOnce));
-  expect([count('open-language'), count('open-year-review')]).toEqual([1, 0]);
+test.each([
+  ['tab-settings', 'Settings'],
+  ['tab-charts', 'Charts'],
+  ['tab-dashboard', 'Home'],
+])('%s, tapped while History is being read, is the tab that stays', async (testID, title) => {
+  await perform(() => ['tab-history', testID].forEach(tapAtOnce));
+  const chosen = findAll(({ props }) => props.role === 'tab' && props.accessibilityState.selected);
+  expect(chosen.map(({ props }) => props.accessibilityLabel)).toEqual([title]);
 });
 
 test('deleting a bill closes its editor and its details, and nothing under them', async () => {
