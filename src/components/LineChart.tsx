@@ -143,6 +143,7 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACE.xs },
+  // A browser's box does not otherwise hold the layer that takes taps.
   plot: { position: 'relative' },
   ticks: { height: HEIGHT, justifyContent: 'space-between', alignItems: 'flex-end' },
   // Each label is centred on its month, but for the last, which ends with the plot.

@@ -50,7 +50,7 @@ const pagesOf = (filter: PaymentFilter) =>
     gcTime: KEPT_MS,
   });
 
-/** Starts History's read, so that SQLite works while the screen is being made. */
+/** What History shows first with these filters. */
 export const prefetchHistory = (filters = filtersStore.getState()): Promise<void> =>
   queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, todayStore.getState())));
 

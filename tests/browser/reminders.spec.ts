@@ -139,7 +139,7 @@ test.describe('with notifications allowed', () => {
     await expect(app.id('reminder-row')).toHaveText(
       [12, 14, 15, 16, 18, 22].map((day) => new RegExp(`Mar ${day} · `)),
     );
-    await expect(app.id('further-ahead')).toBeChecked();
+    await expect(app.id('further-ahead').and(app.page.getByRole('switch'))).toBeChecked();
     await app.tap('tab-settings');
     await app.tap('settings-until-paid');
     await app.tap('tab-dashboard');

@@ -1,7 +1,17 @@
 import { beforeEach, describe, expect, inject, test } from 'vitest';
 import { app, launch, perform, pressNotification, settle, waitUntil, whileAway } from './support/appProcess';
 import { device } from './support/device';
-import { addRent, answerAlert, deleteAllData, openRow, pressBack, tap, touch, type } from './support/person';
+import {
+  addRent,
+  answerAlert,
+  deleteAllData,
+  openRow,
+  pressBack,
+  tap,
+  tapAtOnce,
+  touch,
+  type,
+} from './support/person';
 import { byId, count, findAll, textOf } from './support/screen';
 
 const TAB_BAR = 65;
@@ -24,14 +34,9 @@ test('the editor takes the room of the tabs, and gives it back', async () => {
   expect([count('tab-history'), roomBelow()]).toEqual([1, atHome]);
 });
 
-function tapAtOnce(testID: string) {
-  touch(byId(testID), 'Start');
-  touch(byId(testID), 'End');
-}
-
 test('History first shows with its payments, never empty', async () => {
   await tap('pay-urgent');
-  tapAtOnce('tab-history');
+  tapAtOnce(byId('tab-history'));
   await app().loop.runFor(1000, () => count('open-year-review') > 0);
   expect(count('history-on-time')).toBe(1);
 });
@@ -41,7 +46,7 @@ test.each([
   ['tab-charts', 'Charts'],
   ['tab-dashboard', 'Home'],
 ])('%s, tapped while History is being read, is the tab that stays', async (testID, title) => {
-  await perform(() => ['tab-history', testID].forEach(tapAtOnce));
+  await perform(() => ['tab-history', testID].forEach((id) => tapAtOnce(byId(id))));
   const chosen = findAll(({ props }) => props.role === 'tab' && props.accessibilityState.selected);
   expect(chosen.map(({ props }) => props.accessibilityLabel)).toEqual([title]);
 });

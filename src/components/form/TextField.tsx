@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { Box } from '../Box';
@@ -8,7 +8,7 @@ import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
 
 /** The plain input, or the one that a sheet needs. */
-export type InputComponent = ComponentType<InputProps>;
+export type InputComponent = typeof PlainInput;
 
 export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style'> {
   onChange: (text: string) => void;

@@ -20,6 +20,12 @@ export function touch(view: View, phase: 'Start' | 'End' | 'Cancel') {
   });
 }
 
+/** The finger lifts at once, so work that starts under it gains nothing. */
+export function tapAtOnce(view: View) {
+  touch(view, 'Start');
+  touch(view, 'End');
+}
+
 export async function press(view: View) {
   const [alert] = device.system.alerts;
   if (alert) throw new Error(`The alert "${alert.title}" covers the screen`);
