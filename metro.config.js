@@ -30,11 +30,11 @@ const UNUSED_IMPORTS = [
 ];
 
 const config = getDefaultConfig(__dirname);
-const shakenCopyOf = writeShakenLibraries();
+const shakenCopies = writeShakenLibraries();
 
 config.resolver.resolveRequest = (context, name, platform) => {
   // A development server has to serve imports that are added while it runs.
-  const shaken = inProduction(context) && shakenCopyOf(name, platform);
+  const shaken = inProduction(context) && shakenCopies.get(name);
   if (shaken) return shaken;
   // One importer requires it and the others import it, which would bundle both of its builds.
   if (name === 'react-hook-form')

@@ -7,13 +7,11 @@ const FOLDER = join(ROOT, '.expo/shaken');
 
 /** Plain JavaScript that only the app imports, and of which it uses a small part. */
 const LIBRARIES = ['zod/mini', 'fflate', 'react-i18next', '@tanstack/react-query'];
-const SVG = 'react-native-svg';
-const SHEET = '@gorhom/bottom-sheet';
 
 /** Native components and worklets have to go through Babel, so these are not bundled: each part comes from its own file. */
 const SOURCE_OF_PART = {
-  [SVG]: (name) => [`elements/${name === 'default' ? 'Svg' : name}`],
-  [SHEET]: (name) =>
+  'react-native-svg': (name) => [`elements/${name === 'default' ? 'Svg' : name}`],
+  '@gorhom/bottom-sheet': (name) =>
     ({
       default: ['components/bottomSheet'],
       BottomSheetTextInput: ['components/bottomSheetTextInput'],
@@ -76,19 +74,14 @@ function write(library, code) {
 }
 
 /**
- * Metro bundles all of a library, used or not. This writes copies that hold only what `src` imports, and returns a
- * function that gives Metro's resolution for one. Expo's own tree shaking saves less, and evaluates far more modules at launch.
+ * Metro bundles all of a library, used or not. This writes copies that hold only what `src` imports, and returns
+ * Metro's resolution for each. Expo's own tree shaking saves less, and evaluates far more modules at launch.
  */
 function writeShakenLibraries() {
   const sources = readSources();
   mkdirSync(FOLDER, { recursive: true });
   const copyOf = (cut) => (library) => [library, write(library, cut(library, namesUsed(library, sources)))];
-  const copies = new Map([
-    ...LIBRARIES.map(copyOf(shake)),
-    ...Object.keys(SOURCE_OF_PART).map(copyOf(pickParts)),
-  ]);
-  // In the browser, SVG's elements are all in one file.
-  return (name, platform) => (name === SVG && platform === 'web' ? undefined : copies.get(name));
+  return new Map([...LIBRARIES.map(copyOf(shake)), ...Object.keys(SOURCE_OF_PART).map(copyOf(pickParts))]);
 }
 
 module.exports = { namesUsed, writeShakenLibraries };

@@ -1,10 +1,19 @@
 import type { ReactElement } from 'react';
-import { themedStyles } from '@/design/theme';
+import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
+import { memoize } from '@/domain/memoize';
 import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const HEIGHT = 40;
+const BORDER = 1;
+
+/** Without icons, a chip is its text alone, padded to the same height. */
+const paddingAround = memoize((lineHeight: number) => ({
+  paddingVertical: Math.max(SPACE.xxs, (HEIGHT - lineHeight) / 2 - BORDER),
+}));
 
 interface ChipProps {
   title: string;
@@ -28,6 +37,8 @@ export function Chip({
   ...props
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { lineHeight } = useTheme().type.label;
+  const pill = [styles.pill, isActive && styles.active];
   const color = isActive ? 'brand' : 'secondary';
   const box = isActive ? 'check-box' : 'check-box-outline-blank';
   const startIcon = role === 'checkbox' ? box : icon;
@@ -39,31 +50,38 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <Box style={[styles.chip, isActive && styles.active]}>
-        {startIcon && <Icon name={startIcon} size={18} color={color} />}
-        <Text variant="label" color={color} style={styles.title}>
+      {startIcon || endIcon ? (
+        <Box style={[pill, styles.withIcons]}>
+          {startIcon && <Icon name={startIcon} size={18} color={color} />}
+          <Text variant="label" color={color} style={styles.title}>
+            {title}
+          </Text>
+          {endIcon && <Icon name={endIcon} size={18} color={color} />}
+        </Box>
+      ) : (
+        <Text variant="label" color={color} centered style={[pill, paddingAround(lineHeight)]}>
           {title}
         </Text>
-        {endIcon && <Icon name={endIcon} size={18} color={color} />}
-      </Box>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   target: { maxWidth: '100%', paddingVertical: SPACE.xxs },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    minHeight: 40,
+  pill: {
     paddingHorizontal: SPACE.sm,
-    paddingVertical: SPACE.xxs,
     borderRadius: RADIUS.large,
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
+  },
+  withIcons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: HEIGHT,
+    paddingVertical: SPACE.xxs,
   },
   active: { backgroundColor: colors.brandSoft, borderColor: colors.brand },
   title: { flexShrink: 1, minWidth: 0 },

@@ -2,7 +2,7 @@
 'use no memo';
 
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
@@ -27,8 +27,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** A colour from outside the palette, such as a category's. */
-  tint?: string;
+  style?: StyleProp<TextStyle>;
 }
 
 const squareOf = memoize((size: number): TextStyle => {
@@ -36,15 +35,14 @@ const squareOf = memoize((size: number): TextStyle => {
   return StyleSheet.create({ glyph: { ...square, fontFamily: ICON_FONT, flexShrink: 0 } }).glyph;
 });
 
-const inkOf = memoize((color: string): TextStyle => ({ color }));
-
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 24, color = 'secondary', tint }: IconProps): ReactElement {
+export function Icon({ name, size = 24, color = 'secondary', style }: IconProps): ReactElement {
   const { inks, isRtl } = useTheme();
   return useHostText({ children: String.fromCodePoint(GLYPHS[name]), 'aria-hidden': true }, [
     squareOf(size),
-    tint ? inkOf(tint) : inks[color],
+    inks[color],
     isRtl && POINTS_ALONG_THE_LINE.has(name) && styles.mirrored,
+    style,
   ]);
 }
 

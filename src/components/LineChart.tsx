@@ -1,12 +1,12 @@
 import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import type { Month } from '@/domain/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Box } from './Box';
+import { Defs, LinearGradient, Path, Stop, Svg } from './host/svg';
 import { Text } from './Text';
 
 const HEIGHT = 160;

@@ -19,10 +19,10 @@ const withoutFigure = (amount: string): string =>
     .replace(/\d([\d.,٫]*\d)?/, '')
     .trim();
 
-const byLocaleAndCurrency = (
-  list: (locale: string, currency: string) => string[],
-): ((locale: string, currency: string) => string[]) => {
-  const inLocale = memoize((locale: string) => memoize((currency: string) => list(locale, currency)));
+const byLocaleAndCurrency = <Result>(
+  find: (locale: string, currency: string) => Result,
+): ((locale: string, currency: string) => Result) => {
+  const inLocale = memoize((locale: string) => memoize((currency: string) => find(locale, currency)));
   return (locale, currency) => inLocale(locale)(currency);
 };
 
@@ -36,10 +36,10 @@ export const signsOf = byLocaleAndCurrency((locale, currency) => {
 });
 
 /**
- * The currency's name in each plural form, the singular first. Hermes has no DisplayNames, so they come from
- * amounts that spell it out. The region is left off, as some put the sign in too: "€1 euro" in en-DE.
+ * The currency's name as it follows a count. Hermes has no DisplayNames, so it comes from an amount that
+ * spells it out. The region is left off, as some put the sign in too: "€1 euro" in en-DE.
  */
-export const namesOf = byLocaleAndCurrency((locale, currency) => {
+const nameAfter = byLocaleAndCurrency((locale, currency) => {
   const spelled = numberFormat(locale.replace(/-([A-Z]{2}|\d{3})$/, ''), {
     style: 'currency',
     currency,
@@ -47,8 +47,14 @@ export const namesOf = byLocaleAndCurrency((locale, currency) => {
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
-  return PLURAL_COUNTS.map((count) => withoutFigure(spelled.format(count)));
+  return memoize((count: number) => withoutFigure(spelled.format(count)));
 });
+
+export const nameOf = (locale: string, currency: string): string => nameAfter(locale, currency)(1);
+
+/** In each plural form. */
+export const namesOf = (locale: string, currency: string): string[] =>
+  PLURAL_COUNTS.map(nameAfter(locale, currency));
 
 /** The figure without a closing dash (12,- or 500/-), and without one of `names` on either side of it. */
 export function withoutCurrency(text: string, names: () => string[]): string {

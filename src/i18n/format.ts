@@ -1,4 +1,4 @@
-import { namesOf } from '@/domain/currencyNames';
+import { nameOf } from '@/domain/currencyNames';
 import { collator, dateFormat, gregorianLocale, numberFormat } from '@/domain/intl';
 import { memoize } from '@/domain/memoize';
 import { minutesOf, type WallTime } from '@/domain/zone';
@@ -70,7 +70,7 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
     time: memoize((time: WallTime) =>
       uses24HourClock ? digits(time) : clock().format(minutesOf(time) * 60_000),
     ),
-    currencyName: (currency) => capitalize(namesOf(locale, currency)[0] ?? currency),
+    currencyName: (currency) => capitalize(nameOf(locale, currency)),
     userText: (text) => isolate(text, isRtl),
     facts: (...parts) => asLine(parts.map((part) => isolate(part, isRtl)).join(separator), isRtl),
     compareNames: (a, b) => names().compare(a, b),

@@ -73,7 +73,7 @@ export function AmountField<Values extends FieldValues, Output>({
       onChange={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}
-      hint={describeReading() ?? hint}
+      hint={(text && describeReading()) || hint}
       placeholder={format.amountForField({ amount: 0, currency })}
       inputMode="decimal"
       action={

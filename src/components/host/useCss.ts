@@ -1,6 +1,9 @@
-import type { CSSProperties } from 'react';
+// It remembers its own results.
+'use no memo';
+
+import { use, type CSSProperties } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLocaleContext } from 'react-native-web';
+import { ThemeContext } from '@/design/theme';
 
 type Direction = 'ltr' | 'rtl';
 
@@ -16,27 +19,33 @@ export interface Css {
 }
 
 /** One run of styles, and the longer runs that begin with it. */
-interface Run {
-  css?: Css;
+interface Run extends Partial<Record<Direction, Css>> {
+  /** It names the start or the end of the line. */
+  isMirrored: boolean;
   next?: WeakMap<object, Run>;
 }
 
-const RUNS: Record<Direction, Run> = { ltr: {}, rtl: {} };
+const NO_STYLES: Run = { isMirrored: false };
+const LINE_END = /start|end/i;
 
 function runOf(start: Run, style: unknown): Run {
   if (!style) return start;
   if (Array.isArray(style)) return style.reduce<Run>(runOf, start);
   const next = (start.next ??= new WeakMap());
   let run = next.get(style);
-  if (!run) next.set(style, (run = {}));
+  if (!run) {
+    run = { isMirrored: start.isMirrored || LINE_END.test(Object.keys(style).join()) };
+    next.set(style, run);
+  }
   return run;
 }
 
 /** Rows share their styles, so each combination is worked out once. */
 export function useCss(style: unknown): Css {
-  const { direction } = useLocaleContext();
-  const run = runOf(RUNS[direction], style);
-  if (run.css) return run.css;
+  const run = runOf(NO_STYLES, style);
+  // React checks every reader of a context at each change of screen, so only those that need the direction ask.
+  const direction = run.isMirrored && use(ThemeContext)?.isRtl ? 'rtl' : 'ltr';
+  if (run[direction]) return run[direction];
   const [className, inline] = resolve([style], { writingDirection: direction });
-  return (run.css = { className, style: inline ?? undefined });
+  return (run[direction] = { className, style: inline ?? undefined });
 }

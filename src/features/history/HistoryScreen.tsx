@@ -5,7 +5,7 @@ import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { today, useToday } from '@/platform/clock';
+import { todayStore, useToday } from '@/platform/clock';
 import { filtersStore, toPaymentFilter } from '@/state/historyFilters';
 import { usePaymentPages } from '@/state/historyPages';
 import { prefetchYear } from '@/state/historyReads';
@@ -29,7 +29,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
           icon="event-note"
           color="onBar"
           label={t('year.title')}
-          onPressIn={() => prefetchYear(today())}
+          onPressIn={() => prefetchYear(todayStore.getState())}
           onPress={() => navigation.navigate('YearReview')}
           testID="open-year-review"
         />

@@ -19,10 +19,8 @@ interface PaymentRowProps extends Place {
 }
 
 /** After a write, a list reads all its payments again, and nearly all are as they were. */
-const showsTheSame = (
-  { payment: a, ...before }: PaymentRowProps,
-  { payment: b, ...after }: PaymentRowProps,
-): boolean => shallow(a, b) && shallow(before, after);
+const showsTheSame = (before: PaymentRowProps, after: PaymentRowProps): boolean =>
+  (Object.keys(after) as (keyof PaymentRowProps)[]).every((prop) => shallow(before[prop], after[prop]));
 
 export const PaymentRow = memo(function PaymentRow({
   payment,
