@@ -1,4 +1,4 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { decimalsOf } from '@/domain/currency';
@@ -7,9 +7,8 @@ import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { readAmount, respellAmount } from '@/i18n/readAmount';
 import { IconButton } from '../IconButton';
-import type { FormTextProps } from './FormText';
-import { TextField } from './TextField';
-import { useField } from './useField';
+import { useTextBinding, type FormTextProps } from './FormText';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** In whole units. From here on, a misplaced mark or zero is easy to miss. */
 const LARGE_AMOUNT = 1000;
@@ -18,27 +17,33 @@ const JOINS_AMOUNTS = /[+＋]/;
 /** By form and field, since a field that is out of sight at a switch of language still holds its text. */
 const lastShown = new WeakMap<object, Map<string, { text: string; locale: Locale }>>();
 
-interface AmountFieldProps<Values extends FieldValues, Output> extends FormTextProps<Values, Output> {
+interface AmountProps {
   currency: string;
   /** Adds a + button, which a phone's number pad lacks. */
   offersSum?: boolean;
 }
 
-/** The form holds the text as typed. Check it with `amountRule`. */
-export function AmountField<Values extends FieldValues, Output>({
+interface AmountInputProps extends AmountProps, TextFieldProps {
+  /** The form and the field that hold the text. */
+  control: object;
+  name: string;
+}
+
+export function AmountInput({
   control,
   name,
+  value: text = '',
+  onChange,
   currency,
   offersSum,
   hint,
+  ref,
   ...props
-}: AmountFieldProps<Values, Output>): ReactElement {
+}: AmountInputProps): ReactElement {
   const locale = useLocale();
   const { t, format, isRtl } = locale;
-  const { field, fieldState } = useField({ control, name });
-  const { onChange, onBlur } = field;
-  const text: string = field.value ?? '';
   const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput);
 
   useLayoutEffect(() => {
     const fields = lastShown.get(control) ?? new Map();
@@ -65,14 +70,9 @@ export function AmountField<Values extends FieldValues, Output>({
 
   return (
     <TextField
-      ref={(node) => {
-        input.current = node;
-        field.ref(node);
-      }}
+      ref={input}
       value={text}
       onChange={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
       hint={(text && describeReading()) || hint}
       placeholder={format.amountForField({ amount: 0, currency })}
       inputMode="decimal"
@@ -89,4 +89,11 @@ export function AmountField<Values extends FieldValues, Output>({
       {...props}
     />
   );
+}
+
+/** The form holds the text as typed. Check it with `amountRule`. */
+export function AmountField<Values extends FieldValues, Output>(
+  props: FormTextProps<Values, Output> & AmountProps,
+): ReactElement {
+  return <AmountInput {...useTextBinding(props.control, props.name)} {...props} />;
 }

@@ -11,22 +11,20 @@ export interface FormTextProps<Values extends FieldValues, Output> extends Omit<
   name: FieldPath<Values>;
 }
 
-/** A text field of a form. It takes the focus when it is the first one that is wrong. */
+/** Ties a text field to its form. It takes the focus when it is the first one that is wrong. */
+export function useTextBinding<Values extends FieldValues, Output>(
+  control: Control<Values, unknown, Output>,
+  name: FieldPath<Values>,
+): Pick<TextFieldProps, 'ref' | 'value' | 'onChange' | 'onBlur' | 'error'> {
+  const { field, fieldState } = useField({ control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return { ref, value, onChange, onBlur, error: fieldState.error?.message };
+}
+
 export function FormText<Values extends FieldValues, Output>({
   control,
   name,
   ...props
 }: FormTextProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useField({ control, name });
-  const { ref, value, onChange, onBlur } = field;
-  return (
-    <TextField
-      ref={ref}
-      value={value}
-      onChange={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...props}
-    />
-  );
+  return <TextField {...useTextBinding(control, name)} {...props} />;
 }

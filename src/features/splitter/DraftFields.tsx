@@ -1,20 +1,32 @@
 import type { ReactElement } from 'react';
-import { AmountField } from '@/components/form/AmountField';
-import { FormText, type FormTextProps } from '@/components/form/FormText';
-import { useReading } from './draft';
+import type { FieldPathByValue } from 'react-hook-form';
+import { useStore } from 'zustand';
+import { AmountInput } from '@/components/form/AmountField';
+import { TextField, type TextFieldProps } from '@/components/form/TextField';
+import { draftStore, setTyped, useReading, useTyped } from './draft';
 import type { SplitForm } from './splitForm';
 
-// The splitter has no Submit to wait for: its fields take their errors from the running reading.
+type Binding = Pick<TextFieldProps, 'value' | 'onChange' | 'error'>;
 
-export type DraftFieldProps = FormTextProps<SplitForm, SplitForm>;
+export interface DraftFieldProps extends Omit<TextFieldProps, keyof Binding> {
+  name: FieldPathByValue<SplitForm, string>;
+}
 
-export function DraftText(props: DraftFieldProps): ReactElement {
-  return <FormText error={useReading(({ errors }) => errors[props.name])} {...props} />;
+/** The splitter has no Submit to wait for, so its fields take their errors from the running reading. */
+function useBinding(name: DraftFieldProps['name']): Binding {
+  return {
+    value: useTyped(name),
+    onChange: (text) => setTyped(name, text),
+    error: useReading(({ errors }) => errors[name]),
+  };
+}
+
+export function DraftText({ name, ...props }: DraftFieldProps): ReactElement {
+  return <TextField {...useBinding(name)} {...props} />;
 }
 
 export function DraftAmount(props: DraftFieldProps & { offersSum?: boolean }): ReactElement {
+  const control = useStore(draftStore, ({ form }) => form.control);
   const currency = useReading(({ split }) => split.currency);
-  return (
-    <AmountField currency={currency} error={useReading(({ errors }) => errors[props.name])} {...props} />
-  );
+  return <AmountInput control={control} currency={currency} {...useBinding(props.name)} {...props} />;
 }

@@ -1,5 +1,5 @@
 import { Fragment, useState, type ReactElement } from 'react';
-import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import { useShallow } from 'zustand/react/shallow';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
@@ -7,35 +7,40 @@ import { layout } from '@/design/layout';
 import { MAX_PEOPLE, MIN_PEOPLE } from '@/domain/split';
 import { isBlank } from '@/domain/text';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { draftStore, setTyped, useReading } from './draft';
 import { NameOffers } from './NameOffers';
 import { PersonFields } from './PersonFields';
 import { newPerson, type SplitForm } from './splitForm';
 
-type PeopleFieldsProps = Pick<UseFormReturn<SplitForm>, 'control' | 'setValue' | 'getValues'>;
+const typedPeople = (): SplitForm['people'] => draftStore.getState().form.getValues('people');
 
-export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps): ReactElement {
+export function PeopleFields(): ReactElement {
   const { t } = useLocale();
-  const { fields, append, remove } = useFieldArray({ control, name: 'people' });
+  const serials = useReading(useShallow((reading) => reading.serials));
   // Not cleared on blur: in a browser, the tap on an offer blurs the field first.
   const [typing, setTyping] = useState(-1);
 
   function addPerson(name?: string): void {
-    if (getValues('people').length < MAX_PEOPLE) append(newPerson(name), { shouldFocus: false });
+    const people = typedPeople();
+    if (people.length < MAX_PEOPLE) setTyped('people', [...people, newPerson(name)]);
   }
 
   function removePerson(index: number): void {
     setTyping(-1);
-    remove(index);
+    setTyped(
+      'people',
+      typedPeople().filter((_, position) => position !== index),
+    );
   }
 
   function nameAs(index: number, name: string): void {
     setTyping(-1);
-    setValue(`people.${index}.name`, name);
+    setTyped(`people.${index}.name`, name);
   }
 
   /** To the person whose empty field was tapped, or to the first without a name, or to a new person. */
   function giveName(name: string): void {
-    const unnamed = getValues('people').map((person) => isBlank(person.name));
+    const unnamed = typedPeople().map((person) => isBlank(person.name));
     const index = unnamed[typing] ? typing : unnamed.indexOf(true);
     if (index < 0) addPerson(name);
     else nameAs(index, name);
@@ -43,14 +48,12 @@ export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps
 
   return (
     <Box style={layout.stack}>
-      {fields.map(({ id }, index) => (
-        <Fragment key={id}>
+      {serials.map((serial, index) => (
+        <Fragment key={serial}>
           <PersonFields
-            control={control}
-            setValue={setValue}
             index={index}
             onFocusName={setTyping}
-            onRemove={fields.length > MIN_PEOPLE ? removePerson : undefined}
+            onRemove={serials.length > MIN_PEOPLE ? removePerson : undefined}
           />
           {index === typing && (
             <NameOffers typing={typing} completes onChoose={(name) => nameAs(index, name)} />
@@ -62,7 +65,7 @@ export function PeopleFields({ control, setValue, getValues }: PeopleFieldsProps
         kind="outlined"
         icon="person-add-alt"
         onPress={() => addPerson()}
-        disabled={fields.length >= MAX_PEOPLE}
+        disabled={serials.length >= MAX_PEOPLE}
         repeats
         testID="split-add-person"
       />

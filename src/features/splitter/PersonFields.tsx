@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -9,14 +8,10 @@ import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { currentReading, useReading } from './draft';
+import { currentReading, setTyped, useReading } from './draft';
 import { DraftAmount, DraftText, type DraftFieldProps } from './DraftFields';
-import { amountText, type SplitForm } from './splitForm';
+import { amountText } from './splitForm';
 import { personName, placeholderName } from './splitText';
-
-interface PersonProps extends Pick<UseFormReturn<SplitForm>, 'setValue'> {
-  index: number;
-}
 
 /** What the person would pay, with tax and tip. */
 function Figure({ index }: { index: number }): ReactElement {
@@ -31,7 +26,7 @@ function Figure({ index }: { index: number }): ReactElement {
   );
 }
 
-function AddRest({ index, setValue, name }: PersonProps & { name: string }): ReactElement {
+function AddRest({ index, name }: { index: number; name: string }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const hasRest = useReading(({ rest, errors }) => rest > 0 && Object.keys(errors).length === 0);
@@ -40,8 +35,8 @@ function AddRest({ index, setValue, name }: PersonProps & { name: string }): Rea
     const { split, rest } = currentReading();
     const { basisPoints, customAmount } = split.people[index] ?? {};
     if (split.method === 'percent')
-      setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
-    else setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
+      setTyped(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
+    else setTyped(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
   }
 
   return (
@@ -59,25 +54,19 @@ function AddRest({ index, setValue, name }: PersonProps & { name: string }): Rea
   );
 }
 
-interface PersonFieldsProps extends PersonProps, Pick<UseFormReturn<SplitForm>, 'control'> {
+interface PersonFieldsProps {
+  index: number;
   onFocusName: (index: number) => void;
   onRemove?: (index: number) => void;
 }
 
-export function PersonFields({
-  control,
-  setValue,
-  index,
-  onFocusName,
-  onRemove,
-}: PersonFieldsProps): ReactElement {
+export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { isCramped } = useTheme();
   const method = useReading(({ split }) => split.method);
   const name = useReading(({ split }) => personName(locale, split, index));
   const part = (label: string): Omit<DraftFieldProps, 'name'> => ({
-    control,
     label,
     'aria-label': t('common.nameAndValue', { name, value: label }),
   });
@@ -87,7 +76,6 @@ export function PersonFields({
       <Box style={[layout.fill, layout.tightStack]}>
         <Box style={layout.wrap}>
           <DraftText
-            control={control}
             name={`people.${index}.name`}
             label={placeholderName(locale, index)}
             placeholder={t('split.personName')}
@@ -117,7 +105,7 @@ export function PersonFields({
         </Box>
         <Box style={layout.spread}>
           <Figure index={index} />
-          {method !== 'equal' && <AddRest index={index} setValue={setValue} name={name} />}
+          {method !== 'equal' && <AddRest index={index} name={name} />}
         </Box>
       </Box>
       {onRemove && (

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement } from 'react';
-import { useForm, type UseFormSetValue } from 'react-hook-form';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { Box } from '@/components/Box';
@@ -12,25 +11,24 @@ import { layout } from '@/design/layout';
 import { SPLIT_METHODS } from '@/domain/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSetting } from '@/state/settings';
-import { draftStore, noteTyped, useReading } from './draft';
+import { draftStore, readFormAgain, setTyped, useReading } from './draft';
 import { DraftAmount, DraftText } from './DraftFields';
 import { PeopleFields } from './PeopleFields';
 import { SplitFooter } from './SplitFooter';
-import type { SplitForm } from './splitForm';
 import { SplitSums } from './SplitSums';
 import { TipFields } from './TipFields';
 
-function Currency({ setValue }: { setValue: UseFormSetValue<SplitForm> }): ReactElement {
+function Currency(): ReactElement {
   return (
     <CurrencyField
       value={useReading(({ split }) => split.currency)}
-      onChange={(currency) => setValue('currency', currency)}
+      onChange={(currency) => setTyped('currency', currency)}
       testID="split-currency"
     />
   );
 }
 
-function Method({ setValue }: { setValue: UseFormSetValue<SplitForm> }): ReactElement {
+function Method(): ReactElement {
   const { t } = useLocale();
   const chosen = useReading(({ split }) => split.method);
   return (
@@ -40,7 +38,7 @@ function Method({ setValue }: { setValue: UseFormSetValue<SplitForm> }): ReactEl
         values={SPLIT_METHODS}
         chosen={chosen}
         titleOf={(method) => t(`split.method.${method}`)}
-        onPress={(method) => setValue('method', method)}
+        onPress={(method) => setTyped('method', method)}
         testID="method"
       />
     </Field>
@@ -58,44 +56,32 @@ function RunningSums(): ReactElement | false {
   return sums.subtotal > 0 && <SplitSums split={sums} />;
 }
 
-interface SplitFieldsProps {
-  start: SplitForm;
-  onCalculate: () => void;
-}
-
 /** Watches no value itself: each part follows its own piece of the draft, so a key redraws only what it changes. */
-export function SplitFields({ start, onCalculate }: SplitFieldsProps): ReactElement {
+export function SplitFields({ onCalculate }: { onCalculate: () => void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const defaultCurrency = useSetting('currency');
-  const { control, subscribe, getValues, setValue } = useForm<SplitForm>({ defaultValues: start });
-
-  useEffect(() => {
-    const readAgain = (): void => noteTyped(getValues());
-    readAgain();
-    return subscribe({ formState: { values: true }, callback: readAgain });
-  }, [subscribe, getValues, locale, defaultCurrency]);
+  useEffect(readFormAgain, [locale, defaultCurrency]);
 
   return (
-    <Body footer={<SplitFooter setValue={setValue} onCalculate={onCalculate} />}>
+    <Body footer={<SplitFooter onCalculate={onCalculate} />}>
       <Box style={layout.looseStack}>
         <Box style={layout.wrap}>
           <DraftAmount
-            control={control}
             name="subtotal"
             label={t('split.billTotal')}
             offersSum
             testID="split-total"
             style={layout.flexible}
           />
-          <Currency setValue={setValue} />
+          <Currency />
         </Box>
-        <DraftAmount control={control} name="tax" label={t('split.taxField')} testID="split-tax" />
-        <TipFields control={control} setValue={setValue} />
-        <Method setValue={setValue} />
-        <PeopleFields control={control} setValue={setValue} getValues={getValues} />
+        <DraftAmount name="tax" label={t('split.taxField')} testID="split-tax" />
+        <TipFields />
+        <Method />
+        <PeopleFields />
         <Later>
-          <DraftText control={control} name="title" label={t('split.titleField')} testID="split-title" />
+          <DraftText name="title" label={t('split.titleField')} testID="split-title" />
           <RunningSums />
         </Later>
       </Box>

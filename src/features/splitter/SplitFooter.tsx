@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { UseFormSetValue } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
@@ -9,9 +8,9 @@ import { SPACE } from '@/design/tokens';
 import { lacksOnlyTax, scaleAmounts } from '@/domain/split';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { currentReading, useReading } from './draft';
+import { currentReading, setTyped, useReading } from './draft';
 import type { SplitReading } from './readSplitForm';
-import { amountText, type SplitForm } from './splitForm';
+import { amountText } from './splitForm';
 
 function describeRest({ t, format }: Locale, { split, rest }: SplitReading): string | null {
   if (split.method === 'equal') return null;
@@ -30,13 +29,8 @@ function describeObstacle({ t, format }: Locale, { split, obstacle }: SplitReadi
   return split.tax > 0 ? t('split.mustAddUpWithTax', { value }) : t('split.mustAddUp', { value });
 }
 
-interface SplitFooterProps {
-  setValue: UseFormSetValue<SplitForm>;
-  onCalculate: () => void;
-}
-
 /** Calculate, under what still stands in its way. */
-export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactElement {
+export function SplitFooter({ onCalculate }: { onCalculate: () => void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const rest = useReading((reading) => describeRest(locale, reading));
@@ -48,7 +42,7 @@ export function SplitFooter({ setValue, onCalculate }: SplitFooterProps): ReactE
   function spreadTax(): void {
     const { split } = currentReading();
     for (const [index, amount] of scaleAmounts(split, split.subtotal + split.tax).entries())
-      setValue(`people.${index}.amount`, amountText(locale, amount, split.currency));
+      setTyped(`people.${index}.amount`, amountText(locale, amount, split.currency));
   }
 
   return (

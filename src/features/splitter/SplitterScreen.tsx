@@ -15,7 +15,6 @@ async function clearForm(): Promise<void> {
 export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): ReactElement {
   const { t } = useLocale();
   const serial = useStore(draftStore, (draft) => draft.serial);
-  const start = useStore(draftStore, (draft) => draft.start);
   const isEditing = useStore(draftStore, ({ original }) => original !== null);
 
   const source = route.params?.from;
@@ -51,7 +50,6 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
     <Screen title={isEditing ? t('split.editTitle') : t('tab.splitter')} actions={actions}>
       <SplitFields
         key={serial}
-        start={start}
         onCalculate={() => navigation.navigate('SplitResult', { split: currentReading().split })}
       />
     </Screen>

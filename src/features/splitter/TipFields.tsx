@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { setTyped, useTyped } from './draft';
 import { DraftText } from './DraftFields';
-import { TIP_CHOICES, type SplitForm } from './splitForm';
+import { TIP_CHOICES } from './splitForm';
 
 const TIP_BASES = ['beforeTax', 'afterTax'] as const;
 
-export function TipFields({
-  control,
-  setValue,
-}: Pick<UseFormReturn<SplitForm>, 'control' | 'setValue'>): ReactElement {
+export function TipFields(): ReactElement {
   const { t, format } = useLocale();
-  const [tip, isOnPreTax] = useWatch({ control, name: ['tip', 'tipOnPreTax'], exact: true });
+  const tip = useTyped('tip');
+  const isOnPreTax = useTyped('tipOnPreTax');
   return (
     <Field label={t('split.tip')}>
       <ChoiceChips
@@ -21,12 +19,11 @@ export function TipFields({
         values={TIP_CHOICES}
         chosen={tip}
         titleOf={(choice) => (choice === 'custom' ? t('common.custom') : format.percent(choice))}
-        onPress={(choice) => setValue('tip', choice)}
+        onPress={(choice) => setTyped('tip', choice)}
         testID="tip"
       />
       {tip === 'custom' && (
         <DraftText
-          control={control}
           name="customTip"
           label={t('split.customTip')}
           inputMode="decimal"
@@ -39,7 +36,7 @@ export function TipFields({
           values={TIP_BASES}
           chosen={isOnPreTax ? 'beforeTax' : 'afterTax'}
           titleOf={(base) => t(`split.${base}`)}
-          onPress={(base) => setValue('tipOnPreTax', base === 'beforeTax')}
+          onPress={(base) => setTyped('tipOnPreTax', base === 'beforeTax')}
           testID="tip"
         />
       )}

@@ -1,3 +1,10 @@
+import {
+  createFormControl,
+  type FieldPath,
+  type FieldPathValue,
+  type UseFormReturn,
+  type UseFormSetValue,
+} from 'react-hook-form';
 import { createStore, useStore } from 'zustand';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { haveSameTerms, type Split, type SplitInput } from '@/domain/split';
@@ -14,11 +21,11 @@ export interface Original {
   serials: number[];
 }
 
-/** The split being worked on. The form writes it, and its parts and the other screens read it. */
+/** The split being worked on. Its fields write the form, and they and the other screens read it here. */
 interface Draft {
   /** A new one is a new form. */
   serial: number;
-  start: SplitForm;
+  form: Omit<UseFormReturn<SplitForm>, 'formState'>;
   startingTerms: SplitInput;
   reading: SplitReading;
   original: Original | null;
@@ -28,10 +35,12 @@ const read = (form: SplitForm): SplitReading =>
   readSplitForm(form, settingsStore.getState().currency, currentLocale());
 
 function newDraft(serial: number, start: SplitForm, savedId?: string): Draft {
+  const form = createFormControl<SplitForm>({ defaultValues: start });
+  form.subscribe({ formState: { values: true }, callback: readFormAgain });
   const reading = read(start);
   const { split: terms, serials } = reading;
   const original = savedId === undefined ? null : { id: savedId, terms, serials };
-  return { serial, start, startingTerms: terms, reading, original };
+  return { serial, form, startingTerms: terms, reading, original };
 }
 
 export const draftStore = createStore(() => newDraft(0, EMPTY_FORM));
@@ -42,7 +51,16 @@ export const useReading = <Part>(pick: (reading: SplitReading) => Part): Part =>
 
 export const currentReading = (): SplitReading => draftStore.getState().reading;
 
-export const noteTyped = (form: SplitForm): void => draftStore.setState({ reading: read(form) });
+export function readFormAgain(): void {
+  draftStore.setState(({ form }) => ({ reading: read(form.getValues()) }));
+}
+
+/** One field's value. The form changes its lists in place, so follow the people through the reading. */
+export const useTyped = <Name extends FieldPath<SplitForm>>(name: Name): FieldPathValue<SplitForm, Name> =>
+  useStore(draftStore, ({ form }) => form.getValues(name));
+
+export const setTyped: UseFormSetValue<SplitForm> = (name, value) =>
+  draftStore.getState().form.setValue(name, value);
 
 export const setOriginal = (original: Original | null): void => draftStore.setState({ original });
 
