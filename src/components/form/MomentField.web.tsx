@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { Field, useBoxStyles } from './Field';
-import { useInputText } from './inputText';
 import type { MomentFieldProps } from './moment';
 
 const BARE_INPUT = {
@@ -27,9 +26,9 @@ export function MomentField({
   testID,
   ...field
 }: MomentFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, type } = useTheme();
   const { box, invalid } = useBoxStyles();
-  const fontSize = Math.min(useInputText().style.fontSize ?? 0, MAX_FONT_SIZE);
+  const fontSize = Math.min(type.body.fontSize, MAX_FONT_SIZE);
   return (
     <Field {...field}>
       <View style={[box, { paddingVertical: 0 }, Boolean(field.error) && invalid]}>

@@ -1,15 +1,18 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
+import { memoize } from '@/domain/memoize';
 import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { InputProps } from '../host/HostProps';
+
+const sizeOf = memoize((fontSize: number) => StyleSheet.create({ text: { fontSize } }).text);
 
 /** What every text input shares: its look, and the direction that its text will have once saved. */
 export function useInputText(
   value = '',
   onChange?: (text: string) => void,
-): { props: InputProps; style: TextStyle } {
-  const { colors, type } = useTheme();
+): { props: InputProps; style: StyleProp<TextStyle> } {
+  const { colors, inks, type } = useTheme();
   const { isRtl } = useLocale();
   const direction = (value === '' ? isRtl : readsRightToLeft(value, isRtl)) ? 'rtl' : 'ltr';
   return {
@@ -27,12 +30,14 @@ export function useInputText(
         android: { value: asLine(value, readsRightToLeft(value, isRtl)) },
       }),
     },
-    style: {
-      fontSize: type.body.fontSize,
-      color: colors.text,
-      writingDirection: direction,
-      // Unlike other text, an input reads "left" as the left on phones too.
-      textAlign: isRtl ? 'right' : 'left',
-    },
+    style: [sizeOf(type.body.fontSize), inks.text, styles[direction], isRtl ? styles.right : styles.left],
   };
 }
+
+const styles = StyleSheet.create({
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+  // Unlike other text, an input reads "left" as the left on phones too.
+  left: { textAlign: 'left' },
+  right: { textAlign: 'right' },
+});

@@ -5,11 +5,11 @@ const FONTS = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica,
 
 /** Makes a browser's elements start out as React Native's. `:where` has no weight, so the app's own styles win. */
 export const BROWSER_RULES = `
+  :where(.box, .text, .input) { box-sizing: border-box; border-width: 0; border-style: solid; }
   :where(.box) {
-    display: flex; flex-direction: column; flex-shrink: 0; align-content: flex-start;
-    box-sizing: border-box; min-width: 0; min-height: 0; border-width: 0; border-style: solid;
+    display: flex; flex-direction: column; flex-shrink: 0; align-content: flex-start; min-width: 0; min-height: 0;
   }
-  :where(.text) { box-sizing: border-box; font-family: ${FONTS}; white-space: pre-wrap; overflow-wrap: break-word; }
+  :where(.text) { font-family: ${FONTS}; white-space: pre-wrap; overflow-wrap: break-word; }
   :where(h1) { margin: 0; }
 
   :where(.button) {
@@ -21,8 +21,8 @@ export const BROWSER_RULES = `
   :where(.button:enabled:active) { opacity: ${PRESSED_OPACITY}; }
 
   :where(.input) {
-    appearance: none; resize: none; box-sizing: border-box; margin: 0; padding: 0;
-    border: 0 solid; border-radius: 0; background: none; font-family: ${FONTS};
+    appearance: none; resize: none; margin: 0; padding: 0;
+    border-radius: 0; background: none; font-family: ${FONTS};
   }
   .input::placeholder { color: var(--placeholder); opacity: 1; }
 

@@ -6,8 +6,8 @@ import { Box } from '@/components/Box';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field, useBoxStyles } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
-import { useInputText } from '@/components/form/inputText';
 import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
 import { REPEAT_UNITS } from '@/domain/repeat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { BillControl } from './billForm';
@@ -16,7 +16,8 @@ import { REPEAT_CHOICES } from './datesForm';
 export function RepeatField({ control }: { control: BillControl }): ReactElement {
   const { t } = useLocale();
   const { box } = useBoxStyles();
-  const { color, fontSize } = useInputText().style;
+  const { colors, type } = useTheme();
+  const [color, fontSize] = [colors.text, type.body.fontSize];
   const repeat = useController({ control, name: 'dates.repeat' }).field;
   const unit = useController({ control, name: 'dates.customUnit' }).field;
   return (
