@@ -12,7 +12,7 @@ const SCRIPTS = {
     /\/@gorhom\/bottom-sheet\//,
   ],
   libraries: [
-    /\/(react-dom|react-hook-form|react-native-toast-message|expo-(crypto|haptics|sqlite))\//,
+    /\/(react-dom|react-hook-form|react-native-toast-message|zustand|expo-(crypto|haptics|sqlite))\//,
     /\/@react-navigation\/(core|routers)\//,
     /\/shaken\/(_tanstack|zod)/,
     /\/react-native-gesture-handler\/lib\/module\/(handlers|web\/(tools|handlers\/(Pan)?GestureHandler))\b/,

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
 import { ErrorBoundary } from '../ErrorBoundary';
@@ -35,4 +35,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ closed: { opacity: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // On a phone it keeps its size: the library's answer to a new one could arrive late, and close the next sheet.
+  closed: Platform.OS === 'web' ? { display: 'none' } : { opacity: 0, pointerEvents: 'none' },
+});
