@@ -39,6 +39,9 @@ test('bad input gets a message at its field, and nothing typed is lost', async (
   await app.fillBill({ name: 'x'.repeat(61), amount: '10000000.01', due: '2027-03-12', notes: '' });
   await app.id('repeat-every').fill('10');
   await expect(errors).toHaveText(['Use at most 60 characters.', 'This cannot be more than 10,000,000.']);
+  await app.id('bill-name').fill('Rent');
+  await app.tap('bill-save');
+  await expect(app.id('bill-amount')).toBeFocused();
 
   await app.fillBill({ name: `<b>'); DROP TABLE bills;--`, amount: '12.50', currency: 'JPY' });
   await expect(errors).toHaveText(['This currency has no decimals.']);

@@ -112,10 +112,15 @@ test('Arabic turns the layout round, live, and a swipe still pays', async ({ app
     await isBefore('open-reminders', 'tab-charts'),
     await isBefore('add-bill', 'tab-charts'),
   ]).toEqual([true, true, true]);
+  // This button has more room at its start.
+  const figure = app.page.getByRole('button').filter({ has: app.page.getByTestId('on-time-percent') });
+  await expect(figure).toHaveCSS('padding', '12px 16px 0px 12px');
   await app.swipe(app.id('row-upcoming'), -170);
   await expect(app.id('row-paid')).toHaveCount(1);
   await app.setLanguage('system');
   expect(await isBefore('tab-dashboard', 'tab-settings')).toBe(true);
+  await app.goHome();
+  await expect(figure).toHaveCSS('padding', '12px 12px 0px 16px');
 });
 
 test.describe('in the UK', () => {

@@ -90,6 +90,30 @@ test('there are 2 to 20 people, and removing one keeps the others as typed', asy
   await expect(app.id('split-person-name').nth(1)).toHaveValue('Cy');
 });
 
+test('keys land at the caret, and nothing typed is left in the next form', async ({ app, page }) => {
+  const name = app.id('split-person-name').first();
+  await name.fill('Aa');
+  await name.press('ArrowLeft');
+  await page.keyboard.type('nit');
+  await expectValues(app, 'split-person-name', ['Anita', '']);
+  await app.tap('split-add-person');
+  await app.tap('split-clear');
+  await app.tap('dialog-confirm');
+  await expectValues(app, 'split-person-name', ['', '']);
+});
+
+test('a chip has the same height and outline with an icon and without', async ({ app }) => {
+  for (const [tab, chip] of [
+    ['tab-splitter', 'method-equal'],
+    ['tab-settings', 'default-offset-1'],
+  ]) {
+    await app.tap(tab);
+    const pill = app.id(chip).locator('> *');
+    await expect(pill).toHaveCSS('height', '40px');
+    await expect(pill).toHaveCSS('border', '1px solid rgb(0, 108, 76)');
+  }
+});
+
 test('a receipt is summed in the fields, and one tap each gives out the rest and the tax', async ({
   app,
 }) => {
