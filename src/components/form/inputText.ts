@@ -30,7 +30,7 @@ export function useInputText(
         android: { value: asLine(value, readsRightToLeft(value, isRtl)) },
       }),
     },
-    style: [sizeOf(type.body.fontSize), inks.text, styles[direction], isRtl ? styles.right : styles.left],
+    style: [sizeOf(type.body.fontSize), inks.text, styles[direction], isRtl ? styles.atRight : styles.atLeft],
   };
 }
 
@@ -38,6 +38,6 @@ const styles = StyleSheet.create({
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
   // Unlike other text, an input reads "left" as the left on phones too.
-  left: { textAlign: 'left' },
-  right: { textAlign: 'right' },
+  atLeft: { textAlign: 'left' },
+  atRight: { textAlign: 'right' },
 });
