@@ -1,5 +1,5 @@
 import type { Bill } from './bill';
-import { addDays, monthOf, type Day } from './day';
+import { addDays, LAST_DAY, monthOf, type Day } from './day';
 import { monthsRange } from './history';
 import { totalsByCurrency, type Money } from './money';
 import { openDates, overdueWindow, owedIn, upcomingWindow, type Occurrence, type Owed } from './schedule';
@@ -63,18 +63,30 @@ export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency:
 export const countOverdue = (bills: readonly Bill[], today: Day): number =>
   bills.reduce((count, bill) => count + agendaOf(bill, today).overdue.count, 0);
 
+const knownDates = new WeakMap<Bill, Map<Day | undefined, OwedDate | undefined>>();
+
+/** Remembered, like the totals, for as long as the bill is unchanged. */
+function firstOwedFrom(bill: Bill, from: Day | undefined): OwedDate | undefined {
+  const dates = knownDates.get(bill) ?? new Map<Day | undefined, OwedDate | undefined>();
+  if (!dates.has(from)) {
+    const [date] = openDates(bill, { from, max: 1 });
+    knownDates.set(bill, dates.set(from, date && { ...date, bill }));
+  }
+  return dates.get(from);
+}
+
 /** The earliest `max` open dates of all the bills, those of one day by name. No later date is worked out. */
 export function listOwed(
   bills: readonly Bill[],
-  { from, to, max = Infinity }: DateWindow,
+  { from, to = LAST_DAY, max = Infinity }: DateWindow,
   compareNames: (a: string, b: string) => number,
 ): OwedDate[] {
   const nextByDay = new Map<Day, OwedDate[]>();
   function advance(bill: Bill, start: Day | undefined): void {
-    const [date] = openDates(bill, { from: start, to, max: 1 });
-    if (!date) return;
+    const date = firstOwedFrom(bill, start);
+    if (!date || date.dueDate > to) return;
     const sameDay = nextByDay.get(date.dueDate) ?? [];
-    sameDay.push({ ...date, bill });
+    sameDay.push(date);
     nextByDay.set(date.dueDate, sameDay);
   }
   for (const bill of max > 0 ? bills : []) advance(bill, from);

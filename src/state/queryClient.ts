@@ -33,9 +33,9 @@ export function readAgain(): void {
   queryClient.removeQueries({ type: 'inactive' });
   // A read under way may have begun before the write.
   void queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
-  void queryClient.invalidateQueries({ refetchType: 'none' });
-  void queryClient.refetchQueries({ predicate: isOnScreen });
-  afterPaint(() => void queryClient.refetchQueries({ stale: true }, { cancelRefetch: false }));
+  const hidden = queryClient.getQueryCache().findAll({ predicate: (query) => !isOnScreen(query) });
+  void queryClient.invalidateQueries({ predicate: isOnScreen });
+  afterPaint(() => void queryClient.invalidateQueries({ predicate: (query) => hidden.includes(query) }));
 }
 
 /** About as long as an answer still seems to come at once. */

@@ -90,14 +90,15 @@ export function billSchema(
     whenBlank?: string,
   ): z.ZodMiniType<string, string> =>
     form[field] === opened?.bill[field] ? z.string() : textRule(locale, maxLength, whenBlank);
+  const flag = z.boolean();
   return z.pipe(
     z.object({
       name: text('name', MAX_NAME_LENGTH, locale.t('problem.nameBlank')),
       amount: amountRule(locale, form.currency),
       currency: z.string(),
-      isPriceForAll: z.boolean(),
-      varies: z.boolean(),
-      autopay: z.boolean(),
+      isPriceForAll: flag,
+      varies: flag,
+      autopay: flag,
       dates: datesSchema(form.dates, locale, mayEndEarlier(form.dates, opened)),
       categoryId: z.number(),
       reminderOffsets: z.array(z.literal(REMINDER_OFFSETS)),

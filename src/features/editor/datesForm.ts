@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { dayRule, typedRule } from '@/components/form/rules';
 import { dayOfMonth, isDay, type Day } from '@/domain/day';
 import { parseWholeNumber } from '@/domain/digits';
-import { LAST_OF_MONTH, REPEAT_RANGE, REPEAT_UNITS, type RepeatUnit } from '@/domain/repeat';
+import { LAST_OF_MONTH, REPEAT_RANGE, type RepeatUnit } from '@/domain/repeat';
 import { MAX_INSTALMENTS } from '@/domain/timeline';
 import type { Locale } from '@/i18n/locale';
 import { plainDates, type DraftDates } from './billDraft';
@@ -71,6 +71,7 @@ export function datesSchema(
   const repeatUnit = unitOf(form);
   const isTwice = repeatUnit === 'month' && form.monthDay === 'twice';
   const end = repeatUnit ? form.end : 'never';
+  const picked = z.any();
   const unread = typedRule(() => ({ value: null }));
   const countRule = (max: number, other?: string): z.ZodMiniType<number | null, string> =>
     typedRule((text) => {
@@ -87,10 +88,10 @@ export function datesSchema(
   return z.pipe(
     z.object({
       dueDate: dayRule(locale, () => false),
-      repeat: z.enum(REPEAT_CHOICES),
-      customUnit: z.enum(REPEAT_UNITS),
-      monthDay: z.custom<DatesForm['monthDay']>(),
-      end: z.enum(END_CHOICES),
+      repeat: picked,
+      customUnit: picked,
+      monthDay: picked,
+      end: picked,
       customEvery: form.repeat === 'custom' ? countRule(REPEAT_RANGE.max) : unread,
       firstDay: isTwice ? countRule(LAST_OF_MONTH) : unread,
       secondDay: isTwice ? countRule(LAST_OF_MONTH, form.firstDay) : unread,

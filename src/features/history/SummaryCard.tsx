@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Box } from '@/components/Box';
@@ -21,7 +21,9 @@ export function SummaryCard({ filter, tallies, foundBillIds }: Omit<PaymentPages
   const { t, format } = locale;
   const { showOverdue } = useHistoryLinks();
   const { totals, ...figure } = summarize(tallies, useSetting('currency'));
-  const overdueCount = countOverdueIn(billsChosenBy(useBills(), filter, foundBillIds), filter, useToday());
+  // A write on Home need not wait for this card, whose figures also follow after the paint.
+  const bills = useDeferredValue(useBills());
+  const overdueCount = countOverdueIn(billsChosenBy(bills, filter, foundBillIds), filter, useToday());
   const label = [spokenFigure(locale, figure), t('history.totalPaid'), ...totals.map(format.money)].join(
     ', ',
   );
