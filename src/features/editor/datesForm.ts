@@ -71,6 +71,7 @@ export function datesSchema(
   const repeatUnit = unitOf(form);
   const isTwice = repeatUnit === 'month' && form.monthDay === 'twice';
   const end = repeatUnit ? form.end : 'never';
+  // Chips cannot hold a wrong value, and these are read from `form`.
   const picked = z.any();
   const unread = typedRule(() => ({ value: null }));
   const countRule = (max: number, other?: string): z.ZodMiniType<number | null, string> =>
