@@ -88,7 +88,7 @@ const INTL = [
   'MemberExpression[property.name=/^(toLocale[A-Z]|localeCompare$)/]',
 ].map((selector) => ({
   selector,
-  message: 'Use domain/intl, whose formatters follow the language on phones.',
+  message: 'Use domain/text/intl, whose formatters follow the language on phones.',
 }));
 const SYNTAX = [...LITERAL_TEXT, PHYSICAL_SIDES];
 
@@ -121,7 +121,7 @@ module.exports = defineConfig(
   },
   { files: ['src/platform/clock.ts'], rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...INTL] } },
   {
-    files: ['src/domain/intl.ts', 'src/platform/weekStart.web.ts'],
+    files: ['src/domain/text/intl.ts', 'src/platform/weekStart.web.ts'],
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK] },
   },
   { files: ['**/*.test.{ts,tsx}', 'tests/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },

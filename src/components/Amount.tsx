@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import type { Money } from '@/domain/money';
+import type { Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Text, type TextProps } from './Text';
 

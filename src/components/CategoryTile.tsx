@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { categoryColors } from '@/design/color';
 import { useTheme } from '@/design/theme';
 import { DARK, type Colors } from '@/design/tokens';
-import { categoryOf } from '@/domain/categories';
-import { memoize } from '@/domain/memoize';
+import { categoryOf } from '@/domain/bills/categories';
+import { memoize } from '@/domain/shared/memoize';
 import { Icon } from './Icon';
 
 const TILE_SIZE = 44;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { memoize } from '@/domain/memoize';
+import { memoize } from '@/domain/shared/memoize';
 import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';

@@ -6,7 +6,7 @@ import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
-import { memoize } from '@/domain/memoize';
+import { memoize } from '@/domain/shared/memoize';
 import { ICON_FONT } from '@/platform/iconFont';
 import { useHostText } from './host/host';
 

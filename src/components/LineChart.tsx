@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import type { Month } from '@/domain/day';
+import type { Month } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Box } from './Box';
 import { Defs, LinearGradient, Path, Stop, Svg } from './host/svg';

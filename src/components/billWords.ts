@@ -1,8 +1,8 @@
-import { isPaidAutomatically, type Bill } from '@/domain/bill';
-import { instalmentNumber } from '@/domain/cost';
-import { LAST_OF_MONTH } from '@/domain/repeat';
-import type { Occurrence } from '@/domain/schedule';
-import { currentPeriod, isOnce, type Timeline } from '@/domain/timeline';
+import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
+import { instalmentNumber } from '@/domain/bills/cost';
+import { LAST_OF_MONTH } from '@/domain/bills/repeat';
+import type { Occurrence } from '@/domain/bills/schedule';
+import { currentPeriod, isOnce, type Timeline } from '@/domain/bills/timeline';
 import type { Locale } from '@/i18n/locale';
 import { repeatName } from '@/i18n/phrases';
 

@@ -1,7 +1,7 @@
-import { MAX_BILLS, MAX_PAYMENTS, type BillChange } from '@/domain/ledger';
-import { Refusal } from '@/domain/refusal';
-import type { Settings } from '@/domain/settings';
-import { MAX_SPLITS } from '@/domain/split';
+import { MAX_BILLS, MAX_PAYMENTS, type BillChange } from '@/domain/ledger/ledger';
+import { Refusal } from '@/domain/ledger/refusal';
+import type { Settings } from '@/domain/settings/settings';
+import { MAX_SPLITS } from '@/domain/splits/split';
 import { noteError } from '@/platform/errorLog';
 import { keepStorage } from '@/platform/keepStorage';
 import { undoChanges } from '@/state/bills';

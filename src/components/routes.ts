@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Day } from '@/domain/day';
+import type { Day } from '@/domain/calendar/day';
 import type { SplitterRoutes } from './splitterRoutes';
 
 // Kept below the features, whose screens take these types.

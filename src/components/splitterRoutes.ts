@@ -1,5 +1,5 @@
-import type { Money } from '@/domain/money';
-import type { SplitInput } from '@/domain/split';
+import type { Money } from '@/domain/money/money';
+import type { SplitInput } from '@/domain/splits/split';
 
 /** A bill or a payment to split. */
 export interface SplitSource extends Money {

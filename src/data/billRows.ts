@@ -1,6 +1,6 @@
-import type { Bill, BillRecord, BillStanding } from '@/domain/bill';
-import { standingOf, type BillLedger } from '@/domain/ledger';
-import { compareText, foldForSearch } from '@/domain/text';
+import type { Bill, BillRecord, BillStanding } from '@/domain/bills/bill';
+import { standingOf, type BillLedger } from '@/domain/ledger/ledger';
+import { compareText, foldForSearch } from '@/domain/text/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import { clause, fixed, selectJson, type Clause } from './clause';
 import { paymentsAsJson, toPayments, type PaymentCells } from './paymentRows';

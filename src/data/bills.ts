@@ -1,8 +1,8 @@
-import { finishWrite } from '@/domain/autopay';
-import type { Bill, BillRecord } from '@/domain/bill';
-import type { Month } from '@/domain/day';
-import type { DayRange } from '@/domain/history';
-import type { Household } from '@/domain/household';
+import { finishWrite } from '@/domain/ledger/autopay';
+import type { Bill, BillRecord } from '@/domain/bills/bill';
+import type { Month } from '@/domain/calendar/day';
+import type { DayRange } from '@/domain/history/history';
+import type { Household } from '@/domain/ledger/household';
 import {
   MAX_BILLS,
   MAX_PAYMENTS,
@@ -11,9 +11,9 @@ import {
   type BillLedger,
   type LedgerRule,
   type WriteContext,
-} from '@/domain/ledger';
-import { comparePayments, type Payment } from '@/domain/payment';
-import { Refusal } from '@/domain/refusal';
+} from '@/domain/ledger/ledger';
+import { comparePayments, type Payment } from '@/domain/payments/payment';
+import { Refusal } from '@/domain/ledger/refusal';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   BILLS_AS_JSON,

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { billOf } from '@/domain/ledger';
+import { billOf } from '@/domain/ledger/ledger';
 import { awkwardLedger } from '../../tests/support/awkwardData';
 import { openLedger } from '../../tests/support/ledger';
 import { createDatabase } from './database';

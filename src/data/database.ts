@@ -1,5 +1,5 @@
-import type { ReportProgress } from '@/domain/backup';
-import { createQueue } from '@/domain/queue';
+import type { ReportProgress } from '@/domain/backup/backup';
+import { createQueue } from '@/domain/shared/queue';
 import type { SqlConnection } from '@/platform/sqlite';
 import { MIGRATIONS, type Migration } from './migrations';
 

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import type { Backup } from '@/domain/backup';
-import { catchUp } from '@/domain/catchUp';
-import { resumeBill } from '@/domain/lifecycle';
-import { removePayment } from '@/domain/paying';
+import type { Backup } from '@/domain/backup/backup';
+import { catchUp } from '@/domain/payments/catchUp';
+import { resumeBill } from '@/domain/ledger/lifecycle';
+import { removePayment } from '@/domain/payments/paying';
 import { awkwardLedger, DINNER } from '../../tests/support/awkwardData';
 import { household } from '../../tests/support/household';
 import { DETAILS, monthly, type Ledger } from '../../tests/support/ledger';

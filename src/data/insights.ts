@@ -1,7 +1,12 @@
-import type { Day } from '@/domain/day';
-import { presetRange, rangeAYearBefore, type DayRange } from '@/domain/history';
-import { comparedRange, LATEST_DATES, type RecordScope, type StoredRecord } from '@/domain/onTimeRecord';
-import type { StoredYear } from '@/domain/yearReview';
+import type { Day } from '@/domain/calendar/day';
+import { presetRange, rangeAYearBefore, type DayRange } from '@/domain/history/history';
+import {
+  comparedRange,
+  LATEST_DATES,
+  type RecordScope,
+  type StoredRecord,
+} from '@/domain/history/onTimeRecord';
+import type { StoredYear } from '@/domain/history/yearReview';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { COUNTED, foundBillIds, listedInByMonth, ofBills } from './paymentFilter';

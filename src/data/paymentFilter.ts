@@ -1,7 +1,7 @@
-import { monthOf } from '@/domain/day';
-import type { DayRange, PaymentFilter, StatusFilter } from '@/domain/history';
-import type { RecordScope } from '@/domain/onTimeRecord';
-import { foldForSearch } from '@/domain/text';
+import { monthOf } from '@/domain/calendar/day';
+import type { DayRange, PaymentFilter, StatusFilter } from '@/domain/history/history';
+import type { RecordScope } from '@/domain/history/onTimeRecord';
+import { foldForSearch } from '@/domain/text/text';
 import { allOf, clause, fixed, type Clause } from './clause';
 
 /** The payments that the on-time figure counts: one for each date that was settled by paying. */

@@ -1,6 +1,6 @@
-import { monthOf } from '@/domain/day';
-import { listedOn, outcomeOf, type Payment } from '@/domain/payment';
-import { foldForSearch } from '@/domain/text';
+import { monthOf } from '@/domain/calendar/day';
+import { listedOn, outcomeOf, type Payment } from '@/domain/payments/payment';
+import { foldForSearch } from '@/domain/text/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import { clause, fixed, selectJson, type Clause } from './clause';
 

@@ -1,4 +1,4 @@
-import { readSetting, SETTING_NAMES, type Settings } from '@/domain/settings';
+import { readSetting, SETTING_NAMES, type Settings } from '@/domain/settings/settings';
 import { keyValueStorage } from '@/platform/keyValue';
 
 const keyOf = (name: string): string => `settings.${name}`;

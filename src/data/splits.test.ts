@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { MAX_SPLITS } from '@/domain/split';
-import { withPaidBack } from '@/domain/splitDebts';
+import { MAX_SPLITS } from '@/domain/splits/split';
+import { withPaidBack } from '@/domain/splits/debts';
 import { openLedger } from '../../tests/support/ledger';
 import { splitAmong } from '../../tests/support/splits';
 

@@ -1,5 +1,5 @@
-import type { Day } from '@/domain/day';
-import type { WriteContext } from '@/domain/ledger';
+import type { Day } from '@/domain/calendar/day';
+import type { WriteContext } from '@/domain/ledger/ledger';
 
 /** What a write needs from outside. SQLite's own clock is never used. */
 export interface Stamps {

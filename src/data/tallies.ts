@@ -1,6 +1,6 @@
-import type { Month } from '@/domain/day';
-import type { MonthTally, OnTimeCounts } from '@/domain/history';
-import type { Money } from '@/domain/money';
+import type { Month } from '@/domain/calendar/day';
+import type { MonthTally, OnTimeCounts } from '@/domain/history/history';
+import type { Money } from '@/domain/money/money';
 import { clause, type Clause } from './clause';
 import { COUNTED } from './paymentFilter';
 

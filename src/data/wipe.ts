@@ -1,4 +1,4 @@
-import type { ReportProgress } from '@/domain/backup';
+import type { ReportProgress } from '@/domain/backup/backup';
 import { noteError } from '@/platform/errorLog';
 import type { SqlConnection } from '@/platform/sqlite';
 import type { Database } from './database';

@@ -1,6 +1,6 @@
-import type { Day, Month } from '@/domain/day';
-import { yearOf, yearRange } from '@/domain/history';
-import { daysComparedWith, type Price, type StoredYear } from '@/domain/yearReview';
+import type { Day, Month } from '@/domain/calendar/day';
+import { yearOf, yearRange } from '@/domain/history/history';
+import { daysComparedWith, type Price, type StoredYear } from '@/domain/history/yearReview';
 import type { SqlConnection } from '@/platform/sqlite';
 import { clause, selectJson } from './clause';
 import { listedInByMonth } from './paymentFilter';

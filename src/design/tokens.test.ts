@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { CATEGORIES } from '@/domain/categories';
+import { CATEGORIES } from '@/domain/bills/categories';
 import { categoryColors } from './color';
 import { DARK, LIGHT, type ColorName } from './tokens';
 

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { CATEGORIES, categoryOf, OTHER_CATEGORY } from '@/domain/categories';
+import { CATEGORIES, categoryOf, OTHER_CATEGORY } from '@/domain/bills/categories';
 import { localeOf } from '../../tests/support/localeOf';
 import { CATALOGUES } from './catalogues';
 import { categoryNamesInEveryLanguage, suggestCategory } from './categoryWords';

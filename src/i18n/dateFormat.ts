@@ -1,6 +1,6 @@
-import { DAY_MS, dayOfMonth, firstDayOf, toDayNumber, type Day, type Month } from '@/domain/day';
-import { dateFormat } from '@/domain/intl';
-import { memoize } from '@/domain/memoize';
+import { DAY_MS, dayOfMonth, firstDayOf, toDayNumber, type Day, type Month } from '@/domain/calendar/day';
+import { dateFormat } from '@/domain/text/intl';
+import { memoize } from '@/domain/shared/memoize';
 import type { Language } from './languages';
 import { lazy } from './remember';
 

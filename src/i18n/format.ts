@@ -1,7 +1,7 @@
-import { nameOf } from '@/domain/currencyNames';
-import { collator, dateFormat, gregorianLocale, numberFormat } from '@/domain/intl';
-import { memoize } from '@/domain/memoize';
-import { minutesOf, type WallTime } from '@/domain/zone';
+import { nameOf } from '@/domain/money/currencyNames';
+import { collator, dateFormat, gregorianLocale, numberFormat } from '@/domain/text/intl';
+import { memoize } from '@/domain/shared/memoize';
+import { minutesOf, type WallTime } from '@/domain/calendar/zone';
 import type { DeviceLocale } from '@/platform/deviceLocale';
 import { asLine, isolate } from './bidi';
 import { capitalize, createDateFormat, FRENCH_FIRST, type DateFormat } from './dateFormat';

@@ -1,5 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { Vocabulary, type Term } from '@/domain/csv/vocabulary';
+import { Vocabulary, type Term } from '@/domain/listImport/vocabulary';
 import { CATALOGUES } from './catalogues';
 import { categoryNamesInEveryLanguage } from './categoryWords';
 

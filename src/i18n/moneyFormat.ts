@@ -1,8 +1,8 @@
-import { decimalMarkOf } from '@/domain/amount';
-import { decimalsOf, hasUnusedDecimals } from '@/domain/currency';
-import { numberFormat } from '@/domain/intl';
-import { memoize } from '@/domain/memoize';
-import { toDecimalString, type Money } from '@/domain/money';
+import { decimalMarkOf } from '@/domain/money/amount';
+import { decimalsOf, hasUnusedDecimals } from '@/domain/money/currency';
+import { numberFormat } from '@/domain/text/intl';
+import { memoize } from '@/domain/shared/memoize';
+import { toDecimalString, type Money } from '@/domain/money/money';
 import { isolateLatinSign } from './bidi';
 import { LANGUAGES, type Language } from './languages';
 import { recentResults } from './remember';

@@ -1,10 +1,10 @@
-import { MAX_AMOUNT, type AmountProblem } from '@/domain/amount';
-import type { ReminderOffset } from '@/domain/bill';
-import { categoryOf } from '@/domain/categories';
-import { decimalsOf } from '@/domain/currency';
-import { daysBetween, type Day } from '@/domain/day';
-import { daysLate, statusOf, type Payment } from '@/domain/payment';
-import type { Repeat } from '@/domain/repeat';
+import { MAX_AMOUNT, type AmountProblem } from '@/domain/money/amount';
+import type { ReminderOffset } from '@/domain/bills/bill';
+import { categoryOf } from '@/domain/bills/categories';
+import { decimalsOf } from '@/domain/money/currency';
+import { daysBetween, type Day } from '@/domain/calendar/day';
+import { daysLate, statusOf, type Payment } from '@/domain/payments/payment';
+import type { Repeat } from '@/domain/bills/repeat';
 import type { Locale } from './locale';
 
 // Wording that several screens share.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { MAX_AMOUNT, parseAmount } from '@/domain/amount';
-import { CURRENCIES, decimalsOf, isCurrency } from '@/domain/currency';
+import { MAX_AMOUNT, parseAmount } from '@/domain/money/amount';
+import { CURRENCIES, decimalsOf, isCurrency } from '@/domain/money/currency';
 import { localeOf, plain } from '../../tests/support/localeOf';
 import { CATALOGUES } from './catalogues';
 import { LANGUAGE_TAGS, type Language } from './languages';

@@ -1,7 +1,7 @@
 import { getCalendars } from 'expo-localization';
 import { createStore, useStore } from 'zustand';
-import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '@/domain/day';
-import { wallClockAt } from '@/domain/zone';
+import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '@/domain/calendar/day';
+import { wallClockAt } from '@/domain/calendar/zone';
 import { onForeground } from './foreground';
 
 const MINUTE_MS = 60_000;

@@ -1,4 +1,4 @@
-import { createQueue } from '@/domain/queue';
+import { createQueue } from '@/domain/shared/queue';
 import { describeError } from './errorText';
 import { keyValueStorage } from './keyValue';
 

@@ -1,8 +1,8 @@
-import { buildAgenda, type Agenda } from '@/domain/agenda';
-import type { Bill } from '@/domain/bill';
-import type { Day } from '@/domain/day';
-import { totalsByCurrency, type Money } from '@/domain/money';
-import { moneyOf } from '@/domain/payment';
+import { buildAgenda, type Agenda } from '@/domain/bills/agenda';
+import type { Bill } from '@/domain/bills/bill';
+import type { Day } from '@/domain/calendar/day';
+import { totalsByCurrency, type Money } from '@/domain/money/money';
+import { moneyOf } from '@/domain/payments/payment';
 import { useToday } from '@/platform/clock';
 import { useBills, useHousehold } from './bills';
 import { useSetting } from './settings';

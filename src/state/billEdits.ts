@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { BillLedger } from '@/domain/ledger';
+import type { BillLedger } from '@/domain/ledger/ledger';
 import { readLedger } from './bills';
 
 /** A bill with its payments, read again after every write so that a preview never goes stale. Null without an id. */

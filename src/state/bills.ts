@@ -1,11 +1,11 @@
 import { createStore, useStore } from 'zustand';
 import { repository } from '@/data/appRepository';
 import type { NewBill } from '@/data/bills';
-import { isBehindClock } from '@/domain/autopay';
-import type { Bill } from '@/domain/bill';
-import { monthOf } from '@/domain/day';
-import { withChanges, type Household } from '@/domain/household';
-import { revert, type BillChange, type BillLedger, type LedgerRule } from '@/domain/ledger';
+import { isBehindClock } from '@/domain/ledger/autopay';
+import type { Bill } from '@/domain/bills/bill';
+import { monthOf } from '@/domain/calendar/day';
+import { withChanges, type Household } from '@/domain/ledger/household';
+import { revert, type BillChange, type BillLedger, type LedgerRule } from '@/domain/ledger/ledger';
 import { today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import { readAgain } from './queryClient';

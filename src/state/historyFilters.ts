@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
-import type { Day } from '@/domain/day';
-import { presetRange, type DayRange, type PaymentFilter, type RangePreset } from '@/domain/history';
-import type { RecordScope } from '@/domain/onTimeRecord';
+import type { Day } from '@/domain/calendar/day';
+import { presetRange, type DayRange, type PaymentFilter, type RangePreset } from '@/domain/history/history';
+import type { RecordScope } from '@/domain/history/onTimeRecord';
 import { findBill, householdStore } from './bills';
 
 /** What the person chose. A preset stays a preset, so that "this month" moves on at midnight. */

@@ -7,8 +7,8 @@ import {
 import { useCallback } from 'react';
 import { repository } from '@/data/appRepository';
 import type { History } from '@/data/history';
-import type { PaymentFilter } from '@/domain/history';
-import type { Payment } from '@/domain/payment';
+import type { PaymentFilter } from '@/domain/history/history';
+import type { Payment } from '@/domain/payments/payment';
 import { todayStore } from '@/platform/clock';
 import { filtersStore, toPaymentFilter } from './historyFilters';
 import { queryClient } from './queryClient';

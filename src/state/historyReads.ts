@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { repository } from '@/data/appRepository';
-import type { Day, Month } from '@/domain/day';
-import type { RecordScope, StoredRecord } from '@/domain/onTimeRecord';
-import type { Spending } from '@/domain/spending';
-import { yearToReview, type StoredYear } from '@/domain/yearReview';
+import type { Day, Month } from '@/domain/calendar/day';
+import type { RecordScope, StoredRecord } from '@/domain/history/onTimeRecord';
+import type { Spending } from '@/domain/history/spending';
+import { yearToReview, type StoredYear } from '@/domain/history/yearReview';
 import { householdStore } from './bills';
 import { queryClient } from './queryClient';
 import { useRead, type Read } from './useRead';

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { currencyOfRegion, isCurrency } from '@/domain/currency';
+import { currencyOfRegion, isCurrency } from '@/domain/money/currency';
 import { LANGUAGES, systemLanguage } from '@/i18n/languages';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { readDeviceLocale } from '@/platform/deviceLocale';

@@ -1,6 +1,6 @@
 import { createStore, useStore } from 'zustand';
 import { readSettings, writeSettings } from '@/data/settings';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings/settings';
 
 export const settingsStore = createStore(() => DEFAULT_SETTINGS);
 

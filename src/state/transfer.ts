@@ -1,5 +1,5 @@
 import { repository } from '@/data/appRepository';
-import type { Backup, Inventory, ReportProgress } from '@/domain/backup';
+import type { Backup, Inventory, ReportProgress } from '@/domain/backup/backup';
 import { reloadHousehold } from './bills';
 
 export const readEverything = (report?: ReportProgress): Promise<Backup> => repository.readEverything(report);

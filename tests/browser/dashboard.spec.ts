@@ -1,4 +1,4 @@
-import { CATEGORIES } from '@/domain/categories';
+import { CATEGORIES } from '@/domain/bills/categories';
 import { USUAL_BILLS } from '../support/household';
 import { App } from './support/App';
 import { expectFailedWrite } from './support/failingWrite';

@@ -40,7 +40,7 @@ it.each([
 
 it.each([
   ['state', '@/data/repository'],
-  ['domain/csv', './exportFiles'],
+  ['domain/backup', './exportFiles'],
 ])('lets %s import %s', async (folder, source) => {
   expect(await complaintsAbout(`export { thing } from '${source}';`, folder)).toBe('');
 });
@@ -51,8 +51,8 @@ it.each([
   'globalThis.Intl',
   '(1).toLocaleString()',
   "'a'.localeCompare('b')",
-])('fails a formatter built outside domain/intl: %s', async (code) =>
-  expect(await complaintsAbout(`export const sample = ${code};`, 'domain')).toContain('Use domain/intl'),
+])('fails a formatter built outside domain/text/intl: %s', async (code) =>
+  expect(await complaintsAbout(`export const sample = ${code};`, 'domain')).toContain('Use domain/text/intl'),
 );
 
 describe('circles', () => {

@@ -1,4 +1,4 @@
-import type { ReminderOffset } from '@/domain/bill';
+import type { ReminderOffset } from '@/domain/bills/bill';
 import { DAY, instantOfWall, MINUTE, wallAt } from '../support/fakePhone/localTime';
 
 // A household as a person would write it on a calendar, with none of the app's code. A day is a count from 1 January 1970.

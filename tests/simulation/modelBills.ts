@@ -1,4 +1,4 @@
-import type { ReminderOffset } from '@/domain/bill';
+import type { ReminderOffset } from '@/domain/bills/bill';
 import type { createRandom } from '../support/household';
 import type { App } from './appOnPhone';
 import { datesOf, dayAt, dayName, type ModelBill, type Recurrence } from './model';

@@ -1,4 +1,4 @@
-import type { SplitInput } from '@/domain/split';
+import type { SplitInput } from '@/domain/splits/split';
 import { DETAILS, monthly, openLedger } from './ledger';
 
 export const DINNER: SplitInput = {

@@ -1,6 +1,6 @@
-import type { Backup } from '@/domain/backup';
-import { ORDINARY_BILL, type BillRecord } from '@/domain/bill';
-import { startTimeline, type Terms } from '@/domain/timeline';
+import type { Backup } from '@/domain/backup/backup';
+import { ORDINARY_BILL, type BillRecord } from '@/domain/bills/bill';
+import { startTimeline, type Terms } from '@/domain/bills/timeline';
 import { DETAILS, monthly } from './ledger';
 
 const createdAt = '2026-01-01T00:00:00.000Z';

@@ -1,7 +1,7 @@
-import { exportFiles } from '@/domain/csv/exportFiles';
-import { openImport } from '@/domain/csv/openImport';
-import { isAnswered, planImport } from '@/domain/csv/planImport';
-import type { Answers } from '@/domain/csv/questions';
+import { exportFiles } from '@/domain/backup/exportFiles';
+import { openImport } from '@/domain/listImport/openImport';
+import { isAnswered, planImport } from '@/domain/listImport/planImport';
+import type { Answers } from '@/domain/listImport/questions';
 import { importWords } from '@/i18n/importWords';
 import type { Ledger } from './ledger';
 

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
-import { ORDINARY_BILL } from '@/domain/bill';
-import { catchUp } from '@/domain/catchUp';
-import { addDays } from '@/domain/day';
-import { amend, billOf, type LedgerRule } from '@/domain/ledger';
-import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/lifecycle';
-import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/paying';
-import { REPEAT_UNITS } from '@/domain/repeat';
-import { openDates } from '@/domain/schedule';
-import { startTimeline } from '@/domain/timeline';
+import { ORDINARY_BILL } from '@/domain/bills/bill';
+import { catchUp } from '@/domain/payments/catchUp';
+import { addDays } from '@/domain/calendar/day';
+import { amend, billOf, type LedgerRule } from '@/domain/ledger/ledger';
+import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
+import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/payments/paying';
+import { REPEAT_UNITS } from '@/domain/bills/repeat';
+import { openDates } from '@/domain/bills/schedule';
+import { startTimeline } from '@/domain/bills/timeline';
 import { DETAILS } from './ledger';
 
 /** A new bill of any kind, first due within some weeks of `today`. */

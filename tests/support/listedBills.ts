@@ -1,10 +1,10 @@
-import { isFinished, type Bill } from '@/domain/bill';
-import { categoryOf } from '@/domain/categories';
-import type { ImportPlan } from '@/domain/csv/planImport';
-import type { Answers } from '@/domain/csv/questions';
-import { decimalsOf } from '@/domain/currency';
-import { toDecimalString } from '@/domain/money';
-import { currentPeriod, isOnce } from '@/domain/timeline';
+import { isFinished, type Bill } from '@/domain/bills/bill';
+import { categoryOf } from '@/domain/bills/categories';
+import type { ImportPlan } from '@/domain/listImport/planImport';
+import type { Answers } from '@/domain/listImport/questions';
+import { decimalsOf } from '@/domain/money/currency';
+import { toDecimalString } from '@/domain/money/money';
+import { currentPeriod, isOnce } from '@/domain/bills/timeline';
 import { review } from './csv';
 import { openLedger } from './ledger';
 

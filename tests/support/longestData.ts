@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_AMOUNT } from '@/domain/amount';
-import type { Backup } from '@/domain/backup';
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/bill';
-import { MAX_PAYMENT_NOTE_LENGTH } from '@/domain/payment';
-import { MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/split';
+import { MAX_AMOUNT } from '@/domain/money/amount';
+import type { Backup } from '@/domain/backup/backup';
+import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/bills/bill';
+import { MAX_PAYMENT_NOTE_LENGTH } from '@/domain/payments/payment';
+import { MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/splits/split';
 import { createRandom, household } from './household';
 import { splitAmong } from './splits';
 

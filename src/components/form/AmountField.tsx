@@ -1,7 +1,7 @@
 import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
-import { decimalsOf } from '@/domain/currency';
+import { decimalsOf } from '@/domain/money/currency';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';

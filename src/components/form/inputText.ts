@@ -1,6 +1,6 @@
 import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { memoize } from '@/domain/memoize';
+import { memoize } from '@/domain/shared/memoize';
 import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { InputProps } from '../host/HostProps';

@@ -1,5 +1,5 @@
-import type { Day } from '@/domain/day';
-import { instantAt, wallClockAt } from '@/domain/zone';
+import type { Day } from '@/domain/calendar/day';
+import { instantAt, wallClockAt } from '@/domain/calendar/zone';
 import type { FieldProps } from './Field';
 
 export interface MomentFieldProps extends FieldProps {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, type ColorName } from '@/design/tokens';
-import type { Money } from '@/domain/money';
+import type { Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Amount } from '../Amount';
 import { Box } from '../Box';

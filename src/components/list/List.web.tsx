@@ -2,7 +2,7 @@ import { startTransition, useEffect, useEffectEvent, useRef, useState, type Reac
 import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { sumOf } from '@/domain/rounding';
+import { sumOf } from '@/domain/money/rounding';
 import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
 import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';

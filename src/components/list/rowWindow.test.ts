@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { sumOf } from '@/domain/rounding';
+import { sumOf } from '@/domain/money/rounding';
 import { rowsBetween } from './rowWindow';
 
 it('takes exactly the rows that reach into the stretch', () => {

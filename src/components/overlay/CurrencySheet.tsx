@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { CURRENCIES } from '@/domain/currency';
+import { CURRENCIES } from '@/domain/money/currency';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { everydayCurrencyNames } from '@/i18n/readAmount';
 import { OptionSheet } from './OptionSheet';

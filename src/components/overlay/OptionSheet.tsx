@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { matchesSearch } from '@/domain/text';
+import { matchesSearch } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { waitBriefly } from '@/state/queryClient';
 import { Box } from '../Box';

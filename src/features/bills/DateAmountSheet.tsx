@@ -11,10 +11,10 @@ import { SheetInput } from '@/components/overlay/SheetInput';
 import { closeSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
 import { useSingleFlight } from '@/components/useSingleFlight';
-import type { Bill } from '@/domain/bill';
-import { fullAmountOn } from '@/domain/ledger';
-import { setDateAmount } from '@/domain/paying';
-import type { Occurrence } from '@/domain/schedule';
+import type { Bill } from '@/domain/bills/bill';
+import { fullAmountOn } from '@/domain/ledger/ledger';
+import { setDateAmount } from '@/domain/payments/paying';
+import type { Occurrence } from '@/domain/bills/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeBill } from '@/state/bills';
 

@@ -1,7 +1,7 @@
 import { placeOf, type Place } from '@/components/list/place';
-import { byName, isFinished, type Bill } from '@/domain/bill';
-import { yearlyCost } from '@/domain/cost';
-import { compareText } from '@/domain/text';
+import { byName, isFinished, type Bill } from '@/domain/bills/bill';
+import { yearlyCost } from '@/domain/bills/cost';
+import { compareText } from '@/domain/text/text';
 
 export const SORTS = ['date', 'name', 'cost'] as const;
 export type Sort = (typeof SORTS)[number];

@@ -8,8 +8,16 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, type ColorName } from '@/design/tokens';
-import { DAY_MARKS, weeksOf, type DayMark } from '@/domain/calendar';
-import { dayOfMonth, FIRST_DAY, LAST_DAY, monthOf, shiftMonth, type Day, type Month } from '@/domain/day';
+import { DAY_MARKS, weeksOf, type DayMark } from '@/domain/bills/monthMarks';
+import {
+  dayOfMonth,
+  FIRST_DAY,
+  LAST_DAY,
+  monthOf,
+  shiftMonth,
+  type Day,
+  type Month,
+} from '@/domain/calendar/day';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { firstWeekday } from '@/platform/weekStart';

@@ -4,7 +4,7 @@ import { AmountField } from '@/components/form/AmountField';
 import type { InputComponent } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import { reachOf } from '@/domain/catchUp';
+import { reachOf } from '@/domain/payments/catchUp';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { amountFieldName, type AmountsControl, type CatchUpChoice } from './useCatchUp';

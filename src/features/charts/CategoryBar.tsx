@@ -8,8 +8,8 @@ import { categoryColors } from '@/design/color';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { categoryOf } from '@/domain/categories';
-import type { CategorySpending } from '@/domain/spending';
+import { categoryOf } from '@/domain/bills/categories';
+import type { CategorySpending } from '@/domain/history/spending';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 

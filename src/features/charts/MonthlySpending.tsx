@@ -5,10 +5,10 @@ import { Card } from '@/components/Card';
 import { LineChart } from '@/components/LineChart';
 import { PeriodStepper } from '@/components/PeriodStepper';
 import { Fact } from '@/components/Section';
-import { lastTwelveMonths, monthOf, shiftMonth, type Month } from '@/domain/day';
-import type { MonthTally } from '@/domain/history';
-import { totalsByCurrency } from '@/domain/money';
-import { axisMaximum, paidMonthsOf, spendingByMonth } from '@/domain/spending';
+import { lastTwelveMonths, monthOf, shiftMonth, type Month } from '@/domain/calendar/day';
+import type { MonthTally } from '@/domain/history/history';
+import { totalsByCurrency } from '@/domain/money/money';
+import { axisMaximum, paidMonthsOf, spendingByMonth } from '@/domain/history/spending';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 

@@ -10,7 +10,7 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { isPaidAutomatically } from '@/domain/bill';
+import { isPaidAutomatically } from '@/domain/bills/bill';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useOwedDate, type OwedProps } from '../payments/useOwedDate';
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildAgenda } from '@/domain/agenda';
-import { addDays } from '@/domain/day';
+import { buildAgenda } from '@/domain/bills/agenda';
+import { addDays } from '@/domain/calendar/day';
 import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
 import { dashboardItems } from './dashboardItems';
 

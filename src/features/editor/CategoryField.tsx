@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { OTHER_CATEGORY } from '@/domain/categories';
+import { OTHER_CATEGORY } from '@/domain/bills/categories';
 import { suggestCategory } from '@/i18n/categoryWords';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { EditorProps } from './billForm';

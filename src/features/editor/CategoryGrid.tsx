@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { CATEGORIES } from '@/domain/categories';
+import { CATEGORIES } from '@/domain/bills/categories';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Box } from '@/components/Box';
 import { Later } from '@/components/Later';
 import { layout } from '@/design/layout';
-import { clampedDay, isDay, monthNumberOf } from '@/domain/day';
+import { clampedDay, isDay, monthNumberOf } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { EditorProps } from './billForm';
 import { DayField } from './DayField';

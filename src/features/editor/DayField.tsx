@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MomentField } from '@/components/form/MomentField';
 import { useField } from '@/components/form/useField';
-import { FIRST_DAY, LAST_DAY } from '@/domain/day';
+import { FIRST_DAY, LAST_DAY } from '@/domain/calendar/day';
 import type { BillControl } from './billForm';
 
 interface DayFieldProps {

@@ -8,7 +8,7 @@ import { Field, useBoxStyles } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
-import { REPEAT_UNITS } from '@/domain/repeat';
+import { REPEAT_UNITS } from '@/domain/bills/repeat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { BillControl } from './billForm';
 import { REPEAT_CHOICES } from './datesForm';

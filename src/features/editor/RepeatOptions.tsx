@@ -7,8 +7,16 @@ import { FormText } from '@/components/form/FormText';
 import { OptionSheet, type Option } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
-import { clampedDay, dayOfMonth, isDay, LAST_DAY, earlierOf, monthNumberOf, type Day } from '@/domain/day';
-import { LAST_OF_MONTH } from '@/domain/repeat';
+import {
+  clampedDay,
+  dayOfMonth,
+  isDay,
+  LAST_DAY,
+  earlierOf,
+  monthNumberOf,
+  type Day,
+} from '@/domain/calendar/day';
+import { LAST_OF_MONTH } from '@/domain/bills/repeat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';

@@ -7,11 +7,11 @@ import {
   REMINDER_OFFSETS,
   type Bill,
   type ReminderOffset,
-} from '@/domain/bill';
-import { hasPast } from '@/domain/billEdit/cycles';
-import { OTHER_CATEGORY } from '@/domain/categories';
-import type { Day } from '@/domain/day';
-import type { Settings } from '@/domain/settings';
+} from '@/domain/bills/bill';
+import { hasPast } from '@/domain/editing/cycles';
+import { OTHER_CATEGORY } from '@/domain/bills/categories';
+import type { Day } from '@/domain/calendar/day';
+import type { Settings } from '@/domain/settings/settings';
 import type { Locale } from '@/i18n/locale';
 import { draftOf, plainDates, type BillDraft } from './billDraft';
 import { datesFormOf, datesSchema, type DatesForm } from './datesForm';

@@ -1,7 +1,7 @@
 import { commit, reportUnreadable } from '@/components/commit';
 import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
-import { isFinished, type Bill } from '@/domain/bill';
+import { isFinished, type Bill } from '@/domain/bills/bill';
 import { deleteBill, readLedger } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 

@@ -1,9 +1,9 @@
-import { ORDINARY_BILL } from '@/domain/bill';
-import { changesDates, changesWhatIsOwed } from '@/domain/billEdit/edit';
-import { previewEdit } from '@/domain/billEdit/preview';
-import type { Day } from '@/domain/day';
-import type { Schedule } from '@/domain/schedule';
-import { dueDates, startTimeline } from '@/domain/timeline';
+import { ORDINARY_BILL } from '@/domain/bills/bill';
+import { changesDates, changesWhatIsOwed } from '@/domain/editing/edit';
+import { previewEdit } from '@/domain/editing/preview';
+import type { Day } from '@/domain/calendar/day';
+import type { Schedule } from '@/domain/bills/schedule';
+import { dueDates, startTimeline } from '@/domain/bills/timeline';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useLedger } from '@/state/billEdits';

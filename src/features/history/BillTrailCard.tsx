@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { BillTrail } from '@/domain/onTimeRecord';
+import type { BillTrail } from '@/domain/history/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { LatestDates } from './LatestDates';
 

@@ -4,7 +4,7 @@ import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import type { Figure } from '@/domain/history';
+import type { Figure } from '@/domain/history/history';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { percentOrDash } from '@/i18n/phrases';

@@ -14,7 +14,7 @@ import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/design/tokens';
-import { buildRecord, type StoredRecord } from '@/domain/onTimeRecord';
+import { buildRecord, type StoredRecord } from '@/domain/history/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { findBill, useBills } from '@/state/bills';

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/LineChart';
 import { SectionHeading } from '@/components/Section';
-import { lastTwelveMonths } from '@/domain/day';
-import { figureOf, talliesOf, type MonthTally } from '@/domain/history';
+import { lastTwelveMonths } from '@/domain/calendar/day';
+import { figureOf, talliesOf, type MonthTally } from '@/domain/history/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { Punctuality } from '@/domain/punctuality';
+import type { Punctuality } from '@/domain/history/punctuality';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 export function PunctualityFacts({ currentStreak, bestStreak, averageDaysLate }: Punctuality): ReactElement {

@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
-import type { Comparison } from '@/domain/onTimeRecord';
+import type { Comparison } from '@/domain/history/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 const LOOKS: Record<Comparison['verdict'], { icon: IconName; color: ColorName }> = {

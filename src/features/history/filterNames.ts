@@ -1,5 +1,5 @@
-import { monthOf, type Day } from '@/domain/day';
-import { monthsRange, yearOf, yearRange, type DayRange, type StatusFilter } from '@/domain/history';
+import { monthOf, type Day } from '@/domain/calendar/day';
+import { monthsRange, yearOf, yearRange, type DayRange, type StatusFilter } from '@/domain/history/history';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { OptionSheet } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
-import { byName } from '@/domain/bill';
-import { CATEGORIES } from '@/domain/categories';
-import { RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history';
+import { byName } from '@/domain/bills/bill';
+import { CATEGORIES } from '@/domain/bills/categories';
+import { RANGE_PRESETS, STATUS_FILTERS } from '@/domain/history/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useBills } from '@/state/bills';

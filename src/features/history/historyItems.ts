@@ -1,6 +1,6 @@
 import type { Place } from '@/components/list/place';
-import { monthOf, type Month } from '@/domain/day';
-import { listedOn, type Payment } from '@/domain/payment';
+import { monthOf, type Month } from '@/domain/calendar/day';
+import { listedOn, type Payment } from '@/domain/payments/payment';
 
 export type HistoryItem = { key: string } & (
   { kind: 'month'; month: Month } | { kind: 'payment'; payment: Payment; place: Place }

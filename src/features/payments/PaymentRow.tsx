@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice } from '@/components/list/CardSlice';
 import type { Place } from '@/components/list/place';
-import { moneyOf, statusOf, type Payment } from '@/domain/payment';
+import { moneyOf, statusOf, type Payment } from '@/domain/payments/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';

@@ -1,6 +1,6 @@
 import { closeSheet } from '@/components/overlay/sheets';
 import { navigationRef } from '@/components/routes';
-import type { Money } from '@/domain/money';
+import type { Money } from '@/domain/money/money';
 import type { NamedBill } from './paymentActions';
 
 /** Opens the splitter, filled in. */

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/Icon';
 import type { Tone } from '@/components/Pill';
-import type { PaymentStatus } from '@/domain/payment';
+import type { PaymentStatus } from '@/domain/payments/payment';
 
 export const STATUS_LOOKS: Record<PaymentStatus, { tone: Tone; icon: IconName }> = {
   onTime: { tone: 'brand', icon: 'check' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
-import { REMINDER_OFFSETS, type ReminderOffset } from '@/domain/bill';
+import { REMINDER_OFFSETS, type ReminderOffset } from '@/domain/bills/bill';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { offsetName } from '@/i18n/phrases';
 

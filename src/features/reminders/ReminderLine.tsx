@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
-import type { RemindedBill } from '@/domain/reminder';
+import type { RemindedBill } from '@/domain/reminders/reminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { permissionStore } from '@/state/reminders/stores';

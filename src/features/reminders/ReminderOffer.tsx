@@ -8,7 +8,7 @@ import { commit } from '@/components/commit';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSomeBillWantsReminders } from '@/state/reminders/stores';
 import { saveSettings, settingsStore } from '@/state/settings';

@@ -10,7 +10,7 @@ import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { layout } from '@/design/layout';
-import { remindersIn } from '@/domain/reminderLimit';
+import { remindersIn } from '@/domain/reminders/limit';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { remindsWhenClosed } from '@/platform/notifications/systemSettings';
 import { useBills } from '@/state/bills';

@@ -1,7 +1,7 @@
 import { placeOf, type Place } from '@/components/list/place';
-import { byName, isFinished, type Bill } from '@/domain/bill';
-import { monthOf, type Month } from '@/domain/day';
-import { reminderDay, reminderId, type PlannedReminder } from '@/domain/reminder';
+import { byName, isFinished, type Bill } from '@/domain/bills/bill';
+import { monthOf, type Month } from '@/domain/calendar/day';
+import { reminderDay, reminderId, type PlannedReminder } from '@/domain/reminders/reminder';
 
 export type ReminderItem = { key: string } & (
   | { kind: 'month'; month: Month }

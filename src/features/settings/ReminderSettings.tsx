@@ -12,7 +12,7 @@ import { SwitchRow } from '@/components/list/SwitchRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet, openSheet } from '@/components/overlay/sheets';
 import { SPACE } from '@/design/tokens';
-import { isWallTime } from '@/domain/zone';
+import { isWallTime } from '@/domain/calendar/zone';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { permissionStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';

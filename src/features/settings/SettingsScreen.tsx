@@ -11,7 +11,7 @@ import { showToast } from '@/components/overlay/toast';
 import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
-import { THEME_CHOICES } from '@/domain/settings';
+import { THEME_CHOICES } from '@/domain/settings/settings';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { copyErrorReport } from '@/platform/errorReport';

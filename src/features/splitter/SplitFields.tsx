@@ -8,7 +8,7 @@ import { Field } from '@/components/form/Field';
 import { Later } from '@/components/Later';
 import { Body } from '@/components/Screen';
 import { layout } from '@/design/layout';
-import { SPLIT_METHODS } from '@/domain/split';
+import { SPLIT_METHODS } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSetting } from '@/state/settings';
 import { draftStore, readFormAgain, setTyped, useReading } from './draft';

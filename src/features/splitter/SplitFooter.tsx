@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { lacksOnlyTax, scaleAmounts } from '@/domain/split';
+import { lacksOnlyTax, scaleAmounts } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { currentReading, setTyped, useReading } from './draft';

@@ -13,7 +13,7 @@ import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { haveSameTerms } from '@/domain/split';
+import { haveSameTerms } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSplit } from '@/state/splits';
 import { draftStore, mayReplaceDraft, startDraft, startEditing } from './draft';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Amount } from '@/components/Amount';
 import { Card } from '@/components/Card';
 import { Fact } from '@/components/Section';
-import { tipAndGrand, type SplitInput } from '@/domain/split';
+import { tipAndGrand, type SplitInput } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 
 type Sums = Pick<SplitInput, 'currency' | 'subtotal' | 'tax' | 'tipBasisPoints' | 'tipOnPreTax'>;

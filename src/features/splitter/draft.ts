@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import { createStore, useStore } from 'zustand';
 import { confirmDiscard } from '@/components/overlay/confirm';
-import { haveSameTerms, type Split, type SplitInput } from '@/domain/split';
+import { haveSameTerms, type Split, type SplitInput } from '@/domain/splits/split';
 import { currentLocale } from '@/state/locale';
 import { settingsStore } from '@/state/settings';
 import { readSplitForm, type SplitReading } from './readSplitForm';

@@ -9,8 +9,8 @@ import {
   totalsSoFar,
   type SplitInput,
   type SplitProblem,
-} from '@/domain/split';
-import { ownName } from '@/domain/splitNames';
+} from '@/domain/splits/split';
+import { ownName } from '@/domain/splits/names';
 import type { Locale } from '@/i18n/locale';
 import { lazy } from '@/i18n/remember';
 import type { SplitForm } from './splitForm';

@@ -1,5 +1,11 @@
 import type { SplitSource } from '@/components/splitterRoutes';
-import { MIN_PEOPLE, scaleAmounts, TIP_PRESETS, type SplitInput, type SplitMethod } from '@/domain/split';
+import {
+  MIN_PEOPLE,
+  scaleAmounts,
+  TIP_PRESETS,
+  type SplitInput,
+  type SplitMethod,
+} from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
 
 export const TIP_CHOICES = [...TIP_PRESETS, 'custom'] as const;

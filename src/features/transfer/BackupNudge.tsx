@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ProgressBar } from '@/components/ProgressBar';
 import { layout } from '@/design/layout';
-import { isBackupDue } from '@/domain/backupNudge';
+import { isBackupDue } from '@/domain/backup/nudge';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { today, useToday } from '@/platform/clock';
 import { useHousehold } from '@/state/bills';

@@ -9,9 +9,9 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { MATCHABLE, type ListKind, type Matchable } from '@/domain/csv/columnScores';
-import { columnAt, withMatch, type Layout } from '@/domain/csv/matchColumns';
-import { kindKey, NO_COLUMN, type Answers } from '@/domain/csv/questions';
+import { MATCHABLE, type ListKind, type Matchable } from '@/domain/listImport/columnScores';
+import { columnAt, withMatch, type Layout } from '@/domain/listImport/matchColumns';
+import { kindKey, NO_COLUMN, type Answers } from '@/domain/listImport/questions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { firstValue, headerName, meaningName } from './columnNames';
 

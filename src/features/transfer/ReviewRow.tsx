@@ -6,7 +6,7 @@ import type { Place } from '@/components/list/place';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/design/tokens';
-import type { Answers } from '@/domain/csv/questions';
+import type { Answers } from '@/domain/listImport/questions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { ColumnsCard } from './ColumnsCard';
 import { excerpt, importProblemText } from './importProblemText';

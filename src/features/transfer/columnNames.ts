@@ -1,5 +1,5 @@
-import type { Matchable } from '@/domain/csv/columnScores';
-import type { Table } from '@/domain/csv/table';
+import type { Matchable } from '@/domain/listImport/columnScores';
+import type { Table } from '@/domain/listImport/table';
 import type { Locale } from '@/i18n/locale';
 import { excerpt } from './importProblemText';
 

@@ -1,8 +1,8 @@
 import { changeSetting } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
-import type { Backup } from '@/domain/backup';
-import { backupName, writeBackup } from '@/domain/csv/backupFile';
-import { exportFiles } from '@/domain/csv/exportFiles';
+import type { Backup } from '@/domain/backup/backup';
+import { backupName, writeBackup } from '@/domain/backup/backupFile';
+import { exportFiles } from '@/domain/backup/exportFiles';
 import { today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import { offerFiles, writeExport, type ExportedFile } from '@/platform/files';

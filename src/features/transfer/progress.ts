@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSingleFlight } from '@/components/useSingleFlight';
-import type { ReportProgress } from '@/domain/backup';
+import type { ReportProgress } from '@/domain/backup/backup';
 import { now } from '@/platform/clock';
 
 const MS_BETWEEN_DRAWS = 150;

@@ -1,10 +1,10 @@
 import { placeOf, type Place } from '@/components/list/place';
-import type { Bill } from '@/domain/bill';
-import type { LeftOutRow } from '@/domain/csv/Additions';
-import type { ImportProblem } from '@/domain/csv/importError';
-import type { Layout } from '@/domain/csv/matchColumns';
-import type { ImportPlan } from '@/domain/csv/planImport';
-import type { Question } from '@/domain/csv/questions';
+import type { Bill } from '@/domain/bills/bill';
+import type { LeftOutRow } from '@/domain/listImport/Additions';
+import type { ImportProblem } from '@/domain/listImport/importError';
+import type { Layout } from '@/domain/listImport/matchColumns';
+import type { ImportPlan } from '@/domain/listImport/planImport';
+import type { Question } from '@/domain/listImport/questions';
 
 type Section = 'problems' | 'bills' | 'leftOut' | 'columns';
 

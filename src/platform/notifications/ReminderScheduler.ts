@@ -1,5 +1,5 @@
-import type { Day } from '@/domain/day';
-import type { TimedNotice } from '@/domain/reminder';
+import type { Day } from '@/domain/calendar/day';
+import type { TimedNotice } from '@/domain/reminders/reminder';
 
 /** `askable` is off, but the system will still show its prompt. */
 export type PermissionStatus = 'granted' | 'askable' | 'denied';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { createReminderSync } from '@/state/reminders/reminderSync';
 import { DETAILS, ledgerOn, monthly } from '../../../tests/support/ledger';
 import { localeOf } from '../../../tests/support/localeOf';

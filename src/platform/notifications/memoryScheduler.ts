@@ -1,5 +1,5 @@
-import type { Day } from '@/domain/day';
-import { reminderDay, reminderId } from '@/domain/reminder';
+import type { Day } from '@/domain/calendar/day';
+import { reminderDay, reminderId } from '@/domain/reminders/reminder';
 import type {
   PendingReminder,
   PermissionStatus,

@@ -22,7 +22,7 @@ async function startProcess() {
   phone.quit();
   vi.resetModules();
   const open = () => (opens ? ledger.open() : Promise.reject(new Error('damaged')));
-  const { Refusal } = await import('@/domain/refusal');
+  const { Refusal } = await import('@/domain/ledger/refusal');
   // The repository outlives the process, and its errors have to be of this process's class.
   const refusing =
     (call: (...args: never[]) => Promise<unknown>) =>

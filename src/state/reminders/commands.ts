@@ -1,5 +1,5 @@
 import { repository } from '@/data/appRepository';
-import type { Day } from '@/domain/day';
+import type { Day } from '@/domain/calendar/day';
 import { afterPaint } from '@/platform/afterPaint';
 import { registerBackgroundTasks } from '@/platform/background';
 import { now, timeZone, timeZoneStore, todayStore } from '@/platform/clock';

@@ -1,4 +1,4 @@
-import { idsOf } from '@/domain/reminderDelivery';
+import { idsOf } from '@/domain/reminders/delivery';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import type { Wanted } from './noticeText';
 

@@ -1,8 +1,8 @@
-import type { Bill } from '@/domain/bill';
-import type { Day } from '@/domain/day';
-import { reminderId, type TimedNotice } from '@/domain/reminder';
-import { countOf, remindersIn, type Notice } from '@/domain/reminderLimit';
-import { subjectOf, type Subject } from '@/domain/reminderSubject';
+import type { Bill } from '@/domain/bills/bill';
+import type { Day } from '@/domain/calendar/day';
+import { reminderId, type TimedNotice } from '@/domain/reminders/reminder';
+import { countOf, remindersIn, type Notice } from '@/domain/reminders/limit';
+import { subjectOf, type Subject } from '@/domain/reminders/subject';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
 import { relativeDue } from '@/i18n/phrases';

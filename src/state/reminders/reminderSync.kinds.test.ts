@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { cancelBill } from '@/domain/lifecycle';
-import { setDateAmount } from '@/domain/paying';
+import { cancelBill } from '@/domain/ledger/lifecycle';
+import { setDateAmount } from '@/domain/payments/paying';
 import { installApp, SYSTEMS, type App } from '../../../tests/simulation/appOnPhone';
 import { plain } from '../../../tests/support/localeOf';
 

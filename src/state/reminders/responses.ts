@@ -1,7 +1,7 @@
-import { recordPayments } from '@/domain/paying';
-import { createQueue } from '@/domain/queue';
-import { Refusal } from '@/domain/refusal';
-import { isPaused } from '@/domain/timeline';
+import { recordPayments } from '@/domain/payments/paying';
+import { createQueue } from '@/domain/shared/queue';
+import { Refusal } from '@/domain/ledger/refusal';
+import { isPaused } from '@/domain/bills/timeline';
 import { now, today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import type { ReminderContent, ReminderResponse } from '@/platform/notifications/ReminderScheduler';

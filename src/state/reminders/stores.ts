@@ -1,5 +1,5 @@
 import { createStore, useStore } from 'zustand';
-import { wantsReminders } from '@/domain/reminder';
+import { wantsReminders } from '@/domain/reminders/reminder';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
 import { householdStore } from '../bills';
 import type { Coverage, SyncOutcome } from './reminderSync';

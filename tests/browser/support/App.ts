@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { Backup } from '@/domain/backup';
-import { exportFiles } from '@/domain/csv/exportFiles';
+import type { Backup } from '@/domain/backup/backup';
+import { exportFiles } from '@/domain/backup/exportFiles';
 
 interface BillFields {
   name?: string;

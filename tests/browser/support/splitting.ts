@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import type { Split } from '@/domain/split';
+import type { Split } from '@/domain/splits/split';
 import type { App } from './App';
 import { NOON } from './test';
 

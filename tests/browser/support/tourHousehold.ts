@@ -1,4 +1,4 @@
-import type { Backup } from '@/domain/backup';
+import type { Backup } from '@/domain/backup/backup';
 import { billsOf } from '../../support/billsOf';
 import { showcase } from '../../support/household';
 import { splitAmong } from '../../support/splits';

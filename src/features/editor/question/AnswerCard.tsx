@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import type { EditPreview } from '@/domain/billEdit/preview';
+import type { EditPreview } from '@/domain/editing/preview';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { previewLines, type PreviewLine } from './previewLines';

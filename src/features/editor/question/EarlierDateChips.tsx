@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
-import type { Day } from '@/domain/day';
+import type { Day } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 

@@ -3,7 +3,7 @@ import { Amount } from '@/components/Amount';
 import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import type { YearReview } from '@/domain/yearReview';
+import type { YearReview } from '@/domain/history/yearReview';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeInCost, comparisonNote } from './yearWords';
 

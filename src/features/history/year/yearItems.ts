@@ -1,5 +1,5 @@
 import { placeOf, type Place } from '@/components/list/place';
-import type { YearReview } from '@/domain/yearReview';
+import type { YearReview } from '@/domain/history/yearReview';
 
 export type YearItem = { key: string } & (
   | { kind: 'heading'; section: 'rises' | 'costs' }

@@ -1,6 +1,6 @@
-import { earlierOf, type Day } from '@/domain/day';
-import { yearRange } from '@/domain/history';
-import type { Cost, PriceRise, YearReview } from '@/domain/yearReview';
+import { earlierOf, type Day } from '@/domain/calendar/day';
+import { yearRange } from '@/domain/history/history';
+import type { Cost, PriceRise, YearReview } from '@/domain/history/yearReview';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { rangeName } from '../filterNames';

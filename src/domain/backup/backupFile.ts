@@ -1,0 +1,131 @@
+import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import type { Backup, ReportProgress } from './backup';
+import { earlierOf, laterOf, type Day } from '../calendar/day';
+import { readSetting, type Settings } from '../settings/settings';
+import { csvSources, type CsvSource } from './csvSources';
+import { failFile, ImportError } from '../listImport/importError';
+
+const FORMAT = 2;
+const SETTINGS_FILE = 'settings.json';
+
+/** The person's choices. The other settings describe one phone, such as what it has been asked. */
+export const BACKED_UP_SETTINGS = [
+  'defaultOffsets',
+  'reminderTime',
+  'hideAmounts',
+  'furtherAhead',
+  'untilPaid',
+  'currency',
+  'language',
+  'theme',
+] as const;
+
+export interface NamedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
+
+export const backupName = (today: Day): string => `bills-backup-${today}.zip`;
+
+function joined(chunks: Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** A zip of the export's files and the settings. */
+export async function writeBackup(
+  data: Backup,
+  settings: Settings,
+  today: Day,
+  report?: ReportProgress,
+): Promise<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  const chosen = Object.fromEntries(BACKED_UP_SETTINGS.map((name) => [name, settings[name]]));
+  const sources = csvSources(data, report);
+  const json = JSON.stringify({ format: FORMAT, files: sources.map(({ name }) => name), ...chosen }, null, 2);
+  for (const { name, write } of [
+    { name: SETTINGS_FILE, write: async (take) => take(json) } satisfies CsvSource,
+    ...sources,
+  ]) {
+    const entry = new ZipDeflate(name, { level: 1 });
+    // A zip holds no year outside these, and a wrong clock must not stop a backup.
+    entry.mtime = `${earlierOf(laterOf(today, '1980-01-02'), '2099-12-30')}T12:00:00`;
+    zip.add(entry);
+    await write((piece) => entry.push(strToU8(piece)));
+    entry.push(new Uint8Array(0), true);
+  }
+  zip.end();
+  return joined(chunks);
+}
+
+export const isZip = (bytes: Uint8Array): boolean =>
+  bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
+
+const DIRECTORY_ENTRY = { signature: 0x02014b50, checksumAt: 16, length: 46 };
+
+/** fflate works a checksum out but never checks one, and a changed byte can unpack as another amount. */
+function isIntact(zip: Uint8Array, content: Uint8Array): boolean {
+  const summed = new ZipPassThrough('');
+  summed.ondata = () => undefined;
+  summed.push(content, true);
+  const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
+  const { signature, checksumAt, length } = DIRECTORY_ENTRY;
+  for (let at = zip.length - length; at >= 0; at -= 1)
+    if (view.getUint32(at, true) === signature && view.getInt32(at + checksumAt, true) === summed.crc)
+      return true;
+  return false;
+}
+
+const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1);
+
+// A Mac that zips a folder adds a hidden twin of each file.
+const isOurs = (name: string): boolean => name === SETTINGS_FILE || /^[^.].*\.csv$/i.test(name);
+
+function unpack({ name, bytes }: NamedBytes, room: number): NamedBytes[] {
+  let size = 0;
+  // The first pass unpacks nothing.
+  unzipSync(bytes, {
+    filter: ({ originalSize }) => (size += originalSize) > room && failFile(name, 'tooBig'),
+  });
+  const entries = Object.entries(unzipSync(bytes, { filter: (entry) => isOurs(baseName(entry.name)) }));
+  if (!entries.every(([, content]) => isIntact(bytes, content))) failFile(name, 'damaged');
+  return entries.map(([path, content]) => ({ name: baseName(path), bytes: content }));
+}
+
+function readSettings(file: string, bytes: Uint8Array, files: NamedBytes[]): Partial<Settings> {
+  const stored = JSON.parse(strFromU8(bytes)) as Record<string, unknown>;
+  if (Number(stored.format) > FORMAT) failFile(file, 'tooNew');
+  // No checksum covers the names, and without its payments every bill would look overdue.
+  const listed = Array.isArray(stored.files) ? stored.files : [];
+  if (!listed.every((name) => files.some((found) => found.name === name))) failFile(file, 'damaged');
+  return Object.assign(
+    {},
+    ...BACKED_UP_SETTINGS.map((name) => readSetting(name, JSON.stringify(stored[name]))),
+  );
+}
+
+/** `room` is how many bytes it may unpack to. */
+export function readBackup(
+  zip: NamedBytes,
+  room: number,
+): { files: NamedBytes[]; settings: Partial<Settings> } {
+  try {
+    const entries = unpack(zip, room);
+    const files = entries.filter(({ name }) => name !== SETTINGS_FILE);
+    const settings = entries.find(({ name }) => name === SETTINGS_FILE);
+    if (files.length === 0) failFile(zip.name, 'notABackup');
+    return { files, settings: settings ? readSettings(zip.name, settings.bytes, files) : {} };
+  } catch (error) {
+    if (error instanceof ImportError) throw error;
+    return failFile(zip.name, 'damaged');
+  }
+}

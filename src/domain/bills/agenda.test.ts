@@ -1,0 +1,30 @@
+import { expect, it } from 'vitest';
+import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
+import { buildAgenda } from './agenda';
+import { presetRange, RANGE_PRESETS } from '../history/history';
+
+it('counts the first and the last day of the month as due this month', async () => {
+  const ledger = await openLedger('2027-07-01');
+  const first = await ledger.add(DETAILS, monthly('2027-07-01', { amount: 4000 }));
+  await ledger.add(DETAILS, monthly('2027-07-31', { amount: 1000 }));
+  const due = async () => buildAgenda(await ledger.listBills(), '2027-07-01', 'USD').thisMonth.totals;
+  expect(await due()).toEqual([{ amount: 5000, currency: 'USD' }]);
+  await ledger.pay(first.id, '2027-07-01');
+  expect(await due()).toEqual([{ amount: 1000, currency: 'USD' }]);
+});
+
+it("totals older overdue money apart from this month's", async () => {
+  const ledger = await openLedger('2027-03-10');
+  await ledger.add(DETAILS, monthly('2027-01-05', { amount: 100 }));
+  const { overdue, thisMonth } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
+  expect([overdue.totals[0].amount, thisMonth.totals[0].amount]).toEqual([300, 100]);
+});
+
+it('gives date presets whole months, across New Year', () => {
+  expect(RANGE_PRESETS.map((preset) => Object.values(presetRange(preset, '2027-01-15')).join(' '))).toEqual([
+    '2027-01-01 2027-01-31',
+    '2026-12-01 2026-12-31',
+    '2027-01-01 2027-12-31',
+    '2026-02-01 2027-01-31',
+  ]);
+});

@@ -1,0 +1,151 @@
+import { parseWholeNumber } from '../text/digits';
+import type { Column } from './columns';
+import { currenciesOf } from './currencySpellings';
+import { readDate } from './dateSpellings';
+import { looksLikeAmount } from './numberSpellings';
+import { readCycle, readDaysOfMonth } from './repeatSpellings';
+import { FIT, toWord, type Term, type Vocabulary } from './vocabulary';
+
+/** The columns of a list that a person can match, in the order in which they are offered. */
+export const MATCHABLE = {
+  bills: [
+    'name',
+    'amount',
+    'first_due_date',
+    'repeat_unit',
+    'repeat_every',
+    'currency',
+    'category',
+    'notes',
+    'status',
+    'paid',
+    'paid_date',
+    'active',
+    'archived',
+    'type',
+    'autopay',
+    'varies',
+    'ends_on',
+    'instalments',
+    'reminder_days',
+  ],
+  payments: ['bill_name', 'due_date', 'paid_date', 'amount', 'currency', 'state', 'note'],
+} as const;
+
+export type ListKind = keyof typeof MATCHABLE;
+export type Matchable = (typeof MATCHABLE)[ListKind][number];
+
+export const STATUS_TERMS = ['active', 'paused', 'finished', 'paid', 'unpaid', 'autopay'] as const;
+
+/** Above and below the fits of a header. */
+export const SCORE = { ownName: 5, valuesAlone: 1, headerAlone: 0.5 };
+
+export interface FileColumn {
+  header: string;
+  /** Its first filled cells. */
+  cells: string[];
+  allValues: () => string[];
+}
+
+type Check = (cell: string, words: Vocabulary) => unknown;
+
+const isDate: Check = (cell) => readDate(cell, []);
+const isAmount: Check = (cell, words) => looksLikeAmount(cell, words) && !isDate(cell, words);
+const isText: Check = (cell, words) => !looksLikeAmount(cell, words) && !isDate(cell, words);
+const isCount: Check = (cell) => parseWholeNumber(cell.replace(/[.,]0+$/, '')) !== null;
+const isDueDate: Check = (cell, words) => isDate(cell, words) || readDaysOfMonth(cell, words);
+const isCurrencyCell: Check = (cell) => !/^[A-Z]?[a-z]{2,}$/.test(cell) && currenciesOf(cell).length > 0;
+const isOneOf =
+  (...terms: Term[]): Check =>
+  (cell, words) =>
+    words.meaningOf(cell, terms);
+
+interface Rule {
+  term: Term;
+  /** What most of its cells must be. */
+  holds?: Check;
+  /** What most of its cells must be when its header says nothing. */
+  shows?: Check;
+  /** A header that only has the word in it counts too. */
+  isLoose?: boolean;
+}
+
+const NAME: Rule = { term: 'name', holds: isText, shows: isText, isLoose: true };
+const NOTES: Rule = { term: 'notes' };
+const STATUS: Rule = { term: 'status', holds: isOneOf(...STATUS_TERMS, 'skipped') };
+
+const RULES: Record<Matchable, Rule> = {
+  name: NAME,
+  bill_name: NAME,
+  amount: { term: 'amount', holds: isAmount, shows: isAmount, isLoose: true },
+  first_due_date: {
+    term: 'dueDate',
+    holds: isDueDate,
+    shows: (cell, words) => isDueDate(cell, words) && !isAmount(cell, words),
+    isLoose: true,
+  },
+  due_date: { term: 'dueDate', holds: isDate, shows: isDate, isLoose: true },
+  repeat_unit: { term: 'repeat', holds: readCycle, shows: readCycle, isLoose: true },
+  repeat_every: { term: 'repeat', holds: isCount, isLoose: true },
+  currency: {
+    term: 'currency',
+    holds: (cell) => currenciesOf(cell).length > 0,
+    shows: isCurrencyCell,
+    isLoose: true,
+  },
+  category: { term: 'category' },
+  notes: NOTES,
+  note: NOTES,
+  status: STATUS,
+  state: STATUS,
+  paid: { term: 'paid', holds: isOneOf('yes', 'no', 'paid', 'unpaid') },
+  paid_date: { term: 'paidDate', holds: isDate },
+  active: { term: 'active', holds: isOneOf('yes', 'no') },
+  archived: { term: 'finished', holds: isOneOf('yes', 'no') },
+  type: { term: 'type' },
+  autopay: { term: 'autopay', holds: isOneOf('yes', 'no', 'autopay'), isLoose: true },
+  varies: { term: 'varies', holds: isOneOf('yes', 'no') },
+  ends_on: { term: 'endsOn', holds: isDate },
+  instalments: { term: 'instalments', holds: isCount },
+  reminder_days: { term: 'reminders', holds: (cell) => /^([137]\D*)+$|^none$/i.test(cell) },
+};
+
+/** Left unused, these would make a bill monthly or in the wrong currency, so their cells are refused instead. */
+const KEPT_BY_HEADER: Column[] = [
+  'name',
+  'bill_name',
+  'amount',
+  'first_due_date',
+  'due_date',
+  'repeat_unit',
+  'currency',
+];
+
+const shareOf = (cells: string[], check: Check, words: Vocabulary): number =>
+  cells.length === 0 ? 0 : cells.filter((cell) => check(cell, words)).length / cells.length;
+
+/** Whether any of its cells could be the column's, for the choices of a question. */
+export const couldBe = (column: Matchable, { cells }: FileColumn, words: Vocabulary): boolean =>
+  shareOf(cells, RULES[column].holds ?? isText, words) > 0;
+
+/** How well a file's column fits, from its header and its values. Zero is not at all. */
+export function scoreOf(
+  column: Matchable,
+  { header, cells, allValues }: FileColumn,
+  words: Vocabulary,
+): number {
+  const { term, holds, shows, isLoose } = RULES[column];
+  const isOwnName = toWord(header) === toWord(column) && column.includes('_');
+  const fit = isLoose ? words.fit(header, term) : words.wholeFit(header, term);
+  if (isOwnName) return SCORE.ownName;
+  // Only a list that has income in it needs its column of types.
+  if (column === 'type')
+    return (fit || header === '') && allValues().some((cell) => words.means(cell, 'income'))
+      ? SCORE.ownName
+      : 0;
+  if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
+  if (cells.length === 0) return column === 'paid_date' ? fit : 0;
+  if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;
+  const isKept = KEPT_BY_HEADER.includes(column) || shareOf(cells, holds, words) > 0;
+  return isKept && words.wholeFit(header, term) ? SCORE.headerAlone : 0;
+}

@@ -1,0 +1,56 @@
+import { isCurrency } from '../money/currency';
+import { signsOf } from '../money/currencyNames';
+import { toPlainDigits } from '../text/digits';
+import { memoize } from '../shared/memoize';
+
+const SIGNS = new Map(
+  Object.entries({
+    $: 'USD CAD AUD NZD MXN SGD',
+    '¥': 'JPY CNY',
+    kr: 'SEK NOK DKK',
+    rs: 'INR PKR LKR NPR',
+    '€': 'EUR',
+    '£': 'GBP',
+    '₹': 'INR',
+    '₽': 'RUB',
+    руб: 'RUB',
+    '₩': 'KRW',
+    '₺': 'TRY',
+    '₪': 'ILS',
+    '₱': 'PHP',
+    '₦': 'NGN',
+    '฿': 'THB',
+    zł: 'PLN',
+    円: 'JPY',
+    元: 'CNY',
+    rmb: 'CNY',
+    r$: 'BRL',
+    us$: 'USD',
+    c$: 'CAD',
+    ca$: 'CAD',
+    a$: 'AUD',
+    au$: 'AUD',
+    nz$: 'NZD',
+    mx$: 'MXN',
+  }).map(([sign, codes]) => [sign, codes.split(' ')]),
+);
+
+const tidy = (sign: string): string => toPlainDigits(sign).trim().replace(/\.$/, '').toLowerCase();
+
+/** The currencies that a code or a sign can stand for. */
+export function currenciesOf(sign: string): string[] {
+  const code = tidy(sign).toUpperCase();
+  return isCurrency(code) ? [code] : (SIGNS.get(tidy(sign)) ?? []);
+}
+
+const ownSigns = memoize((currency: string) => new Set(signsOf('en', currency).map(tidy)));
+
+export const canMean = (sign: string, currency: string): boolean =>
+  currenciesOf(sign).includes(currency) || ownSigns(currency).has(tidy(sign));
+
+/** The code or sign in a header such as "Amount (USD)". A code counts only in capitals or brackets, as "all" is one. */
+export const signInHeader = (header: string): string | undefined =>
+  toPlainDigits(header)
+    .match(/[A-Z]{0,2}\$|[€£¥₹₽₩]|\b[A-Z]{3}\b|\([^()]{1,4}\)|_[a-z]{3}$/g)
+    ?.map((found) => found.replace(/[()_]/g, ''))
+    .find((sign) => currenciesOf(sign).length > 0);

@@ -1,0 +1,82 @@
+import { isDay, type Day } from '../calendar/day';
+import { toPlainDigits } from '../text/digits';
+import { dateFormat } from '../text/intl';
+import { memoize } from '../shared/memoize';
+import { foldForSearch } from '../text/text';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+const LANGUAGES_OF_MONTH_NAMES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'ar', 'hi'];
+const LONGEST_DATE = 80;
+const TIME_OF_DAY = /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?$/;
+const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
+// With dashes and a short year, 27-01-05 could as well start with its year.
+const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
+
+const wordsIn = (text: string): string[] => text.match(/[^\d\s.,/'-]{3,}/g) ?? [];
+
+const monthNamesIn = memoize((language: string): string[] => {
+  const format = dateFormat(language, {
+    day: 'numeric',
+    month: 'long',
+    timeZone: 'UTC',
+  });
+  return Array.from(
+    { length: 12 },
+    (_, month) => wordsIn(toPlainDigits(foldForSearch(format.format(Date.UTC(2001, month, 15)))))[0] ?? '',
+  );
+});
+
+/** The month, from 1, that a name or the start of one stands for. Zero when none does, or several do. */
+const monthNamed = memoize((word: string): number => {
+  const matches = LANGUAGES_OF_MONTH_NAMES.flatMap((language) =>
+    monthNamesIn(language).flatMap((name, index) => (name.startsWith(word) ? [index + 1] : [])),
+  );
+  return new Set(matches).size === 1 ? (matches[0] ?? 0) : 0;
+});
+
+function tidy(cell: string): string {
+  const text = cell.replace(/\s+/g, ' ');
+  return text.length > LONGEST_DATE ? '' : toPlainDigits(foldForSearch(text)).replace(TIME_OF_DAY, '');
+}
+
+function toDay(year = '', month = '', date = ''): Day | null {
+  const day = `${year.length === 2 ? `20${year}` : year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
+  return isDay(day) ? day : null;
+}
+
+function readNamedMonth(text: string): Day | null {
+  // The last name counts, since a weekday may come before it.
+  const month = wordsIn(text).map(monthNamed).filter(Boolean).pop();
+  const [first = '', second, extra] = text.match(/\d+/g) ?? [];
+  if (!month || extra) return null;
+  return first.length === 4 ? toDay(first, String(month), second) : toDay(second, String(month), first);
+}
+
+/** The orders that these dates prove: 13/04/2027 can only have its day first. */
+export function provenOrders(cells: Iterable<string>): DateOrder[] {
+  const orders = new Set<DateOrder>();
+  for (const cell of cells) {
+    const [, first, , second] = (isDay(cell) ? null : YEAR_LAST.exec(tidy(cell))) ?? [];
+    if (Number(first) > 12) orders.add('dayFirst');
+    if (Number(second) > 12) orders.add('monthFirst');
+  }
+  return [...orders];
+}
+
+/** Null for text that is no date. */
+export function readDate(cell: string, orders: readonly DateOrder[]): Day | 'ambiguous' | null {
+  if (isDay(cell)) return cell;
+  const text = tidy(cell);
+  const yearFirst = YEAR_FIRST.exec(text);
+  if (yearFirst) return toDay(...yearFirst.slice(1).filter(Boolean));
+  const [, first, separator, second, year] = YEAR_LAST.exec(text) ?? [];
+  if (!year) return readNamedMonth(text);
+
+  const [dayFirst, monthFirst] = [toDay(year, second, first), toDay(year, first, second)];
+  if (!dayFirst || !monthFirst || dayFirst === monthFirst) return dayFirst ?? monthFirst;
+  if (orders.length === 1) return orders[0] === 'dayFirst' ? dayFirst : monthFirst;
+  // No country writes the month first with dots.
+  return separator === '.' && orders.length === 0 ? dayFirst : 'ambiguous';
+}

@@ -1,0 +1,92 @@
+import { parseAmount, type Reading } from '../money/amount';
+import { decimalsOf } from '../money/currency';
+import { toPlainDigits } from '../text/digits';
+import { currenciesOf } from './currencySpellings';
+import type { Vocabulary } from './vocabulary';
+
+export type DecimalMark = '.' | ',';
+
+/** How a file writes its numbers. */
+export interface Notation {
+  /** The decimal marks that its own numbers prove. */
+  marks: () => DecimalMark[];
+  delimiter: string;
+  /** An export never groups digits. */
+  isOwn: boolean;
+}
+
+const LONGEST_AMOUNT = 60;
+
+/** 1,200 and 1.250 are the only shapes whose mark can either group or start the decimals. */
+const EITHER_WAY = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+
+export function provenMarks(cells: Iterable<string>): DecimalMark[] {
+  const marks = new Set<DecimalMark>();
+  for (const cell of cells) {
+    if (cell.length > LONGEST_AMOUNT) continue;
+    const mark = /\d([.,])\d+\D*$/.exec(cell)?.[1] as DecimalMark | undefined;
+    if (mark && !EITHER_WAY.test(cell) && cell.indexOf(mark) === cell.lastIndexOf(mark)) marks.add(mark);
+  }
+  return [...marks];
+}
+
+/** An amount spelled as the export spells it. It may pass the limit for typing, as an estimate from part payments can. */
+export function readExportedAmount(text: string, currency: string): number | undefined {
+  const decimals = decimalsOf(currency);
+  const point = text.indexOf('.');
+  const isExported =
+    /^\d{1,10}(\.\d+)?$/.test(text) && (point < 0 ? 0 : text.length - point - 1) === decimals;
+  return isExported ? Number(text.replace('.', '')) : undefined;
+}
+
+function markFor(
+  figure: string,
+  currency: string,
+  { marks, delimiter, isOwn }: Notation,
+): DecimalMark | null {
+  const proven = marks();
+  if (proven.length === 1) return proven[0] ?? null;
+  const ownMark = EITHER_WAY.exec(figure)?.[1] as DecimalMark | undefined;
+  if (proven.length > 1 && ownMark) return null;
+  if (ownMark && decimalsOf(currency) === 3 && isOwn) return ownMark;
+  return delimiter === ';' ? ',' : '.';
+}
+
+/** Goes by the file alone, never by the app's language, so that a file reads the same everywhere. */
+export function readFigureCell(figure: string, currency: string, notation: Notation): Reading {
+  const mark = markFor(figure, currency, notation);
+  if (mark === null) return { problem: 'ambiguous' };
+  // A column formatted to fixed decimals pads with zeros: 1000.00 for yen.
+  const padding = notation.marks().includes(mark)
+    ? new RegExp(`(\\${mark}\\d{${decimalsOf(currency)}})0+(?=\\D*$)`)
+    : undefined;
+  return parseAmount(padding ? figure.replace(padding, '$1') : figure, mark === ',' ? 'de' : 'en', currency, {
+    allowZero: true,
+  });
+}
+
+export interface Price {
+  figure: string;
+  /** A currency's code or sign, or whatever else stands beside the figure. */
+  sign?: string;
+  isNegative: boolean;
+  isRough: boolean;
+}
+
+/** Takes apart a cell such as `-€18`, `(18.00)` or `Varies (~$82.10)`. Undefined when there is no one figure in it. */
+export function takeApart(cell: string, words: Vocabulary): Price | undefined {
+  const text = cell.length > LONGEST_AMOUNT ? '' : toPlainDigits(cell);
+  const [, start = '', figure, end = ''] =
+    /^(\D*?)((?:(?:^|\B)[.,])?\d(?:[\d.,٫٬ '’]*\d)?(?:[.,][-–]+|\/-)?)(\D*)$/.exec(text) ?? [];
+  if (figure === undefined) return undefined;
+  const parts = `${start} ${end}`.split(/[\s()~≈−–-]+/).filter(Boolean);
+  const signs = parts.filter((part) => !words.means(part, 'varies'));
+  const isRough = signs.length < parts.length || /[~≈]/.test(start);
+  const isNegative = /[−–-]/.test(start + end) || (!isRough && /^\(|^\D*\(.*\)$/.test(text));
+  return { figure, sign: signs.join(' ') || undefined, isNegative, isRough };
+}
+
+export function looksLikeAmount(cell: string, words: Vocabulary): boolean {
+  const price = takeApart(cell, words);
+  return price !== undefined && (price.sign === undefined || currenciesOf(price.sign).length > 0);
+}

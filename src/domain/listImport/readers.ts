@@ -1,0 +1,114 @@
+import { MAX_BILLS } from '../ledger/ledger';
+import { memoize } from '../shared/memoize';
+import { foldForSearch } from '../text/text';
+import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
+import type { ListKind } from './columnScores';
+import { currenciesOf } from './currencySpellings';
+import { provenOrders, type DateOrder } from './dateSpellings';
+import { failFile, problemOf, type ImportProblem } from './importError';
+import { MAX_CELL_LENGTH } from './limits';
+import { listLayout, ownLayout, type Layout } from './matchColumns';
+import { provenMarks, takeApart } from './numberSpellings';
+import type { ImportSource } from './openImport';
+import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
+import { kindKey, type Questions } from './questions';
+import type { Reader } from './row';
+import { isFilled } from './sourceRows';
+import { cellsIn, type Table } from './table';
+
+/** Room for totals and income among the most bills that can be stored. */
+const MAX_BILL_ROWS = 2 * MAX_BILLS;
+
+const cellsOf = ({ table, positions }: Layout, columns: Column[]): Set<string> =>
+  cellsIn(
+    table,
+    columns.map((column) => positions[column]),
+  );
+
+/** Of the stored bills, and of those in the other files. */
+function knownNames(table: Table, { tables, stored, words }: ImportSource): Set<string> {
+  const others = tables.filter((other) => other !== table && other.rows.length <= MAX_BILL_ROWS);
+  const listed = others.flatMap((other) => [
+    ...cellsIn(other, [proposeColumns(other, 'bills', words).positions.name]),
+  ]);
+  return new Set([...stored.bills.map(({ name }) => name), ...listed].map(foldForSearch));
+}
+
+/** A list of bills can have a paid date too. It is payments when all of it is paid, and it is of bills that are known. */
+function likelyKind(table: Table, source: ImportSource): ListKind {
+  const { positions } = proposeColumns(table, 'payments', source.words);
+  const { bill_id: id, bill_name: name, due_date: due, paid_date: paid, amount, state } = positions;
+  if (paid === undefined || (id ?? name) === undefined) return 'bills';
+  const dated = table.rows.filter(({ cells }) => isFilled(cells[due ?? paid]));
+  const settled = dated.filter(
+    ({ cells }) => isFilled(cells[paid]) || source.words.means(cells[state ?? -1] ?? '', 'skipped'),
+  );
+  if (name === undefined || (amount === undefined && settled.length > 0)) return 'payments';
+  if (settled.length < dated.length) return 'bills';
+  const known = knownNames(table, source);
+  return [...cellsIn(table, [name])].some((each) => known.has(foldForSearch(each))) ? 'payments' : 'bills';
+}
+
+function layOut(table: Table, index: number, source: ImportSource, questions: Questions): Layout {
+  if (table.ownKind) return ownLayout(table, index, table.ownKind);
+  const kind = (questions.answers[kindKey(index)] as ListKind | undefined) ?? likelyKind(table, source);
+  return listLayout(table, index, kind, proposeColumns(table, kind, source.words), questions);
+}
+
+function checkLayout({ table, kind, positions }: Layout): void {
+  if (kind === 'bills' && table.rows.length > MAX_BILL_ROWS) failFile(table.file, 'tooManyRows');
+  if (
+    kind !== 'splits' &&
+    table.rows.length > 0 &&
+    REQUIRED[kind].some((column) => isMissing(column, positions))
+  )
+    failFile(table.file, 'noHeader');
+}
+
+/** A layout for each table, and a reader for each that has the columns it needs. */
+export function createReaders(
+  source: ImportSource,
+  questions: Questions,
+  problems: ImportProblem[],
+): { layouts: Layout[]; readers: Reader[] } {
+  const layouts: Layout[] = [];
+  const usable: Layout[] = [];
+  source.tables.forEach((table, index) => {
+    try {
+      const layout = layOut(table, index, source, questions);
+      layouts.push(layout);
+      checkLayout(layout);
+      usable.push(layout);
+    } catch (error) {
+      problems.push(problemOf(error));
+    }
+  });
+
+  // These scan a whole file, which one spelled as the export spells it never needs.
+  const marksIn = memoize((layout: Layout) => provenMarks(cellsOf(layout, NUMBER_COLUMNS)));
+  const ordersIn = memoize((layout: Layout) => provenOrders(cellsOf(layout, DATE_COLUMNS)));
+  const signsIn = memoize((layout: Layout) => {
+    const beside = [...cellsOf(layout, ['amount'])].flatMap(
+      (cell) => takeApart(cell, source.words)?.sign ?? [],
+    );
+    const named = [...cellsOf(layout, ['currency'])].filter((cell) => cell.length <= MAX_CELL_LENGTH);
+    return [...new Set([...named, ...beside])].filter((sign) => currenciesOf(sign).length > 0);
+  });
+  // Files picked together come from one spreadsheet, so one can settle the order of another's dates.
+  const ordersFor = (layout: Layout): DateOrder[] =>
+    ordersIn(layout).length > 0 ? ordersIn(layout) : [...new Set(usable.flatMap(ordersIn))];
+  const readers = usable.map((layout): Reader => {
+    const { delimiter, ownKind } = layout.table;
+    const notation = { marks: () => marksIn(layout), delimiter, isOwn: ownKind !== undefined };
+    return {
+      ...layout,
+      words: source.words,
+      questions,
+      notation,
+      signs: () => signsIn(layout),
+      orders: () => ordersFor(layout),
+      days: new Map(),
+    };
+  });
+  return { layouts, readers };
+}

@@ -1,0 +1,147 @@
+import type { ReportProgress } from '../backup/backup';
+import type { NamedBytes } from '../backup/backupFile';
+import { OWN_HEADERS, type Column, type FileKind, type Positions } from './columns';
+import { readDate } from './dateSpellings';
+import { failFile } from './importError';
+import { MAX_COLUMNS, MIN_CELLS_PER_ROW } from './limits';
+import { looksLikeAmount } from './numberSpellings';
+import { batchesOf, isFilled, sampleOf, type SourceRow } from './sourceRows';
+import { toWord, type Vocabulary } from './vocabulary';
+
+export interface Table {
+  file: string;
+  delimiter: string;
+  /** Empty strings, in a list that has no header row. */
+  headers: string[];
+  /** Set for a file of the app's own. */
+  ownKind?: FileKind;
+  /** Without the header and the blank ones. */
+  rows: SourceRow[];
+  /** What it counts for against MAX_CELLS. */
+  size: number;
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const ROWS_SEARCHED_FOR_HEADER = 50;
+const HEADER_TERMS = [
+  'name',
+  'amount',
+  'dueDate',
+  'paidDate',
+  'repeat',
+  'currency',
+  'category',
+  'notes',
+] as const;
+
+function ownKindOf(cells: string[]): FileKind | undefined {
+  const words = new Set(cells.slice(0, MAX_COLUMNS).map(toWord));
+  return OWN_HEADERS.find(([, columns]) => columns.every((column) => words.has(toWord(column))))?.[0];
+}
+
+interface Start {
+  /** Of the table's first row, which is its header unless it holds values. */
+  index: number;
+  isHeader: boolean;
+  /** The higher, the surer. */
+  score: number;
+}
+
+/** The header is the row with the most known words. In another language, it is the first row wide enough. */
+function findStart(rows: string[][], words: Vocabulary): Start | undefined {
+  const top = rows
+    .slice(0, ROWS_SEARCHED_FOR_HEADER)
+    .map((cells) => cells.slice(0, MAX_COLUMNS).filter(isFilled));
+  const own = top.findIndex(ownKindOf);
+  if (own >= 0) return { index: own, isHeader: true, score: Infinity };
+
+  const valuesIn = (cells: string[]): number =>
+    cells.filter((cell) => looksLikeAmount(cell.trim(), words) || readDate(cell.trim(), [])).length;
+  const known = top.map((cells) =>
+    valuesIn(cells) * 2 > cells.length
+      ? 0
+      : cells.filter((cell) => !/\d/.test(cell) && HEADER_TERMS.some((term) => words.fit(cell, term))).length,
+  );
+  const firstData = top.findIndex((cells) => cells.length >= 3 && valuesIn(cells) >= 2);
+  // A summary above the table may look like data, but three known words are a header wherever they stand.
+  const isEligible = (count: number, index: number): boolean =>
+    count >= 3
+      ? valuesIn(top[index] ?? []) < 2 || count * 2 > (top[index]?.length ?? 0)
+      : count === 2 && (firstData < 0 || index < firstData);
+  const most = Math.max(0, ...known.filter(isEligible));
+  if (most > 0)
+    return {
+      index: known.findIndex((count, index) => count === most && isEligible(count, index)),
+      isHeader: true,
+      score: most,
+    };
+  if (firstData < 0) return undefined;
+  const above = top[firstData - 1] ?? [];
+  const isHeader = above.length >= 3 && valuesIn(above) === 0;
+  return { index: isHeader ? firstData - 1 : firstData, isHeader, score: 1 };
+}
+
+/** The delimiter is the one under which a table appears, since a title row misleads a guess by counting. */
+function findDelimiter(file: NamedBytes, words: Vocabulary): string {
+  const rowsUnder = sampleOf(file);
+  let best = { delimiter: '', score: 0 };
+  for (const delimiter of DELIMITERS) {
+    const score = findStart(rowsUnder(delimiter), words)?.score ?? 0;
+    if (score > best.score) best = { delimiter, score };
+    if (score === Infinity) break;
+  }
+  return best.delimiter || failFile(file.name, 'noHeader');
+}
+
+/** `room` is how many cells it may have. */
+export async function readTable(
+  file: NamedBytes,
+  words: Vocabulary,
+  room: number,
+  report?: ReportProgress,
+): Promise<Table> {
+  const delimiter = findDelimiter(file, words);
+  const all: SourceRow[] = [];
+  let size = 0;
+  for (const [rows, done] of batchesOf(file, delimiter)) {
+    for (const row of rows) {
+      all.push(row);
+      size += Math.max(row.cells.length, MIN_CELLS_PER_ROW);
+    }
+    if (size > room) failFile(file.name, 'tooManyRows');
+    await report?.(done);
+  }
+
+  const top = all.slice(0, ROWS_SEARCHED_FOR_HEADER).map(({ cells }) => cells);
+  const { index, isHeader } = findStart(top, words) ?? failFile(file.name, 'noHeader');
+  const first = top[index]?.slice(0, MAX_COLUMNS) ?? [];
+  const headers = first.map((cell) => (isHeader ? cell.trim() : ''));
+  // Two files pasted into one have a second header.
+  const isData = ({ cells }: SourceRow): boolean =>
+    !isHeader || cells.some((cell, at) => cell.trim() !== headers[at]);
+  return {
+    file: file.name,
+    delimiter,
+    headers,
+    ownKind: ownKindOf(headers),
+    rows: all.slice(index).filter(isData),
+    size,
+  };
+}
+
+/** The different values in some of a table's columns. */
+export function cellsIn({ rows }: Table, positions: (number | undefined)[]): Set<string> {
+  const cells = new Set<string>();
+  for (const position of positions)
+    if (position !== undefined) for (const row of rows) cells.add(row.cells[position]?.trim() ?? '');
+  cells.delete('');
+  return cells;
+}
+
+/** The export's columns that a header names outright. */
+export function namedPositions({ headers }: Table, columns: readonly Column[]): Positions {
+  const words = headers.map(toWord);
+  return Object.fromEntries(
+    columns.map((column) => [column, words.indexOf(toWord(column))] as const).filter(([, at]) => at >= 0),
+  );
+}

@@ -1,0 +1,130 @@
+import { CATEGORIES } from '../bills/categories';
+import { toPlainDigits } from '../text/digits';
+import { memoize } from '../shared/memoize';
+import { foldForSearch } from '../text/text';
+import { MAX_CELL_LENGTH } from './limits';
+
+/** What a header or a cell can be found to mean. */
+export type Term =
+  | 'name'
+  | 'amount'
+  | 'dueDate'
+  | 'next'
+  | 'currency'
+  | 'repeat'
+  | 'category'
+  | 'notes'
+  | 'status'
+  | 'type'
+  | 'autopay'
+  | 'varies'
+  | 'paidDate'
+  | 'endsOn'
+  | 'instalments'
+  | 'reminders'
+  | 'yes'
+  | 'no'
+  | 'active'
+  | 'paused'
+  | 'finished'
+  | 'paid'
+  | 'unpaid'
+  | 'skipped'
+  | 'income'
+  | 'total'
+  | 'each'
+  | 'once'
+  | 'day'
+  | 'week'
+  | 'fortnight'
+  | 'twiceMonthly'
+  | 'month'
+  | 'twoDays'
+  | 'twoMonths'
+  | 'twoYears'
+  | 'quarter'
+  | 'halfYear'
+  | 'year'
+  | 'lastDay'
+  | 'aroundDay';
+
+export interface WordLists {
+  /** For each language, a term's words between commas. Those after a semicolon are looser matches. */
+  wordsFor: (term: Term) => string[];
+  categoryNames: () => Map<number, string[]>;
+}
+
+/** How well a header fits a term. */
+export const FIT = { whole: 4, likely: 3, loose: 2, none: 0 };
+
+const fold = (text: string): string => toPlainDigits(foldForSearch(text.slice(0, MAX_CELL_LENGTH)));
+
+/** "First Due Date", "first_due_date" and "firstDueDate" are one word. */
+export const toWord = (text: string): string => fold(text).replace(/[\s_\-.:*?/'()]/g, '');
+
+const spaced = (text: string): string =>
+  ` ${fold(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/[\s!-/:-@[-`]+/g, ' ')
+    .trim()} `;
+
+/** German joins its words, and Chinese and Japanese put no space between theirs. */
+const isFoundInsideWords = (word: string): boolean => word.length >= 6 || /[\u3040-\u9fff]{2}/.test(word);
+
+/** The words of all ten languages at once, so that a file reads the same whatever language the app is in. */
+export class Vocabulary {
+  constructor(private readonly lists: WordLists) {}
+
+  private readonly entriesOf = memoize((term: Term) =>
+    this.lists.wordsFor(term).flatMap((list) =>
+      list.split(';').flatMap((words, tier) =>
+        words.split(',').map((word) => ({
+          word: toWord(word),
+          part: isFoundInsideWords(word.trim()) ? spaced(word).trim() : spaced(word),
+          isSure: tier === 0,
+        })),
+      ),
+    ),
+  );
+
+  readonly wordsOf = memoize((term: Term) => new Set(this.entriesOf(term).map(({ word }) => word)));
+
+  private categories?: Map<string, number>;
+
+  /** The first of the terms that the whole text means. */
+  meaningOf<Known extends Term>(text: string, terms: readonly Known[]): Known | undefined {
+    const word = toWord(text);
+    return terms.find((term) => this.wordsOf(term).has(word));
+  }
+
+  means(text: string, term: Term): boolean {
+    return this.meaningOf(text, [term]) !== undefined;
+  }
+
+  /** Counts a header that is one of the term's words, but for anything in brackets. */
+  wholeFit(header: string, term: Term): number {
+    const word = toWord(fold(header).replace(/[([].*/, ''));
+    const entries = this.entriesOf(term).filter((entry) => entry.word === word);
+    if (entries.length === 0) return FIT.none;
+    return entries.some(({ isSure }) => isSure) ? FIT.whole : FIT.likely;
+  }
+
+  /** Also counts a header that has one of the words in it. */
+  fit(header: string, term: Term): number {
+    const words = spaced(header);
+    const entries = this.entriesOf(term).filter(({ part }) => words.includes(part));
+    const inPart = entries.some(({ isSure }) => isSure) ? FIT.likely : FIT.loose;
+    return this.wholeFit(header, term) || (entries.length > 0 ? inPart : FIT.none);
+  }
+
+  /** By its key, its number or its name. */
+  categoryOf(text: string): number | undefined {
+    const exported = CATEGORIES.find(({ id, key }) => text === key || text === String(id));
+    if (exported) return exported.id;
+    this.categories ??= new Map(
+      [...this.lists.categoryNames()].flatMap(([id, names]) =>
+        names.map((name) => [toWord(name), id] as const),
+      ),
+    );
+    return this.categories.get(toWord(text));
+  }
+}

@@ -1,0 +1,121 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { DETAILS, monthly } from '../../../tests/support/ledger';
+import { ORDINARY_BILL, type ReminderOffset } from '../bills/bill';
+import { addDays, toDayNumber } from '../calendar/day';
+import { billOf } from '../ledger/ledger';
+import { BY_HAND, outcomeOf } from '../payments/payment';
+import { openDayNumbers } from './days';
+import { countOf } from './limit';
+import { planReminders } from './plan';
+import { previewReminders } from './preview';
+import { REPEAT_UNITS } from '../bills/repeat';
+import { openDates } from '../bills/schedule';
+import { dueDates, startTimeline, withGap, type Terms } from '../bills/timeline';
+
+const TODAY = '2027-03-10';
+const MOMENT = { now: Date.parse(`${TODAY}T12:00:00Z`), timeZone: 'UTC', reminderTime: '09:00' };
+const createdAt = '2026-01-01T00:00:00.000Z';
+
+function billWith(
+  id: string,
+  terms: Terms,
+  reminderOffsets: ReminderOffset[] = [1, 3, 7],
+  paid: number[] = [],
+  gap = 0,
+) {
+  const timeline = startTimeline(terms, TODAY);
+  const periods = withGap(timeline.periods, TODAY, addDays(TODAY, gap));
+  const bill = {
+    ...DETAILS,
+    ...ORDINARY_BILL,
+    ...timeline,
+    periods,
+    id,
+    reminderOffsets,
+    createdAt,
+    updatedAt: createdAt,
+  };
+  const payments = dueDates(bill, { max: 6 })
+    .filter((_, index) => paid.includes(index))
+    .map(({ dueDate, currency }) => ({
+      id: dueDate,
+      billId: id,
+      dueDate,
+      currency,
+      createdAt,
+      ...BY_HAND,
+      ...outcomeOf(dueDate, dueDate, 1),
+    }));
+  return billOf({ bill, payments });
+}
+
+const near = (min: number, max: number) => fc.integer({ min, max }).map((days) => addDays(TODAY, days));
+const anyBill = fc
+  .tuple(
+    fc.uuid(),
+    near(-40, 40),
+    fc.record({
+      repeatUnit: fc.constantFrom(...REPEAT_UNITS),
+      repeatEvery: fc.integer({ min: 1, max: 4 }),
+      endsOn: fc.option(near(40, 200), { freq: 2 }),
+      instalments: fc.option(fc.integer({ min: 7, max: 20 }), { freq: 2 }),
+    }),
+    fc.subarray<ReminderOffset>([1, 3, 7]),
+    fc.subarray([0, 1, 2, 3, 4, 5]),
+    fc.nat(30),
+  )
+  .map(([id, dueDate, terms, offsets, paid, gap]) =>
+    billWith(id, monthly(dueDate, terms), offsets, paid, gap),
+  );
+
+it('counts out the same dates as the schedule lists', () => {
+  fc.assert(
+    fc.property(anyBill, near(-20, 20), near(20, 400), (bill, from, to) => {
+      const counted = openDayNumbers(bill, toDayNumber(from), toDayNumber(to), () => true);
+      const listed = openDates(bill, { from, to });
+      const expected = listed.length > 0 ? listed : openDates(bill, { from, max: 1 });
+      expect(counted).toEqual(expected.map(({ dueDate }) => toDayNumber(dueDate)));
+    }),
+  );
+});
+
+it('under any limit keeps every reminder up to the cut, in order, and one a day for a bill', () => {
+  const switches = fc.record({ furtherAhead: fc.boolean(), untilPaid: fc.boolean() });
+  const bills = fc.uniqueArray(anyBill, { maxLength: 8, selector: ({ id }) => id });
+  fc.assert(
+    fc.property(bills, switches, fc.integer({ min: 1, max: 70 }), (bills, switches, limit) => {
+      const all = planReminders({ ...MOMENT, ...switches, bills, limit: Infinity }).reminders;
+      const { notices, reminders, firstDayLeftOut } = planReminders({ ...MOMENT, ...switches, bills, limit });
+      const cutAt = firstDayLeftOut ? Date.parse(firstDayLeftOut) : Infinity;
+      expect(reminders).toEqual(all.filter(({ fireAt }) => fireAt < cutAt));
+      expect(notices.length).toBeLessThanOrEqual(limit);
+      if (firstDayLeftOut) expect(new Set(notices.map(({ day }) => day)).size).toBe(limit);
+      const order = all.map(({ fireAt, dueDate, billId }) => `${fireAt} ${dueDate} ${billId}`);
+      expect(order).toEqual([...order].sort());
+      expect(new Set(all.map(({ fireAt, billId }) => `${fireAt} ${billId}`)).size).toBe(all.length);
+    }),
+    { numRuns: 40 },
+  );
+});
+
+it('plans a year for 200 monthly bills, and 60 whole days for 1,000 daily ones, the last saying so', () => {
+  const plan = (count: number, terms: Terms) => {
+    const bills = Array.from({ length: count }, (_, index) => billWith(`b${index}`, terms));
+    return planReminders({ ...MOMENT, bills, limit: 450, furtherAhead: true, untilPaid: true });
+  };
+  expect(plan(200, monthly(TODAY)).firstDayLeftOut).toBeNull();
+  const { notices, firstDayLeftOut } = plan(1000, monthly(TODAY, { repeatUnit: 'day' }));
+  expect(notices.map(countOf)).toEqual(Array(60).fill(1000));
+  expect([notices.at(-1)!.isLast, firstDayLeftOut]).toEqual([true, addDays(TODAY, 61)]);
+});
+
+it('previews a bill under the dates that its reminders speak of', () => {
+  const saved = billWith('rent', monthly('2027-03-11'));
+  const april = { dueDate: '2027-04-11', days: ['2027-04-04', '2027-04-08', '2027-04-10'] };
+  expect(previewReminders(saved, MOMENT)).toEqual([april]);
+  expect(previewReminders({ ...saved, createdAt: undefined }, MOMENT)).toEqual([
+    { dueDate: '2027-03-11', days: ['2027-03-11'] },
+    april,
+  ]);
+});
