@@ -55,11 +55,7 @@ config.resolver.assetExts.push('wasm');
 const ON_EVERY_SCREEN = [
   ...['react', 'react/jsx-runtime', 'react/compiler-runtime', 'react-native'],
   ...['@/design/layout', '@/design/theme', '@/design/tokens', '@/i18n/LocaleProvider', './host/host'],
-  ...['Box', 'Text', 'Icon', 'Touchable'].flatMap((part) => [
-    `@/components/${part}`,
-    `./${part}`,
-    `../${part}`,
-  ]),
+  ...['Text', 'Icon', 'Touchable'].flatMap((part) => [`@/components/${part}`, `./${part}`, `../${part}`]),
 ];
 
 // A module is evaluated when it is first used, so a screen costs nothing until it is opened.

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { Box, type BoxProps } from './Box';
 
 /** `flush` is for rows, which bring their own padding. */
-export function Card({ flush, style, ...props }: BoxProps & { flush?: boolean }): ReactElement {
+export function Card({ flush, style, ...props }: ViewProps & { flush?: boolean }): ReactElement {
   const styles = useStyles();
-  return <Box style={[styles.card, flush ? styles.flush : styles.padded, style]} {...props} />;
+  return <View style={[styles.card, flush ? styles.flush : styles.padded, style]} {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

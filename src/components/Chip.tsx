@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { memoize } from '@/domain/shared/memoize';
-import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -51,13 +51,13 @@ export function Chip({
       {...props}
     >
       {startIcon || endIcon ? (
-        <Box style={[pill, styles.withIcons]}>
+        <View style={[pill, styles.withIcons]}>
           {startIcon && <Icon name={startIcon} size={18} color={color} />}
           <Text variant="label" color={color} style={styles.title}>
             {title}
           </Text>
           {endIcon && <Icon name={endIcon} size={18} color={color} />}
-        </Box>
+        </View>
       ) : (
         <Text variant="label" color={color} centered style={[pill, paddingAround(lineHeight)]}>
           {title}

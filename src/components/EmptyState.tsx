@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -16,10 +16,10 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, text, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.box}>
-      <Box style={styles.disc}>
+    <View style={styles.box}>
+      <View style={styles.disc}>
         <Icon name={icon} size={40} color="brand" />
-      </Box>
+      </View>
       <Text role="heading" variant="section" centered style={styles.words}>
         {title}
       </Text>
@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, text, children }: EmptyStateProps): Re
         </Text>
       )}
       {children}
-    </Box>
+    </View>
   );
 }
 

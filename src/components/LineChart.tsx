@@ -5,7 +5,6 @@ import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import type { Month } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Box } from './Box';
 import { Defs, LinearGradient, Path, Stop, Svg } from './host/svg';
 import { Text } from './Text';
 
@@ -72,21 +71,21 @@ export function LineChart({
   }
 
   return (
-    <Box
+    <View
       accessible
       role="img"
       accessibilityLabel={[title, ...figures].join('\n')}
       testID={testID}
       style={styles.chart}
     >
-      <Box style={styles.ticks}>
+      <View style={styles.ticks}>
         {ticks.map((tick) => (
           <Text key={tick} variant="fixed" color="faint">
             {formatTick(tick)}
           </Text>
         ))}
-      </Box>
-      <Box style={[layout.fill, styles.plot]}>
+      </View>
+      <View style={[layout.fill, styles.plot]}>
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
@@ -116,15 +115,15 @@ export function LineChart({
             </>
           )}
         </Svg>
-        <Box style={styles.months}>
+        <View style={styles.months}>
           {labelled.map((month, index) => (
-            <Box key={month} style={index === labelled.length - 1 ? styles.lastLabel : styles.label}>
+            <View key={month} style={index === labelled.length - 1 ? styles.lastLabel : styles.label}>
               <Text variant="fixed" color={month === chosen ? 'brand' : 'faint'}>
                 {format.shortMonth(month)}
               </Text>
-            </Box>
+            </View>
           ))}
-        </Box>
+        </View>
         {onChoose && (
           <View
             onLayout={({ nativeEvent }) => (trueWidth.current = nativeEvent.layout.width)}
@@ -136,8 +135,8 @@ export function LineChart({
             style={StyleSheet.absoluteFill}
           />
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

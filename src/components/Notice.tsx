@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { SOFT_FILLS, type Tone } from './Pill';
 import { Text } from './Text';
@@ -28,18 +27,18 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors, isCramped } = useTheme();
   return (
-    <Box testID={testID} style={[styles.notice, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
+    <View testID={testID} style={[styles.notice, { backgroundColor: colors[SOFT_FILLS[tone]] }]}>
       {!isCramped && <Icon name={icon} color={tone} />}
-      <Box style={[layout.fill, layout.spread]}>
-        <Box style={styles.words}>
+      <View style={[layout.fill, layout.spread]}>
+        <View style={styles.words}>
           {title && <Text variant="strong">{title}</Text>}
           <Text variant="caption" color="secondary">
             {text}
           </Text>
-        </Box>
+        </View>
         {children}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

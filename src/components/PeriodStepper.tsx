@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { layout } from '@/design/layout';
-import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,7 +27,7 @@ export const PeriodStepper = ({
   onStep,
   testID,
 }: PeriodStepperProps): ReactElement => (
-  <Box style={layout.tightRow}>
+  <View style={layout.tightRow}>
     <IconButton
       icon="chevron-left"
       repeats
@@ -39,5 +39,5 @@ export const PeriodStepper = ({
       {title}
     </Text>
     <IconButton icon="chevron-right" repeats onPress={() => onStep(1)} testID={`next-${unit}`} {...next} />
-  </Box>
+  </View>
 );

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Box } from './Box';
 import { footerHeight } from './overlay/toast';
 
 /** Holds a screen's main button. Toasts keep above it while its screen is the one in sight. */
@@ -20,7 +19,7 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
   );
   return (
     <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <Box style={layout.column}>{children}</Box>
+      <View style={layout.column}>{children}</View>
     </View>
   );
 }

@@ -1,28 +1,27 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform } from 'react-native';
+import { KeyboardAvoidingView, Platform, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Box, type BoxProps } from './Box';
 import { Scroller, type ScrollerHandle } from './host/Scroller';
 import { PinnedFooter } from './PinnedFooter';
 import { TopBar, type TopBarProps } from './TopBar';
 
-const AboveKeyboard = (props: BoxProps): ReactElement => (
+const AboveKeyboard = (props: ViewProps): ReactElement => (
   <KeyboardAvoidingView behavior="padding" {...props} />
 );
 
 // On iOS a scroll view makes room for the keyboard, but a footer pinned under it does not.
-const FormFrame = Platform.OS === 'ios' ? AboveKeyboard : Box;
+const FormFrame = Platform.OS === 'ios' ? AboveKeyboard : View;
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.screen}>
+    <View style={styles.screen}>
       <TopBar {...bar} />
       {children}
-    </Box>
+    </View>
   );
 }
 
@@ -42,10 +41,10 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const isPinned = Boolean(footer) && !isCramped;
   const scroller = (
     <Scroller avoidsKeyboard={!isPinned} {...props}>
-      <Box style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
+      <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
         {children}
-        {footer && !isPinned && <Box style={styles.content}>{footer}</Box>}
-      </Box>
+        {footer && !isPinned && <View style={styles.content}>{footer}</View>}
+      </View>
     </Scroller>
   );
   if (!isPinned) return scroller;

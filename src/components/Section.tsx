@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE, type ColorName } from '@/design/tokens';
-import { Box } from './Box';
 import { Text } from './Text';
 
 interface HeadingProps {
@@ -16,22 +15,22 @@ interface HeadingProps {
 }
 
 export const SectionHeading = ({ title, color, isFirst, testID, children }: HeadingProps): ReactElement => (
-  <Box testID={testID} style={[layout.spread, styles.heading, isFirst && styles.first]}>
+  <View testID={testID} style={[layout.spread, styles.heading, isFirst && styles.first]}>
     <Text role="heading" variant="section" color={color} style={layout.shrink}>
       {title}
     </Text>
-    {children && <Box style={styles.end}>{children}</Box>}
-  </Box>
+    {children && <View style={styles.end}>{children}</View>}
+  </View>
 );
 
 /** A label with its value, as on a receipt. */
 export const Fact = ({ name, children }: { name: string; children: ReactNode }): ReactElement => (
-  <Box accessible style={layout.spread}>
+  <View accessible style={layout.spread}>
     <Text color="secondary" style={layout.shrink}>
       {name}
     </Text>
-    <Box style={styles.end}>{children}</Box>
-  </Box>
+    <View style={styles.end}>{children}</View>
+  </View>
 );
 
 const styles = StyleSheet.create({

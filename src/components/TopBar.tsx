@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -23,8 +23,8 @@ export function TopBar({ title, onBack, onCancel, actions }: TopBarProps): React
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <Box style={[styles.bar, { paddingTop: top }]}>
-      <Box style={[layout.column, styles.content]}>
+    <View style={[styles.bar, { paddingTop: top }]}>
+      <View style={[layout.column, styles.content]}>
         {onBack && (
           <IconButton
             icon="arrow-back"
@@ -52,8 +52,8 @@ export function TopBar({ title, onBack, onCancel, actions }: TopBarProps): React
           {title}
         </Text>
         {actions}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 
@@ -64,11 +64,11 @@ export function BarAction({
   const styles = useStyles();
   return (
     <Touchable label={title} style={[layout.centered, styles.action]} {...props}>
-      <Box style={styles.actionPill}>
+      <View style={styles.actionPill}>
         <Text variant="barAction" color="bar">
           {title}
         </Text>
-      </Box>
+      </View>
     </Touchable>
   );
 }

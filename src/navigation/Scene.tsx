@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { layout, useTabBarHeight } from '@/design/layout';
 import { ThemeContext, useTheme } from '@/design/theme';
@@ -24,12 +24,12 @@ export function Scene({ hasTabBar, onBack, children }: SceneProps): ReactElement
   const barHeight = useTabBarHeight();
   const marginBottom = Math.max(hasTabBar ? barHeight : 0, useRoomForKeyboard());
   return (
-    <Box style={[layout.fill, { marginBottom }]}>
+    <View style={[layout.fill, { marginBottom }]}>
       <LocaleProvider locale={isFocused ? locale : laterLocale}>
         <ThemeContext value={isFocused ? theme : laterTheme}>
           <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
         </ThemeContext>
       </LocaleProvider>
-    </Box>
+    </View>
   );
 }

@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { createStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Icon, type IconName } from '@/components/Icon';
 import type { TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
@@ -82,9 +82,9 @@ const Tab = memo(function Tab({
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}
     >
-      <Box style={[layout.centered, styles.pill, isActive && styles.active]}>
+      <View style={[layout.centered, styles.pill, isActive && styles.active]}>
         <Icon name={icon} color={color} />
-      </Box>
+      </View>
       <Text variant="fixed" color={color} centered>
         {title}
       </Text>
@@ -100,8 +100,8 @@ export function TabBar({ state, navigation, made, onAim }: TabBarProps): ReactEl
   const styles = useStyles();
   const height = useTabBarHeight();
   return (
-    <Box style={[styles.bar, { height }, !hasTabBar(findFocusedRoute(state)?.name) && styles.hidden]}>
-      <Box role="tablist" style={[layout.column, styles.tabs]}>
+    <View style={[styles.bar, { height }, !hasTabBar(findFocusedRoute(state)?.name) && styles.hidden]}>
+      <View role="tablist" style={[layout.column, styles.tabs]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
@@ -113,8 +113,8 @@ export function TabBar({ state, navigation, made, onAim }: TabBarProps): ReactEl
             onAim={onAim}
           />
         ))}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

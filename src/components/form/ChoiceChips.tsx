@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/design/tokens';
-import { Box } from '../Box';
 import { Chip } from '../Chip';
 
 interface ChoiceChipsProps<Value> {
@@ -25,7 +24,7 @@ export function ChoiceChips<Value extends string | number>({
 }: ChoiceChipsProps<Value>): ReactElement {
   const isMany = typeof chosen === 'object';
   return (
-    <Box role={isMany ? 'group' : 'radiogroup'} accessibilityLabel={label} style={chipRow}>
+    <View role={isMany ? 'group' : 'radiogroup'} accessibilityLabel={label} style={chipRow}>
       {values.map((value) => (
         <Chip
           key={value}
@@ -36,7 +35,7 @@ export function ChoiceChips<Value extends string | number>({
           testID={`${testID}-${value}`}
         />
       ))}
-    </Box>
+    </View>
   );
 }
 

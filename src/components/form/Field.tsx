@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
-import { Box } from '../Box';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -21,7 +20,7 @@ export const Field = ({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement => (
-  <Box style={[layout.tightStack, style]}>
+  <View style={[layout.tightStack, style]}>
     <Text variant="label" color="secondary">
       {label}
     </Text>
@@ -36,7 +35,7 @@ export const Field = ({
         {hint}
       </Text>
     )}
-  </Box>
+  </View>
 );
 
 export const useBoxStyles = themedStyles((colors) => ({

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Box } from '../Box';
 import { Input as PlainInput } from '../host/Input';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -29,7 +29,7 @@ export function SearchField({
   const text = useInputText(value, onChange);
   const { isCramped } = useTheme();
   return (
-    <Box style={styles.box}>
+    <View style={styles.box}>
       <Icon name="search" color="faint" />
       <Input
         role="searchbox"
@@ -45,7 +45,7 @@ export function SearchField({
       {value !== '' && (
         <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { Box } from '../Box';
 import type { InputProps } from '../host/HostProps';
 import { Input as PlainInput } from '../host/Input';
 import { Field, useBoxStyles, type FieldProps } from './Field';
@@ -51,10 +50,10 @@ export function TextField({
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       {action ? (
-        <Box style={styles.withAction}>
+        <View style={styles.withAction}>
           {input}
           {action}
-        </Box>
+        </View>
       ) : (
         input
       )}

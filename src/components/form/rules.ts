@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { parsePercent, type Reading } from '@/domain/money/amount';
 import { FIRST_DAY, isDay, LAST_DAY, type Day } from '@/domain/calendar/day';
+import { parsePercent, type Reading } from '@/domain/money/amount';
 import { cleanText, isBlank, lengthOf } from '@/domain/text/text';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, type ColorName } from '@/design/tokens';
 import type { Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Amount } from '../Amount';
-import { Box } from '../Box';
 import { CategoryTile } from '../CategoryTile';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -50,32 +49,32 @@ export function BillRow({
       style={[styles.row, Boolean(action) && !isCramped && styles.besideAction]}
     >
       {categoryId !== undefined && !isCramped && <CategoryTile categoryId={categoryId} />}
-      <Box style={layout.fill}>
-        <Box style={[layout.spread, styles.firstLine]}>
+      <View style={layout.fill}>
+        <View style={[layout.spread, styles.firstLine]}>
           <Text variant="strong" style={styles.name}>
             {format.userText(name)}
           </Text>
           {money && <Amount money={money} />}
-        </Box>
+        </View>
         {status ? (
-          <Box style={layout.spread}>
+          <View style={layout.spread}>
             {captionText}
             <Text variant="captionStrong" color={status.color} style={layout.shrink}>
               {status.text}
             </Text>
-          </Box>
+          </View>
         ) : (
           captionText
         )}
-      </Box>
+      </View>
     </Touchable>
   );
   if (!action) return row;
   return (
-    <Box style={!isCramped && styles.beside}>
+    <View style={!isCramped && styles.beside}>
       {row}
-      {isCramped ? <Box style={styles.ownLine}>{action}</Box> : action}
-    </Box>
+      {isCramped ? <View style={styles.ownLine}>{action}</View> : action}
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import { Box } from '../Box';
 import type { Place } from './place';
 
 /** One row's part of a card, since a virtualised list cannot put one view around several rows. */
@@ -13,15 +13,15 @@ export function CardSlice({
 }: Place & { testID?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <Box testID={testID} style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+    <View testID={testID} style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Divider />}
       {children}
-    </Box>
+    </View>
   );
 }
 
 export function Divider(): ReactElement {
-  return <Box style={useStyles().divider} />;
+  return <View style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,9 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, type ScrollViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
 
 // FlashList's own is animated twice over, for sticky headers.
@@ -27,7 +26,7 @@ export function List<Item extends { key: string; kind: string }>({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
       renderScrollComponent={plainScroller}
-      CellRendererComponent={Box}
+      CellRendererComponent={View}
       overrideProps={WHOLE_SCREEN_AT_ONCE}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

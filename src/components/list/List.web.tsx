@@ -1,9 +1,8 @@
 import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { sumOf } from '@/domain/money/rounding';
-import { Box } from '../Box';
 import { END_SPACE, type ListProps } from './ListProps';
 import { rowsBetween, USUAL_ROW_HEIGHT, type RowWindow } from './rowWindow';
 
@@ -77,7 +76,7 @@ export function List<Item extends { key: string; kind: string }>({
   };
   return (
     <div ref={scroller} style={SCROLLER} data-testid={testID}>
-      <Box style={[layout.column, styles.content]}>
+      <View style={[layout.column, styles.content]}>
         {header}
         {items.length === 0 && empty}
         <div ref={rows} style={room}>
@@ -91,7 +90,7 @@ export function List<Item extends { key: string; kind: string }>({
             </div>
           ))}
         </div>
-      </Box>
+      </View>
     </div>
   );
 }

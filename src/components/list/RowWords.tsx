@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Box } from '../Box';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -19,14 +18,14 @@ export function RowWords({ icon, title, caption, isDestructive }: Wording): Reac
   return (
     <>
       {icon && !isCramped && <Icon name={icon} color={isDestructive ? 'danger' : 'brand'} />}
-      <Box style={layout.fill}>
+      <View style={layout.fill}>
         <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
         {caption && (
           <Text variant="caption" color="secondary">
             {caption}
           </Text>
         )}
-      </Box>
+      </View>
     </>
   );
 }

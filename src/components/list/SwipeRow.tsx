@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Box } from '../Box';
 import { Icon, type IconName } from '../Icon';
 import { SOFT_FILLS, type Tone } from '../Pill';
 import { TouchRowContext } from './SwipeArea';
@@ -23,9 +22,9 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
   const touchRow = useContext(TouchRowContext);
   const [offset, follow] = useState<SharedValue<number> | null>(null);
   return (
-    <Box onTouchStart={() => touchRow({ onSwipe: props.onSwipe, follow })}>
+    <View onTouchStart={() => touchRow({ onSwipe: props.onSwipe, follow })}>
       {offset ? <Dragged {...props} offset={offset} /> : props.children}
-    </Box>
+    </View>
   );
 }
 

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { matchesSearch } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { waitBriefly } from '@/state/queryClient';
-import { Box } from '../Box';
 import { CategoryTile } from '../CategoryTile';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
@@ -67,9 +66,9 @@ export function OptionSheet<Value extends string | number | undefined>({
   if (!isSearchable) {
     return (
       <Sheet title={title}>
-        <Box role="radiogroup" style={styles.fullWidth}>
+        <View role="radiogroup" style={styles.fullWidth}>
           {options.map(renderOption)}
-        </Box>
+        </View>
       </Sheet>
     );
   }
@@ -78,7 +77,7 @@ export function OptionSheet<Value extends string | number | undefined>({
       {(header, paddingBottom) => (
         <>
           {header}
-          <Box style={layout.column}>
+          <View style={layout.column}>
             <SearchField
               label={t('common.search')}
               value={search}
@@ -86,7 +85,7 @@ export function OptionSheet<Value extends string | number | undefined>({
               Input={SheetInput}
               testID="option-search"
             />
-          </Box>
+          </View>
           <FlatList
             data={
               search === ''

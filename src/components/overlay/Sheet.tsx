@@ -16,7 +16,6 @@ import { themedStyles } from '@/design/theme';
 import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { focusForReading, onDismissKey } from '@/platform/shell';
-import { Box } from '../Box';
 import { IconButton } from '../IconButton';
 import { acceptTap } from '../recentTap';
 import { Text } from '../Text';
@@ -58,7 +57,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   useEffect(() => onDismissKey(() => void onKey()), []);
 
   const header = (
-    <Box style={styles.header}>
+    <View style={styles.header}>
       <View ref={heading} accessible role="heading" style={styles.title}>
         <Text variant="section">{title}</Text>
       </View>
@@ -69,7 +68,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         disabled={isLocked}
         testID="sheet-close"
       />
-    </Box>
+    </View>
   );
 
   return (
@@ -143,7 +142,7 @@ export function Sheet({ children, ...frame }: FrameProps): ReactElement {
       {(header, paddingBottom) => (
         <FittedScroller>
           {header}
-          <Box style={[styles.content, { paddingBottom }]}>{children}</Box>
+          <View style={[styles.content, { paddingBottom }]}>{children}</View>
         </FittedScroller>
       )}
     </SheetFrame>
@@ -153,9 +152,9 @@ export function Sheet({ children, ...frame }: FrameProps): ReactElement {
 function Handle(): ReactElement {
   const styles = useStyles();
   return (
-    <Box style={styles.handleArea}>
-      <Box style={styles.handle} />
-    </Box>
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
   );
 }
 

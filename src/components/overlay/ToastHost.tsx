@@ -7,7 +7,6 @@ import { layout, useTabBarHeight } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Box } from '../Box';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -36,17 +35,17 @@ function ToastCard({
       onLayout={isAtTop ? keepSheetBelow : undefined}
       style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}
     >
-      <Box
+      <View
         testID="toast"
         role={Platform.OS === 'web' ? 'alert' : undefined}
         style={[styles.card, styles.passThrough]}
       >
-        <Box style={[layout.row, layout.flexible, styles.words]}>
+        <View style={[layout.row, layout.flexible, styles.words]}>
           {isError && <Icon name="error-outline" size={20} color="onToast" />}
           <Text variant="label" color="onToast" style={layout.fill}>
             {text}
           </Text>
-        </Box>
+        </View>
         {onUndo && (
           <Touchable label={t('common.undo')} onPress={undo} testID="undo" style={layout.centered}>
             <Text variant="strong" color="toastAction">
@@ -54,7 +53,7 @@ function ToastCard({
             </Text>
           </Touchable>
         )}
-      </Box>
+      </View>
     </View>
   );
 }

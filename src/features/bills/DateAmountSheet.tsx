@@ -12,9 +12,9 @@ import { closeSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
 import { useSingleFlight } from '@/components/useSingleFlight';
 import type { Bill } from '@/domain/bills/bill';
+import type { Occurrence } from '@/domain/bills/schedule';
 import { fullAmountOn } from '@/domain/ledger/ledger';
 import { setDateAmount } from '@/domain/payments/paying';
-import type { Occurrence } from '@/domain/bills/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeBill } from '@/state/bills';
 

@@ -1,9 +1,9 @@
 import { commitWithUndo } from '@/components/commit';
 import { totalOwed } from '@/domain/bills/agenda';
 import type { Bill } from '@/domain/bills/bill';
+import { currentPeriod, isOnce, isPaused } from '@/domain/bills/timeline';
 import type { LedgerRule } from '@/domain/ledger/ledger';
 import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
-import { currentPeriod, isOnce, isPaused } from '@/domain/bills/timeline';
 import { repeatName } from '@/i18n/phrases';
 import { today } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Amount } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Rect, Svg } from '@/components/host/svg';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -36,12 +36,12 @@ export function CategoryBar({ spending, percent, onPress }: CategoryBarProps): R
       testID="category-bar"
       style={styles.category}
     >
-      <Box style={layout.spread}>
+      <View style={layout.spread}>
         <Text style={layout.shrink}>{name}</Text>
         <Amount money={spending} />
-      </Box>
-      <Box style={layout.row}>
-        <Box style={styles.track}>
+      </View>
+      <View style={layout.row}>
+        <View style={styles.track}>
           <Svg width="100%" height={BAR_HEIGHT}>
             <Rect
               x={`${isRtl ? 100 - width : 0}%`}
@@ -51,13 +51,13 @@ export function CategoryBar({ spending, percent, onPress }: CategoryBarProps): R
               fill={fill}
             />
           </Svg>
-        </Box>
-        <Box style={styles.percent}>
+        </View>
+        <View style={styles.percent}>
           <Text variant="captionStrong" color="secondary">
             {format.percent(percent)}
           </Text>
-        </Box>
-      </Box>
+        </View>
+      </View>
     </Touchable>
   );
 }

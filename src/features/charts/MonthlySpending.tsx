@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Amount } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { LineChart } from '@/components/LineChart';
 import { PeriodStepper } from '@/components/PeriodStepper';
 import { Fact } from '@/components/Section';
 import { lastTwelveMonths, monthOf, shiftMonth, type Month } from '@/domain/calendar/day';
 import type { MonthTally } from '@/domain/history/history';
-import { totalsByCurrency } from '@/domain/money/money';
 import { axisMaximum, paidMonthsOf, spendingByMonth } from '@/domain/history/spending';
+import { totalsByCurrency } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 
@@ -30,7 +30,7 @@ export function MonthlySpending({ tallies, currency, month, onChoose }: MonthlyS
   const [firstMonth = month] = paidMonthsOf(tallies, currency);
   return (
     <Card>
-      <Box>
+      <View>
         <PeriodStepper
           title={format.month(month)}
           unit="month"
@@ -46,7 +46,7 @@ export function MonthlySpending({ tallies, currency, month, onChoose }: MonthlyS
           centered
           testID="chart-month-total"
         />
-      </Box>
+      </View>
       <LineChart
         title={t('charts.byMonth')}
         months={months}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -30,7 +29,7 @@ export const DashboardHeading = memo(function DashboardHeading({
     );
   }
   return (
-    <Box style={[layout.spread, styles.overdue]} testID="heading-overdue">
+    <View style={[layout.spread, styles.overdue]} testID="heading-overdue">
       <Text role="heading" variant="section" color="danger" style={layout.shrink}>
         {t('dashboard.overdue')}
       </Text>
@@ -42,10 +41,10 @@ export const DashboardHeading = memo(function DashboardHeading({
           testID="catch-up-all"
         />
       )}
-      <Box style={styles.totals}>
+      <View style={styles.totals}>
         <Totals totals={totals} color="danger" />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 });
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -26,10 +26,10 @@ import { WithSuggestions } from './WithSuggestions';
 const ROWS_AT_A_TIME = 40;
 
 const Header = (): ReactElement => (
-  <Box style={layout.stack}>
+  <View style={layout.stack}>
     <ReminderBanner />
     <MonthSummary />
-  </Box>
+  </View>
 );
 
 function NoBills(): ReactElement {

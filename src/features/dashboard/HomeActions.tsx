@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -44,7 +44,7 @@ export function HomeActions(): ReactElement {
 
   return (
     <PinnedFooter>
-      <Box style={layout.row}>
+      <View style={layout.row}>
         {hasBills && link('AllBills', t('bills.title'), 'list', 'open-all-bills')}
         {hasBills && link('Calendar', t('calendar.title'), 'calendar-month', 'open-calendar')}
         <Touchable
@@ -55,7 +55,7 @@ export function HomeActions(): ReactElement {
         >
           <Icon name="add" size={30} color="onBrand" />
         </Touchable>
-      </Box>
+      </View>
     </PinnedFooter>
   );
 }

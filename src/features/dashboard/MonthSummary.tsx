@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -39,17 +38,17 @@ function DueCard(): ReactElement {
       <Text variant="caption" color="secondary">
         {t('dashboard.dueThisMonth')}
       </Text>
-      <Box testID="due-this-month">
+      <View testID="due-this-month">
         <Totals
           totals={left.length > 0 ? left : [{ amount: 0, currency }]}
           variant="total"
           color={left.length > 0 ? 'due' : 'text'}
         />
-      </Box>
+      </View>
       {share !== null && (
-        <Box style={styles.bar}>
+        <View style={styles.bar}>
           <ProgressBar fraction={share} label={t('dashboard.paid')} />
-        </Box>
+        </View>
       )}
       {paid.length > 0 && (
         <Text variant="caption" color="secondary" testID="paid-this-month">
@@ -86,12 +85,12 @@ function OnTimeCard(): ReactElement {
         <Text variant="caption" color="secondary">
           {t('status.onTime')}
         </Text>
-        <Box style={layout.spread}>
+        <View style={layout.spread}>
           <Text testID="on-time-percent" variant="total" color="brand">
             {figure}
           </Text>
           <Icon name="chevron-right" size={20} color="faint" />
-        </Box>
+        </View>
       </Touchable>
       {overdue > 0 && (
         <Touchable
@@ -115,15 +114,15 @@ function OnTimeCard(): ReactElement {
 export function MonthSummary(): ReactElement {
   const { format } = useLocale();
   return (
-    <Box style={styles.summary}>
+    <View style={styles.summary}>
       <Text role="heading" variant="title">
         {format.month(monthOf(useToday()))}
       </Text>
-      <Box style={styles.cards}>
+      <View style={styles.cards}>
         <DueCard />
         <OnTimeCard />
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Amount } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { CategoryTile } from '@/components/CategoryTile';
 import { SwipeRow } from '@/components/list/SwipeRow';
@@ -25,7 +25,7 @@ export const UrgentCard = memo(function UrgentCard({
   const styles = useStyles();
   const { bill, dueDate } = date;
   return (
-    <Box testID={testID} style={[styles.card, isOverdue && styles.overdue]}>
+    <View testID={testID} style={[styles.card, isOverdue && styles.overdue]}>
       <SwipeRow icon="check-circle" tone="brand" onSwipe={pay}>
         <Touchable
           label={[bill.name, owed && format.money(owed), when, note].filter(Boolean).join(', ')}
@@ -33,18 +33,18 @@ export const UrgentCard = memo(function UrgentCard({
           style={[layout.row, styles.summary]}
         >
           {!isCramped && <CategoryTile categoryId={bill.categoryId} />}
-          <Box style={[layout.fill, layout.tightStack]}>
-            <Box style={layout.spread}>
+          <View style={[layout.fill, layout.tightStack]}>
+            <View style={layout.spread}>
               <Text variant="emphasis" style={styles.name}>
                 {format.userText(bill.name)}
               </Text>
               {owed && <Amount money={owed} variant="total" />}
-            </Box>
-            <Box style={layout.wrap}>
+            </View>
+            <View style={layout.wrap}>
               <Pill text={when} tone={isOverdue ? 'danger' : 'due'} />
               {note !== undefined && <Pill text={note} tone="brand" />}
-            </Box>
-          </Box>
+            </View>
+          </View>
         </Touchable>
         <Button
           title={t('payment.markPaid')}
@@ -56,7 +56,7 @@ export const UrgentCard = memo(function UrgentCard({
           style={styles.button}
         />
       </SwipeRow>
-    </Box>
+    </View>
   );
 });
 

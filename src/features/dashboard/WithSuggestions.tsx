@@ -1,17 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/design/tokens';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { BackupNudge } from '../transfer/BackupNudge';
 
 /** Home's first card. What the app has to suggest comes after it, and so never before what is due. */
 export const WithSuggestions = ({ children }: { children: ReactNode }): ReactElement => (
-  <Box style={styles.cards}>
+  <View style={styles.cards}>
     {children}
     <ReminderOffer />
     <BackupNudge />
-  </Box>
+  </View>
 );
 
 const styles = StyleSheet.create({ cards: { gap: SPACE.sm, marginBottom: SPACE.sm } });

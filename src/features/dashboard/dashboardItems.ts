@@ -1,9 +1,9 @@
 import { placeOf, type Place } from '@/components/list/place';
 import { listOwed, type Agenda, type OwedDate } from '@/domain/bills/agenda';
 import type { Bill } from '@/domain/bills/bill';
+import { upcomingWindow } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
-import { upcomingWindow } from '@/domain/bills/schedule';
 
 export type Section = 'overdue' | 'upcoming' | 'paid';
 

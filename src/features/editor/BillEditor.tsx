@@ -2,7 +2,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormText } from '@/components/form/FormText';
 import type { ScrollerHandle } from '@/components/host/Scroller';
@@ -86,7 +86,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
     >
       <LeaveGuard control={control} progress={progress} />
       <Body ref={body}>
-        <Box style={layout.looseStack}>
+        <View style={layout.looseStack}>
           <FormText
             control={control}
             name="name"
@@ -111,7 +111,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
               />
             )}
           </Later>
-        </Box>
+        </View>
       </Body>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Later } from '@/components/Later';
 import { layout } from '@/design/layout';
 import { clampedDay, isDay, monthNumberOf } from '@/domain/calendar/day';
@@ -50,13 +50,13 @@ export function DateFields({ form, opened }: EditorProps): ReactElement {
         onPick={followDate}
         testID="bill-due-date"
       />
-      <Box style={layout.tightStack}>
+      <View style={layout.tightStack}>
         <RepeatField control={control} />
         <Later>
           {repeats && <RepeatOptions form={form} dates={dates} opened={opened} />}
           <NextDates dates={dates} opened={opened} />
         </Later>
-      </Box>
+      </View>
     </>
   );
 }

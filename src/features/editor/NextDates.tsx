@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Day } from '@/domain/calendar/day';
 import { openDates, type Schedule } from '@/domain/bills/schedule';
+import type { Day } from '@/domain/calendar/day';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';

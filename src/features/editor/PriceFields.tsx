@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { AmountField } from '@/components/form/AmountField';
 import { chipRow } from '@/components/form/ChoiceChips';
@@ -50,8 +50,8 @@ export function PriceFields({ form, opened }: EditorProps): ReactElement {
   }
 
   return (
-    <Box style={layout.tightStack}>
-      <Box style={layout.wrap}>
+    <View style={layout.tightStack}>
+      <View style={layout.wrap}>
         <AmountField
           control={control}
           name="amount"
@@ -61,7 +61,7 @@ export function PriceFields({ form, opened }: EditorProps): ReactElement {
           style={layout.flexible}
         />
         <CurrencyField value={currency.value} onChange={changeCurrency} testID="bill-currency" />
-      </Box>
+      </View>
       {other && (
         <>
           <Hint
@@ -70,22 +70,22 @@ export function PriceFields({ form, opened }: EditorProps): ReactElement {
               amount: format.money(other),
             })}
           />
-          <Box style={chipRow}>
+          <View style={chipRow}>
             <Tick
               control={control}
               name="isPriceForAll"
               title={t('editor.amountForAll')}
               testID="bill-amount-for-all"
             />
-          </Box>
+          </View>
         </>
       )}
-      <Box style={chipRow}>
+      <View style={chipRow}>
         <Tick control={control} name="varies" title={t('editor.varies')} testID="bill-varies" />
         <Tick control={control} name="autopay" title={t('bill.autopay')} testID="bill-autopay" />
-      </Box>
+      </View>
       {varies && <Hint text={t('editor.variesHint')} />}
       {autopay && <Hint text={t('editor.autopayHint')} />}
-    </Box>
+    </View>
   );
 }

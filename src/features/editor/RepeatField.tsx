@@ -1,8 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Platform, StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field, useBoxStyles } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
@@ -37,7 +36,7 @@ export function RepeatField({ control }: { control: BillControl }): ReactElement
         testID="repeat"
       />
       {repeat.value === 'custom' && (
-        <Box style={layout.wrap}>
+        <View style={layout.wrap}>
           <FormText
             control={control}
             name="dates.customEvery"
@@ -47,7 +46,7 @@ export function RepeatField({ control }: { control: BillControl }): ReactElement
             style={layout.flexible}
           />
           <Field label={t('field.unit')} style={layout.flexible}>
-            <Box style={[box, styles.frame]}>
+            <View style={[box, styles.frame]}>
               <Picker
                 accessibilityLabel={t('field.unit')}
                 selectedValue={unit.value}
@@ -62,9 +61,9 @@ export function RepeatField({ control }: { control: BillControl }): ReactElement
                   <Picker.Item key={value} value={value} label={t(`repeat.unit.${value}`)} />
                 ))}
               </Picker>
-            </Box>
+            </View>
           </Field>
-        </Box>
+        </View>
       )}
     </Field>
   );

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
 import { FormText } from '@/components/form/FormText';
 import { OptionSheet, type Option } from '@/components/overlay/OptionSheet';
 import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
+import { LAST_OF_MONTH } from '@/domain/bills/repeat';
 import {
   clampedDay,
   dayOfMonth,
@@ -16,7 +17,6 @@ import {
   monthNumberOf,
   type Day,
 } from '@/domain/calendar/day';
-import { LAST_OF_MONTH } from '@/domain/bills/repeat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
@@ -93,7 +93,7 @@ export function RepeatOptions({
   const count = { control, inputMode: 'numeric', style: layout.flexible } as const;
   return (
     <>
-      <Box style={chipRow}>
+      <View style={chipRow}>
         {isMonthly && (
           <Menu
             title={t('editor.monthDay')}
@@ -110,10 +110,10 @@ export function RepeatOptions({
           onChoose={chooseEnd}
           testID="bill-end"
         />
-      </Box>
+      </View>
       {isMonthly && dates.monthDay === 'twice' && (
         <>
-          <Box style={layout.wrap}>
+          <View style={layout.wrap}>
             <FormText {...count} name="dates.firstDay" label={t('editor.firstDay')} testID="bill-first-day" />
             <FormText
               {...count}
@@ -121,7 +121,7 @@ export function RepeatOptions({
               label={t('editor.secondDay')}
               testID="bill-second-day"
             />
-          </Box>
+          </View>
           <Hint text={t('editor.lastDayHint', { day: LAST_OF_MONTH })} />
         </>
       )}

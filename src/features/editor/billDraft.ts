@@ -1,12 +1,12 @@
 import { ORDINARY_BILL, type Bill, type BillDetails } from '@/domain/bills/bill';
+import { LAST_OF_MONTH } from '@/domain/bills/repeat';
+import { isOnce, startTimeline, type Terms } from '@/domain/bills/timeline';
+import { dayOfMonth, type Day } from '@/domain/calendar/day';
 import { editedDate, editedPeriod } from '@/domain/editing/cycles';
 import type { BillEdit, Interval } from '@/domain/editing/edit';
 import { isSamePrice, relabel } from '@/domain/editing/reprice';
 import { daysOf, seriesFrom } from '@/domain/editing/series';
-import { dayOfMonth, type Day } from '@/domain/calendar/day';
 import type { Money } from '@/domain/money/money';
-import { LAST_OF_MONTH } from '@/domain/bills/repeat';
-import { isOnce, startTimeline, type Terms } from '@/domain/bills/timeline';
 import type { NewBill } from '@/state/bills';
 
 export interface DraftDates {

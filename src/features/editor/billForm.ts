@@ -8,9 +8,9 @@ import {
   type Bill,
   type ReminderOffset,
 } from '@/domain/bills/bill';
-import { hasPast } from '@/domain/editing/cycles';
 import { OTHER_CATEGORY } from '@/domain/bills/categories';
 import type { Day } from '@/domain/calendar/day';
+import { hasPast } from '@/domain/editing/cycles';
 import type { Settings } from '@/domain/settings/settings';
 import type { Locale } from '@/i18n/locale';
 import { draftOf, plainDates, type BillDraft } from './billDraft';

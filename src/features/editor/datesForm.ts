@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { dayRule, typedRule } from '@/components/form/rules';
-import { dayOfMonth, isDay, type Day } from '@/domain/calendar/day';
-import { parseWholeNumber } from '@/domain/text/digits';
 import { LAST_OF_MONTH, REPEAT_RANGE, type RepeatUnit } from '@/domain/bills/repeat';
 import { MAX_INSTALMENTS } from '@/domain/bills/timeline';
+import { dayOfMonth, isDay, type Day } from '@/domain/calendar/day';
+import { parseWholeNumber } from '@/domain/text/digits';
 import type { Locale } from '@/i18n/locale';
 import { plainDates, type DraftDates } from './billDraft';
 

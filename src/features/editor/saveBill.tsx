@@ -1,11 +1,11 @@
 import { reportUnreadable } from '@/components/commit';
 import { openSheet } from '@/components/overlay/sheets';
+import { overdueWindow, owedIn } from '@/domain/bills/schedule';
+import { countDueDates, startTimeline } from '@/domain/bills/timeline';
 import { changesDates, changesWhatIsOwed, type BillEdit } from '@/domain/editing/edit';
 import { needsAnswer } from '@/domain/editing/editBill';
 import { previewEdit } from '@/domain/editing/preview';
 import { billOf, type BillLedger } from '@/domain/ledger/ledger';
-import { overdueWindow, owedIn } from '@/domain/bills/schedule';
-import { countDueDates, startTimeline } from '@/domain/bills/timeline';
 import { today } from '@/platform/clock';
 import { findBill, readLedger } from '@/state/bills';
 import { changesBetween, newBillOf, termsOf, type BillDraft } from './billDraft';

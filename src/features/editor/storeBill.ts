@@ -1,10 +1,10 @@
 import { commit, commitWithUndo } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
 import { isPaidAutomatically } from '@/domain/bills/bill';
+import { isPaused } from '@/domain/bills/timeline';
 import type { BillEdit } from '@/domain/editing/edit';
 import { editBill, type Answer } from '@/domain/editing/editBill';
 import type { BillChange } from '@/domain/ledger/ledger';
-import { isPaused } from '@/domain/bills/timeline';
 import { addBill, changeBill, type NewBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 import { askAtFirstBill } from '../reminders/permission';

@@ -1,9 +1,9 @@
 import { ORDINARY_BILL } from '@/domain/bills/bill';
-import { changesDates, changesWhatIsOwed } from '@/domain/editing/edit';
-import { previewEdit } from '@/domain/editing/preview';
-import type { Day } from '@/domain/calendar/day';
 import type { Schedule } from '@/domain/bills/schedule';
 import { dueDates, startTimeline } from '@/domain/bills/timeline';
+import type { Day } from '@/domain/calendar/day';
+import { changesDates, changesWhatIsOwed } from '@/domain/editing/edit';
+import { previewEdit } from '@/domain/editing/preview';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useLedger } from '@/state/billEdits';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { openSheet } from '@/components/overlay/sheets';
 import { countOverdue } from '@/domain/bills/agenda';
-import { figureOf } from '@/domain/history/history';
 import { openDates } from '@/domain/bills/schedule';
+import { figureOf } from '@/domain/history/history';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBill } from '@/state/bills';

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { changeSetting, commitWithUndo } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
@@ -32,7 +31,7 @@ export function EarlierReminder({ bill }: { bill: Bill }): ReactElement {
   }
 
   return (
-    <Box style={styles.remedy}>
+    <View style={styles.remedy}>
       {offset === undefined ? (
         <Text variant="caption" color="secondary">
           {t('onTime.hasEarliest')}
@@ -56,7 +55,7 @@ export function EarlierReminder({ bill }: { bill: Bill }): ReactElement {
           testID="remind-until-paid"
         />
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
 import { SearchField } from '@/components/form/SearchField';
@@ -32,14 +32,14 @@ export function FilterBar(): ReactElement {
   }
 
   return (
-    <Box style={layout.tightStack}>
+    <View style={layout.tightStack}>
       <SearchField
         label={t('history.search')}
         value={filters.search ?? ''}
         onChange={(search) => changeFilters({ search })}
         testID="history-search"
       />
-      <Box style={chipRow}>
+      <View style={chipRow}>
         {pill('bill', t('filter.bill'), () => openSheet(<BillFilterSheet />))}
         {pill('category', t('field.category'), () => openSheet(<CategoryFilterSheet />))}
         {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
@@ -53,7 +53,7 @@ export function FilterBar(): ReactElement {
             testID="clear-filters"
           />
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/list/List';
@@ -64,10 +64,10 @@ export const HistoryList = memo(function HistoryList({
   const { payments, filter, tallies, foundBillIds } = pages;
   const header = useMemo(
     () => (
-      <Box style={layout.stack}>
+      <View style={layout.stack}>
         <SummaryCard filter={filter} tallies={tallies} foundBillIds={foundBillIds} />
         {FILTER_BAR}
-      </Box>
+      </View>
     ),
     [filter, tallies, foundBillIds],
   );

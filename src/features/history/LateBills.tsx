@@ -4,8 +4,8 @@ import { CardSlice } from '@/components/list/CardSlice';
 import { placeOf } from '@/components/list/place';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { canStillSlip } from '@/domain/reminders/earlierReminder';
 import type { OnTimeRecord } from '@/domain/history/onTimeRecord';
+import { canStillSlip } from '@/domain/reminders/earlierReminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { EarlierReminder } from './EarlierReminder';
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { SOFT_FILLS } from '@/components/Pill';
 import { Text } from '@/components/Text';
@@ -40,27 +39,27 @@ export function LatestDates({ newestFirst }: { newestFirst: SettledDate[] }): Re
       testID="latest-dates"
       style={layout.tightStack}
     >
-      <Box style={styles.bars}>
+      <View style={styles.bars}>
         {dates.map((date) => {
           const { tone, icon } = STATUS_LOOKS[statusOf(date)];
           const height = SHORTEST + ((TALLEST - SHORTEST) * date.amount) / largestIn(date.currency);
           return (
-            <Box
+            <View
               key={date.dueDate}
               style={[styles.bar, { height, backgroundColor: colors[SOFT_FILLS[tone]] }]}
             >
               <Icon name={icon} size={14} color={tone} />
-            </Box>
+            </View>
           );
         })}
-      </Box>
-      <Box style={layout.spread}>
+      </View>
+      <View style={layout.spread}>
         {[...ends].map((day) => (
           <Text key={day} variant="fixed" color="faint">
             {format.day(day, today)}
           </Text>
         ))}
-      </Box>
+      </View>
     </View>
   );
 }

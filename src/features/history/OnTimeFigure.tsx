@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
@@ -38,11 +37,11 @@ export function OnTimeFigure({ figure, isCompact, testID }: OnTimeFigureProps): 
   const locale = useLocale();
   const byHand = byHandOf(locale, figure);
   return (
-    <Box style={isCompact ? styles.compact : layout.shrink}>
+    <View style={isCompact ? styles.compact : layout.shrink}>
       <Text variant={isCompact ? 'total' : 'figure'} color="brand" testID={testID}>
         {percentOrDash(locale, figure.percent)}
       </Text>
-      <Box style={layout.shrink}>
+      <View style={layout.shrink}>
         <Text variant="caption" color="secondary" testID={`${testID}-counts`}>
           {countsOf(locale, figure)}
         </Text>
@@ -51,8 +50,8 @@ export function OnTimeFigure({ figure, isCompact, testID }: OnTimeFigureProps): 
             {byHand}
           </Text>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Later } from '@/components/Later';
@@ -67,7 +66,7 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
           onShowOverdue={billId === undefined ? showOverdue : () => showBill(billId)}
           testID="record-unpaid"
         >
-          <Box style={styles.lead}>
+          <View style={styles.lead}>
             {chosen.length > 0 && <Pill text={format.facts(...chosen)} tone="brand" />}
             <OnTimeFigure figure={figure} testID="on-time-detail" />
             {filters.status && (
@@ -76,7 +75,7 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
               </Text>
             )}
             {comparison && <YearComparison {...comparison} name={comparedName} />}
-          </Box>
+          </View>
         </FigureCard>
 
         <LateBills
@@ -94,7 +93,7 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
         <Later>
           {stored.trail && <BillTrailCard {...stored.trail} />}
           <OnTimeTrend tallies={stored.tallies} />
-          <Box style={styles.links}>
+          <View style={styles.links}>
             {billId === undefined && (
               <Card flush>
                 <SettingRow
@@ -113,7 +112,7 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
               onPress={() => openSheet(<MethodSheet />)}
               testID="on-time-method"
             />
-          </Box>
+          </View>
         </Later>
       </Body>
     );

@@ -1,7 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { summarize } from '@/domain/history/history';
@@ -30,21 +29,21 @@ export function SummaryCard({ filter, tallies, foundBillIds }: Omit<PaymentPages
   return (
     <FigureCard overdueCount={overdueCount} onShowOverdue={showOverdue} testID="history-unpaid">
       <RecordLink label={label} testID="open-on-time">
-        <Box style={[layout.fill, layout.spread]}>
+        <View style={[layout.fill, layout.spread]}>
           <OnTimeFigure figure={figure} testID="history-on-time" />
-          <Box style={styles.totals}>
+          <View style={styles.totals}>
             <Text variant="caption" color="secondary">
               {t('history.totalPaid')}
             </Text>
-            <Box testID="history-totals" style={styles.totals}>
+            <View testID="history-totals" style={styles.totals}>
               {totals.length > 0 ? (
                 <Totals totals={totals} variant={totals.length > 1 ? 'strong' : 'total'} />
               ) : (
                 <Text variant="total">{percentOrDash(locale, null)}</Text>
               )}
-            </Box>
-          </Box>
-        </Box>
+            </View>
+          </View>
+        </View>
       </RecordLink>
     </FigureCard>
   );

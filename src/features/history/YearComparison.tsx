@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
@@ -30,15 +30,15 @@ export function YearComparison({
     </Text>
   );
   return (
-    <Box accessible style={layout.row} testID="year-comparison">
+    <View accessible style={layout.row} testID="year-comparison">
       {!isCramped && <Icon name={icon} color={color} />}
-      <Box style={layout.fill}>
+      <View style={layout.fill}>
         <Text variant="strong" color={color}>
           {t(`onTime.verdict.${verdict}`)}
         </Text>
         {figure(name, percent)}
         {figure(t('onTime.yearBefore'), percentBefore)}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }

@@ -1,9 +1,9 @@
 import { reportUnreadable } from '@/components/commit';
 import { openSheet } from '@/components/overlay/sheets';
+import { openDateOn } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import { correctionOf } from '@/domain/payments/paying';
 import type { Payment } from '@/domain/payments/payment';
-import { openDateOn } from '@/domain/bills/schedule';
 import { today } from '@/platform/clock';
 import { findBill, readLedger } from '@/state/bills';
 import { record } from './paymentActions';

@@ -1,9 +1,9 @@
 import { commitWithUndo } from '@/components/commit';
 import type { Bill } from '@/domain/bills/bill';
+import { openDateOn } from '@/domain/bills/schedule';
 import type { BillChange } from '@/domain/ledger/ledger';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
 import { isImplausiblyEarly, type Payment } from '@/domain/payments/payment';
-import { openDateOn } from '@/domain/bills/schedule';
 import { todayStore } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { confirmByTouch } from '@/platform/haptics';

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { amountRule, dayRule, textRule } from '@/components/form/rules';
+import type { Occurrence } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import type { PaymentEntry } from '@/domain/payments/paying';
 import { MAX_PAYMENT_NOTE_LENGTH, moneyOf, type Payment } from '@/domain/payments/payment';
-import type { Occurrence } from '@/domain/bills/schedule';
 import type { Locale } from '@/i18n/locale';
 import { readAmount } from '@/i18n/readAmount';
 

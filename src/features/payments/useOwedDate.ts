@@ -1,7 +1,7 @@
 import { owedDateNote } from '@/components/billWords';
 import type { Bill } from '@/domain/bills/bill';
-import type { Day } from '@/domain/calendar/day';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
+import type { Day } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { relativeDue } from '@/i18n/phrases';
 import { payToday } from './openPayment';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { commit } from '@/components/commit';
@@ -30,7 +29,7 @@ export function ReminderOffer(): ReactElement | null {
       <Text variant="caption" color="secondary">
         {t('reminders.offerText')}
       </Text>
-      <Box style={[layout.wrap, styles.answers]}>
+      <View style={[layout.wrap, styles.answers]}>
         <Button
           title={t('reminders.offerDecline')}
           kind="link"
@@ -44,7 +43,7 @@ export function ReminderOffer(): ReactElement | null {
           onPress={() => answer({ untilPaid: true, furtherAhead: true })}
           testID="keep-reminding"
         />
-      </Box>
+      </View>
     </Card>
   );
 }

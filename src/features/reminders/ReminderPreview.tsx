@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
@@ -36,12 +35,12 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
     format.facts(...days.map((day) => format.day(day, today).replaceAll(' ', '\u00a0')));
   const named = (name: string, days: Day[]): string => t('common.nameAndValue', { name, value: list(days) });
   return (
-    <Box accessible style={[layout.row, styles.top]}>
+    <View accessible style={[layout.row, styles.top]}>
       <Icon
         name={set.length > 0 ? 'notifications-active' : 'notifications-off'}
         color={set.length > 0 ? 'brand' : 'faint'}
       />
-      <Box style={layout.fill}>
+      <View style={layout.fill}>
         <Text>
           {set.length > 0 ? format.facts(t('reminders.title'), format.time(time)) : t('reminders.title')}
         </Text>
@@ -62,8 +61,8 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
             {t(`reminders.why.${whySilent(bill)}`)}
           </Text>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { CardSlice, Divider } from '@/components/list/CardSlice';
@@ -26,7 +26,7 @@ function Header(): ReactElement {
   const { problem, setUntil } = useStore(outcomeStore);
   const mergedFrom = useStore(coverageStore, (coverage) => coverage?.mergedFrom);
   return (
-    <Box style={layout.stack}>
+    <View style={layout.stack}>
       <ReminderBanner />
       {problem === 'limit' && setUntil && (
         <Notice
@@ -51,7 +51,7 @@ function Header(): ReactElement {
         <Divider />
         <TestReminderRow />
       </Card>
-    </Box>
+    </View>
   );
 }
 

@@ -1,8 +1,8 @@
 import { commit } from '@/components/commit';
 import { closeSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
-import type { Day } from '@/domain/calendar/day';
 import { openDateOn } from '@/domain/bills/schedule';
+import type { Day } from '@/domain/calendar/day';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { findBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';

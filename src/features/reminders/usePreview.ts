@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 import { isFinished } from '@/domain/bills/bill';
-import type { RemindedBill } from '@/domain/reminders/reminder';
-import { previewReminders, type DatePreview } from '@/domain/reminders/preview';
 import { isPaused } from '@/domain/bills/timeline';
+import { previewReminders, type DatePreview } from '@/domain/reminders/preview';
+import type { RemindedBill } from '@/domain/reminders/reminder';
 import { timeZoneStore, useMinute } from '@/platform/clock';
 import { coverageStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';

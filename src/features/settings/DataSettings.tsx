@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
@@ -41,7 +41,7 @@ function DeleteAllRow(): ReactElement {
 export function DataSettings(): ReactElement {
   const { t } = useLocale();
   return (
-    <Box style={layout.stack}>
+    <View style={layout.stack}>
       <Notice icon="lock-outline" text={t('settings.dataNote')} />
       <Card flush>
         <BackupRow />
@@ -52,6 +52,6 @@ export function DataSettings(): ReactElement {
         <Divider />
         <DeleteAllRow />
       </Card>
-    </Box>
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { changeSetting } from '@/components/commit';
 import { CardSlice } from '@/components/list/CardSlice';
@@ -31,7 +31,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
   return (
     <Screen title={t('settings.language')} onBack={navigation.goBack}>
       <Body>
-        <Box role="radiogroup" accessibilityLabel={t('settings.language')}>
+        <View role="radiogroup" accessibilityLabel={t('settings.language')}>
           {CHOICES.map((choice, index) => (
             <CardSlice key={choice} {...placeOf(index, CHOICES.length)}>
               <ChoiceRow
@@ -45,7 +45,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
               />
             </CardSlice>
           ))}
-        </Box>
+        </View>
         <SectionHeading title={t('settings.formats')} />
         <Card>
           <Text variant="label" testID="format-samples">

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { Box } from '@/components/Box';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
-import { MAX_PEOPLE } from '@/domain/splits/split';
 import { namesToOffer } from '@/domain/splits/names';
+import { MAX_PEOPLE } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSplitNames } from '@/state/splits';
 import { draftStore } from './draft';
@@ -35,7 +35,7 @@ export function NameOffers({ typing, completes, onChoose }: NameOffersProps): Re
   );
   if (offers.length === 0) return null;
   return (
-    <Box role="group" accessibilityLabel={t('split.usedBefore')} style={chipRow}>
+    <View role="group" accessibilityLabel={t('split.usedBefore')} style={chipRow}>
       {offers.map((name) => (
         <Chip
           key={name}
@@ -45,6 +45,6 @@ export function NameOffers({ typing, completes, onChoose }: NameOffersProps): Re
           testID="split-name-offer"
         />
       ))}
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,6 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
 import { layout } from '@/design/layout';
@@ -47,7 +47,7 @@ export function PeopleFields(): ReactElement {
   }
 
   return (
-    <Box style={layout.stack}>
+    <View style={layout.stack}>
       {serials.map((serial, index) => (
         <Fragment key={serial}>
           <PersonFields
@@ -72,6 +72,6 @@ export function PeopleFields(): ReactElement {
       <Later>
         <NameOffers typing={typing} onChoose={giveName} />
       </Later>
-    </Box>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -40,7 +39,7 @@ function AddRest({ index, name }: { index: number; name: string }): ReactElement
   }
 
   return (
-    <Box style={styles.rest}>
+    <View style={styles.rest}>
       {hasRest && (
         <Button
           title={t('split.addRest')}
@@ -50,7 +49,7 @@ function AddRest({ index, name }: { index: number; name: string }): ReactElement
           testID="split-add-rest"
         />
       )}
-    </Box>
+    </View>
   );
 }
 
@@ -72,9 +71,9 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
   });
 
   return (
-    <Box style={styles.person}>
-      <Box style={[layout.fill, layout.tightStack]}>
-        <Box style={layout.wrap}>
+    <View style={styles.person}>
+      <View style={[layout.fill, layout.tightStack]}>
+        <View style={layout.wrap}>
           <DraftText
             name={`people.${index}.name`}
             label={placeholderName(locale, index)}
@@ -102,23 +101,23 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
               style={isCramped ? styles.ownLine : styles.amount}
             />
           )}
-        </Box>
-        <Box style={layout.spread}>
+        </View>
+        <View style={layout.spread}>
           <Figure index={index} />
           {method !== 'equal' && <AddRest index={index} name={name} />}
-        </Box>
-      </Box>
+        </View>
+      </View>
       {onRemove && (
-        <Box style={styles.remove}>
+        <View style={styles.remove}>
           <IconButton
             icon="remove-circle-outline"
             label={t('split.removePerson', { name })}
             onPress={() => onRemove(index)}
             testID="split-remove-person"
           />
-        </Box>
+        </View>
       )}
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { Box } from '@/components/Box';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { Field } from '@/components/form/Field';
@@ -65,8 +65,8 @@ export function SplitFields({ onCalculate }: { onCalculate: () => void }): React
 
   return (
     <Body footer={<SplitFooter onCalculate={onCalculate} />}>
-      <Box style={layout.looseStack}>
-        <Box style={layout.wrap}>
+      <View style={layout.looseStack}>
+        <View style={layout.wrap}>
           <DraftAmount
             name="subtotal"
             label={t('split.billTotal')}
@@ -75,7 +75,7 @@ export function SplitFields({ onCalculate }: { onCalculate: () => void }): React
             style={layout.flexible}
           />
           <Currency />
-        </Box>
+        </View>
         <DraftAmount name="tax" label={t('split.taxField')} testID="split-tax" />
         <TipFields />
         <Method />
@@ -84,7 +84,7 @@ export function SplitFields({ onCalculate }: { onCalculate: () => void }): React
           <DraftText name="title" label={t('split.titleField')} testID="split-title" />
           <RunningSums />
         </Later>
-      </Box>
+      </View>
     </Body>
   );
 }

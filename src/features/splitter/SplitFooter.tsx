@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
@@ -46,8 +45,8 @@ export function SplitFooter({ onCalculate }: { onCalculate: () => void }): React
   }
 
   return (
-    <Box style={layout.tightStack}>
-      <Box style={layout.spread}>
+    <View style={layout.tightStack}>
+      <View style={layout.spread}>
         {rest && (
           <Text
             variant="captionStrong"
@@ -70,7 +69,7 @@ export function SplitFooter({ onCalculate }: { onCalculate: () => void }): React
             {obstacle}
           </Text>
         )}
-      </Box>
+      </View>
       {canSpreadTax && (
         <Button
           title={t('split.spreadTax')}
@@ -86,7 +85,7 @@ export function SplitFooter({ onCalculate }: { onCalculate: () => void }): React
         disabled={obstacle !== null}
         testID="split-calculate"
       />
-    </Box>
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Chip } from '@/components/Chip';
 import { commit } from '@/components/commit';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
@@ -12,8 +11,8 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
 import { withPaidBack } from '@/domain/splits/debts';
+import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeSplit } from '@/state/splits';
 import { choosePayer } from './splitActions';
@@ -66,36 +65,36 @@ export function SplitPeople({ split, saved }: { split: SplitInput; saved?: Split
     t('common.nameAndValue', { name, value: format.money({ amount, currency }) });
 
   return (
-    <Box>
+    <View>
       {people.map(({ share, tip, total }, position) => (
         <CardSlice key={position} {...placeOf(position, people.length)} testID="split-person">
-          <Box style={styles.person}>
-            <Box accessible>
-              <Box style={layout.spread}>
+          <View style={styles.person}>
+            <View accessible>
+              <View style={layout.spread}>
                 <Text variant="strong" style={layout.shrink}>
                   {format.userText(personName(locale, split, position))}
                 </Text>
                 <Amount money={{ amount: total, currency }} variant="emphasis" testID="split-person-total" />
-              </Box>
+              </View>
               {tip > 0 && (
                 <Text variant="caption" color="secondary">
                   {format.facts(detail(t('split.share'), share), detail(t('split.tip'), tip))}
                 </Text>
               )}
-            </Box>
+            </View>
             {saved && saved.paidBy !== null && (
-              <Box style={layout.wrap}>
+              <View style={layout.wrap}>
                 {position === saved.paidBy ? (
                   <Pill text={t('split.payer')} tone="brand" />
                 ) : (
                   total > 0 && <PaidBack split={saved} position={position} />
                 )}
-              </Box>
+              </View>
             )}
-          </Box>
+          </View>
         </CardSlice>
       ))}
-    </Box>
+    </View>
   );
 }
 

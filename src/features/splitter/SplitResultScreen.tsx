@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -52,7 +51,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   const wordy = useTheme().isCramped ? styles.half : layout.flexible;
   const saveTitle = changed ? t('split.saveChanges') : t('common.save');
   const footer = (
-    <Box style={[layout.wrap, styles.footer]}>
+    <View style={[layout.wrap, styles.footer]}>
       <Button
         title={t('common.share')}
         icon="share"
@@ -77,7 +76,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
         style={wordy}
       />
       <Button title={t('split.new')} kind="outlined" onPress={startNew} testID="split-new" style={wordy} />
-    </Box>
+    </View>
   );
 
   return (
@@ -89,7 +88,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
       }
     >
       <Body footer={footer}>
-        <Box style={layout.stack}>
+        <View style={layout.stack}>
           {changed && (
             <Notice
               icon="info-outline"
@@ -115,7 +114,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
               {t('split.saveToTrack')}
             </Text>
           )}
-        </Box>
+        </View>
       </Body>
     </Screen>
   );

@@ -2,8 +2,8 @@ import { commit, reportUnreadable } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
 import { copyAndSay, shareOrCopy } from '@/components/shareOrCopy';
 import type { SplitSource } from '@/components/splitterRoutes';
-import type { Split, SplitInput } from '@/domain/splits/split';
 import { withPayer, withTerms, type Debt } from '@/domain/splits/debts';
+import type { Split, SplitInput } from '@/domain/splits/split';
 import { currentLocale } from '@/state/locale';
 import {
   changeSplit,

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
-import type { Debt } from '@/domain/splits/debts';
 import { wallClockAt } from '@/domain/calendar/zone';
+import type { Debt } from '@/domain/splits/debts';
+import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';

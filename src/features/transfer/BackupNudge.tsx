@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { changeSetting } from '@/components/commit';
 import { IconButton } from '@/components/IconButton';
@@ -26,7 +26,7 @@ function Nudge(): ReactElement {
         text={t('backup.nudgeText')}
         testID="backup-nudge"
       >
-        <Box style={[layout.tightRow, layout.shrink]}>
+        <View style={[layout.tightRow, layout.shrink]}>
           <Button
             title={t('backup.title')}
             kind="link"
@@ -41,7 +41,7 @@ function Nudge(): ReactElement {
             onPress={() => void changeSetting('backupNudgedOn', today())}
             testID="nudge-dismiss"
           />
-        </Box>
+        </View>
       </Notice>
       {progress !== null && <ProgressBar fraction={progress} label={t('backup.title')} />}
     </>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Icon } from '@/components/Icon';
@@ -50,23 +49,23 @@ function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { posit
         style={[layout.spread, styles.row]}
         testID={`import-column-${position}`}
       >
-        <Box style={layout.flexible}>
+        <View style={layout.flexible}>
           <Text>{format.userText(header)}</Text>
           {value !== '' && (
             <Text variant="caption" color="secondary">
               {format.userText(value)}
             </Text>
           )}
-        </Box>
-        <Box style={[layout.tightRow, layout.shrink]}>
+        </View>
+        <View style={[layout.tightRow, layout.shrink]}>
           <Text variant="label" color={isUsed ? 'brand' : 'faint'} style={layout.shrink}>
             {meaning}
           </Text>
           <Icon name="arrow-drop-down" color="faint" />
-        </Box>
+        </View>
       </Touchable>
       {isOpen && (
-        <Box style={styles.row}>
+        <View style={styles.row}>
           <ChoiceChips<Matchable | typeof NO_COLUMN>
             label={header}
             values={[NO_COLUMN, ...choices]}
@@ -77,7 +76,7 @@ function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { posit
             onPress={choose}
             testID="import-match"
           />
-        </Box>
+        </View>
       )}
     </>
   );
@@ -93,7 +92,7 @@ export function ColumnsCard(props: ColumnsProps): ReactElement {
   );
   return (
     <Card flush testID="import-columns">
-      <Box style={styles.row}>
+      <View style={styles.row}>
         <Text variant="strong">{format.userText(file.table.file)}</Text>
         <Text variant="caption" color="secondary">
           {t('importReview.columnsHint')}
@@ -106,7 +105,7 @@ export function ColumnsCard(props: ColumnsProps): ReactElement {
           onPress={(kind) => onAnswer({ ...answers, [kindKey(file.index)]: kind })}
           testID="import-kind"
         />
-      </Box>
+      </View>
       {shown.map((position) => (
         <ColumnRow key={position} position={position} {...props} />
       ))}

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { SettingRow } from '@/components/list/SettingRow';
 import { Text } from '@/components/Text';
@@ -39,7 +38,7 @@ export function ExportRow(): ReactElement {
         </Text>
       )}
       {names.map((name) => (
-        <Box key={name} style={[layout.spread, styles.inset]} testID="exported-file">
+        <View key={name} style={[layout.spread, styles.inset]} testID="exported-file">
           <Text color="secondary">{format.userText(name)}</Text>
           <Button
             title={t('common.share')}
@@ -49,7 +48,7 @@ export function ExportRow(): ReactElement {
             onPress={() => share(name)}
             testID={`share-${name}`}
           />
-        </Box>
+        </View>
       ))}
     </>
   );

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Box } from '@/components/Box';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Sheet, SheetFrame } from '@/components/overlay/Sheet';
@@ -93,18 +92,18 @@ export function ImportSheet({ session }: { session: ImportSession }): ReactEleme
             renderItem={({ item }) => <ReviewRow item={item} answers={answers} onAnswer={session.answer} />}
             ListHeaderComponent={
               addsSomething(plan) || plan.alreadyStored > 0 ? (
-                <Box style={[layout.stack, styles.summary]}>
+                <View style={[layout.stack, styles.summary]}>
                   <ImportSummary plan={plan} session={session} />
-                </Box>
+                </View>
               ) : null
             }
             initialNumToRender={30}
             contentContainerStyle={layout.column}
             testID="import-review"
           />
-          <Box style={[layout.column, layout.tightStack, styles.footer, { paddingBottom }]}>
+          <View style={[layout.column, layout.tightStack, styles.footer, { paddingBottom }]}>
             <Confirm session={session} />
-          </Box>
+          </View>
         </>
       )}
     </SheetFrame>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/Amount';
 import { scheduleName } from '@/components/billWords';
-import { Box } from '@/components/Box';
 import { CategoryTile } from '@/components/CategoryTile';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
@@ -29,15 +28,15 @@ export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
         bill.autopayFrom && t('bill.autopay'),
       ];
   return (
-    <Box accessible style={[layout.row, styles.row]}>
+    <View accessible style={[layout.row, styles.row]}>
       {!isCramped && <CategoryTile categoryId={bill.categoryId} />}
-      <Box style={layout.fill}>
-        <Box style={layout.spread}>
+      <View style={layout.fill}>
+        <View style={layout.spread}>
           <Text variant="strong" style={layout.flexible}>
             {format.userText(bill.name)}
           </Text>
           <Amount money={usualAmount(bill)} />
-        </Box>
+        </View>
         <Text variant="caption" color="secondary">
           {format.facts(...facts.flatMap((fact) => fact ?? []), categoryName(locale, bill.categoryId))}
         </Text>
@@ -46,8 +45,8 @@ export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
             {t('catchUp.count', { count: overdue })}
           </Text>
         )}
-      </Box>
-    </Box>
+      </View>
+    </View>
   );
 }
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { CardSlice } from '@/components/list/CardSlice';
 import type { Place } from '@/components/list/place';
 import { SectionHeading } from '@/components/Section';
@@ -23,12 +22,12 @@ interface RemarkProps {
 
 const Remark = ({ title, caption, place, testID }: RemarkProps): ReactElement => (
   <CardSlice {...place} testID={testID}>
-    <Box accessible style={styles.remark}>
+    <View accessible style={styles.remark}>
       <Text>{title}</Text>
       <Text variant="caption" color="secondary">
         {caption}
       </Text>
-    </Box>
+    </View>
   </CardSlice>
 );
 
@@ -53,12 +52,12 @@ export function ReviewRow({ item, answers, onAnswer }: ReviewRowProps): ReactEle
       );
     case 'question':
       return (
-        <Box style={styles.card}>
+        <View style={styles.card}>
           <QuestionCard
             question={item.question}
             onAnswer={(option) => onAnswer({ ...answers, [item.question.key]: option })}
           />
-        </Box>
+        </View>
       );
     case 'problem': {
       const { cause, place } = importProblemText(locale, item.problem);
@@ -92,9 +91,9 @@ export function ReviewRow({ item, answers, onAnswer }: ReviewRowProps): ReactEle
     }
     case 'columns':
       return (
-        <Box style={styles.card}>
+        <View style={styles.card}>
           <ColumnsCard file={item.file} answers={answers} onAnswer={onAnswer} />
-        </Box>
+        </View>
       );
   }
 }

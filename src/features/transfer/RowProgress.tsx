@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box } from '@/components/Box';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SPACE } from '@/design/tokens';
 
@@ -13,9 +12,9 @@ export const RowProgress = ({
   label: string;
 }): ReactElement | null =>
   fraction === null ? null : (
-    <Box style={styles.inset}>
+    <View style={styles.inset}>
       <ProgressBar fraction={fraction} label={label} />
-    </Box>
+    </View>
   );
 
 const styles = StyleSheet.create({ inset: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { Totals } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -13,7 +13,7 @@ import { useToday } from '@/platform/clock';
 import { previewLines, type PreviewLine } from './previewLines';
 
 const Line = ({ text, amounts = [], isWarning, color = 'secondary' }: PreviewLine): ReactElement => (
-  <Box style={layout.spread}>
+  <View style={layout.spread}>
     <Text
       variant={isWarning ? 'captionStrong' : 'caption'}
       color={isWarning ? 'due' : color}
@@ -22,7 +22,7 @@ const Line = ({ text, amounts = [], isWarning, color = 'secondary' }: PreviewLin
       {text}
     </Text>
     <Totals totals={amounts} variant="captionStrong" color={color} />
-  </Box>
+  </View>
 );
 
 interface AnswerCardProps {
@@ -56,7 +56,7 @@ export function AnswerCard({
     : [{ text: t('refusal.outOfRange'), isWarning: true }];
   const spoken = lines.flatMap((line) => [line.text, ...(line.amounts ?? []).map(format.money)]);
   return (
-    <Box style={[styles.card, isChosen && styles.chosen]}>
+    <View style={[styles.card, isChosen && styles.chosen]}>
       <Touchable
         role="radio"
         aria-checked={isChosen}
@@ -65,26 +65,26 @@ export function AnswerCard({
         testID={testID}
         style={styles.answer}
       >
-        <Box style={layout.row}>
+        <View style={layout.row}>
           <Icon
             name={isChosen ? 'radio-button-checked' : 'radio-button-unchecked'}
             color={isChosen ? 'brand' : 'secondary'}
           />
-          <Box style={layout.fill}>
+          <View style={layout.fill}>
             <Text variant="strong">{title}</Text>
             <Text variant="caption" color="secondary">
               {text}
             </Text>
-          </Box>
-        </Box>
-        <Box style={styles.lines}>
+          </View>
+        </View>
+        <View style={styles.lines}>
           {lines.map((line) => (
             <Line key={line.text} {...line} />
           ))}
-        </Box>
+        </View>
       </Touchable>
-      {isChosen && children ? <Box style={styles.choices}>{children}</Box> : null}
-    </Box>
+      {isChosen && children ? <View style={styles.choices}>{children}</View> : null}
+    </View>
   );
 }
 

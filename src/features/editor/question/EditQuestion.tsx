@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { MomentField } from '@/components/form/MomentField';
 import { dayRule } from '@/components/form/rules';
@@ -7,12 +7,12 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet } from '@/components/overlay/sheets';
 import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
+import { LAST_DAY, FIRST_DAY, type Day } from '@/domain/calendar/day';
 import { changeStart } from '@/domain/editing/changeFromDate';
 import { changesDates, type BillEdit } from '@/domain/editing/edit';
 import type { Answer } from '@/domain/editing/editBill';
 import { choicesOf } from '@/domain/editing/fixMistake';
 import { previewEdit } from '@/domain/editing/preview';
-import { LAST_DAY, FIRST_DAY, type Day } from '@/domain/calendar/day';
 import type { BillLedger } from '@/domain/ledger/ledger';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
@@ -78,7 +78,7 @@ export function EditQuestion({ opened, edit, onStored }: EditQuestionProps): Rea
 
   return (
     <Sheet title={t('edit.title')} isLocked={isBusy}>
-      <Box role="radiogroup" style={layout.stack}>
+      <View role="radiogroup" style={layout.stack}>
         <AnswerCard
           title={t('edit.mistake')}
           text={t('edit.mistakeText')}
@@ -120,7 +120,7 @@ export function EditQuestion({ opened, edit, onStored }: EditQuestionProps): Rea
             />
           </AnswerCard>
         )}
-      </Box>
+      </View>
       <Button
         title={t('common.save')}
         onPress={() => run(confirm)}

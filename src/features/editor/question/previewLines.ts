@@ -1,10 +1,10 @@
 import type { ColorName } from '@/design/tokens';
-import type { EditPreview } from '@/domain/editing/preview';
-import { monthOf, type Day } from '@/domain/calendar/day';
-import { totalsByCurrency, type Money } from '@/domain/money/money';
-import { moneyOf } from '@/domain/payments/payment';
 import { overdueDates } from '@/domain/bills/schedule';
 import { currentPeriod, isPaused } from '@/domain/bills/timeline';
+import { monthOf, type Day } from '@/domain/calendar/day';
+import type { EditPreview } from '@/domain/editing/preview';
+import { totalsByCurrency, type Money } from '@/domain/money/money';
+import { moneyOf } from '@/domain/payments/payment';
 import type { Locale } from '@/i18n/locale';
 import { paymentStatusName, relativeDue } from '@/i18n/phrases';
 

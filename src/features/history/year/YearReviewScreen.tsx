@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Box } from '@/components/Box';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -62,7 +62,7 @@ export function YearReviewScreen({ navigation }: ScreenProps<'YearReview'>): Rea
         />
         {isPaid && <YearTotals review={review} />}
         {stored.firstYear !== null && (
-          <Box style={layout.spread}>
+          <View style={layout.spread}>
             <Chip
               title={category ?? t('field.category')}
               label={t('common.nameAndValue', {
@@ -82,7 +82,7 @@ export function YearReviewScreen({ navigation }: ScreenProps<'YearReview'>): Rea
                 testID="year-share"
               />
             )}
-          </Box>
+          </View>
         )}
       </Card>
     );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Amount } from '@/components/Amount';
-import { Box } from '@/components/Box';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { YearReview } from '@/domain/history/yearReview';
@@ -11,12 +11,12 @@ export function YearTotals({ review }: { review: YearReview }): ReactElement {
   const locale = useLocale();
   const note = comparisonNote(locale, review);
   return (
-    <Box accessible style={layout.tightStack}>
+    <View accessible style={layout.tightStack}>
       <Text variant="caption" color="secondary" centered>
         {locale.t('history.totalPaid')}
       </Text>
       {review.totals.map((total) => (
-        <Box key={total.paid.currency} testID="year-total">
+        <View key={total.paid.currency} testID="year-total">
           <Amount money={total.paid} variant={review.totals.length > 1 ? 'total' : 'figure'} centered />
           {note && (
             <Text
@@ -27,13 +27,13 @@ export function YearTotals({ review }: { review: YearReview }): ReactElement {
               {changeInCost(locale, total)}
             </Text>
           )}
-        </Box>
+        </View>
       ))}
       {note && (
         <Text variant="caption" color="secondary" centered testID="year-compared-with">
           {note}
         </Text>
       )}
-    </Box>
+    </View>
   );
 }
