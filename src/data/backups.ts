@@ -1,7 +1,7 @@
 import type { Backup, Inventory, PaymentKeys, ReportProgress } from '@/domain/backup/backup';
 import { MAX_BILLS, MAX_PAYMENTS, settleCoveredDates, type BillLedger } from '@/domain/ledger/ledger';
-import type { Payment } from '@/domain/payments/payment';
 import { Refusal } from '@/domain/ledger/refusal';
+import type { Payment } from '@/domain/payments/payment';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   selectBills,

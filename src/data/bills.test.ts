@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { isFinished, type Bill } from '@/domain/bills/bill';
-import { catchUp, reachOf } from '@/domain/payments/catchUp';
 import { instalmentNumber, leftToPay } from '@/domain/bills/cost';
+import { openDates } from '@/domain/bills/schedule';
 import { revert, type BillChange } from '@/domain/ledger/ledger';
 import { cancelBill, restartBill } from '@/domain/ledger/lifecycle';
+import { catchUp, reachOf } from '@/domain/payments/catchUp';
 import { correctPayment, dateToPay, removePayment, setDateAmount } from '@/domain/payments/paying';
-import { openDates } from '@/domain/bills/schedule';
 import { DETAILS, monthly, openLedger, type Ledger } from '../../tests/support/ledger';
 
 const next = (bill: Bill | null, max = 3) =>

@@ -1,7 +1,7 @@
-import { finishWrite } from '@/domain/ledger/autopay';
 import type { Bill, BillRecord } from '@/domain/bills/bill';
 import type { Month } from '@/domain/calendar/day';
 import type { DayRange } from '@/domain/history/history';
+import { finishWrite } from '@/domain/ledger/autopay';
 import type { Household } from '@/domain/ledger/household';
 import {
   MAX_BILLS,
@@ -12,8 +12,8 @@ import {
   type LedgerRule,
   type WriteContext,
 } from '@/domain/ledger/ledger';
-import { comparePayments, type Payment } from '@/domain/payments/payment';
 import { Refusal } from '@/domain/ledger/refusal';
+import { comparePayments, type Payment } from '@/domain/payments/payment';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   BILLS_AS_JSON,

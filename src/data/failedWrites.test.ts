@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import type { Backup } from '@/domain/backup/backup';
-import { catchUp } from '@/domain/payments/catchUp';
 import { resumeBill } from '@/domain/ledger/lifecycle';
+import { catchUp } from '@/domain/payments/catchUp';
 import { removePayment } from '@/domain/payments/paying';
 import { awkwardLedger, DINNER } from '../../tests/support/awkwardData';
 import { household } from '../../tests/support/household';

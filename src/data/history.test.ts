@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import type { Bill } from '@/domain/bills/bill';
+import { overdueDates } from '@/domain/bills/schedule';
 import { addDays } from '@/domain/calendar/day';
 import { STATUS_FILTERS, summarize, type PaymentFilter } from '@/domain/history/history';
 import { billsChosenBy, buildRecord, countOverdueIn, type RecordScope } from '@/domain/history/onTimeRecord';
-import type { Payment } from '@/domain/payments/payment';
-import { overdueDates } from '@/domain/bills/schedule';
 import { reviewYear } from '@/domain/history/yearReview';
+import type { Payment } from '@/domain/payments/payment';
 import type { Ledger } from '../../tests/support/ledger';
 import { FOLDED, mixedHousehold, TODAY } from '../../tests/support/mixedHousehold';
 

@@ -1,7 +1,7 @@
 import type { Month } from '@/domain/calendar/day';
 import type { MonthTally, PaymentFilter } from '@/domain/history/history';
-import type { Payment } from '@/domain/payments/payment';
 import type { Spending } from '@/domain/history/spending';
+import type { Payment } from '@/domain/payments/payment';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { conditionFor, foundBillIds, listedInByMonth } from './paymentFilter';

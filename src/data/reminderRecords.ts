@@ -1,8 +1,8 @@
 import { addDays, type Day } from '@/domain/calendar/day';
 import { billOf } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
-import { isRemindableOn, type ScheduledReminder, type Snooze } from '@/domain/reminders/reminder';
 import { DAYS_KEPT_AFTER_DELIVERY } from '@/domain/reminders/delivery';
+import { isRemindableOn, type ScheduledReminder, type Snooze } from '@/domain/reminders/reminder';
 import { selectLedgers } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';

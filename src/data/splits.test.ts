@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { MAX_SPLITS } from '@/domain/splits/split';
 import { withPaidBack } from '@/domain/splits/debts';
+import { MAX_SPLITS } from '@/domain/splits/split';
 import { openLedger } from '../../tests/support/ledger';
 import { splitAmong } from '../../tests/support/splits';
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@/domain/ledger/refusal';
-import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
 import { distinctNames, ownName } from '@/domain/splits/names';
+import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
-import { memoize } from '@/domain/shared/memoize';
 import type { Settings } from '@/domain/settings/settings';
+import { memoize } from '@/domain/shared/memoize';
 import { LANGUAGES } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useTextScale } from '@/platform/textScale';

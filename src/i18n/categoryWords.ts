@@ -1,7 +1,7 @@
 import { CATEGORIES } from '@/domain/bills/categories';
 import { createCategorySuggester } from '@/domain/bills/categorySuggestion';
-import { toPlainDigits } from '@/domain/text/digits';
 import { memoize } from '@/domain/shared/memoize';
+import { toPlainDigits } from '@/domain/text/digits';
 import { CATALOGUES } from './catalogues';
 import type { Locale } from './locale';
 

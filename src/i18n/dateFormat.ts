@@ -1,8 +1,7 @@
 import { DAY_MS, dayOfMonth, firstDayOf, toDayNumber, type Day, type Month } from '@/domain/calendar/day';
-import { dateFormat } from '@/domain/text/intl';
 import { memoize } from '@/domain/shared/memoize';
+import { dateFormat } from '@/domain/text/intl';
 import type { Language } from './languages';
-import { lazy } from './remember';
 
 export interface DateFormat {
   /** With the year only when it is not that of `today`. */
@@ -23,7 +22,7 @@ export const capitalize = (text: string): string => text.charAt(0).toUpperCase()
 
 export function createDateFormat(language: Language, locale: string): DateFormat {
   function days(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-    const formatter = lazy(() => dateFormat(locale, { ...options, timeZone: 'UTC' }));
+    const formatter = memoize(() => dateFormat(locale, { ...options, timeZone: 'UTC' }));
     return memoize((day: Day) => {
       const text = formatter().format(toDayNumber(day) * DAY_MS);
       return language === 'fr' && dayOfMonth(day) === 1 ? text.replace(/\b1(?=\s)/, FRENCH_FIRST) : text;

@@ -1,13 +1,12 @@
-import { nameOf } from '@/domain/money/currencyNames';
-import { collator, dateFormat, gregorianLocale, numberFormat } from '@/domain/text/intl';
-import { memoize } from '@/domain/shared/memoize';
 import { minutesOf, type WallTime } from '@/domain/calendar/zone';
+import { nameOf } from '@/domain/money/currencyNames';
+import { memoize } from '@/domain/shared/memoize';
+import { collator, dateFormat, gregorianLocale, numberFormat } from '@/domain/text/intl';
 import type { DeviceLocale } from '@/platform/deviceLocale';
 import { asLine, isolate } from './bidi';
 import { capitalize, createDateFormat, FRENCH_FIRST, type DateFormat } from './dateFormat';
 import { formatLocale, LANGUAGES, type Language } from './languages';
 import { createMoneyFormat, decimal, type MoneyFormat } from './moneyFormat';
-import { lazy } from './remember';
 
 /** Each remembers its results, so a list may call them for every row. */
 export interface Format extends MoneyFormat, DateFormat {
@@ -36,14 +35,14 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
   const isRtl = LANGUAGES[language].isRtl ?? false;
 
   function numbers(decimals: number, options: Intl.NumberFormatOptions): (units: number) => string {
-    const formatter = lazy(() => numberFormat(locale, { maximumFractionDigits: 2, ...options }));
+    const formatter = memoize(() => numberFormat(locale, { maximumFractionDigits: 2, ...options }));
     return memoize((units: number) => formatter().format(decimal(units, decimals)));
   }
-  const plain = lazy(() => numberFormat(locale, { maximumFractionDigits: 1 }));
+  const plain = memoize(() => numberFormat(locale, { maximumFractionDigits: 1 }));
   const number = memoize((value: number) => plain().format(value));
   const digits = (text: string): string => text.replace(/\d/g, (digit) => number(Number(digit)));
   const basisPoints = numbers(4, { style: 'percent' });
-  const clock = lazy(() =>
+  const clock = memoize(() =>
     dateFormat(locale, {
       timeZone: 'UTC',
       ...(uses24HourClock === null
@@ -53,7 +52,7 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
   );
   // Beside Arabic digits, a middle dot reads as a zero.
   const separator = isRtl ? '، ' : ' · ';
-  const names = lazy(() => collator(locale));
+  const names = memoize(() => collator(locale));
 
   return {
     ...createMoneyFormat(language, locale),

@@ -1,6 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
-import { parsePercent } from '@/domain/money/amount';
 import { addDays } from '@/domain/calendar/day';
+import { parsePercent } from '@/domain/money/amount';
 import { localeOf, plain } from '../../tests/support/localeOf';
 import { CATALOGUES } from './catalogues';
 import { LANGUAGE_TAGS, systemLanguage } from './languages';

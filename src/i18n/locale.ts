@@ -1,12 +1,12 @@
 // Hermes has no PluralRules, and without them i18next would silently use English plurals everywhere.
 import 'intl-pluralrules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
+import { memoize } from '@/domain/shared/memoize';
 import type { DeviceLocale } from '@/platform/deviceLocale';
 import { asLine } from './bidi';
 import { CATALOGUES } from './catalogues';
 import { createFormat, type Format } from './format';
 import { LANGUAGES, resolveLanguage, type Language } from './languages';
-import { recentResults } from './remember';
 
 /** Everything that depends on the language and region. A change of either makes a new one. */
 export interface Locale {
@@ -18,22 +18,12 @@ export interface Locale {
   format: Format;
 }
 
-/**
- * i18next's own `t` spends most of its time on namespaces, contexts and fallbacks, which the catalogues never
- * need. This one takes only its lookup, plural rules and interpolation, and remembers the results.
- */
-function quickTranslator(i18next: i18n, language: Language, isRtl: boolean): TFunction {
-  const { pluralResolver, interpolator } = i18next.services;
-  const remember = recentResults<string>();
-  const find = (key: string): string | undefined => i18next.getResource(language, 'translation', key);
-
-  function translate(key: string, values?: { count?: number }): string {
-    const plural = values?.count === undefined ? '' : pluralResolver.getSuffix(language, values.count);
-    const text = find(key + plural) ?? find(key) ?? key;
-    return asLine(values ? interpolator.interpolate(text, values, language, {}) : text, isRtl);
-  }
+/** A list asks for the same few sentences in every row, so each is translated once. */
+function rememberTranslations(i18next: i18n): TFunction {
+  const translate = i18next.t as (key: string, values: object) => string;
+  const sentence = memoize((key: string) => memoize((values: string) => translate(key, JSON.parse(values))));
   return ((key: string, values?: object) =>
-    remember(values ? key + JSON.stringify(values) : key, () => translate(key, values))) as TFunction;
+    sentence(key)(values ? JSON.stringify(values) : '{}')) as TFunction;
 }
 
 export function createLocale(choice: string, device: DeviceLocale): Locale {
@@ -61,5 +51,5 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     postProcess: isRtl && 'direction',
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  return { language, isRtl, uses24HourClock, i18next, t: quickTranslator(i18next, language, isRtl), format };
+  return { language, isRtl, uses24HourClock, i18next, t: rememberTranslations(i18next), format };
 }

@@ -1,11 +1,10 @@
 import { decimalMarkOf } from '@/domain/money/amount';
 import { decimalsOf, hasUnusedDecimals } from '@/domain/money/currency';
-import { numberFormat } from '@/domain/text/intl';
-import { memoize } from '@/domain/shared/memoize';
 import { toDecimalString, type Money } from '@/domain/money/money';
+import { memoize } from '@/domain/shared/memoize';
+import { numberFormat } from '@/domain/text/intl';
 import { isolateLatinSign } from './bidi';
 import { LANGUAGES, type Language } from './languages';
-import { recentResults } from './remember';
 
 /** `parseTypedAmount` reads each of these back as the same amount. */
 export interface MoneyFormat {
@@ -56,11 +55,11 @@ export function createMoneyFormat(language: Language, locale: string): MoneyForm
   }
 
   // On Android each use of a formatter is a call into Java.
-  const remember = recentResults<string>();
+  const exact = memoize((currency: string) =>
+    memoize((amount: number) => withSign({ amount, currency }, decimalsShown({ amount, currency }))),
+  );
   return {
-    money: (money) =>
-      (money.isEstimate ? estimateMark : '') +
-      remember(money.currency + money.amount, () => withSign(money, decimalsShown(money))),
+    money: ({ amount, currency, isEstimate }) => (isEstimate ? estimateMark : '') + exact(currency)(amount),
     roundMoney: (money) => withSign(money, 0),
     amountForField: (money) => ungrouped(decimalsShown(money)).format(figureOf(money)),
   };

@@ -1,10 +1,10 @@
-import { MAX_AMOUNT, type AmountProblem } from '@/domain/money/amount';
 import type { ReminderOffset } from '@/domain/bills/bill';
 import { categoryOf } from '@/domain/bills/categories';
-import { decimalsOf } from '@/domain/money/currency';
-import { daysBetween, type Day } from '@/domain/calendar/day';
-import { daysLate, statusOf, type Payment } from '@/domain/payments/payment';
 import type { Repeat } from '@/domain/bills/repeat';
+import { daysBetween, type Day } from '@/domain/calendar/day';
+import { MAX_AMOUNT, type AmountProblem } from '@/domain/money/amount';
+import { decimalsOf } from '@/domain/money/currency';
+import { daysLate, statusOf, type Payment } from '@/domain/payments/payment';
 import type { Locale } from './locale';
 
 // Wording that several screens share.

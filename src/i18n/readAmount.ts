@@ -1,7 +1,7 @@
 import type { Reading } from '@/domain/money/amount';
-import { toPlainDigits } from '@/domain/text/digits';
-import { memoize } from '@/domain/shared/memoize';
 import { parseTypedAmount } from '@/domain/money/typedAmount';
+import { memoize } from '@/domain/shared/memoize';
+import { toPlainDigits } from '@/domain/text/digits';
 import type { Locale } from './locale';
 
 /** The catalogue lists them as "USD buck bucks; GBP quid". */

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { isPaidAutomatically } from '@/domain/bills/bill';
+import { openDates } from '@/domain/bills/schedule';
 import { addDays, monthOf } from '@/domain/calendar/day';
 import { billOf, type BillChange } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
-import { openDates } from '@/domain/bills/schedule';
 import { anyAction, anyBill } from '../../tests/support/everyKind';
 import { DETAILS, monthly, openLedger, type Ledger } from '../../tests/support/ledger';
 import {

@@ -1,11 +1,12 @@
 import { createStore, useStore } from 'zustand';
 import { repository } from '@/data/appRepository';
 import type { NewBill } from '@/data/bills';
-import { isBehindClock } from '@/domain/ledger/autopay';
 import type { Bill } from '@/domain/bills/bill';
 import { monthOf } from '@/domain/calendar/day';
+import { isBehindClock } from '@/domain/ledger/autopay';
 import { withChanges, type Household } from '@/domain/ledger/household';
 import { revert, type BillChange, type BillLedger, type LedgerRule } from '@/domain/ledger/ledger';
+import { memoize } from '@/domain/shared/memoize';
 import { today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import { readAgain } from './queryClient';
@@ -21,12 +22,10 @@ export const householdStore = createStore<Household>(() => ({
   onTimeCount: 0,
 }));
 
-const indexes = new WeakMap<Bill[], Map<string, Bill>>();
+const indexOf = memoize((bills: Bill[]) => new Map(bills.map((bill) => [bill.id, bill])));
 
-function findIn({ bills }: Household, id: string | undefined): Bill | undefined {
-  if (!indexes.has(bills)) indexes.set(bills, new Map(bills.map((bill) => [bill.id, bill])));
-  return id === undefined ? undefined : indexes.get(bills)?.get(id);
-}
+const findIn = ({ bills }: Household, id: string | undefined): Bill | undefined =>
+  id === undefined ? undefined : indexOf(bills).get(id);
 
 export const findBill = (id: string): Bill | undefined => findIn(householdStore.getState(), id);
 

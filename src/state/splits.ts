@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { repository } from '@/data/appRepository';
-import type { Split, SplitInput } from '@/domain/splits/split';
 import { withPaidBack, type Debt } from '@/domain/splits/debts';
+import type { Split, SplitInput } from '@/domain/splits/split';
 import { readAgain } from './queryClient';
 import { useRead } from './useRead';
 

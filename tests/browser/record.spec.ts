@@ -1,6 +1,6 @@
 import { ORDINARY_BILL, type BillRecord } from '@/domain/bills/bill';
-import { BY_HAND, outcomeOf, type Payment } from '@/domain/payments/payment';
 import { startTimeline } from '@/domain/bills/timeline';
+import { BY_HAND, outcomeOf, type Payment } from '@/domain/payments/payment';
 import { DETAILS, monthly } from '../support/ledger';
 import { expectFailedWrite } from './support/failingWrite';
 import { expect, NOON, test } from './support/test';

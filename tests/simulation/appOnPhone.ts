@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
-import { isBehindClock } from '@/domain/ledger/autopay';
 import type { Bill, BillRecord, ReminderOffset } from '@/domain/bills/bill';
 import type { Terms } from '@/domain/bills/timeline';
+import { isBehindClock } from '@/domain/ledger/autopay';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
 import { createReminderSync, type Coverage } from '@/state/reminders/reminderSync';

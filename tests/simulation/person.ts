@@ -1,6 +1,6 @@
+import { cutAfter, startTimeline } from '@/domain/bills/timeline';
 import { cancelBill } from '@/domain/ledger/lifecycle';
 import { setDateAmount } from '@/domain/payments/paying';
-import { cutAfter, startTimeline } from '@/domain/bills/timeline';
 import { monthly } from '../support/ledger';
 import type { App } from './appOnPhone';
 import {

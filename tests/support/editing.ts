@@ -1,12 +1,12 @@
 import type { Bill, BillRecord } from '@/domain/bills/bill';
+import { openDates } from '@/domain/bills/schedule';
+import type { Terms } from '@/domain/bills/timeline';
 import type { BillEdit } from '@/domain/editing/edit';
 import { editBill, needsAnswer, type Answer } from '@/domain/editing/editBill';
 import { previewEdit } from '@/domain/editing/preview';
-import { decimalsOf } from '@/domain/money/currency';
 import { revert, type BillChange } from '@/domain/ledger/ledger';
+import { decimalsOf } from '@/domain/money/currency';
 import { toDecimalString } from '@/domain/money/money';
-import { openDates } from '@/domain/bills/schedule';
-import type { Terms } from '@/domain/bills/timeline';
 import { changesBetween } from '@/features/editor/billDraft';
 import { billSchema, formOf, openBill, type BillForm } from '@/features/editor/billForm';
 import type { DatesForm } from '@/features/editor/datesForm';

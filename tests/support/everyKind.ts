@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { ORDINARY_BILL } from '@/domain/bills/bill';
-import { catchUp } from '@/domain/payments/catchUp';
-import { addDays } from '@/domain/calendar/day';
-import { amend, billOf, type LedgerRule } from '@/domain/ledger/ledger';
-import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
-import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/payments/paying';
 import { REPEAT_UNITS } from '@/domain/bills/repeat';
 import { openDates } from '@/domain/bills/schedule';
 import { startTimeline } from '@/domain/bills/timeline';
+import { addDays } from '@/domain/calendar/day';
+import { amend, billOf, type LedgerRule } from '@/domain/ledger/ledger';
+import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
+import { catchUp } from '@/domain/payments/catchUp';
+import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/payments/paying';
 import { DETAILS } from './ledger';
 
 /** A new bill of any kind, first due within some weeks of `today`. */

@@ -1,8 +1,8 @@
 import type { Backup } from '@/domain/backup/backup';
 import { ORDINARY_BILL, type BillRecord } from '@/domain/bills/bill';
+import { dueDates } from '@/domain/bills/timeline';
 import { addDays, clampedDay, monthNumberOf } from '@/domain/calendar/day';
 import { BY_HAND, outcomeOf, type Payment } from '@/domain/payments/payment';
-import { dueDates } from '@/domain/bills/timeline';
 
 /** A small seeded generator (mulberry32): the same seed gives the same numbers. */
 export function createRandom(seed: number) {

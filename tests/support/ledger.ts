@@ -1,9 +1,9 @@
 import { createMemoryRepository } from '@/data/memoryRepository';
 import { ORDINARY_BILL, type BillDetails, type BillRecord } from '@/domain/bills/bill';
+import { startTimeline, type Terms } from '@/domain/bills/timeline';
 import { amend, type LedgerRule } from '@/domain/ledger/ledger';
 import { pauseBill, resumeBill } from '@/domain/ledger/lifecycle';
 import { recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
-import { startTimeline, type Terms } from '@/domain/bills/timeline';
 
 export const DETAILS: BillDetails = { name: 'Rent', categoryId: 1, reminderOffsets: [1, 3, 7], notes: '' };
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_AMOUNT } from '@/domain/money/amount';
 import type { Backup } from '@/domain/backup/backup';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/bills/bill';
+import { MAX_AMOUNT } from '@/domain/money/amount';
 import { MAX_PAYMENT_NOTE_LENGTH } from '@/domain/payments/payment';
 import { MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/splits/split';
 import { createRandom, household } from './household';

@@ -1,8 +1,8 @@
 import type { BillRecord } from '@/domain/bills/bill';
-import { addDays } from '@/domain/calendar/day';
-import type { PaymentEntry } from '@/domain/payments/paying';
 import { overdueDates } from '@/domain/bills/schedule';
 import type { Terms } from '@/domain/bills/timeline';
+import { addDays } from '@/domain/calendar/day';
+import type { PaymentEntry } from '@/domain/payments/paying';
 import { createRandom } from './household';
 import { DETAILS, monthly, openLedger } from './ledger';
 

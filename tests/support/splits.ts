@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { apportion, sumOf } from '@/domain/money/rounding';
-import { SPLIT_METHODS, type Split } from '@/domain/splits/split';
 import { withPayer } from '@/domain/splits/debts';
+import { SPLIT_METHODS, type Split } from '@/domain/splits/split';
 
 /** 10.00 each, paid by the first. */
 export const splitAmong = (names: string[], changes: Partial<Split> = {}): Split => ({

@@ -1,9 +1,9 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import type { Backup, ReportProgress } from './backup';
 import { earlierOf, laterOf, type Day } from '../calendar/day';
-import { readSetting, type Settings } from '../settings/settings';
-import { csvSources, type CsvSource } from './csvSources';
 import { failFile, ImportError } from '../listImport/importError';
+import { readSetting, type Settings } from '../settings/settings';
+import type { Backup, ReportProgress } from './backup';
+import { csvSources, type CsvSource } from './csvSources';
 
 const FORMAT = 2;
 const SETTINGS_FILE = 'settings.json';

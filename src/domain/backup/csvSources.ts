@@ -1,15 +1,15 @@
 import { unparse } from 'papaparse';
-import type { Backup, ReportProgress } from './backup';
 import type { BillRecord } from '../bills/bill';
 import { categoryOf } from '../bills/categories';
-import { decimalsOf } from '../money/currency';
+import { currentPeriod, isPaused } from '../bills/timeline';
 import { standingOf } from '../ledger/ledger';
+import { COLUMNS, NEEDS_GUARD, type FileKind } from '../listImport/columns';
+import { writeDateAmounts, writeDates, writePeriods } from '../listImport/listCells';
+import { decimalsOf } from '../money/currency';
 import { toDecimalString } from '../money/money';
 import { countsForOnTime, type Payment } from '../payments/payment';
 import { breakDown, type Split } from '../splits/split';
-import { currentPeriod, isPaused } from '../bills/timeline';
-import { COLUMNS, NEEDS_GUARD, type FileKind } from '../listImport/columns';
-import { writeDateAmounts, writeDates, writePeriods } from '../listImport/listCells';
+import type { Backup, ReportProgress } from './backup';
 
 type Cells<Kind extends FileKind> = Record<(typeof COLUMNS)[Kind][number], string | number | null>;
 

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
-import { isBackupDue } from './nudge';
 import type { Bill } from '../bills/bill';
 import { DEFAULT_SETTINGS } from '../settings/settings';
+import { isBackupDue } from './nudge';
 
 const TODAY = '2027-03-10';
 const [SIXTY_DAYS_AGO, A_DAY_LATER] = ['2027-01-09', '2027-01-10'];

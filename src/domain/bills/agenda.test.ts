@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
-import { buildAgenda } from './agenda';
 import { presetRange, RANGE_PRESETS } from '../history/history';
+import { buildAgenda, countOverdue } from './agenda';
 
 it('counts the first and the last day of the month as due this month', async () => {
   const ledger = await openLedger('2027-07-01');
@@ -18,6 +18,18 @@ it("totals older overdue money apart from this month's", async () => {
   await ledger.add(DETAILS, monthly('2027-01-05', { amount: 100 }));
   const { overdue, thisMonth } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
   expect([overdue.totals[0].amount, thisMonth.totals[0].amount]).toEqual([300, 100]);
+});
+
+it('moves a date from upcoming to overdue when only the day has changed', async () => {
+  const ledger = await openLedger('2027-03-10');
+  await ledger.add(DETAILS, monthly('2027-03-10', { amount: 100 }));
+  const bills = await ledger.listBills();
+  const countsOn = (today: string) => {
+    const { overdue, upcoming, thisMonth } = buildAgenda(bills, today, 'USD');
+    return [overdue.count, upcoming.count, thisMonth.count, countOverdue(bills, today)];
+  };
+  expect(countsOn('2027-03-10')).toEqual([0, 1, 1, 0]);
+  expect(countsOn('2027-04-11')).toEqual([2, 1, 1, 2]);
 });
 
 it('gives date presets whole months, across New Year', () => {

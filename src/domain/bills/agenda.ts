@@ -1,7 +1,8 @@
-import type { Bill } from './bill';
 import { addDays, LAST_DAY, monthOf, type Day } from '../calendar/day';
 import { monthsRange } from '../history/history';
 import { totalsByCurrency, type Money } from '../money/money';
+import { memoize } from '../shared/memoize';
+import type { Bill } from './bill';
 import { openDates, overdueWindow, owedIn, upcomingWindow, type Occurrence, type Owed } from './schedule';
 import type { DateWindow } from './timeline';
 
@@ -35,23 +36,16 @@ type Part = 'overdue' | 'upcoming' | 'thisMonth';
 export type Agenda = Record<Part, OwedTotal>;
 
 // A write replaces only the bills that it changed, so the others are not worked out again.
-const known = new WeakMap<Bill, Record<Part, Owed> & { today: Day }>();
-
-function agendaOf(bill: Bill, today: Day): Record<Part, Owed> {
-  const earlier = known.get(bill);
-  if (earlier?.today === today) return earlier;
-  const parts = {
-    today,
+const agendaOf = memoize((bill: Bill) =>
+  memoize((today: Day): Record<Part, Owed> => ({
     overdue: owedIn(bill, overdueWindow(today)),
     upcoming: owedIn(bill, upcomingWindow(today)),
     thisMonth: owedIn(bill, monthsRange(monthOf(today))),
-  };
-  known.set(bill, parts);
-  return parts;
-}
+  })),
+);
 
 export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency: string): Agenda {
-  const ofBills = bills.map((bill) => agendaOf(bill, today));
+  const ofBills = bills.map((bill) => agendaOf(bill)(today));
   const total = (part: Part): OwedTotal =>
     addUp(
       ofBills.map((parts) => parts[part]),
@@ -61,19 +55,14 @@ export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency:
 }
 
 export const countOverdue = (bills: readonly Bill[], today: Day): number =>
-  bills.reduce((count, bill) => count + agendaOf(bill, today).overdue.count, 0);
+  bills.reduce((count, bill) => count + agendaOf(bill)(today).overdue.count, 0);
 
-const knownDates = new WeakMap<Bill, Map<Day | undefined, OwedDate | undefined>>();
-
-/** Remembered, like the totals, for as long as the bill is unchanged. */
-function firstOwedFrom(bill: Bill, from: Day | undefined): OwedDate | undefined {
-  const dates = knownDates.get(bill) ?? new Map<Day | undefined, OwedDate | undefined>();
-  if (!dates.has(from)) {
+const firstOwedFrom = memoize((bill: Bill) =>
+  memoize((from: Day | undefined): OwedDate | null => {
     const [date] = openDates(bill, { from, max: 1 });
-    knownDates.set(bill, dates.set(from, date && { ...date, bill }));
-  }
-  return dates.get(from);
-}
+    return date ? { ...date, bill } : null;
+  }),
+);
 
 /** The earliest `max` open dates of all the bills, those of one day by name. No later date is worked out. */
 export function listOwed(
@@ -83,7 +72,7 @@ export function listOwed(
 ): OwedDate[] {
   const nextByDay = new Map<Day, OwedDate[]>();
   function advance(bill: Bill, start: Day | undefined): void {
-    const date = firstOwedFrom(bill, start);
+    const date = firstOwedFrom(bill)(start);
     if (!date || date.dueDate > to) return;
     const sameDay = nextByDay.get(date.dueDate) ?? [];
     sameDay.push(date);

@@ -1,5 +1,5 @@
-import { CATEGORIES, type Category } from './categories';
 import { foldForSearch } from '../text/text';
+import { CATEGORIES, type Category } from './categories';
 
 type Key = Category['key'];
 

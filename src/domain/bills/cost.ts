@@ -1,8 +1,8 @@
-import { isFinished, type Bill } from './bill';
 import { addDays, type Day } from '../calendar/day';
 import { totalsByCurrency, type Money } from '../money/money';
-import type { RepeatUnit } from './repeat';
 import { divideHalfUp } from '../money/rounding';
+import { isFinished, type Bill } from './bill';
+import type { RepeatUnit } from './repeat';
 import { owedIn, usualAmount } from './schedule';
 import { currentPeriod, isOnce, isPaused } from './timeline';
 

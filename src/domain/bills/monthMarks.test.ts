@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
-import { marksOf, weeksOf } from './monthMarks';
 import { runningCosts } from './cost';
+import { marksOf, weeksOf } from './monthMarks';
 
 it.each([
   ['2027-02', 1, '2027-02-01', '2027-02-28'],

@@ -1,4 +1,3 @@
-import type { Bill } from './bill';
 import {
   addDays,
   dayOfMonth,
@@ -10,6 +9,7 @@ import {
 } from '../calendar/day';
 import { monthsRange } from '../history/history';
 import type { Payment } from '../payments/payment';
+import type { Bill } from './bill';
 import { openDates } from './schedule';
 
 /** 1 January 1970 was a Thursday. */

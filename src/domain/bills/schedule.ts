@@ -1,5 +1,6 @@
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
 import type { Money } from '../money/money';
+import { memoize } from '../shared/memoize';
 import { countDates } from './repeat';
 import { currentPeriod, dueDates, stretchOf, type DateWindow, type DueDate, type Timeline } from './timeline';
 
@@ -33,13 +34,7 @@ export interface Occurrence extends DueDate {
   paidSoFar?: number;
 }
 
-const settledSets = new WeakMap<Day[], Set<Day>>();
-
-function settledSetOf({ settledAhead }: Standing): Set<Day> | undefined {
-  if (settledAhead.length === 0) return undefined;
-  if (!settledSets.has(settledAhead)) settledSets.set(settledAhead, new Set(settledAhead));
-  return settledSets.get(settledAhead);
-}
+const setOf = memoize((days: Day[]) => new Set(days));
 
 function usualPrice({ varies, estimate }: Schedule, { amount, currency }: Money): Money {
   if (!varies) return { amount, currency };
@@ -64,9 +59,11 @@ const openWindow = (
 /** The dates that no payment or skip has settled, in order. */
 export function openDates(schedule: Schedule, window: DateWindow): Occurrence[] {
   if (schedule.nextDueDate === null) return [];
-  return dueDates(schedule, openWindow(schedule, schedule.nextDueDate, window), settledSetOf(schedule)).map(
-    (date) => priced(schedule, date),
-  );
+  return dueDates(
+    schedule,
+    openWindow(schedule, schedule.nextDueDate, window),
+    setOf(schedule.settledAhead),
+  ).map((date) => priced(schedule, date));
 }
 
 export const openDateOn = (schedule: Schedule, day: Day): Occurrence | undefined =>

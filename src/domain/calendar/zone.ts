@@ -1,6 +1,6 @@
-import { DAY_MS, fromDayNumber, toDayNumber, type Day } from './day';
-import { dateFormat } from '../text/intl';
 import { memoize } from '../shared/memoize';
+import { dateFormat } from '../text/intl';
+import { DAY_MS, fromDayNumber, toDayNumber, type Day } from './day';
 
 /** A time on the wall clock, `HH:mm`. */
 export type WallTime = string;

@@ -2,9 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { billOn, FROM_DATE, MISTAKE } from '../../../tests/support/editing';
 import { monthly } from '../../../tests/support/ledger';
 import type { BillRecord } from '../bills/bill';
+import { isOnce, type Terms } from '../bills/timeline';
 import { cancelBill } from '../ledger/lifecycle';
 import { setDateAmount } from '../payments/paying';
-import { isOnce, type Terms } from '../bills/timeline';
 import { editBill } from './editBill';
 
 const TODAY = '2027-01-06';

@@ -1,10 +1,10 @@
 import type { Bill } from '../bills/bill';
-import { addDays, earlierOf, laterOf, type Day } from '../calendar/day';
-import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
-import { Refusal } from '../ledger/refusal';
 import type { Series } from '../bills/repeat';
 import { openDates } from '../bills/schedule';
 import { isOnce, periodOn, withGap } from '../bills/timeline';
+import { addDays, earlierOf, laterOf, type Day } from '../calendar/day';
+import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
+import { Refusal } from '../ledger/refusal';
 import { counterparts, keepsRhythmFrom } from './counterparts';
 import { editedPeriod, lastCycleUpTo, lastDayOfBill, nearestCycle } from './cycles';
 import {

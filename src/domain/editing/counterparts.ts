@@ -1,5 +1,4 @@
 import type { BillRecord } from '../bills/bill';
-import { addDays, daysBetween, LAST_DAY, type Day } from '../calendar/day';
 import { countDates, type Series } from '../bills/repeat';
 import {
   countDueDates,
@@ -9,6 +8,7 @@ import {
   type Period,
   type Timeline,
 } from '../bills/timeline';
+import { addDays, daysBetween, LAST_DAY, type Day } from '../calendar/day';
 import { pausesOf } from './cycles';
 import type { Outcome } from './edit';
 import { endless, withPauses } from './periods';

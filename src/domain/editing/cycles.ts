@@ -1,8 +1,8 @@
 import type { Bill, BillRecord } from '../bills/bill';
-import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
-import type { Money } from '../money/money';
 import { openDates, type Occurrence } from '../bills/schedule';
 import { currentPeriod, dueDates, isPaused, periodOn, type Period } from '../bills/timeline';
+import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
+import type { Money } from '../money/money';
 import { isSamePrice } from './reprice';
 import { dateFrom, datesAround, nearestOf } from './series';
 

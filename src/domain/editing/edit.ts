@@ -1,9 +1,9 @@
 import type { BillRecord } from '../bills/bill';
+import type { Repeat, Series } from '../bills/repeat';
+import { currentPeriod, isOnce } from '../bills/timeline';
 import type { Day } from '../calendar/day';
 import type { BillLedger } from '../ledger/ledger';
 import type { Money } from '../money/money';
-import type { Repeat, Series } from '../bills/repeat';
-import { currentPeriod, isOnce } from '../bills/timeline';
 import { isSameSeries, seriesFrom, startingOn } from './series';
 
 export type Interval = Pick<Repeat, 'repeatUnit' | 'repeatEvery'>;

@@ -1,8 +1,8 @@
 import type { BillRecord } from '../bills/bill';
-import { addDays, earlierOf, FIRST_DAY, type Day } from '../calendar/day';
-import { amend, billOf, type BillLedger, type LedgerRule, type WriteContext } from '../ledger/ledger';
 import { overdueWindow, owedIn } from '../bills/schedule';
 import { withGap } from '../bills/timeline';
+import { addDays, earlierOf, FIRST_DAY, type Day } from '../calendar/day';
+import { amend, billOf, type BillLedger, type LedgerRule, type WriteContext } from '../ledger/ledger';
 import { changeFromDate } from './changeFromDate';
 import { hasPast } from './cycles';
 import {

@@ -1,10 +1,10 @@
 import type { Bill } from '../bills/bill';
-import { addDays, daysBetween, earlierOf, FIRST_DAY, type Day } from '../calendar/day';
-import { billOf, type BillLedger } from '../ledger/ledger';
-import type { Money } from '../money/money';
 import type { Series } from '../bills/repeat';
 import { openDateOn, openDates } from '../bills/schedule';
 import { periodOn, type Period } from '../bills/timeline';
+import { addDays, daysBetween, earlierOf, FIRST_DAY, type Day } from '../calendar/day';
+import { billOf, type BillLedger } from '../ledger/ledger';
+import type { Money } from '../money/money';
 import { counterparts, keepsRhythmFrom } from './counterparts';
 import { cyclesStart, editedPeriod, lastCycleUpTo, nearestCycle } from './cycles';
 import {

@@ -1,5 +1,5 @@
-import { addDays, type Day } from '../calendar/day';
 import { cutAfter, withGap, type Period, type Timeline } from '../bills/timeline';
+import { addDays, type Day } from '../calendar/day';
 import type { Pause } from './cycles';
 import { isSamePrice } from './reprice';
 import { isSameSeries } from './series';

@@ -1,12 +1,12 @@
-import { finishWrite } from '../ledger/autopay';
 import type { Bill } from '../bills/bill';
-import { addDays, firstDayOf, laterOf, monthOf, type Day } from '../calendar/day';
-import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
-import { resumeBill } from '../ledger/lifecycle';
-import type { Payment } from '../payments/payment';
-import { Refusal } from '../ledger/refusal';
 import { openDateOn, openDates, overdueWindow, owedIn, type Occurrence, type Owed } from '../bills/schedule';
 import { currentPeriod, dueDates, periodOn } from '../bills/timeline';
+import { addDays, firstDayOf, laterOf, monthOf, type Day } from '../calendar/day';
+import { finishWrite } from '../ledger/autopay';
+import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
+import { resumeBill } from '../ledger/lifecycle';
+import { Refusal } from '../ledger/refusal';
+import type { Payment } from '../payments/payment';
 import { lastCycleUpTo, lastDayOfBill } from './cycles';
 import type { BillEdit, Outcome } from './edit';
 import { outcomeOfEdit, type Answer } from './editBill';

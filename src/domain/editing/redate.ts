@@ -1,10 +1,10 @@
 import type { BillRecord } from '../bills/bill';
-import { addDays, earlierOf, isDay, LAST_DAY, laterOf, type Day } from '../calendar/day';
-import type { BillLedger } from '../ledger/ledger';
-import { withOutcome, type Payment } from '../payments/payment';
-import { Refusal } from '../ledger/refusal';
 import type { Series } from '../bills/repeat';
 import { countDueDates, type Period } from '../bills/timeline';
+import { addDays, earlierOf, isDay, LAST_DAY, laterOf, type Day } from '../calendar/day';
+import type { BillLedger } from '../ledger/ledger';
+import { Refusal } from '../ledger/refusal';
+import { withOutcome, type Payment } from '../payments/payment';
 import { keepsRhythmFrom } from './counterparts';
 import { cyclesNear, lastCycleUpTo, pausesOf } from './cycles';
 import type { endOf, Outcome } from './edit';

@@ -1,9 +1,9 @@
-import { decimalsOf } from '../money/currency';
-import type { BillLedger } from '../ledger/ledger';
-import type { Money } from '../money/money';
-import type { Payment } from '../payments/payment';
-import { divideHalfUp } from '../money/rounding';
 import { periodOn, type Period } from '../bills/timeline';
+import type { BillLedger } from '../ledger/ledger';
+import { decimalsOf } from '../money/currency';
+import type { Money } from '../money/money';
+import { divideHalfUp } from '../money/rounding';
+import type { Payment } from '../payments/payment';
 
 export const isSamePrice = (a: Money, b: Money): boolean =>
   a.amount === b.amount && a.currency === b.currency;

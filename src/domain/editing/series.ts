@@ -1,3 +1,4 @@
+import { countsInMonths, stepOf, walkDates, type Repeat, type Series } from '../bills/repeat';
 import {
   addDays,
   clampedDay,
@@ -7,7 +8,6 @@ import {
   monthOf,
   type Day,
 } from '../calendar/day';
-import { countsInMonths, stepOf, walkDates, type Repeat, type Series } from '../bills/repeat';
 
 const END_OF_TIME: Day = '9999-12-31';
 

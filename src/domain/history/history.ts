@@ -10,8 +10,8 @@ import {
   type Month,
 } from '../calendar/day';
 import { totalsByCurrency, type Money } from '../money/money';
-import { PAYMENT_STATUSES } from '../payments/payment';
 import { divideHalfUp, sumOf } from '../money/rounding';
+import { PAYMENT_STATUSES } from '../payments/payment';
 
 export const STATUS_FILTERS = [...PAYMENT_STATUSES, 'automatic', 'byHand'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];

@@ -1,6 +1,10 @@
 import { countOverdue } from '../bills/agenda';
 import type { Bill } from '../bills/bill';
+import { owedIn } from '../bills/schedule';
+import type { DateWindow } from '../bills/timeline';
 import { addDays, earlierOf, LAST_DAY, type Day } from '../calendar/day';
+import type { Money } from '../money/money';
+import { sumOf } from '../money/rounding';
 import {
   figureOf,
   presetRange,
@@ -10,11 +14,7 @@ import {
   type OnTimeCounts,
   type PaymentFilter,
 } from './history';
-import type { Money } from '../money/money';
 import { punctualityOf, type DueDateTally, type Punctuality } from './punctuality';
-import { sumOf } from '../money/rounding';
-import { owedIn } from '../bills/schedule';
-import type { DateWindow } from '../bills/timeline';
 
 /** Chooses whole bills and a stretch of time, never single payments, so that no late one can be left out. */
 export interface RecordScope extends Pick<PaymentFilter, 'billId' | 'categoryId' | 'search'> {

@@ -1,6 +1,6 @@
-import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
 import { openDates, type Schedule } from '../bills/schedule';
 import type { DateWindow } from '../bills/timeline';
+import { earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
 
 /** The payments that settled one due date, of any bill. `daysLate` is added over the late ones. */
 export type DueDateTally = [dueDate: Day, onTimeCount: number, lateCount: number, daysLate: number];

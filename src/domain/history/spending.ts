@@ -1,7 +1,7 @@
-import { decimalsOf } from '../money/currency';
 import type { Month } from '../calendar/day';
-import type { MonthTally } from './history';
+import { decimalsOf } from '../money/currency';
 import type { Money } from '../money/money';
+import type { MonthTally } from './history';
 
 export interface CategorySpending extends Money {
   month: Month;

@@ -1,10 +1,10 @@
 import type { Bill } from '../bills/bill';
-import { earlierOf, laterOf, type Day } from '../calendar/day';
-import { rangeAYearBefore, yearOf, yearRange, type DayRange } from './history';
-import { totalsByCurrency, type Money } from '../money/money';
-import type { SettledDate } from './onTimeRecord';
-import { compareText } from '../text/text';
 import { periodOn } from '../bills/timeline';
+import { earlierOf, laterOf, type Day } from '../calendar/day';
+import { totalsByCurrency, type Money } from '../money/money';
+import { compareText } from '../text/text';
+import { rangeAYearBefore, yearOf, yearRange, type DayRange } from './history';
+import type { SettledDate } from './onTimeRecord';
 
 /** What was paid in one currency, by paid date. */
 export interface Cost {

@@ -1,5 +1,7 @@
 import { isPaidAutomatically, type Bill, type BillRecord } from '../bills/bill';
+import { openDates, type Occurrence } from '../bills/schedule';
 import { addDays, type Day } from '../calendar/day';
+import { BY_HAND, outcomeOf, type Payment } from '../payments/payment';
 import {
   amend,
   billOf,
@@ -8,8 +10,6 @@ import {
   type LedgerRule,
   type WriteContext,
 } from './ledger';
-import { BY_HAND, outcomeOf, type Payment } from '../payments/payment';
-import { openDates, type Occurrence } from '../bills/schedule';
 
 // What the passing of time does to a bill: autopay, and putting right what a clock that ran ahead left behind.
 

@@ -1,7 +1,7 @@
 import type { Bill } from '../bills/bill';
 import { monthOf, type Month } from '../calendar/day';
-import type { BillChange } from './ledger';
 import { comparePayments, countsForOnTime, type Payment } from '../payments/payment';
+import type { BillChange } from './ledger';
 
 /** What the app holds in memory: all that Home shows. Longer history stays in SQL. */
 export interface Household {

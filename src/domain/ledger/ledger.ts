@@ -1,10 +1,10 @@
 import type { Bill, BillRecord, BillStanding } from '../bills/bill';
+import { currentPeriod, dueDates, periodOn } from '../bills/timeline';
 import type { Day } from '../calendar/day';
 import type { Money } from '../money/money';
+import { divideHalfUp, sumOf } from '../money/rounding';
 import { comparePayments, countsForOnTime, withOutcome, type Payment } from '../payments/payment';
 import { Refusal } from './refusal';
-import { divideHalfUp, sumOf } from '../money/rounding';
-import { currentPeriod, dueDates, periodOn } from '../bills/timeline';
 
 /** Far above any household's, and low enough that a phone can back all of it up and restore it. */
 export const MAX_BILLS = 5000;

@@ -1,8 +1,8 @@
-import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from '../calendar/day';
-import { amend, billOf, type LedgerRule } from './ledger';
-import { recordPayments } from '../payments/paying';
 import { openDates } from '../bills/schedule';
 import { currentPeriod, cutAfter, withGap } from '../bills/timeline';
+import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from '../calendar/day';
+import { recordPayments } from '../payments/paying';
+import { amend, billOf, type LedgerRule } from './ledger';
 
 export const pauseBill: LedgerRule = (ledger, context) =>
   amend(ledger, { pausedOn: ledger.bill.pausedOn ?? context.today }, context);

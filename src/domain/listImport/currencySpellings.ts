@@ -1,7 +1,7 @@
 import { isCurrency } from '../money/currency';
 import { signsOf } from '../money/currencyNames';
-import { toPlainDigits } from '../text/digits';
 import { memoize } from '../shared/memoize';
+import { toPlainDigits } from '../text/digits';
 
 const SIGNS = new Map(
   Object.entries({

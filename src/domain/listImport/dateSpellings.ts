@@ -1,7 +1,7 @@
 import { isDay, type Day } from '../calendar/day';
+import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { dateFormat } from '../text/intl';
-import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;

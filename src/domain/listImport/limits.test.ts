@@ -4,11 +4,11 @@ import { review } from '../../../tests/support/csv';
 import { openLedger } from '../../../tests/support/ledger';
 import { TODAY, understood } from '../../../tests/support/listedBills';
 import { longestData } from '../../../tests/support/longestData';
+import { exportFiles } from '../backup/exportFiles';
 import { daysBetween, FIRST_DAY, LAST_DAY } from '../calendar/day';
 import { MAX_BILLS, MAX_PAYMENTS } from '../ledger/ledger';
 import { MAX_PEOPLE, MAX_SPLITS } from '../splits/split';
 import { COLUMNS } from './columns';
-import { exportFiles } from '../backup/exportFiles';
 import { MAX_CELLS, MAX_IMPORT_BYTES, MAX_ROW_LENGTH } from './limits';
 import { writeDateAmounts, writeDates, writePeriods } from './listCells';
 

@@ -1,9 +1,9 @@
 import type { BillRecord } from '../bills/bill';
-import { decimalsOf, isCurrency } from '../money/currency';
-import { isDay, type Day } from '../calendar/day';
-import { toDecimalString } from '../money/money';
 import { isRepeatCount, REPEAT_UNITS } from '../bills/repeat';
 import { periodOn, type Period } from '../bills/timeline';
+import { isDay, type Day } from '../calendar/day';
+import { decimalsOf, isCurrency } from '../money/currency';
+import { toDecimalString } from '../money/money';
 import { readExportedAmount } from './numberSpellings';
 import { toDaysOfMonth } from './repeatSpellings';
 

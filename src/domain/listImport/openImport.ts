@@ -1,6 +1,6 @@
 import type { Inventory, ReportProgress } from '../backup/backup';
-import type { Settings } from '../settings/settings';
 import { isZip, readBackup, type NamedBytes } from '../backup/backupFile';
+import type { Settings } from '../settings/settings';
 import { failFile, problemOf, type ImportProblem } from './importError';
 import { MAX_CELLS, MAX_IMPORT_BYTES } from './limits';
 import type { ImportContext } from './readBill';

@@ -1,9 +1,9 @@
 import type { Backup, ReportProgress } from '../backup/backup';
 import type { Bill, BillRecord } from '../bills/bill';
+import { overdueWindow, owedIn } from '../bills/schedule';
 import type { Day } from '../calendar/day';
 import { billOf } from '../ledger/ledger';
 import type { Payment } from '../payments/payment';
-import { overdueWindow, owedIn } from '../bills/schedule';
 import { Additions, type LeftOutRow } from './Additions';
 import type { ImportProblem } from './importError';
 import type { Layout } from './matchColumns';

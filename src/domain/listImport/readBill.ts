@@ -6,10 +6,10 @@ import {
   type ReminderOffset,
 } from '../bills/bill';
 import { OTHER_CATEGORY } from '../bills/categories';
-import { clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
-import { toPlainDigits } from '../text/digits';
 import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS, type Series } from '../bills/repeat';
 import { MAX_INSTALMENTS } from '../bills/timeline';
+import { clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
+import { toPlainDigits } from '../text/digits';
 import { STATUS_TERMS } from './columnScores';
 import { readDateAmounts, readDates, readPeriods } from './listCells';
 import {

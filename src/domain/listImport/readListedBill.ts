@@ -1,7 +1,7 @@
 import type { BillRecord } from '../bills/bill';
+import { currentPeriod } from '../bills/timeline';
 import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../calendar/day';
 import { BY_HAND, outcomeOf, type Payment } from '../payments/payment';
-import { currentPeriod } from '../bills/timeline';
 import type { Column } from './columns';
 import { readBill, statusOf, type ImportContext } from './readBill';
 import { readDaysOfMonth } from './repeatSpellings';

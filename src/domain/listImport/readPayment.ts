@@ -1,8 +1,8 @@
 import type { BillRecord } from '../bills/bill';
-import { memoize } from '../shared/memoize';
-import { MAX_PAYMENT_NOTE_LENGTH, outcomeOf, type Payment } from '../payments/payment';
-import { foldForSearch } from '../text/text';
 import { dueDates, periodOn } from '../bills/timeline';
+import { MAX_PAYMENT_NOTE_LENGTH, outcomeOf, type Payment } from '../payments/payment';
+import { memoize } from '../shared/memoize';
+import { foldForSearch } from '../text/text';
 import type { ImportContext } from './readBill';
 import type { Row } from './row';
 

@@ -1,4 +1,5 @@
 import { sumOf } from '../money/rounding';
+import { ownName } from '../splits/names';
 import {
   findSplitProblem,
   MAX_PERSON_NAME_LENGTH,
@@ -7,7 +8,6 @@ import {
   tipAndGrand,
   type Split,
 } from '../splits/split';
-import { ownName } from '../splits/names';
 import { readExportedAmount } from './numberSpellings';
 import type { ImportContext } from './readBill';
 import type { Row } from './row';

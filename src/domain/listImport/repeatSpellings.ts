@@ -1,5 +1,5 @@
-import { toPlainDigits } from '../text/digits';
 import { LAST_OF_MONTH, type RepeatUnit } from '../bills/repeat';
+import { toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
 import { toWord, type Term, type Vocabulary } from './vocabulary';
 

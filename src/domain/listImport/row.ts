@@ -1,6 +1,6 @@
+import { isDay, type Day } from '../calendar/day';
 import { parsePercent, type AmountProblem } from '../money/amount';
 import { isCurrency } from '../money/currency';
-import { isDay, type Day } from '../calendar/day';
 import { parseWholeNumber } from '../text/digits';
 import { cleanText, isBlank, lengthOf } from '../text/text';
 import { withoutGuard, type Column } from './columns';

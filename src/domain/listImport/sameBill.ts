@@ -1,6 +1,6 @@
 import type { BillRecord } from '../bills/bill';
-import { compareText, foldForSearch } from '../text/text';
 import { currentPeriod, dueDates } from '../bills/timeline';
+import { compareText, foldForSearch } from '../text/text';
 import type { ListedBill } from './readListedBill';
 
 const firstDateOf = ({ bill }: ListedBill): string => currentPeriod(bill).firstDueDate;

@@ -1,6 +1,6 @@
 import { CATEGORIES } from '../bills/categories';
-import { toPlainDigits } from '../text/digits';
 import { memoize } from '../shared/memoize';
+import { toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
 import { MAX_CELL_LENGTH } from './limits';
 

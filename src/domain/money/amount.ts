@@ -1,8 +1,8 @@
-import { decimalsOf } from './currency';
-import { signsOf, withoutCurrency } from './currencyNames';
+import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { numberFormat } from '../text/intl';
-import { memoize } from '../shared/memoize';
+import { decimalsOf } from './currency';
+import { signsOf, withoutCurrency } from './currencyNames';
 
 /** In whole units of the currency. */
 export const MAX_AMOUNT = 10_000_000;

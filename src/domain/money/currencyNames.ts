@@ -1,6 +1,6 @@
+import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { numberFormat } from '../text/intl';
-import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
 
 /** Signs that are written in any language, and that Intl does not give. */

@@ -1,7 +1,7 @@
+import { openDates, type Occurrence, type Schedule } from '../bills/schedule';
 import { addDays, type Day } from '../calendar/day';
 import { billOf, type LedgerRule } from '../ledger/ledger';
 import { recordPayments } from './paying';
-import { openDates, type Occurrence, type Schedule } from '../bills/schedule';
 
 export const CATCH_UP_WAYS = ['onDueDates', 'today', 'skip'] as const;
 export type CatchUpWay = (typeof CATCH_UP_WAYS)[number];

@@ -1,11 +1,11 @@
 import type { Bill } from '../bills/bill';
-import { addDays, type Day } from '../calendar/day';
-import { amend, billOf, fullAmountOn, type BillLedger, type LedgerRule } from '../ledger/ledger';
-import { BY_HAND, countsForOnTime, outcomeOf, withOutcome, type Payment } from './payment';
-import { Refusal } from '../ledger/refusal';
-import { sumOf } from '../money/rounding';
 import { openDateOn, openDates, type Occurrence } from '../bills/schedule';
 import { periodOn } from '../bills/timeline';
+import { addDays, type Day } from '../calendar/day';
+import { amend, billOf, fullAmountOn, type BillLedger, type LedgerRule } from '../ledger/ledger';
+import { Refusal } from '../ledger/refusal';
+import { sumOf } from '../money/rounding';
+import { BY_HAND, countsForOnTime, outcomeOf, withOutcome, type Payment } from './payment';
 
 /** What a person says about a date. */
 export interface PaymentEntry {

@@ -1,6 +1,6 @@
+import { countsInMonths, stepOf, walkDates } from '../bills/repeat';
 import { daysBetween, fromDayNumber, LAST_DAY, toDayNumber, type Day } from '../calendar/day';
 import { isRemindableOn, wantsReminders, type RemindedBill, type Snooze } from './reminder';
-import { countsInMonths, stepOf, walkDates } from '../bills/repeat';
 
 // What one bill asks to be reminded of. Days are numbers here, because this runs for every date of every bill.
 

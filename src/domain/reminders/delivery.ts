@@ -1,8 +1,8 @@
 import { addDays } from '../calendar/day';
-import { reminderDay, type ScheduledReminder, type TimedNotice } from './reminder';
+import { instantAt, wallClockAt } from '../calendar/zone';
 import { oneByOne, remindersIn, type Notice } from './limit';
 import { firstReminderDay, remindersOn, type Moment, type PlanInput } from './plan';
-import { instantAt, wallClockAt } from '../calendar/zone';
+import { reminderDay, type ScheduledReminder, type TimedNotice } from './reminder';
 
 /** Time zones are up to 26 hours apart, so a record older than this can no longer come round again. */
 export const DAYS_KEPT_AFTER_DELIVERY = 3;

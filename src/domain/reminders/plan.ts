@@ -1,5 +1,10 @@
+import { countsInMonths, stepOf } from '../bills/repeat';
+import { currentPeriod } from '../bills/timeline';
 import { addDays, toDayNumber, type Day } from '../calendar/day';
+import { instantAt, wallClockAt, type WallTime } from '../calendar/zone';
 import { memoize } from '../shared/memoize';
+import { remindsUntilPaid, UNTIL_PAID_OFFSETS, wishesOf, type BillOutlook } from './days';
+import { fitWithin, remindersIn, type Fitted, type ReminderDay } from './limit';
 import {
   reminderDay,
   wantsReminders,
@@ -8,11 +13,6 @@ import {
   type Snooze,
   type TimedNotice,
 } from './reminder';
-import { remindsUntilPaid, UNTIL_PAID_OFFSETS, wishesOf, type BillOutlook } from './days';
-import { fitWithin, remindersIn, type Fitted, type ReminderDay } from './limit';
-import { countsInMonths, stepOf } from '../bills/repeat';
-import { currentPeriod } from '../bills/timeline';
-import { instantAt, wallClockAt, type WallTime } from '../calendar/zone';
 
 export type { RemindedBill };
 

@@ -1,6 +1,6 @@
 import type { Day } from '../calendar/day';
-import { reminderDay, type RemindedBill } from './reminder';
 import { planReminders, type PlanInput } from './plan';
+import { reminderDay, type RemindedBill } from './reminder';
 import { subjectOf } from './subject';
 
 export interface DatePreview {

@@ -1,7 +1,7 @@
 import { isPaidAutomatically, type Autopay, type Bill } from '../bills/bill';
-import { addDays, type Day } from '../calendar/day';
 import { openDateOn, type Schedule } from '../bills/schedule';
 import { isPaused } from '../bills/timeline';
+import { addDays, type Day } from '../calendar/day';
 import type { WallTime } from '../calendar/zone';
 
 export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {

@@ -1,7 +1,7 @@
 import { isPaidAutomatically } from '../bills/bill';
+import { openDateOn, openDates, usualAmount, type Occurrence } from '../bills/schedule';
 import { addDays, earlierOf, type Day } from '../calendar/day';
 import { reminderDay, type RemindedBill, type ReminderKey } from './reminder';
-import { openDateOn, openDates, usualAmount, type Occurrence } from '../bills/schedule';
 
 /** What a reminder speaks of and acts on, as of the day on which it comes. */
 export interface Subject {

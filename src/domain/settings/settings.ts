@@ -1,7 +1,7 @@
 import { REMINDER_OFFSETS, type ReminderOffset } from '../bills/bill';
-import { isCurrency } from '../money/currency';
 import { isDay, type Day } from '../calendar/day';
 import { isWallTime, type WallTime } from '../calendar/zone';
+import { isCurrency } from '../money/currency';
 
 export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anySplit, splitAmong } from '../../../tests/support/splits';
 import { sumOf } from '../money/rounding';
-import { breakDown } from './split';
 import { debtsOf, withPaidBack, withPayer, withTerms } from './debts';
+import { breakDown } from './split';
 
 const anySplits = fc
   .array(anySplit, { maxLength: 8 })

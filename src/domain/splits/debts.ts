@@ -1,6 +1,6 @@
 import type { Money } from '../money/money';
-import { breakDown, type Split, type SplitInput } from './split';
 import { nameKey } from './names';
+import { breakDown, type Split, type SplitInput } from './split';
 
 /** One person's part of one split. */
 export interface Share {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anySplit } from '../../../tests/support/splits';
-import { apportion, sumOf } from '../money/rounding';
 import { axisMaximum } from '../history/spending';
+import { apportion, sumOf } from '../money/rounding';
 import { breakDown, findSplitProblem, lacksOnlyTax, scaleAmounts } from './split';
 
 const weights = fc.array(fc.nat(1000), { minLength: 2, maxLength: 20 }).filter((list) => sumOf(list) > 0);

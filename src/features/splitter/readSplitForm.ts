@@ -1,5 +1,7 @@
 import type { ZodMiniType } from 'zod/mini';
 import { amountRule, percentRule, textRule } from '@/components/form/rules';
+import { memoize } from '@/domain/shared/memoize';
+import { ownName } from '@/domain/splits/names';
 import {
   findSplitProblem,
   MAX_PERSON_NAME_LENGTH,
@@ -10,9 +12,7 @@ import {
   type SplitInput,
   type SplitProblem,
 } from '@/domain/splits/split';
-import { ownName } from '@/domain/splits/names';
 import type { Locale } from '@/i18n/locale';
-import { lazy } from '@/i18n/remember';
 import type { SplitForm } from './splitForm';
 
 export interface SplitReading {
@@ -45,9 +45,9 @@ export function readSplitForm(form: SplitForm, defaultCurrency: string, locale: 
 
   const { method, tipOnPreTax, billId } = form;
   const currency = form.currency ?? defaultCurrency;
-  const amount = lazy(() => amountRule(locale, currency, { isOptional: true }));
-  const percent = lazy(() => percentRule(locale));
-  const name = lazy(() => textRule(locale, MAX_PERSON_NAME_LENGTH));
+  const amount = memoize(() => amountRule(locale, currency, { isOptional: true }));
+  const percent = memoize(() => percentRule(locale));
+  const name = memoize(() => textRule(locale, MAX_PERSON_NAME_LENGTH));
   const split: SplitInput = {
     title: read('title', () => textRule(locale, MAX_TITLE_LENGTH), form.title) ?? '',
     currency,

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { reminderId } from '@/domain/reminders/reminder';
 import { minutesOf, wallClockAt } from '@/domain/calendar/zone';
+import { reminderId } from '@/domain/reminders/reminder';
 import { CATEGORIES, contentOf, readRequest, readResponse } from './expoPayload';
 import type { PendingReminder, PermissionStatus, ReminderScheduler } from './ReminderScheduler';
 

@@ -1,7 +1,7 @@
 import type { Bill } from '@/domain/bills/bill';
 import type { Day } from '@/domain/calendar/day';
-import { reminderId, type TimedNotice } from '@/domain/reminders/reminder';
 import { countOf, remindersIn, type Notice } from '@/domain/reminders/limit';
+import { reminderId, type TimedNotice } from '@/domain/reminders/reminder';
 import { subjectOf, type Subject } from '@/domain/reminders/subject';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';

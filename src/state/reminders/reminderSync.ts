@@ -1,17 +1,17 @@
 import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bills/bill';
 import { addDays, type Day } from '@/domain/calendar/day';
-import { createQueue } from '@/domain/shared/queue';
+import { coverEither, findLate } from '@/domain/reminders/delivery';
+import type { Notice } from '@/domain/reminders/limit';
+import { planReminders } from '@/domain/reminders/plan';
 import {
   reminderDay,
   type ScheduledReminder,
   type Snooze,
   type TimedNotice,
 } from '@/domain/reminders/reminder';
-import { coverEither, findLate } from '@/domain/reminders/delivery';
-import type { Notice } from '@/domain/reminders/limit';
-import { planReminders } from '@/domain/reminders/plan';
 import type { Settings } from '@/domain/settings/settings';
+import { createQueue } from '@/domain/shared/queue';
 import type { Locale } from '@/i18n/locale';
 import type { PermissionStatus, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import { handOver, type Attempt } from './handOver';

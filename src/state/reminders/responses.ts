@@ -1,7 +1,7 @@
+import { isPaused } from '@/domain/bills/timeline';
+import { Refusal } from '@/domain/ledger/refusal';
 import { recordPayments } from '@/domain/payments/paying';
 import { createQueue } from '@/domain/shared/queue';
-import { Refusal } from '@/domain/ledger/refusal';
-import { isPaused } from '@/domain/bills/timeline';
 import { now, today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import type { ReminderContent, ReminderResponse } from '@/platform/notifications/ReminderScheduler';

@@ -1,10 +1,10 @@
 import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bills/bill';
-import type { ScheduledReminder } from '@/domain/reminders/reminder';
-import { findDelivered, idsOf, type Late } from '@/domain/reminders/delivery';
-import type { Moment } from '@/domain/reminders/plan';
 import { openDateOn } from '@/domain/bills/schedule';
 import { isPaused } from '@/domain/bills/timeline';
+import { findDelivered, idsOf, type Late } from '@/domain/reminders/delivery';
+import type { Moment } from '@/domain/reminders/plan';
+import type { ScheduledReminder } from '@/domain/reminders/reminder';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import type { Attempt } from './handOver';
 import { toWanted, type Wording } from './noticeText';
