@@ -4,18 +4,18 @@ import { Refusal } from '@/domain/ledger/refusal';
 import type { Payment } from '@/domain/payments/payment';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
+  insertBillRows,
+  insertPeriods,
   selectBills,
   selectLedgers,
   selectLedgersAndCounts,
   toBillRow,
-  toPeriodRows,
   updateBillRow,
 } from './billRows';
 import { fixed, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
-import { insertEach, insertRows } from './insertRows';
-import { orderKeyOf, PAYMENT_ORDER, selectPayments, toPaymentRow } from './paymentRows';
+import { insertPayments, orderKeyOf, PAYMENT_ORDER, selectPayments } from './paymentRows';
 import { insertSplits, selectSplits } from './splits';
 import { wipe } from './wipe';
 
@@ -100,15 +100,13 @@ async function addBackup(
     ledger.payments = covered;
   }
 
-  await insertEach(sql, 'bills', fresh, (ledger) => toBillRow(ledger));
-  await insertRows(sql, 'periods', bills.flatMap(toPeriodRows));
-  const insertPayments = (): Promise<void> =>
-    insertEach(sql, 'payments', payments, toPaymentRow, (count) => report?.(count / payments.length));
-  await (payments.length > stored.paymentCount
-    ? withoutIndexes(sql, 'payments', insertPayments)
-    : insertPayments());
+  await insertBillRows(sql, fresh.map(toBillRow));
+  await insertPeriods(sql, bills);
+  const insertAll = (): Promise<void> =>
+    insertPayments(sql, payments, (count) => report?.(count / payments.length));
+  await (payments.length > stored.paymentCount ? withoutIndexes(sql, 'payments', insertAll) : insertAll());
   await deleteRows(sql, 'payments', settling);
-  await insertEach(sql, 'payments', settling, toPaymentRow);
+  await insertPayments(sql, settling);
   await insertSplits(sql, splits);
   for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));
 }

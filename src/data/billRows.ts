@@ -1,20 +1,19 @@
 import type { Bill, BillRecord, BillStanding } from '@/domain/bills/bill';
+import type { Period } from '@/domain/bills/timeline';
 import { standingOf, type BillLedger } from '@/domain/ledger/ledger';
+import type { Payment } from '@/domain/payments/payment';
+import { BILL_FIELDS } from '@/domain/records/billFields';
+import { PERIOD_FIELDS } from '@/domain/records/periodFields';
 import { compareText, foldForSearch } from '@/domain/text/text';
-import type { SqlConnection, SqlValue } from '@/platform/sqlite';
+import type { SqlConnection } from '@/platform/sqlite';
 import { clause, fixed, selectJson, type Clause } from './clause';
-import { paymentsAsJson, toPayments, type PaymentCells } from './paymentRows';
+import { insertEach, updateRow } from './insertRows';
+import { paymentsAsJson } from './paymentRows';
+import { columnsOf, recordAsJson, type Columns } from './recordSql';
 
-const RECORD_AS_JSON = fixed(`json_object(
-  'id', id, 'name', name, 'categoryId', category_id, 'reminderOffsets', json(reminder_offsets), 'notes', notes,
-  'pausedOn', paused_on, 'endsOn', ends_on, 'instalments', instalments,
-  'varies', json(iif(varies, 'true', 'false')), 'dateAmounts', json(date_amounts),
-  'autopayFrom', autopay_from, 'autopayDeclined', json(autopay_declined),
-  'createdAt', created_at, 'updatedAt', updated_at,
-  'periods', json((SELECT json_group_array(json_object(
-    'firstDueDate', first_due_date, 'repeatUnit', repeat_unit, 'repeatEvery', repeat_every,
-    'daysOfMonth', json(days_of_month), 'amount', amount, 'currency', currency,
-    'startsOn', starts_on, 'endsOn', periods.ends_on)) FROM periods WHERE bill_id = bills.id)))`);
+const RECORD_AS_JSON = recordAsJson(BILL_FIELDS, {
+  periods: clause`SELECT json_group_array(${recordAsJson(PERIOD_FIELDS)}) FROM periods WHERE bill_id = bills.id`,
+});
 
 function inOrder(record: BillRecord): BillRecord {
   record.periods.sort((a, b) => compareText(a.startsOn, b.startsOn));
@@ -33,7 +32,7 @@ export const toBills = (rows: readonly BillCells[]): Bill[] =>
 export const selectBills = async (sql: SqlConnection): Promise<Bill[]> =>
   toBills((await selectJson<{ bills: BillCells[] }>(sql, clause`SELECT ${BILLS_AS_JSON} AS bills`)).bills);
 
-type LedgerCells = [BillRecord, PaymentCells[]];
+type LedgerCells = [BillRecord, Payment[]];
 
 const ledgersAsJson = (ids: readonly string[]): Clause => clause`
   (SELECT json_group_array(json_array(${RECORD_AS_JSON}, json(${paymentsAsJson(fixed('WHERE bill_id = bills.id'))})))
@@ -41,7 +40,7 @@ const ledgersAsJson = (ids: readonly string[]): Clause => clause`
 
 const toLedger = ([record, payments]: LedgerCells): BillLedger => ({
   bill: inOrder(record),
-  payments: toPayments(payments),
+  payments,
 });
 
 /** Of those bills that exist. */
@@ -71,45 +70,28 @@ export async function selectLedgersAndCounts(
   return { ledgers: ledgers.map(toLedger), ...counts };
 }
 
-export const toBillRow = (ledger: BillLedger, standing = standingOf(ledger)): Record<string, SqlValue> => {
-  const { bill } = ledger;
-  return {
-    id: bill.id,
-    name: bill.name,
-    search_name: foldForSearch(bill.name),
-    category_id: bill.categoryId,
-    reminder_offsets: JSON.stringify(bill.reminderOffsets),
-    notes: bill.notes,
-    paused_on: bill.pausedOn,
-    ends_on: bill.endsOn,
-    instalments: bill.instalments,
-    varies: Number(bill.varies),
-    date_amounts: JSON.stringify(bill.dateAmounts),
-    autopay_from: bill.autopayFrom,
-    autopay_declined: JSON.stringify(bill.autopayDeclined),
-    standing: JSON.stringify(standing),
-    created_at: bill.createdAt,
-    updated_at: bill.updatedAt,
-  };
+type BillRow = BillRecord & { standing: BillStanding };
+
+const BILL_COLUMNS: Columns<BillRow> = {
+  ...columnsOf(BILL_FIELDS),
+  search_name: ({ name }) => foldForSearch(name),
+  standing: 'standing',
 };
 
-export async function updateBillRow(
-  sql: SqlConnection,
-  { id = null, ...row }: Record<string, SqlValue>,
-): Promise<void> {
-  const assignments = Object.keys(row).map((column) => `${column} = ?`);
-  await sql.run(`UPDATE bills SET ${assignments.join(', ')} WHERE id = ?`, [...Object.values(row), id]);
-}
+const PERIOD_COLUMNS: Columns<Period & { billId: string }> = {
+  ...columnsOf(PERIOD_FIELDS),
+  bill_id: 'billId',
+};
 
-export const toPeriodRows = ({ id, periods }: BillRecord): Record<string, SqlValue>[] =>
-  periods.map((period) => ({
-    bill_id: id,
-    starts_on: period.startsOn,
-    ends_on: period.endsOn,
-    first_due_date: period.firstDueDate,
-    repeat_unit: period.repeatUnit,
-    repeat_every: period.repeatEvery,
-    days_of_month: period.daysOfMonth && JSON.stringify(period.daysOfMonth),
-    amount: period.amount,
-    currency: period.currency,
-  }));
+export const toBillRow = (ledger: BillLedger): BillRow => ({ ...ledger.bill, standing: standingOf(ledger) });
+
+export const insertBillRows = (sql: SqlConnection, rows: readonly BillRow[]): Promise<void> =>
+  insertEach(sql, 'bills', BILL_COLUMNS, rows);
+
+export const updateBillRow = (sql: SqlConnection, row: BillRow): Promise<void> =>
+  updateRow(sql, 'bills', BILL_COLUMNS, row);
+
+export function insertPeriods(sql: SqlConnection, bills: readonly BillRecord[]): Promise<void> {
+  const rows = bills.flatMap(({ id, periods }) => periods.map((period) => ({ ...period, billId: id })));
+  return insertEach(sql, 'periods', PERIOD_COLUMNS, rows);
+}

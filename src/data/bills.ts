@@ -6,7 +6,6 @@ import type { Household } from '@/domain/ledger/household';
 import {
   MAX_BILLS,
   MAX_PAYMENTS,
-  standingOf,
   type BillChange,
   type BillLedger,
   type LedgerRule,
@@ -17,20 +16,20 @@ import { comparePayments, type Payment } from '@/domain/payments/payment';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   BILLS_AS_JSON,
+  insertBillRows,
+  insertPeriods,
   selectBills,
   selectLedgers,
   selectLedgersAndCounts,
   toBillRow,
   toBills,
-  toPeriodRows,
   updateBillRow,
   type BillCells,
 } from './billRows';
 import { clause, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
-import { insertRows } from './insertRows';
-import { paymentsAsJson, selectPayments, toPaymentRow, toPayments, type PaymentCells } from './paymentRows';
+import { insertPayments, paymentsAsJson, selectPayments } from './paymentRows';
 import { contextOf, type Stamps } from './stamps';
 
 export type NewBill = Omit<BillRecord, 'id' | 'createdAt' | 'updatedAt'>;
@@ -51,7 +50,7 @@ export interface BillRepository {
 
 interface HouseholdColumns extends Pick<Household, 'paidCount' | 'onTimeCount'> {
   bills: BillCells[];
-  paid: PaymentCells[];
+  paid: Payment[];
 }
 
 function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
@@ -72,16 +71,21 @@ async function writeLedger(
   const removed = without(before?.payments ?? [], after.payments);
   const added = without(after.payments, before?.payments ?? []);
   if (added.length - removed.length > Math.max(room, 0)) throw new Refusal('full');
-  const standing = standingOf(after);
-  const row = toBillRow(after, standing);
-  await (before ? updateBillRow(sql, row) : insertRows(sql, 'bills', [row]));
+  const row = toBillRow(after);
+  await (before ? updateBillRow(sql, row) : insertBillRows(sql, [row]));
   if (bill.periods !== before?.bill.periods) {
     if (before) await sql.run('DELETE FROM periods WHERE bill_id = ?', [bill.id]);
-    await insertRows(sql, 'periods', toPeriodRows(bill));
+    await insertPeriods(sql, [bill]);
   }
   await deleteRows(sql, 'payments', removed);
-  await insertRows(sql, 'payments', added.map(toPaymentRow));
-  return { billId: bill.id, before: before?.bill ?? null, after: { ...bill, ...standing }, removed, added };
+  await insertPayments(sql, added);
+  return {
+    billId: bill.id,
+    before: before?.bill ?? null,
+    after: { ...bill, ...row.standing },
+    removed,
+    added,
+  };
 }
 
 export const createBillRepository = ({ read, write }: Database, stamps: Stamps): BillRepository => ({
@@ -96,7 +100,7 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
            count(*) AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount
          FROM payments WHERE state = 'paid' AND settles`,
       );
-      const paidThisMonth = toPayments(paid).sort((a, b) => comparePayments(b, a));
+      const paidThisMonth = paid.sort((a, b) => comparePayments(b, a));
       return { bills: toBills(bills), month, paidThisMonth, ...counts };
     }),
 

@@ -5,14 +5,7 @@ import type { Payment } from '@/domain/payments/payment';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { conditionFor, foundBillIds, listedInByMonth } from './paymentFilter';
-import {
-  orderKeyOf,
-  PAYMENT_ORDER,
-  paymentsAsJson,
-  selectPayments,
-  toPayments,
-  type PaymentCells,
-} from './paymentRows';
+import { orderKeyOf, PAYMENT_ORDER, paymentsAsJson, selectPayments } from './paymentRows';
 import { talliesAsJson, tallyRows, toMoney, toTally, type TallyCells } from './tallies';
 
 export interface History {
@@ -39,7 +32,7 @@ export interface HistoryRepository {
 }
 
 interface HistoryColumns extends Pick<History, 'foundBillIds'> {
-  payments: PaymentCells[];
+  payments: Payment[];
   tallies: TallyCells[];
 }
 
@@ -64,7 +57,7 @@ export const createHistoryRepository = ({ read }: Database): HistoryRepository =
           ${talliesAsJson(tallyRows(conditionFor(filter, listedInByMonth)))} AS tallies,
           ${foundBillIds(filter.search)} AS foundBillIds`,
       );
-      return { payments: toPayments(payments), tallies: tallies.map(toTally), ...found };
+      return { payments, tallies: tallies.map(toTally), ...found };
     }),
 
   listPayments: (filter, page = { limit: -1 }) => read((sql) => selectPayments(sql, pageOf(filter, page))),

@@ -1,8 +1,11 @@
 import { monthOf } from '@/domain/calendar/day';
-import { listedOn, outcomeOf, type Payment } from '@/domain/payments/payment';
+import { listedOn, type Payment } from '@/domain/payments/payment';
+import { PAYMENT_FIELDS } from '@/domain/records/paymentFields';
 import { foldForSearch } from '@/domain/text/text';
 import type { SqlConnection, SqlValue } from '@/platform/sqlite';
-import { clause, fixed, selectJson, type Clause } from './clause';
+import { clause, selectJson, type Clause } from './clause';
+import { insertEach } from './insertRows';
+import { columnsOf, recordAsJson, type Columns } from './recordSql';
 
 /** The columns of the index `payments_in_order`. No two payments share them, so paging cannot drop or repeat a row. */
 export const PAYMENT_ORDER = ['listed_on', 'due_date', 'bill_id', 'settles', 'id'] as const;
@@ -15,83 +18,25 @@ export const orderKeyOf = (payment: Payment): SqlValue[] => [
   payment.id,
 ];
 
-/** Any number of payments cross from SQLite as one value, which costs far less than a row each. */
-const PAYMENTS_AS_JSON =
-  fixed(`json_group_array(json_array(id, bill_id, due_date, paid_date, amount_paid, currency,
-  settles, is_automatic, is_corrected, is_estimate, note, created_at))`);
+const PAYMENT_AS_JSON = recordAsJson(PAYMENT_FIELDS);
 
-export type PaymentCells = [
-  string,
-  string,
-  string,
-  string | null,
-  number,
-  string,
-  number,
-  number,
-  number,
-  number,
-  string,
-  string,
-];
-
-export const toPayments = (rows: readonly PaymentCells[]): Payment[] =>
-  rows.map(
-    ([
-      id,
-      billId,
-      dueDate,
-      paidDate,
-      amount,
-      currency,
-      settles,
-      automatic,
-      corrected,
-      estimate,
-      note,
-      createdAt,
-    ]) => ({
-      id,
-      billId,
-      dueDate,
-      currency,
-      ...outcomeOf(dueDate, paidDate, amount, settles === 1),
-      isAutomatic: automatic === 1,
-      isCorrected: corrected === 1,
-      isEstimate: estimate === 1,
-      note,
-      createdAt,
-    }),
-  );
-
-/** `which` is what follows `FROM payments`, and sets their order. */
+/** As one value, which crosses from SQLite far faster than a row each. `which` follows `FROM payments`, and sets their order. */
 export const paymentsAsJson = (which: Clause): Clause =>
-  clause`(SELECT ${PAYMENTS_AS_JSON} FROM (SELECT * FROM payments ${which}))`;
+  clause`(SELECT json_group_array(${PAYMENT_AS_JSON}) FROM (SELECT * FROM payments ${which}))`;
 
-export async function selectPayments(sql: SqlConnection, which: Clause): Promise<Payment[]> {
-  const { payments } = await selectJson<{ payments: PaymentCells[] }>(
-    sql,
-    clause`SELECT ${paymentsAsJson(which)} AS payments`,
-  );
-  return toPayments(payments);
-}
+export const selectPayments = async (sql: SqlConnection, which: Clause): Promise<Payment[]> =>
+  (await selectJson<{ payments: Payment[] }>(sql, clause`SELECT ${paymentsAsJson(which)} AS payments`))
+    .payments;
 
-export const toPaymentRow = (payment: Payment): Record<string, SqlValue> => ({
-  id: payment.id,
-  bill_id: payment.billId,
-  due_date: payment.dueDate,
-  paid_date: payment.paidDate,
-  amount_paid: payment.amountPaid,
-  currency: payment.currency,
-  state: payment.state,
-  settles: Number(payment.settles),
-  on_time: Number(payment.onTime),
-  is_automatic: Number(payment.isAutomatic),
-  is_corrected: Number(payment.isCorrected),
-  is_estimate: Number(payment.isEstimate),
-  note: payment.note,
-  search_note: payment.note && foldForSearch(payment.note),
-  listed_on: listedOn(payment),
-  listed_month: monthOf(listedOn(payment)),
-  created_at: payment.createdAt,
-});
+const PAYMENT_COLUMNS: Columns<Payment> = {
+  ...columnsOf(PAYMENT_FIELDS),
+  search_note: ({ note }) => note && foldForSearch(note),
+  listed_on: listedOn,
+  listed_month: (payment) => monthOf(listedOn(payment)),
+};
+
+export const insertPayments = (
+  sql: SqlConnection,
+  payments: readonly Payment[],
+  onInserted?: (count: number) => Promise<void> | void,
+): Promise<void> => insertEach(sql, 'payments', PAYMENT_COLUMNS, payments, onInserted);

@@ -1,10 +1,14 @@
 import { Refusal } from '@/domain/ledger/refusal';
+import { PERSON_FIELDS } from '@/domain/records/personFields';
+import { SPLIT_FIELDS } from '@/domain/records/splitFields';
 import { distinctNames, ownName } from '@/domain/splits/names';
 import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
-import type { SqlConnection, SqlValue } from '@/platform/sqlite';
+import type { SqlConnection } from '@/platform/sqlite';
+import { clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
-import { insertRows } from './insertRows';
+import { insertEach } from './insertRows';
+import { columnsOf, recordAsJson, type Columns } from './recordSql';
 import { timestamp, type Stamps } from './stamps';
 
 export interface SplitRepository {
@@ -24,42 +28,27 @@ export interface SplitRepository {
 /** Names are read again after every write, so they must not cost more as splits pile up. */
 const SPLITS_TO_NAME_FROM = 200;
 
-type SplitRow = Omit<Split, 'people' | 'tipOnPreTax'> & { tipOnPreTax: number; people: string };
-type PersonCells = [
-  name: string,
-  basisPoints: number | null,
-  customAmount: number | null,
-  hasPaidBack: number,
-];
-
-// As one JSON value a split: rows are slow to cross from SQLite.
-const PEOPLE = `SELECT json_group_array(json_array(name, basis_points, custom_amount, has_paid_back))
-  FROM (SELECT * FROM split_people WHERE split_id = splits.id ORDER BY position)`;
-
-const toPerson = ([name, basisPoints, customAmount, hasPaidBack]: PersonCells): SplitPerson => ({
-  name: ownName(name),
-  basisPoints,
-  customAmount,
-  hasPaidBack: hasPaidBack === 1,
+const SPLIT_AS_JSON = recordAsJson(SPLIT_FIELDS, {
+  people: clause`SELECT json_group_array(${recordAsJson(PERSON_FIELDS)})
+    FROM (SELECT * FROM split_people WHERE split_id = splits.id ORDER BY position)`,
 });
 
+const PERSON_COLUMNS: Columns<SplitPerson & { splitId: string; position: number; total: number }> = {
+  ...columnsOf(PERSON_FIELDS),
+  split_id: 'splitId',
+  position: 'position',
+  computed_total: 'total',
+};
+
 /** Newest first. `which` is a condition on the table `splits`. */
-export async function selectSplits(
-  sql: SqlConnection,
-  which = 'true',
-  values: SqlValue[] = [],
-): Promise<Split[]> {
-  const rows = await sql.all<SplitRow>(
-    `SELECT id, title, currency, subtotal, tax, tip_basis_points AS tipBasisPoints, tip_on_pre_tax AS tipOnPreTax,
-       method, bill_id AS billId, paid_by AS paidBy, created_at AS createdAt, (${PEOPLE}) AS people
-     FROM splits WHERE ${which} ORDER BY created_at DESC, id`,
-    values,
+export async function selectSplits(sql: SqlConnection, which = fixed('true')): Promise<Split[]> {
+  const { splits } = await selectJson<{ splits: Split[] }>(
+    sql,
+    clause`SELECT json_group_array(${SPLIT_AS_JSON}) AS splits
+      FROM (SELECT * FROM splits WHERE ${which} ORDER BY created_at DESC, id) AS splits`,
   );
-  return rows.map((row) => ({
-    ...row,
-    tipOnPreTax: row.tipOnPreTax === 1,
-    people: (JSON.parse(row.people) as PersonCells[]).map(toPerson),
-  }));
+  for (const { people } of splits) for (const person of people) person.name = ownName(person.name);
+  return splits;
 }
 
 /** Refuses to pass `MAX_SPLITS`. */
@@ -67,33 +56,17 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
   if (splits.length === 0) return;
   const { stored } = await sql.one<{ stored: number }>('SELECT count(*) AS stored FROM splits');
   if (stored + splits.length > MAX_SPLITS) throw new Refusal('full');
-  const splitRows = splits.map((split) => ({
-    id: split.id,
-    title: split.title,
-    currency: split.currency,
-    subtotal: split.subtotal,
-    tax: split.tax,
-    tip_basis_points: split.tipBasisPoints,
-    tip_on_pre_tax: Number(split.tipOnPreTax),
-    method: split.method,
-    bill_id: split.billId,
-    paid_by: split.paidBy,
-    created_at: split.createdAt,
-  }));
-  const peopleRows = splits.flatMap((split) => {
-    const { people } = breakDown(split);
+  const people = splits.flatMap((split) => {
+    const totals = breakDown(split).people;
     return split.people.map((person, position) => ({
-      split_id: split.id,
+      ...person,
+      splitId: split.id,
       position,
-      name: person.name,
-      basis_points: person.basisPoints,
-      custom_amount: person.customAmount,
-      computed_total: people[position]?.total ?? 0,
-      has_paid_back: Number(person.hasPaidBack),
+      total: totals[position]?.total ?? 0,
     }));
   });
-  await insertRows(sql, 'splits', splitRows);
-  await insertRows(sql, 'split_people', peopleRows);
+  await insertEach(sql, 'splits', columnsOf(SPLIT_FIELDS), splits);
+  await insertEach(sql, 'split_people', PERSON_COLUMNS, people);
 }
 
 async function selectNames(sql: SqlConnection): Promise<string[]> {
@@ -104,14 +77,16 @@ async function selectNames(sql: SqlConnection): Promise<string[]> {
   return distinctNames(rows.map(({ name }) => ownName(name)));
 }
 
-const LAST_OF_BILL = 'id = (SELECT id FROM splits WHERE bill_id = ? ORDER BY created_at DESC, id LIMIT 1)';
-const AMONG_IDS = 'id IN (SELECT value FROM json_each(?))';
+const lastOfBill = (billId: string): Clause =>
+  clause`id = (SELECT id FROM splits WHERE bill_id = ${billId} ORDER BY created_at DESC, id LIMIT 1)`;
+const amongIds = (ids: readonly string[]): Clause =>
+  clause`id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
 
 export const createSplitRepository = ({ read, write }: Database, stamps: Stamps): SplitRepository => ({
   listSplits: () => read(selectSplits),
-  getSplit: (id) => read(async (sql) => (await selectSplits(sql, 'id = ?', [id]))[0] ?? null),
+  getSplit: (id) => read(async (sql) => (await selectSplits(sql, clause`id = ${id}`))[0] ?? null),
   getLastSplitOfBill: (billId) =>
-    read(async (sql) => (await selectSplits(sql, LAST_OF_BILL, [billId]))[0] ?? null),
+    read(async (sql) => (await selectSplits(sql, lastOfBill(billId)))[0] ?? null),
   listSplitNames: () => read(selectNames),
   saveSplit: (input) =>
     write(async (sql) => {
@@ -121,7 +96,7 @@ export const createSplitRepository = ({ read, write }: Database, stamps: Stamps)
     }),
   changeSplits: (ids, rule) =>
     write(async (sql) => {
-      const before = await selectSplits(sql, AMONG_IDS, [JSON.stringify(ids)]);
+      const before = await selectSplits(sql, amongIds(ids));
       await deleteRows(sql, 'splits', before);
       await insertSplits(sql, before.map(rule));
       return before;

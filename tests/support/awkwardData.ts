@@ -1,7 +1,10 @@
+import { PERSON_DEFAULTS } from '@/domain/records/personFields';
+import { SPLIT_DEFAULTS } from '@/domain/records/splitFields';
 import type { SplitInput } from '@/domain/splits/split';
 import { DETAILS, monthly, openLedger } from './ledger';
 
 export const DINNER: SplitInput = {
+  ...SPLIT_DEFAULTS,
   title: 'Dinner; "late"',
   currency: 'EUR',
   subtotal: 12_050,
@@ -9,12 +12,10 @@ export const DINNER: SplitInput = {
   tipBasisPoints: 1250,
   tipOnPreTax: false,
   method: 'percent',
-  billId: null,
-  paidBy: null,
   people: [
-    { name: 'Zoë', basisPoints: 2000, customAmount: null, hasPaidBack: false },
-    { name: '+Sam', basisPoints: 3000, customAmount: null, hasPaidBack: false },
-    { name: 'علي', basisPoints: 5000, customAmount: null, hasPaidBack: false },
+    { ...PERSON_DEFAULTS, name: 'Zoë', basisPoints: 2000 },
+    { ...PERSON_DEFAULTS, name: '+Sam', basisPoints: 3000 },
+    { ...PERSON_DEFAULTS, name: 'علي', basisPoints: 5000 },
   ],
 };
 
@@ -43,7 +44,7 @@ export async function awkwardLedger() {
   await ledger.setPaused(quoted.id, true);
 
   const power = await ledger.add(
-    { name: 'Électricité 電気', categoryId: 2, reminderOffsets: [], notes: '' },
+    { ...PERSON_DEFAULTS, name: 'Électricité 電気', categoryId: 2, reminderOffsets: [], notes: '' },
     monthly('2026-10-25', { currency: 'EUR', startsToday: true }),
   );
   await ledger.setPaused(power.id, true);
@@ -51,12 +52,7 @@ export async function awkwardLedger() {
   await ledger.setPaused(power.id, false);
 
   await ledger.saveSplit(DINNER);
-  const people = [10, 20].map((customAmount) => ({
-    name: '',
-    basisPoints: null,
-    customAmount,
-    hasPaidBack: false,
-  }));
+  const people = [10, 20].map((customAmount) => ({ ...PERSON_DEFAULTS, customAmount }));
   await ledger.saveSplit({ ...DINNER, title: '', subtotal: 30, tax: 0, method: 'custom', people });
   return ledger;
 }

@@ -1,6 +1,7 @@
 import type { Backup } from '@/domain/backup/backup';
-import { ORDINARY_BILL, type BillRecord } from '@/domain/bills/bill';
+import type { BillRecord } from '@/domain/bills/bill';
 import { startTimeline, type Terms } from '@/domain/bills/timeline';
+import { BILL_DEFAULTS } from '@/domain/records/billFields';
 import { DETAILS, monthly } from './ledger';
 
 const createdAt = '2026-01-01T00:00:00.000Z';
@@ -16,8 +17,8 @@ type Row = [
 /** Unpaid bills to import, monthly unless `terms` says otherwise. */
 export const billsOf = (...rows: Row[]): Backup => ({
   bills: rows.map(([name, amount, dueDate, terms, fields]) => ({
+    ...BILL_DEFAULTS,
     ...DETAILS,
-    ...ORDINARY_BILL,
     ...startTimeline(monthly(dueDate, { amount, ...terms }), dueDate),
     id: `bill.${name}`,
     name,

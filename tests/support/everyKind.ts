@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { ORDINARY_BILL } from '@/domain/bills/bill';
 import { REPEAT_UNITS } from '@/domain/bills/repeat';
 import { openDates } from '@/domain/bills/schedule';
 import { startTimeline } from '@/domain/bills/timeline';
@@ -8,6 +7,8 @@ import { amend, billOf, type LedgerRule } from '@/domain/ledger/ledger';
 import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
 import { catchUp } from '@/domain/payments/catchUp';
 import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/payments/paying';
+import { BILL_DEFAULTS } from '@/domain/records/billFields';
+import { PERIOD_DEFAULTS } from '@/domain/records/periodFields';
 import { DETAILS } from './ledger';
 
 /** A new bill of any kind, first due within some weeks of `today`. */
@@ -31,9 +32,9 @@ export const anyBill = (today: string) =>
       const daysOfMonth = terms.repeatUnit === 'month' && end !== 'once' && days ? [...days] : null;
       const instalments = end === 'instalments' ? size : null;
       return {
+        ...BILL_DEFAULTS,
         ...DETAILS,
-        ...ORDINARY_BILL,
-        ...startTimeline({ ...terms, dueDate, daysOfMonth, endsOn, instalments }, today),
+        ...startTimeline({ ...PERIOD_DEFAULTS, ...terms, dueDate, daysOfMonth, endsOn, instalments }, today),
         varies,
         autopayFrom: autopay ? today : null,
       };

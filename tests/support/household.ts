@@ -1,8 +1,11 @@
 import type { Backup } from '@/domain/backup/backup';
-import { ORDINARY_BILL, type BillRecord } from '@/domain/bills/bill';
+import type { BillRecord } from '@/domain/bills/bill';
 import { dueDates } from '@/domain/bills/timeline';
 import { addDays, clampedDay, monthNumberOf } from '@/domain/calendar/day';
-import { BY_HAND, outcomeOf, type Payment } from '@/domain/payments/payment';
+import { outcomeOf, type Payment } from '@/domain/payments/payment';
+import { BILL_DEFAULTS } from '@/domain/records/billFields';
+import { PAYMENT_DEFAULTS } from '@/domain/records/paymentFields';
+import { PERIOD_DEFAULTS } from '@/domain/records/periodFields';
 
 /** A small seeded generator (mulberry32): the same seed gives the same numbers. */
 export function createRandom(seed: number) {
@@ -66,23 +69,18 @@ export function household({
     const thisMonthIsPast = clampedDay(monthNumberOf(today), dayOfMonth) < today;
     const firstDueDate = clampedDay(monthNumberOf(today) - pastCount + Number(thisMonthIsPast), dayOfMonth);
     const bill: BillRecord = {
+      ...BILL_DEFAULTS,
       id: `bill-${index}`,
       name: round === 0 ? name : `${name} ${round + 1}`,
       categoryId,
       reminderOffsets: [1, 3, 7],
-      notes: '',
-      pausedOn: null,
-      endsOn: null,
-      instalments: null,
-      ...ORDINARY_BILL,
       periods: [
         {
+          ...PERIOD_DEFAULTS,
           firstDueDate,
           startsOn: firstDueDate,
-          endsOn: null,
           repeatUnit: 'month',
           repeatEvery: 1,
-          daysOfMonth: null,
           amount,
           currency,
         },
@@ -100,13 +98,13 @@ export function household({
         varies ? amount + random.between(-amount / 5, amount / 5) : amount,
       );
       payments.push({
+        ...PAYMENT_DEFAULTS,
         id: `${bill.id}-${dueDate}`,
         billId: bill.id,
         dueDate,
         currency,
         createdAt,
         ...outcome,
-        ...BY_HAND,
       });
     }
   }

@@ -1,17 +1,19 @@
 import { createMemoryRepository } from '@/data/memoryRepository';
-import { ORDINARY_BILL, type BillDetails, type BillRecord } from '@/domain/bills/bill';
+import type { BillDetails, BillRecord } from '@/domain/bills/bill';
 import { startTimeline, type Terms } from '@/domain/bills/timeline';
 import { amend, type LedgerRule } from '@/domain/ledger/ledger';
 import { pauseBill, resumeBill } from '@/domain/ledger/lifecycle';
 import { recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
+import { BILL_DEFAULTS } from '@/domain/records/billFields';
+import { PERIOD_DEFAULTS } from '@/domain/records/periodFields';
 
 export const DETAILS: BillDetails = { name: 'Rent', categoryId: 1, reminderOffsets: [1, 3, 7], notes: '' };
 
 export const monthly = (dueDate: string, more: Partial<Terms> = {}): Terms => ({
+  ...PERIOD_DEFAULTS,
   dueDate,
   repeatUnit: 'month',
   repeatEvery: 1,
-  daysOfMonth: null,
   amount: 50_000,
   currency: 'USD',
   ...more,
@@ -32,7 +34,7 @@ export async function ledgerOn(stamps: Stamps, file?: Uint8Array) {
     change,
     settle,
     add: async (details: BillDetails & Partial<BillRecord>, terms: Terms) =>
-      (await repository.addBill({ ...ORDINARY_BILL, ...startTimeline(terms, stamps.today()), ...details }))
+      (await repository.addBill({ ...BILL_DEFAULTS, ...startTimeline(terms, stamps.today()), ...details }))
         .after!,
     /** Sets stored fields outright, with none of the editor's questions. */
     set: async (id: string, fields: Partial<BillRecord>) =>

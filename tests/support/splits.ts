@@ -1,20 +1,18 @@
 import fc from 'fast-check';
 import { apportion, sumOf } from '@/domain/money/rounding';
+import { PERSON_DEFAULTS } from '@/domain/records/personFields';
+import { SPLIT_DEFAULTS } from '@/domain/records/splitFields';
 import { withPayer } from '@/domain/splits/debts';
 import { SPLIT_METHODS, type Split } from '@/domain/splits/split';
 
 /** 10.00 each, paid by the first. */
 export const splitAmong = (names: string[], changes: Partial<Split> = {}): Split => ({
+  ...SPLIT_DEFAULTS,
   id: 'split',
-  title: '',
   currency: 'USD',
   subtotal: 1000 * names.length,
-  tax: 0,
-  tipBasisPoints: 0,
-  tipOnPreTax: true,
   method: 'equal',
-  people: names.map((name) => ({ name, basisPoints: null, customAmount: null, hasPaidBack: false })),
-  billId: null,
+  people: names.map((name) => ({ ...PERSON_DEFAULTS, name })),
   paidBy: 0,
   createdAt: '2027-03-01T12:00:00.000Z',
   ...changes,
@@ -52,6 +50,7 @@ export const anySplit: fc.Arbitrary<Split> = fc
     const split = splitAmong([], {
       ...terms,
       people: people.map(({ name, hasPaidBack }, index) => ({
+        ...PERSON_DEFAULTS,
         name,
         basisPoints: percents[index],
         customAmount: amounts[index],

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { earlierOf, laterOf, type Day } from '../calendar/day';
-import { failFile, ImportError } from '../listImport/importError';
+import { failFile, ImportError } from '../csv/importError';
 import { readSetting, type Settings } from '../settings/settings';
 import type { Backup, ReportProgress } from './backup';
 import { csvSources, type CsvSource } from './csvSources';

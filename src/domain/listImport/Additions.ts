@@ -1,16 +1,16 @@
 import type { Backup, PaymentKeys, ReportProgress } from '../backup/backup';
+import { readSplit } from '../backup/splitsCsv';
 import type { BillRecord } from '../bills/bill';
 import type { Day } from '../calendar/day';
+import { problemOf, type ImportProblem } from '../csv/importError';
 import type { Payment } from '../payments/payment';
 import type { Split } from '../splits/split';
 import { createIdMaker, findKnown, isSameEntry } from './identity';
-import { problemOf, type ImportProblem } from './importError';
 import { takeApart } from './numberSpellings';
 import type { ImportSource } from './openImport';
-import { readBill } from './readBill';
+import { readLooseBill } from './readBill';
 import { readListedBill, type LeftOutReason, type ListedBill } from './readListedBill';
-import { createBillFinder, readPayment } from './readPayment';
-import { readSplit } from './readSplit';
+import { createBillFinder, readLoosePayment } from './readPayment';
 import { Row, type Reader } from './row';
 import { findSpareRows } from './sameBill';
 
@@ -122,7 +122,7 @@ export class Additions implements Backup {
     for (const each of rows)
       this.attempt(each, (row) => {
         if (row.isExported) {
-          const bill = readBill(row, idOf(row), this.source);
+          const bill = readLooseBill(row, idOf(row), this.source);
           if (this.isNew(row, bill, this.billsById.get(bill.id))) this.keepBill(bill);
           return;
         }
@@ -158,7 +158,7 @@ export class Additions implements Backup {
     const idOf = createIdMaker();
     const findBill = createBillFinder(this.billsById, this.billsByListedId);
     const add = (row: Row): void =>
-      this.addPayment(row, readPayment(row, idOf(row), this.source, findBill(row)));
+      this.addPayment(row, readLoosePayment(row, idOf(row), this.source, findBill(row)));
     const { rows } = reader.table;
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       for (const source of rows.slice(start, start + ROWS_PER_STEP))
@@ -179,7 +179,11 @@ export class Additions implements Backup {
       this.attempt(rows[0] as Row, (first) => {
         if (first.whole('id') === undefined) first.fail('missing', 'id');
         for (const row of rows) row.checkShape();
-        const split = readSplit(first, rows, idOf(first), this.source);
+        const split = readSplit([first, ...rows.slice(1)], {
+          id: idOf(first),
+          currency: first.currency(this.source.defaultCurrency, 'subtotal'),
+          createdAt: first.timestamp('created_at') ?? this.source.timestamp,
+        });
         if (!this.isNew(first, split, this.splitsById.get(split.id))) return;
         this.splits.push(split);
         this.splitsById.set(split.id, split);

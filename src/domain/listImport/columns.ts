@@ -1,74 +1,15 @@
-/** The headers of each file, as exported. They are the same in every language. */
-export const COLUMNS = {
-  bills: [
-    'id',
-    'name',
-    'amount',
-    'currency',
-    'category',
-    'first_due_date',
-    'repeat_unit',
-    'repeat_every',
-    'reminder_days',
-    'notes',
-    'status',
-    'paused_on',
-    'next_due_date',
-    'starts_on',
-    'earlier_periods',
-    'created_at',
-    'updated_at',
-    'days_of_month',
-    'ends_on',
-    'instalments',
-    'varies',
-    'date_amounts',
-    'autopay_from',
-    'autopay_declined',
-  ],
-  payments: [
-    'id',
-    'bill_id',
-    'bill_name',
-    'due_date',
-    'paid_date',
-    'amount',
-    'currency',
-    'state',
-    'on_time',
-    'created_at',
-    'settles',
-    'automatic',
-    'corrected',
-    'estimate',
-    'note',
-  ],
-  splits: [
-    'id',
-    'title',
-    'currency',
-    'subtotal',
-    'tax',
-    'tip_percent',
-    'tip_on_pre_tax',
-    'method',
-    'person',
-    'percent',
-    'custom_amount',
-    'total',
-    'created_at',
-    'bill_id',
-    'is_payer',
-    'paid_back',
-  ],
-} as const;
+import { BILLS_CSV } from '../backup/billsCsv';
+import { PAYMENTS_CSV } from '../backup/paymentsCsv';
+import { SPLITS_CSV } from '../backup/splitsCsv';
 
-export type FileKind = keyof typeof COLUMNS;
+export const OWN_LAYOUTS = { bills: BILLS_CSV, payments: PAYMENTS_CSV, splits: SPLITS_CSV };
+
+export type FileKind = keyof typeof OWN_LAYOUTS;
 
 /** What people's own lists say in a column of its own, and an export does not. */
 type ListColumn = 'active' | 'archived' | 'type' | 'autopay' | 'paid';
 
-export type Column = (typeof COLUMNS)[FileKind][number] | ListColumn;
+export type Column = (typeof OWN_LAYOUTS)[FileKind]['established'][number] | ListColumn;
 
 /** Where each column is in a file. */
 export type Positions = Partial<Record<Column, number>>;
@@ -80,31 +21,11 @@ export const OWN_HEADERS: [FileKind, Column[]][] = [
   ['splits', ['id', 'person', 'subtotal', 'method']],
 ];
 
-export const DATE_COLUMNS: Column[] = [
-  'first_due_date',
-  'paused_on',
-  'next_due_date',
-  'starts_on',
-  'ends_on',
-  'autopay_from',
-  'due_date',
-  'paid_date',
-];
-export const NUMBER_COLUMNS: Column[] = [
-  'amount',
-  'subtotal',
-  'tax',
-  'tip_percent',
-  'percent',
-  'custom_amount',
-  'total',
-];
+const columnsLike = (...looks: string[]): Column[] =>
+  Object.values(OWN_LAYOUTS)
+    .flatMap(({ fields }) => fields)
+    .filter(({ kind }) => looks.includes(kind.looksLike))
+    .map(({ header }) => header as Column);
 
-/**
- * Text that a spreadsheet would run gets a leading apostrophe. So does text that only looks guarded
- * already, which lets the import remove exactly one.
- */
-export const NEEDS_GUARD = /^'*[=+\-@\t\r＝＋－＠]/;
-
-export const withoutGuard = (cell: string): string =>
-  cell.startsWith("'") && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
+export const DATE_COLUMNS: Column[] = [...new Set(columnsLike('day')), 'next_due_date'];
+export const NUMBER_COLUMNS: Column[] = [...new Set(columnsLike('amount', 'percent')), 'total'];

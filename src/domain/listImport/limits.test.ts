@@ -4,13 +4,14 @@ import { review } from '../../../tests/support/csv';
 import { openLedger } from '../../../tests/support/ledger';
 import { TODAY, understood } from '../../../tests/support/listedBills';
 import { longestData } from '../../../tests/support/longestData';
+import { writeEarlierPeriods } from '../backup/earlierPeriods';
 import { exportFiles } from '../backup/exportFiles';
 import { daysBetween, FIRST_DAY, LAST_DAY } from '../calendar/day';
+import { MAX_CELLS, MAX_IMPORT_BYTES, MAX_ROW_LENGTH } from '../csv/limits';
 import { MAX_BILLS, MAX_PAYMENTS } from '../ledger/ledger';
+import { AMOUNTS_BY_DAY, DAYS } from '../records/kinds';
 import { MAX_PEOPLE, MAX_SPLITS } from '../splits/split';
-import { COLUMNS } from './columns';
-import { MAX_CELLS, MAX_IMPORT_BYTES, MAX_ROW_LENGTH } from './limits';
-import { writeDateAmounts, writeDates, writePeriods } from './listCells';
+import { OWN_LAYOUTS } from './columns';
 
 const HEADER = 'name,amount,due,notes';
 
@@ -18,7 +19,7 @@ it('has limits above the largest export', async () => {
   const files = await exportFiles(longestData({ bills: 1, payments: 1, splits: 1 }));
   const [bill, payment, split] = files.map(({ text }) => Buffer.byteLength(text.slice(text.indexOf('\n'))));
   expect(bill * MAX_BILLS + payment * MAX_PAYMENTS + split * MAX_SPLITS).toBeLessThan(MAX_IMPORT_BYTES * 0.8);
-  const { bills, payments, splits } = COLUMNS;
+  const [bills, payments, splits] = Object.values(OWN_LAYOUTS).map(({ headers }) => headers);
   expect(
     bills.length * MAX_BILLS + payments.length * MAX_PAYMENTS + splits.length * MAX_SPLITS * MAX_PEOPLE,
   ).toBeLessThan(MAX_CELLS);
@@ -34,9 +35,9 @@ it('has room in a row for a bill with other terms on every day that there is', (
     daysOfMonth: [30, 31],
   };
   const oneDay = [
-    writePeriods([period]),
-    writeDates([TODAY]),
-    writeDateAmounts({ ...bill, dateAmounts: { [TODAY]: period.amount } }),
+    writeEarlierPeriods([period]),
+    DAYS.write([TODAY], () => period.currency),
+    AMOUNTS_BY_DAY.write({ [TODAY]: period.amount }, () => period.currency),
     '',
   ];
   expect(oneDay.join(' / ').length * daysBetween(FIRST_DAY, LAST_DAY)).toBeLessThan(MAX_ROW_LENGTH);

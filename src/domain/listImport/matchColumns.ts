@@ -1,6 +1,6 @@
-import { COLUMNS, type Column, type FileKind, type Positions } from './columns';
+import { ImportError } from '../csv/importError';
+import { OWN_LAYOUTS, type Column, type FileKind, type Positions } from './columns';
 import { MATCHABLE, type ListKind } from './columnScores';
-import { ImportError } from './importError';
 import { REQUIRED, type Proposal } from './proposeColumns';
 import { columnKey, NO_COLUMN, type Answers, type Questions } from './questions';
 import { namedPositions, type Table } from './table';
@@ -16,7 +16,7 @@ export interface Layout {
 }
 
 export function ownLayout(table: Table, index: number, kind: FileKind): Layout {
-  const positions = namedPositions(table, COLUMNS[kind]);
+  const positions = namedPositions(table, OWN_LAYOUTS[kind].headers);
   const words = table.headers.map(toWord);
   const repeated = Object.values(positions).find((at) => words.lastIndexOf(words[at] ?? '') !== at);
   if (repeated !== undefined)

@@ -30,15 +30,6 @@ export function provenMarks(cells: Iterable<string>): DecimalMark[] {
   return [...marks];
 }
 
-/** An amount spelled as the export spells it. It may pass the limit for typing, as an estimate from part payments can. */
-export function readExportedAmount(text: string, currency: string): number | undefined {
-  const decimals = decimalsOf(currency);
-  const point = text.indexOf('.');
-  const isExported =
-    /^\d{1,10}(\.\d+)?$/.test(text) && (point < 0 ? 0 : text.length - point - 1) === decimals;
-  return isExported ? Number(text.replace('.', '')) : undefined;
-}
-
 function markFor(
   figure: string,
   currency: string,

@@ -1,8 +1,8 @@
 import type { Inventory, ReportProgress } from '../backup/backup';
 import { isZip, readBackup, type NamedBytes } from '../backup/backupFile';
+import { failFile, problemOf, type ImportProblem } from '../csv/importError';
+import { MAX_CELLS, MAX_IMPORT_BYTES } from '../csv/limits';
 import type { Settings } from '../settings/settings';
-import { failFile, problemOf, type ImportProblem } from './importError';
-import { MAX_CELLS, MAX_IMPORT_BYTES } from './limits';
 import type { ImportContext } from './readBill';
 import { readTable, type Table } from './table';
 import type { Vocabulary } from './vocabulary';

@@ -1,4 +1,4 @@
-import { COLUMNS, type Column, type Positions } from './columns';
+import { OWN_LAYOUTS, type Column, type Positions } from './columns';
 import {
   couldBe,
   MATCHABLE,
@@ -121,7 +121,9 @@ function addDoubts(
 export function proposeColumns(table: Table, kind: ListKind, words: Vocabulary): Proposal {
   const file = sampleColumns(table);
   const matchable: readonly Column[] = MATCHABLE[kind];
-  const others = COLUMNS[kind].filter((column) => column !== 'next_due_date' && !matchable.includes(column));
+  const others = OWN_LAYOUTS[kind].established.filter(
+    (column) => column !== 'next_due_date' && !matchable.includes(column),
+  );
   const proposal = assign(file, rankMatches(file, kind, words), namedPositions(table, others));
 
   // "Frequency: 12" with no unit beside it could be months, days or times a year, so it is read as a repeat.

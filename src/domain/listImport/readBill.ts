@@ -1,17 +1,10 @@
-import {
-  MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
-  REMINDER_OFFSETS,
-  type BillRecord,
-  type ReminderOffset,
-} from '../bills/bill';
+import { readBill } from '../backup/billsCsv';
+import { MAX_NAME_LENGTH, REMINDER_OFFSETS, type BillRecord, type ReminderOffset } from '../bills/bill';
 import { OTHER_CATEGORY } from '../bills/categories';
 import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS, type Series } from '../bills/repeat';
-import { MAX_INSTALMENTS } from '../bills/timeline';
 import { clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
 import { toPlainDigits } from '../text/digits';
 import { STATUS_TERMS } from './columnScores';
-import { readDateAmounts, readDates, readPeriods } from './listCells';
 import {
   cycleInHeader,
   MONTHLY,
@@ -52,7 +45,9 @@ const nextOn = (days: number[], today: Day): Day =>
     .flatMap((ahead) => days.map((day) => clampedDay(monthNumberOf(today) + ahead, day)))
     .find((day) => day >= today) ?? today;
 
-function readSeries(row: Row, today: Day): Series & { isOnce: boolean } {
+type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'>;
+
+function readSeries(row: Row, today: Day): ListedSeries & { isOnce: boolean } {
   const { unit, every, isOnce = false, isTwiceMonthly, days: daysOfRepeat } = readRepeatCell(row);
   const repeatEvery = every * (row.count('repeat_every', REPEAT_RANGE.max) ?? 1);
   if (!isRepeatCount(repeatEvery)) row.fail({ is: 'badCount', max: REPEAT_RANGE.max }, 'repeat_unit');
@@ -98,8 +93,11 @@ export function statusOf(row: Row): (typeof STATUS_TERMS)[number] | undefined {
   return row.reader.words.meaningOf(cell, STATUS_TERMS) ?? row.fail('badStatus', 'status');
 }
 
-/** What the export's columns say of a bill. `readListedBill` adds what only people's lists say. */
-export function readBill(
+/**
+ * Reads the columns that people spell in ways of their own, and leaves the others to the bill's description.
+ * `readListedBill` adds the columns that no export has.
+ */
+export function readLooseBill(
   row: Row,
   id: string,
   context: ImportContext,
@@ -111,35 +109,18 @@ export function readBill(
     (ignoresSign ? row.magnitude('amount', currency) : row.amount('amount', currency)) ||
     row.fail('missing', 'amount');
   const { isOnce, ...series } = readSeries(row, context.today);
-  const last = {
-    ...series,
-    amount,
-    currency,
-    startsOn: row.date('starts_on') ?? series.firstDueDate,
-    endsOn: null,
-  };
-  const periods =
-    readPeriods(row.whole('earlier_periods') ?? '', last) ?? row.fail('badList', 'earlier_periods');
   const [status, pausedOn] = [statusOf(row), row.date('paused_on')];
   const category = row.cell('category') ?? row.cell('type');
   const createdAt = row.timestamp('created_at') ?? context.timestamp;
-  return {
+  const known = {
     id,
     name,
     categoryId: (category && row.reader.words.categoryOf(category)) || OTHER_CATEGORY.id,
     reminderOffsets: readOffsets(row) ?? context.defaultOffsets,
-    notes: row.text('notes', MAX_NOTES_LENGTH) ?? '',
-    periods,
     pausedOn: (status ? status === 'paused' : pausedOn) ? (pausedOn ?? context.today) : null,
-    endsOn: isOnce ? series.firstDueDate : (row.date('ends_on') ?? null),
-    instalments: row.count('instalments', MAX_INSTALMENTS) ?? null,
-    varies: row.isYes('varies') ?? false,
-    dateAmounts:
-      readDateAmounts(row.whole('date_amounts') ?? '', periods) ?? row.fail('badList', 'date_amounts'),
-    autopayFrom: row.date('autopay_from') ?? null,
-    autopayDeclined:
-      readDates(row.whole('autopay_declined') ?? '') ?? row.fail('badList', 'autopay_declined'),
+    ...(isOnce && { endsOn: series.firstDueDate }),
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
   };
+  return readBill(row, known, { ...series, amount, currency });
 }

@@ -1,12 +1,13 @@
 import type { BillRecord } from '../bills/bill';
 import { currentPeriod } from '../bills/timeline';
 import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../calendar/day';
-import { BY_HAND, outcomeOf, type Payment } from '../payments/payment';
+import { isFilled } from '../csv/sourceRows';
+import { outcomeOf, type Payment } from '../payments/payment';
+import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
-import { readBill, statusOf, type ImportContext } from './readBill';
+import { readLooseBill, statusOf, type ImportContext } from './readBill';
 import { readDaysOfMonth } from './repeatSpellings';
 import type { Row } from './row';
-import { isFilled } from './sourceRows';
 import type { Term } from './vocabulary';
 
 export type LeftOutReason = 'total' | 'income' | 'sameBill' | 'known';
@@ -79,7 +80,7 @@ export function readListedBill(
   const ignoresSign = areBillsNegative(row, hasNegatives);
   if (ignoresSign && price && !price.isNegative) return 'income';
 
-  const read = readBill(row, id, context, { ignoresSign });
+  const read = readLooseBill(row, id, context, { ignoresSign });
   const { firstDueDate, amount, currency } = currentPeriod(read);
   const isAutopay = statusOf(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
@@ -103,12 +104,12 @@ export function readListedBill(
   return {
     bill,
     payment: {
+      ...PAYMENT_DEFAULTS,
       id,
       billId: id,
       dueDate: firstDueDate,
       currency,
       ...outcome,
-      ...BY_HAND,
       createdAt: timestamp,
     },
   };

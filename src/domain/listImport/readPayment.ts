@@ -1,6 +1,9 @@
+import { readPayment } from '../backup/paymentsCsv';
 import type { BillRecord } from '../bills/bill';
 import { dueDates, periodOn } from '../bills/timeline';
-import { MAX_PAYMENT_NOTE_LENGTH, outcomeOf, type Payment } from '../payments/payment';
+import type { Payment } from '../payments/payment';
+import { readField } from '../records/fields';
+import { PAYMENT_FIELDS } from '../records/paymentFields';
 import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
 import type { ImportContext } from './readBill';
@@ -43,10 +46,11 @@ function isSkip(row: Row): boolean {
   const cell = row.cell('state') ?? 'paid';
   const state =
     cell === 'paid' || cell === 'skipped' ? cell : row.reader.words.meaningOf(cell, ['paid', 'skipped']);
-  return (state ?? row.oneOf('state', ['paid', 'skipped'])) === 'skipped';
+  return (state ?? readField(PAYMENT_FIELDS.state, row)) === 'skipped';
 }
 
-export function readPayment(row: Row, id: string, context: ImportContext, bill: BillRecord): Payment {
+/** What a list leaves out is taken from the bill. */
+export function readLoosePayment(row: Row, id: string, context: ImportContext, bill: BillRecord): Payment {
   const dueDate = row.date('due_date') ?? row.fail('missing', 'due_date');
   const paidDate = isSkip(row) ? null : (row.date('paid_date') ?? row.fail('missing', 'paid_date'));
   // An export can hold a date that was paid early and then paused over, or paid on a clock that ran fast.
@@ -59,22 +63,14 @@ export function readPayment(row: Row, id: string, context: ImportContext, bill: 
   const amount =
     row.amount('amount', currency, { allowZero: paidDate === null }) ??
     (paidDate === null || currency === terms.currency ? terms.amount : row.fail('missing', 'amount'));
-  const { amountPaid, state, settles, onTime } = outcomeOf(dueDate, paidDate, amount, row.isYes('settles'));
-
-  return {
+  return readPayment(row, {
     id,
     billId: bill.id,
     dueDate,
     paidDate,
-    amountPaid,
+    amountPaid: amount,
     currency,
-    state,
-    settles,
-    onTime,
-    isAutomatic: row.isYes('automatic') ?? false,
-    isCorrected: row.isYes('corrected') ?? false,
-    isEstimate: row.isYes('estimate') ?? false,
-    note: row.text('note', MAX_PAYMENT_NOTE_LENGTH) ?? '',
+    state: paidDate === null ? 'skipped' : 'paid',
     createdAt: row.timestamp('created_at') ?? context.timestamp,
-  };
+  });
 }

@@ -1,3 +1,6 @@
+import { failFile, problemOf, type ImportProblem } from '../csv/importError';
+import { MAX_CELL_LENGTH } from '../csv/limits';
+import { isFilled } from '../csv/sourceRows';
 import { MAX_BILLS } from '../ledger/ledger';
 import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
@@ -5,15 +8,12 @@ import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
 import { currenciesOf } from './currencySpellings';
 import { provenOrders, type DateOrder } from './dateSpellings';
-import { failFile, problemOf, type ImportProblem } from './importError';
-import { MAX_CELL_LENGTH } from './limits';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { provenMarks, takeApart } from './numberSpellings';
 import type { ImportSource } from './openImport';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
 import type { Reader } from './row';
-import { isFilled } from './sourceRows';
 import { cellsIn, type Table } from './table';
 
 /** Room for totals and income among the most bills that can be stored. */

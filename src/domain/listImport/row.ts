@@ -1,18 +1,21 @@
 import { isDay, type Day } from '../calendar/day';
+import { withoutGuard } from '../csv/formulaGuard';
+import { ImportError, type Cause, type RowProblem } from '../csv/importError';
+import { MAX_CELL_LENGTH } from '../csv/limits';
+import { isFilled, type SourceRow } from '../csv/sourceRows';
 import { parsePercent, type AmountProblem } from '../money/amount';
 import { isCurrency } from '../money/currency';
+import { readField, type CellSource, type CurrencyOn, type Kind } from '../records/fields';
+import { AMOUNT_OR_ZERO, count, isTimestamp, nullable, PERCENT, YES_OR_NO } from '../records/kinds';
 import { parseWholeNumber } from '../text/digits';
 import { cleanText, isBlank, lengthOf } from '../text/text';
-import { withoutGuard, type Column } from './columns';
+import type { Column } from './columns';
 import { canMean, currenciesOf, signInHeader } from './currencySpellings';
 import { DATE_ORDERS, readDate, type DateOrder } from './dateSpellings';
-import { ImportError, type Cause, type RowProblem } from './importError';
-import { MAX_CELL_LENGTH } from './limits';
 import type { Layout } from './matchColumns';
-import { readExportedAmount, readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
+import { readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
 import type { Questions } from './questions';
-import { isFilled, type SourceRow } from './sourceRows';
-import { toWord, type Vocabulary } from './vocabulary';
+import type { Vocabulary } from './vocabulary';
 
 /** All that the rows of one table are read with. */
 export interface Reader extends Layout {
@@ -29,10 +32,9 @@ export interface Reader extends Layout {
 
 const MEANS_EMPTY = new Set(['-', '--', '–', '—', 'n/a', 'N/A']);
 const MAX_ID_LENGTH = 200;
-const TIMESTAMP = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
-export class Row {
+export class Row implements CellSource {
   /** The app wrote it, so its id is an identity and the rules for new input do not apply. */
   readonly isExported: boolean;
 
@@ -44,7 +46,8 @@ export class Row {
       reader.table.ownKind !== undefined && Boolean(this.whole('id') && this.whole('created_at'));
   }
 
-  fail(cause: RowProblem | Cause, column?: Column): never {
+  fail(cause: RowProblem | Cause, header?: string): never {
+    const column = header as Column | undefined;
     throw new ImportError({
       file: this.reader.table.file,
       row: this.source.number,
@@ -65,6 +68,34 @@ export class Row {
       table.delimiter === ',' &&
       /\d,(\d\d|\d{3}(\.\d+)?)$/.test(cells.slice(positions.amount).slice(0, 2).join());
     if (isCut || cells.slice(table.headers.length).some(isFilled)) this.fail('extraCells');
+  }
+
+  /** Spells a cell as the export does, however a person or a spreadsheet has spelled it. */
+  cellOf(header: string, looksLike: Kind<unknown>['looksLike'], currencyOn: CurrencyOn): string | undefined {
+    const column = header as Column;
+    if (this.whole(column) === undefined) return undefined;
+    const spell = <Value>(kind: Kind<Value>, value: Value | undefined): string | undefined =>
+      value === undefined ? undefined : kind.write(value, currencyOn);
+    switch (looksLike) {
+      case 'text':
+        return this.text(column, MAX_CELL_LENGTH);
+      case 'word':
+        return this.cell(column);
+      case 'number':
+        return this.wholeNumber(column);
+      case 'amount':
+        return spell(AMOUNT_OR_ZERO, this.amount(column, currencyOn(), { allowZero: true }));
+      case 'percent':
+        return spell(PERCENT, this.percent(column));
+      case 'day':
+        return this.date(column);
+      case 'time':
+        return this.timestamp(column);
+      case 'yesOrNo':
+        return spell(YES_OR_NO, this.isYes(column));
+      case 'list':
+        return this.whole(column);
+    }
   }
 
   header(column: Column): string {
@@ -92,14 +123,6 @@ export class Row {
     return this.isExported || !isBlank(text) ? text : undefined;
   }
 
-  oneOf<Value extends string>(column: Column, accepted: readonly Value[]): Value | undefined {
-    const cell = this.cell(column);
-    if (cell === undefined) return undefined;
-    return (
-      accepted.find((value) => value === toWord(cell)) ?? this.fail({ is: 'notOneOf', accepted }, column)
-    );
-  }
-
   isYes(column: Column): boolean | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
@@ -107,11 +130,14 @@ export class Row {
     return (meaning ?? this.fail('notYesOrNo', column)) === 'yes';
   }
 
-  count(column: Column, max: number): number | undefined {
+  /** In plain digits where it is a number, without the zeros that a column of decimals adds. */
+  private wholeNumber(column: Column): string | undefined {
     const cell = this.cell(column);
-    if (cell === undefined) return undefined;
-    const count = parseWholeNumber(cell.replace(/[.,]0+$/, '')) ?? 0;
-    return count >= 1 && count <= max ? count : this.fail({ is: 'badCount', max }, column);
+    return cell && String(parseWholeNumber(cell.replace(/[.,]0+$/, '')) ?? cell);
+  }
+
+  count(column: Column, max: number): number | undefined {
+    return readField({ column, kind: nullable(count(1, max)), default: null }, this) ?? undefined;
   }
 
   date(column: Column): Day | undefined {
@@ -136,7 +162,7 @@ export class Row {
   /** A time that a spreadsheet has respelled keeps its day. It only orders lists. */
   timestamp(column: Column): string | undefined {
     const cell = this.cell(column);
-    return cell === undefined || TIMESTAMP.test(cell) ? cell : `${this.date(column)}T12:00:00.000Z`;
+    return cell === undefined || isTimestamp(cell) ? cell : `${this.date(column)}T12:00:00.000Z`;
   }
 
   price(column: Column): Price | undefined {
@@ -182,7 +208,7 @@ export class Row {
   magnitude(column: Column, currency: string): number | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
-    const exported = this.isExported ? readExportedAmount(cell, currency) : undefined;
+    const exported = this.isExported ? AMOUNT_OR_ZERO.read(cell, () => currency) : undefined;
     if (exported !== undefined) return exported;
     const price = this.price(column);
     if (!price || (price.sign && !canMean(price.sign, currency)))
@@ -202,7 +228,7 @@ export class Row {
     return this.fail({ is: 'amount', problem, currency }, column);
   }
 
-  percent(column: Column): number | undefined {
+  private percent(column: Column): number | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
     const { value, problem } = parsePercent(cell, this.reader.notation.marks()[0] === ',' ? 'de' : 'en');

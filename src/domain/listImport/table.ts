@@ -1,11 +1,11 @@
 import type { ReportProgress } from '../backup/backup';
 import type { NamedBytes } from '../backup/backupFile';
-import { OWN_HEADERS, type Column, type FileKind, type Positions } from './columns';
+import { failFile } from '../csv/importError';
+import { MAX_COLUMNS, MIN_CELLS_PER_ROW } from '../csv/limits';
+import { batchesOf, isFilled, sampleOf, type SourceRow } from '../csv/sourceRows';
+import { OWN_HEADERS, type FileKind, type Positions } from './columns';
 import { readDate } from './dateSpellings';
-import { failFile } from './importError';
-import { MAX_COLUMNS, MIN_CELLS_PER_ROW } from './limits';
 import { looksLikeAmount } from './numberSpellings';
-import { batchesOf, isFilled, sampleOf, type SourceRow } from './sourceRows';
 import { toWord, type Vocabulary } from './vocabulary';
 
 export interface Table {
@@ -139,7 +139,7 @@ export function cellsIn({ rows }: Table, positions: (number | undefined)[]): Set
 }
 
 /** The export's columns that a header names outright. */
-export function namedPositions({ headers }: Table, columns: readonly Column[]): Positions {
+export function namedPositions({ headers }: Table, columns: readonly string[]): Positions {
   const words = headers.map(toWord);
   return Object.fromEntries(
     columns.map((column) => [column, words.indexOf(toWord(column))] as const).filter(([, at]) => at >= 0),

@@ -1,8 +1,8 @@
 import { CATEGORIES } from '../bills/categories';
+import { MAX_CELL_LENGTH } from '../csv/limits';
 import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
-import { MAX_CELL_LENGTH } from './limits';
 
 /** What a header or a cell can be found to mean. */
 export type Term =

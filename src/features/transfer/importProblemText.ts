@@ -1,6 +1,6 @@
 import { REMINDER_OFFSETS } from '@/domain/bills/bill';
-import type { Cause, ImportProblem } from '@/domain/listImport/importError';
-import { MAX_IMPORT_MEGABYTES } from '@/domain/listImport/limits';
+import type { Cause, ImportProblem } from '@/domain/csv/importError';
+import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/limits';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';
 

@@ -1,7 +1,7 @@
 import { placeOf, type Place } from '@/components/list/place';
 import type { Bill } from '@/domain/bills/bill';
+import type { ImportProblem } from '@/domain/csv/importError';
 import type { LeftOutRow } from '@/domain/listImport/Additions';
-import type { ImportProblem } from '@/domain/listImport/importError';
 import type { Layout } from '@/domain/listImport/matchColumns';
 import type { ImportPlan } from '@/domain/listImport/planImport';
 import type { Question } from '@/domain/listImport/questions';

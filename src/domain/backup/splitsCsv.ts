@@ -1,0 +1,95 @@
+import { sumOf } from '../money/rounding';
+import {
+  readField,
+  readFields,
+  writeFields,
+  type Cells,
+  type CellSource,
+  type CurrencyOn,
+} from '../records/fields';
+import { AMOUNT_OR_ZERO, YES_OR_NO } from '../records/kinds';
+import { PERSON_FIELDS } from '../records/personFields';
+import { SPLIT_FIELDS } from '../records/splitFields';
+import { ownName } from '../splits/names';
+import { breakDown, findSplitProblem, tipAndGrand, type Split, type SplitPerson } from '../splits/split';
+import { csvLayout } from './csvLayout';
+
+// A split has a row for each person, and each repeats the split's fields. The payer is marked on their own row.
+const { paidBy: _, ...REPEATED_FIELDS } = SPLIT_FIELDS;
+const IS_PAYER = { column: 'is_payer', kind: YES_OR_NO, default: false };
+
+export const SPLITS_CSV = csvLayout(
+  [
+    'id',
+    'title',
+    'currency',
+    'subtotal',
+    'tax',
+    'tip_percent',
+    'tip_on_pre_tax',
+    'method',
+    'person',
+    'percent',
+    'custom_amount',
+    'total',
+    'created_at',
+    'bill_id',
+    'is_payer',
+    'paid_back',
+  ],
+  REPEATED_FIELDS,
+  PERSON_FIELDS,
+);
+
+export function writeSplit(split: Split): Cells[] {
+  const currencyOn = (): string => split.currency;
+  const repeated = writeFields(REPEATED_FIELDS, split, currencyOn);
+  const totals = breakDown(split).people;
+  return split.people.map((person, index) => ({
+    ...repeated,
+    ...writeFields(PERSON_FIELDS, person, currencyOn),
+    person: person.name || `Person ${index + 1}`,
+    total: AMOUNT_OR_ZERO.write(totals[index]?.total ?? 0, currencyOn),
+    is_payer: YES_OR_NO.write(split.paidBy === index, currencyOn),
+  }));
+}
+
+function readPerson(
+  row: CellSource,
+  { method, currency }: Omit<Split, 'people'>,
+  canOwe: boolean,
+): SplitPerson {
+  const person = readFields(PERSON_FIELDS, row, () => currency, {
+    ...(method !== 'percent' && { basisPoints: null }),
+    ...(method !== 'custom' && { customAmount: null }),
+    ...(!canOwe && { hasPaidBack: false }),
+  });
+  person.name = ownName(person.name);
+  if (method === 'percent') person.basisPoints ??= 0;
+  if (method === 'custom') person.customAmount ??= 0;
+  return person;
+}
+
+/** Two exports pasted into one file list everyone twice, which an equal split would take for more people. */
+function isListedAgain(split: Split, rows: readonly CellSource[]): boolean {
+  const currencyOn: CurrencyOn = () => split.currency;
+  // A total is only for people to read, so one that is spelled otherwise is no fault.
+  const totalOf = (row: CellSource): number =>
+    AMOUNT_OR_ZERO.read(row.cellOf('total', 'list', currencyOn) ?? '', currencyOn) ?? 0;
+  const [total, { grand }] = [sumOf(rows.map(totalOf)), tipAndGrand(split)];
+  return total > grand && total % grand === 0;
+}
+
+/** What the rows share is read from the first. `known` is taken in place of its cells. */
+export function readSplit(rows: readonly [CellSource, ...CellSource[]], known: Partial<Split> = {}): Split {
+  const [first] = rows;
+  const currency = known.currency ?? readField(SPLIT_FIELDS.currency, first);
+  const payer = rows.findIndex((row) => readField(IS_PAYER, row));
+  const shared = readFields(SPLIT_FIELDS, first, () => currency, {
+    ...known,
+    paidBy: payer < 0 ? null : payer,
+  });
+  const people = rows.map((row, index) => readPerson(row, shared, payer >= 0 && payer !== index));
+  const split = { ...shared, people };
+  return findSplitProblem(split) || isListedAgain(split, rows) ? first.fail({ is: 'badSplit' }) : split;
+}

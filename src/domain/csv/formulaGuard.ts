@@ -1,0 +1,8 @@
+/**
+ * Text that a spreadsheet would run as a formula is exported with a leading apostrophe. So is text that starts
+ * with an apostrophe before such a sign, which lets the import remove exactly one.
+ */
+export const NEEDS_GUARD = /^'*[=+\-@\t\r＝＋－＠]/;
+
+export const withoutGuard = (cell: string): string =>
+  cell[0] === "'" && NEEDS_GUARD.test(cell) ? cell.slice(1) : cell;
