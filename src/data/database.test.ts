@@ -68,7 +68,12 @@ it('leaves format 1 untouched when its upgrade fails at any statement, and repor
   const sqlite = await openMemorySqlite(new Uint8Array(file));
   const reported: number[] = [];
   await createDatabase(async () => connectTo(sqlite)).open((fraction) => void reported.push(fraction));
-  expect(reported).toEqual([0, ...MIGRATIONS[1].map((_, index, steps) => (index + 1) / steps.length)]);
+  expect(reported).toEqual([
+    0,
+    ...MIGRATIONS.slice(1)
+      .flat()
+      .map((_, index, steps) => (index + 1) / steps.length),
+  ]);
 });
 
 it('opens at a later try once the obstacle is gone', async () => {

@@ -159,5 +159,7 @@ const FORMAT_2: Migration = [
   CREATE INDEX payments_with_note ON payments (search_note, bill_id) WHERE search_note != ''`,
 ];
 
+const FORMAT_3: Migration = ['ALTER TABLE scheduled_reminders ADD covers TEXT'];
+
 /** Migration n takes the database to format n + 1. Once released, an entry never changes. */
-export const MIGRATIONS: readonly Migration[] = [FORMAT_1, FORMAT_2];
+export const MIGRATIONS: readonly Migration[] = [FORMAT_1, FORMAT_2, FORMAT_3];

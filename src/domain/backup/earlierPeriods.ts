@@ -56,7 +56,11 @@ function readPeriod(text: string, fail: () => never): Period {
     const [, header = '', cell] = /^(\w+): (.+)\)$/.exec(other) ?? fail();
     cells[header] = OTHER_FIELDS.some((field) => field.header === header) ? cell : fail();
   }
-  const source: CellSource = { cellOf: (header) => cells[header], fail };
+  const source: CellSource = {
+    hasColumn: (header) => header in cells,
+    cellOf: (header) => cells[header],
+    fail,
+  };
   return readFields(PERIOD_FIELDS, source, () => readField(PERIOD_FIELDS.currency, source));
 }
 

@@ -70,6 +70,10 @@ export class Row implements CellSource {
     if (isCut || cells.slice(table.headers.length).some(isFilled)) this.fail('extraCells');
   }
 
+  hasColumn(header: string): boolean {
+    return header in this.reader.positions;
+  }
+
   /** Spells a cell as the export does, however a person or a spreadsheet has spelled it. */
   cellOf(header: string, looksLike: Kind<unknown>['looksLike'], currencyOn: CurrencyOn): string | undefined {
     const column = header as Column;

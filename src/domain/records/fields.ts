@@ -78,6 +78,8 @@ export function writeFields<Item>(fields: Fields<Item>, item: NoInfer<Item>, cur
 
 /** A row of a CSV file that is being read. */
 export interface CellSource {
+  /** A file from an earlier version lacks the later columns, and may say the same thing in another way. */
+  hasColumn: (header: string) => boolean;
   /** The field's cell as the app spells it. Undefined when it is empty, or the file has no such column. */
   cellOf: (
     header: string,
