@@ -59,13 +59,19 @@ export async function installApp(start: Start) {
   let coverage: Coverage | undefined;
   let isKilled = false;
 
+  /** As in the app, a bill that has not changed stays the same object, so what is cached for it gets used. */
+  async function holdBills() {
+    const held = new Map(bills.map((bill) => [JSON.stringify(bill), bill]));
+    bills = (await repository.listBills()).map((bill) => held.get(JSON.stringify(bill)) ?? bill);
+  }
+
   /** What the state layer does ahead of a sync: it records autopay, and holds the bills in memory. */
   async function readBills() {
-    bills = await repository.listBills();
+    await holdBills();
     const behind = bills.filter((bill) => isBehindClock(bill, today()));
     if (behind.length === 0) return;
     await repository.changeBills(new Map(behind.map(({ id }) => [id, (ledger) => ledger])));
-    bills = await repository.listBills();
+    await holdBills();
   }
 
   function startProcess() {

@@ -38,21 +38,20 @@ export function messagesFor(
   const firstDay = timeOn(today) > now ? today : today + 1;
 
   const next = open.find((due) => bill.offsets.some((days) => due - days >= firstDay && !hasHad(due - days)));
-  const isWithinReach = (due: number, day: number) =>
-    isEveryDate || due === next || (furtherAhead && day <= firstDay + 365);
   const isReached = (due: number) =>
-    due <= (next ?? Infinity) || bill.offsets.some((days) => isWithinReach(due, due - days));
+    isEveryDate ||
+    due <= (next ?? Infinity) ||
+    (furtherAhead && bill.offsets.some((days) => due - days <= firstDay + 365));
   const nextWhenAdded = open.find((due) => due * DAY > bill.addedAt - 3 * DAY && timeOn(due) > bill.addedAt);
   const wasAddedTooLate = (due: number) =>
     due === nextWhenAdded && bill.offsets.every((days) => timeOn(due - days) <= bill.addedAt);
 
   function reasonFor(due: number, day: number): Message['reason'] | undefined {
     if (!isOpen.has(due) || (day >= due && isAutomatic(bill, due))) return undefined;
-    if (bill.offsets.some((days) => days === due - day) && isWithinReach(due, day)) return 'before';
+    if (bill.offsets.some((days) => days === due - day) && isReached(due)) return 'before';
     if (bill.snoozes.get(due) === day) return 'snoozed';
     if (bill.offsets.length === 0) return undefined;
-    if (untilPaid && bill.autopayFrom === null && DAYS_AFTER.includes(day - due) && isReached(due))
-      return 'untilPaid';
+    if (untilPaid && DAYS_AFTER.includes(day - due) && isReached(due)) return 'untilPaid';
     return due === day && wasAddedTooLate(due) ? 'addedLate' : undefined;
   }
 

@@ -1,20 +1,20 @@
 import { addDays } from '../calendar/day';
 import { instantAt, wallClockAt } from '../calendar/zone';
-import { oneByOne, remindersIn, type Notice } from './limit';
+import { oneByOne, type Batch } from './limit';
 import { firstReminderDay, remindersOn, type Moment, type PlanInput } from './plan';
-import { reminderDay, type ScheduledReminder, type TimedNotice } from './reminder';
+import { reminderDay, type ScheduledReminder, type Notice } from './reminder';
 
 /** Time zones are up to 26 hours apart, so a record older than this can no longer come round again. */
 export const DAYS_KEPT_AFTER_DELIVERY = 3;
 
 export interface SystemView {
   /** What the system lists as pending. */
-  held: readonly TimedNotice[];
+  held: readonly Notice[];
   /** What is in the tray. */
-  shown: readonly TimedNotice[];
+  shown: readonly Notice[];
 }
 
-export const idsOf = (notices: readonly TimedNotice[]): Set<string> =>
+export const idsOf = (notices: readonly Notice[]): Set<string> =>
   new Set(notices.map(({ notificationId }) => notificationId));
 
 /** The notifications of the last few days that have come. They are never scheduled again. */
@@ -46,25 +46,25 @@ export function findDelivered(
 
 export interface Late {
   /** What to show at once. */
-  notice: Notice;
+  batch: Batch;
   /** What the system holds in its place. */
   heldId: string;
 }
 
 /** What the system still holds from earlier today, as far as it is still called for. */
-export function findLate(held: readonly TimedNotice[], input: PlanInput): Late[] {
+export function findLate(held: readonly Notice[], input: PlanInput): Late[] {
   const today = wallClockAt(input.now, input.timeZone).day;
   const fromToday = held.filter((notice) => reminderDay(notice) === today);
   if (fromToday.length === 0 || firstReminderDay(input) <= today) return [];
   const calledFor = remindersOn(input, today);
   if (!calledFor) return [];
   const heldIds = new Map(fromToday.map(({ billId, notificationId }) => [billId, notificationId]));
-  const whole = { ...calledFor, fireAt: input.now, isLast: false };
+  const whole = calledFor.map((reminder) => ({ ...reminder, fireAt: input.now })) as Batch;
   const mergedId = heldIds.get(null);
-  if (mergedId) return [{ notice: whole, heldId: mergedId }];
-  return oneByOne(whole).flatMap((notice) => {
-    const heldId = heldIds.get(remindersIn(notice)[0]?.billId ?? null);
-    return heldId ? [{ notice, heldId }] : [];
+  if (mergedId) return [{ batch: whole, heldId: mergedId }];
+  return oneByOne(whole).flatMap((batch) => {
+    const heldId = heldIds.get(batch[0].billId);
+    return heldId ? [{ batch, heldId }] : [];
   });
 }
 

@@ -1,20 +1,17 @@
-import { countsInMonths, stepOf } from '../bills/repeat';
-import { currentPeriod } from '../bills/timeline';
-import { addDays, toDayNumber, type Day } from '../calendar/day';
+import { openDates } from '../bills/schedule';
+import { addDays, daysBetween, type Day } from '../calendar/day';
 import { instantAt, wallClockAt, type WallTime } from '../calendar/zone';
 import { memoize } from '../shared/memoize';
-import { remindsUntilPaid, UNTIL_PAID_OFFSETS, wishesOf, type BillOutlook } from './days';
-import { fitWithin, remindersIn, type Fitted, type ReminderDay } from './limit';
+import { offsetsByDay, UNTIL_PAID_OFFSETS, type BillPast, type Span } from './billReminders';
+import { fitWithin, type Batch, type Fitted } from './limit';
 import {
   reminderDay,
   wantsReminders,
-  type PlannedReminder,
+  type Notice,
   type RemindedBill,
+  type Reminder,
   type Snooze,
-  type TimedNotice,
 } from './reminder';
-
-export type { RemindedBill };
 
 export interface Moment {
   now: number;
@@ -30,26 +27,18 @@ export interface PlanInput extends Moment {
   untilPaid?: boolean;
   snoozes?: readonly Snooze[];
   /** Notifications that have been shown. Their bills get no other on the same day. */
-  delivered?: readonly TimedNotice[];
+  delivered?: readonly Notice[];
 }
 
 export interface Plan extends Fitted {
-  /** All that the notifications cover, by time, due date and bill. Listed only when asked for. */
-  readonly reminders: PlannedReminder[];
-}
-
-interface Span {
-  first: Day;
-  /** For this many days, dates later than each bill's next get their reminders too. */
-  reach: number;
-  /** Nothing at all is planned after this many days. */
-  length: number;
+  /** All that the notifications cover, by time, due date and bill. */
+  readonly reminders: Reminder[];
 }
 
 const YEAR = 366;
 /** Each sync words the whole plan, so several hundred bills get less than a year, though never less than this. */
 const SHORTEST_REACH = 60;
-const REMINDERS_WITHIN_REACH = 20_000;
+const MOST_REMINDERS = 20_000;
 /** A bill added longer ago than its longest offset is no longer too late for anything. */
 const DAYS_COUNTED_AS_NEW = 9;
 
@@ -60,113 +49,75 @@ export function firstReminderDay({ now, timeZone, reminderTime }: Moment): Day {
   return day;
 }
 
-/** How many days Further ahead plans. */
-function reachOf({ bills, untilPaid = false }: PlanInput): number {
+/** How many days Further ahead plans, judged by the gap between each bill's next two dates. */
+function furthestReach({ bills, untilPaid }: PlanInput, firstDay: Day): number {
   let perDay = 0;
   for (const bill of bills.filter(wantsReminders)) {
-    const period = currentPeriod(bill);
-    const gap = (stepOf(period) * (countsInMonths(period) ? 30 : 1)) / (period.daysOfMonth?.length ?? 1);
-    const perDate =
-      bill.reminderOffsets.length + (remindsUntilPaid(bill, untilPaid) ? UNTIL_PAID_OFFSETS.length : 0);
-    perDay += Math.min(1, perDate / gap);
+    const [next, following] = openDates(bill, { from: firstDay, max: 2 });
+    const perDate = bill.reminderOffsets.length + (untilPaid ? UNTIL_PAID_OFFSETS.length : 0);
+    if (next && following) perDay += Math.min(1, perDate / daysBetween(next.dueDate, following.dueDate));
   }
-  return Math.max(SHORTEST_REACH, Math.min(YEAR, Math.floor(REMINDERS_WITHIN_REACH / perDay)));
+  return Math.max(SHORTEST_REACH, Math.min(YEAR, Math.floor(MOST_REMINDERS / perDay)));
 }
 
-/** Where each bill stands. Most have no past that matters, and share one outlook. */
-function outlooksOf(input: PlanInput, { first, reach }: Span): (bill: RemindedBill) => BillOutlook {
-  const { untilPaid = false, snoozes = [] } = input;
-  const firstDay = toDayNumber(first);
-  const usual = {
-    firstDay,
-    lastDay: firstDay + reach - 1,
-    untilPaid,
-    addedBefore: null,
-    shownOn: [],
-    snoozes: [],
-  };
-  const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= first);
-  const withPast = new Set([...delivered, ...snoozes].map(({ billId }) => billId));
-  const newSince = addDays(first, -DAYS_COUNTED_AS_NEW);
-  // An import adds all its bills at one instant.
-  const firstDayAfter = memoize((now: number) => toDayNumber(firstReminderDay({ ...input, now })));
-
+function pastOf(input: PlanInput, firstDay: Day): (bill: RemindedBill) => BillPast {
+  const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= firstDay);
+  const newSince = addDays(firstDay, -DAYS_COUNTED_AS_NEW);
+  const firstDayAfter = memoize((now: number) => firstReminderDay({ ...input, now }));
   return ({ id, createdAt }) => {
-    const isNew = createdAt === undefined || createdAt >= newSince;
-    if (!isNew && !withPast.has(id) && !withPast.has(null)) return usual;
-    const addedAt = createdAt === undefined ? input.now : Date.parse(createdAt);
+    const addedAt = (): number => (createdAt === undefined ? input.now : Date.parse(createdAt));
     return {
-      ...usual,
-      addedBefore: isNew ? firstDayAfter(addedAt) : null,
+      addedBefore: createdAt === undefined || createdAt >= newSince ? firstDayAfter(addedAt()) : null,
       shownOn: delivered
-        .filter(({ billId, fireAt }) => (billId === null ? addedAt <= fireAt : billId === id))
-        .map((notice) => toDayNumber(reminderDay(notice))),
-      snoozes: snoozes.filter(({ billId }) => billId === id),
+        .filter(({ billId, fireAt }) => (billId === null ? addedAt() <= fireAt : billId === id))
+        .map(reminderDay),
+      snoozes: (input.snoozes ?? []).filter(({ billId }) => billId === id),
     };
   };
 }
 
-/** For each offset, the ids of the bills reminded on each day, counted from the first. One bill has a day once. */
-function shareOutDays(input: PlanInput, span: Span): Map<number, string[][]> {
-  const outlookOf = outlooksOf(input, span);
-  const { length } = span;
-  const firstDay = toDayNumber(span.first);
-  const idsByOffset = new Map<number, string[][]>();
-  const lastTakenBy: RemindedBill[] = [];
-  for (const bill of [...input.bills].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    const outlook = outlookOf(bill);
-    let taken = 0;
-    for (const day of outlook.shownOn) lastTakenBy[day - firstDay] = bill;
-    for (const { offset, dates, lastDate } of wishesOf(bill, outlook)) {
-      if (taken === length) break;
-      let idsByDay = idsByOffset.get(offset);
-      if (!idsByDay) idsByOffset.set(offset, (idsByDay = []));
-      const shift = offset + firstDay;
-      // Counted, because an iterator would double the cost of this, the hottest loop.
-      for (let index = 0, count = dates.length; index < count; index += 1) {
-        const due = dates[index] as number;
-        const day = due - shift;
-        if (day < 0 || lastTakenBy[day] === bill) continue;
-        if (due > lastDate || day >= length) break;
-        lastTakenBy[day] = bill;
-        taken += 1;
-        (idsByDay[day] ??= []).push(bill.id);
-      }
-    }
+function remindersOfDay(day: Day, billIdsByOffset: Map<number, string[]>, moment: Moment): Batch {
+  const fireAt = instantAt(day, moment.reminderTime, moment.timeZone);
+  const reminders: Reminder[] = [];
+  for (const [offsetDays, billIds] of [...billIdsByOffset].sort(([a], [b]) => a - b)) {
+    const dueDate = addDays(day, offsetDays);
+    billIds.forEach((billId) => reminders.push({ billId, dueDate, offsetDays, fireAt }));
   }
-  return idsByOffset;
+  return reminders as Batch;
 }
 
-function remindersByDay(input: PlanInput, span: Span): ReminderDay[] {
-  const days: ReminderDay[] = [];
-  const emptyDay = (day: Day): ReminderDay => ({
-    day,
-    fireAt: instantAt(day, input.reminderTime, input.timeZone),
-    groups: [],
-  });
-  for (const [offsetDays, idsByDay] of [...shareOutDays(input, span)].sort((a, b) => a[0] - b[0])) {
-    idsByDay.forEach((billIds, index) => {
-      (days[index] ??= emptyDay(addDays(span.first, index))).groups.push({ offsetDays, billIds });
+/** Each day that has reminders, in order. Within a day they are by due date, and then by bill. */
+function remindersByDay(input: PlanInput, span: Span): Batch[] {
+  const past = pastOf(input, span.firstDay);
+  const days: Map<number, string[]>[] = [];
+  for (const bill of [...input.bills].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    offsetsByDay(bill, span, past(bill)).forEach((offset, index) => {
+      const billIdsByOffset = (days[index] ??= new Map<number, string[]>());
+      const billIds = billIdsByOffset.get(offset);
+      if (billIds) billIds.push(bill.id);
+      else billIdsByOffset.set(offset, [bill.id]);
     });
   }
-  return days.filter(Boolean);
+  return days.flatMap((billIds, index) => [remindersOfDay(addDays(span.firstDay, index), billIds, input)]);
 }
 
 /** Everything that should be pending at this moment. */
 export function planReminders(input: PlanInput): Plan {
-  const first = firstReminderDay(input);
-  const reach = input.furtherAhead ? reachOf(input) : 0;
-  const isShort = reach > 0 && reach < YEAR;
-  const days = remindersByDay(input, { first, reach, length: isShort ? reach : Infinity });
-  const fitted = fitWithin(days, input.limit, isShort ? addDays(first, reach) : null);
+  const firstDay = firstReminderDay(input);
+  const reach = input.furtherAhead ? furthestReach(input, firstDay) : 0;
+  const isShortened = reach > 0 && reach < YEAR;
+  const length = isShortened ? reach : Infinity;
+  const days = remindersByDay(input, { firstDay, reach, length, untilPaid: input.untilPaid });
+  const fitted = fitWithin(days, input.limit);
   return {
     ...fitted,
+    firstDayLeftOut: fitted.firstDayLeftOut ?? (isShortened ? addDays(firstDay, reach) : null),
     get reminders() {
-      return fitted.notices.flatMap(remindersIn);
+      return fitted.batches.flat();
     },
   };
 }
 
 /** What is called for on one day, whether or not its time has passed. */
-export const remindersOn = (input: PlanInput, day: Day): ReminderDay | undefined =>
-  remindersByDay(input, { first: day, reach: 1, length: 1 })[0];
+export const remindersOn = (input: PlanInput, day: Day): Batch | undefined =>
+  remindersByDay(input, { firstDay: day, reach: 1, length: 1, untilPaid: input.untilPaid })[0];

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/day';
 import { planReminders, type PlanInput } from './plan';
 import { reminderDay, type RemindedBill } from './reminder';
-import { subjectOf } from './subject';
+import { asSpoken } from './subject';
 
 export interface DatePreview {
   dueDate: Day;
@@ -15,7 +15,7 @@ export type PreviewInput = Omit<PlanInput, 'bills' | 'limit' | 'furtherAhead'>;
 export function previewReminders(bill: RemindedBill, input: PreviewInput): DatePreview[] {
   const daysByDate = new Map<Day, Day[]>();
   for (const reminder of planReminders({ ...input, bills: [bill], limit: Infinity }).reminders) {
-    const { dueDate } = subjectOf(bill, reminder).key;
+    const { dueDate } = asSpoken(bill, reminder);
     daysByDate.set(dueDate, [...(daysByDate.get(dueDate) ?? []), reminderDay(reminder)]);
   }
   return [...daysByDate].map(([dueDate, days]) => ({ dueDate, days }));

@@ -4,36 +4,24 @@ import { isPaused } from '../bills/timeline';
 import { addDays, type Day } from '../calendar/day';
 import type { WallTime } from '../calendar/zone';
 
-export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {
-  /** Left out for a bill that is being added now. */
-  createdAt?: string;
-}
-
-/** What a notification is about. One that merges a day's reminders has no bill, and that day as its date. */
-export interface NoticeKey {
-  billId: string | null;
-  dueDate: Day;
-  /** Days before the due date. Zero or below for the due day and after. */
-  offsetDays: number;
-}
-
-/** One reminder for one date. */
-export interface ReminderKey extends NoticeKey {
+/** One reminder of one date of one bill. */
+export interface Reminder {
   billId: string;
-}
-
-export interface PlannedReminder extends ReminderKey {
+  dueDate: Day;
+  /** Days before the due date. Zero on the due day, and negative after it. */
+  offsetDays: number;
   /** Milliseconds since the epoch. */
   fireAt: number;
 }
 
-export interface TimedNotice extends NoticeKey {
+/** One notification. A merged one, for several bills, has no bill, its own day as its date, and offset 0. */
+export interface Notice extends Omit<Reminder, 'billId'> {
+  billId: string | null;
   notificationId: string;
-  fireAt: number;
 }
 
 /** The record of a notification that was handed to the system. */
-export interface ScheduledReminder extends TimedNotice {
+export interface ScheduledReminder extends Notice {
   /** The wall time that it was set for, which iOS may follow into another zone. */
   time: WallTime;
   delivered: boolean;
@@ -45,17 +33,28 @@ export interface Snooze {
   remindOn: Day;
 }
 
+/** As much of a bill as its reminders depend on, which the editor has before the bill is saved. */
+export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {
+  /** Left out for a bill that is being added now. */
+  createdAt?: string;
+}
+
 /** The same reminder always has the same id, so scheduling it again replaces it and cannot double it. */
-export const reminderId = ({ billId, dueDate, offsetDays }: NoticeKey): string =>
+export const reminderId = ({
+  billId,
+  dueDate,
+  offsetDays,
+}: Pick<Notice, 'billId' | 'dueDate' | 'offsetDays'>): string =>
   `${billId ?? 'all'}/${dueDate}/${offsetDays}`;
 
-export const reminderDay = ({ dueDate, offsetDays }: Omit<NoticeKey, 'billId'>): Day =>
+/** The day on which it comes. */
+export const reminderDay = ({ dueDate, offsetDays }: Pick<Reminder, 'dueDate' | 'offsetDays'>): Day =>
   addDays(dueDate, -offsetDays);
 
 export const wantsReminders = (bill: RemindedBill): boolean =>
   bill.reminderOffsets.length > 0 && bill.nextDueDate !== null && !isPaused(bill);
 
-/** Whether, as things stand, a date can be reminded of on a day. Autopay will have settled it by its due day. */
+/** Whether a date will still be open on that day. Autopay pays its dates as their due day begins. */
 export const isRemindableOn = (bill: RemindedBill, dueDate: Day, day: Day): boolean =>
   !isPaused(bill) &&
   (day < dueDate || !isPaidAutomatically(bill, dueDate)) &&

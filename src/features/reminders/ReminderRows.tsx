@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { BillRow } from '@/components/list/BillRow';
 import type { Bill } from '@/domain/bills/bill';
-import { reminderDay, type PlannedReminder } from '@/domain/reminders/reminder';
-import { subjectOf } from '@/domain/reminders/subject';
+import { reminderDay, type Reminder } from '@/domain/reminders/reminder';
+import { asSpoken, owedOn } from '@/domain/reminders/subject';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { outcomeStore, permissionStore } from '@/state/reminders/stores';
@@ -12,11 +12,11 @@ import { useSetting } from '@/state/settings';
 import { usePreview, whySilent } from './usePreview';
 
 /** When it comes, and the date and amount that it speaks of. */
-export function PendingRow({ bill, reminder }: { bill: Bill; reminder: PlannedReminder }): ReactElement {
+export function PendingRow({ bill, reminder }: { bill: Bill; reminder: Reminder }): ReactElement {
   const { t, format } = useLocale();
   const navigation = useNavigation();
   const today = useToday();
-  const { owed } = subjectOf(bill, reminder);
+  const owed = owedOn(bill, asSpoken(bill, reminder).dueDate);
   return (
     <BillRow
       categoryId={bill.categoryId}

@@ -10,7 +10,6 @@ import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { layout } from '@/design/layout';
-import { remindersIn } from '@/domain/reminders/limit';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { remindsWhenClosed } from '@/platform/notifications/systemSettings';
 import { useBills } from '@/state/bills';
@@ -58,9 +57,9 @@ function Header(): ReactElement {
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
   const { t, format } = useLocale();
   const bills = useBills();
-  const pending = useStore(coverageStore, (coverage) => coverage?.notices);
+  const pending = useStore(coverageStore, (coverage) => coverage?.reminders);
   const items = useMemo(
-    () => (pending ? reminderItems(pending.flatMap(remindersIn), bills, format.compareNames) : []),
+    () => (pending ? reminderItems(pending, bills, format.compareNames) : []),
     [pending, bills, format],
   );
   useEffect(() => void syncReminders(), []);

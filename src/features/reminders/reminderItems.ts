@@ -1,18 +1,18 @@
 import { placeOf, type Place } from '@/components/list/place';
 import { byName, isFinished, type Bill } from '@/domain/bills/bill';
 import { monthOf, type Month } from '@/domain/calendar/day';
-import { reminderDay, reminderId, type PlannedReminder } from '@/domain/reminders/reminder';
+import { reminderDay, reminderId, type Reminder } from '@/domain/reminders/reminder';
 
 export type ReminderItem = { key: string } & (
   | { kind: 'month'; month: Month }
-  | { kind: 'reminder'; bill: Bill; reminder: PlannedReminder; place: Place }
+  | { kind: 'reminder'; bill: Bill; reminder: Reminder; place: Place }
   | { kind: 'silentHeading' }
   | { kind: 'silent'; bill: Bill; place: Place }
 );
 
 /** What is pending by month, then the bills that have nothing pending. */
 export function reminderItems(
-  pending: readonly PlannedReminder[],
+  pending: readonly Reminder[],
   bills: readonly Bill[],
   compareNames: (a: string, b: string) => number,
 ): ReminderItem[] {

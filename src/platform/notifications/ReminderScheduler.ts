@@ -1,5 +1,5 @@
 import type { Day } from '@/domain/calendar/day';
-import type { TimedNotice } from '@/domain/reminders/reminder';
+import type { Notice } from '@/domain/reminders/reminder';
 
 /** `askable` is off, but the system will still show its prompt. */
 export type PermissionStatus = 'granted' | 'askable' | 'denied';
@@ -14,7 +14,7 @@ export interface ReminderContent extends ReminderText {
   buttons: 'pay' | 'enterAmount' | 'none';
 }
 
-export interface PendingReminder extends TimedNotice, ReminderContent {}
+export interface PendingReminder extends Notice, ReminderContent {}
 
 export interface ReminderResponse {
   reminder: PendingReminder;

@@ -1,14 +1,15 @@
-import type { Bill } from '@/domain/bills/bill';
-import type { Day } from '@/domain/calendar/day';
-import { countOf, remindersIn, type Notice } from '@/domain/reminders/limit';
-import { reminderId, type TimedNotice } from '@/domain/reminders/reminder';
-import { subjectOf, type Subject } from '@/domain/reminders/subject';
+import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
+import { earlierOf, type Day } from '@/domain/calendar/day';
+import type { Batch } from '@/domain/reminders/limit';
+import { reminderDay, reminderId, type Notice, type Reminder } from '@/domain/reminders/reminder';
+import { asSpoken, firstUnpaidBefore, owedOn } from '@/domain/reminders/subject';
+import { memoize } from '@/domain/shared/memoize';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
 import { relativeDue } from '@/i18n/phrases';
 import type { ReminderContent } from '@/platform/notifications/ReminderScheduler';
 
-// Worded for the day on which it is shown, not the day on which it is scheduled.
+// Each notification is worded for the day on which it is shown, not the day on which it is scheduled.
 
 /** No phone shows more names than this in one notification. */
 const MOST_NAMES = 100;
@@ -20,13 +21,13 @@ export interface Wording {
 }
 
 interface Entry {
-  name: string;
-  subject: Subject;
+  bill: Bill;
+  dueDate: Day;
+  offsetDays: number;
 }
 
-interface Draft extends Omit<ReminderContent, 'body'> {
-  lines: string[];
-}
+const overdueSince = (entry: Entry): Day | undefined =>
+  firstUnpaidBefore(entry.bill, earlierOf(entry.dueDate, reminderDay(entry)));
 
 function titleOf({ t }: Locale, name: string, daysLeft: number): string {
   if (daysLeft === 0) return t('notification.dueToday', { name });
@@ -35,100 +36,92 @@ function titleOf({ t }: Locale, name: string, daysLeft: number): string {
     : t('notification.overdue', { name, count: -daysLeft });
 }
 
-function single({ locale, hideAmounts }: Wording, { name, subject }: Entry, day: Day): Draft {
+function single(locale: Locale, hideAmounts: boolean, entry: Entry): ReminderContent {
   const { t, format } = locale;
-  const { key, owed, isAutomatic, overdueSince } = subject;
+  const { bill, dueDate, offsetDays } = entry;
+  const day = reminderDay(entry);
+  const owed = owedOn(bill, dueDate);
+  const isAutomatic = isPaidAutomatically(bill, dueDate);
   const money = format.money(owed);
   const amount = owed.paidSoFar === undefined ? money : t('notification.remainder', { amount: money });
-  const facts = [
+  const facts = format.facts(
     ...(hideAmounts ? [] : [amount]),
-    format.day(key.dueDate, day),
+    format.day(dueDate, day),
     ...(isAutomatic ? [t('notification.autopay')] : []),
-  ];
+  );
+  const since = overdueSince(entry);
   const byHand = owed.isEstimate ? 'enterAmount' : 'pay';
   return {
-    title: titleOf(locale, name, key.offsetDays),
-    lines: [
-      format.facts(...facts),
-      ...(overdueSince ? [t('notification.alsoOverdue', { date: format.day(overdueSince, day) })] : []),
-    ],
+    title: titleOf(locale, bill.name, offsetDays),
+    body: since ? `${facts}\n${t('notification.alsoOverdue', { date: format.day(since, day) })}` : facts,
     buttons: isAutomatic ? 'none' : byHand,
   };
 }
 
-function headingOf(locale: Locale, { key, isAutomatic }: Subject, day: Day): string {
+// Every sync compares the words of all that is pending, and a bill that has not changed is the same object.
+const cachedSingle = memoize((locale: Locale) =>
+  memoize((hideAmounts: boolean) =>
+    memoize((bill: Bill) =>
+      memoize((dueDate: Day) =>
+        memoize((offsetDays: number) => single(locale, hideAmounts, { bill, dueDate, offsetDays })),
+      ),
+    ),
+  ),
+);
+
+function headingOf(locale: Locale, entry: Entry): string {
   const { t, format } = locale;
+  const { bill, dueDate, offsetDays } = entry;
   const when = capitalize(
-    key.offsetDays < 0
-      ? t('due.daysOverdue', { count: -key.offsetDays })
-      : relativeDue(locale, key.dueDate, day),
+    offsetDays < 0
+      ? t('due.daysOverdue', { count: -offsetDays })
+      : relativeDue(locale, dueDate, reminderDay(entry)),
   );
-  return isAutomatic ? format.facts(when, t('notification.autopay')) : when;
+  return isPaidAutomatically(bill, dueDate) ? format.facts(when, t('notification.autopay')) : when;
 }
 
 /** A line for each due date, the most pressing first: "In 3 days: Rent · Water". */
-function merged({ locale }: Wording, entries: readonly Entry[], day: Day, count: number): Draft {
+function merged(locale: Locale, entries: readonly Entry[], count: number): ReminderContent {
   const { t, format } = locale;
   const line = (name: string, listed: readonly Entry[]): string =>
-    t('common.nameAndValue', { name, value: format.facts(...listed.map((entry) => entry.name)) });
+    t('common.nameAndValue', { name, value: format.facts(...listed.map(({ bill }) => bill.name)) });
   const groups = new Map<number, [Entry, ...Entry[]]>();
   for (const entry of entries) {
     // Autopay has a line of its own, after the one for the same date.
-    const rank = entry.subject.key.offsetDays * 2 + Number(entry.subject.isAutomatic);
+    const rank = entry.offsetDays * 2 + Number(isPaidAutomatically(entry.bill, entry.dueDate));
     if (!groups.get(rank)?.push(entry)) groups.set(rank, [entry]);
   }
-  const behind = entries.filter(({ subject }) => subject.overdueSince !== null);
+  const behind = entries.filter(overdueSince);
   const unnamed = count - entries.length;
-  return {
-    title: t('notification.merged', { count }),
-    lines: [
-      ...[...groups]
-        .sort((a, b) => a[0] - b[0])
-        .map(([, group]) => line(headingOf(locale, group[0].subject, day), group)),
-      ...(behind.length > 0 ? [line(t('notification.earlierOverdue'), behind)] : []),
-      ...(unnamed > 0 ? [t('notification.more', { number: unnamed })] : []),
-    ],
-    buttons: 'none',
-  };
-}
-
-// Every sync compares the words of all that is pending, and an unchanged bill has the same subjects.
-const lastWorded = new WeakMap<Subject, { draft: Draft } & Omit<Wording, 'bills'>>();
-
-function singleAsBefore(wording: Wording, entry: Entry, day: Day): Draft {
-  const { locale, hideAmounts } = wording;
-  const last = lastWorded.get(entry.subject);
-  if (last?.locale === locale && last.hideAmounts === hideAmounts) return last.draft;
-  const draft = single(wording, entry, day);
-  lastWorded.set(entry.subject, { draft, locale, hideAmounts });
-  return draft;
+  const lines = [
+    ...[...groups].sort(([a], [b]) => a - b).map(([, group]) => line(headingOf(locale, group[0]), group)),
+    ...(behind.length > 0 ? [line(t('notification.earlierOverdue'), behind)] : []),
+    ...(unnamed > 0 ? [t('notification.more', { number: unnamed })] : []),
+  ];
+  return { title: t('notification.merged', { count }), body: lines.join('\n'), buttons: 'none' };
 }
 
 /** Its words are made when asked for, so that a long plan is worded between the calls to the system. */
-export interface Wanted extends TimedNotice {
+export interface Wanted extends Notice {
   content: () => ReminderContent;
 }
 
-export function toWanted(wording: Wording, notice: Notice): Wanted {
-  const { day, fireAt, isLast } = notice;
-  const count = countOf(notice);
-  const entries = (): Entry[] =>
-    remindersIn(notice)
-      .slice(0, MOST_NAMES)
-      .flatMap((reminder) => {
-        const bill = wording.bills.get(reminder.billId);
-        return bill ? [{ name: bill.name, subject: subjectOf(bill, reminder) }] : [];
-      });
-  const [only] = count === 1 ? entries() : [];
-  const key = only?.subject.key ?? { billId: null, dueDate: day, offsetDays: 0 };
+export function toWanted({ locale, hideAmounts, bills }: Wording, batch: Batch, asksToOpen = false): Wanted {
+  const entryOf = (planned: Reminder): Entry[] => {
+    const bill = bills.get(planned.billId);
+    return bill ? [{ bill, ...asSpoken(bill, planned) }] : [];
+  };
+  const [only] = batch.length === 1 ? entryOf(batch[0]) : [];
+  const key = only
+    ? { billId: only.bill.id, dueDate: only.dueDate, offsetDays: only.offsetDays }
+    : { billId: null, dueDate: reminderDay(batch[0]), offsetDays: 0 };
 
   function content(): ReminderContent {
-    const { title, lines, buttons } = only
-      ? singleAsBefore(wording, only, day)
-      : merged(wording, entries(), day, count);
+    const words = only
+      ? cachedSingle(locale)(hideAmounts)(only.bill)(only.dueDate)(only.offsetDays)
+      : merged(locale, batch.slice(0, MOST_NAMES).flatMap(entryOf), batch.length);
     // First, where a long list cannot push it out of sight.
-    const body = isLast ? [wording.locale.t('notification.openApp'), ...lines] : lines;
-    return { title, body: body.join('\n'), buttons };
+    return asksToOpen ? { ...words, body: `${locale.t('notification.openApp')}\n${words.body}` } : words;
   }
-  return { ...key, notificationId: reminderId(key), fireAt, content };
+  return { ...key, notificationId: reminderId(key), fireAt: batch[0].fireAt, content };
 }

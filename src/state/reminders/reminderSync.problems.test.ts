@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { reminderDay } from '@/domain/reminders/reminder';
 import { installApp, SYSTEMS } from '../../../tests/simulation/appOnPhone';
 
 const ALL_SET = { problem: null, setUntil: null };
@@ -22,7 +23,7 @@ describe.each(SYSTEMS)('a failure on %s', (os) => {
       app.phone.failNext(call, 1);
       expect(await app.sync()).toEqual({ problem: 'failed', setUntil: '2027-05-06' });
       expect(app.errors).toHaveLength(1);
-      expect(app.coverage().notices.map(({ day }) => day)).toEqual(['2027-05-03', '2027-05-09']);
+      expect(app.coverage().reminders.map(reminderDay)).toEqual(['2027-05-03', '2027-05-09']);
       expect(app.pending()).toEqual(expect.arrayContaining([FOR_MAY[0], FOR_MAY[2]]));
       expect(await app.sync()).toEqual(ALL_SET);
       expect(app.pending()).toEqual(FOR_MAY);

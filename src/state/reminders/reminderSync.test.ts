@@ -85,6 +85,9 @@ describe.each(SYSTEMS)('what is pending on %s', (os) => {
     app.settings.hideAmounts = true;
     expect(await pendingAfterSync()).toEqual(FOR_MAY);
     expect(app.bodies()).toEqual(['May 10', 'May 10']);
+    app.settings.hideAmounts = false;
+    await app.sync();
+    expect(app.bodies()).toEqual(['$1,200.00 · May 10', '$1,200.00 · May 10']);
   });
 
   it('keeps to the local clock in a new zone', async () => {

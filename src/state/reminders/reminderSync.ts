@@ -2,13 +2,13 @@ import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bills/bill';
 import { addDays, type Day } from '@/domain/calendar/day';
 import { coverEither, findLate } from '@/domain/reminders/delivery';
-import type { Notice } from '@/domain/reminders/limit';
 import { planReminders } from '@/domain/reminders/plan';
 import {
   reminderDay,
   type ScheduledReminder,
   type Snooze,
-  type TimedNotice,
+  type Notice,
+  type Reminder,
 } from '@/domain/reminders/reminder';
 import type { Settings } from '@/domain/settings/settings';
 import { createQueue } from '@/domain/shared/queue';
@@ -23,7 +23,7 @@ export const SYNCED_SETTINGS = ['reminderTime', 'hideAmounts', 'furtherAhead', '
 
 /** What the system holds after a run. */
 export interface Coverage {
-  notices: Notice[];
+  reminders: Reminder[];
   mergedFrom: Day | null;
   snoozes: Snooze[];
 }
@@ -77,9 +77,11 @@ async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Pr
   };
   const { shownNow, spared } = await showLate(scheduler, findLate(system.waiting, input), wording, attempt);
   const plan = planReminders(input);
-  const wanted = plan.notices.map((notice) => toWanted(wording, notice));
+  const wanted = plan.batches.map((batch, index) =>
+    toWanted(wording, batch, plan.firstDayLeftOut !== null && index === plan.batches.length - 1),
+  );
 
-  const asRecords = (notices: TimedNotice[], delivered: boolean): ScheduledReminder[] =>
+  const asRecords = (notices: Notice[], delivered: boolean): ScheduledReminder[] =>
     notices.map((notice) => ({ ...notice, time: reminderTime, delivered }));
   const [before, after] = [system.waitingRecords, asRecords(wanted, false)];
   const keep = recordKeeper(repository, records);
@@ -89,13 +91,13 @@ async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Pr
   // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
   await store(coverEither(before, after));
   const failed = await handOver(scheduler, { held: system.held, wanted, spared, rearm }, attempt);
-  const hasFailed = ({ notificationId }: TimedNotice): boolean => failed.has(notificationId);
+  const hasFailed = ({ notificationId }: Notice): boolean => failed.has(notificationId);
   await store([...after.filter((record) => !hasFailed(record)), ...before.filter(hasFailed)]);
   await attempt(dismissOutdated(scheduler, system.shown, wording.bills));
 
   const isSet = wanted.map((notice) => !hasFailed(notice));
   parts.onCoverage({
-    notices: plan.notices.filter((_, index) => isSet[index]),
+    reminders: plan.batches.filter((_, index) => isSet[index]).flat(),
     mergedFrom: plan.mergedFrom,
     snoozes,
   });

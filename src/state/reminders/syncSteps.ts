@@ -45,8 +45,8 @@ export async function showLate(
 ): Promise<{ shownNow: PendingReminder[]; spared: Set<string> }> {
   const shownNow: PendingReminder[] = [];
   const spared = new Set<string>();
-  for (const { notice, heldId } of late) {
-    const { content, ...timed } = toWanted(wording, notice);
+  for (const { batch, heldId } of late) {
+    const { content, ...timed } = toWanted(wording, batch);
     const reminder = { ...timed, ...content() };
     if (await attempt(scheduler.showNow(reminder))) shownNow.push(reminder);
     else spared.add(heldId);
