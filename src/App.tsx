@@ -52,8 +52,6 @@ function Shell(): ReactElement {
       <StatusBar style="light" />
       <ErrorBoundary>
         <SheetHost>
-          {/* React's first removal of a view makes V8 drop its optimised code. This one comes before there is any. */}
-          {state === 'opening' && <View />}
           {state === 'ready' ? <Navigation /> : state !== 'opening' && <CannotOpenScreen problem={state} />}
           {upgraded !== null && <UpgradeScreen fraction={upgraded} />}
         </SheetHost>

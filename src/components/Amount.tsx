@@ -19,10 +19,13 @@ export function Amount({
   const text = useLocale().format.money(money);
   const { type, contentWidth } = useTheme();
   const fontSize = Math.floor((contentWidth - 2 * SPACE.lg) / (text.length * CHARACTER_WIDTH));
+  const { fontSize: usualSize, lineHeight } = type[variant];
+  const isTooWide = fontSize < usualSize;
   return (
     <Text
       variant={variant}
-      style={[styles.digits, fontSize < type[variant].fontSize && { fontSize }, style]}
+      allowFontScaling={!isTooWide}
+      style={[styles.digits, isTooWide && { fontSize, lineHeight }, style]}
       {...props}
     >
       {text}

@@ -4,7 +4,7 @@ import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, type ColorName } from '@/design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const CONTENT_COLORS = {
   filled: 'onBrand',
@@ -17,7 +17,7 @@ export interface ButtonProps {
   title: string;
   /** What a screen reader says, where the title is not enough out of context. */
   label?: string;
-  onPress: () => void;
+  onPress: TouchableProps['onPress'];
   kind?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
   disabled?: boolean;

@@ -19,7 +19,6 @@ interface ChipProps {
   title: string;
   label?: string;
   onPress: () => void;
-  onPressIn?: () => void;
   role?: 'button' | 'checkbox' | 'radio';
   isActive?: boolean;
   icon?: IconName;

@@ -1,14 +1,10 @@
-// Cheaper to run again than for the compiler to remember.
-'use no memo';
-
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
 import { useTheme } from '@/design/theme';
 import type { ColorName } from '@/design/tokens';
 import { memoize } from '@/domain/shared/memoize';
 import { ICON_FONT } from '@/platform/iconFont';
-import { useHostText } from './host/host';
 
 export type IconName = keyof typeof GLYPHS;
 
@@ -38,12 +34,16 @@ const squareOf = memoize((size: number): TextStyle => {
 /** Decorative: the control around it carries the label. */
 export function Icon({ name, size = 24, color = 'secondary', style }: IconProps): ReactElement {
   const { inks, isRtl } = useTheme();
-  return useHostText({ children: String.fromCodePoint(GLYPHS[name]), 'aria-hidden': true }, [
-    squareOf(size),
-    inks[color],
-    isRtl && POINTS_ALONG_THE_LINE.has(name) && styles.mirrored,
-    style,
-  ]);
+  const isMirrored = isRtl && POINTS_ALONG_THE_LINE.has(name);
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[squareOf(size), inks[color], isMirrored && styles.mirrored, style]}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

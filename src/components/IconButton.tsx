@@ -10,17 +10,15 @@ type IconButtonProps = Pick<
 > & {
   icon: IconName;
   color?: ColorName;
-  busy?: boolean;
 };
 
 export const IconButton = ({
   icon,
   color = 'secondary',
   disabled,
-  busy,
   ...props
 }: IconButtonProps): ReactElement => (
-  <Touchable disabled={disabled || busy} style={layout.centered} {...props}>
+  <Touchable disabled={disabled} style={layout.centered} {...props}>
     <Icon name={icon} color={disabled ? 'hairline' : color} />
   </Touchable>
 );

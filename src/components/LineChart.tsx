@@ -1,11 +1,11 @@
 import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import type { Month } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Defs, LinearGradient, Path, Stop, Svg } from './host/svg';
 import { Text } from './Text';
 
 const HEIGHT = 160;
@@ -85,7 +85,7 @@ export function LineChart({
           </Text>
         ))}
       </View>
-      <View style={[layout.fill, styles.plot]}>
+      <View style={layout.fill}>
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`} preserveAspectRatio="none">
           <Defs>
             <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
@@ -142,8 +142,6 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: SPACE.xs },
-  // A browser's box does not otherwise hold the layer that takes taps.
-  plot: { position: 'relative' },
   ticks: { height: HEIGHT, justifyContent: 'space-between', alignItems: 'flex-end' },
   // Each label is centred on its month, but for the last, which ends with the plot.
   months: { flexDirection: 'row', paddingStart: `${100 / 12}%` },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/design/layout';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { LiveText } from './LiveText';
 
 interface Arrow {
   label: string;
@@ -35,9 +35,9 @@ export const PeriodStepper = ({
       testID={`previous-${unit}`}
       {...previous}
     />
-    <Text variant="bar" centered aria-live="polite" style={layout.fill} testID={testID}>
+    <LiveText variant="bar" centered style={layout.fill} testID={testID}>
       {title}
-    </Text>
+    </LiveText>
     <IconButton icon="chevron-right" repeats onPress={() => onStep(1)} testID={`next-${unit}`} {...next} />
   </View>
 );

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
 import { themedStyles, useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { Scroller, type ScrollerHandle } from './host/Scroller';
 import { PinnedFooter } from './PinnedFooter';
 import { TopBar, type TopBarProps } from './TopBar';
 
@@ -14,6 +13,9 @@ const AboveKeyboard = (props: ViewProps): ReactElement => (
 
 // On iOS a scroll view makes room for the keyboard, but a footer pinned under it does not.
 const FormFrame = Platform.OS === 'ios' ? AboveKeyboard : View;
+
+// A browser's keyboard can scroll only what takes the focus.
+const SCROLLER_TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
 
 export function Screen({ children, ...bar }: TopBarProps & { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -29,7 +31,7 @@ interface BodyProps {
   children: ReactNode;
   /** Stays in sight above the keyboard, unless large text leaves no room for that. */
   footer?: ReactNode;
-  ref?: Ref<ScrollerHandle>;
+  ref?: Ref<ScrollView>;
   testID?: string;
 }
 
@@ -40,12 +42,17 @@ export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isPinned = Boolean(footer) && !isCramped;
   const scroller = (
-    <Scroller avoidsKeyboard={!isPinned} {...props}>
+    <ScrollView
+      automaticallyAdjustKeyboardInsets={!isPinned}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={SCROLLER_TAB_INDEX}
+      {...props}
+    >
       <View style={[layout.column, styles.content, { paddingBottom: SPACE.xxl + bottom }]}>
         {children}
         {footer && !isPinned && <View style={styles.content}>{footer}</View>}
       </View>
-    </Scroller>
+    </ScrollView>
   );
   if (!isPinned) return scroller;
   return (

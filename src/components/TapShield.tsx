@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { DOUBLE_TAP_REACH, recentTap } from './recentTap';
+import { DOUBLE_TAP_REACH, recentTap } from './tapGuard';
 
 /** An unseen patch over the place just tapped, so that a double tap cannot act on whatever has come under it. */
 export function TapShield(): ReactElement | null {

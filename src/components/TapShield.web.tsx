@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { DOUBLE_TAP_REACH, recentTap } from './recentTap';
+import { DOUBLE_TAP_REACH, recentTap } from './tapGuard';
 import type * as Phone from './TapShield';
 
 function coverRecentTaps(): () => void {

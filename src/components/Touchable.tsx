@@ -1,20 +1,70 @@
-// Cheaper to run again than for the compiler to remember.
-'use no memo';
+import { useRef, useState, type KeyboardEvent, type ReactElement, type ReactNode } from 'react';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_TARGET } from '@/design/tokens';
+import { guardTap } from './tapGuard';
 
-import { useRef, type ReactElement } from 'react';
-import { useHostButton } from './host/host';
-import type { HostButtonProps } from './host/HostProps';
-import { acceptTap } from './recentTap';
-
-export interface TouchableProps extends HostButtonProps {
-  onPress: () => void;
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'disabled' | 'style' | 'children'> {
+  label: string;
+  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  /** If it returns a promise, the control is disabled until that settles. */
+  onPress: () => unknown;
   /** For a stepper, where every tap counts. Otherwise the second half of a double tap does nothing. */
   repeats?: boolean;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 /** Everything that can be tapped: it has a label and a role, is a thumb high, and shows that it is pressed. */
-export function Touchable(props: TouchableProps): ReactElement {
-  const { role = 'button', repeats = role !== 'button' && role !== 'radio', onPress } = props;
+export function Touchable({
+  label,
+  role = 'button',
+  repeats,
+  onPress,
+  disabled,
+  style,
+  ...props
+}: TouchableProps): ReactElement {
   const control = useRef(null);
-  return useHostButton(props, (event) => (repeats || acceptTap(control, event)) && onPress());
+  const [isBusy, setBusy] = useState(false);
+
+  function press(event?: GestureResponderEvent): void {
+    if (repeats ?? (role === 'checkbox' || role === 'tab')) return void onPress();
+    const running = guardTap(control, event, onPress);
+    if (!running) return;
+    setBusy(true);
+    void running.finally(() => setBusy(false));
+  }
+
+  // In a browser the space bar presses only buttons, though it is the usual key for a checkbox or a tab.
+  function pressOnSpace(event: KeyboardEvent): void {
+    if (event.key !== ' ' || disabled) return;
+    event.preventDefault();
+    if (!event.repeat) press();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      accessibilityLabel={label}
+      disabled={disabled || isBusy}
+      onPress={press}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
+      {...props}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.6 },
+});

@@ -26,7 +26,7 @@ const inksOf = memoize((colors: Colors) => {
   return StyleSheet.create(Object.fromEntries(inks)) as Theme['inks'];
 });
 
-export const ThemeContext = createContext<Theme | null>(null);
+const ThemeContext = createContext<Theme | null>(null);
 
 export function ThemeProvider({
   choice,

@@ -1,8 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStore } from 'zustand';
+import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import type { TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
@@ -13,71 +12,50 @@ import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { prefetchHistory } from '@/state/historyPages';
 import { prefetchSpending } from '@/state/historyReads';
-import { waitBriefly } from '@/state/queryClient';
 
 interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
   icon: IconName;
-  /** Fetches what its first screen shows, so that the screen is drawn once, filled. */
-  read?: () => Promise<void>;
+  /** Starts to read what its first screen shows, as the finger comes down. */
+  prefetch?: () => Promise<void>;
 }
 
 const TABS: Record<keyof TabRoutes, TabLook> = {
   DashboardTab: { id: 'dashboard', icon: 'home' },
-  HistoryTab: { id: 'history', icon: 'history', read: () => prefetchHistory() },
-  ChartsTab: { id: 'charts', icon: 'insights', read: () => prefetchSpending() },
+  HistoryTab: { id: 'history', icon: 'history', prefetch: () => prefetchHistory() },
+  ChartsTab: { id: 'charts', icon: 'insights', prefetch: () => prefetchSpending() },
   SplitterTab: { id: 'splitter', icon: 'call-split' },
   SettingsTab: { id: 'settings', icon: 'settings' },
 };
 
-/** A tab that waits for its read gives way to one that is tapped meanwhile. */
-const lastTapped = createStore<keyof TabRoutes | null>(() => null);
+// iOS has no trait for a tab. VoiceOver calls a button a tab when it is in a tab bar.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
-interface TabBarProps extends Pick<BottomTabBarProps, 'state' | 'navigation'> {
-  /** The keys of the tabs whose screens exist. */
-  made: readonly (string | undefined)[];
-  /** A finger has come down on a tab that is not made yet. */
-  onAim: (routeKey: string) => void;
-}
-
-interface TabProps extends Omit<TabBarProps, 'state' | 'made'> {
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: keyof TabRoutes;
   routeKey: string;
   isActive: boolean;
-  isMade: boolean;
 }
 
 /** As wide as its label needs, so that no language is cut on a narrow phone. */
-const Tab = memo(function Tab({
-  name,
-  routeKey,
-  isActive,
-  isMade,
-  navigation,
-  onAim,
-}: TabProps): ReactElement {
+const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps): ReactElement {
   const styles = useStyles();
-  const { id, icon, read } = TABS[name];
+  const { id, icon, prefetch } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
   const color = isActive ? 'brand' : 'secondary';
-  async function aim(): Promise<void> {
-    if (read) await waitBriefly(read());
-    onAim(routeKey);
-  }
-  async function open(): Promise<void> {
-    lastTapped.setState(name);
-    if (read && !isMade) await waitBriefly(read());
-    if (lastTapped.getState() !== name) return;
+  function open(): void {
     // The event is what sends an open tab back to its first screen.
     if (isActive) navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
     else navigation.navigate(name);
   }
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
+      repeats
       aria-selected={isActive}
       label={title}
-      onPressIn={isMade ? undefined : aim}
+      onPressIn={prefetch}
       onPress={open}
       testID={`tab-${id}`}
       style={[layout.centered, styles.tab]}
@@ -96,21 +74,19 @@ const Tab = memo(function Tab({
 export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
 
 /** It lies over room that the screens leave for it, so that hiding it moves nothing. */
-export function TabBar({ state, navigation, made, onAim }: TabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const height = useTabBarHeight();
   return (
     <View style={[styles.bar, { height }, !hasTabBar(findFocusedRoute(state)?.name) && styles.hidden]}>
-      <View role="tablist" style={[layout.column, styles.tabs]}>
+      <View accessibilityRole={BAR_ROLE} collapsable={false} style={[layout.column, styles.tabs]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
             name={name as keyof TabRoutes}
             routeKey={key}
             isActive={index === state.index}
-            isMade={made.includes(key)}
             navigation={navigation}
-            onAim={onAim}
           />
         ))}
       </View>

@@ -17,7 +17,6 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
-import { stackLayout } from './Layers';
 import { Scene } from './Scene';
 import { hasTabBar } from './TabBar';
 
@@ -28,7 +27,6 @@ const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 250 } as
 
 const Stack = ({ children }: { children: ReactNode }): ReactElement => (
   <Navigator
-    layout={stackLayout}
     screenOptions={OPTIONS}
     screenLayout={({ navigation, route, children: screen }) => (
       <Scene

@@ -50,9 +50,9 @@ const pagesOf = (filter: PaymentFilter) =>
     gcTime: KEPT_MS,
   });
 
-/** What History shows first with these filters. */
-export const prefetchHistory = (filters = filtersStore.getState()): Promise<void> =>
-  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filters, todayStore.getState())));
+/** What History shows first. */
+export const prefetchHistory = (): Promise<void> =>
+  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filtersStore.getState(), todayStore.getState())));
 
 interface PaymentPagesResult {
   data: PaymentPages | undefined;

@@ -25,22 +25,14 @@ declare module '@tanstack/react-query' {
   }
 }
 
-const isOnScreen = (query: Query): boolean =>
-  query.observers.some(({ options }) => options.meta?.isOnScreen() ?? true);
+const isOnScreen = ({ meta }: Query): boolean => meta?.isOnScreen() ?? true;
 
 /** After a write: the screen in sight reads at once, and the others after the paint. */
 export function readAgain(): void {
   queryClient.removeQueries({ type: 'inactive' });
   // A read under way may have begun before the write.
-  void queryClient.cancelQueries({ predicate: (query) => !query.isStatic() });
+  void queryClient.cancelQueries();
   const hidden = queryClient.getQueryCache().findAll({ predicate: (query) => !isOnScreen(query) });
   void queryClient.invalidateQueries({ predicate: isOnScreen });
   afterPaint(() => void queryClient.invalidateQueries({ predicate: (query) => hidden.includes(query) }));
 }
-
-/** About as long as an answer still seems to come at once. */
-const BRIEFLY_MS = 100;
-
-/** Lets a screen be drawn once, filled, rather than first empty. A slow read is not waited for. */
-export const waitBriefly = (read: Promise<void>): Promise<void> =>
-  Promise.race([read, new Promise<void>((resolve) => setTimeout(resolve, BRIEFLY_MS))]);

@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
+import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 
 export interface FieldProps {
@@ -26,9 +27,9 @@ export const Field = ({
     </Text>
     {children}
     {error && (
-      <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      <LiveText role="alert" variant="caption" color="danger">
         {error}
-      </Text>
+      </LiveText>
     )}
     {!error && hint && (
       <Text variant="caption" color="secondary">

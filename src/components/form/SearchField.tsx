@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { Input as PlainInput } from '../host/Input';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { useInputText } from './inputText';
@@ -21,7 +20,7 @@ export function SearchField({
   label,
   value,
   onChange,
-  Input = PlainInput,
+  Input = TextInput,
   testID,
 }: SearchFieldProps): ReactElement {
   const { t } = useLocale();

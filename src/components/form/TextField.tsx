@@ -1,15 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentType, ReactElement, ReactNode, Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/design/theme';
-import type { InputProps } from '../host/HostProps';
-import { Input as PlainInput } from '../host/Input';
 import { Field, useBoxStyles, type FieldProps } from './Field';
 import { useInputText } from './inputText';
 
-/** The plain input, or the one that a sheet needs. */
-export type InputComponent = typeof PlainInput;
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
-export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style'> {
+/** The plain input, or the one that a sheet needs. */
+export type InputComponent = ComponentType<InputProps>;
+
+export interface TextFieldProps extends FieldProps, Omit<InputProps, 'style' | 'onChange'> {
   onChange: (text: string) => void;
   Input?: InputComponent;
   /** A button that stands after the input. */
@@ -23,7 +23,7 @@ export function TextField({
   style,
   value,
   onChange,
-  Input = PlainInput,
+  Input = TextInput,
   action,
   ...props
 }: TextFieldProps): ReactElement {

@@ -1,23 +1,19 @@
-import { Platform, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { memoize } from '@/domain/shared/memoize';
 import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
-import type { InputProps } from '../host/HostProps';
-
-const sizeOf = memoize((fontSize: number) => StyleSheet.create({ text: { fontSize } }).text);
 
 /** What every text input shares: its look, and the direction that its text will have once saved. */
 export function useInputText(
   value = '',
   onChange?: (text: string) => void,
-): { props: InputProps; style: StyleProp<TextStyle> } {
+): { props: TextInputProps; style: StyleProp<TextStyle> } {
   const { colors, inks, type } = useTheme();
   const { isRtl } = useLocale();
   const direction = (value === '' ? isRtl : readsRightToLeft(value, isRtl)) ? 'rtl' : 'ltr';
   return {
     props: {
-      allowFontScaling: false,
+      maxFontSizeMultiplier: type.body.maxScale,
       // Nothing here is the person's own name or address, which is what a system would offer.
       autoComplete: 'off',
       placeholderTextColor: colors.faint,
@@ -30,7 +26,12 @@ export function useInputText(
         android: { value: asLine(value, readsRightToLeft(value, isRtl)) },
       }),
     },
-    style: [sizeOf(type.body.fontSize), inks.text, styles[direction], isRtl ? styles.atRight : styles.atLeft],
+    style: [
+      { fontSize: type.body.style.fontSize },
+      inks.text,
+      styles[direction],
+      isRtl ? styles.atRight : styles.atLeft,
+    ],
   };
 }
 

@@ -14,8 +14,11 @@ const SHORT_LIST = 48;
 // A finger that moves sideways is left to the rows.
 const SCROLLER = { flex: 1, minHeight: 0, overflow: 'hidden auto', touchAction: 'pan-y pinch-zoom' } as const;
 
+const ROW = { display: 'flex', flexDirection: 'column' } as const;
+
 // Laid out and painted only near the screen. The margin leaves room for a focus ring.
 const LATER_ROW = {
+  ...ROW,
   contentVisibility: 'auto',
   containIntrinsicHeight: `auto ${USUAL_ROW_HEIGHT}px`,
   overflowClipMargin: '4px',
@@ -43,6 +46,8 @@ export function List<Item extends { key: string; kind: string }>({
   const follow = useEffectEvent(() => {
     if (!scroller.current || !rows.current) return;
     const { top, height } = scroller.current.getBoundingClientRect();
+    // A screen that is out of sight has no size.
+    if (height === 0) return;
     const scrolled = top - rows.current.getBoundingClientRect().top;
     for (const [index, row] of [...rows.current.children].entries())
       measured.set(drawn[index]?.key ?? '', row.getBoundingClientRect().height);
@@ -57,7 +62,7 @@ export function List<Item extends { key: string; kind: string }>({
     else if (reached === items.length) startTransition(() => onEndReached?.());
   });
 
-  // An observer reports once the rows are laid out, and so not while their screen is hidden.
+  // An observer reports once the rows are laid out.
   useEffect(() => {
     const observer = new ResizeObserver(() => follow());
     for (const part of [scroller.current, rows.current]) if (part) observer.observe(part);
@@ -81,11 +86,7 @@ export function List<Item extends { key: string; kind: string }>({
         {items.length === 0 && empty}
         <div ref={rows} style={room}>
           {drawn.map((item, index) => (
-            <div
-              key={item.key}
-              className="box"
-              style={near.start + index < FIRST_ROWS.end ? undefined : LATER_ROW}
-            >
+            <div key={item.key} style={near.start + index < FIRST_ROWS.end ? ROW : LATER_ROW}>
               {renderItem(item)}
             </div>
           ))}

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTheme } from '@/design/theme';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { Touchable, type TouchableProps } from '../Touchable';
 import { RowWords, settingRow, type Wording } from './RowWords';
 
 const Chevron = (): ReactElement | null =>
   useTheme().isCramped ? null : <Icon name="chevron-right" color="faint" />;
 
 interface PressProps {
-  onPress: () => void;
+  onPress: TouchableProps['onPress'];
   disabled?: boolean;
   testID?: string;
 }
@@ -26,18 +26,16 @@ export const SettingRow = ({ onPress, disabled, testID, ...words }: Wording & Pr
 /** One of several choices. */
 export const ChoiceRow = ({
   onPress,
-  onPressIn,
   testID,
   isChosen,
   start,
   ...words
-}: Wording & PressProps & { isChosen: boolean; start?: ReactNode; onPressIn?: () => void }): ReactElement => (
+}: Wording & PressProps & { isChosen: boolean; start?: ReactNode }): ReactElement => (
   <Touchable
     role="radio"
     aria-checked={isChosen}
     label={labelOf(words)}
     onPress={onPress}
-    onPressIn={onPressIn}
     testID={testID}
     style={settingRow}
   >

@@ -4,7 +4,6 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { matchesSearch } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { waitBriefly } from '@/state/queryClient';
 import { CategoryTile } from '../CategoryTile';
 import { EmptyState } from '../EmptyState';
 import { SearchField } from '../form/SearchField';
@@ -29,8 +28,6 @@ interface OptionSheetProps<Value> {
   isSearchable?: boolean;
   chosen: Value;
   onChoose: (value: Value) => void;
-  /** Fetches what an option will show. It starts as the finger comes down, and the sheet closes onto its result. */
-  read?: (value: Value) => Promise<void>;
 }
 
 export function OptionSheet<Value extends string | number | undefined>({
@@ -39,13 +36,11 @@ export function OptionSheet<Value extends string | number | undefined>({
   isSearchable,
   chosen,
   onChoose,
-  read,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useLocale();
   const [search, setSearch] = useState('');
 
-  async function choose(value: Value): Promise<void> {
-    if (read) await waitBriefly(read(value));
+  function choose(value: Value): void {
     closeSheet();
     onChoose(value);
   }
@@ -58,8 +53,7 @@ export function OptionSheet<Value extends string | number | undefined>({
       start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
       isChosen={value === chosen}
       testID={`option-${value ?? 'all'}`}
-      onPressIn={() => void read?.(value)}
-      onPress={() => void choose(value)}
+      onPress={() => choose(value)}
     />
   );
 

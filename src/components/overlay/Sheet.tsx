@@ -1,14 +1,6 @@
-import BottomSheet, { useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
-import {
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
@@ -17,7 +9,7 @@ import { CONTENT_WIDTH, RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { focusForReading, onDismissKey } from '@/platform/shell';
 import { IconButton } from '../IconButton';
-import { acceptTap } from '../recentTap';
+import { guardTap } from '../tapGuard';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
 import { closeSheet, toastReach } from './sheets';
@@ -64,7 +56,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
       <IconButton
         icon="close"
         label={t('common.close')}
-        onPress={dismiss}
+        onPress={() => void dismiss()}
         disabled={isLocked}
         testID="sheet-close"
       />
@@ -83,7 +75,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={(event) => acceptTap(heading, event) && void dismiss()}
+        onPress={(event) => guardTap(heading, event, dismiss)}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       {/* The library's own handle and background speak English to screen readers, and it would be one single element. */}
@@ -114,36 +106,16 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   );
 }
 
-/** Only the handle drags a sheet, so its content needs none of the worklets of the library's own scroll views. */
-function FittedScroller({ children }: { children: ReactNode }): ReactElement {
-  const { animatedLayoutState } = useBottomSheetInternal();
-  const fitSheet = (_width: number, contentHeight: number): void =>
-    animatedLayoutState.modify((state) => {
-      'worklet';
-      state.contentHeight = contentHeight;
-      return state;
-    });
-  return (
-    <ScrollView
-      onContentSizeChange={fitSheet}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
 /** A sheet as high as its content. */
 export function Sheet({ children, ...frame }: FrameProps): ReactElement {
   const styles = useStyles();
   return (
     <SheetFrame {...frame}>
       {(header, paddingBottom) => (
-        <FittedScroller>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           {header}
           <View style={[styles.content, { paddingBottom }]}>{children}</View>
-        </FittedScroller>
+        </BottomSheetScrollView>
       )}
     </SheetFrame>
   );

@@ -42,7 +42,7 @@ export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | und
           <Action
             title={t('bill.skip')}
             label={t('bill.skipLabel', { date: format.day(owed.dueDate, today) })}
-            onPress={() => void record(bill, { dueDate: owed.dueDate, paidDate: null })}
+            onPress={() => record(bill, { dueDate: owed.dueDate, paidDate: null })}
             testID="skip"
           />
         )}
@@ -55,13 +55,13 @@ export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | und
         {goesOn && (isPaused(bill) || !isOnce(bill)) && (
           <Action
             title={isPaused(bill) ? t('bill.resume') : t('bill.pause')}
-            onPress={() => void togglePause(bill)}
+            onPress={() => togglePause(bill)}
             testID="toggle-pause"
           />
         )}
-        {goesOn && <Action title={t('bill.end')} onPress={() => void cancel(bill)} testID="cancel-bill" />}
+        {goesOn && <Action title={t('bill.end')} onPress={() => cancel(bill)} testID="cancel-bill" />}
         {!goesOn && (isFinished(bill) || !isOnce(bill)) && (
-          <Action title={t('bill.restart')} onPress={() => void restart(bill)} testID="restart-bill" />
+          <Action title={t('bill.restart')} onPress={() => restart(bill)} testID="restart-bill" />
         )}
       </View>
       {overdueCount > 1 && (

@@ -10,7 +10,6 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { SheetInput } from '@/components/overlay/SheetInput';
 import { closeSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import type { Bill } from '@/domain/bills/bill';
 import type { Occurrence } from '@/domain/bills/schedule';
 import { fullAmountOn } from '@/domain/ledger/ledger';
@@ -24,7 +23,6 @@ export function DateAmountSheet({ bill, owed }: { bill: Bill; owed: Occurrence }
   const { t, format } = locale;
   const { dueDate, currency } = owed;
   const date = format.dayWithYear(dueDate);
-  const [isBusy, run] = useSingleFlight();
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(z.object({ amount: amountRule(locale, currency) })),
     defaultValues: {
@@ -52,16 +50,14 @@ export function DateAmountSheet({ bill, owed }: { bill: Bill; owed: Occurrence }
       />
       <Button
         title={t('common.save')}
-        onPress={() => run(handleSubmit(({ amount }) => store(amount)))}
-        busy={isBusy}
+        onPress={handleSubmit(({ amount }) => store(amount))}
         testID="date-amount-save"
       />
       {dueDate in bill.dateAmounts && (
         <Button
           title={t('dateAmount.reset')}
           kind="outlined"
-          onPress={() => run(() => store(null))}
-          busy={isBusy}
+          onPress={() => store(null)}
           testID="date-amount-reset"
         />
       )}

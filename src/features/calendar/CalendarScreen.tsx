@@ -34,10 +34,13 @@ function OwedBy({ day, today }: { day: Day; today: Day }): ReactElement {
   const currency = useSetting('currency');
   const { totals } = totalOwed(bills, { to: day }, currency);
   const overdue = totalOwed(bills, { to: earlierOf(day, addDays(today, -1)) }, currency).count;
+  const title = t('calendar.owedBy', { date: format.day(day, today) });
+  const amounts = totals.length > 0 ? totals : [{ amount: 0, currency }];
+  useLiveMessage([title, ...amounts.map(format.money)].join(', '));
   return (
     <View accessible aria-live="polite" style={[layout.spread, styles.total]}>
       <View style={layout.shrink}>
-        <Text variant="emphasis">{t('calendar.owedBy', { date: format.day(day, today) })}</Text>
+        <Text variant="emphasis">{title}</Text>
         {overdue > 0 && (
           <Text variant="caption" color="danger">
             {t('calendar.includesOverdue', { count: overdue })}
@@ -45,11 +48,7 @@ function OwedBy({ day, today }: { day: Day; today: Day }): ReactElement {
         )}
       </View>
       <View testID="calendar-total" style={styles.amounts}>
-        <Totals
-          totals={totals.length > 0 ? totals : [{ amount: 0, currency }]}
-          variant="total"
-          color={totals.length > 0 ? 'due' : 'text'}
-        />
+        <Totals totals={amounts} variant="total" color={totals.length > 0 ? 'due' : 'text'} />
       </View>
     </View>
   );

@@ -11,7 +11,6 @@ import { PinnedFooter } from '@/components/PinnedFooter';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { totalOwed } from '@/domain/bills/agenda';
@@ -97,7 +96,6 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
   const [answers, setAnswers] = useState<ReadonlyMap<string, Answer>>(new Map());
   const answerOf = ({ id }: Bill): Answer => answers.get(id) ?? 'leave';
   const { control, settle } = useCatchUp();
-  const [isBusy, run] = useSingleFlight();
 
   const choices = overdue.flatMap((bill) => {
     const way = answerOf(bill);
@@ -141,9 +139,8 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
         <PinnedFooter>
           <Button
             title={count > 0 ? t('catchUp.confirm', { count }) : t('catchUp.choose')}
-            onPress={() => run(() => settle(choices, navigation.goBack))}
+            onPress={() => settle(choices, navigation.goBack)}
             disabled={count === 0}
-            busy={isBusy}
             testID="catch-up-confirm"
             style={styles.confirm}
           />

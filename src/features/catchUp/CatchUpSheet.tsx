@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { MomentField } from '@/components/form/MomentField';
@@ -7,7 +8,6 @@ import { SheetInput } from '@/components/overlay/SheetInput';
 import { closeSheet } from '@/components/overlay/sheets';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { totalOwed } from '@/domain/bills/agenda';
 import type { Bill } from '@/domain/bills/bill';
 import { addDays, earlierOf, isDay } from '@/domain/calendar/day';
@@ -36,9 +36,9 @@ export function CatchUpSheet({ bill: openedWith }: { bill: Bill }): ReactElement
   const until = isDay(typed) ? earlierOf(typed, yesterday) : addDays(first, -1);
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
   const { control, settle } = useCatchUp();
-  const [isBusy, run] = useSingleFlight();
+  const { isSubmitting } = useFormState({ control });
   return (
-    <Sheet title={t('catchUp.title')} isLocked={isBusy}>
+    <Sheet title={t('catchUp.title')} isLocked={isSubmitting}>
       <Text color="secondary">
         {format.facts(bill.name, t('catchUp.since', { date: format.dayWithYear(first) }))}
       </Text>
@@ -61,8 +61,8 @@ export function CatchUpSheet({ bill: openedWith }: { bill: Bill }): ReactElement
           key={way}
           title={t(`catchUp.${way}`)}
           kind={way === 'onDueDates' ? 'filled' : 'outlined'}
-          onPress={() => run(() => settle([{ bill, way, until }], closeSheet))}
-          busy={isBusy}
+          onPress={() => settle([{ bill, way, until }], closeSheet)}
+          busy={isSubmitting}
           disabled={count === 0}
           testID={TEST_IDS[way]}
         />

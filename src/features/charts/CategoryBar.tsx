@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
 import { Amount } from '@/components/Amount';
-import { Rect, Svg } from '@/components/host/svg';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { categoryColors } from '@/design/color';

@@ -7,6 +7,7 @@ import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { MomentField } from '@/components/form/MomentField';
 import { useField } from '@/components/form/useField';
+import { useLiveMessage } from '@/components/LiveText';
 import { SheetInput } from '@/components/overlay/SheetInput';
 import { Pill } from '@/components/Pill';
 import { layout } from '@/design/layout';
@@ -38,6 +39,8 @@ export function PaidFields({ control, owed, lastDay, isSettledByAnother }: PaidF
   const shortfall = isSettledByAnother ? 0 : shortfallOf(locale, typedAmount, owed);
   const settles = !isSettledByAnother && !(shortfall > 0 && rest.value === 'partial');
   const outcome = { dueDate, paidDate: paidDate.value, settles };
+  const status = isDay(paidDate.value) ? paymentStatusName(locale, outcome) : '';
+  useLiveMessage(status);
   const question = t('payment.lessThanOwed', { amount: format.money({ amount: shortfall, currency }) });
   return (
     <>
@@ -53,9 +56,7 @@ export function PaidFields({ control, owed, lastDay, isSettledByAnother }: PaidF
         />
         <View style={layout.spread}>
           <View aria-live="polite" testID="paid-status">
-            {isDay(paidDate.value) && (
-              <Pill text={paymentStatusName(locale, outcome)} tone={STATUS_LOOKS[statusOf(outcome)].tone} />
-            )}
+            {status !== '' && <Pill text={status} tone={STATUS_LOOKS[statusOf(outcome)].tone} />}
           </View>
           {dueDate < today && (
             <Chip

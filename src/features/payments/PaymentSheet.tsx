@@ -10,7 +10,6 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { SheetInput } from '@/components/overlay/SheetInput';
 import { closeSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
 import { laterOf, type Day } from '@/domain/calendar/day';
@@ -35,7 +34,6 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const [isBusy, run] = useSingleFlight();
   const [isMoving, setMoving] = useState(false);
   // An Undo can still be tapped while the sheet is open, and may change what is owed.
   const current = useBill(bill.id);
@@ -109,12 +107,7 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
         Input={SheetInput}
         testID="payment-note"
       />
-      <Button
-        title={t('common.save')}
-        onPress={() => run(handleSubmit(store))}
-        busy={isBusy}
-        testID="payment-save"
-      />
+      <Button title={t('common.save')} onPress={handleSubmit(store)} testID="payment-save" />
       {payment && (
         <View style={layout.wrap}>
           {payment.state === 'paid' && !isDirty && (
@@ -129,8 +122,7 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
           <Button
             title={t('payment.delete')}
             kind="danger"
-            onPress={() => run(async () => (await deletePayment(payment)) && closeSheet())}
-            busy={isBusy}
+            onPress={async () => (await deletePayment(payment)) && closeSheet()}
             testID="payment-delete"
             style={layout.flexible}
           />
