@@ -1,8 +1,9 @@
 import { beforeEach, expect, inject, test } from 'vitest';
+import { CATALOGUES } from '@/i18n/catalogues';
 import { app, launch, settle } from './support/appProcess';
 import { device } from './support/device';
 import { addRent, answerAlert, openRow, pressBack, tap, type } from './support/person';
-import { byId, count, findAll, textOf } from './support/screen';
+import { byId, count, findAll, textOf, wordsIn } from './support/screen';
 
 beforeEach(async () => {
   await launch();
@@ -59,6 +60,31 @@ test('a sheet opens as high as its content, and grows with it', async () => {
     await settle(1000);
     expect(heights()).toEqual([height]);
   }
+});
+
+test("a field's error and a stepper's new title are live on Android, and announced on iOS", async () => {
+  const heard = (text: string) =>
+    inject('os') === 'ios'
+      ? device.system.announced.includes(text)
+      : findAll((view) => view.props.accessibilityLiveRegion === 'polite' && wordsIn([view]) === text)
+          .length > 0;
+  device.system.announced.length = 0;
+  await tap('open-calendar');
+  expect(device.system.announced).toEqual([]);
+  await tap('next-month');
+  expect(heard('February 2027')).toBe(true);
+
+  await tap('back', 'add-bill', 'bill-save');
+  expect(heard(CATALOGUES.en().problem.nameBlank)).toBe(true);
+});
+
+test("text grows with the system's size as far as its kind may, and icons do not", () => {
+  expect(byId('on-time-percent').props).toMatchObject({
+    allowFontScaling: true,
+    maxFontSizeMultiplier: 1.6,
+    fontSize: 22,
+  });
+  expect(byId('add-bill').children[0].props.allowFontScaling).toBe(false);
 });
 
 test.runIf(inject('os') === 'android')(

@@ -1,13 +1,15 @@
-import { useContext, useState, type ReactElement, type ReactNode } from 'react';
+import { useContext, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { Icon, type IconName } from '../Icon';
 import { SOFT_FILLS, type Tone } from '../Pill';
-import { TouchRowContext } from './SwipeArea';
+import { SwipeRowsContext } from './SwipeArea';
 
 interface SwipeRowProps {
+  /** Of what the row shows. A list reuses its rows. */
+  id?: string;
   icon: IconName;
   tone: Tone;
   onSwipe: () => void;
@@ -19,10 +21,22 @@ interface SwipeRowProps {
  * The row must also have a button that does it.
  */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
-  const touchRow = useContext(TouchRowContext);
+  const { id, onSwipe } = props;
+  const rows = useContext(SwipeRowsContext);
   const [offset, follow] = useState<SharedValue<number> | null>(null);
+  const shown = useRef({ id, since: 0 });
+  useLayoutEffect(() => {
+    if (shown.current.id !== id) shown.current = { id, since: rows.countChange() };
+  }, [id, rows]);
+
+  /** It only looks on, and leaves the touch to the row's buttons. */
+  function noteTouch(): boolean {
+    rows.touch({ shownSince: shown.current.since, onSwipe, follow });
+    return false;
+  }
+
   return (
-    <View onTouchStart={() => touchRow({ onSwipe: props.onSwipe, follow })}>
+    <View onStartShouldSetResponderCapture={noteTouch}>
       {offset ? <Dragged {...props} offset={offset} /> : props.children}
     </View>
   );

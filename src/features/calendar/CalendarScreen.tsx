@@ -4,6 +4,7 @@ import { Totals } from '@/components/Amount';
 import { List } from '@/components/list/List';
 import { placeOf, type Place } from '@/components/list/place';
 import { SwipeArea } from '@/components/list/SwipeArea';
+import { useLiveMessage } from '@/components/LiveText';
 import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';

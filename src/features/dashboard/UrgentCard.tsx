@@ -26,7 +26,7 @@ export const UrgentCard = memo(function UrgentCard({
   const { bill, dueDate } = date;
   return (
     <View testID={testID} style={[styles.card, isOverdue && styles.overdue]}>
-      <SwipeRow icon="check-circle" tone="brand" onSwipe={pay}>
+      <SwipeRow id={`${bill.id}/${dueDate}`} icon="check-circle" tone="brand" onSwipe={pay}>
         <Touchable
           label={[bill.name, owed && format.money(owed), when, note].filter(Boolean).join(', ')}
           onPress={open}

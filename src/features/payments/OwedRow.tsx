@@ -16,7 +16,7 @@ export const OwedRow = memo(function OwedRow({
   const { owed, when, note, isOverdue, payLabel, pay, open } = useOwedDate(date);
   return (
     <CardSlice isFirst={isFirst} isLast={isLast} testID={testID}>
-      <SwipeRow icon="check-circle" tone="brand" onSwipe={pay}>
+      <SwipeRow id={`${date.bill.id}/${date.dueDate}`} icon="check-circle" tone="brand" onSwipe={pay}>
         <BillRow
           categoryId={date.bill.categoryId}
           name={date.bill.name}

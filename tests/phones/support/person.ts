@@ -7,7 +7,7 @@ import type { PickerRequest } from './standIns/datePicker';
 
 const PRESS_MS = 80;
 export const EXACT_ALARMS = 'Remind on the minute';
-const GESTURE = { undetermined: 0, began: 2, active: 4, end: 5 };
+const GESTURE = { undetermined: 0, failed: 1, began: 2, active: 4, end: 5 };
 
 /** A finger comes down on a view, or lifts from it. React Native works out who answers. */
 export function touch(view: View, phase: 'Start' | 'End' | 'Cancel') {
@@ -29,8 +29,11 @@ export function tapAtOnce(view: View) {
 export async function press(view: View) {
   const [alert] = device.system.alerts;
   if (alert) throw new Error(`The alert "${alert.title}" covers the screen`);
+  const drag = gestureOver(view) === undefined ? undefined : dragOver(view);
   touch(view, 'Start');
+  drag?.begin();
   await settle(PRESS_MS);
+  drag?.fail();
   await perform(() => touch(view, 'End'));
 }
 
@@ -74,28 +77,46 @@ export async function pick(testID: string, choice: string) {
   await perform(() => close(device.datePicker.timestampFor(request, choice)));
 }
 
-/** Drags a row sideways. The gesture's events go to its worklets on the UI thread, as on a phone. */
-export async function swipe(testID: string, distance: number) {
+/** The tag of the innermost view around this one that has a gesture. */
+const gestureOver = (view: View) =>
+  findAll(
+    (outer) => app().uiThread.gestures.has(outer.tag) && findAll((inner) => inner === view, [outer]).length,
+  ).at(-1)?.tag;
+
+/** The gesture of the list that holds this view. Its events go to its worklets on the UI thread, as on a phone. */
+export function dragOver(view: View) {
   const { uiThread } = app();
-  const button = buttonIn(testID);
-  const { tag } = findAll(
-    (view) => uiThread.gestures.has(view.tag) && findAll((inner) => inner === button, [view]).length,
-  ).at(-1)!;
+  const tag = gestureOver(view)!;
   const send = (event: string, state: number, more: object) =>
     uiThread.send(tag, `onGestureHandler${event}`, {
       handlerTag: uiThread.gestures.get(tag),
       state,
       ...more,
     });
+  return {
+    begin: () => send('StateChange', GESTURE.began, { oldState: GESTURE.undetermined, translationX: 0 }),
+    move(translationX: number) {
+      send('StateChange', GESTURE.active, { oldState: GESTURE.began, translationX: 0 });
+      send('Event', GESTURE.active, { translationX });
+    },
+    /** The finger lifts without having dragged. */
+    fail: () => send('StateChange', GESTURE.failed, { oldState: GESTURE.began, translationX: 0 }),
+    end: (translationX: number) =>
+      send('StateChange', GESTURE.end, { oldState: GESTURE.active, translationX }),
+  };
+}
 
+/** Drags a row sideways. */
+export async function swipe(testID: string, distance: number) {
+  const button = buttonIn(testID);
+  const drag = dragOver(button);
   touch(button, 'Start');
-  send('StateChange', GESTURE.began, { oldState: GESTURE.undetermined, translationX: 0 });
+  drag.begin();
   await settle(PRESS_MS);
   touch(button, 'Cancel');
-  send('StateChange', GESTURE.active, { oldState: GESTURE.began, translationX: 0 });
-  send('Event', GESTURE.active, { translationX: distance });
+  drag.move(distance);
   await settle(PRESS_MS);
-  await perform(() => send('StateChange', GESTURE.end, { oldState: GESTURE.active, translationX: distance }));
+  await perform(() => drag.end(distance));
 }
 
 export const pressBack = () => perform(() => app().emit('hardwareBackPress'));

@@ -40,7 +40,13 @@ export function startProcess() {
     nativeFabricUIManager: fabric.uiManager,
     nativeModuleProxy: {
       NativeDOMCxx: fabric.dom,
-      ...reactNativeModules(bridge, { os, window, appState: () => appState, report }),
+      ...reactNativeModules(bridge, {
+        os,
+        window,
+        appState: () => appState,
+        report,
+        announce: (message) => void device.system.announced.push(message),
+      }),
       ...uiThread.modules,
       ...device.settings.modules(bridge),
       ...device.system.modules(bridge),

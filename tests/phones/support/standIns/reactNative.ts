@@ -10,6 +10,7 @@ interface Surroundings {
   window: Size;
   appState: () => string;
   report: (problem: string) => void;
+  announce: (message: string) => void;
 }
 
 const SILENT_MODULES = [
@@ -25,7 +26,7 @@ const SILENT_MODULES = [
 /** The modules of React Native and of the view libraries that tests have no reason to look into. */
 export function reactNativeModules(
   { realm, loop, callBack, copy }: Bridge,
-  { os, window, appState, report }: Surroundings,
+  { os, window, appState, report, announce }: Surroundings,
 ) {
   const withConstants = (constants: object) => inert({ getConstants: () => copy(constants) });
   const metrics = { ...window, scale: 3, fontScale: 1, densityDpi: 480 };
@@ -59,10 +60,16 @@ export function reactNativeModules(
       getConstants: () => ({ initialAppState: appState() }),
       getCurrentAppState: (answer: Callback) => callBack(answer, { app_state: appState() }),
     }),
-    AccessibilityInfo: inert({ isReduceMotionEnabled: answerNo, isTouchExplorationEnabled: answerNo }),
+    AccessibilityInfo: inert({
+      isReduceMotionEnabled: answerNo,
+      isTouchExplorationEnabled: answerNo,
+      announceForAccessibility: announce,
+    }),
     AccessibilityManager: inert({
       getCurrentReduceMotionState: answerNo,
       getCurrentVoiceOverState: answerNo,
+      announceForAccessibility: announce,
+      announceForAccessibilityWithOptions: announce,
     }),
     ExceptionsManager: inert({
       reportException: ({ message }: { message: string }) => report(message),

@@ -19,6 +19,8 @@ export function createSystem() {
     /** `settings`, or an Android intent's action and data. */
     opened: [] as string[],
     clipboard: '',
+    /** What a screen reader was told to say. */
+    announced: [] as string[],
   };
 
   function modules({ callBack, expose }: Bridge) {

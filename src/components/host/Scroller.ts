@@ -1,0 +1,3 @@
+import type { ScrollView } from 'react-native';
+
+export type ScrollerHandle = ScrollView & { showTop: () => void };
