@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/design/layout';
@@ -36,18 +36,13 @@ interface BodyProps {
 }
 
 /** A screen's content when it is not a long list. */
-export function Body({ children, footer, ref, ...props }: BodyProps): ReactElement {
+export function Body({ children, footer, ...props }: BodyProps): ReactElement {
   const styles = useStyles();
   const { isCramped } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const view = useRef<ScrollView>(null);
-  useImperativeHandle(ref, () =>
-    Object.assign(view.current as ScrollView, { showTop: () => view.current?.scrollTo({ y: 0 }) }),
-  );
   const isPinned = Boolean(footer) && !isCramped;
   const scroller = (
     <ScrollView
-      ref={view}
       automaticallyAdjustKeyboardInsets={!isPinned}
       keyboardShouldPersistTaps="handled"
       tabIndex={SCROLLER_TAB_INDEX}

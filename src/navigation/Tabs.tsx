@@ -1,12 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import type { TabRoutes } from '@/components/routes';
 import { ChartsTab, DashboardStack, HistoryStack, SettingsStack, SplitterStack } from './stacks';
 import { TabBar } from './TabBar';
 
 // Phones have this on already. Without it, a browser's keyboard could reach the tabs that are out of sight.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 

@@ -2,10 +2,9 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import { useForm, useFormState, type FieldErrors } from 'react-hook-form';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
 import { FormText } from '@/components/form/FormText';
-import type { ScrollerHandle } from '@/components/host/Scroller';
 import { Later } from '@/components/Later';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { Body, Screen } from '@/components/Screen';
@@ -40,7 +39,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
   const navigation = useNavigation();
   const locale = useLocale();
   const { t } = locale;
-  const body = useRef<ScrollerHandle>(null);
+  const body = useRef<ScrollView>(null);
   const progress: Progress = useRef('editing');
   const [defaultValues] = useState(() =>
     opened ? formOf(opened.draft, locale) : blankForm(settingsStore.getState(), locale, today()),
@@ -67,7 +66,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
 
   // Dates are picked, not typed, so they cannot be brought into view by taking the focus.
   function showDateError({ dates }: FieldErrors<BillForm>): void {
-    if (dates?.dueDate || dates?.endsOn) body.current?.showTop();
+    if (dates?.dueDate || dates?.endsOn) body.current?.scrollTo({ y: 0 });
   }
 
   /** Submitting draws every field again, so it is kept for a form that has errors to show. */

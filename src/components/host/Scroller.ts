@@ -1,3 +1,0 @@
-import type { ScrollView } from 'react-native';
-
-export type ScrollerHandle = ScrollView & { showTop: () => void };
