@@ -18,5 +18,6 @@ export function useLiveMessage(message: string, isNews = false): void {
 /** Text that a screen reader says whenever it changes. An alert is also said when it appears. */
 export function LiveText(props: TextProps & { children: string }): ReactElement {
   useLiveMessage(props.children, props.role === 'alert');
-  return <Text aria-live="polite" {...props} />;
+  // Unlike View, Text does not pass `aria-live` on to Android.
+  return <Text accessibilityLiveRegion="polite" {...props} />;
 }
