@@ -2,6 +2,7 @@ import { useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 
 import type { FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import { decimalsOf } from '@/domain/money/currency';
+import { memoize } from '@/domain/shared/memoize';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -14,8 +15,11 @@ import { TextField, type TextFieldProps } from './TextField';
 const LARGE_AMOUNT = 1000;
 const JOINS_AMOUNTS = /[+＋]/;
 
-/** By form and field, since a field that is out of sight at a switch of language still holds its text. */
-const lastShown = new WeakMap<object, Map<string, { text: string; locale: Locale }>>();
+/**
+ * "1,200" is another amount in German, so a switch of language respells what was typed. The language of each field's
+ * text is kept with its form, because a field that is hidden during the switch keeps its text and loses its state.
+ */
+const spellingsIn = memoize((_form: object) => new Map<string, { text: string; locale: Locale }>());
 
 interface AmountProps {
   currency: string;
@@ -46,9 +50,9 @@ export function AmountInput({
   useImperativeHandle(ref, () => input.current as TextInput);
 
   useLayoutEffect(() => {
-    const fields = lastShown.get(control) ?? new Map();
-    const last = fields.get(name);
-    lastShown.set(control, fields.set(name, { text, locale }));
+    const spellings = spellingsIn(control);
+    const last = spellings.get(name);
+    spellings.set(name, { text, locale });
     if (last?.text !== text || last.locale === locale) return;
     const respelled = respellAmount(text, currency, last.locale, locale);
     if (respelled !== text) onChange(respelled);

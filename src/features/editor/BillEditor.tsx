@@ -22,7 +22,7 @@ import { PriceFields } from './PriceFields';
 import { ReminderFields } from './ReminderFields';
 import { saveBill } from './saveBill';
 
-/** It is no React state, since nothing is drawn between the tap on Save and leaving. */
+/** A ref rather than state, so that a second tap in the same frame already sees it. */
 type Progress = RefObject<'editing' | 'busy' | 'done'>;
 
 /** Apart from the editor, so that the first keystroke does not draw every field again. */
@@ -69,13 +69,8 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
     if (dates?.dueDate || dates?.endsOn) body.current?.scrollTo({ y: 0 });
   }
 
-  /** Submitting draws every field again, so it is kept for a form that has errors to show. */
-  function save(): Promise<void> {
-    const values = form.getValues();
-    const draft = billSchema(values, opened, locale).safeParse(values).data;
-    const store = (valid: BillDraft): Promise<void> => saveBill(opened, valid, leave);
-    return draft ? store(draft) : form.handleSubmit(store, showDateError)();
-  }
+  const save = (): Promise<void> =>
+    form.handleSubmit((draft) => saveBill(opened, draft, leave), showDateError)();
 
   return (
     <Screen

@@ -1,3 +1,5 @@
+import { doubtsAboutPastDates, PAST_DATES_ANSWERS, type PastDatesCase } from '@/domain/bills/pastDates';
+import { pastDatesWording } from '@/i18n/pastDatesWording';
 import { ask } from '@/platform/dialogs';
 import { currentLocale } from '@/state/locale';
 
@@ -19,27 +21,26 @@ async function askIfPaid(count: number): Promise<boolean | null> {
 }
 
 async function askIfOwed(count: number): Promise<boolean | null> {
-  const { t } = currentLocale();
+  const locale = currentLocale();
+  const { title, text, titleOf } = pastDatesWording(locale, count);
   const answer = await ask({
-    title: t('editor.pastTitle', { count }),
-    message: t('editor.pastText'),
-    cancelLabel: t('common.cancel'),
-    answers: [
-      { value: 'track', label: t('editor.pastTrack') },
-      { value: 'today', label: t('editor.pastStartToday') },
-    ],
+    title,
+    message: text,
+    cancelLabel: locale.t('common.cancel'),
+    answers: PAST_DATES_ANSWERS.map((value) => ({ value, label: titleOf(value) })),
   });
   return answer && answer === 'track';
 }
 
-/** Autopay asks about any open date before today, and a new first date about several. Null when the person backs out. */
+/** Asks only what is in doubt. Null when the person backs out. */
 export async function askAboutEarlierDates(
   count: number,
-  { startsAutopay, hasNewStart }: { startsAutopay: boolean; hasNewStart: boolean },
+  change: PastDatesCase,
 ): Promise<EarlierDates | null> {
-  const isPaid = startsAutopay && count > 0 && (await askIfPaid(count));
+  const { mayBePaid, mayNotBeOwed } = doubtsAboutPastDates(count, change);
+  const isPaid = mayBePaid && (await askIfPaid(count));
   if (isPaid === null) return null;
   if (isPaid) return 'paid';
-  const isOwed = !hasNewStart || count <= 1 || (await askIfOwed(count));
+  const isOwed = !mayNotBeOwed || (await askIfOwed(count));
   return isOwed === null ? null : isOwed ? 'overdue' : 'notOwed';
 }
