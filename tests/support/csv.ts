@@ -1,6 +1,6 @@
 import { exportFiles } from '@/domain/backup/exportFiles';
-import { openImport } from '@/domain/listImport/openImport';
-import { isAnswered, planImport } from '@/domain/listImport/planImport';
+import { openImport } from '@/domain/importing/openImport';
+import { isAnswered, planImport } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
 import { importWords } from '@/i18n/importWords';
 import type { Ledger } from './ledger';
@@ -12,14 +12,19 @@ export const exported = async (ledger: Pick<Ledger, 'readEverything'>) =>
     (await exportFiles(await ledger.readEverything())).map(({ name, text }) => [name, text]),
   );
 
+export const opened = (texts: Texts) =>
+  openImport(
+    Object.entries(texts).map(([name, text]) => ({
+      name,
+      size: text.length,
+      read: async () => (typeof text === 'string' ? Buffer.from(text) : text),
+    })),
+    importWords,
+  );
+
 /** What the import's sheet would show. */
 export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}, defaultCurrency = 'USD') {
-  const files = Object.entries(texts).map(([name, text]) => ({
-    name,
-    size: text.length,
-    read: async () => (typeof text === 'string' ? Buffer.from(text) : text),
-  }));
-  const opened = await openImport(files, importWords);
+  const files = await opened(texts);
   const { today } = ledger.calendar;
   const context = {
     today,
@@ -27,8 +32,8 @@ export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}
     defaultCurrency,
     defaultOffsets: [1 as const, 3 as const, 7 as const],
   };
-  const source = { ...opened, ...context, stored: await ledger.readInventory(), words: importWords };
-  return { ...(await planImport(source, answers)), settings: opened.settings };
+  const source = { ...files, ...context, stored: await ledger.readInventory(), words: importWords };
+  return { ...(await planImport(source, answers)), settings: files.settings };
 }
 
 /** Imports files that have no problem and leave no question open. */

@@ -1,7 +1,7 @@
 import { isFinished, type Bill } from '@/domain/bills/bill';
 import { categoryOf } from '@/domain/bills/categories';
 import { currentPeriod, isOnce } from '@/domain/bills/timeline';
-import type { ImportPlan } from '@/domain/listImport/planImport';
+import type { ImportPlan } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
 import { decimalsOf } from '@/domain/money/currency';
 import { toDecimalString } from '@/domain/money/money';

@@ -1,11 +1,13 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { earlierOf, laterOf, type Day } from '../calendar/day';
 import { failFile, ImportError } from '../csv/importError';
+import type { NamedBytes } from '../csv/rows';
 import { readSetting, type Settings } from '../settings/settings';
 import type { Backup, ReportProgress } from './backup';
 import { csvSources, type CsvSource } from './csvSources';
 
-const FORMAT = 2;
+/** Goes up when the files gain a column, so that an older version refuses a backup rather than lose part of it. */
+const FORMAT = 3;
 const SETTINGS_FILE = 'settings.json';
 
 /** The person's choices. The other settings describe one phone, such as what it has been asked. */
@@ -19,11 +21,6 @@ export const BACKED_UP_SETTINGS = [
   'language',
   'theme',
 ] as const;
-
-export interface NamedBytes {
-  name: string;
-  bytes: Uint8Array;
-}
 
 export const backupName = (today: Day): string => `bills-backup-${today}.zip`;
 
@@ -72,7 +69,7 @@ export const isZip = (bytes: Uint8Array): boolean =>
 
 const DIRECTORY_ENTRY = { signature: 0x02014b50, checksumAt: 16, length: 46 };
 
-/** fflate works a checksum out but never checks one, and a changed byte can unpack as another amount. */
+/** Whether the zip lists this content's checksum. fflate never checks that, and one changed byte can unpack as another amount. */
 function isIntact(zip: Uint8Array, content: Uint8Array): boolean {
   const summed = new ZipPassThrough('');
   summed.ondata = () => undefined;
@@ -92,7 +89,7 @@ const isOurs = (name: string): boolean => name === SETTINGS_FILE || /^[^.].*\.cs
 
 function unpack({ name, bytes }: NamedBytes, room: number): NamedBytes[] {
   let size = 0;
-  // The first pass unpacks nothing.
+  // This pass only adds up the sizes: its filter lets no entry through.
   unzipSync(bytes, {
     filter: ({ originalSize }) => (size += originalSize) > room && failFile(name, 'tooBig'),
   });

@@ -40,7 +40,9 @@ export function csvSources({ bills, payments, splits }: Backup, report?: ReportP
       take(`${BYTE_ORDER_MARK}${headers.join(',')}\r\n`);
       for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
         const step = items.slice(start, start + ROWS_PER_STEP);
-        const rows = step.flatMap<Cells>(cellsOf).map((cells) => headers.map((header) => cells[header]));
+        const rows = step
+          .flatMap<Cells>(cellsOf)
+          .map((cells) => headers.map((header) => cells[header] || null));
         // join() makes one flat string. With +, the engine would keep every cell as a string of its own.
         take([unparse(rows, SAFE_FOR_SPREADSHEETS), ''].join('\r\n'));
         await report?.((done += step.length) / (bills.length + payments.length + splits.length));

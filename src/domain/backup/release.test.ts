@@ -1,31 +1,68 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'papaparse';
-import { expect, it } from 'vitest';
-import { exported, importInto } from '../../../tests/support/csv';
+import { describe, expect, it } from 'vitest';
+import { exported, importInto, opened, type Texts } from '../../../tests/support/csv';
 import { openLedger } from '../../../tests/support/ledger';
 
-// Written by version 1.0.0 itself, from the data in tests/fixtures/format-1.db.
-const FILES = Object.fromEntries(
-  ['bills.csv', 'payments.csv', 'splits.csv'].map((name) => [
-    name,
-    readFileSync(`tests/fixtures/export-1.0.0/${name}`, 'utf8'),
-  ]),
-);
+const fixture = (path: string) => readFileSync(`tests/fixtures/${path}`);
 
-async function imported() {
+const exportOf = (version: string) =>
+  Object.fromEntries(
+    ['bills.csv', 'payments.csv', 'splits.csv'].map((name) => [
+      name,
+      String(fixture(`export-${version}/${name}`)),
+    ]),
+  );
+
+async function imported(files: Texts) {
   const ledger = await openLedger('2027-04-20');
-  await importInto(ledger, FILES);
+  await importInto(ledger, files);
   return ledger;
 }
 
-it('imports an export of 1.0.0 to the same data as its database migrates to', async () => {
-  const migrated = await openLedger('2027-04-20', readFileSync('tests/fixtures/format-1.db'));
-  expect(await (await imported()).readEverything()).toEqual(await migrated.readEverything());
+const migrated = async (format: number) =>
+  (await openLedger('2027-04-20', fixture(`format-${format}.db`))).readEverything();
+
+// Each version wrote its files itself, from the data in its format's database.
+describe.each([
+  ['1.0.0', 1],
+  ['1.1.0', 2],
+])('an export of %s', (version, format) => {
+  const files = exportOf(version);
+
+  it('is read exactly, and not as a list', async () =>
+    expect(await opened(files)).toMatchObject({ exports: { length: 3 }, tables: [], problems: [] }));
+
+  it('imports to the same data as its database migrates to', async () =>
+    expect(await (await imported(files)).readEverything()).toEqual(await migrated(format)));
+
+  it('imports to the same data when it is read as a list', async () => {
+    const titled = Object.fromEntries(
+      Object.entries(files).map(([name, text]) => [name, `My copy\n${text}`]),
+    );
+    expect((await opened(titled)).tables).toHaveLength(3);
+    expect(await (await imported(titled)).readEverything()).toEqual(await migrated(format));
+  });
+
+  it('has every column in the place that it still has', async () => {
+    for (const [name, text] of Object.entries(await exported(await imported(files)))) {
+      const [[before], [now]] = [parse<string[]>(files[name]).data, parse<string[]>(text).data];
+      expect(now.slice(0, before.length)).toEqual(before);
+    }
+  });
 });
 
 it('keeps every column of 1.0.0 in its place, with the same cells', async () => {
-  for (const [name, text] of Object.entries(await exported(await imported()))) {
-    const before = parse<string[]>(FILES[name]).data;
+  const files = exportOf('1.0.0');
+  for (const [name, text] of Object.entries(await exported(await imported(files)))) {
+    const before = parse<string[]>(files[name]).data;
     expect(parse<string[]>(text).data.map((cells) => cells.slice(0, before[0].length))).toEqual(before);
   }
+});
+
+it('restores a backup of 1.1.0, with its settings', async () => {
+  const ledger = await openLedger('2027-04-20');
+  const { settings } = await importInto(ledger, { zip: fixture('backup-1.1.0.zip') });
+  expect(settings).toMatchObject({ hideAmounts: true, currency: 'EUR' });
+  expect(await ledger.readEverything()).toEqual(await migrated(2));
 });

@@ -31,6 +31,20 @@ describe('export', () => {
     expect(cells).toEqual(expect.arrayContaining(["'=1+1", "'@SUM(A1)", "'+Sam"]));
   });
 
+  it.each([';', '\t'])(
+    'quotes text that holds %j, at which a spreadsheet may split a formula out',
+    async (mark) => {
+      const ledger = await openLedger('2027-04-20');
+      const text = `Gas${mark}=1+1`;
+      const { id } = await ledger.add({ ...DETAILS, name: text, notes: text }, monthly('2027-04-01'));
+      await ledger.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-01', note: text }]);
+      await ledger.saveSplit({ ...DINNER, title: text });
+      const all = Object.values(await exported(ledger)).join('');
+      expect(all.split(`"${text}"`)).toHaveLength(8);
+      expect(all.replaceAll(`"${text}"`, '')).not.toContain(mark);
+    },
+  );
+
   it('leaves out splits.csv when there are none', async () => {
     expect(Object.keys(await exported(await openLedger('2027-04-20')))).toEqual([
       'bills.csv',

@@ -6,6 +6,7 @@ export type FileProblem =
   | 'rowTooLong'
   | 'notUtf8'
   | 'noHeader'
+  | 'cutOff'
   | 'damaged'
   | 'notABackup'
   | 'tooNew'

@@ -58,7 +58,3 @@ export function findKnown(
     }
   return pairs;
 }
-
-/** Whether two rows that claim to be one entry say the same of it. */
-export const isSameEntry = (a: object, b: object): boolean =>
-  JSON.stringify({ ...a, id: null }) === JSON.stringify({ ...b, id: null });

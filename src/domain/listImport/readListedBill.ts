@@ -1,7 +1,7 @@
 import type { BillRecord } from '../bills/bill';
 import { currentPeriod } from '../bills/timeline';
 import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../calendar/day';
-import { isFilled } from '../csv/sourceRows';
+import { isFilled } from '../csv/rows';
 import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';

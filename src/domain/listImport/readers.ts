@@ -1,6 +1,7 @@
+import type { Inventory } from '../backup/backup';
 import { failFile, problemOf, type ImportProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
-import { isFilled } from '../csv/sourceRows';
+import { isFilled } from '../csv/rows';
 import { MAX_BILLS } from '../ledger/ledger';
 import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
@@ -10,11 +11,18 @@ import { currenciesOf } from './currencySpellings';
 import { provenOrders, type DateOrder } from './dateSpellings';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { provenMarks, takeApart } from './numberSpellings';
-import type { ImportSource } from './openImport';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
+import type { ImportContext } from './readBill';
 import type { Reader } from './row';
 import { cellsIn, type Table } from './table';
+import type { Vocabulary } from './vocabulary';
+
+export interface ListSource extends ImportContext {
+  tables: Table[];
+  stored: Inventory;
+  words: Vocabulary;
+}
 
 /** Room for totals and income among the most bills that can be stored. */
 const MAX_BILL_ROWS = 2 * MAX_BILLS;
@@ -26,7 +34,7 @@ const cellsOf = ({ table, positions }: Layout, columns: Column[]): Set<string> =
   );
 
 /** Of the stored bills, and of those in the other files. */
-function knownNames(table: Table, { tables, stored, words }: ImportSource): Set<string> {
+function knownNames(table: Table, { tables, stored, words }: ListSource): Set<string> {
   const others = tables.filter((other) => other !== table && other.rows.length <= MAX_BILL_ROWS);
   const listed = others.flatMap((other) => [
     ...cellsIn(other, [proposeColumns(other, 'bills', words).positions.name]),
@@ -35,7 +43,7 @@ function knownNames(table: Table, { tables, stored, words }: ImportSource): Set<
 }
 
 /** A list of bills can have a paid date too. It is payments when all of it is paid, and it is of bills that are known. */
-function likelyKind(table: Table, source: ImportSource): ListKind {
+function likelyKind(table: Table, source: ListSource): ListKind {
   const { positions } = proposeColumns(table, 'payments', source.words);
   const { bill_id: id, bill_name: name, due_date: due, paid_date: paid, amount, state } = positions;
   if (paid === undefined || (id ?? name) === undefined) return 'bills';
@@ -49,7 +57,7 @@ function likelyKind(table: Table, source: ImportSource): ListKind {
   return [...cellsIn(table, [name])].some((each) => known.has(foldForSearch(each))) ? 'payments' : 'bills';
 }
 
-function layOut(table: Table, index: number, source: ImportSource, questions: Questions): Layout {
+function layOut(table: Table, index: number, source: ListSource, questions: Questions): Layout {
   if (table.ownKind) return ownLayout(table, index, table.ownKind);
   const kind = (questions.answers[kindKey(index)] as ListKind | undefined) ?? likelyKind(table, source);
   return listLayout(table, index, kind, proposeColumns(table, kind, source.words), questions);
@@ -67,7 +75,7 @@ function checkLayout({ table, kind, positions }: Layout): void {
 
 /** A layout for each table, and a reader for each that has the columns it needs. */
 export function createReaders(
-  source: ImportSource,
+  source: ListSource,
   questions: Questions,
   problems: ImportProblem[],
 ): { layouts: Layout[]; readers: Reader[] } {

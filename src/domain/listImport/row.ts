@@ -2,7 +2,7 @@ import { isDay, type Day } from '../calendar/day';
 import { withoutGuard } from '../csv/formulaGuard';
 import { ImportError, type Cause, type RowProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
-import { isFilled, type SourceRow } from '../csv/sourceRows';
+import { isFilled, type SourceRow } from '../csv/rows';
 import { parsePercent, type AmountProblem } from '../money/amount';
 import { isCurrency } from '../money/currency';
 import { readField, type CellSource, type CurrencyOn, type Kind } from '../records/fields';

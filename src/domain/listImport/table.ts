@@ -1,8 +1,8 @@
 import type { ReportProgress } from '../backup/backup';
-import type { NamedBytes } from '../backup/backupFile';
 import { failFile } from '../csv/importError';
-import { MAX_COLUMNS, MIN_CELLS_PER_ROW } from '../csv/limits';
-import { batchesOf, isFilled, sampleOf, type SourceRow } from '../csv/sourceRows';
+import { MAX_COLUMNS } from '../csv/limits';
+import { isFilled, rowsOf, sampleOf, type CellBudget, type NamedBytes, type SourceRow } from '../csv/rows';
+import { memoize } from '../shared/memoize';
 import { OWN_HEADERS, type FileKind, type Positions } from './columns';
 import { readDate } from './dateSpellings';
 import { looksLikeAmount } from './numberSpellings';
@@ -17,8 +17,6 @@ export interface Table {
   ownKind?: FileKind;
   /** Without the header and the blank ones. */
   rows: SourceRow[];
-  /** What it counts for against MAX_CELLS. */
-  size: number;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -93,22 +91,18 @@ function findDelimiter(file: NamedBytes, words: Vocabulary): string {
   return best.delimiter || failFile(file.name, 'noHeader');
 }
 
-/** `room` is how many cells it may have. */
 export async function readTable(
   file: NamedBytes,
   words: Vocabulary,
-  room: number,
+  budget: CellBudget,
   report?: ReportProgress,
 ): Promise<Table> {
   const delimiter = findDelimiter(file, words);
   const all: SourceRow[] = [];
-  let size = 0;
-  for (const [rows, done] of batchesOf(file, delimiter)) {
-    for (const row of rows) {
-      all.push(row);
-      size += Math.max(row.cells.length, MIN_CELLS_PER_ROW);
-    }
-    if (size > room) failFile(file.name, 'tooManyRows');
+  // Most cells of a long file repeat, and take a third less memory when equal ones are one string.
+  const shared = memoize((cell: string) => cell);
+  for (const [rows, done] of rowsOf(file, delimiter, budget)) {
+    for (const row of rows) all.push(Object.assign(row, { cells: row.cells.map(shared) }));
     await report?.(done);
   }
 
@@ -125,7 +119,6 @@ export async function readTable(
     headers,
     ownKind: ownKindOf(headers),
     rows: all.slice(index).filter(isData),
-    size,
   };
 }
 

@@ -1,6 +1,7 @@
 import { isDay, type Day } from '../calendar/day';
 import { decimalsOf, isCurrency } from '../money/currency';
 import { toDecimalString } from '../money/money';
+import { memoize } from '../shared/memoize';
 import { lengthOf } from '../text/text';
 import type { Kind } from './fields';
 
@@ -45,7 +46,7 @@ export const text = (max: number): Kind<string> =>
 
 export const ID = text(200);
 export const CURRENCY = stringKind('text', isCurrency, { is: 'badCurrency' });
-export const DAY: Kind<Day> = stringKind('day', isDay, { is: 'badDate' });
+export const DAY: Kind<Day> = stringKind('day', memoize(isDay), { is: 'badDate' });
 
 const ISO_TIME = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 export const isTimestamp = (cell: string): boolean => ISO_TIME.test(cell);

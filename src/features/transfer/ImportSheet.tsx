@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { isAnswered } from '@/domain/listImport/planImport';
+import { isAnswered } from '@/domain/importing/planImport';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { importProblemText } from './importProblemText';
 import type { ImportSession } from './importSession';

@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { SwitchRow } from '@/components/list/SwitchRow';
 import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { ImportPlan } from '@/domain/listImport/planImport';
+import type { ImportPlan } from '@/domain/importing/planImport';
 import { useLocale } from '@/i18n/LocaleProvider';
 import type { ImportSession } from './importSession';
 

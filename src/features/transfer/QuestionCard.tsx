@@ -6,6 +6,7 @@ import { DATE_ORDERS } from '@/domain/listImport/dateSpellings';
 import { NO_COLUMN, type Question } from '@/domain/listImport/questions';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { pastDatesWording } from '@/i18n/pastDatesWording';
 import { firstValue, headerName, meaningName } from './columnNames';
 
 interface Wording {
@@ -52,11 +53,7 @@ function wordingOf(locale: Locale, question: Question): Wording {
         titleOf: (option) => t(option === 'paid' ? 'status.paid' : 'bill.endKeep'),
       };
     case 'pastDates':
-      return {
-        title: t('editor.pastTitle', { count: question.count }),
-        text: t('importQuestion.pastDates'),
-        titleOf: (option) => t(option === 'track' ? 'editor.pastTrack' : 'editor.pastStartToday'),
-      };
+      return pastDatesWording(locale, question.count);
   }
 }
 

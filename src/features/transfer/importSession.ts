@@ -3,8 +3,8 @@ import { commit } from '@/components/commit';
 import { closeSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
 import type { Backup } from '@/domain/backup/backup';
-import { openImport, type ImportSource } from '@/domain/listImport/openImport';
-import { planImport, type ImportPlan } from '@/domain/listImport/planImport';
+import { hasOwnFiles, openImport } from '@/domain/importing/openImport';
+import { planImport, type ImportPlan, type ImportSource } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
 import type { Settings } from '@/domain/settings/settings';
 import { importWords } from '@/i18n/importWords';
@@ -110,13 +110,10 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
     if (!(await commit(() => addBackup(additions, stage(show, 0, 0.9)))))
       return store.setState({ step: 'reviewing' });
 
-    const { tables, stored } = await reading;
-    // Only onto an empty app do the files hold all that it now has.
-    if (
-      tables.some(({ ownKind }) => ownKind) &&
-      (plan.listed.length === 0 || Object.keys(settings).length > 0)
-    )
-      await finishRestore(restoresSettings ? settings : {}, stored.bills.length === 0);
+    const source = await reading;
+    // The files count as a copy of the app's data only if the app was empty before.
+    if (hasOwnFiles(source) && (plan.listed.length === 0 || Object.keys(settings).length > 0))
+      await finishRestore(restoresSettings ? settings : {}, source.stored.bills.length === 0);
     else showToast(currentLocale().t('transfer.imported'), { onUndo: () => void undo(additions) });
     closeSheet();
     if (additions.bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)) void askAtFirstBill();

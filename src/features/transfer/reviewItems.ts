@@ -1,9 +1,9 @@
 import { placeOf, type Place } from '@/components/list/place';
 import type { Bill } from '@/domain/bills/bill';
 import type { ImportProblem } from '@/domain/csv/importError';
-import type { LeftOutRow } from '@/domain/listImport/Additions';
+import type { ImportPlan } from '@/domain/importing/planImport';
+import type { LeftOutRow } from '@/domain/listImport/ListReading';
 import type { Layout } from '@/domain/listImport/matchColumns';
-import type { ImportPlan } from '@/domain/listImport/planImport';
 import type { Question } from '@/domain/listImport/questions';
 
 type Section = 'problems' | 'bills' | 'leftOut' | 'columns';

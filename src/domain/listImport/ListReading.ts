@@ -1,14 +1,12 @@
-import type { Backup, PaymentKeys, ReportProgress } from '../backup/backup';
+import { Additions, type Objection } from '../backup/Additions';
+import type { ReportProgress } from '../backup/backup';
 import { readSplit } from '../backup/splitsCsv';
 import type { BillRecord } from '../bills/bill';
-import type { Day } from '../calendar/day';
 import { problemOf, type ImportProblem } from '../csv/importError';
-import type { Payment } from '../payments/payment';
-import type { Split } from '../splits/split';
-import { createIdMaker, findKnown, isSameEntry } from './identity';
+import { createIdMaker, findKnown } from './identity';
 import { takeApart } from './numberSpellings';
-import type { ImportSource } from './openImport';
 import { readLooseBill } from './readBill';
+import type { ListSource } from './readers';
 import { readListedBill, type LeftOutReason, type ListedBill } from './readListedBill';
 import { createBillFinder, readLoosePayment } from './readPayment';
 import { Row, type Reader } from './row';
@@ -23,34 +21,24 @@ export interface LeftOutRow {
 
 const ROWS_PER_STEP = 2000;
 
-const byId = <Entry extends { id: string }>(entries: readonly Entry[]): Map<string, Entry> =>
-  new Map(entries.map((entry) => [entry.id, entry]));
+function failIf(objection: Objection, row: Row): void {
+  if (objection) row.fail(objection);
+}
 
-/** Gathers what the tables add to what is stored, and accounts for every row that it leaves out. */
-export class Additions implements Backup {
-  readonly bills: BillRecord[] = [];
-  readonly payments: Payment[] = [];
-  readonly splits: Split[] = [];
+/** Reads the tables' rows into additions, and accounts for every row that it leaves out. */
+export class ListReading {
+  readonly additions: Additions;
   /** The new bills that came from typed rows. */
   readonly listed = new Set<BillRecord>();
   readonly leftOut: LeftOutRow[] = [];
-  alreadyStored = 0;
 
-  private readonly stored: Set<object>;
-  private readonly billsById: Map<string, BillRecord>;
   private readonly billsByListedId = new Map<string, BillRecord | 'several'>();
-  private readonly paymentsById: Map<string, PaymentKeys>;
-  private readonly settlers = new Map<string, Map<Day, PaymentKeys>>();
-  private readonly splitsById: Map<string, Split>;
 
   constructor(
-    private readonly source: ImportSource,
+    private readonly source: ListSource,
     private readonly problems: ImportProblem[],
   ) {
-    const { bills, payments, splits } = source.stored;
-    this.stored = new Set([...bills, ...payments, ...splits]);
-    [this.billsById, this.paymentsById, this.splitsById] = [byId(bills), new Map(), byId(splits)];
-    for (const payment of payments) this.remember(payment);
+    this.additions = new Additions(source.stored);
   }
 
   private attempt(row: Row, read: (row: Row) => void): void {
@@ -62,14 +50,6 @@ export class Additions implements Backup {
     }
   }
 
-  /** What is stored stays as it is. Two rows for one new entry, as in two exports, must agree. */
-  private isNew(row: Row, entry: object, known: object | undefined): boolean {
-    if (known === undefined) return true;
-    if (this.stored.has(known)) this.alreadyStored += 1;
-    else if (!isSameEntry(entry, known)) row.fail('conflict');
-    return false;
-  }
-
   private leaveOut(row: Row, reason: LeftOutReason): void {
     this.leftOut.push({
       file: row.reader.table.file,
@@ -77,29 +57,6 @@ export class Additions implements Backup {
       name: row.whole('name'),
       reason,
     });
-  }
-
-  private keepBill(bill: BillRecord): void {
-    this.bills.push(bill);
-    this.billsById.set(bill.id, bill);
-  }
-
-  private remember(payment: PaymentKeys): void {
-    const { id, billId, dueDate, settles } = payment;
-    this.paymentsById.set(id, payment);
-    if (!settles) return;
-    const dates = this.settlers.get(billId);
-    if (dates) dates.set(dueDate, payment);
-    else this.settlers.set(billId, new Map([[dueDate, payment]]));
-  }
-
-  private addPayment(row: Row, payment: Payment): void {
-    const { id, billId, dueDate, settles } = payment;
-    const known =
-      this.paymentsById.get(id) ?? (settles ? this.settlers.get(billId)?.get(dueDate) : undefined);
-    if (!this.isNew(row, payment, known)) return;
-    this.payments.push(payment);
-    this.remember(payment);
   }
 
   private dropSpareRows(typed: Map<Row, ListedBill>, { questions }: Reader): void {
@@ -121,11 +78,8 @@ export class Additions implements Backup {
     const typed = new Map<Row, ListedBill>();
     for (const each of rows)
       this.attempt(each, (row) => {
-        if (row.isExported) {
-          const bill = readLooseBill(row, idOf(row), this.source);
-          if (this.isNew(row, bill, this.billsById.get(bill.id))) this.keepBill(bill);
-          return;
-        }
+        if (row.isExported)
+          return failIf(this.additions.addBill(readLooseBill(row, idOf(row), this.source)), row);
         const read = readListedBill(row, idOf(row), this.source, hasNegatives);
         if (typeof read === 'string') this.leaveOut(row, read);
         else typed.set(row, read);
@@ -134,7 +88,7 @@ export class Additions implements Backup {
     this.dropSpareRows(typed, reader);
     const known = findKnown(
       [...typed.values()].map(({ bill }) => bill),
-      this.billsById,
+      this.additions.billsById,
     );
     for (const [row, { bill, payment }] of typed) {
       const listedId = row.whole('id');
@@ -144,21 +98,21 @@ export class Additions implements Backup {
           this.billsByListedId.has(listedId) ? 'several' : (known.get(bill) ?? bill),
         );
       if (known.has(bill)) {
-        this.alreadyStored += 1;
+        this.additions.alreadyStored += 1;
         this.leaveOut(row, 'known');
         continue;
       }
-      this.keepBill(bill);
+      this.additions.addBill(bill);
       this.listed.add(bill);
-      if (payment) this.addPayment(row, payment);
+      if (payment) this.additions.addPayment(payment);
     }
   }
 
   async addPayments(reader: Reader, report?: ReportProgress): Promise<void> {
     const idOf = createIdMaker();
-    const findBill = createBillFinder(this.billsById, this.billsByListedId);
+    const findBill = createBillFinder(this.additions.billsById, this.billsByListedId);
     const add = (row: Row): void =>
-      this.addPayment(row, readLoosePayment(row, idOf(row), this.source, findBill(row)));
+      failIf(this.additions.addPayment(readLoosePayment(row, idOf(row), this.source, findBill(row))), row);
     const { rows } = reader.table;
     for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
       for (const source of rows.slice(start, start + ROWS_PER_STEP))
@@ -184,9 +138,7 @@ export class Additions implements Backup {
           currency: first.currency(this.source.defaultCurrency, 'subtotal'),
           createdAt: first.timestamp('created_at') ?? this.source.timestamp,
         });
-        if (!this.isNew(first, split, this.splitsById.get(split.id))) return;
-        this.splits.push(split);
-        this.splitsById.set(split.id, split);
+        failIf(this.additions.addSplit(split), first);
       });
   }
 }

@@ -1,20 +1,30 @@
-import { Parser, type ParseResult } from 'papaparse';
-import type { NamedBytes } from '../backup/backupFile';
+import { parse } from 'papaparse';
 import { failFile } from './importError';
-import { MAX_COLUMNS, MAX_ROW_LENGTH } from './limits';
+import { MAX_COLUMNS, MAX_ROW_LENGTH, MIN_CELLS_PER_ROW } from './limits';
 
-// A file is read a piece at a time, so that only its useful part is ever held as text.
+// A file is read a piece at a time, so that the screen can draw meanwhile and no one string holds all of it.
+
+export interface NamedBytes {
+  name: string;
+  bytes: Uint8Array;
+}
 
 export interface SourceRow {
   /** As a spreadsheet shows it. */
   number: number;
   cells: string[];
   hasOpenQuote: boolean;
+  /** The file ends in this row, with no line end after it. */
+  isUnfinished: boolean;
+}
+
+/** How many more cells may be read, in all the files of one import. */
+export interface CellBudget {
+  left: number;
 }
 
 const PIECE_BYTES = 2 ** 17;
 const SAMPLE_LENGTH = 2 ** 14;
-const MAX_SHARED_CELLS = 50_000;
 const BLANK_LINES = /^[\s,;|]*\n/;
 const [CARRIAGE_RETURN, LINE_FEED] = [13, 10];
 
@@ -39,9 +49,6 @@ function textReader({ name, bytes }: NamedBytes): (size: number) => { text: stri
   };
 }
 
-const parse = (text: string, delimiter: string, isWhole: boolean): ParseResult<string[]> =>
-  new Parser({ delimiter, newline: '\n', fastMode: false }).parse(text, 0, !isWhole);
-
 /** Makes a function that gives the file's first rows as they are under a delimiter. */
 export function sampleOf(file: NamedBytes): (delimiter: string) => string[][] {
   const next = textReader(file);
@@ -51,7 +58,7 @@ export function sampleOf(file: NamedBytes): (delimiter: string) => string[][] {
     sample += piece.text.replace(BLANK_LINES, '\n');
     done = piece.done;
   }
-  return (delimiter) => parse(sample, delimiter, true).data.filter((cells) => cells.some(isFilled));
+  return (delimiter) => parse<string[]>(sample, { delimiter, newline: '\n', skipEmptyLines: 'greedy' }).data;
 }
 
 /** Past the last column, it matters only whether anything is there. */
@@ -63,46 +70,49 @@ const withinWidth = (cells: string[]): string[] =>
         cells.find((cell, index) => index >= MAX_COLUMNS && isFilled(cell)) ?? '',
       ];
 
-/** Most cells of a long file repeat, and as one string each they take a third less of its memory. */
-function createSharer(): (cell: string) => string {
-  const seen = new Map<string, string>();
-  return (cell) => {
-    const same = seen.get(cell);
-    if (same !== undefined) return same;
-    if (seen.size === MAX_SHARED_CELLS) seen.clear();
-    seen.set(cell, cell);
-    return cell;
-  };
+/** The end of `text` that its last row was parsed from: one line, and one more for each line break in its cells. */
+function textOfLastRow(text: string, cells: readonly string[]): string {
+  const lineCount = cells.join('').split('\n').length;
+  return text.split('\n').slice(-lineCount).join('\n');
 }
 
 /** The rows that are not blank, in batches, each with how much of the file has been read. */
-export function* batchesOf(file: NamedBytes, delimiter: string): Generator<[SourceRow[], done: number]> {
+export function* rowsOf(
+  file: NamedBytes,
+  delimiter: string,
+  budget: CellBudget,
+): Generator<[SourceRow[], done: number]> {
   const next = textReader(file);
-  const share = createSharer();
-  let unfinished = '';
+  let carried = '';
   let count = 0;
   for (let done = 0; done < 1;) {
-    // An unfinished row is parsed again with what follows, so a long one takes ever larger pieces.
-    const piece = next(Math.max(PIECE_BYTES, unfinished.length));
+    // A row that a piece cuts through is parsed again with the next, so a long one takes ever larger pieces.
+    const piece = next(Math.max(PIECE_BYTES, carried.length));
     done = piece.done;
-    const whole = unfinished + piece.text;
+    const whole = carried + piece.text;
     const blank = BLANK_LINES.exec(whole)?.[0] ?? '';
     count += blank.split('\n').length - 1;
     const text = whole.slice(blank.length);
-    const { data, errors, meta } = parse(text, delimiter, done === 1);
+    const { data, errors } = parse<string[]>(text, { delimiter, newline: '\n' });
+    const lastIndex = data.length - 1;
+    carried = done < 1 ? textOfLastRow(text, data.pop() ?? []) : '';
+
     const broken = new Set(errors.map(({ row }) => row));
     const rows: SourceRow[] = [];
-    data.forEach((cells, index) => {
-      if (cells.some(isFilled))
-        rows.push({
-          number: count + index + 1,
-          cells: withinWidth(cells).map(share),
-          hasOpenQuote: broken.has(index),
-        });
+    data.forEach((all, index) => {
+      if (!all.some(isFilled)) return;
+      const cells = withinWidth(all);
+      budget.left -= Math.max(cells.length, MIN_CELLS_PER_ROW);
+      rows.push({
+        number: count + index + 1,
+        cells,
+        hasOpenQuote: broken.has(index),
+        isUnfinished: index === lastIndex,
+      });
     });
     count += data.length;
-    unfinished = text.slice(meta.cursor);
-    if (unfinished.length > MAX_ROW_LENGTH) failFile(file.name, 'rowTooLong', count + 1);
+    if (carried.length > MAX_ROW_LENGTH) failFile(file.name, 'rowTooLong', count + 1);
+    if (budget.left < 0) failFile(file.name, 'tooManyRows');
     yield [rows, done];
   }
 }

@@ -9,9 +9,9 @@ import { exportFiles } from '../backup/exportFiles';
 import { daysBetween, FIRST_DAY, LAST_DAY } from '../calendar/day';
 import { MAX_CELLS, MAX_IMPORT_BYTES, MAX_ROW_LENGTH } from '../csv/limits';
 import { MAX_BILLS, MAX_PAYMENTS } from '../ledger/ledger';
+import { OWN_LAYOUTS } from '../listImport/columns';
 import { AMOUNTS_BY_DAY, DAYS } from '../records/kinds';
 import { MAX_PEOPLE, MAX_SPLITS } from '../splits/split';
-import { OWN_LAYOUTS } from './columns';
 
 const HEADER = 'name,amount,due,notes';
 

@@ -1,37 +1,30 @@
-import type { Backup, ReportProgress } from '../backup/backup';
+import type { ReportProgress } from '../backup/backup';
+import type { RestorePlan } from '../backup/planRestore';
 import type { Bill, BillRecord } from '../bills/bill';
+import { doubtsAboutPastDates, PAST_DATES_ANSWERS } from '../bills/pastDates';
 import { overdueWindow, owedIn } from '../bills/schedule';
 import type { Day } from '../calendar/day';
 import type { ImportProblem } from '../csv/importError';
 import { billOf } from '../ledger/ledger';
 import type { Payment } from '../payments/payment';
-import { Additions, type LeftOutRow } from './Additions';
+import { ListReading, type LeftOutRow } from './ListReading';
 import type { Layout } from './matchColumns';
-import type { ImportSource } from './openImport';
 import { Questions, type Answers, type Question } from './questions';
-import { createReaders } from './readers';
+import { createReaders, type ListSource } from './readers';
 import { startingOn } from './readListedBill';
 
-export interface ImportPlan {
-  additions: Backup;
-  /** Bills, payments and splits that are left as they are stored. */
-  alreadyStored: number;
+export interface ListPlan extends RestorePlan {
   /** Of the files that are not the app's own. */
   layouts: Layout[];
   /** The new bills of typed rows, as they will stand. */
   listed: Bill[];
   leftOut: LeftOutRow[];
-  /** The files and rows that cannot be imported. The rest can be without them. */
-  problems: ImportProblem[];
   questions: Question[];
 }
 
-export const isAnswered = ({ questions }: ImportPlan): boolean =>
-  questions.every(({ answer }) => answer !== undefined);
-
 /** The editor's question, asked once for all the typed bills whose dates began long ago. */
 function withChosenStart(
-  { listed, payments }: Additions,
+  { listed, additions: { payments } }: ListReading,
   today: Day,
   questions: Questions,
 ): Map<BillRecord, Bill> {
@@ -39,40 +32,47 @@ function withChosenStart(
   for (const payment of paid.size > 0 ? payments : []) paid.get(payment.billId)?.push(payment);
   const stand = (bill: BillRecord): Bill => billOf({ bill, payments: paid.get(bill.id) ?? [] });
   const bills = new Map([...listed].map((bill) => [bill, stand(bill)]));
-  // On autopay even one past date is in doubt, since the bank has probably paid it.
-  const old = [...bills].filter(
-    ([, bill]) => owedIn(bill, overdueWindow(today)).count > (bill.autopayFrom ? 0 : 1),
-  );
+  const old = [...bills].filter(([, bill]) => {
+    const { count } = owedIn(bill, overdueWindow(today));
+    const doubts = doubtsAboutPastDates(count, {
+      startsAutopay: bill.autopayFrom !== null,
+      hasNewStart: true,
+    });
+    return doubts.mayBePaid || doubts.mayNotBeOwed;
+  });
   if (old.length === 0) return bills;
   const count = old.reduce((sum, [, bill]) => sum + owedIn(bill, overdueWindow(today)).count, 0);
-  if (questions.ask('pastDates', { topic: 'pastDates', count }, ['track', 'today']) === 'today')
+  if (questions.ask('pastDates', { topic: 'pastDates', count }, PAST_DATES_ANSWERS) === 'today')
     for (const [record] of old) bills.set(record, stand(startingOn(record, today)));
   return bills;
 }
 
-/** What the files would add to what is stored, given the answers so far. */
-export async function planImport(
-  source: ImportSource,
+/** What the tables would add to what is stored, given the answers so far. */
+export async function planLists(
+  source: ListSource,
   answers: Answers,
   report?: ReportProgress,
-): Promise<ImportPlan> {
+): Promise<ListPlan> {
   const questions = new Questions(answers);
-  const problems = [...source.problems];
+  const problems: ImportProblem[] = [];
   const { layouts, readers } = createReaders(source, questions, problems);
-  const found = new Additions(source, problems);
+  const found = new ListReading(source, problems);
   for (const reader of readers) if (reader.kind === 'bills') found.addBills(reader);
   for (const reader of readers) if (reader.kind === 'payments') await found.addPayments(reader, report);
   for (const reader of readers) if (reader.kind === 'splits') found.addSplits(reader);
 
   const listed = withChosenStart(found, source.today, questions);
-  const { payments, splits, alreadyStored, leftOut } = found;
-  const bills = found.bills.map((bill) => ({ ...bill, periods: listed.get(bill)?.periods ?? bill.periods }));
+  const { payments, splits, alreadyStored } = found.additions;
+  const bills = found.additions.bills.map((bill) => ({
+    ...bill,
+    periods: listed.get(bill)?.periods ?? bill.periods,
+  }));
   return {
     additions: { bills, payments, splits },
     alreadyStored,
     layouts: layouts.filter(({ table }) => table.ownKind === undefined),
     listed: [...listed.values()],
-    leftOut,
+    leftOut: found.leftOut,
     problems,
     questions: questions.list(),
   };
