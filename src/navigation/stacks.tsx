@@ -15,6 +15,7 @@ import { RemindersScreen } from '@/features/reminders/RemindersScreen';
 import { LanguageScreen } from '@/features/settings/LanguageScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { SavedSplitsScreen } from '@/features/splitter/SavedSplitsScreen';
+import { SplitDraftProvider } from '@/features/splitter/SplitDraft';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import { Scene } from './Scene';
@@ -72,11 +73,13 @@ export const ChartsTab = (): ReactElement => (
 );
 
 export const SplitterStack = (): ReactElement => (
-  <Stack>
-    <Screen name="Splitter" getComponent={() => SplitterScreen} />
-    <Screen name="SplitResult" getComponent={() => SplitResultScreen} />
-    <Screen name="SavedSplits" getComponent={() => SavedSplitsScreen} />
-  </Stack>
+  <SplitDraftProvider>
+    <Stack>
+      <Screen name="Splitter" getComponent={() => SplitterScreen} />
+      <Screen name="SplitResult" getComponent={() => SplitResultScreen} />
+      <Screen name="SavedSplits" getComponent={() => SavedSplitsScreen} />
+    </Stack>
+  </SplitDraftProvider>
 );
 
 export const SettingsStack = (): ReactElement => (

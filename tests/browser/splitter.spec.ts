@@ -145,3 +145,34 @@ test('a switch of language keeps the amounts, and rewords an error', async ({ ap
   await expect(app.id('split-grand')).toHaveText(/^1\.200,00\s\$$/);
   await expect(app.page.getByRole('alert').filter({ visible: true })).not.toHaveText(error);
 });
+
+test('a hidden field stands in no way, and keeps its amount through a switch of language', async ({
+  app,
+}) => {
+  await app.id('split-total').fill('1200');
+  await app.tap('method-custom');
+  await fillEach(app, 'split-person-amount', ['1,200', '1.2.3']);
+  const errors = app.page.getByRole('alert').filter({ visible: true });
+  await expect(errors).toHaveCount(1);
+  await app.tap('method-equal');
+  await expect(app.id('split-calculate')).toBeEnabled();
+  await app.setLanguage('de');
+  await app.tap('tab-splitter');
+  await app.tap('method-custom');
+  await expect(app.id('split-remaining')).toHaveText(/\D0,00\s\$/);
+  await expect(errors).toHaveCount(1);
+});
+
+test('a new currency checks the amounts again, and an error follows its person', async ({ app }) => {
+  const errors = app.page.getByRole('alert').filter({ visible: true });
+  await app.id('split-total').fill('10.50');
+  await app.tap('split-add-person');
+  await fillEach(app, 'split-person-name', ['Ada', 'B'.repeat(200)]);
+  await app.id('split-remove-person').first().click();
+  await expect(app.id('split-person-name').first()).toHaveAttribute('aria-invalid', 'true');
+  await expect(errors).toHaveCount(1);
+  await app.chooseCurrency('split-currency', 'JPY');
+  await expect(errors).toHaveCount(2);
+  await app.chooseCurrency('split-currency', 'EUR');
+  await expect(errors).toHaveCount(1);
+});

@@ -9,7 +9,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { readAmount, respellAmount } from '@/i18n/readAmount';
 import { IconButton } from '../IconButton';
 import { useTextBinding, type FormTextProps } from './FormText';
-import { TextField, type TextFieldProps } from './TextField';
+import { TextField } from './TextField';
 
 /** In whole units. From here on, a misplaced mark or zero is easy to miss. */
 const LARGE_AMOUNT = 1000;
@@ -21,29 +21,22 @@ const JOINS_AMOUNTS = /[+＋]/;
  */
 const spellingsIn = memoize((_form: object) => new Map<string, { text: string; locale: Locale }>());
 
-interface AmountProps {
+interface AmountFieldProps<Values extends FieldValues, Output> extends FormTextProps<Values, Output> {
   currency: string;
   /** Adds a + button, which a phone's number pad lacks. */
   offersSum?: boolean;
 }
 
-interface AmountInputProps extends AmountProps, TextFieldProps {
-  /** The form and the field that hold the text. */
-  control: object;
-  name: string;
-}
-
-export function AmountInput({
+/** The form holds the text as typed. Check it with `amountRule`. */
+export function AmountField<Values extends FieldValues, Output>({
   control,
   name,
-  value: text = '',
-  onChange,
   currency,
   offersSum,
   hint,
-  ref,
   ...props
-}: AmountInputProps): ReactElement {
+}: AmountFieldProps<Values, Output>): ReactElement {
+  const { ref, value: text = '', onChange, ...binding } = useTextBinding(control, name);
   const locale = useLocale();
   const { t, format, isRtl } = locale;
   const input = useRef<TextInput>(null);
@@ -90,14 +83,8 @@ export function AmountInput({
           />
         )
       }
+      {...binding}
       {...props}
     />
   );
-}
-
-/** The form holds the text as typed. Check it with `amountRule`. */
-export function AmountField<Values extends FieldValues, Output>(
-  props: FormTextProps<Values, Output> & AmountProps,
-): ReactElement {
-  return <AmountInput {...useTextBinding(props.control, props.name)} {...props} />;
 }

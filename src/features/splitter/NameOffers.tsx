@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import { Chip } from '@/components/Chip';
 import { chipRow } from '@/components/form/ChoiceChips';
 import { namesToOffer } from '@/domain/splits/names';
 import { MAX_PEOPLE } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSplitNames } from '@/state/splits';
-import { draftStore } from './draft';
+import { useReading } from './RunningReading';
 
 const MAX_OFFERS = 6;
 
 interface NameOffersProps {
   /** The position of the person whose name was last being typed, or -1. */
   typing: number;
-  /** Offers only what starts like that name. The other kind gives way while there is any such. */
+  /** Offers only names that start like the one being typed. Without it, any names, unless there are such. */
   completes?: boolean;
   onChoose: (name: string) => void;
 }
@@ -23,16 +21,11 @@ interface NameOffersProps {
 export function NameOffers({ typing, completes, onChoose }: NameOffersProps): ReactElement | null {
   const { t, format } = useLocale();
   const known = useSplitNames() ?? [];
-  const offers = useStore(
-    draftStore,
-    useShallow(({ reading }) => {
-      const names = reading.split.people.map(({ name }) => name);
-      const completions = names[typing] ? namesToOffer(known, names, names[typing]) : [];
-      if (completes) return completions.slice(0, MAX_OFFERS);
-      const hasRoom = names.length < MAX_PEOPLE || names.includes('');
-      return hasRoom && completions.length === 0 ? namesToOffer(known, names).slice(0, MAX_OFFERS) : [];
-    }),
-  );
+  const names = useReading().split.people.map(({ name }) => name);
+  const completions = names[typing] ? namesToOffer(known, names, names[typing]) : [];
+  const hasRoom = names.length < MAX_PEOPLE || names.includes('');
+  const others = !completes && hasRoom && completions.length === 0 ? namesToOffer(known, names) : [];
+  const offers = (completes ? completions : others).slice(0, MAX_OFFERS);
   if (offers.length === 0) return null;
   return (
     <View role="group" accessibilityLabel={t('split.usedBefore')} style={chipRow}>

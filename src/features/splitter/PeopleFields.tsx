@@ -1,46 +1,40 @@
 import { Fragment, useState, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
 import { layout } from '@/design/layout';
 import { MAX_PEOPLE, MIN_PEOPLE } from '@/domain/splits/split';
 import { isBlank } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { draftStore, setTyped, useReading } from './draft';
 import { NameOffers } from './NameOffers';
 import { PersonFields } from './PersonFields';
-import { newPerson, type SplitForm } from './splitForm';
+import { newPerson, type SplitFormHandle } from './splitForm';
 
-const typedPeople = (): SplitForm['people'] => draftStore.getState().form.getValues('people');
-
-export function PeopleFields(): ReactElement {
+export function PeopleFields({ form }: { form: SplitFormHandle }): ReactElement {
+  const { control, getValues, setValue } = form;
   const { t } = useLocale();
-  const serials = useReading(useShallow((reading) => reading.serials));
+  const { fields, append, remove } = useFieldArray({ control, name: 'people' });
   // Not cleared on blur: in a browser, the tap on an offer blurs the field first.
   const [typing, setTyping] = useState(-1);
 
   function addPerson(name?: string): void {
-    const people = typedPeople();
-    if (people.length < MAX_PEOPLE) setTyped('people', [...people, newPerson(name)]);
+    if (getValues('people').length < MAX_PEOPLE) append(newPerson(name), { shouldFocus: false });
   }
 
   function removePerson(index: number): void {
     setTyping(-1);
-    setTyped(
-      'people',
-      typedPeople().filter((_, position) => position !== index),
-    );
+    remove(index);
   }
 
   function nameAs(index: number, name: string): void {
     setTyping(-1);
-    setTyped(`people.${index}.name`, name);
+    setValue(`people.${index}.name`, name, { shouldValidate: true });
   }
 
   /** To the person whose empty field was tapped, or to the first without a name, or to a new person. */
   function giveName(name: string): void {
-    const unnamed = typedPeople().map((person) => isBlank(person.name));
+    const unnamed = getValues('people').map((person) => isBlank(person.name));
     const index = unnamed[typing] ? typing : unnamed.indexOf(true);
     if (index < 0) addPerson(name);
     else nameAs(index, name);
@@ -48,12 +42,13 @@ export function PeopleFields(): ReactElement {
 
   return (
     <View style={layout.stack}>
-      {serials.map((serial, index) => (
-        <Fragment key={serial}>
+      {fields.map(({ id }, index) => (
+        <Fragment key={id}>
           <PersonFields
+            form={form}
             index={index}
             onFocusName={setTyping}
-            onRemove={serials.length > MIN_PEOPLE ? removePerson : undefined}
+            onRemove={fields.length > MIN_PEOPLE ? removePerson : undefined}
           />
           {index === typing && (
             <NameOffers typing={typing} completes onChoose={(name) => nameAs(index, name)} />
@@ -65,7 +60,7 @@ export function PeopleFields(): ReactElement {
         kind="outlined"
         icon="person-add-alt"
         onPress={() => addPerson()}
-        disabled={serials.length >= MAX_PEOPLE}
+        disabled={fields.length >= MAX_PEOPLE}
         repeats
         testID="split-add-person"
       />

@@ -1,23 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
+import { AmountField } from '@/components/form/AmountField';
+import { FormText } from '@/components/form/FormText';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { currentReading, setTyped, useReading } from './draft';
-import { DraftAmount, DraftText, type DraftFieldProps } from './DraftFields';
-import { amountText } from './splitForm';
+import { useReading } from './RunningReading';
+import { amountText, type SplitFormHandle } from './splitForm';
 import { personName, placeholderName } from './splitText';
+
+interface PersonProps {
+  form: SplitFormHandle;
+  index: number;
+}
 
 /** What the person would pay, with tax and tip. */
 function Figure({ index }: { index: number }): ReactElement {
   const { t, format } = useLocale();
-  const value = useReading(({ split, totals }) =>
-    split.subtotal > 0 ? format.money({ amount: totals[index] ?? 0, currency: split.currency }) : null,
-  );
+  const { split, totals } = useReading();
+  const value =
+    split.subtotal > 0 ? format.money({ amount: totals[index] ?? 0, currency: split.currency }) : null;
   return (
     <Text variant="captionStrong" color="brand" testID="split-person-figure" style={layout.shrink}>
       {value && t('split.pays', { value })}
@@ -25,17 +31,18 @@ function Figure({ index }: { index: number }): ReactElement {
   );
 }
 
-function AddRest({ index, name }: { index: number; name: string }): ReactElement {
+function AddRest({ form, index, name }: PersonProps & { name: string }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const hasRest = useReading(({ rest, errors }) => rest > 0 && Object.keys(errors).length === 0);
+  const { split, rest, obstacle } = useReading();
+  const hasRest = rest > 0 && obstacle !== 'badField';
 
   function addRest(): void {
-    const { split, rest } = currentReading();
     const { basisPoints, customAmount } = split.people[index] ?? {};
     if (split.method === 'percent')
-      setTyped(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
-    else setTyped(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
+      form.setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
+    else
+      form.setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
   }
 
   return (
@@ -53,19 +60,20 @@ function AddRest({ index, name }: { index: number; name: string }): ReactElement
   );
 }
 
-interface PersonFieldsProps {
-  index: number;
+interface PersonFieldsProps extends PersonProps {
   onFocusName: (index: number) => void;
   onRemove?: (index: number) => void;
 }
 
-export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps): ReactElement {
+export function PersonFields({ form, index, onFocusName, onRemove }: PersonFieldsProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { isCramped } = useTheme();
-  const method = useReading(({ split }) => split.method);
-  const name = useReading(({ split }) => personName(locale, split, index));
-  const part = (label: string): Omit<DraftFieldProps, 'name'> => ({
+  const { control } = form;
+  const { split } = useReading();
+  const { method, currency } = split;
+  const name = personName(locale, split, index);
+  const part = (label: string): { label: string; 'aria-label': string } => ({
     label,
     'aria-label': t('common.nameAndValue', { name, value: label }),
   });
@@ -74,7 +82,8 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
     <View style={styles.person}>
       <View style={[layout.fill, layout.tightStack]}>
         <View style={layout.wrap}>
-          <DraftText
+          <FormText
+            control={control}
             name={`people.${index}.name`}
             label={placeholderName(locale, index)}
             placeholder={t('split.personName')}
@@ -84,7 +93,8 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
             style={isCramped ? styles.ownLine : styles.name}
           />
           {method === 'percent' && (
-            <DraftText
+            <FormText
+              control={control}
               {...part(t('split.method.percent'))}
               name={`people.${index}.percent`}
               inputMode="decimal"
@@ -93,7 +103,9 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
             />
           )}
           {method === 'custom' && (
-            <DraftAmount
+            <AmountField
+              control={control}
+              currency={currency}
               {...part(t('field.amount'))}
               name={`people.${index}.amount`}
               offersSum
@@ -104,7 +116,7 @@ export function PersonFields({ index, onFocusName, onRemove }: PersonFieldsProps
         </View>
         <View style={layout.spread}>
           <Figure index={index} />
-          {method !== 'equal' && <AddRest index={index} name={name} />}
+          {method !== 'equal' && <AddRest form={form} index={index} name={name} />}
         </View>
       </View>
       {onRemove && (

@@ -7,6 +7,7 @@ import { owedByEach, type Debt } from '@/domain/splits/debts';
 import { tipAndGrand, type Split } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { removeSplit, settleDebt } from './splitActions';
+import { useSplitDraft } from './SplitDraft';
 import { describeDebt, splitTitle, useSplitDate } from './splitText';
 
 type Open = (split: Split) => void;
@@ -15,6 +16,7 @@ export function SplitRow({ split, onOpen }: { split: Split; onOpen: Open }): Rea
   const locale = useLocale();
   const { t, format } = locale;
   const dateOf = useSplitDate();
+  const draft = useSplitDraft();
   const { currency } = split;
   const name = splitTitle(locale, split);
   const amount = sumOf(owedByEach(split));
@@ -22,10 +24,10 @@ export function SplitRow({ split, onOpen }: { split: Split; onOpen: Open }): Rea
     amount > 0
       ? { text: t('split.valueOwed', { value: format.money({ amount, currency }) }), color: 'due' as const }
       : { text: t('split.settled'), color: 'brand' as const };
-  const remove = (): Promise<void> => removeSplit(split);
+  const remove = (): Promise<void> => removeSplit(draft, split);
 
   return (
-    <SwipeRow icon="delete" tone="danger" onSwipe={remove}>
+    <SwipeRow id={split.id} icon="delete" tone="danger" onSwipe={remove}>
       <BillRow
         name={name}
         money={{ amount: tipAndGrand(split).grand, currency }}

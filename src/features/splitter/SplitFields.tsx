@@ -1,44 +1,65 @@
-import { useEffect, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+import { AmountField } from '@/components/form/AmountField';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { CurrencyField } from '@/components/form/CurrencyField';
 import { Field } from '@/components/form/Field';
+import { FormText } from '@/components/form/FormText';
 import { Later } from '@/components/Later';
 import { Body } from '@/components/Screen';
 import { layout } from '@/design/layout';
 import { SPLIT_METHODS } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSetting } from '@/state/settings';
-import { draftStore, readFormAgain, setTyped, useReading } from './draft';
-import { DraftAmount, DraftText } from './DraftFields';
 import { PeopleFields } from './PeopleFields';
+import { RunningReading, useReading } from './RunningReading';
 import { SplitFooter } from './SplitFooter';
+import type { SplitControl, SplitFormHandle } from './splitForm';
 import { SplitSums } from './SplitSums';
 import { TipFields } from './TipFields';
 
-function Currency(): ReactElement {
+function AmountFields({ control }: { control: SplitControl }): ReactElement {
+  const { t } = useLocale();
+  const defaultCurrency = useSetting('currency');
+  const { value, onChange } = useController({ control, name: 'currency' }).field;
+  const currency = value ?? defaultCurrency;
   return (
-    <CurrencyField
-      value={useReading(({ split }) => split.currency)}
-      onChange={(currency) => setTyped('currency', currency)}
-      testID="split-currency"
-    />
+    <>
+      <View style={layout.wrap}>
+        <AmountField
+          control={control}
+          name="subtotal"
+          currency={currency}
+          label={t('split.billTotal')}
+          offersSum
+          testID="split-total"
+          style={layout.flexible}
+        />
+        <CurrencyField value={currency} onChange={onChange} testID="split-currency" />
+      </View>
+      <AmountField
+        control={control}
+        name="tax"
+        currency={currency}
+        label={t('split.taxField')}
+        testID="split-tax"
+      />
+    </>
   );
 }
 
-function Method(): ReactElement {
+function Method({ control }: { control: SplitControl }): ReactElement {
   const { t } = useLocale();
-  const chosen = useReading(({ split }) => split.method);
+  const { value, onChange } = useController({ control, name: 'method' }).field;
   return (
     <Field label={t('split.how')}>
       <ChoiceChips
         label={t('split.how')}
         values={SPLIT_METHODS}
-        chosen={chosen}
+        chosen={value}
         titleOf={(method) => t(`split.method.${method}`)}
-        onPress={(method) => setTyped('method', method)}
+        onPress={onChange}
         testID="method"
       />
     </Field>
@@ -46,45 +67,34 @@ function Method(): ReactElement {
 }
 
 function RunningSums(): ReactElement | false {
-  const sums = useStore(
-    draftStore,
-    useShallow(({ reading }) => {
-      const { currency, subtotal, tax, tipBasisPoints, tipOnPreTax } = reading.split;
-      return { currency, subtotal, tax, tipBasisPoints, tipOnPreTax };
-    }),
-  );
-  return sums.subtotal > 0 && <SplitSums split={sums} />;
+  const { split } = useReading();
+  return split.subtotal > 0 && <SplitSums split={split} />;
 }
 
-/** Watches no value itself: each part follows its own piece of the draft, so a key redraws only what it changes. */
-export function SplitFields({ onCalculate }: { onCalculate: () => void }): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
-  const defaultCurrency = useSetting('currency');
-  useEffect(readFormAgain, [locale, defaultCurrency]);
-
+/** Watches no value itself, so that a keystroke renders only its field and the running figures. */
+export function SplitFields({
+  form,
+  onCalculate,
+}: {
+  form: SplitFormHandle;
+  onCalculate: () => void;
+}): ReactElement {
+  const { t } = useLocale();
+  const { control } = form;
   return (
-    <Body footer={<SplitFooter onCalculate={onCalculate} />}>
-      <View style={layout.looseStack}>
-        <View style={layout.wrap}>
-          <DraftAmount
-            name="subtotal"
-            label={t('split.billTotal')}
-            offersSum
-            testID="split-total"
-            style={layout.flexible}
-          />
-          <Currency />
+    <RunningReading form={form}>
+      <Body footer={<SplitFooter form={form} onCalculate={onCalculate} />}>
+        <View style={layout.looseStack}>
+          <AmountFields control={control} />
+          <TipFields control={control} />
+          <Method control={control} />
+          <PeopleFields form={form} />
+          <Later>
+            <FormText control={control} name="title" label={t('split.titleField')} testID="split-title" />
+            <RunningSums />
+          </Later>
         </View>
-        <DraftAmount name="tax" label={t('split.taxField')} testID="split-tax" />
-        <TipFields />
-        <Method />
-        <PeopleFields />
-        <Later>
-          <DraftText name="title" label={t('split.titleField')} testID="split-title" />
-          <RunningSums />
-        </Later>
-      </View>
-    </Body>
+      </Body>
+    </RunningReading>
   );
 }

@@ -7,9 +7,9 @@ import { SPACE } from '@/design/tokens';
 import { lacksOnlyTax, scaleAmounts } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { currentReading, setTyped, useReading } from './draft';
 import type { SplitReading } from './readSplitForm';
-import { amountText } from './splitForm';
+import { useReading } from './RunningReading';
+import { amountText, type SplitFormHandle } from './splitForm';
 
 function describeRest({ t, format }: Locale, { split, rest }: SplitReading): string | null {
   if (split.method === 'equal') return null;
@@ -29,19 +29,24 @@ function describeObstacle({ t, format }: Locale, { split, obstacle }: SplitReadi
 }
 
 /** Calculate, under what still stands in its way. */
-export function SplitFooter({ onCalculate }: { onCalculate: () => void }): ReactElement {
+export function SplitFooter({
+  form,
+  onCalculate,
+}: {
+  form: SplitFormHandle;
+  onCalculate: () => void;
+}): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const rest = useReading((reading) => describeRest(locale, reading));
-  const obstacle = useReading((reading) => describeObstacle(locale, reading));
-  const canSpreadTax = useReading(
-    (reading) => reading.obstacle === 'customSum' && lacksOnlyTax(reading.split),
-  );
+  const reading = useReading();
+  const { split } = reading;
+  const rest = describeRest(locale, reading);
+  const obstacle = describeObstacle(locale, reading);
+  const canSpreadTax = reading.obstacle === 'customSum' && lacksOnlyTax(split);
 
   function spreadTax(): void {
-    const { split } = currentReading();
     for (const [index, amount] of scaleAmounts(split, split.subtotal + split.tax).entries())
-      setTyped(`people.${index}.amount`, amountText(locale, amount, split.currency));
+      form.setValue(`people.${index}.amount`, amountText(locale, amount, split.currency));
   }
 
   return (

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -15,8 +14,9 @@ import { SPACE } from '@/design/tokens';
 import { haveSameTerms } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSplit } from '@/state/splits';
-import { draftStore, mayReplaceDraft, startDraft, startEditing } from './draft';
 import { copyMessage, saveAsNew, saveChanges, shareMessage } from './splitActions';
+import { useSplitDraft } from './SplitDraft';
+import { formOfSplit } from './splitForm';
 import { PayerChoice, SplitPeople } from './SplitPeople';
 import { SplitSums } from './SplitSums';
 import { splitText, splitTitle } from './splitText';
@@ -27,23 +27,23 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   const { t, format } = locale;
   const [isBusy, run] = useSingleFlight();
   const isReopened = reopenedId !== undefined;
-  const inForm = useStore(draftStore, (draft) => draft.original);
-  const original = isReopened ? null : inForm;
+  const draft = useSplitDraft();
+  const original = isReopened ? null : draft.original;
   const changed = original && !haveSameTerms(original.terms, split) ? original : null;
   const savedId = changed ? undefined : (reopenedId ?? original?.id);
   const saved = useSplit(savedId);
 
   async function edit(): Promise<void> {
     if (isReopened) {
-      if (!(await mayReplaceDraft())) return;
-      startEditing(saved ?? split, reopenedId);
+      if (!(await draft.mayReplace())) return;
+      draft.start(formOfSplit(saved ?? split, locale), reopenedId);
     }
     navigation.popTo('Splitter');
   }
 
   async function startNew(): Promise<void> {
-    if (!(await (savedId === undefined ? confirmDiscard(t) : mayReplaceDraft()))) return;
-    startDraft();
+    if (!(await (savedId === undefined ? confirmDiscard(t) : draft.mayReplace()))) return;
+    draft.start();
     navigation.popTo('Splitter');
   }
 
@@ -69,7 +69,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
       <Button
         title={savedId === undefined ? saveTitle : t('split.saved')}
         kind="outlined"
-        onPress={() => run(() => (changed ? saveChanges(changed, split) : saveAsNew(split)))}
+        onPress={() => run(() => (changed ? saveChanges(draft, changed, split) : saveAsNew(draft, split)))}
         disabled={savedId !== undefined}
         busy={isBusy}
         testID="split-save"
@@ -97,7 +97,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
               <Button
                 title={t('split.saveAsNew')}
                 kind="link"
-                onPress={() => run(() => saveAsNew(split))}
+                onPress={() => run(() => saveAsNew(draft, split))}
                 busy={isBusy}
                 testID="split-save-as-new"
               />

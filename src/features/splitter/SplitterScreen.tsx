@@ -1,31 +1,32 @@
-import { useEffect, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { IconButton } from '@/components/IconButton';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
+import type { SplitSource } from '@/components/splitterRoutes';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { currentReading, draftStore, mayReplaceDraft, startDraft } from './draft';
 import { splitBill } from './splitActions';
+import { useSplitDraft } from './SplitDraft';
 import { SplitFields } from './SplitFields';
-
-async function clearForm(): Promise<void> {
-  if (await mayReplaceDraft()) startDraft();
-}
 
 export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): ReactElement {
   const { t } = useLocale();
-  const serial = useStore(draftStore, (draft) => draft.serial);
-  const isEditing = useStore(draftStore, ({ original }) => original !== null);
+  const draft = useSplitDraft();
+  const { form } = draft;
 
   const source = route.params?.from;
+  const fillFrom = useEffectEvent((bill: SplitSource) => splitBill(draft, bill));
   useEffect(() => {
     if (!source) return;
     navigation.setParams({ from: undefined });
-    void splitBill(source);
+    void fillFrom(source);
   }, [source, navigation]);
 
-  // The draft goes with its form, as it does when all data is deleted.
-  useEffect(() => () => startDraft(), []);
+  async function clearForm(): Promise<void> {
+    if (await draft.mayReplace()) draft.start();
+  }
+
+  const calculate = (): Promise<void> =>
+    form.handleSubmit((split) => navigation.navigate('SplitResult', { split }))();
 
   const actions = (
     <>
@@ -47,11 +48,8 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
   );
 
   return (
-    <Screen title={isEditing ? t('split.editTitle') : t('tab.splitter')} actions={actions}>
-      <SplitFields
-        key={serial}
-        onCalculate={() => navigation.navigate('SplitResult', { split: currentReading().split })}
-      />
+    <Screen title={draft.original ? t('split.editTitle') : t('tab.splitter')} actions={actions}>
+      <SplitFields key={draft.serial} form={form} onCalculate={calculate} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import * as z from 'zod/mini';
 import { amountRule, percentRule, textRule } from '@/components/form/rules';
 import { memoize } from '@/domain/shared/memoize';
 import { ownName } from '@/domain/splits/names';
@@ -15,64 +15,91 @@ import {
 import type { Locale } from '@/i18n/locale';
 import type { SplitForm } from './splitForm';
 
+/** Keeps the text of each field for which `isKept(path)`, and empties the others. */
+function keepFields(form: SplitForm, isKept: (path: string) => boolean): SplitForm {
+  const kept = (path: string, text: string): string => (isKept(path) ? text : '');
+  return {
+    ...form,
+    title: kept('title', form.title),
+    subtotal: kept('subtotal', form.subtotal),
+    tax: kept('tax', form.tax),
+    customTip: kept('customTip', form.customTip),
+    people: form.people.map(({ serial, name, percent, amount }, index) => ({
+      serial,
+      name: kept(`people.${index}.name`, name),
+      percent: kept(`people.${index}.percent`, percent),
+      amount: kept(`people.${index}.amount`, amount),
+    })),
+  };
+}
+
+/** A hidden field keeps its text for when it is shown again, and must not stand in the way meanwhile. */
+function isShown({ tip, method }: SplitForm, path: string): boolean {
+  if (path === 'customTip') return tip === 'custom';
+  if (path.endsWith('.percent')) return method === 'percent';
+  return !path.endsWith('.amount') || method === 'custom';
+}
+
+function schemaIn(locale: Locale, currency: string): z.ZodMiniType<SplitInput, SplitForm> {
+  const amount = amountRule(locale, currency, { isOptional: true });
+  const percent = percentRule(locale);
+  const fields = z.object({
+    title: textRule(locale, MAX_TITLE_LENGTH),
+    subtotal: amount,
+    tax: amount,
+    tip: z.custom<SplitForm['tip']>(),
+    customTip: percent,
+    tipOnPreTax: z.boolean(),
+    method: z.custom<SplitForm['method']>(),
+    people: z.array(z.object({ name: textRule(locale, MAX_PERSON_NAME_LENGTH), percent, amount })),
+    billId: z.custom<SplitForm['billId']>(),
+  });
+  const toSplit = ({ tip, customTip, people, ...same }: z.output<typeof fields>): SplitInput => ({
+    ...same,
+    currency,
+    tipBasisPoints: tip === 'custom' ? customTip : tip * 100,
+    people: people.map((person) => ({
+      name: person.name && ownName(person.name),
+      basisPoints: same.method === 'percent' ? person.percent : null,
+      customAmount: same.method === 'custom' ? person.amount : null,
+      hasPaidBack: false,
+    })),
+    paidBy: null,
+  });
+  const shownFields = (form: SplitForm): z.input<typeof fields> =>
+    keepFields(form, (path) => isShown(form, path));
+  return z.pipe(z.transform(shownFields), z.pipe(fields, z.transform(toSplit)));
+}
+
+const schemas = memoize((locale: Locale) => memoize((currency: string) => schemaIn(locale, currency)));
+
+/** The rules of each field. Any may be empty; whether the shares add up is the reading's `obstacle`. */
+export const splitSchema = (
+  form: SplitForm,
+  defaultCurrency: string,
+  locale: Locale,
+): z.ZodMiniType<SplitInput, SplitForm> => schemas(locale)(form.currency ?? defaultCurrency);
+
+/** What the form comes to while it is being filled in. */
 export interface SplitReading {
-  /** A field that cannot be read counts as zero here, so that the running figures go on. */
+  /** A field that cannot be read counts as empty here, so that the running figures go on. */
   split: SplitInput;
-  /** Of the people, in order. */
-  serials: number[];
   totals: number[];
   /** What is left to hand out, in basis points or in minor units. Below zero, too much has been. */
   rest: number;
-  /** By the field's path. */
-  errors: Record<string, string | undefined>;
   /** Why it cannot be calculated yet. */
   obstacle: SplitProblem | 'badField' | null;
 }
 
 export function readSplitForm(form: SplitForm, defaultCurrency: string, locale: Locale): SplitReading {
-  const errors: SplitReading['errors'] = {};
-  // Any field may be empty, so an empty form builds no rule.
-  function read<Value>(
-    path: string,
-    rule: () => ZodMiniType<Value, string>,
-    text: string,
-  ): Value | undefined {
-    if (text === '') return undefined;
-    const { data, error } = rule().safeParse(text);
-    if (error) errors[path] = error.issues[0]?.message;
-    return data;
-  }
-
-  const { method, tipOnPreTax, billId } = form;
-  const currency = form.currency ?? defaultCurrency;
-  const amount = memoize(() => amountRule(locale, currency, { isOptional: true }));
-  const percent = memoize(() => percentRule(locale));
-  const name = memoize(() => textRule(locale, MAX_PERSON_NAME_LENGTH));
-  const split: SplitInput = {
-    title: read('title', () => textRule(locale, MAX_TITLE_LENGTH), form.title) ?? '',
-    currency,
-    subtotal: read('subtotal', amount, form.subtotal) ?? 0,
-    tax: read('tax', amount, form.tax) ?? 0,
-    tipBasisPoints:
-      form.tip === 'custom' ? (read('customTip', percent, form.customTip) ?? 0) : form.tip * 100,
-    tipOnPreTax,
-    method,
-    people: form.people.map((person, index) => ({
-      name: person.name && ownName(read(`people.${index}.name`, name, person.name) ?? ''),
-      basisPoints:
-        method === 'percent' ? (read(`people.${index}.percent`, percent, person.percent) ?? 0) : null,
-      customAmount: method === 'custom' ? (read(`people.${index}.amount`, amount, person.amount) ?? 0) : null,
-      hasPaidBack: false,
-    })),
-    billId,
-    paidBy: null,
-  };
+  const schema = splitSchema(form, defaultCurrency, locale);
+  const { data, error } = schema.safeParse(form);
+  const badPaths = error?.issues.map(({ path }) => path.join('.')) ?? [];
+  const split = data ?? schema.parse(keepFields(form, (path) => !badPaths.includes(path)));
   return {
     split,
-    serials: form.people.map(({ serial }) => serial),
     totals: totalsSoFar(split),
-    rest: method === 'percent' ? remainingBasisPoints(split) : remainingAmount(split),
-    errors,
-    obstacle: Object.keys(errors).length > 0 ? 'badField' : findSplitProblem(split),
+    rest: split.method === 'percent' ? remainingBasisPoints(split) : remainingAmount(split),
+    obstacle: error ? 'badField' : findSplitProblem(split),
   };
 }

@@ -13,47 +13,43 @@ import {
   saveSplit,
   setDebtPaid,
 } from '@/state/splits';
-import { currentReading, draftStore, mayReplaceDraft, setOriginal, startDraft, type Original } from './draft';
+import { serialsOf, type Original, type SplitDraft } from './SplitDraft';
 import { formOfBill } from './splitForm';
 
-export async function splitBill(source: SplitSource): Promise<void> {
-  if (!(await mayReplaceDraft())) return;
+export async function splitBill(draft: SplitDraft, source: SplitSource): Promise<void> {
+  if (!(await draft.mayReplace())) return;
   const last = await readLastSplitOfBill(source.billId).catch(reportUnreadable);
-  startDraft(formOfBill(source, last, currentLocale()));
+  draft.start(formOfBill(source, last, currentLocale()));
 }
 
-/** By the time that a write ends or is undone, the form may have been started again, for another split. */
-function tieToThisDraft(): (original: Original | null) => void {
-  const { serial } = draftStore.getState();
-  return (original) => draftStore.getState().serial === serial && setOriginal(original);
-}
-
-export async function saveAsNew(terms: SplitInput): Promise<void> {
-  const [tie, { serials }] = [tieToThisDraft(), currentReading()];
+export async function saveAsNew(draft: SplitDraft, terms: SplitInput): Promise<void> {
+  const serials = serialsOf(draft.form.getValues());
   const done = await commit(() => saveSplit(terms));
   if (!done) return;
-  tie({ id: done.result.id, terms, serials });
+  draft.setOriginal({ id: done.result.id, terms, serials });
   showToast(currentLocale().t('split.savedToast'));
 }
 
-export async function saveChanges(original: Original, terms: SplitInput): Promise<void> {
-  const [tie, { serials }] = [tieToThisDraft(), currentReading()];
+export async function saveChanges(draft: SplitDraft, original: Original, terms: SplitInput): Promise<void> {
+  const serials = serialsOf(draft.form.getValues());
   const origins = serials.map((serial) => original.serials.indexOf(serial));
   const done = await commit(() => changeSplit(original.id, (split) => withTerms(split, terms, origins)));
   if (!done) return;
   const before = done.result;
-  if (!before) return saveAsNew(terms);
-  tie({ id: original.id, terms, serials });
-  const undo = (): Promise<unknown> => changeSplit(before.id, () => before).then(() => tie(original));
+  if (!before) return saveAsNew(draft, terms);
+  draft.setOriginal({ id: original.id, terms, serials });
+  const undo = (): Promise<unknown> =>
+    changeSplit(before.id, () => before).then(() => draft.setOriginal(original));
   showToast(currentLocale().t('split.updated'), { onUndo: () => void commit(undo) });
 }
 
-export async function removeSplit(split: Split): Promise<void> {
-  const [tie, { original }] = [tieToThisDraft(), draftStore.getState()];
+export async function removeSplit(draft: SplitDraft, split: Split): Promise<void> {
+  const { original } = draft;
   const isInForm = original?.id === split.id;
   if (!(await commit(() => deleteSplit(split.id)))) return;
-  if (isInForm) tie(null);
-  const undo = (): Promise<unknown> => restoreSplit(split).then(() => isInForm && tie(original));
+  if (isInForm) draft.setOriginal(null);
+  const undo = (): Promise<unknown> =>
+    restoreSplit(split).then(() => isInForm && draft.setOriginal(original));
   showToast(currentLocale().t('split.deleted'), { onUndo: () => void commit(undo) });
 }
 

@@ -1,3 +1,4 @@
+import type { Control, UseFormReturn } from 'react-hook-form';
 import type { SplitSource } from '@/components/splitterRoutes';
 import {
   MIN_PEOPLE,
@@ -33,6 +34,9 @@ export interface SplitForm {
   billId: string | null;
 }
 
+export type SplitFormHandle = UseFormReturn<SplitForm, unknown, SplitInput>;
+export type SplitControl = Control<SplitForm, unknown, SplitInput>;
+
 let lastSerial = 0;
 
 export const newPerson = (name = ''): PersonForm => ({
@@ -55,7 +59,7 @@ export const EMPTY_FORM: SplitForm = {
   billId: null,
 };
 
-/** Nothing is an empty field. */
+/** Zero is shown as an empty field. */
 export const amountText = (
   { format }: Locale,
   amount: number | null | undefined,

@@ -1,0 +1,40 @@
+import { createContext, use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useLocale } from '@/i18n/LocaleProvider';
+import { useSetting } from '@/state/settings';
+import { readSplitForm, type SplitReading } from './readSplitForm';
+import type { SplitForm, SplitFormHandle } from './splitForm';
+
+const ReadingContext = createContext<SplitReading | null>(null);
+
+/** Watches the whole form and reads it once a keystroke, for the few parts that show running figures. */
+export function RunningReading({
+  form,
+  children,
+}: {
+  form: SplitFormHandle;
+  children: ReactNode;
+}): ReactElement {
+  const locale = useLocale();
+  const defaultCurrency = useSetting('currency');
+  // Every field has a default value, so none is missing.
+  const values = useWatch({ control: form.control }) as SplitForm;
+  const reading = readSplitForm(values, defaultCurrency, locale);
+
+  // A keystroke checks only its own field, but each of these can make another field wrong, or right again.
+  const { errors } = useFormState({ control: form.control });
+  const hasBadField = reading.obstacle === 'badField';
+  const checkAll = useEffectEvent(() => {
+    if (hasBadField || Object.keys(errors).length > 0) void form.trigger();
+  });
+  useEffect(() => checkAll(), [hasBadField, reading.split.currency, values.method, values.tip, locale]);
+
+  return <ReadingContext value={reading}>{children}</ReadingContext>;
+}
+
+/** Renders its caller at every keystroke, so call it in small components. */
+export function useReading(): SplitReading {
+  const reading = use(ReadingContext);
+  if (!reading) throw new Error('Running figures need a RunningReading around them.');
+  return reading;
+}
