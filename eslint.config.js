@@ -1,59 +1,14 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
-const noCircles = require('./lint/noCircles');
 
-/** From the top. A folder may import from its own layer and from those below it. */
-const LAYERS = [
-  ['navigation'],
-  ['features'],
-  ['components'],
-  ['state'],
-  ['design', 'i18n'],
-  ['data'],
-  ['platform'],
-  ['domain'],
-];
+// Which folder may import which is in .dependency-cruiser.js.
 
-const DEVICE = {
-  group: ['expo', 'expo-*', '@react-native-async-storage/*'],
-  message: 'Only src/platform touches the device.',
-};
-const FRAMEWORKS = {
-  regex: '^(react|@?expo|i18next|sql\\.js)($|[-/])',
-  message: 'The domain is pure rules.',
-};
 const RAW_CONTROLS = {
   name: 'react-native',
   importNames: ['Text', 'Button', 'Pressable', 'TouchableOpacity', 'TextInput', 'Alert', 'Share', 'Linking'],
   message: "Use the app's own part, which has the theme, a label and a role.",
 };
-
-const folderPattern = (name) => `^(@|(\\.\\./)*\\.\\.)/${name}/`;
-const REPOSITORY = { regex: folderPattern('data'), message: 'Read and write through src/state.' };
-
-const layerRules = LAYERS.flatMap((folders, index) =>
-  folders.map((folder) => {
-    const above = LAYERS.slice(0, index).flat();
-    const upwards = above.map((name) => ({
-      regex: folderPattern(name),
-      message: 'Imports run downwards only.',
-    }));
-    const libraries = { domain: [FRAMEWORKS], platform: [] }[folder] ?? [DEVICE];
-    const storage = ['state', 'data'].includes(folder) || above.includes('data') ? [] : [REPOSITORY];
-    const paths = index < 2 ? [RAW_CONTROLS] : [];
-    return {
-      files: [`src/${folder}/**`],
-      ignores: ['**/*.test.ts'],
-      rules: {
-        '@typescript-eslint/no-restricted-imports': [
-          'error',
-          { paths, patterns: [...upwards, ...storage, ...libraries] },
-        ],
-      },
-    };
-  }),
-);
 
 const WORDS = '/[A-Za-z]/';
 const WORDED =
@@ -110,12 +65,10 @@ module.exports = defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: ['**/*.test.ts'],
     languageOptions: { parserOptions: { projectService: true } },
-    plugins: { local: { rules: { 'no-circles': noCircles } } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-floating-promises': 'error',
       'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK, ...INTL],
-      'local/no-circles': 'error',
       'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'],
     },
   },
@@ -125,5 +78,9 @@ module.exports = defineConfig(
     rules: { 'no-restricted-syntax': ['error', ...SYNTAX, ...CLOCK] },
   },
   { files: ['**/*.test.{ts,tsx}', 'tests/**'], rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
-  layerRules,
+  {
+    files: ['src/{navigation,features}/**'],
+    ignores: ['**/*.test.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: [RAW_CONTROLS] }] },
+  },
 );
