@@ -45,7 +45,12 @@ const INTL = [
   selector,
   message: 'Use domain/text/intl, whose formatters follow the language on phones.',
 }));
-const SYNTAX = [...LITERAL_TEXT, PHYSICAL_SIDES];
+/** What tsconfig's `lib` has and Hermes does not. */
+const NOT_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  'Identifier[name=/^(Atomics|FinalizationRegistry|SharedArrayBuffer|WebAssembly)$/]',
+].map((selector) => ({ selector, message: 'Hermes lacks this, so it would throw on a phone.' }));
+const SYNTAX = [...LITERAL_TEXT, PHYSICAL_SIDES, ...NOT_IN_HERMES];
 
 module.exports = defineConfig(
   { ignores: ['**/dist', '**/.expo', '**/.scratch', 'android', 'ios', 'test-results'] },

@@ -64,6 +64,23 @@ describe('an error’s description', () => {
     );
   });
 
+  // Hermes' messages are those of its source.
+  test.each([
+    [() => [...(1 as never)], 'is not iterable', 'iterator method is not callable', 'iterator method'],
+    [() => new Date(NaN).toISOString(), 'Invalid time', 'Date value out of bounds', 'Date value'],
+    [() => Object.keys(null as never), 'null to object', 'Cannot convert null value to object', 'null value'],
+    [() => 'a'.repeat(2 ** 31), 'string length', 'String.prototype.repeat result exceeds limit', 'exceeds'],
+    [() => new Function('rent')(), 'is not defined', "Property 'rent' doesn't exist", "doesn't exist"],
+  ])('names fault %# in the words of V8 and of Hermes', (fail, inV8, hermesMessage, inHermes) => {
+    expect.assertions(2);
+    try {
+      fail();
+    } catch (error) {
+      expect(describeError(error)).toContain(inV8);
+    }
+    expect(describeError(new Error(hermesMessage))).toContain(inHermes);
+  });
+
   test('holds nothing of a name or an amount, however the error carries them', () => {
     const describeAll = (text: string): string[] => {
       const error = new Error(text, { cause: text });

@@ -1,9 +1,27 @@
 const MAX_FRAMES = 6;
 const MAX_CAUSES = 3;
 
+/** One fault a row: V8's words, and then Hermes' where they differ. Phones run Hermes, so add no row without them. */
+const ENGINE_PHRASES = [
+  ['Cannot read propert'],
+  ['Cannot set propert'],
+  ['of undefined'],
+  ['of null'],
+  ['is not a function', 'not callable'],
+  ['is not an object'],
+  ['is not iterable', 'iterator method is not callable'],
+  ['is not defined', "doesn't exist"],
+  ['undefined or null to object', 'undefined value to object', 'null value to object'],
+  ['Maximum call stack'],
+  ['Invalid time', 'Date value out of bounds'],
+  ['Invalid string length', 'exceeds limit'],
+  ['Invalid language tag'],
+  ['Incorrect locale'],
+];
+
 /**
  * A message can quote a bill's name or amount, so it is never kept.
- * The log says only which of these phrases, from SQLite, the systems and the engines, it held.
+ * The log says only which of these phrases, from SQLite, the systems, React and the engines, it held.
  */
 const KNOWN_PHRASES = [
   'database or disk is full',
@@ -37,17 +55,8 @@ const KNOWN_PHRASES = [
   'Failed to schedule',
   'Another share request',
   'native module',
-  'Cannot read propert',
-  'is not a function',
-  'is not an object',
-  'is not iterable',
-  'of undefined',
-  'of null',
-  'Maximum call stack',
   'Maximum update depth',
-  'Invalid time',
-  'Invalid language tag',
-  'Incorrect locale',
+  ...ENGINE_PHRASES.flat(),
 ];
 
 /** Fields in which libraries and the app's own errors name their kind. */

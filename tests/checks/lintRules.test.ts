@@ -35,3 +35,9 @@ it.each([
 ])('fails a formatter built outside domain/text/intl: %s', async (code) =>
   expect(await complaintsAbout(`export const sample = ${code};`, 'domain')).toContain('Use domain/text/intl'),
 );
+
+it.each(['[2, 1].toSorted()', 'list?.toSorted()', 'new FinalizationRegistry(forget)', 'globalThis.Atomics'])(
+  'fails what Hermes lacks: %s',
+  async (code) =>
+    expect(await complaintsAbout(`export const sample = ${code};`, 'domain')).toContain('Hermes lacks'),
+);

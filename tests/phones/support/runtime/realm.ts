@@ -5,8 +5,24 @@ import { FRAME_MS, type EventLoop } from './eventLoop';
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- the bundle adds globals that have no types here
 export type Realm = typeof globalThis & Record<string, any>;
 
+/** Built-ins that Node has, or that a later Node has, and that the source of Hermes 250829098.0.17 does not define. */
+function removeWhatHermesLacks(realm: Realm) {
+  const remove = (owner: object, ...names: string[]) =>
+    names.forEach((name) => Reflect.deleteProperty(owner, name));
+  const iterators = Object.getPrototypeOf(Object.getPrototypeOf(new realm.Array().values()));
+  remove(iterators, ...Object.getOwnPropertyNames(iterators));
+  remove(realm.Array.prototype, 'toSorted');
+  remove(Object.getPrototypeOf(realm.Uint8Array.prototype), 'toSorted', 'toReversed', 'with');
+  remove(realm.ArrayBuffer.prototype, 'resize', 'resizable', 'maxByteLength', 'transfer');
+  remove(realm.Array, 'fromAsync');
+  remove(realm.Object, 'groupBy');
+  remove(realm.Map, 'groupBy');
+  remove(realm, 'Atomics', 'FinalizationRegistry', 'Iterator', 'SharedArrayBuffer', 'WebAssembly');
+}
+
 export function createRealm(loop: EventLoop): Realm {
   const realm = createContext(constants.DONT_CONTEXTIFY) as Realm;
+  removeWhatHermesLacks(realm);
   const now = () => Math.floor(loop.now());
   realm.Date.now = now;
   realm.Date = new Proxy(realm.Date, {
