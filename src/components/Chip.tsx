@@ -19,6 +19,7 @@ interface ChipProps {
   title: string;
   label?: string;
   onPress: () => void;
+  onPressIn?: () => void;
   role?: 'button' | 'checkbox' | 'radio';
   isActive?: boolean;
   icon?: IconName;

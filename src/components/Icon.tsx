@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
 import { GLYPHS } from '@/design/glyphs';
 import { useTheme } from '@/design/theme';
@@ -32,18 +32,24 @@ const squareOf = memoize((size: number): TextStyle => {
 });
 
 /** Decorative: the control around it carries the label. */
-export function Icon({ name, size = 24, color = 'secondary', style }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 24,
+  color = 'secondary',
+  style,
+}: IconProps): ReactElement {
   const { inks, isRtl } = useTheme();
   const isMirrored = isRtl && POINTS_ALONG_THE_LINE.has(name);
   return (
     <Text
       aria-hidden
+      accessible={false}
       allowFontScaling={false}
       style={[squareOf(size), inks[color], isMirrored && styles.mirrored, style]}
     >
       {String.fromCodePoint(GLYPHS[name])}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

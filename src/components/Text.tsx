@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/design/theme';
 import type { ColorName, TypeName } from '@/design/tokens';
@@ -9,7 +9,7 @@ export interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   centered,
@@ -24,6 +24,6 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -17,7 +17,7 @@ interface TabLook {
   id: 'dashboard' | 'history' | 'charts' | 'splitter' | 'settings';
   icon: IconName;
   /** Starts to read what its first screen shows, as the finger comes down. */
-  prefetch?: () => Promise<void>;
+  prefetch?: () => void;
 }
 
 const TABS: Record<keyof TabRoutes, TabLook> = {

@@ -7,10 +7,13 @@ import {
 import { useCallback } from 'react';
 import { repository } from '@/data/appRepository';
 import type { History } from '@/data/history';
+import type { Day } from '@/domain/calendar/day';
 import type { PaymentFilter } from '@/domain/history/history';
+import { billsChosenBy, countOverdueIn } from '@/domain/history/onTimeRecord';
 import type { Payment } from '@/domain/payments/payment';
-import { todayStore } from '@/platform/clock';
-import { filtersStore, toPaymentFilter } from './historyFilters';
+import { todayStore, useToday } from '@/platform/clock';
+import { householdStore } from './bills';
+import { filtersStore, toPaymentFilter, type Filters } from './historyFilters';
 import { queryClient } from './queryClient';
 import { useScreenMeta } from './useRead';
 
@@ -21,38 +24,47 @@ const pageSize = (after: Payment | undefined): number => (after ? 40 : 7);
 const KEPT_MS = 1000;
 
 /** The payments read so far, and the totals of all that match. */
-export interface PaymentPages extends History {
+export interface PaymentPages extends Omit<History, 'foundBillIds'> {
   /** What they were read with: the last filter's payments stay in sight until the next one's are here. */
   filter: PaymentFilter;
+  /** The dates of the same bills that are still unpaid. */
+  overdueCount: number;
 }
 
-async function readPage(filter: PaymentFilter, after: Payment | undefined): Promise<PaymentPages> {
+async function readPage(
+  filter: PaymentFilter,
+  today: Day,
+  after: Payment | undefined,
+): Promise<PaymentPages> {
   const limit = pageSize(after);
-  if (!after) return { filter, ...(await repository.getHistory(filter, limit)) };
-  return {
-    filter,
-    payments: await repository.listPayments(filter, { limit, after }),
-    tallies: [],
-    foundBillIds: null,
-  };
+  if (after)
+    return {
+      filter,
+      payments: await repository.listPayments(filter, { limit, after }),
+      tallies: [],
+      overdueCount: 0,
+    };
+  const { foundBillIds, ...history } = await repository.getHistory(filter, limit);
+  const bills = billsChosenBy(householdStore.getState().bills, filter, foundBillIds);
+  return { ...history, filter, overdueCount: countOverdueIn(bills, filter, today) };
 }
 
 const join = ({ pages }: InfiniteData<PaymentPages>): PaymentPages | undefined =>
   pages[0] && { ...pages[0], payments: pages.flatMap(({ payments }) => payments) };
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- the library's type ties a key to its data
-const pagesOf = (filter: PaymentFilter) =>
+const pagesOf = (filters: Filters, today: Day) =>
   infiniteQueryOptions({
-    queryKey: ['payments', filter],
+    queryKey: ['payments', toPaymentFilter(filters, today), today],
     initialPageParam: undefined as Payment | undefined,
-    queryFn: ({ pageParam }) => readPage(filter, pageParam),
+    queryFn: ({ pageParam }) => readPage(toPaymentFilter(filters, today), today, pageParam),
     getNextPageParam: ({ payments }, _pages, after) => payments[pageSize(after) - 1],
     gcTime: KEPT_MS,
   });
 
-/** What History shows first. */
-export const prefetchHistory = (): Promise<void> =>
-  queryClient.prefetchInfiniteQuery(pagesOf(toPaymentFilter(filtersStore.getState(), todayStore.getState())));
+/** What History shows first with these filters. */
+export const prefetchHistory = (filters = filtersStore.getState()): void =>
+  void queryClient.prefetchInfiniteQuery(pagesOf(filters, todayStore.getState()));
 
 interface PaymentPagesResult {
   data: PaymentPages | undefined;
@@ -62,16 +74,14 @@ interface PaymentPagesResult {
 }
 
 /** After a write, every page in hand is read again, so the list keeps its length and its scroll position. */
-export function usePaymentPages(filter: PaymentFilter): PaymentPagesResult {
-  const { data, isError, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...pagesOf(filter),
+export function usePaymentPages(filters: Filters): PaymentPagesResult {
+  const { data, isError, refetch, fetchNextPage } = useInfiniteQuery({
+    ...pagesOf(filters, useToday()),
     select: join,
     meta: useScreenMeta(),
     placeholderData: keepPreviousData,
   });
-  const readMore = useCallback(
-    () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
-    [hasNextPage, fetchNextPage],
-  );
+  // After the last page this reads nothing.
+  const readMore = useCallback(() => void fetchNextPage({ cancelRefetch: false }), [fetchNextPage]);
   return { data, isError, refetch, readMore };
 }

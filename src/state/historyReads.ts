@@ -19,7 +19,7 @@ const spendingIn = (month: Month | null): Read<Spending> => ({
 export const useSpending = (month: Month | null): UseQueryResult<Spending> => useRead(spendingIn(month));
 
 /** What Charts opens on. */
-export const prefetchSpending = (): Promise<void> => queryClient.prefetchQuery(spendingIn(null));
+export const prefetchSpending = (): void => void queryClient.prefetchQuery(spendingIn(null));
 
 const recordOf = (scope: RecordScope, today: Day): Read<StoredRecord> => ({
   queryKey: ['record', scope, today],

@@ -26,16 +26,18 @@ export const SettingRow = ({ onPress, disabled, testID, ...words }: Wording & Pr
 /** One of several choices. */
 export const ChoiceRow = ({
   onPress,
+  onPressIn,
   testID,
   isChosen,
   start,
   ...words
-}: Wording & PressProps & { isChosen: boolean; start?: ReactNode }): ReactElement => (
+}: Wording & PressProps & { isChosen: boolean; start?: ReactNode; onPressIn?: () => void }): ReactElement => (
   <Touchable
     role="radio"
     aria-checked={isChosen}
     label={labelOf(words)}
     onPress={onPress}
+    onPressIn={onPressIn}
     testID={testID}
     style={settingRow}
   >

@@ -28,6 +28,8 @@ interface OptionSheetProps<Value> {
   isSearchable?: boolean;
   chosen: Value;
   onChoose: (value: Value) => void;
+  /** Starts to read what an option will show, as the finger comes down on it. */
+  prefetch?: (value: Value) => void;
 }
 
 export function OptionSheet<Value extends string | number | undefined>({
@@ -36,6 +38,7 @@ export function OptionSheet<Value extends string | number | undefined>({
   isSearchable,
   chosen,
   onChoose,
+  prefetch,
 }: OptionSheetProps<Value>): ReactElement {
   const { t } = useLocale();
   const [search, setSearch] = useState('');
@@ -53,6 +56,7 @@ export function OptionSheet<Value extends string | number | undefined>({
       start={categoryId !== undefined && <CategoryTile categoryId={categoryId} />}
       isChosen={value === chosen}
       testID={`option-${value ?? 'all'}`}
+      onPressIn={() => prefetch?.(value)}
       onPress={() => choose(value)}
     />
   );

@@ -8,6 +8,7 @@ import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeFilters, clearFilters, filtersStore, hasFilters } from '@/state/historyFilters';
+import { prefetchHistory } from '@/state/historyPages';
 import { useFilterNames, type FilterName } from './filterNames';
 import { BillFilterSheet, CategoryFilterSheet, RangeFilterSheet, StatusFilterSheet } from './filterSheets';
 
@@ -43,7 +44,13 @@ export function FilterBar(): ReactElement {
         {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
         {pill('status', t('filter.status'), () => openSheet(<StatusFilterSheet />))}
         {hasFilters(filters) && (
-          <Chip title={t('filter.clear')} icon="close" onPress={clearFilters} testID="clear-filters" />
+          <Chip
+            title={t('filter.clear')}
+            icon="close"
+            onPressIn={() => prefetchHistory({})}
+            onPress={clearFilters}
+            testID="clear-filters"
+          />
         )}
       </View>
     </View>

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
@@ -48,9 +48,6 @@ function NoPayments({ isFiltered }: { isFiltered: boolean }): ReactElement {
   );
 }
 
-/** One element for good, so that only a change of filters draws it again. */
-const FILTER_BAR = <FilterBar />;
-
 interface HistoryListProps {
   pages: PaymentPages;
   onEndReached: () => void;
@@ -61,15 +58,12 @@ export const HistoryList = memo(function HistoryList({
   pages,
   onEndReached,
 }: HistoryListProps): ReactElement {
-  const { payments, filter, tallies, foundBillIds } = pages;
-  const header = useMemo(
-    () => (
-      <View style={layout.stack}>
-        <SummaryCard filter={filter} tallies={tallies} foundBillIds={foundBillIds} />
-        {FILTER_BAR}
-      </View>
-    ),
-    [filter, tallies, foundBillIds],
+  const { payments, filter, tallies, overdueCount } = pages;
+  const header = (
+    <View style={layout.stack}>
+      <SummaryCard tallies={tallies} overdueCount={overdueCount} />
+      <FilterBar />
+    </View>
   );
 
   const renderItem = (item: HistoryItem): ReactElement =>

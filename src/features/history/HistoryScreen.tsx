@@ -5,15 +5,15 @@ import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { todayStore, useToday } from '@/platform/clock';
-import { filtersStore, toPaymentFilter } from '@/state/historyFilters';
+import { todayStore } from '@/platform/clock';
+import { filtersStore } from '@/state/historyFilters';
 import { usePaymentPages } from '@/state/historyPages';
 import { prefetchYear } from '@/state/historyReads';
 import { HistoryList } from './HistoryList';
 
 /** Apart from the screen, so that the top bar is drawn once however often the payments change. */
 function FilteredPayments(): ReactElement {
-  const query = usePaymentPages(toPaymentFilter(useStore(filtersStore), useToday()));
+  const query = usePaymentPages(useStore(filtersStore));
   return (
     <Loaded query={query}>{(pages) => <HistoryList pages={pages} onEndReached={query.readMore} />}</Loaded>
   );

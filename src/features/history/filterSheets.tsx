@@ -8,16 +8,19 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useBills } from '@/state/bills';
 import { changeFilters, filtersStore, type Filters } from '@/state/historyFilters';
+import { prefetchHistory } from '@/state/historyPages';
 import { CustomRangeSheet } from './CustomRangeSheet';
 import { statusFilterName } from './filterNames';
 
 interface Choice<Value> {
   chosen: Value;
   onChoose: (value: Value) => void;
+  prefetch?: (value: Value) => void;
 }
 
-const choiceOf = <Name extends keyof Filters>(name: Name): Choice<Filters[Name]> => ({
+const choiceOf = <Name extends keyof Filters>(name: Name): Required<Choice<Filters[Name]>> => ({
   chosen: filtersStore.getState()[name],
+  prefetch: (value) => prefetchHistory({ ...filtersStore.getState(), [name]: value }),
   onChoose: (value) => changeFilters({ [name]: value }),
 });
 
@@ -77,7 +80,7 @@ export function StatusFilterSheet(): ReactElement {
 
 export function RangeFilterSheet(): ReactElement {
   const { t } = useLocale();
-  const { chosen, onChoose } = choiceOf('range');
+  const { chosen, prefetch, onChoose } = choiceOf('range');
   const presets = RANGE_PRESETS.map((value) => ({ value, title: t(`filter.range.${value}`) }));
   return (
     <OptionSheet
@@ -88,6 +91,7 @@ export function RangeFilterSheet(): ReactElement {
         { value: 'custom' as const, title: t('common.custom') },
       ]}
       chosen={typeof chosen === 'object' ? 'custom' : chosen}
+      prefetch={(choice) => choice !== 'custom' && prefetch(choice)}
       onChoose={(choice) => (choice === 'custom' ? openSheet(<CustomRangeSheet />) : onChoose(choice))}
     />
   );

@@ -16,7 +16,7 @@ export function useHistoryLinks(): HistoryLinks {
   return {
     showPayments(filters) {
       setFilters(filters);
-      void prefetchHistory();
+      prefetchHistory();
       navigation.navigate('HistoryTab', { screen: 'History', pop: true });
     },
     showHome: () => navigation.navigate('DashboardTab', { screen: 'Dashboard', pop: true }),
