@@ -11,7 +11,8 @@ if (Platform.OS === 'web') enableScreens();
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
-const OPTIONS = { headerShown: false };
+// Screens have their own top bar. Without `header`, the library would load and make its own all the same.
+const OPTIONS = { headerShown: false, header: () => null };
 const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
 export const Tabs = (): ReactElement => (

@@ -9,7 +9,7 @@ import { SwipeRowsContext } from './SwipeArea';
 
 interface SwipeRowProps {
   /** Of what the row shows. A list reuses its rows. */
-  id?: string;
+  id: string;
   icon: IconName;
   tone: Tone;
   onSwipe: () => void;
