@@ -57,7 +57,7 @@ async function selectPaymentKeys(sql: SqlConnection): Promise<PaymentKeys[]> {
   return keys.map(([id, billId, dueDate, settles]) => ({ id, billId, dueDate, settles: settles === 1 }));
 }
 
-/** Sorting once is far quicker than keeping each index in order row by row. A failure rolls them back too. */
+/** Building an index afresh is far quicker than updating it for each row. If the write fails, the old indexes come back. */
 async function withoutIndexes(sql: SqlConnection, table: string, work: () => Promise<void>): Promise<void> {
   const indexes = await sql.all<{ name: string; sql: string }>(
     "SELECT name, sql FROM sqlite_master WHERE type = 'index' AND tbl_name = ? AND sql IS NOT NULL",
@@ -69,8 +69,8 @@ async function withoutIndexes(sql: SqlConnection, table: string, work: () => Pro
 }
 
 /**
- * A commit writes each page with a call of its own, which in a browser is most of a large import's time.
- * The size of a page changes only by rewriting the file, so it is done while that holds no history yet.
+ * SQLite writes its file one page at a time, which in a browser is most of a large import's time, so larger pages
+ * are quicker. Changing their size rewrites the whole file, so it is done only while there are no payments.
  */
 async function enlargePages(sql: SqlConnection): Promise<void> {
   const payments = await sql.all('SELECT 1 FROM payments LIMIT 1');

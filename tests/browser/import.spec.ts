@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { firstRowOf } from './support/spies';
 import { expect, NOON, test } from './support/test';
 
@@ -47,5 +48,14 @@ test('a file that is no list says what is needed', async ({ app }) => {
   await app.open();
   await app.pickFiles({ 'letter.txt': 'Dear Sam' });
   await expect(app.id('import-problem')).toContainText(/the name, the amount and the due date.*letter\.txt/);
+  await expect(app.id('import-confirm')).toBeHidden();
+});
+
+test('an export that is cut off is refused', async ({ app }) => {
+  await app.open();
+  await app.pickFiles({
+    'bills.csv': readFileSync('tests/fixtures/export-1.1.0/bills.csv', 'utf8').slice(0, -9),
+  });
+  await expect(app.id('import-problem')).toContainText(/stops in the middle of a row.*bills\.csv · Row 11/);
   await expect(app.id('import-confirm')).toBeHidden();
 });

@@ -20,7 +20,7 @@ export interface SourceRow {
 
 /** How many more cells may be read, in all the files of one import. */
 export interface CellBudget {
-  left: number;
+  cells: number;
 }
 
 const PIECE_BYTES = 2 ** 17;
@@ -102,7 +102,7 @@ export function* rowsOf(
     data.forEach((all, index) => {
       if (!all.some(isFilled)) return;
       const cells = withinWidth(all);
-      budget.left -= Math.max(cells.length, MIN_CELLS_PER_ROW);
+      budget.cells -= Math.max(cells.length, MIN_CELLS_PER_ROW);
       rows.push({
         number: count + index + 1,
         cells,
@@ -112,7 +112,7 @@ export function* rowsOf(
     });
     count += data.length;
     if (carried.length > MAX_ROW_LENGTH) failFile(file.name, 'rowTooLong', count + 1);
-    if (budget.left < 0) failFile(file.name, 'tooManyRows');
+    if (budget.cells < 0) failFile(file.name, 'tooManyRows');
     yield [rows, done];
   }
 }

@@ -63,13 +63,13 @@ async function readEach<Result>(
   const total = sizeOf(files) || 1;
   let [cellsLeft, bytesDone] = [MAX_CELLS, 0];
   for (const file of files) {
-    const budget = { left: cellsLeft };
+    const budget = { cells: cellsLeft };
     try {
       results.set(
         file,
         await read(file, budget, (done) => report?.((bytesDone + file.bytes.length * done) / total)),
       );
-      cellsLeft = budget.left;
+      cellsLeft = budget.cells;
     } catch (error) {
       problems.push(problemOf(error));
     }

@@ -35,7 +35,7 @@ const MAX_ID_LENGTH = 200;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
 export class Row implements CellSource {
-  /** The app wrote it, so its id is an identity and the rules for new input do not apply. */
+  /** It comes from an export, perhaps through a spreadsheet, so its id is kept and the rules for new input do not apply. */
   readonly isExported: boolean;
 
   constructor(
@@ -163,7 +163,7 @@ export class Row implements CellSource {
     return days[DATE_ORDERS.indexOf(order)] as Day;
   }
 
-  /** A time that a spreadsheet has respelled keeps its day. It only orders lists. */
+  /** Where a spreadsheet has respelled a time, only its day is kept. That is enough, as times only sort lists. */
   timestamp(column: Column): string | undefined {
     const cell = this.cell(column);
     return cell === undefined || isTimestamp(cell) ? cell : `${this.date(column)}T12:00:00.000Z`;
