@@ -37,18 +37,11 @@ export interface Field<Value> {
 /** A field for every property, and for nothing else. */
 export type Fields<Item> = { [Key in keyof Item]-?: Field<Item[Key]> };
 
-type Defaults<Described> = {
-  [
-    Key in keyof Described as Described[Key] extends { default: unknown } ? Key : never
-  ]: Described[Key] extends {
-    kind: Kind<infer Value>;
-  }
-    ? Value
-    : never;
-};
-
-export const headerOf = ({ column, header = column }: Pick<Field<unknown>, 'column' | 'header'>): string =>
-  header;
+type ValueOf<Described> = Described extends { kind: Kind<infer Value> } ? Value : never;
+type KeysWithDefault<All> = {
+  [Key in keyof All]: All[Key] extends { default: unknown } ? Key : never;
+}[keyof All];
+type Defaults<All> = { [Key in KeysWithDefault<All>]: ValueOf<All[Key]> };
 
 export interface ListedField extends Field<unknown> {
   key: string;
@@ -57,14 +50,14 @@ export interface ListedField extends Field<unknown> {
 
 /** A description as a list, for code that treats all fields alike. */
 export const listFields = memoize((fields: object): ListedField[] =>
-  Object.entries(fields).map(([key, field]) => ({ ...field, key, header: headerOf(field) })),
+  Object.entries(fields).map(([key, field]) => ({ ...field, key, header: field.header ?? field.column })),
 );
 
 /** The fields that have a default, at that default. */
-export const defaultsOf = <Described extends object>(fields: Described): Defaults<Described> =>
+export const defaultsOf = <All extends object>(fields: All): Defaults<All> =>
   Object.fromEntries(
     listFields(fields).flatMap((field) => (field.default === undefined ? [] : [[field.key, field.default]])),
-  ) as Defaults<Described>;
+  ) as Defaults<All>;
 
 /** One row of a CSV file, by header. */
 export type Cells = Record<string, string>;
