@@ -39,6 +39,7 @@ function numberRule(
   currency?: string,
 ): Rule<number> {
   return typedRule((text) => {
+    if (text === '' && isOptional) return { value: 0 };
     const { value, problem } = read(text);
     if (problem === undefined) return { value };
     return problem === 'empty' && isOptional

@@ -7,6 +7,12 @@ import type { SplitForm, SplitFormHandle } from './splitForm';
 
 const ReadingContext = createContext<SplitReading | null>(null);
 
+/** The form changes its values in place. Given a copy to compare, `useWatch` renders only when one has changed. */
+const copyOf = (values: SplitForm): SplitForm => ({
+  ...values,
+  people: values.people.map((person) => ({ ...person })),
+});
+
 /** Watches the whole form and reads it once a keystroke, for the few parts that show running figures. */
 export function RunningReading({
   form,
@@ -17,8 +23,7 @@ export function RunningReading({
 }): ReactElement {
   const locale = useLocale();
   const defaultCurrency = useSetting('currency');
-  // Every field has a default value, so none is missing.
-  const values = useWatch({ control: form.control }) as SplitForm;
+  const values = useWatch({ control: form.control, compute: copyOf });
   const reading = readSplitForm(values, defaultCurrency, locale);
 
   // A keystroke checks only its own field, but each of these can make another field wrong, or right again.
