@@ -1,8 +1,15 @@
 import { addDays, type Day } from '@/domain/calendar/day';
 import { billOf } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
-import { DAYS_KEPT_AFTER_DELIVERY } from '@/domain/reminders/delivery';
-import { isRemindableOn, type ScheduledReminder, type Snooze } from '@/domain/reminders/reminder';
+import { DAYS_OF_TRAVEL, ownCover } from '@/domain/reminders/delivery';
+import {
+  isRemindableOn,
+  reminderDay,
+  type Notice,
+  type Reminder,
+  type ScheduledReminder,
+  type Snooze,
+} from '@/domain/reminders/reminder';
 import { selectLedgers } from './billRows';
 import type { Database } from './database';
 import { insertRows } from './insertRows';
@@ -21,18 +28,45 @@ export interface ReminderRepository {
   snoozeUntilTomorrow: (billId: string, dueDate: Day) => Promise<void>;
 }
 
+/** `covers` is null in a record that version 1.1.0 or earlier wrote. */
+type RecordRow = Notice & { time: string; delivered: number; covers: string | null };
+
+/** Short, because a year's plan has thousands. The day and the time are the notification's. */
+type StoredCover = [billId: string, offsetDays: number, isCancelBy?: true];
+
+const writeCovers = (covers: readonly Reminder[]): string =>
+  JSON.stringify(
+    covers.map(({ billId, offsetDays, isCancelBy }): StoredCover =>
+      isCancelBy ? [billId, offsetDays, true] : [billId, offsetDays],
+    ),
+  );
+
+function recordFrom(row: RecordRow): ScheduledReminder {
+  const day = reminderDay(row);
+  const covers = (JSON.parse(row.covers ?? 'null') as StoredCover[] | null)?.map(
+    ([billId, offsetDays, isCancelBy]) => ({
+      billId,
+      dueDate: addDays(day, offsetDays),
+      offsetDays,
+      fireAt: row.fireAt,
+      isCancelBy,
+    }),
+  );
+  return { ...row, delivered: row.delivered === 1, covers: covers ?? ownCover(row) };
+}
+
 export const createReminderRepository = (database: Database, stamps: Stamps): ReminderRepository => ({
   getReminderSources: () =>
     database.read(async (sql) => {
-      const records = await sql.all<Omit<ScheduledReminder, 'delivered'> & { delivered: number }>(
+      const records = await sql.all<RecordRow>(
         `SELECT notification_id AS notificationId, bill_id AS billId, due_date AS dueDate, offset_days AS offsetDays,
-           fire_at AS fireAt, time, delivered FROM scheduled_reminders`,
+           fire_at AS fireAt, time, delivered, covers FROM scheduled_reminders`,
       );
       return {
         snoozes: await sql.all<Snooze>(
           'SELECT bill_id AS billId, due_date AS dueDate, remind_on AS remindOn FROM snoozes',
         ),
-        records: records.map((record) => ({ ...record, delivered: record.delivered === 1 })),
+        records: records.map(recordFrom),
       };
     }),
 
@@ -50,6 +84,7 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
           fire_at: record.fireAt,
           time: record.time,
           delivered: Number(record.delivered),
+          covers: writeCovers(record.covers),
         }));
       await sql.run('DELETE FROM scheduled_reminders');
       await insertRows(sql, 'scheduled_reminders', rows);
@@ -61,7 +96,7 @@ export const createReminderRepository = (database: Database, stamps: Stamps): Re
       if (!ledger) throw new Refusal('billGone');
       const today = stamps.today();
       if (!isRemindableOn(billOf(ledger), dueDate, addDays(today, 1))) throw new Refusal('notOwed');
-      await sql.run('DELETE FROM snoozes WHERE remind_on < ?', [addDays(today, -DAYS_KEPT_AFTER_DELIVERY)]);
+      await sql.run('DELETE FROM snoozes WHERE remind_on < ?', [addDays(today, -DAYS_OF_TRAVEL)]);
       await sql.run('REPLACE INTO snoozes (bill_id, due_date, remind_on) VALUES (?, ?, ?)', [
         billId,
         dueDate,

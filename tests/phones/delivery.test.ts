@@ -47,7 +47,7 @@ test("after a flight, the day and the reminders follow the phone's new zone", as
   expect(textOf('row-upcoming')).toContain('Feb 2 · in 4 days');
   expect(pendingReminders()).toEqual([
     '2027-01-30 09:00 Rent due in 3 days',
-    '2027-02-01 09:00 Rent due in 1 day',
+    '2027-02-01 09:00 Rent due tomorrow',
   ]);
 });
 
@@ -69,6 +69,6 @@ test.each(FLIGHTS)(
     await settle(5000);
     await whileAway(() => waitUntil('2027-01-31 12:00'));
     expect(shownTitles()).toEqual(['Rent due in 3 days']);
-    expect(pendingReminders()).toEqual(['2027-02-01 09:00 Rent due in 1 day']);
+    expect(pendingReminders()).toEqual(['2027-02-01 09:00 Rent due tomorrow']);
   },
 );

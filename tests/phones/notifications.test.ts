@@ -101,7 +101,7 @@ test('Snooze reminds tomorrow in words true for that day, outlives a restart, an
   await restart();
   expect(pendingReminders()).toEqual([
     '2027-01-31 09:00 Rent due in 2 days',
-    '2027-02-01 09:00 Rent due in 1 day',
+    '2027-02-01 09:00 Rent due tomorrow',
   ]);
   await tap('pay-urgent');
   expect(pendingReminders()[0]).toBe('2027-02-23 09:00 Rent due in 7 days');

@@ -1,7 +1,8 @@
 import { beforeEach, expect, inject, test } from 'vitest';
-import { launch, whileAway } from './support/appProcess';
+import { launch, restart, waitUntil, whileAway } from './support/appProcess';
 import { device } from './support/device';
 import {
+  addBill,
   addRent,
   answerAlert,
   declineExactAlarms,
@@ -13,6 +14,26 @@ import {
 import { count, textOf } from './support/screen';
 
 beforeEach(() => launch());
+
+test('the prompt comes with the first bill, once, and allowing sets its reminders', async () => {
+  expect(device.phone.promptCount()).toBe(0);
+  await addRent();
+  expect([device.phone.promptCount(), count('reminders-off'), pendingReminders().length]).toEqual([1, 0, 2]);
+  await restart();
+  await addBill('Water', '40', '2027-02-20');
+  expect([device.phone.promptCount(), pendingReminders().length]).toEqual([1, 5]);
+});
+
+test('a bill due tomorrow is reminded of on the day when permission comes after the hour', async () => {
+  device.phone.answerPromptsWith('denied');
+  await addRent();
+  await whileAway(async () => {
+    await waitUntil('2027-02-01 15:00');
+    device.phone.setPermission('granted');
+  });
+  await declineExactAlarms();
+  expect(pendingReminders()[0]).toBe('2027-02-02 09:00 Rent due today');
+});
 
 test('after a refusal the banner opens system settings, and allowing there schedules on return', async () => {
   expect(count('reminders-off')).toBe(0);
@@ -31,7 +52,7 @@ test('after a refusal the banner opens system settings, and allowing there sched
   expect(count('reminders-off')).toBe(0);
   expect(pendingReminders()).toEqual([
     '2027-01-30 09:00 Rent due in 3 days',
-    '2027-02-01 09:00 Rent due in 1 day',
+    '2027-02-01 09:00 Rent due tomorrow',
   ]);
 });
 

@@ -4,6 +4,7 @@ import type { Terms } from '@/domain/bills/timeline';
 import { isBehindClock } from '@/domain/ledger/autopay';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
+import type { Rearm } from '@/state/reminders/handOver';
 import { createReminderSync, type Coverage } from '@/state/reminders/reminderSync';
 import { createFakePhone, type PhoneOptions } from '../support/fakePhone';
 import { instantOf, localTime } from '../support/fakePhone/localTime';
@@ -50,6 +51,7 @@ export async function installApp(start: Start) {
     hideAmounts: false,
     furtherAhead: false,
     untilPaid: false,
+    dailySummary: false,
     locale: localeOf('en'),
   };
   const permissionsReported: PermissionStatus[] = [];
@@ -92,7 +94,7 @@ export async function installApp(start: Start) {
       onCoverage: (held) => (coverage = held),
       onError: (error) => errors.push(error),
     });
-    return { scheduler, sync: (options?: { rearm: boolean }) => readBills().then(() => sync(options)) };
+    return { scheduler, sync: (rearm?: Rearm) => readBills().then(() => sync(rearm)) };
   }
   let running = startProcess();
 
@@ -104,13 +106,19 @@ export async function installApp(start: Start) {
     errors,
     readBills,
     coverage: () => coverage!,
-    sync: (options?: { rearm: boolean }) => running.sync(options),
+    sync: (rearm?: Rearm) => running.sync(rearm),
     /** A cold start, which keeps only what was stored. */
     launch() {
       phone.quit();
       running = startProcess();
       running.scheduler.listen({ onShown: () => undefined, onResponse: () => undefined });
-      return running.sync();
+      return running.sync('all');
+    },
+    /** A background run, in a new process with no window. */
+    wake() {
+      phone.quit();
+      running = startProcess();
+      return running.sync('soonest');
     },
     /** A run in which nothing takes effect from the call that `isLast` picks. Launch next. */
     async syncUntilKilled(isLast: (call: string) => boolean) {
@@ -141,6 +149,7 @@ export async function installApp(start: Start) {
     /** Each as its local time and title. */
     pending: () =>
       phone.pending().map(({ firesAt, title }) => `${firesAt ? local(firesAt) : 'never'} ${title}`),
+    lapseWarnings: () => phone.lapseWarnings().map(({ firesAt }) => local(firesAt!)),
     bodies: () => phone.pending().map(({ body }) => body),
     shown: () => phone.shown.map(({ at, title }) => `${local(at)} ${title}`),
   };

@@ -14,7 +14,6 @@ export interface ModelBill {
   id: string;
   name: string;
   offsets: ReminderOffset[];
-  addedAt: number;
   /** Every date of its life, written out, where the app keeps periods. */
   dates: number[];
   instalments: number | null;
@@ -28,6 +27,7 @@ export interface ModelBill {
   /** The day on which each snoozed date is reminded again. */
   snoozes: Map<number, number>;
   pausedOn: number | null;
+  cancelBy: number | null;
 }
 
 export const USUAL_DOLLARS = 1200;

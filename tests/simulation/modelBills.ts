@@ -59,7 +59,6 @@ export async function addToBoth(
     id,
     name,
     offsets,
-    addedAt: app.phone.now(),
     dates: dates.filter((date) => date <= (lastDay ?? Infinity)),
     instalments,
     autopayFrom,
@@ -69,5 +68,6 @@ export async function addToBoth(
     partPaid: new Map(),
     snoozes: new Map(),
     pausedOn: null,
+    cancelBy: null,
   };
 }

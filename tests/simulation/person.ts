@@ -32,7 +32,7 @@ export const HABITS = {
   resume: 3,
   cancel: 1,
   replaceBill: 6,
-  snooze: 8,
+  snooze: 14,
   changeTime: 3,
   setSwitches: 3,
 };
@@ -150,7 +150,11 @@ export function createPerson(app: App, random: Random) {
     },
     changeTime: async () => (settings.reminderTime = random.pick(TIMES)),
     setSwitches: async () =>
-      Object.assign(settings, { furtherAhead: random.chance(0.2), untilPaid: random.chance(0.5) }),
+      Object.assign(settings, {
+        furtherAhead: random.chance(0.3),
+        untilPaid: random.chance(0.5),
+        dailySummary: random.chance(0.3),
+      }),
   };
   const habits = Object.entries(HABITS).flatMap(([name, weight]) => Array<string>(weight).fill(name));
 

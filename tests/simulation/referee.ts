@@ -3,10 +3,11 @@ import type { SyncOutcome } from '@/state/reminders/reminderSync';
 import { instantOfWall, localTime, MINUTE, wallAt } from '../support/fakePhone/localTime';
 import type { App } from './appOnPhone';
 import { faultsInPending, LEAD, LIMITS, slotOf } from './checkPending';
-import { dayAt, dayNumber, instantOn, openDatesOf } from './model';
+import { faultsInTray } from './checkTray';
+import { dayAt, dayNumber, instantOn } from './model';
 import type { Person } from './person';
-import { read } from './reading';
-import { messagesFor, type Message } from './rules';
+import { isLapseWarning, read } from './reading';
+import { messagesFor, type Message, type Situation, type Told } from './rules';
 
 export const LONGEST_DELAY = 120 * MINUTE;
 /** No bill's next reminder is further off. */
@@ -24,16 +25,20 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
   const { phone } = app;
   const slack = phone.os === 'android' ? LONGEST_DELAY + LEAD : 0;
   const shownSlots = new Set<string>();
-  /** A merged notification is the one of its day for every bill that there was. */
-  const mergedShownAt = new Map<number, number>();
+  /** Each date that a notification has spoken of. */
+  const toldDates = new Set<string>();
+  let isAllowed = true;
   let judged = 0;
   let appointments = new Map<string, Appointment>();
   /** Called for at the last successful run, or at a failed one since. */
   let allowed = new Set<string>();
-  let wasOverLimit = false;
+  let wasMerged = false;
   let holdsLeftovers = false;
 
   const fail = (what: string) => expect.fail(`${localTime(phone.now(), phone.timeZone())}: ${what}`);
+
+  const mayMerge = (ahead: Message[], { dailySummary }: Situation) =>
+    dailySummary || ahead.length > LIMITS[phone.os] - 4;
 
   function expectation() {
     const situation = { ...app.settings, now: phone.now(), timeZone: phone.timeZone() };
@@ -45,32 +50,42 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
       .filter(({ id }) => firstDay > today && read({ id }).day === today)
       .map(({ id }) => id.split('/')[0]);
     const [ahead, late]: Message[][] = [[], []];
-    for (const bill of bills) {
-      const hasHad = (day: number) =>
-        day <= today + 2 &&
-        (shownSlots.has(slotOf({ bill, day })) || bill.addedAt <= (mergedShownAt.get(day) ?? 0));
-      const messageOn = messagesFor(bill, situation, hasHad);
+    let firstLacking = Infinity;
+    for (const bill of isAllowed ? bills : []) {
+      const soFar: Told = {
+        onDay: (day) => day <= today + 2 && shownSlots.has(slotOf({ bill, day })),
+        ofDate: (date, isCancelBy) => toldDates.has(`${bill.id} ${date} ${isCancelBy}`),
+      };
+      const isHeld = heldFromEarlier.includes(bill.id) || heldFromEarlier.includes('all');
+      const owed = isHeld ? messagesFor(bill, situation, soFar, 'everyDate')(today) : undefined;
+      if (owed) late.push(owed);
+      const told: Told = {
+        ...soFar,
+        ofDate: (date, isCancelBy) =>
+          soFar.ofDate(date, isCancelBy) || date === (isCancelBy ? owed?.cancelBy : owed?.due),
+      };
+      const messageOn = messagesFor(bill, situation, told);
       for (let day = firstDay; day < today + DAYS_LOOKED_AT; day += 1) {
         const message = messageOn(day);
         if (message) ahead.push(message);
       }
-      const isHeld = heldFromEarlier.includes(bill.id) || heldFromEarlier.includes('all');
-      const owed = isHeld && messagesFor(bill, situation, hasHad, true)(today);
-      if (owed) late.push(owed);
+      if (phone.os === 'ios') {
+        const owedOn = messagesFor(bill, situation, told, 'forEver');
+        for (let day = firstDay; day < Math.min(firstLacking, today + 2 * DAYS_LOOKED_AT); day += 1)
+          if (owedOn(day)?.due !== undefined && messageOn(day)?.due === undefined) firstLacking = day;
+      }
     }
-    return { situation, today, ahead, late };
+    return { situation, today, ahead, late, firstLacking };
   }
   type Expectation = ReturnType<typeof expectation>;
 
-  function checkSuccess({ situation, today, ahead, late }: Expectation, outcome: SyncOutcome) {
-    for (const fault of faultsInPending(phone, ahead, situation, outcome)) fail(fault);
+  function checkSuccess(expected: Expectation, outcome: SyncOutcome) {
+    const { situation, today, ahead, late } = expected;
+    for (const fault of faultsInPending(phone, expected, outcome)) fail(fault);
     for (const message of late)
       if (!shownSlots.has(slotOf(message))) fail(`${slotOf(message)} is late, and not shown`);
-    for (const [billId, dueDate] of phone.tray().map((id) => id.split('/'))) {
-      const bill = bills.find(({ id }) => id === billId);
-      const stands = bill && bill.pausedOn === null && openDatesOf(bill, today).includes(dayNumber(dueDate));
-      if (billId !== 'all' && !stands) fail(`${billId}/${dueDate} is still in the tray`);
-    }
+    const billNamed = (name: string) => bills.find((bill) => bill === everNamed.get(name));
+    for (const fault of faultsInTray(phone, today, billNamed)) fail(fault);
     const lastDay = outcome.setUntil ? dayNumber(outcome.setUntil) : Infinity;
     appointments = new Map();
     for (const message of ahead.filter(({ day }) => day <= lastDay)) {
@@ -80,27 +95,35 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
       appointments.set(slotOf(message), { message, at, wall });
     }
     allowed = new Set(appointments.keys());
-    wasOverLimit = ahead.length > LIMITS[phone.os];
+    wasMerged = mayMerge(ahead, situation);
     holdsLeftovers = false;
     late.forEach(() => count('late'));
-    count(wasOverLimit ? 'runOverLimit' : 'runUnderLimit');
+    count(situation.dailySummary ? 'runWithSummary' : wasMerged ? 'runOverLimit' : 'runUnderLimit');
   }
 
   /** A failed run may or may not make a change, but it must not lose what it had no cause to touch. */
-  function allowForFailure({ situation, ahead }: Expectation) {
+  function allowForFailure({ situation, ahead, late }: Expectation) {
     const isUntouched = ({ message, at }: Appointment, now?: Message) =>
       now?.due === message.due && at === instantOn(now.day, situation.reminderTime, situation.timeZone);
     const bySlot = new Map(ahead.map((message) => [slotOf(message), message]));
-    wasOverLimit ||= ahead.length > LIMITS[phone.os];
+    wasMerged ||= mayMerge(ahead, situation);
     for (const [slot, appointment] of appointments)
-      if (wasOverLimit || !isUntouched(appointment, bySlot.get(slot))) appointments.delete(slot);
+      if (wasMerged || !isUntouched(appointment, bySlot.get(slot))) appointments.delete(slot);
     for (const slot of bySlot.keys()) allowed.add(slot);
+    // A late one that could not be shown leaves its date untold.
+    for (const { bill, due, cancelBy } of late)
+      for (const day of [due, cancelBy]) if (day !== undefined) allowed.add(slotOf({ bill, day }));
   }
 
   function judgeShown() {
     for (const notification of phone.shown.slice(judged)) {
-      const { day, names, isMerged } = read(notification);
-      if (isMerged) mergedShownAt.set(day, notification.at);
+      if (isLapseWarning(notification)) {
+        count('lapseWarning');
+        continue;
+      }
+      const { day, names, mentions, isMerged } = read(notification);
+      for (const { name, date, isCancelBy } of mentions)
+        toldDates.add(`${everNamed.get(name)!.id} ${date} ${isCancelBy}`);
       if (isMerged) count('mergedShown');
       for (const slot of names.map((name) => slotOf({ bill: everNamed.get(name)!, day }))) {
         if (shownSlots.has(slot) && !holdsLeftovers) fail(`${slot} came twice`);
@@ -144,6 +167,11 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
         // One that the clock jumped over is owed again only if the app runs that day.
         if (appointment.at <= phone.now()) appointments.delete(slot);
       }
+    },
+    setAllowed(allow: boolean) {
+      isAllowed = allow;
+      phone.setPermission(allow ? 'granted' : 'denied');
+      appointments.clear();
     },
     forceStop() {
       phone.forceStop();

@@ -9,42 +9,58 @@ export interface Situation {
   reminderTime: string;
   furtherAhead: boolean;
   untilPaid: boolean;
+  dailySummary: boolean;
 }
 
-/** What a bill's notification on some day has to say. */
+/** What a bill has been told so far. */
+export interface Told {
+  onDay: (day: number) => boolean;
+  ofDate: (date: number, isCancelBy: boolean) => boolean;
+}
+
+/** What a bill's notification on some day has to say: of a due date, of its last day for cancelling, or both. */
 export interface Message {
   bill: ModelBill;
   day: number;
-  due: number;
+  due: number | undefined;
+  cancelBy: number | undefined;
   overdueSince: number | undefined;
-  reason: 'before' | 'untilPaid' | 'addedLate' | 'snoozed';
+  reason: 'before' | 'untilPaid' | 'weekly' | 'untold' | 'snoozed' | 'cancelBy';
 }
 
 const DAYS_AFTER = [0, 1, 3, 7];
+const DAYS_BEFORE_CANCELLING = [1, 3, 7];
 
-/** `hasHad` says whether the bill has had a day's notification. With `isEveryDate`, none is out of reach. */
+/**
+ * `planned` is what has to be pending. With `everyDate`, no date is out of reach. With `forEver` the weekly
+ * reminders have no end either, which is what the bill would get if the app ran every day.
+ */
 export function messagesFor(
   bill: ModelBill,
   situation: Situation,
-  hasHad: (day: number) => boolean,
-  isEveryDate = false,
+  told: Told,
+  extent: 'planned' | 'everyDate' | 'forEver' = 'planned',
 ): (day: number) => Message | undefined {
   const { now, timeZone, reminderTime, furtherAhead, untilPaid } = situation;
-  if (bill.pausedOn !== null) return () => undefined;
-  const timeOn = (day: number) => instantOn(day, reminderTime, timeZone);
   const today = dayAt(now, timeZone);
   const open = openDatesOf(bill, today);
+  if (bill.pausedOn !== null || open.length === 0) return () => undefined;
   const isOpen = new Set(open);
-  const firstDay = timeOn(today) > now ? today : today + 1;
+  const firstDay = instantOn(today, reminderTime, timeZone) > now ? today : today + 1;
+  const hasOneAhead = (date: number, offsets: number[]) =>
+    offsets.some((days) => date - days >= firstDay && !told.onDay(date - days));
 
-  const next = open.find((due) => bill.offsets.some((days) => due - days >= firstDay && !hasHad(due - days)));
+  const next = open.find((due) => hasOneAhead(due, bill.offsets)) ?? Infinity;
   const isReached = (due: number) =>
-    isEveryDate ||
-    due <= (next ?? Infinity) ||
+    extent !== 'planned' ||
+    due <= next ||
     (furtherAhead && bill.offsets.some((days) => due - days <= firstDay + 365));
-  const nextWhenAdded = open.find((due) => due * DAY > bill.addedAt - 3 * DAY && timeOn(due) > bill.addedAt);
-  const wasAddedTooLate = (due: number) =>
-    due === nextWhenAdded && bill.offsets.every((days) => timeOn(due - days) <= bill.addedAt);
+  const oldest = open.find((due) => !isAutomatic(bill, due)) ?? Infinity;
+  function isWeekly(due: number, day: number) {
+    if (due !== oldest || day - due < 14 || (day - due) % 7 !== 0) return false;
+    // Fewer than four come before it.
+    return extent === 'forEver' || (due < today && (day - 28 < firstDay || day - 28 < due + 14));
+  }
 
   function reasonFor(due: number, day: number): Message['reason'] | undefined {
     if (!isOpen.has(due) || (day >= due && isAutomatic(bill, due))) return undefined;
@@ -52,19 +68,29 @@ export function messagesFor(
     if (bill.snoozes.get(due) === day) return 'snoozed';
     if (bill.offsets.length === 0) return undefined;
     if (untilPaid && DAYS_AFTER.includes(day - due) && isReached(due)) return 'untilPaid';
-    return due === day && wasAddedTooLate(due) ? 'addedLate' : undefined;
+    if (untilPaid && isWeekly(due, day)) return 'weekly';
+    return due === day && due < next && !told.ofDate(due, false) ? 'untold' : undefined;
   }
 
-  const snoozedDates = [...bill.snoozes.keys()];
+  function cancelByOn(day: number) {
+    const last = bill.cancelBy;
+    if (last === null) return undefined;
+    const isUntold = !hasOneAhead(last, DAYS_BEFORE_CANCELLING) && !told.ofDate(last, true);
+    return DAYS_BEFORE_CANCELLING.includes(last - day) || (last === day && isUntold) ? last : undefined;
+  }
+
+  const otherDates = [...bill.snoozes.keys(), oldest];
   return (day) => {
-    const wanting = [day - 7, day - 3, day - 1, day, day + 1, day + 3, day + 7, ...snoozedDates].filter(
-      (due) => reasonFor(due, day),
-    );
-    if (wanting.length === 0 || hasHad(day)) return undefined;
+    const near = [day - 7, day - 3, day - 1, day, day + 1, day + 3, day + 7];
+    const wanting = [...near, ...otherDates].filter((due) => reasonFor(due, day));
+    const cancelBy = cancelByOn(day);
+    if ((wanting.length === 0 && cancelBy === undefined) || told.onDay(day)) return undefined;
+    if (wanting.length === 0)
+      return { bill, day, due: undefined, cancelBy, overdueSince: undefined, reason: 'cancelBy' };
     const earliest = Math.min(...wanting);
     const due = isOpen.has(day) && !isAutomatic(bill, day) ? day : earliest;
-    const overdueSince = open.find((date) => date < Math.min(due, day) && !isAutomatic(bill, date));
-    return { bill, day, due, overdueSince, reason: reasonFor(earliest, day)! };
+    const overdueSince = oldest < Math.min(due, day) ? oldest : undefined;
+    return { bill, day, due, cancelBy, overdueSince, reason: reasonFor(earliest, day)! };
   };
 }
 
@@ -76,33 +102,59 @@ function spoken(date: number, on: number) {
   return day.getUTCFullYear() === year ? name : `${name}, ${day.getUTCFullYear()}`;
 }
 
-const days = (count: number) => `${count} ${count === 1 ? 'day' : 'days'}`;
 const AUTOPAY = 'Will be taken automatically';
+const isEstimate = (bill: ModelBill, due: number) => bill.varies && !bill.ownAmounts.has(due);
 
-/** As a notification of its own. */
-export function wordsOf({ bill, day, due, overdueSince }: Message) {
-  const [own, paid] = [bill.ownAmounts.get(due), bill.partPaid.get(due)];
-  const isEstimate = bill.varies && own === undefined;
-  const money = `$${String((own ?? USUAL_DOLLARS) - (paid ?? 0)).replace(/(?=\d{3}$)\B/, ',')}.00`;
-  const facts = [`${isEstimate ? '≈' : ''}${money}${paid ? ' still to pay' : ''}`, spoken(due, day)];
+function amountOf(bill: ModelBill, due: number) {
+  const dollars = (bill.ownAmounts.get(due) ?? USUAL_DOLLARS) - (bill.partPaid.get(due) ?? 0);
+  return `${isEstimate(bill, due) ? '≈' : ''}$${String(dollars).replace(/(?=\d{3}$)\B/, ',')}.00`;
+}
+
+function dueWords({ bill, day, overdueSince }: Message, due: number) {
+  const facts = [`${amountOf(bill, due)}${bill.partPaid.has(due) ? ' still to pay' : ''}`, spoken(due, day)];
   const when =
-    due === day ? 'due today' : due > day ? `due in ${days(due - day)}` : `is ${days(day - due)} overdue`;
+    ['was due yesterday', 'due today', 'due tomorrow'][due - day + 1] ??
+    (due > day ? `due in ${due - day} days` : `is ${day - due} days overdue`);
   return {
     title: `${bill.name} ${when}`,
     body: [
       [...facts, ...(isAutomatic(bill, due) ? [AUTOPAY] : [])].join(' · '),
       ...(overdueSince ? [`Also overdue since ${spoken(overdueSince, day)}`] : []),
     ].join('\n'),
-    category: isAutomatic(bill, due) ? undefined : isEstimate ? 'estimate' : 'dueDate',
+    category: isAutomatic(bill, due) ? undefined : isEstimate(bill, due) ? 'estimate' : 'dueDate',
   };
 }
 
-/** The headings that its name stands under, in a merged one. */
-export function headingsOf({ bill, day, due, overdueSince }: Message) {
-  const when =
-    due < day ? `${days(day - due)} overdue` : (['Today', 'Tomorrow'][due - day] ?? `In ${days(due - day)}`);
-  return [
-    isAutomatic(bill, due) ? `${when} · ${AUTOPAY}` : when,
-    ...(overdueSince ? ['Also overdue from earlier'] : []),
-  ];
+function cancelWords({ bill, day }: Message, last: number) {
+  const near = ['today', 'tomorrow'][last - day];
+  return {
+    title: `${bill.name}: ${near ? `${near} is the last day` : `${last - day} days left`} to cancel`,
+    body: `If you no longer want it, cancel by ${spoken(last, day)}`,
+    category: undefined,
+  };
+}
+
+/** As a notification of its own. Of two dates the earlier leads, and the last day for cancelling on a tie. */
+export function wordsOf(message: Message) {
+  const { due, cancelBy } = message;
+  if (cancelBy === undefined) return dueWords(message, due!);
+  if (due === undefined) return cancelWords(message, cancelBy);
+  const both = [cancelWords(message, cancelBy), dueWords(message, due)];
+  const [first, second] = due < cancelBy ? both.reverse() : both;
+  return { ...first, body: [first.body, second.title, second.body].join('\n') };
+}
+
+/** The lines that it adds to a merged one, each as its heading and its own entry, sorted. */
+export function entriesOf({ bill, day, due, cancelBy, overdueSince }: Message, withAmount: boolean) {
+  const when = (date: number) =>
+    ['Due yesterday', 'Today', 'Tomorrow'][date - day + 1] ??
+    (date > day ? `In ${date - day} days` : `${day - date} days overdue`);
+  const entries = [];
+  if (due !== undefined) {
+    const heading = isAutomatic(bill, due) ? `${when(due)} · ${AUTOPAY}` : when(due);
+    entries.push(`${heading}: ${bill.name}${withAmount ? ` (${amountOf(bill, due)})` : ''}`);
+  }
+  if (cancelBy !== undefined) entries.push(`${when(cancelBy)} · Last day to cancel: ${bill.name}`);
+  if (overdueSince) entries.push(`Also overdue from earlier: ${bill.name}`);
+  return entries.sort();
 }

@@ -94,6 +94,18 @@ export function createFakePhone({
     clock.now = Math.max(clock.now, instant);
   }
 
+  /** Soonest first. `firesAt` is null where no alarm stands behind it. */
+  const listed = () =>
+    alarms
+      .list()
+      .map(({ request: { identifier, content, trigger }, firesAt }) => ({
+        id: identifier,
+        firesAt,
+        trigger,
+        ...content,
+      }))
+      .sort((a, b) => (a.firesAt ?? 0) - (b.firesAt ?? 0));
+
   return {
     os,
     travel,
@@ -116,17 +128,10 @@ export function createFakePhone({
       clock.timeZone = zone;
       alarms.followZone();
     },
-    /** What the system lists, soonest first. `firesAt` is null where no alarm stands behind it. */
-    pending: () =>
-      alarms
-        .list()
-        .map(({ request: { identifier, content, trigger }, firesAt }) => ({
-          id: identifier,
-          firesAt,
-          trigger,
-          ...content,
-        }))
-        .sort((a, b) => (a.firesAt ?? 0) - (b.firesAt ?? 0)),
+    /** The reminders that the system lists. */
+    pending: () => listed().filter(({ id }) => !id.startsWith('lapse/')),
+    /** What it lists besides: the notifications that only ask the person to open the app. */
+    lapseWarnings: () => listed().filter(({ id }) => id.startsWith('lapse/')),
     /** Android without the exact-alarm permission, or in Doze. */
     delayAlarms: (milliseconds: number) => void (alarmDelay = milliseconds),
     /** A busy Android phone, on which a request takes this long to reach the alarm service. */

@@ -1,7 +1,15 @@
-import { isPaidAutomatically } from '../bills/bill';
+import { isPaidAutomatically, REMINDER_OFFSETS } from '../bills/bill';
 import { openDates } from '../bills/schedule';
 import { addDays, daysBetween, LAST_DAY, laterOf, toDayNumber, type Day } from '../calendar/day';
-import { isRemindableOn, wantsReminders, type RemindedBill, type Snooze } from './reminder';
+import {
+  isActive,
+  isRemindableOn,
+  reminderDay,
+  type RemindedBill,
+  type Reminder,
+  type Snooze,
+} from './reminder';
+import { firstUnpaidBefore } from './subject';
 
 // Which reminders one bill gets.
 
@@ -11,82 +19,114 @@ const WEEK = 7;
 
 /** The days that are being planned. It is the same for every bill. */
 export interface Span {
+  today: Day;
   firstDay: Day;
   /** Nothing is planned past this many days. */
   length: number;
   /** Dates after a bill's next one are planned too, if they have a reminder within this many days. */
   reach: number;
-  untilPaid?: boolean;
+  /** How many weekly reminders of an overdue date are planned. */
+  weeks: number;
+  untilPaid: boolean;
 }
 
 /** What has already happened to one bill's reminders. */
 export interface BillPast {
-  /** The days on which it has had its notification. */
-  shownOn: readonly Day[];
+  /** Those that have come. Undefined when that is not known, and all whose time has passed are taken to have. */
+  delivered: readonly Reminder[] | undefined;
   snoozes: readonly Snooze[];
-  /** For a bill added lately, the first day whose reminder time came after that. */
-  addedBefore: Day | null;
-}
-
-/** The earliest open date that still has one of the bill's own reminders ahead. */
-function nextRemindedDate(bill: RemindedBill, { firstDay }: Span, { shownOn }: BillPast): Day | undefined {
-  const offsets = bill.reminderOffsets;
-  const isAhead = (day: Day): boolean => day >= firstDay && !shownOn.includes(day);
-  return openDates(bill, {
-    from: addDays(firstDay, Math.min(...offsets)),
-    max: 1 + shownOn.length * offsets.length,
-  }).find(({ dueDate }) => offsets.some((offset) => isAhead(addDays(dueDate, -offset))))?.dueDate;
-}
-
-/** The open dates that the plan covers, in order. Those of the past week may still be reminded of. */
-function plannedDates(bill: RemindedBill, span: Span, past: BillPast): Day[] {
-  if (!wantsReminders(bill)) return [];
-  const { firstDay, reach } = span;
-  const next = nextRemindedDate(bill, span, past) ?? LAST_DAY;
-  const reached = reach > 0 ? addDays(firstDay, reach - 1 + Math.max(...bill.reminderOffsets)) : next;
-  return openDates(bill, { from: addDays(firstDay, -WEEK), to: laterOf(next, reached) }).map(
-    ({ dueDate }) => dueDate,
-  );
-}
-
-/** The date that was next when the bill was added, if that was too late for all of its reminders. */
-function dateAddedTooLate(bill: RemindedBill, dates: Day[], { addedBefore }: BillPast): Day | undefined {
-  if (addedBefore === null) return undefined;
-  const first = dates.find((dueDate) => dueDate >= addedBefore);
-  return first && daysBetween(addedBefore, first) < Math.min(...bill.reminderOffsets) ? first : undefined;
 }
 
 /**
- * The offset of the bill's reminder on each day, counted from the first, with holes for days that have none.
+ * The offset of a bill's reminder on each day, counted from the span's first, with holes for days that have none.
  * Plain numbers, because a large household has tens of thousands.
  */
-export function offsetsByDay(bill: RemindedBill, span: Span, past: BillPast): number[] {
-  const { firstDay, length, untilPaid } = span;
+export type OffsetsByDay = number[];
+
+/** The days of the span on which the bill has had its one notification, as it can have after a flight west. */
+const usedDays = ({ firstDay }: Span, { delivered = [] }: BillPast): number[] =>
+  delivered.map((reminder) => daysBetween(firstDay, reminderDay(reminder))).filter((day) => day >= 0);
+
+const hasHadNone = ({ delivered }: BillPast, date: Day, isCancelBy = false): boolean =>
+  delivered?.every((had) => had.dueDate !== date || Boolean(had.isCancelBy) !== isCancelBy) ?? false;
+
+/** The earliest open date that still has one of the bill's own reminders ahead. */
+function nextRemindedDate(bill: RemindedBill, firstDay: Day, used: readonly number[]): Day | undefined {
+  const offsets = bill.reminderOffsets;
+  const isFree = (day: number): boolean => day >= 0 && !used.includes(day);
+  return openDates(bill, {
+    from: addDays(firstDay, Math.min(...offsets)),
+    max: 1 + used.length * offsets.length,
+  }).find(({ dueDate }) => offsets.some((offset) => isFree(daysBetween(firstDay, dueDate) - offset)))
+    ?.dueDate;
+}
+
+/** Two weeks after the date, three weeks after, and so on, starting with the first that is still ahead. */
+function weeklyOffsets(dueDate: Day, { firstDay, weeks }: Span): number[] {
+  const firstWeek = Math.max(2, Math.ceil(daysBetween(dueDate, firstDay) / WEEK));
+  return Array.from({ length: weeks }, (_, index) => -(firstWeek + index) * WEEK);
+}
+
+/** The reminders of a bill's due dates. */
+export function dueOffsets(bill: RemindedBill, span: Span, past: BillPast): OffsetsByDay {
+  const { today, firstDay, length, reach, untilPaid } = span;
   const first = toDayNumber(firstDay);
-  const dates = plannedDates(bill, span, past);
-  const tooLate = dateAddedTooLate(bill, dates, past);
-  const shown = past.shownOn.map((day) => toDayNumber(day) - first);
-  const byDay: number[] = [];
+  const used = usedDays(span, past);
+  const byDay: OffsetsByDay = [];
 
   // A bill gets one a day: for the date due that day, else for its earliest date.
   function claim(dueDate: Day, offsets: readonly number[]): void {
     const due = toDayNumber(dueDate) - first;
     for (const offset of offsets) {
       const day = due - offset;
-      if (day < 0 || day >= length || (shown.length > 0 && shown.includes(day))) continue;
+      if (day < 0 || day >= length || (used.length > 0 && used.includes(day))) continue;
       const held = byDay[day];
       if (held === undefined || offset === 0 || (offset < held && held !== 0)) byDay[day] = offset;
     }
   }
 
-  const chased = [...bill.reminderOffsets, ...UNTIL_PAID_OFFSETS];
-  for (const dueDate of dates) {
-    const isByHand = !isPaidAutomatically(bill, dueDate);
-    claim(dueDate, untilPaid && isByHand ? chased : bill.reminderOffsets);
-    if (dueDate === tooLate && isByHand) claim(dueDate, [0]);
-  }
   for (const { dueDate, remindOn } of past.snoozes)
     if (isRemindableOn(bill, dueDate, remindOn)) claim(dueDate, [daysBetween(remindOn, dueDate)]);
 
+  const own = bill.reminderOffsets;
+  if (own.length === 0 || !isActive(bill)) return byDay;
+
+  const next = nextRemindedDate(bill, firstDay, used) ?? LAST_DAY;
+  const last = reach > 0 ? laterOf(next, addDays(firstDay, reach - 1 + Math.max(...own))) : next;
+  const withUntilPaid = [...own, ...UNTIL_PAID_OFFSETS];
+  for (const { dueDate } of openDates(bill, { from: addDays(firstDay, -WEEK), to: last })) {
+    const isByHand = !isPaidAutomatically(bill, dueDate);
+    claim(dueDate, untilPaid && isByHand ? withUntilPaid : own);
+    // A date before the next has no reminder ahead. If it has had none either, it gets one on the day.
+    if (isByHand && dueDate < next && hasHadNone(past, dueDate)) claim(dueDate, [0]);
+  }
+
+  const overdue = untilPaid ? firstUnpaidBefore(bill, today) : undefined;
+  if (overdue) claim(overdue, weeklyOffsets(overdue, span));
   return byDay;
+}
+
+/** The reminders of a bill's last day for cancelling. They do not depend on the offsets chosen for its due dates. */
+export function cancelByOffsets(bill: RemindedBill, span: Span, past: BillPast): OffsetsByDay {
+  const byDay: OffsetsByDay = [];
+  if (!bill.cancelBy || !isActive(bill)) return byDay;
+  const last = daysBetween(span.firstDay, bill.cancelBy);
+  const used = usedDays(span, past);
+  const isFree = (offset: number): boolean => last - offset >= 0 && !used.includes(last - offset);
+  const isUntold = !REMINDER_OFFSETS.some(isFree) && hasHadNone(past, bill.cancelBy, true);
+  for (const offset of isUntold ? [0] : REMINDER_OFFSETS)
+    if (isFree(offset) && last - offset < span.length) byDay[last - offset] = offset;
+  return byDay;
+}
+
+/** The first day on which the bill will lack a reminder if the app never runs again. Undefined if it never will. */
+export function firstDayLacking(bill: RemindedBill, span: Span, past: BillPast): Day | undefined {
+  const planned = dueOffsets(bill, span, past);
+  // Plan again, as far as a date whose reminders all lie past those planned.
+  const from = addDays(span.firstDay, planned.length + WEEK);
+  const until = openDates(bill, { from, max: 1 })[0]?.dueDate ?? from;
+  const reach = daysBetween(span.firstDay, until);
+  const owed = dueOffsets(bill, { ...span, today: until, reach, weeks: Math.ceil(reach / WEEK) }, past);
+  const day = owed.findIndex((offset, index) => offset !== undefined && planned[index] === undefined);
+  return day < 0 ? undefined : addDays(span.firstDay, day);
 }

@@ -1,71 +1,140 @@
-import { addDays } from '../calendar/day';
-import { instantAt, wallClockAt } from '../calendar/zone';
-import { oneByOne, type Batch } from './limit';
-import { firstReminderDay, remindersOn, type Moment, type PlanInput } from './plan';
-import { reminderDay, type ScheduledReminder, type Notice } from './reminder';
+import { addDays, daysBetween } from '../calendar/day';
+import { instantAt, type WallTime } from '../calendar/zone';
+import { byBill, isMerged, type Batch } from './limit';
+import { firstReminderDay, remindersToday, todayOf, type Moment, type PlanInput } from './plan';
+import {
+  inPlanOrder,
+  isStillTrueOn,
+  reminderDay,
+  reminderId,
+  type Notice,
+  type RemindedBill,
+  type Reminder,
+  type ScheduledReminder,
+} from './reminder';
+import { asSpoken } from './subject';
 
-/** Time zones are up to 26 hours apart, so a record older than this can no longer come round again. */
-export const DAYS_KEPT_AFTER_DELIVERY = 3;
+// What has come and what has not, told from the app's records and from what the system reports.
+
+/** Time zones are up to 26 hours apart, so a day further off than this cannot be today anywhere. */
+export const DAYS_OF_TRAVEL = 3;
+/** A date's first reminder comes a week before it, and has to be remembered until then. */
+const DAYS_REMEMBERED = 7 + DAYS_OF_TRAVEL;
+
+export const idsOf = (notices: readonly Notice[]): Set<string> =>
+  new Set(notices.map(({ notificationId }) => notificationId));
+
+/** The record of the notification that a batch is to be. `delivered` are those that have come. */
+export function recordOf(
+  batch: Batch,
+  bills: ReadonlyMap<string, RemindedBill>,
+  time: WallTime,
+  delivered: readonly Notice[],
+): ScheduledReminder {
+  const covers = batch.map((planned) => {
+    const bill = bills.get(planned.billId);
+    return bill ? asSpoken(bill, planned) : planned;
+  }) as Batch;
+  const key = isMerged(covers) ? mergedKey(covers, delivered) : covers.sort(inPlanOrder)[0];
+  return { ...key, notificationId: reminderId(key), time, covers, delivered: false };
+}
+
+/** A day can have a second merged one, for bills added after the first came. It must not take the first's id. */
+function mergedKey([first]: Batch, delivered: readonly Notice[]): Omit<Notice, 'notificationId'> {
+  const day = reminderDay(first);
+  const earlier = delivered.filter((notice) => notice.billId === null && reminderDay(notice) === day).length;
+  return { billId: null, dueDate: addDays(day, earlier), offsetDays: earlier, fireAt: first.fireAt };
+}
+
+/** After a flight the system may have kept to the instant or to the local clock, so either counts. */
+export function hasTimeCome(moment: Moment): (record: ScheduledReminder) => boolean {
+  const { now, timeZone } = moment;
+  const today = todayOf(moment);
+  return (record) =>
+    record.fireAt <= now ||
+    (reminderDay(record) <= today && instantAt(reminderDay(record), record.time, timeZone) <= now);
+}
+
+/** What a notification covers when there is no record to say. Of a merged one, nothing is known. */
+export const ownCover = ({ billId, dueDate, offsetDays, fireAt, isCancelBy }: Notice): Reminder[] =>
+  billId === null ? [] : [{ billId, dueDate, offsetDays, fireAt, isCancelBy }];
 
 export interface SystemView {
   /** What the system lists as pending. */
   held: readonly Notice[];
   /** What is in the tray. */
   shown: readonly Notice[];
+  /** One that is no longer held was shown. Not so without permission, or in a page that has been closed. */
+  showsWhatItHeld: boolean;
 }
 
-export const idsOf = (notices: readonly Notice[]): Set<string> =>
-  new Set(notices.map(({ notificationId }) => notificationId));
-
-/** The notifications of the last few days that have come. They are never scheduled again. */
+/** The notifications of the last ten days that have come. They are never scheduled again. */
 export function findDelivered(
   records: readonly ScheduledReminder[],
-  { held, shown }: SystemView,
-  { now, timeZone, reminderTime }: Moment,
+  { held, shown, showsWhatItHeld }: SystemView,
+  moment: Moment,
 ): ScheduledReminder[] {
-  const today = wallClockAt(now, timeZone).day;
-  const [heldIds, shownIds] = [idsOf(held), idsOf(shown)];
-  // After a flight the system may have kept to the instant or to the local clock, so either counts.
-  const timeCame = (record: ScheduledReminder): boolean =>
-    record.fireAt <= now ||
-    (reminderDay(record) <= today && instantAt(reminderDay(record), record.time, timeZone) <= now);
-  const gone = records.filter(
+  const today = todayOf(moment);
+  const [heldIds, shownIds, recordedIds] = [idsOf(held), idsOf(shown), idsOf(records)];
+  const timeCame = hasTimeCome(moment);
+  // One in the tray has come, though Android may go on listing it as pending for a moment.
+  const came = records.filter(
     (record) =>
-      !shownIds.has(record.notificationId) &&
-      (record.delivered || (!heldIds.has(record.notificationId) && timeCame(record))),
+      record.delivered ||
+      shownIds.has(record.notificationId) ||
+      (showsWhatItHeld && !heldIds.has(record.notificationId) && timeCame(record)),
   );
-  // One in the tray has come, whatever its record says, and though Android may go on listing it for a moment.
+  const unrecorded = shown
+    .filter(({ notificationId }) => !recordedIds.has(notificationId))
+    .map((notice) => ({ ...notice, time: moment.reminderTime, covers: ownCover(notice) }));
   return (
-    [...gone, ...shown.map((notice) => ({ ...notice, time: reminderTime }))]
-      .filter((record) => reminderDay(record) >= addDays(today, -DAYS_KEPT_AFTER_DELIVERY))
+    [...came, ...unrecorded]
+      .filter((record) => reminderDay(record) >= addDays(today, -DAYS_REMEMBERED))
       // One for a day still further off came on a clock that was wrong, and is owed again.
-      .filter((record) => reminderDay(record) < addDays(today, DAYS_KEPT_AFTER_DELIVERY))
+      .filter((record) => reminderDay(record) < addDays(today, DAYS_OF_TRAVEL))
       .map((record) => ({ ...record, delivered: true }))
   );
 }
 
+/** Reminders to show at once, and the id of what the system holds in their place, if anything. */
 export interface Late {
-  /** What to show at once. */
   batch: Batch;
-  /** What the system holds in its place. */
-  heldId: string;
+  heldId?: string;
 }
 
-/** What the system still holds from earlier today, as far as it is still called for. */
+/** What a phone still holds from earlier today, as far as it is still called for. */
 export function findLate(held: readonly Notice[], input: PlanInput): Late[] {
-  const today = wallClockAt(input.now, input.timeZone).day;
+  const today = todayOf(input);
   const fromToday = held.filter((notice) => reminderDay(notice) === today);
   if (fromToday.length === 0 || firstReminderDay(input) <= today) return [];
-  const calledFor = remindersOn(input, today);
+  const calledFor = remindersToday(input)?.map((reminder) => ({ ...reminder, fireAt: input.now }));
   if (!calledFor) return [];
   const heldIds = new Map(fromToday.map(({ billId, notificationId }) => [billId, notificationId]));
-  const whole = calledFor.map((reminder) => ({ ...reminder, fireAt: input.now })) as Batch;
-  const mergedId = heldIds.get(null);
-  if (mergedId) return [{ batch: whole, heldId: mergedId }];
-  return oneByOne(whole).flatMap((batch) => {
-    const heldId = heldIds.get(batch[0].billId);
-    return heldId ? [{ batch, heldId }] : [];
+  if (heldIds.has(null)) return [{ batch: calledFor as Batch, heldId: heldIds.get(null) }];
+  return [...byBill(calledFor)].flatMap(([billId, batch]) =>
+    heldIds.has(billId) ? [{ batch, heldId: heldIds.get(billId) }] : [],
+  );
+}
+
+/** What a closed page missed, on any day, as reminders for today: each bill's earliest date that still stands. */
+export function findMissed(missed: readonly ScheduledReminder[], input: PlanInput): Late[] {
+  const today = todayOf(input);
+  const toldToday = byBill((input.delivered ?? []).filter((had) => reminderDay(had) === today));
+  const missedByBill = byBill(missed.flatMap(({ covers }) => covers));
+  const owed = input.bills.flatMap((bill) => {
+    const standing = (toldToday.has(bill.id) ? [] : (missedByBill.get(bill.id) ?? []))
+      .filter((reminder) => isStillTrueOn(bill, reminder, today))
+      .map((reminder) => ({
+        ...reminder,
+        offsetDays: daysBetween(today, reminder.dueDate),
+        fireAt: input.now,
+      }))
+      .sort(inPlanOrder);
+    return [standing.find(({ isCancelBy }) => isCancelBy), standing.find(({ isCancelBy }) => !isCancelBy)];
   });
+  const inOrder = owed.filter((reminder) => reminder !== undefined).sort(inPlanOrder);
+  if (input.dailySummary && inOrder.length > 0) return [{ batch: inOrder as Batch }];
+  return [...byBill(inOrder).values()].map((batch) => ({ batch }));
 }
 
 /**
@@ -78,11 +147,11 @@ export function coverEither(
 ): ScheduledReminder[] {
   const byId = new Map(before.map((record) => [record.notificationId, record]));
   for (const record of after) {
-    const { fireAt, time } = byId.get(record.notificationId) ?? record;
+    const old = byId.get(record.notificationId) ?? record;
     byId.set(record.notificationId, {
-      ...record,
-      fireAt: Math.min(fireAt, record.fireAt),
-      time: time < record.time ? time : record.time,
+      ...old,
+      fireAt: Math.min(old.fireAt, record.fireAt),
+      time: old.time < record.time ? old.time : record.time,
     });
   }
   return [...byId.values()];

@@ -4,7 +4,7 @@ import { DETAILS, monthly } from '../../../tests/support/ledger';
 import { ORDINARY_BILL, type ReminderOffset } from '../bills/bill';
 import { REPEAT_UNITS } from '../bills/repeat';
 import { dueDates, startTimeline, withGap, type Terms } from '../bills/timeline';
-import { addDays } from '../calendar/day';
+import { addDays, DAY_MS } from '../calendar/day';
 import { billOf } from '../ledger/ledger';
 import { BY_HAND, outcomeOf } from '../payments/payment';
 import { planReminders } from './plan';
@@ -97,11 +97,33 @@ it('plans a year for 200 monthly bills, and 60 whole days for 1,000 daily ones',
 });
 
 it('previews a bill under the dates that its reminders speak of', () => {
-  const saved = billWith('rent', monthly('2027-03-11'));
-  const april = { dueDate: '2027-04-11', days: ['2027-04-04', '2027-04-08', '2027-04-10'] };
-  expect(previewReminders(saved, MOMENT)).toEqual([april]);
-  expect(previewReminders({ ...saved, createdAt: undefined }, MOMENT)).toEqual([
-    { dueDate: '2027-03-11', days: ['2027-03-11'] },
-    april,
-  ]);
+  const preview = (bill: ReturnType<typeof billWith>, more = {}) =>
+    previewReminders(bill, { ...MOMENT, ...more }).map(({ dueDate, offsetDays }) => [dueDate, offsetDays]);
+  const rent = billWith('rent', monthly('2027-03-11'));
+  const april = [7, 3, 1].map((offset) => ['2027-04-11', offset]);
+  expect(preview(rent)).toEqual(april);
+  expect(preview(rent, { delivered: [] })).toEqual([['2027-03-11', 0], ...april]);
+  const weekly = billWith('cleaner', monthly('2027-03-12', { repeatUnit: 'week' }), [7]);
+  expect(preview(weekly)).toEqual([['2027-03-12', 0]]);
+});
+
+it('warns on the first day that Further ahead would fill and the usual plan does not', () => {
+  const days = (bill: ReturnType<typeof billWith>, more: object) =>
+    planReminders({ ...MOMENT, bills: [bill], limit: Infinity, ...more }).reminders.map(
+      ({ fireAt }) => fireAt,
+    );
+  fc.assert(
+    fc.property(anyBill, (bill) => {
+      const planned = days(bill, {});
+      const lacking = days(bill, { furtherAhead: true }).find((time) => !planned.includes(time));
+      const [warning] = planReminders({
+        ...MOMENT,
+        bills: [bill],
+        limit: 60,
+        warnsOfLapse: true,
+      }).lapseWarnings;
+      if (lacking) expect(warning).toBe(lacking);
+      else expect(warning ?? Infinity).toBeGreaterThan(MOMENT.now + 365 * DAY_MS);
+    }),
+  );
 });

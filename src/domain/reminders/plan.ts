@@ -1,17 +1,16 @@
 import { openDates } from '../bills/schedule';
 import { addDays, daysBetween, type Day } from '../calendar/day';
 import { instantAt, wallClockAt, type WallTime } from '../calendar/zone';
-import { memoize } from '../shared/memoize';
-import { offsetsByDay, UNTIL_PAID_OFFSETS, type BillPast, type Span } from './billReminders';
-import { fitWithin, type Batch, type Fitted } from './limit';
 import {
-  reminderDay,
-  wantsReminders,
-  type Notice,
-  type RemindedBill,
-  type Reminder,
-  type Snooze,
-} from './reminder';
+  cancelByOffsets,
+  dueOffsets,
+  firstDayLacking,
+  UNTIL_PAID_OFFSETS,
+  type BillPast,
+  type Span,
+} from './billReminders';
+import { byBill, fitWithin, type Batch, type Fitted } from './limit';
+import { inPlanOrder, wantsReminders, type RemindedBill, type Reminder, type Snooze } from './reminder';
 
 export interface Moment {
   now: number;
@@ -25,27 +24,43 @@ export interface PlanInput extends Moment {
   limit: number;
   furtherAhead?: boolean;
   untilPaid?: boolean;
+  dailySummary?: boolean;
+  /** For a system that may never run the app in the background. */
+  warnsOfLapse?: boolean;
   snoozes?: readonly Snooze[];
-  /** Notifications that have been shown. Their bills get no other on the same day. */
-  delivered?: readonly Notice[];
+  /** The reminders that have come lately. Left out, all whose time has passed are taken to have come. */
+  delivered?: readonly Reminder[];
 }
 
 export interface Plan extends Fitted {
-  /** All that the notifications cover, by time, due date and bill. */
+  /** All that the notifications cover, by time, due date and bill. Listed only when asked for. */
   readonly reminders: Reminder[];
+  /** The times of the notifications that only ask the person to open the app, as reminders have run out. */
+  lapseWarnings: number[];
+  /** The notifications that ask for that as well as reminding. */
+  askToOpen: ReadonlySet<Batch>;
+  /** Some day has so many bills that a daily summary is worth offering. */
+  isCrowded: boolean;
 }
 
 const YEAR = 366;
 /** Each sync words the whole plan, so several hundred bills get less than a year, though never less than this. */
 const SHORTEST_REACH = 60;
 const MOST_REMINDERS = 20_000;
-/** A bill added longer ago than its longest offset is no longer too late for anything. */
-const DAYS_COUNTED_AS_NEW = 9;
+const WEEKS_PLANNED = 4;
+const CROWD = 3;
+/** Days after the first reminder that is not set. */
+const LAPSE_WARNINGS = [0, 7, 30, 90];
+
+const timeOn = (day: Day, { reminderTime, timeZone }: Moment): number =>
+  instantAt(day, reminderTime, timeZone);
+
+export const todayOf = ({ now, timeZone }: Moment): Day => wallClockAt(now, timeZone).day;
 
 /** The first day whose reminder time is still to come. */
-export function firstReminderDay({ now, timeZone, reminderTime }: Moment): Day {
-  let day = addDays(wallClockAt(now, timeZone).day, -1);
-  while (instantAt(day, reminderTime, timeZone) <= now) day = addDays(day, 1);
+export function firstReminderDay(moment: Moment): Day {
+  let day = addDays(todayOf(moment), -1);
+  while (timeOn(day, moment) <= moment.now) day = addDays(day, 1);
   return day;
 }
 
@@ -60,64 +75,103 @@ function furthestReach({ bills, untilPaid }: PlanInput, firstDay: Day): number {
   return Math.max(SHORTEST_REACH, Math.min(YEAR, Math.floor(MOST_REMINDERS / perDay)));
 }
 
-function pastOf(input: PlanInput, firstDay: Day): (bill: RemindedBill) => BillPast {
-  const delivered = (input.delivered ?? []).filter((notice) => reminderDay(notice) >= firstDay);
-  const newSince = addDays(firstDay, -DAYS_COUNTED_AS_NEW);
-  const firstDayAfter = memoize((now: number) => firstReminderDay({ ...input, now }));
-  return ({ id, createdAt }) => {
-    const addedAt = (): number => (createdAt === undefined ? input.now : Date.parse(createdAt));
-    return {
-      addedBefore: createdAt === undefined || createdAt >= newSince ? firstDayAfter(addedAt()) : null,
-      shownOn: delivered
-        .filter(({ billId, fireAt }) => (billId === null ? addedAt() <= fireAt : billId === id))
-        .map(reminderDay),
-      snoozes: (input.snoozes ?? []).filter(({ billId }) => billId === id),
-    };
+function spanOf(input: PlanInput): Span {
+  const firstDay = firstReminderDay(input);
+  const reach = input.furtherAhead ? furthestReach(input, firstDay) : 0;
+  return {
+    today: todayOf(input),
+    firstDay,
+    reach,
+    length: reach > 0 && reach < YEAR ? reach : Infinity,
+    weeks: WEEKS_PLANNED,
+    untilPaid: input.untilPaid ?? false,
   };
 }
 
-function remindersOfDay(day: Day, billIdsByOffset: Map<number, string[]>, moment: Moment): Batch {
-  const fireAt = instantAt(day, moment.reminderTime, moment.timeZone);
+function withTheirPast({ bills, delivered, snoozes = [] }: PlanInput): [RemindedBill, BillPast][] {
+  const deliveredByBill = delivered && byBill(delivered);
+  return [...bills]
+    .sort((a, b) => (a.id < b.id ? -1 : 1))
+    .map((bill) => [
+      bill,
+      {
+        delivered: deliveredByBill && (deliveredByBill.get(bill.id) ?? []),
+        snoozes: snoozes.filter(({ billId }) => billId === bill.id),
+      },
+    ]);
+}
+
+/** One day's reminders while they are gathered. Filing them by offset saves sorting tens of thousands. */
+interface DayDraft {
+  billIdsByOffset: Map<number, string[]>;
+  cancelBy: Pick<Reminder, 'billId' | 'offsetDays'>[];
+}
+
+function finishDay(day: Day, { billIdsByOffset, cancelBy }: DayDraft, moment: Moment): Batch {
+  const fireAt = timeOn(day, moment);
   const reminders: Reminder[] = [];
   for (const [offsetDays, billIds] of [...billIdsByOffset].sort(([a], [b]) => a - b)) {
     const dueDate = addDays(day, offsetDays);
     billIds.forEach((billId) => reminders.push({ billId, dueDate, offsetDays, fireAt }));
   }
-  return reminders as Batch;
+  for (const { billId, offsetDays } of cancelBy)
+    reminders.push({ billId, dueDate: addDays(day, offsetDays), offsetDays, fireAt, isCancelBy: true });
+  return (cancelBy.length > 0 ? reminders.sort(inPlanOrder) : reminders) as Batch;
 }
 
-/** Each day that has reminders, in order. Within a day they are by due date, and then by bill. */
+/** Each day that has reminders, in order. */
 function remindersByDay(input: PlanInput, span: Span): Batch[] {
-  const past = pastOf(input, span.firstDay);
-  const days: Map<number, string[]>[] = [];
-  for (const bill of [...input.bills].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    offsetsByDay(bill, span, past(bill)).forEach((offset, index) => {
-      const billIdsByOffset = (days[index] ??= new Map<number, string[]>());
+  const drafts: DayDraft[] = [];
+  const newDraft = (): DayDraft => ({ billIdsByOffset: new Map(), cancelBy: [] });
+  for (const [bill, past] of withTheirPast(input)) {
+    dueOffsets(bill, span, past).forEach((offset, day) => {
+      const { billIdsByOffset } = (drafts[day] ??= newDraft());
       const billIds = billIdsByOffset.get(offset);
       if (billIds) billIds.push(bill.id);
       else billIdsByOffset.set(offset, [bill.id]);
     });
+    cancelByOffsets(bill, span, past).forEach((offsetDays, day) =>
+      (drafts[day] ??= newDraft()).cancelBy.push({ billId: bill.id, offsetDays }),
+    );
   }
-  return days.flatMap((billIds, index) => [remindersOfDay(addDays(span.firstDay, index), billIds, input)]);
+  return drafts.flatMap((draft, day) => [finishDay(addDays(span.firstDay, day), draft, input)]);
 }
+
+const earliest = (days: (Day | null | undefined)[]): Day | null =>
+  days.filter((day) => typeof day === 'string').sort()[0] ?? null;
 
 /** Everything that should be pending at this moment. */
 export function planReminders(input: PlanInput): Plan {
-  const firstDay = firstReminderDay(input);
-  const reach = input.furtherAhead ? furthestReach(input, firstDay) : 0;
-  const isShortened = reach > 0 && reach < YEAR;
-  const length = isShortened ? reach : Infinity;
-  const days = remindersByDay(input, { firstDay, reach, length, untilPaid: input.untilPaid });
-  const fitted = fitWithin(days, input.limit);
+  const { limit, dailySummary, warnsOfLapse } = input;
+  const span = spanOf(input);
+  const days = remindersByDay(input, span);
+  const pastSpan = span.length === Infinity ? null : addDays(span.firstDay, span.length);
+  const lacking = warnsOfLapse
+    ? earliest([pastSpan, ...withTheirPast(input).map(([bill, past]) => firstDayLacking(bill, span, past))])
+    : null;
+  const needsWarnings = warnsOfLapse && (lacking !== null || days.length > limit);
+  const fitted = fitWithin(days, needsWarnings ? limit - LAPSE_WARNINGS.length : limit, dailySummary);
+  const { batches } = fitted;
+  const firstDayLeftOut = fitted.firstDayLeftOut ?? pastSpan;
+
+  const lapse = needsWarnings ? earliest([lacking, firstDayLeftOut]) : null;
+  const warnings = lapse ? LAPSE_WARNINGS.map((after) => timeOn(addDays(lapse, after), input)) : [];
+  // With a daily summary, a warning is part of its day's one notification.
+  const carriers = dailySummary ? batches.filter(([{ fireAt }]) => warnings.includes(fireAt)) : [];
   return {
     ...fitted,
-    firstDayLeftOut: fitted.firstDayLeftOut ?? (isShortened ? addDays(firstDay, reach) : null),
+    firstDayLeftOut,
+    lapseWarnings: warnings.filter((time) => !carriers.some(([{ fireAt }]) => fireAt === time)),
+    askToOpen: new Set([...carriers, ...(firstDayLeftOut ? batches.slice(-1) : [])]),
+    isCrowded: days.some((day) => byBill(day).size >= CROWD),
     get reminders() {
-      return fitted.batches.flat();
+      return batches.flat();
     },
   };
 }
 
-/** What is called for on one day, whether or not its time has passed. */
-export const remindersOn = (input: PlanInput, day: Day): Batch | undefined =>
-  remindersByDay(input, { firstDay: day, reach: 1, length: 1, untilPaid: input.untilPaid })[0];
+/** What is called for today, whether or not its time has passed. */
+export function remindersToday(input: PlanInput): Batch | undefined {
+  const span = spanOf({ ...input, furtherAhead: false });
+  return remindersByDay(input, { ...span, firstDay: span.today, reach: 1, length: 1 })[0];
+}

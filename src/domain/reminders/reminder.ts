@@ -8,13 +8,15 @@ import type { WallTime } from '../calendar/zone';
 export interface Reminder {
   billId: string;
   dueDate: Day;
-  /** Days before the due date. Zero on the due day, and negative after it. */
+  /** Days before the date. Zero on the day, and negative after it. */
   offsetDays: number;
   /** Milliseconds since the epoch. */
   fireAt: number;
+  /** The date is the bill's last day for cancelling, on which nothing is due. */
+  isCancelBy?: boolean;
 }
 
-/** One notification. A merged one, for several bills, has no bill, its own day as its date, and offset 0. */
+/** One notification. A merged one, for several bills, has no bill, and its date and offset only give its day. */
 export interface Notice extends Omit<Reminder, 'billId'> {
   billId: string | null;
   notificationId: string;
@@ -22,6 +24,8 @@ export interface Notice extends Omit<Reminder, 'billId'> {
 
 /** The record of a notification that was handed to the system. */
 export interface ScheduledReminder extends Notice {
+  /** The reminders that it carries, each with the date that it speaks of. */
+  covers: Reminder[];
   /** The wall time that it was set for, which iOS may follow into another zone. */
   time: WallTime;
   delivered: boolean;
@@ -35,8 +39,7 @@ export interface Snooze {
 
 /** As much of a bill as its reminders depend on, which the editor has before the bill is saved. */
 export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {
-  /** Left out for a bill that is being added now. */
-  createdAt?: string;
+  cancelBy?: Day | null;
 }
 
 /** The same reminder always has the same id, so scheduling it again replaces it and cannot double it. */
@@ -51,11 +54,29 @@ export const reminderId = ({
 export const reminderDay = ({ dueDate, offsetDays }: Pick<Reminder, 'dueDate' | 'offsetDays'>): Day =>
   addDays(dueDate, -offsetDays);
 
+/** The order within a day: by date and then by bill. A last day for cancelling comes before a payment on it. */
+export const inPlanOrder = (a: Reminder, b: Reminder): number =>
+  a.offsetDays - b.offsetDays ||
+  (a.billId === b.billId ? (a.isCancelBy ? -1 : 1) : a.billId < b.billId ? -1 : 1);
+
+/** Neither paused nor finished. */
+export const isActive = (bill: RemindedBill): boolean => bill.nextDueDate !== null && !isPaused(bill);
+
 export const wantsReminders = (bill: RemindedBill): boolean =>
-  bill.reminderOffsets.length > 0 && bill.nextDueDate !== null && !isPaused(bill);
+  (bill.reminderOffsets.length > 0 || Boolean(bill.cancelBy)) && isActive(bill);
 
 /** Whether a date will still be open on that day. Autopay pays its dates as their due day begins. */
 export const isRemindableOn = (bill: RemindedBill, dueDate: Day, day: Day): boolean =>
   !isPaused(bill) &&
   (day < dueDate || !isPaidAutomatically(bill, dueDate)) &&
   openDateOn(bill, dueDate) !== undefined;
+
+/** Whether what a reminder speaks of is still there to be done on that day. */
+export const isStillTrueOn = (
+  bill: RemindedBill,
+  { dueDate, isCancelBy }: Pick<Reminder, 'dueDate' | 'isCancelBy'>,
+  day: Day,
+): boolean =>
+  isCancelBy
+    ? isActive(bill) && bill.cancelBy === dueDate && day <= dueDate
+    : isRemindableOn(bill, dueDate, day);

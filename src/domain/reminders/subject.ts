@@ -7,7 +7,7 @@ import { reminderDay, type RemindedBill, type Reminder } from './reminder';
 
 /** One that falls on an open due date speaks of that date and acts on it, whichever it was planned for. */
 export function asSpoken(bill: RemindedBill, planned: Reminder): Reminder {
-  if (planned.offsetDays === 0) return planned;
+  if (planned.offsetDays === 0 || planned.isCancelBy) return planned;
   const day = reminderDay(planned);
   const isDueThatDay = !isPaidAutomatically(bill, day) && openDateOn(bill, day) !== undefined;
   return isDueThatDay ? { ...planned, dueDate: day, offsetDays: 0 } : planned;

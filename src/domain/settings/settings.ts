@@ -11,8 +11,11 @@ export interface Settings {
   hideAmounts: boolean;
   furtherAhead: boolean;
   untilPaid: boolean;
+  dailySummary: boolean;
   /** Home's offer to keep reminding was accepted or declined. */
   answeredReminderOffer: boolean;
+  /** The daily summary was accepted or declined on Home, or its switch was used. */
+  answeredSummaryOffer: boolean;
   currency: string;
   /** A language tag, or `system`. */
   language: string;
@@ -33,7 +36,9 @@ export const DEFAULT_SETTINGS: Settings = {
   hideAmounts: false,
   furtherAhead: false,
   untilPaid: false,
+  dailySummary: false,
   answeredReminderOffer: false,
+  answeredSummaryOffer: false,
   currency: 'USD',
   language: 'system',
   theme: 'system',
@@ -66,7 +71,9 @@ const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {
   hideAmounts: isBoolean,
   furtherAhead: isBoolean,
   untilPaid: isBoolean,
+  dailySummary: isBoolean,
   answeredReminderOffer: isBoolean,
+  answeredSummaryOffer: isBoolean,
   currency: isText(isCurrency),
   language: isText(),
   theme: isOneOf(THEME_CHOICES),

@@ -1,6 +1,7 @@
 import { reportUnreadable } from '@/components/commit';
 import { openSheet } from '@/components/overlay/sheets';
-import { openDateOn } from '@/domain/bills/schedule';
+import type { Bill } from '@/domain/bills/bill';
+import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import { correctionOf } from '@/domain/payments/paying';
 import type { Payment } from '@/domain/payments/payment';
@@ -8,6 +9,9 @@ import { today } from '@/platform/clock';
 import { findBill, readLedger } from '@/state/bills';
 import { record } from './paymentActions';
 import { PaymentSheet } from './PaymentSheet';
+
+export const askForAmount = (bill: Bill, owed: Occurrence): void =>
+  openSheet(<PaymentSheet bill={bill} owed={owed} />);
 
 // A tick and a swipe on one row can both arrive before the first is stored.
 const beingPaid = new Set<string>();
@@ -19,7 +23,7 @@ export async function payToday(billId: string, dueDate: Day): Promise<boolean> {
   const owed = bill && openDateOn(bill, dueDate);
   if (!bill || !owed || beingPaid.has(key)) return true;
   if (owed.isEstimate) {
-    openSheet(<PaymentSheet bill={bill} owed={owed} />);
+    askForAmount(bill, owed);
     return true;
   }
   beingPaid.add(key);

@@ -46,7 +46,7 @@ export function ReminderBanner(): ReactElement | null {
       text={text}
       testID="reminders-failed"
     >
-      <Button title={t('common.retry')} kind="link" onPress={() => void syncReminders({ rearm: true })} />
+      <Button title={t('common.retry')} kind="link" onPress={() => void syncReminders('all')} />
     </Notice>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { changeSetting } from '@/components/commit';
+import { changeSetting, commit } from '@/components/commit';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
 import { SwitchRow } from '@/components/list/SwitchRow';
@@ -9,11 +9,11 @@ import { noteError } from '@/platform/errorLog';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { hasExactAlarmSetting } from '@/platform/notifications/systemSettings';
 import { permissionStore } from '@/state/reminders/stores';
-import { useSetting } from '@/state/settings';
+import { saveSettings, useSetting } from '@/state/settings';
 import { manageExactAlarms, managePermission } from './permission';
 
-/** The two switches that Home's offer turns on. Two tabs show them, each under its own ids. */
-export function KeepRemindingRows({ idPrefix = '' }: { idPrefix?: string }): ReactElement {
+/** Two tabs show these, each under its own ids. */
+export function ReminderSwitches({ idPrefix = '' }: { idPrefix?: string }): ReactElement {
   const { t } = useLocale();
   return (
     <>
@@ -33,6 +33,17 @@ export function KeepRemindingRows({ idPrefix = '' }: { idPrefix?: string }): Rea
         value={useSetting('furtherAhead')}
         onChange={(value) => void changeSetting('furtherAhead', value)}
         testID={`${idPrefix}further-ahead`}
+      />
+      <Divider />
+      <SwitchRow
+        icon="list"
+        title={t('reminders.dailySummary')}
+        caption={t('reminders.dailySummaryText')}
+        value={useSetting('dailySummary')}
+        onChange={(value) =>
+          void commit(() => saveSettings({ dailySummary: value, answeredSummaryOffer: true }))
+        }
+        testID={`${idPrefix}daily-summary`}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
-import type { RemindedBill } from '@/domain/reminders/reminder';
+import { reminderDay, type RemindedBill } from '@/domain/reminders/reminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { permissionStore } from '@/state/reminders/stores';
@@ -12,7 +12,8 @@ import { usePreview, whySilent } from './usePreview';
 export function ReminderLine({ bill }: { bill: RemindedBill }): ReactElement {
   const { t, format } = useLocale();
   const [today, time] = [useToday(), useSetting('reminderTime')];
-  const day = usePreview(bill)[0]?.days[0];
+  const [next] = usePreview(bill);
+  const day = next && reminderDay(next);
   const isOff = useStore(permissionStore) === 'denied' && day !== undefined;
   const when = day && format.facts(format.day(day, today), format.time(time));
   const line = when

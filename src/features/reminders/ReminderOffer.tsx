@@ -9,39 +9,60 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import type { Settings } from '@/domain/settings/settings';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useSomeBillWantsReminders } from '@/state/reminders/stores';
+import { coverageStore, useSomeBillWantsReminders } from '@/state/reminders/stores';
 import { saveSettings, settingsStore } from '@/state/settings';
 
-const isOpen = ({ answeredReminderOffer, untilPaid, furtherAhead }: Settings): boolean =>
-  !answeredReminderOffer && !(untilPaid && furtherAhead);
+/** What each offer stores when it is answered, and what more when it is accepted. */
+const OFFERS = {
+  keepReminding: {
+    words: 'offer',
+    answered: { answeredReminderOffer: true },
+    accepted: { untilPaid: true, furtherAhead: true },
+    ids: { card: 'reminder-offer', accept: 'keep-reminding', decline: 'decline-reminding' },
+  },
+  summary: {
+    words: 'summaryOffer',
+    answered: { answeredSummaryOffer: true },
+    accepted: { dailySummary: true },
+    ids: { card: 'summary-offer', accept: 'accept-summary', decline: 'decline-summary' },
+  },
+} as const;
 
-const answer = (switches: Partial<Settings>): void =>
-  void commit(() => saveSettings({ ...switches, answeredReminderOffer: true }));
+function openOffer(settings: Settings, isCrowded: boolean): keyof typeof OFFERS | null {
+  const { answeredReminderOffer, answeredSummaryOffer, untilPaid, furtherAhead, dailySummary } = settings;
+  if (!answeredReminderOffer && !(untilPaid && furtherAhead)) return 'keepReminding';
+  return isCrowded && !answeredSummaryOffer && !dailySummary ? 'summary' : null;
+}
 
-/** Offers both switches, once there is a bill with reminders. Either answer removes it for good. */
+const save = (settings: Partial<Settings>): void => void commit(() => saveSettings(settings));
+
+/** One offer at a time, once there is a bill with reminders. Either answer removes an offer for good. */
 export function ReminderOffer(): ReactElement | null {
   const { t } = useLocale();
   const isWanted = useSomeBillWantsReminders();
-  if (!useStore(settingsStore, isOpen) || !isWanted) return null;
+  const isCrowded = useStore(coverageStore, (coverage) => coverage?.isCrowded ?? false);
+  const name = useStore(settingsStore, (settings) => openOffer(settings, isCrowded));
+  if (!name || !isWanted) return null;
+  const { words, answered, accepted, ids } = OFFERS[name];
   return (
-    <Card testID="reminder-offer" style={styles.card}>
-      <Text variant="strong">{t('reminders.offerTitle')}</Text>
+    <Card testID={ids.card} style={styles.card}>
+      <Text variant="strong">{t(`reminders.${words}Title`)}</Text>
       <Text variant="caption" color="secondary">
-        {t('reminders.offerText')}
+        {t(`reminders.${words}Text`)}
       </Text>
       <View style={[layout.wrap, styles.answers]}>
         <Button
           title={t('reminders.offerDecline')}
           kind="link"
-          onPress={() => answer({})}
-          testID="decline-reminding"
+          onPress={() => save(answered)}
+          testID={ids.decline}
         />
         <Button
-          title={t('reminders.offerAccept')}
+          title={t(`reminders.${words}Accept`)}
           kind="link"
           icon="notifications-active"
-          onPress={() => answer({ untilPaid: true, furtherAhead: true })}
-          testID="keep-reminding"
+          onPress={() => save({ ...accepted, ...answered })}
+          testID={ids.accept}
         />
       </View>
     </Card>

@@ -4,36 +4,69 @@ import { useStore } from 'zustand';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import type { Day } from '@/domain/calendar/day';
-import type { RemindedBill } from '@/domain/reminders/reminder';
+import { SPACE } from '@/design/tokens';
+import { reminderDay, type RemindedBill, type Reminder } from '@/domain/reminders/reminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { outcomeStore, permissionStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';
-import { usePreview, whySilent } from './usePreview';
+import { purposeOf, usePreview, whySilent } from './usePreview';
 
 /** A daily bill has reminders for a week of dates. */
 const DATES_SHOWN = 3;
 
-/** The days on which a bill will be reminded of, apart from those that the system does not hold. */
+/** The reminders of each date, in the order of their first ones. */
+function byDate(reminders: readonly Reminder[]): [string, [Reminder, ...Reminder[]]][] {
+  const groups = new Map<string, [Reminder, ...Reminder[]]>();
+  for (const reminder of reminders) {
+    const key = `${reminder.dueDate}/${reminder.isCancelBy ?? false}`;
+    if (!groups.get(key)?.push(reminder)) groups.set(key, [reminder]);
+  }
+  return [...groups];
+}
+
+/** One date, and under it each reminder's day and what it is for. */
+function DateReminders({ reminders }: { reminders: [Reminder, ...Reminder[]] }): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const today = useToday();
+  const [{ dueDate, isCancelBy }] = reminders;
+  return (
+    <View style={styles.date} testID="reminder-preview">
+      <Text variant="caption">
+        {t(isCancelBy ? 'reminders.cancelBy' : 'due.on', { date: format.day(dueDate, today) })}
+      </Text>
+      {reminders.map((reminder) => (
+        <Text
+          key={reminder.offsetDays}
+          variant="caption"
+          color={reminder.offsetDays < 0 ? 'due' : 'secondary'}
+        >
+          {format.facts(format.day(reminderDay(reminder), today), purposeOf(locale, reminder))}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** A bill's coming reminders. Those that the system does not hold are named apart, with the reason. */
 export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement {
   const { t, format } = useLocale();
   const [today, time] = [useToday(), useSetting('reminderTime')];
-  const dates = usePreview(bill).slice(0, DATES_SHOWN);
+  const reminders = byDate(usePreview(bill))
+    .slice(0, DATES_SHOWN)
+    .flatMap(([, ofDate]) => ofDate);
   const permission = useStore(permissionStore);
   const { problem, setUntil } = useStore(outcomeStore);
 
   const isOff = permission === 'denied' || permission === 'askable';
-  const isSet = (day: Day): boolean => !isOff && (setUntil === null || day <= setUntil);
-  const set = dates
-    .map(({ dueDate, days }) => ({ dueDate, days: days.filter(isSet) }))
-    .filter(({ days }) => days.length > 0);
-  const unset = dates.flatMap(({ days }) => days.filter((day) => !isSet(day))).sort();
-
+  const isSet = (reminder: Reminder): boolean =>
+    !isOff && (setUntil === null || reminderDay(reminder) <= setUntil);
+  const set = reminders.filter(isSet);
+  const unsetDays = [...new Set(reminders.filter((reminder) => !isSet(reminder)).map(reminderDay))].sort();
   // A line breaks between days, never inside one.
-  const list = (days: Day[]): string =>
-    format.facts(...days.map((day) => format.day(day, today).replaceAll(' ', '\u00a0')));
-  const named = (name: string, days: Day[]): string => t('common.nameAndValue', { name, value: list(days) });
+  const unset = format.facts(...unsetDays.map((day) => format.day(day, today).replaceAll(' ', '\u00a0')));
+
   return (
     <View accessible style={[layout.row, styles.top]}>
       <Icon
@@ -44,19 +77,17 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
         <Text>
           {set.length > 0 ? format.facts(t('reminders.title'), format.time(time)) : t('reminders.title')}
         </Text>
-        {set.map(({ dueDate, days }) => (
-          <Text key={dueDate} variant="caption" color="secondary" testID="reminder-preview">
-            {dueDate === bill.nextDueDate
-              ? list(days)
-              : named(t('due.on', { date: format.day(dueDate, today) }), days)}
-          </Text>
+        {byDate(set).map(([key, ofDate]) => (
+          <DateReminders key={key} reminders={ofDate} />
         ))}
-        {unset.length > 0 && (
+        {unsetDays.length > 0 && (
           <Text variant="caption" color="due" testID="reminder-unset">
-            {isOff ? t('reminders.why.off') : named(t(`reminders.why.${problem ?? 'failed'}`), unset)}
+            {isOff
+              ? t('reminders.why.off')
+              : t('common.nameAndValue', { name: t(`reminders.why.${problem ?? 'failed'}`), value: unset })}
           </Text>
         )}
-        {dates.length === 0 && (
+        {reminders.length === 0 && (
           <Text variant="caption" color="secondary">
             {t(`reminders.why.${whySilent(bill)}`)}
           </Text>
@@ -66,4 +97,4 @@ export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ top: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ top: { alignItems: 'flex-start' }, date: { marginTop: SPACE.xs } });

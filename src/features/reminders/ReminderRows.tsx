@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { BillRow } from '@/components/list/BillRow';
 import type { Bill } from '@/domain/bills/bill';
 import { reminderDay, type Reminder } from '@/domain/reminders/reminder';
-import { asSpoken, owedOn } from '@/domain/reminders/subject';
+import { owedOn } from '@/domain/reminders/subject';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { outcomeStore, permissionStore } from '@/state/reminders/stores';
@@ -15,19 +15,22 @@ import { usePreview, whySilent } from './usePreview';
 export function PendingRow({ bill, reminder }: { bill: Bill; reminder: Reminder }): ReactElement {
   const { t, format } = useLocale();
   const navigation = useNavigation();
-  const today = useToday();
-  const owed = owedOn(bill, asSpoken(bill, reminder).dueDate);
+  const [today, time] = [useToday(), useSetting('reminderTime')];
+  const { dueDate, offsetDays, isCancelBy } = reminder;
+  const date = format.day(dueDate, today);
   return (
     <BillRow
       categoryId={bill.categoryId}
       name={bill.name}
-      money={owed}
-      caption={format.facts(
-        format.day(reminderDay(reminder), today),
-        format.time(useSetting('reminderTime')),
-      )}
-      status={{ text: t('due.on', { date: format.day(owed.dueDate, today) }), color: 'brand' }}
-      onPress={() => navigation.navigate('BillDetail', { billId: bill.id, dueDate: owed.dueDate })}
+      money={isCancelBy ? undefined : owedOn(bill, dueDate)}
+      caption={format.facts(format.day(reminderDay(reminder), today), format.time(time))}
+      status={{
+        text: t(isCancelBy ? 'reminders.cancelBy' : 'due.on', { date }),
+        color: offsetDays < 0 ? 'due' : 'brand',
+      }}
+      onPress={() =>
+        navigation.navigate('BillDetail', { billId: bill.id, dueDate: isCancelBy ? undefined : dueDate })
+      }
     />
   );
 }

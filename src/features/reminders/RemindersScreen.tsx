@@ -11,12 +11,12 @@ import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { remindsWhenClosed } from '@/platform/notifications/systemSettings';
+import { scheduler } from '@/platform/notifications/scheduler';
 import { useBills } from '@/state/bills';
 import { syncReminders } from '@/state/reminders/commands';
 import { coverageStore, outcomeStore } from '@/state/reminders/stores';
 import { ReminderBanner } from './ReminderBanner';
-import { ExactAlarmRow, KeepRemindingRows, TestReminderRow } from './ReminderControls';
+import { ExactAlarmRow, ReminderSwitches, TestReminderRow } from './ReminderControls';
 import { reminderItems, type ReminderItem } from './reminderItems';
 import { PendingRow, SilentRow } from './ReminderRows';
 
@@ -43,9 +43,9 @@ function Header(): ReactElement {
           testID="reminders-merged"
         />
       )}
-      {!remindsWhenClosed && <Notice icon="info-outline" text={t('reminders.browserNote')} />}
+      {!scheduler.remindsWhenClosed && <Notice icon="info-outline" text={t('reminders.browserNote')} />}
       <Card flush>
-        <KeepRemindingRows />
+        <ReminderSwitches />
         <ExactAlarmRow />
         <Divider />
         <TestReminderRow />
@@ -57,7 +57,7 @@ function Header(): ReactElement {
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): ReactElement {
   const { t, format } = useLocale();
   const bills = useBills();
-  const pending = useStore(coverageStore, (coverage) => coverage?.reminders);
+  const pending = useStore(coverageStore, (coverage) => coverage?.pending);
   const items = useMemo(
     () => (pending ? reminderItems(pending, bills, format.compareNames) : []),
     [pending, bills, format],

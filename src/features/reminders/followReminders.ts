@@ -6,15 +6,15 @@ import type { Day } from '@/domain/calendar/day';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { findBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
-import { keepRemindersInStep, snoozeUntilTomorrow } from '@/state/reminders/commands';
+import { dismiss, keepRemindersInStep, snoozeUntilTomorrow } from '@/state/reminders/commands';
 import { actInBackground, actOnce, isPausedBill } from '@/state/reminders/responses';
 import { settingsStore } from '@/state/settings';
-import { payToday } from '../payments/openPayment';
+import { askForAmount, payToday } from '../payments/openPayment';
 import { offerExactAlarmsOnceAllowed } from './permission';
 
 /** Where a notification leads. */
 export interface Destinations {
-  openBill: (billId: string, dueDate: Day) => void;
+  openBill: (billId: string, dueDate?: Day) => void;
   openHome: () => void;
 }
 
@@ -29,25 +29,35 @@ async function snooze(billId: string, dueDate: Day, notificationId: string): Pro
   return true;
 }
 
-/** False when a write failed, so that pressing the button again may try again. */
+/** False when nothing was decided, so that pressing the button again tries again. */
 async function actOnScreen({ action, reminder }: ReminderResponse, to: Destinations): Promise<boolean> {
-  const { billId, dueDate, notificationId } = reminder;
+  const { billId, dueDate, notificationId, isCancelBy } = reminder;
   const bill = billId === null ? null : findBill(billId);
   if (bill === undefined) {
     showToast(currentLocale().t('refusal.billGone'));
     return true;
   }
   closeSheet();
-  if (bill) to.openBill(bill.id, dueDate);
+  if (bill) to.openBill(bill.id, isCancelBy ? undefined : dueDate);
   else to.openHome();
-  if (!bill || action === 'open' || !openDateOn(bill, dueDate)) return true;
-  return action === 'pay' ? payToday(bill.id, dueDate) : snooze(bill.id, dueDate, notificationId);
+  const owed = bill && openDateOn(bill, dueDate);
+  if (!bill || !owed || action === 'open') return true;
+  if (action === 'snooze') return snooze(bill.id, dueDate, notificationId);
+  // This button never pays by itself, so hearing of one press twice is harmless. Android leaves the notification
+  // up, and the person may close the sheet and press it again.
+  if (action === 'enterAmount') {
+    askForAmount(bill, owed);
+    return false;
+  }
+  // The bill has become an estimate since this was shown, so the sheet opens, and the button is spent.
+  if (owed.isEstimate) await dismiss(notificationId);
+  return payToday(bill.id, dueDate);
 }
 
 /** From the first screen on: keeps reminders in step, and acts on taps. */
 export function followReminders(to: Destinations): () => void {
   const respond = (response: ReminderResponse): void =>
-    void (response.isInBackground
+    void (response.isInBackground || response.action === 'undo'
       ? actInBackground(response)
       : actOnce(response, () => actOnScreen(response, to)));
   const stops = [offerExactAlarmsOnceAllowed(), keepRemindersInStep(respond)];

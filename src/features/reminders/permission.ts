@@ -34,7 +34,11 @@ export async function managePermission(): Promise<void> {
   if ((await openNotificationSettings().catch(reportUnopened)) === false) pointToSettings();
 }
 
-export const manageExactAlarms = (): Promise<void> => openExactAlarmSettings().catch(reportUnopened);
+export async function manageExactAlarms(): Promise<void> {
+  await openExactAlarmSettings().catch(reportUnopened);
+  // Back from the system's page. An alarm becomes exact only when it is set again.
+  await syncReminders('all');
+}
 
 async function offerExactAlarms(): Promise<void> {
   const { t } = currentLocale();

@@ -23,7 +23,13 @@ export function reminderItems(
   });
   const byMonth = dated.flatMap(({ bill, reminder, month }, index): ReminderItem[] => {
     const place = { isFirst: dated[index - 1]?.month !== month, isLast: dated[index + 1]?.month !== month };
-    const row = { key: reminderId(reminder), kind: 'reminder', bill, reminder, place } as const;
+    const row = {
+      key: `${reminderId(reminder)}/${reminder.isCancelBy ?? false}`,
+      kind: 'reminder',
+      bill,
+      reminder,
+      place,
+    } as const;
     return place.isFirst ? [{ key: month, kind: 'month', month }, row] : [row];
   });
 

@@ -18,7 +18,7 @@ import { permissionStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';
 import { OffsetChips } from '../reminders/OffsetChips';
 import { managePermission } from '../reminders/permission';
-import { ExactAlarmRow, KeepRemindingRows } from '../reminders/ReminderControls';
+import { ExactAlarmRow, ReminderSwitches } from '../reminders/ReminderControls';
 
 /** Saved by its button: a wheel that passes an earlier hour must not set off today's reminders. */
 function ReminderTimeSheet(): ReactElement {
@@ -68,7 +68,7 @@ export function ReminderSettings(): ReactElement {
         testID="open-reminder-time"
       />
       <Divider />
-      <KeepRemindingRows idPrefix="settings-" />
+      <ReminderSwitches idPrefix="settings-" />
       <Divider />
       <SwitchRow
         icon="visibility-off"

@@ -9,16 +9,19 @@ export interface ReminderText {
   body: string;
 }
 
-export interface ReminderContent extends ReminderText {
-  /** What Mark paid does, which comes with Snooze. */
-  buttons: 'pay' | 'enterAmount' | 'none';
+export interface ReminderContent extends ReminderText, Pick<Notice, 'isCancelBy'> {
+  /** `pay` and `enterAmount` are Mark paid, which comes with Snooze. `undo` is a receipt's. */
+  buttons: 'pay' | 'enterAmount' | 'undo' | 'none';
+  /** Only on a receipt: the quiet notification that confirms a payment made with the app closed. */
+  paymentId?: string;
 }
 
-export interface PendingReminder extends Notice, ReminderContent {}
+/** A notification as the system holds or shows it. */
+export type PendingReminder = Notice & ReminderContent;
 
 export interface ReminderResponse {
   reminder: PendingReminder;
-  action: 'open' | 'pay' | 'snooze';
+  action: 'open' | 'pay' | 'enterAmount' | 'snooze' | 'undo';
   /** The button left the app closed, so no screen can report on it. */
   isInBackground: boolean;
   /** The same each time that the system reports this one tap. */
@@ -27,8 +30,10 @@ export interface ReminderResponse {
 
 export interface SystemLabels {
   channel: string;
+  receiptChannel: string;
   markPaid: string;
   snooze: string;
+  undo: string;
 }
 
 export interface ReminderEvents {
@@ -40,6 +45,8 @@ export interface ReminderEvents {
 export interface ReminderScheduler {
   /** How many notifications may be pending. */
   readonly limit: number;
+  /** False in a browser, which forgets what is pending when the page closes. */
+  readonly remindsWhenClosed: boolean;
   /** Replaces the same reminder if it is pending. Null, with nothing done, without permission or for a past time. */
   schedule: (
     billId: string | null,
@@ -54,10 +61,15 @@ export interface ReminderScheduler {
   cancelForBill: (billId: string | null, only?: readonly string[]) => Promise<void>;
   listPending: () => Promise<PendingReminder[]>;
   listShown: () => Promise<PendingReminder[]>;
+  /**
+   * Only on a system that may never run the app in the background. Replaces the notifications that ask the
+   * person to open the app. They are no bill's, and neither list has them.
+   */
+  setLapseWarnings?: (times: readonly number[], text: ReminderText) => Promise<void>;
   dismiss: (notificationId: string) => Promise<void>;
   permissionStatus: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<void>;
-  /** Names the Android channel and the action buttons. Comes before asking or scheduling. */
+  /** Names the Android channels and the action buttons. Comes before asking or scheduling. */
   setLabels: (labels: SystemLabels) => Promise<void>;
   showTest: (text: ReminderText) => Promise<void>;
   /** Also reports the tap that started the app. */

@@ -1,46 +1,54 @@
 import type { NotificationContentInput, NotificationRequest, NotificationResponse } from 'expo-notifications';
 import type { PendingReminder, ReminderResponse } from './ReminderScheduler';
 
-// A reminder as it travels through expo-notifications and back. It is all in `data`, because iOS does not report a trigger's date.
+// A reminder as it travels through expo-notifications and back. All of it is in `data`, because iOS does not
+// report a trigger's date.
 
-export const CATEGORIES = { pay: 'dueDate', enterAmount: 'estimate' };
+/** The system stores these names with each pending notification. */
+export const CATEGORIES = { pay: 'dueDate', enterAmount: 'estimate', undo: 'receipt' };
 
-type Data = Partial<Pick<PendingReminder, 'billId' | 'dueDate' | 'offsetDays' | 'fireAt' | 'buttons'>>;
+type Data = Partial<Omit<PendingReminder, 'notificationId' | 'title' | 'body'>>;
 
-export function contentOf(reminder: Omit<PendingReminder, 'notificationId'>): NotificationContentInput {
-  const { billId, dueDate, offsetDays, fireAt, title, body, buttons } = reminder;
+export function contentOf(reminder: PendingReminder): NotificationContentInput {
+  const { billId, dueDate, offsetDays, fireAt, title, body, buttons, isCancelBy, paymentId } = reminder;
   return {
     title,
     body,
-    sound: true,
+    sound: !paymentId,
     ...(buttons !== 'none' && { categoryIdentifier: CATEGORIES[buttons] }),
-    // iOS stores this as a property list, which has no null.
-    data: { ...(billId !== null && { billId }), dueDate, offsetDays, fireAt, buttons },
+    data: {
+      dueDate,
+      offsetDays,
+      fireAt,
+      buttons,
+      // iOS stores this as a property list, which has no null.
+      ...(billId !== null && { billId }),
+      ...(isCancelBy && { isCancelBy }),
+      ...(paymentId && { paymentId }),
+    },
   };
 }
 
-/** Empty for the test reminder. */
+/** Empty for the test reminder and for a lapse warning. */
 export function readRequest({ identifier, content }: NotificationRequest): PendingReminder[] {
-  const { billId = null, dueDate, offsetDays, fireAt, buttons = 'pay' } = (content.data ?? {}) as Data;
+  const { dueDate, offsetDays, fireAt, ...rest } = (content.data ?? {}) as Data;
   if (dueDate === undefined || offsetDays === undefined || fireAt === undefined) return [];
   const text = { title: content.title ?? '', body: content.body ?? '' };
-  return [{ notificationId: identifier, billId, dueDate, offsetDays, fireAt, buttons, ...text }];
+  const notice = { notificationId: identifier, billId: null, dueDate, offsetDays, fireAt };
+  return [{ ...notice, buttons: 'pay', ...rest, ...text }];
 }
 
-const ACTIONS: Record<string, ReminderResponse['action']> = {
-  pay: 'pay',
-  enterAmount: 'pay',
-  snooze: 'snooze',
-};
+/** Each button's id is its action. */
+const BUTTONS = ['pay', 'enterAmount', 'snooze', 'undo'] as const;
 
 /** On Android, these leave the app closed. */
-const QUIET_BUTTONS = ['pay', 'snooze'];
+const QUIET_BUTTONS = ['pay', 'snooze', 'undo'];
 
 export function readResponse(
   { actionIdentifier, notification }: NotificationResponse,
   isClosedOnAndroid: boolean,
 ): ReminderResponse[] {
-  const action = ACTIONS[actionIdentifier] ?? 'open';
+  const action = BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
   return readRequest(notification.request).map((reminder) => ({
     reminder,
     action,

@@ -2,10 +2,12 @@ import * as Notifications from 'expo-notifications';
 import { minutesOf, wallClockAt } from '@/domain/calendar/zone';
 import { reminderId } from '@/domain/reminders/reminder';
 import { CATEGORIES, contentOf, readRequest, readResponse } from './expoPayload';
-import type { PendingReminder, PermissionStatus, ReminderScheduler } from './ReminderScheduler';
+import type { PendingReminder, PermissionStatus, ReminderScheduler, ReminderText } from './ReminderScheduler';
 
 const CHANNEL_ID = 'due-dates';
+const RECEIPT_CHANNEL_ID = 'receipts';
 const TEST_ID = 'test';
+const LAPSE_PREFIX = 'lapse/';
 
 /** iOS keeps 64 pending and Android throws past 500. The rest is room for the test reminder. */
 const LIMITS = { ios: 60, android: 450 };
@@ -14,6 +16,7 @@ const LIMITS = { ios: 60, android: 450 };
 const ANDROID_LEAD_MS = 10_000;
 /** For the same reason, what is to show now has no time at all. */
 const AT_ONCE = { channelId: CHANNEL_ID };
+const AT_ONCE_QUIETLY = { channelId: RECEIPT_CHANNEL_ID };
 
 export interface Phone {
   os: 'ios' | 'android';
@@ -57,11 +60,8 @@ export function createExpoScheduler({ os, now, timeZone, isInForeground }: Phone
     };
   }
 
-  function hand(
-    reminder: Omit<PendingReminder, 'notificationId'>,
-    trigger: Notifications.NotificationTriggerInput,
-  ): Promise<string> {
-    const identifier = reminderId(reminder);
+  function hand(reminder: PendingReminder, trigger: Notifications.NotificationTriggerInput): Promise<string> {
+    const identifier = reminder.notificationId;
     arrived.delete(identifier);
     return Notifications.scheduleNotificationAsync({ identifier, content: contentOf(reminder), trigger });
   }
@@ -83,15 +83,36 @@ export function createExpoScheduler({ os, now, timeZone, isInForeground }: Phone
       .filter(({ identifier }) => !arrived.has(identifier))
       .flatMap(readRequest);
 
+  async function setLapseWarnings(times: readonly number[], text: ReminderText): Promise<void> {
+    // The new ones are set before the old ones go, so that being killed here cannot leave none.
+    const ids: string[] = [];
+    for (const fireAt of times.filter((time) => time > now())) {
+      const identifier = `${LAPSE_PREFIX}${ids.length}`;
+      const content = { ...text, sound: true };
+      ids.push(
+        await Notifications.scheduleNotificationAsync({ identifier, content, trigger: triggerAt(fireAt) }),
+      );
+    }
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync())
+      if (identifier.startsWith(LAPSE_PREFIX) && !ids.includes(identifier))
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+    for (const { request } of await Notifications.getPresentedNotificationsAsync())
+      if (request.identifier.startsWith(LAPSE_PREFIX))
+        await Notifications.dismissNotificationAsync(request.identifier);
+  }
+
   return {
     limit: LIMITS[os],
+    remindsWhenClosed: true,
+    ...(os === 'ios' && { setLapseWarnings }),
     permissionStatus,
     listPending,
     async schedule(billId, dueDate, offsetDays, fireAt, content) {
       if ((lastStatus ?? (await permissionStatus())) !== 'granted' || fireAt <= now()) return null;
-      return hand({ billId, dueDate, offsetDays, fireAt, ...content }, triggerAt(fireAt));
+      const key = { billId, dueDate, offsetDays };
+      return hand({ ...key, notificationId: reminderId(key), fireAt, ...content }, triggerAt(fireAt));
     },
-    showNow: async (reminder) => void (await hand(reminder, AT_ONCE)),
+    showNow: async (reminder) => void (await hand(reminder, reminder.paymentId ? AT_ONCE_QUIETLY : AT_ONCE)),
     async cancelForBill(billId, only) {
       const ids =
         only ??
@@ -105,12 +126,19 @@ export function createExpoScheduler({ os, now, timeZone, isInForeground }: Phone
       lastStatus = undefined;
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
-    async setLabels({ channel, markPaid, snooze }) {
+    async setLabels({ channel, receiptChannel, markPaid, snooze, undo }) {
       if (os === 'android') {
         await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
           name: channel,
           importance: Notifications.AndroidImportance.HIGH,
         });
+        await Notifications.setNotificationChannelAsync(RECEIPT_CHANNEL_ID, {
+          name: receiptChannel,
+          importance: Notifications.AndroidImportance.LOW,
+        });
+        await Notifications.setNotificationCategoryAsync(CATEGORIES.undo, [
+          { identifier: 'undo', buttonTitle: undo, options: { opensAppToForeground: false } },
+        ]);
       }
       // On iOS, an app that is not running hears a button only if the button opens it.
       const options = { opensAppToForeground: os === 'ios' };

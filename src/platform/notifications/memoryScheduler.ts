@@ -18,7 +18,7 @@ export interface Surroundings {
 }
 
 export interface MemoryScheduler extends ReminderScheduler {
-  /** Shows today's reminders whose time has come. Those slept through on earlier days would no longer be true. */
+  /** Shows today's reminders whose time has come. The sync words anew those slept through on earlier days. */
   deliverDue: (today: Day) => void;
 }
 
@@ -43,6 +43,7 @@ export function createMemoryScheduler(surroundings: Surroundings, limit = 450): 
 
   return {
     limit,
+    remindsWhenClosed: false,
     async schedule(billId, dueDate, offsetDays, fireAt, content) {
       if (surroundings.permission() !== 'granted' || fireAt <= surroundings.now()) return null;
       const notificationId = reminderId({ billId, dueDate, offsetDays });

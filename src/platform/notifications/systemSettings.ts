@@ -2,8 +2,6 @@ import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import { Linking, Platform } from 'react-native';
 
-export const remindsWhenClosed: boolean = true;
-
 /** Resolves with false where the app cannot open them. */
 export async function openNotificationSettings(): Promise<boolean> {
   await Linking.openSettings();

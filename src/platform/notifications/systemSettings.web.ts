@@ -1,7 +1,5 @@
 import type * as Phone from './systemSettings';
 
-export const remindsWhenClosed: typeof Phone.remindsWhenClosed = false;
-
 /** A page cannot open the browser's settings. */
 export const openNotificationSettings: typeof Phone.openNotificationSettings = async () => false;
 

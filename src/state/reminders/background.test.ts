@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createFakePhone, type FakePhone } from '../../../tests/support/fakePhone';
 import { instantOf, localTime } from '../../../tests/support/fakePhone/localTime';
+import { AndroidImportance } from '../../../tests/support/fakePhone/permissions';
 import { ledgerOn, DETAILS, monthly, type Ledger } from '../../../tests/support/ledger';
 
 // The real state layer and tasks with no screen, on a stand-in Android phone. Each start is a new process.
@@ -61,15 +62,16 @@ async function runInBackground() {
 }
 
 /** Returns a way to report the same press again. */
-async function press(button: string) {
+async function press(button: string, id = phone.tray()[0]) {
   let payload: unknown;
   phone.onButtonTask((data) => (payload = data));
-  phone.press(phone.tray()[0], button);
+  phone.press(id, button);
   const report = () => tasks.get('reminder-button')!({ data: payload });
   await report();
   return report;
 }
 
+const RECEIPT = 'paid/id1/2027-05-10';
 let rent: string;
 
 beforeEach(async () => {
@@ -106,10 +108,68 @@ describe('a background run', () => {
 describe('a button with the app closed', () => {
   beforeEach(startProcess);
 
-  it('pays once, takes the notification down, and sets the next date', async () => {
+  it('pays once, leaves only a quiet receipt, and sets the next date', async () => {
     await press('pay');
     expect(await paidDates(rent)).toEqual(['2027-05-10']);
-    expect([phone.tray(), pendingDays(), phone.isInForeground()]).toEqual([[], ['06-07'], false]);
+    expect([phone.tray(), pendingDays(), phone.isInForeground()]).toEqual([[RECEIPT], ['06-07'], false]);
+    expect(phone.shown.at(-1)).toMatchObject({ title: 'Rent marked paid for May 10', body: '$500.00' });
+    expect(phone.channels.get(phone.shown.at(-1)!.channelId!)!.importance).toBe(AndroidImportance.LOW);
+  });
+
+  it("takes the payment back at the receipt's Undo, in a new process, and only once", async () => {
+    await press('pay');
+    await startProcess();
+    const reportAgain = await press('undo');
+    expect([await paidDates(rent), phone.tray(), phone.isInForeground()]).toEqual([[], [], false]);
+    await ledger.pay(rent, '2027-05-10', today());
+    await reportAgain();
+    expect(await paidDates(rent)).toEqual(['2027-05-10']);
+  });
+
+  it('says so when Undo cannot be stored, and works at the next press', async () => {
+    await press('pay');
+    ledger.failNextWrite();
+    await phone.advanceBy(1000);
+    await press('undo');
+    expect([phone.shown.at(-1)!.body, await paidDates(rent)]).toEqual([
+      expect.stringMatching(/^Not undone/),
+      ['2027-05-10'],
+    ]);
+    await press('undo');
+    expect([await paidDates(rent), phone.tray()]).toEqual([[], []]);
+  });
+
+  it('keeps the amount out of the receipt when amounts are hidden', async () => {
+    stored.hideAmounts = true;
+    await press('pay');
+    expect(phone.shown.at(-1)).toMatchObject({ title: 'Rent marked paid for May 10', body: '' });
+  });
+
+  it.each([
+    ['after a day', () => waitUntil('2027-05-08 11:00')],
+    ['once the payment is deleted', async () => ledger.unpay((await ledger.getLedger(rent))!.payments[0])],
+  ])('takes the receipt down %s', async (_, meanwhile) => {
+    await press('pay');
+    await runInBackground();
+    expect(phone.tray()).toEqual([RECEIPT]);
+    await meanwhile();
+    await runInBackground();
+    expect(phone.tray()).toEqual([]);
+  });
+
+  it("stores a second press while the first one's sync is still at work", async () => {
+    const water = (await ledger.add({ ...DETAILS, reminderOffsets: [1] }, monthly('2027-05-09'))).id;
+    await runInBackground();
+    await waitUntil('2027-05-08 10:00');
+    const [first, second] = phone.tray();
+    let finishSync = () => {};
+    const syncIsHeld = new Promise<void>((resolve) => (finishSync = resolve));
+    phone.beforeEachCall((call) => call === 'getAllScheduledNotificationsAsync' && syncIsHeld);
+    const presses = [press('pay', first), press('pay', second)];
+    await vi.waitFor(async () => expect(await paidDates(water)).toEqual(['2027-05-09']));
+    finishSync();
+    await Promise.all(presses);
+    expect(await paidDates(rent)).toEqual(['2027-05-10']);
   });
 
   it('does not pay again when the press is reported anew after the payment was deleted', async () => {
@@ -143,7 +203,7 @@ describe('a button with the app closed', () => {
       expect(phone.shown.at(-1)!.body).toMatch(words);
       expect([await paidDates(rent), pendingDays(), phone.tray().length]).toEqual([[], ['06-07'], 1]);
       await press(button);
-      expect([phone.tray(), pendingDays()]).toEqual([[], afterwards]);
+      expect([phone.tray(), pendingDays()]).toEqual([button === 'pay' ? [RECEIPT] : [], afterwards]);
       expect(await paidDates(rent)).toHaveLength(button === 'pay' ? 1 : 0);
     },
   );

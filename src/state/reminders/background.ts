@@ -16,7 +16,7 @@ async function wakeUp(): Promise<void> {
 /** Part of every start. What the tasks need is loaded only when one runs. */
 export function defineBackgroundWork(): void {
   defineBackgroundTasks({
-    onRun: () => wakeUp().then(() => syncReminders()),
+    onRun: () => wakeUp().then(() => syncReminders('soonest')),
     onButton: (response) => wakeUp().then(() => actInBackground(response)),
   });
 }

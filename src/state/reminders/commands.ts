@@ -11,6 +11,7 @@ import { householdStore } from '../bills';
 import { databaseStore } from '../database';
 import { currentLocale, localeStore } from '../locale';
 import { settingsStore } from '../settings';
+import type { Rearm } from './handOver';
 import { createReminderSync, SYNCED_SETTINGS } from './reminderSync';
 import { coverageStore, outcomeStore, permissionStore } from './stores';
 
@@ -28,10 +29,14 @@ const sync = createReminderSync({
 });
 
 /** It never rejects. */
-export async function syncReminders(options?: { rearm: boolean }): Promise<void> {
+export async function syncReminders(rearm?: Rearm): Promise<void> {
   // Until the bills are read there seem to be none, and everything would be cancelled.
-  if (databaseStore.getState().status === 'ready') outcomeStore.setState(await sync(options));
+  if (databaseStore.getState().status === 'ready') outcomeStore.setState(await sync(rearm));
 }
+
+/** Android leaves a notification up after one of its buttons is pressed. It never rejects. */
+export const dismiss = (notificationId: string): Promise<void> =>
+  scheduler.dismiss(notificationId).catch((error) => noteError('reminder tap', error));
 
 /** Rejects when nothing was stored. */
 export async function snoozeUntilTomorrow(
@@ -40,8 +45,7 @@ export async function snoozeUntilTomorrow(
   notificationId: string,
 ): Promise<void> {
   await repository.snoozeUntilTomorrow(billId, dueDate);
-  // Android leaves a notification up after one of its buttons is pressed.
-  await scheduler.dismiss(notificationId).catch((error) => noteError('snooze', error));
+  await dismiss(notificationId);
   await syncReminders();
 }
 
@@ -64,11 +68,12 @@ export function keepRemindersInStep(onResponse: (response: ReminderResponse) => 
     localeStore.subscribe(syncAfterPaint),
     todayStore.subscribe(syncNow),
     timeZoneStore.subscribe(syncNow),
-    // Permissions may have changed meanwhile, and an alarm becomes exact only when it is set again.
-    onForeground(() => void syncReminders({ rearm: true })),
+    // Permissions may have changed meanwhile.
+    onForeground(() => void syncReminders('soonest')),
     scheduler.listen({ onShown: syncNow, onResponse }),
   ];
-  syncNow();
+  // This launch may follow a force stop, which drops every alarm.
+  void syncReminders('all');
   registerBackgroundTasks().catch((error) => noteError('background registration', error));
   return () => stops.forEach((stop) => stop());
 }

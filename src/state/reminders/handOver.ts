@@ -1,30 +1,48 @@
+import { DAY_MS } from '@/domain/calendar/day';
 import { idsOf } from '@/domain/reminders/delivery';
-import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
-import type { Wanted } from './noticeText';
+import type { Notice } from '@/domain/reminders/reminder';
+import type {
+  PendingReminder,
+  ReminderContent,
+  ReminderScheduler,
+} from '@/platform/notifications/ReminderScheduler';
 
 /** Notes a step's failure and goes on. False when it failed. */
 export type Attempt = (step: Promise<unknown>) => Promise<boolean>;
 
-export interface HandOver {
+/**
+ * Which notifications to set again although the system lists them. Android's list outlives its alarms, and an
+ * alarm becomes exact only when it is set again. No wake lock is held, so a background run sets only the soonest.
+ */
+export type Rearm = 'all' | 'soonest' | 'none';
+
+const SOONEST = { within: 3 * DAY_MS, most: 40 };
+
+export interface HandOver<Wanted extends Notice> {
   /** What the system holds now. */
   held: readonly PendingReminder[];
+  /** What earlier runs recorded as set. Android lists a notification even when setting its alarm failed. */
+  recorded: readonly Notice[];
   /** What it should hold, soonest first. */
   wanted: readonly Wanted[];
+  /** Called for one at a time, so that a long plan is worded between the calls to the system. */
+  word: (notice: Wanted) => ReminderContent;
   /** Ids to leave as they are. */
   spared: ReadonlySet<string>;
-  /** Schedule even those that it lists: Android's list outlives its alarms. */
-  rearm: boolean;
+  rearm: Rearm;
+  now: number;
 }
 
-function isSame(held: PendingReminder, { fireAt, content }: Wanted): boolean {
-  const { title, body, buttons } = content();
-  return held.fireAt === fireAt && held.title === title && held.body === body && held.buttons === buttons;
-}
+const isSame = (held: PendingReminder, fireAt: number, content: ReminderContent): boolean =>
+  held.fireAt === fireAt &&
+  held.title === content.title &&
+  held.body === content.body &&
+  held.buttons === content.buttons;
 
 /** Makes the system hold what is wanted. One failure does not stop the rest. Returns the ids that failed. */
-export async function handOver(
+export async function handOver<Wanted extends Notice>(
   scheduler: ReminderScheduler,
-  { held, wanted, spared, rearm }: HandOver,
+  { held, recorded, wanted, word, spared, rearm, now }: HandOver<Wanted>,
   attempt: Attempt,
 ): Promise<Set<string>> {
   const failed = new Set(spared);
@@ -40,19 +58,29 @@ export async function handOver(
     else failed.add(notificationId);
   }
 
-  async function set(reminder: Wanted, isHeld: boolean): Promise<void> {
-    const { billId, dueDate, offsetDays, fireAt, content } = reminder;
-    const id = await scheduler.schedule(billId, dueDate, offsetDays, fireAt, content());
+  async function set(notice: Notice, content: ReminderContent, isHeld: boolean): Promise<void> {
+    const id = await scheduler.schedule(
+      notice.billId,
+      notice.dueDate,
+      notice.offsetDays,
+      notice.fireAt,
+      content,
+    );
     // Its time came since the plan was made.
-    if (id === null && !isHeld) await scheduler.showNow({ ...reminder, ...content() });
+    if (id === null && !isHeld) await scheduler.showNow({ ...notice, ...content });
   }
 
   const heldById = new Map(held.map((reminder) => [reminder.notificationId, reminder]));
-  for (const reminder of wanted) {
-    const twin = heldById.get(reminder.notificationId);
-    if (twin && !rearm && isSame(twin, reminder)) continue;
+  const recordedAt = new Map(recorded.map(({ notificationId, fireAt }) => [notificationId, fireAt]));
+  for (const [index, notice] of wanted.entries()) {
+    const { notificationId, fireAt } = notice;
+    const [twin, content] = [heldById.get(notificationId), word(notice)];
+    const isSoon = index < SOONEST.most && fireAt < now + SOONEST.within;
+    const isInDoubt =
+      rearm === 'all' || (rearm === 'soonest' && isSoon) || recordedAt.get(notificationId) !== fireAt;
+    if (twin && !isInDoubt && isSame(twin, fireAt, content)) continue;
     const hasRoom = twin !== undefined || (room -= 1) >= 0;
-    if (!hasRoom || !(await attempt(set(reminder, twin !== undefined)))) failed.add(reminder.notificationId);
+    if (!hasRoom || !(await attempt(set(notice, content, twin !== undefined)))) failed.add(notificationId);
   }
   return failed;
 }

@@ -1,8 +1,7 @@
 import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { earlierOf, type Day } from '@/domain/calendar/day';
-import type { Batch } from '@/domain/reminders/limit';
-import { reminderDay, reminderId, type Notice, type Reminder } from '@/domain/reminders/reminder';
-import { asSpoken, firstUnpaidBefore, owedOn } from '@/domain/reminders/subject';
+import { reminderDay, type Reminder, type ScheduledReminder } from '@/domain/reminders/reminder';
+import { firstUnpaidBefore, owedOn } from '@/domain/reminders/subject';
 import { memoize } from '@/domain/shared/memoize';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
@@ -17,28 +16,30 @@ const MOST_NAMES = 100;
 export interface Wording {
   locale: Locale;
   hideAmounts: boolean;
+  dailySummary: boolean;
   bills: ReadonlyMap<string, Bill>;
 }
 
-interface Entry {
+/** A reminder with its bill. */
+interface Entry extends Omit<Reminder, 'billId' | 'fireAt'> {
   bill: Bill;
-  dueDate: Day;
-  offsetDays: number;
 }
 
 const overdueSince = (entry: Entry): Day | undefined =>
-  firstUnpaidBefore(entry.bill, earlierOf(entry.dueDate, reminderDay(entry)));
+  entry.isCancelBy ? undefined : firstUnpaidBefore(entry.bill, earlierOf(entry.dueDate, reminderDay(entry)));
 
-function titleOf({ t }: Locale, name: string, daysLeft: number): string {
-  if (daysLeft === 0) return t('notification.dueToday', { name });
-  return daysLeft > 0
-    ? t('notification.dueIn', { name, count: daysLeft })
-    : t('notification.overdue', { name, count: -daysLeft });
+// Tomorrow and yesterday have keys of their own, because Russian's plural form for 1 also serves 21.
+function titleOf({ t }: Locale, { bill: { name }, offsetDays, isCancelBy }: Entry): string {
+  const kind = isCancelBy ? 'cancel' : 'due';
+  if (offsetDays > 1) return t(`notification.${kind}In`, { name, count: offsetDays });
+  if (offsetDays >= 0) return t(`notification.${kind}${offsetDays === 0 ? 'Today' : 'Tomorrow'}`, { name });
+  if (offsetDays === -1) return t('notification.dueYesterday', { name });
+  return t('notification.overdue', { name, count: -offsetDays });
 }
 
-function single(locale: Locale, hideAmounts: boolean, entry: Entry): ReminderContent {
+function dueWords(locale: Locale, hideAmounts: boolean, entry: Entry): ReminderContent {
   const { t, format } = locale;
-  const { bill, dueDate, offsetDays } = entry;
+  const { bill, dueDate } = entry;
   const day = reminderDay(entry);
   const owed = owedOn(bill, dueDate);
   const isAutomatic = isPaidAutomatically(bill, dueDate);
@@ -52,76 +53,94 @@ function single(locale: Locale, hideAmounts: boolean, entry: Entry): ReminderCon
   const since = overdueSince(entry);
   const byHand = owed.isEstimate ? 'enterAmount' : 'pay';
   return {
-    title: titleOf(locale, bill.name, offsetDays),
+    title: titleOf(locale, entry),
     body: since ? `${facts}\n${t('notification.alsoOverdue', { date: format.day(since, day) })}` : facts,
     buttons: isAutomatic ? 'none' : byHand,
   };
 }
 
 // Every sync compares the words of all that is pending, and a bill that has not changed is the same object.
-const cachedSingle = memoize((locale: Locale) =>
+const cachedDueWords = memoize((locale: Locale) =>
   memoize((hideAmounts: boolean) =>
     memoize((bill: Bill) =>
       memoize((dueDate: Day) =>
-        memoize((offsetDays: number) => single(locale, hideAmounts, { bill, dueDate, offsetDays })),
+        memoize((offsetDays: number) => dueWords(locale, hideAmounts, { bill, dueDate, offsetDays })),
       ),
     ),
   ),
 );
 
+function wordsOfOne({ locale, hideAmounts }: Wording, entry: Entry): ReminderContent {
+  const { bill, dueDate, offsetDays, isCancelBy } = entry;
+  if (!isCancelBy) return cachedDueWords(locale)(hideAmounts)(bill)(dueDate)(offsetDays);
+  const body = locale.t('notification.cancelText', { date: locale.format.day(dueDate, reminderDay(entry)) });
+  return { title: titleOf(locale, entry), body, buttons: 'none', isCancelBy };
+}
+
+/** With both a due date and a last day for cancelling, the more pressing leads and the other follows in full. */
+function wordsOfBill(wording: Wording, first: Entry, second: Entry | undefined): ReminderContent {
+  const words = wordsOfOne(wording, first);
+  if (!second) return words;
+  const { title, body } = wordsOfOne(wording, second);
+  return { ...words, body: [words.body, title, body].join('\n') };
+}
+
 function headingOf(locale: Locale, entry: Entry): string {
   const { t, format } = locale;
-  const { bill, dueDate, offsetDays } = entry;
+  const { bill, dueDate, offsetDays, isCancelBy } = entry;
   const when = capitalize(
-    offsetDays < 0
+    offsetDays < -1
       ? t('due.daysOverdue', { count: -offsetDays })
       : relativeDue(locale, dueDate, reminderDay(entry)),
   );
-  return isPaidAutomatically(bill, dueDate) ? format.facts(when, t('notification.autopay')) : when;
+  if (isCancelBy) return format.facts(when, t('reminders.lastDayToCancel'));
+  if (isPaidAutomatically(bill, dueDate)) return format.facts(when, t('notification.autopay'));
+  return offsetDays === -1 ? t('notification.wasDueYesterday') : when;
 }
 
-/** A line for each due date, the most pressing first: "In 3 days: Rent · Water". */
-function merged(locale: Locale, entries: readonly Entry[], count: number): ReminderContent {
+/** A line for each date, the most pressing first: "In 3 days: Rent · Water". */
+function wordsOfMany(wording: Wording, entries: readonly Entry[], billCount: number): ReminderContent {
+  const { locale, dailySummary, hideAmounts } = wording;
   const { t, format } = locale;
-  const line = (name: string, listed: readonly Entry[]): string =>
-    t('common.nameAndValue', { name, value: format.facts(...listed.map(({ bill }) => bill.name)) });
+  const line = (heading: string, names: string[]): string =>
+    t('common.nameAndValue', { name: heading, value: format.facts(...names) });
+  const nameOf = ({ bill, dueDate, isCancelBy }: Entry): string =>
+    dailySummary && !hideAmounts && !isCancelBy
+      ? t('notification.nameWithAmount', { name: bill.name, amount: format.money(owedOn(bill, dueDate)) })
+      : bill.name;
+
   const groups = new Map<number, [Entry, ...Entry[]]>();
   for (const entry of entries) {
-    // Autopay has a line of its own, after the one for the same date.
-    const rank = entry.offsetDays * 2 + Number(isPaidAutomatically(entry.bill, entry.dueDate));
+    // Each date has up to three lines: to pay by hand, to cancel, and autopay.
+    const kind = entry.isCancelBy ? 1 : 2 * Number(isPaidAutomatically(entry.bill, entry.dueDate));
+    const rank = entry.offsetDays * 3 + kind;
     if (!groups.get(rank)?.push(entry)) groups.set(rank, [entry]);
   }
-  const behind = entries.filter(overdueSince);
-  const unnamed = count - entries.length;
+  const behind = entries.filter(overdueSince).map(({ bill }) => bill.name);
+  const unnamed = billCount - new Set(entries.map(({ bill }) => bill)).size;
   const lines = [
-    ...[...groups].sort(([a], [b]) => a - b).map(([, group]) => line(headingOf(locale, group[0]), group)),
+    ...[...groups]
+      .sort(([a], [b]) => a - b)
+      .map(([, group]) => line(headingOf(locale, group[0]), group.map(nameOf))),
     ...(behind.length > 0 ? [line(t('notification.earlierOverdue'), behind)] : []),
     ...(unnamed > 0 ? [t('notification.more', { number: unnamed })] : []),
   ];
-  return { title: t('notification.merged', { count }), body: lines.join('\n'), buttons: 'none' };
+  return { title: t('notification.merged', { count: billCount }), body: lines.join('\n'), buttons: 'none' };
 }
 
-/** Its words are made when asked for, so that a long plan is worded between the calls to the system. */
-export interface Wanted extends Notice {
-  content: () => ReminderContent;
-}
-
-export function toWanted({ locale, hideAmounts, bills }: Wording, batch: Batch, asksToOpen = false): Wanted {
-  const entryOf = (planned: Reminder): Entry[] => {
-    const bill = bills.get(planned.billId);
-    return bill ? [{ bill, ...asSpoken(bill, planned) }] : [];
-  };
-  const [only] = batch.length === 1 ? entryOf(batch[0]) : [];
-  const key = only
-    ? { billId: only.bill.id, dueDate: only.dueDate, offsetDays: only.offsetDays }
-    : { billId: null, dueDate: reminderDay(batch[0]), offsetDays: 0 };
-
-  function content(): ReminderContent {
-    const words = only
-      ? cachedSingle(locale)(hideAmounts)(only.bill)(only.dueDate)(only.offsetDays)
-      : merged(locale, batch.slice(0, MOST_NAMES).flatMap(entryOf), batch.length);
-    // First, where a long list cannot push it out of sight.
-    return asksToOpen ? { ...words, body: `${locale.t('notification.openApp')}\n${words.body}` } : words;
-  }
-  return { ...key, notificationId: reminderId(key), fireAt: batch[0].fireAt, content };
+export function wordsOf(wording: Wording, record: ScheduledReminder, asksToOpen = false): ReminderContent {
+  const entries = record.covers
+    .slice(0, MOST_NAMES)
+    .flatMap(({ billId, dueDate, offsetDays, isCancelBy }) => {
+      const bill = wording.bills.get(billId);
+      return bill ? [{ bill, dueDate, offsetDays, isCancelBy }] : [];
+    });
+  const [first, second] = entries;
+  const words =
+    record.billId !== null && first
+      ? wordsOfBill(wording, first, second)
+      : wordsOfMany(wording, entries, new Set(record.covers.map(({ billId }) => billId)).size);
+  if (!asksToOpen) return words;
+  // First, where a long list cannot push it out of sight.
+  return { ...words, body: `${wording.locale.t('notification.openApp')}\n${words.body}` };
 }

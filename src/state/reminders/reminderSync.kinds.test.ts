@@ -53,7 +53,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
     expect(estimate.buttons[0]).toBe('enterAmount opens');
     await app.repository.change(power, setDateAmount('2027-05-10', 8640));
     const exact = await firstShown();
-    expect(exact.text).toBe('Power due in 1 day | $86.40 · May 10');
+    expect(exact.text).toBe('Power due tomorrow | $86.40 · May 10');
     expect(exact.buttons[0]).toMatch(/^pay/);
   });
 
@@ -87,7 +87,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
     );
   });
 
-  it('a bill added too late gets one on its due day, and an older bill does not', async () => {
+  it('a bill added too late gets one on its due day, and one that was reminded does not', async () => {
     await app.add('Old', '2027-05-04', [1]);
     await app.sync();
     await app.waitUntil('2027-05-03 10:00');
@@ -104,10 +104,11 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
       billId: rent,
       dueDate: '2027-08-10',
       offsetDays: 1,
+      fireAt: 0,
       notificationId: `${rent}/2027-08-10/1`,
     };
-    await app.repository.replaceReminderRecords([{ ...key, fireAt: 0, time: '09:00', delivered: true }]);
+    await app.repository.replaceReminderRecords([{ ...key, covers: [key], time: '09:00', delivered: true }]);
     await app.sync();
-    expect(app.pending()).toEqual(['2027-08-09 09:00 Rent due in 1 day']);
+    expect(app.pending()).toEqual(['2027-08-09 09:00 Rent due tomorrow']);
   });
 });

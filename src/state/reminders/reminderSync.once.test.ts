@@ -31,13 +31,13 @@ describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os tha
       await app.waitUntil(`2027-05-08 ${hour}`);
       await app.launch();
     }
-    expect(app.pending()).toEqual(['2027-05-09 09:00 Rent due in 1 day']);
+    expect(app.pending()).toEqual(['2027-05-09 09:00 Rent due tomorrow']);
 
     app.phone.delayAlarms(delay);
     await app.waitUntil('2027-05-09 09:01');
     expect(app.shown()).toHaveLength(delay === 0 ? 1 : 0);
     await app.launch();
-    await app.sync({ rearm: true });
+    await app.sync('all');
     expect(await timesShown()).toEqual([time]);
   });
 
@@ -64,7 +64,7 @@ describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os tha
       (call) => call === 'getPresentedNotificationsAsync' && app.waitUntil('2027-05-09 09:00'),
     );
     await app.sync();
-    expect(app.shown()).toContain('2027-05-09 09:00 Water due in 1 day');
+    expect(app.shown()).toContain('2027-05-09 09:00 Water due tomorrow');
   });
 
   it('is left to the system when showing it late fails', async () => {
@@ -73,6 +73,7 @@ describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os tha
     app.phone.failNext('scheduleNotificationAsync');
     expect((await app.sync()).problem).toBe('failed');
     await app.waitUntil('2027-05-09 11:00');
+    await app.sync();
     expect(await timesShown()).toEqual(['05-09 10:00']);
   });
 

@@ -6,7 +6,7 @@ const ALL_SET = { problem: null, setUntil: null };
 const FOR_MAY = [
   '2027-05-03 09:00 Rent due in 7 days',
   '2027-05-07 09:00 Rent due in 3 days',
-  '2027-05-09 09:00 Rent due in 1 day',
+  '2027-05-09 09:00 Rent due tomorrow',
 ];
 
 describe.each(SYSTEMS)('a failure on %s', (os) => {
@@ -23,7 +23,7 @@ describe.each(SYSTEMS)('a failure on %s', (os) => {
       app.phone.failNext(call, 1);
       expect(await app.sync()).toEqual({ problem: 'failed', setUntil: '2027-05-06' });
       expect(app.errors).toHaveLength(1);
-      expect(app.coverage().reminders.map(reminderDay)).toEqual(['2027-05-03', '2027-05-09']);
+      expect(app.coverage().pending.map(reminderDay)).toEqual(['2027-05-03', '2027-05-09']);
       expect(app.pending()).toEqual(expect.arrayContaining([FOR_MAY[0], FOR_MAY[2]]));
       expect(await app.sync()).toEqual(ALL_SET);
       expect(app.pending()).toEqual(FOR_MAY);

@@ -14,7 +14,7 @@ describe.each(SYSTEMS)('a snooze on %s', (os) => {
   it.each([
     ['2027-05-07', '2027-05-08 09:00 Rent due in 2 days'],
     ['2027-05-09', '2027-05-10 09:00 Rent due today'],
-    ['2027-05-10', '2027-05-11 09:00 Rent is 1 day overdue'],
+    ['2027-05-10', '2027-05-11 09:00 Rent was due yesterday'],
     ['2027-05-12', '2027-05-13 09:00 Rent is 3 days overdue'],
   ])('made on %s is worded for the next day', async (day, reminder) => {
     const { app } = await snoozeRentOn(day);
@@ -30,14 +30,14 @@ describe.each(SYSTEMS)('a snooze on %s', (os) => {
     await app.waitUntil('2027-05-20 12:00');
     expect(app.shown()).toEqual([
       '2027-05-08 09:00 Rent due in 2 days',
-      '2027-05-09 09:00 Rent due in 1 day',
+      '2027-05-09 09:00 Rent due tomorrow',
     ]);
   });
 
   it('merges with a reminder due at the same moment', async () => {
     const { app } = await snoozeRentOn('2027-05-08');
     expect(await app.sync()).toEqual({ problem: null, setUntil: null });
-    expect(app.pending()).toEqual(['2027-05-09 09:00 Rent due in 1 day']);
+    expect(app.pending()).toEqual(['2027-05-09 09:00 Rent due tomorrow']);
   });
 
   it('ends when the date is settled', async () => {

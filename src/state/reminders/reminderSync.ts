@@ -1,31 +1,40 @@
 import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bills/bill';
 import { addDays, type Day } from '@/domain/calendar/day';
-import { coverEither, findLate } from '@/domain/reminders/delivery';
+import { coverEither, findLate, findMissed, recordOf } from '@/domain/reminders/delivery';
 import { planReminders } from '@/domain/reminders/plan';
 import {
   reminderDay,
-  type ScheduledReminder,
-  type Snooze,
   type Notice,
   type Reminder,
+  type ScheduledReminder,
+  type Snooze,
 } from '@/domain/reminders/reminder';
 import type { Settings } from '@/domain/settings/settings';
 import { createQueue } from '@/domain/shared/queue';
 import type { Locale } from '@/i18n/locale';
 import type { PermissionStatus, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
-import { handOver, type Attempt } from './handOver';
-import { toWanted } from './noticeText';
-import { dismissOutdated, recordKeeper, showLate, surveySystem } from './syncSteps';
+import { handOver, type Attempt, type Rearm } from './handOver';
+import { wordsOf } from './noticeText';
+import { recordKeeper, surveySystem, tidyTray } from './syncSteps';
 
 /** The settings that what is pending depends on. */
-export const SYNCED_SETTINGS = ['reminderTime', 'hideAmounts', 'furtherAhead', 'untilPaid'] as const;
+export const SYNCED_SETTINGS = [
+  'reminderTime',
+  'hideAmounts',
+  'furtherAhead',
+  'untilPaid',
+  'dailySummary',
+] as const;
 
-/** What the system holds after a run. */
+/** Where the reminders stand after a run. */
 export interface Coverage {
-  reminders: Reminder[];
-  mergedFrom: Day | null;
+  /** Those that the system holds, each with the date that it speaks of. */
+  pending: Reminder[];
+  delivered: Reminder[];
   snoozes: Snooze[];
+  mergedFrom: Day | null;
+  isCrowded: boolean;
 }
 
 export interface SyncParts {
@@ -48,58 +57,90 @@ export interface SyncOutcome {
 }
 
 /** Makes the system match the plan. It never rejects: what fails is reported, and heals at the next run. */
-export type SyncReminders = (options?: { rearm?: boolean }) => Promise<SyncOutcome>;
+export type SyncReminders = (rearm?: Rearm) => Promise<SyncOutcome>;
+
+const coveredBy = (records: readonly ScheduledReminder[]): Reminder[] =>
+  records.flatMap(({ covers }) => covers);
 
 /** One run. Returns the first day with a reminder that is not set. */
-async function matchPlan(parts: SyncParts, rearm: boolean, attempt: Attempt): Promise<Day | null> {
+async function matchPlan(parts: SyncParts, rearm: Rearm, attempt: Attempt): Promise<Day | null> {
   const { repository, scheduler } = parts;
   const permission = await scheduler.permissionStatus();
   parts.onPermission(permission);
+  const isAllowed = permission === 'granted';
   const { snoozes, records } = await repository.getReminderSources();
-  const { reminderTime, hideAmounts, furtherAhead, untilPaid } = parts.settings();
+  const { reminderTime, hideAmounts, furtherAhead, untilPaid, dailySummary } = parts.settings();
   const moment = { now: parts.now(), timeZone: parts.timeZone(), reminderTime };
-  const system = await surveySystem(scheduler, records, moment, attempt);
+  const system = await surveySystem(scheduler, { records, moment, isAllowed }, attempt);
 
-  const bills = parts.bills();
-  const wording = {
-    locale: parts.locale(),
-    hideAmounts,
-    bills: new Map(bills.map((bill) => [bill.id, bill])),
-  };
+  const bills = new Map(parts.bills().map((bill) => [bill.id, bill]));
+  const wording = { locale: parts.locale(), hideAmounts, dailySummary, bills };
   const input = {
     ...moment,
-    bills: permission === 'granted' ? bills : [],
+    bills: isAllowed ? [...bills.values()] : [],
     limit: scheduler.limit,
+    warnsOfLapse: scheduler.setLapseWarnings !== undefined,
     furtherAhead,
     untilPaid,
+    dailySummary,
     snoozes,
-    delivered: system.delivered,
+    delivered: coveredBy(system.delivered),
   };
-  const { shownNow, spared } = await showLate(scheduler, findLate(system.waiting, input), wording, attempt);
-  const plan = planReminders(input);
-  const wanted = plan.batches.map((batch, index) =>
-    toWanted(wording, batch, plan.firstDayLeftOut !== null && index === plan.batches.length - 1),
-  );
 
-  const asRecords = (notices: Notice[], delivered: boolean): ScheduledReminder[] =>
-    notices.map((notice) => ({ ...notice, time: reminderTime, delivered }));
-  const [before, after] = [system.waitingRecords, asRecords(wanted, false)];
+  // What should have come is shown now. Where that fails, the one that the system holds may yet come.
+  const shownNow: ScheduledReminder[] = [];
+  const spared = new Set<string>();
+  const late = scheduler.remindsWhenClosed
+    ? findLate(system.waiting, input)
+    : findMissed(system.missed, input);
+  for (const { batch, heldId } of late) {
+    const record = { ...recordOf(batch, bills, reminderTime, system.delivered), delivered: true };
+    if (await attempt(scheduler.showNow({ ...record, ...wordsOf(wording, record) }))) shownNow.push(record);
+    else if (heldId) spared.add(heldId);
+  }
+
+  const delivered = [...system.delivered, ...shownNow];
+  const plan = planReminders({ ...input, delivered: coveredBy(delivered) });
+  const wanted = plan.batches.map((batch) => ({
+    ...recordOf(batch, bills, reminderTime, delivered),
+    asksToOpen: plan.askToOpen.has(batch),
+  }));
+
+  const before = system.waitingRecords;
   const keep = recordKeeper(repository, records);
-  const store = (pending: ScheduledReminder[]): Promise<boolean> =>
-    attempt(keep([...pending, ...system.delivered, ...asRecords(shownNow, true)]));
-
   // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
-  await store(coverEither(before, after));
-  const failed = await handOver(scheduler, { held: system.held, wanted, spared, rearm }, attempt);
+  await attempt(keep([...coverEither(before, wanted), ...delivered]));
+  const failed = await handOver(
+    scheduler,
+    {
+      held: system.held,
+      recorded: records,
+      wanted,
+      word: (record) => wordsOf(wording, record, record.asksToOpen),
+      spared,
+      rearm,
+      now: moment.now,
+    },
+    attempt,
+  );
   const hasFailed = ({ notificationId }: Notice): boolean => failed.has(notificationId);
-  await store([...after.filter((record) => !hasFailed(record)), ...before.filter(hasFailed)]);
-  await attempt(dismissOutdated(scheduler, system.shown, wording.bills));
+  const set = wanted.filter((record) => !hasFailed(record));
+  await attempt(keep([...set, ...before.filter(hasFailed), ...delivered]));
 
-  const isSet = wanted.map((notice) => !hasFailed(notice));
+  if (scheduler.setLapseWarnings) {
+    const { t } = wording.locale;
+    const text = { title: t('notification.lapseTitle'), body: t('notification.lapseText') };
+    await attempt(scheduler.setLapseWarnings(plan.lapseWarnings, text));
+  }
+  await attempt(tidyTray(scheduler, system, shownNow, bills, moment));
+
+  const { mergedFrom, isCrowded } = plan;
   parts.onCoverage({
-    reminders: plan.batches.filter((_, index) => isSet[index]).flat(),
-    mergedFrom: plan.mergedFrom,
+    pending: coveredBy(set),
+    delivered: coveredBy(delivered),
     snoozes,
+    mergedFrom,
+    isCrowded,
   });
   const firstFailed = wanted.find(hasFailed);
   return firstFailed ? reminderDay(firstFailed) : plan.firstDayLeftOut;
@@ -114,13 +155,15 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
     const { t } = locale;
     await parts.scheduler.setLabels({
       channel: t('notification.channel'),
+      receiptChannel: t('notification.receiptChannel'),
       markPaid: t('payment.markPaid'),
       snooze: t('notification.snooze'),
+      undo: t('common.undo'),
     });
     labelledIn = locale;
   }
 
-  async function run(rearm: boolean): Promise<SyncOutcome> {
+  async function run(rearm: Rearm): Promise<SyncOutcome> {
     let hasFailed = false;
     const fail = (error: unknown): null => {
       // One cause can fail hundreds of calls.
@@ -139,17 +182,19 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
   // Runs never overlap, and any number of requests during one run share the next.
   const enqueue = createQueue();
   let waiting: Promise<SyncOutcome> | undefined;
-  let owesRearm = true;
+  let owed: Rearm = 'none';
+  const owe = (rearm: Rearm): void => {
+    if (owed !== 'all' && rearm !== 'none') owed = rearm;
+  };
 
-  return ({ rearm = false } = {}) => {
-    owesRearm ||= rearm;
+  return (rearm = 'none') => {
+    owe(rearm);
     return (waiting ??= enqueue(async () => {
-      const isRearming = owesRearm;
+      const taken = owed;
       waiting = undefined;
-      owesRearm = false;
-      const outcome = await run(isRearming);
-      // Android lists a reminder even when setting its alarm failed, so the list cannot be trusted after a failure.
-      owesRearm ||= outcome.problem === 'failed';
+      owed = 'none';
+      const outcome = await run(taken);
+      if (outcome.problem === 'failed') owe(taken);
       return outcome;
     }));
   };

@@ -1,16 +1,22 @@
+import { repository } from '@/data/appRepository';
 import { isPaused } from '@/domain/bills/timeline';
+import type { Day } from '@/domain/calendar/day';
 import { Refusal } from '@/domain/ledger/refusal';
-import { recordPayments } from '@/domain/payments/paying';
+import { recordPayments, removePayment } from '@/domain/payments/paying';
 import { createQueue } from '@/domain/shared/queue';
 import { now, today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
-import type { ReminderContent, ReminderResponse } from '@/platform/notifications/ReminderScheduler';
+import type {
+  PendingReminder,
+  ReminderContent,
+  ReminderResponse,
+} from '@/platform/notifications/ReminderScheduler';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { changeBill, findBill } from '../bills';
 import { databaseStore } from '../database';
 import { currentLocale } from '../locale';
 import { saveSetting, settingsStore } from '../settings';
-import { snoozeUntilTomorrow, syncReminders } from './commands';
+import { dismiss, syncReminders } from './commands';
 
 const RESPONSES_REMEMBERED = 50;
 const oneAtATime = createQueue();
@@ -36,41 +42,64 @@ export function isPausedBill(billId: string): boolean {
 
 type Complaint = Pick<ReminderContent, 'body' | 'buttons'>;
 
-/** Returns what to tell the person, if anything. A date that is settled or gone needs no word. */
-async function write({ action, reminder }: ReminderResponse): Promise<Complaint | null> {
-  const { billId, dueDate, notificationId, buttons } = reminder;
-  const { t } = currentLocale();
-  const failure = {
-    body: t(action === 'pay' ? 'notification.payFailed' : 'notification.snoozeFailed'),
-    buttons,
+/** With no screen for a toast, a quiet notification confirms the payment and offers Undo. */
+async function payWithReceipt(billId: string, dueDate: Day): Promise<void> {
+  const [change] = await changeBill(billId, recordPayments([{ dueDate, paidDate: today() }]));
+  const payment = change?.added.find((added) => added.dueDate === dueDate);
+  if (!payment || !change?.after) return;
+  const { t, format } = currentLocale();
+  const amount = format.money({ amount: payment.amountPaid, currency: payment.currency });
+  const receipt: PendingReminder = {
+    notificationId: `paid/${billId}/${dueDate}`,
+    billId,
+    dueDate,
+    offsetDays: 0,
+    fireAt: now(),
+    title: t('payment.paidToast', { name: change.after.name, date: format.day(dueDate, today()) }),
+    body: settingsStore.getState().hideAmounts ? '' : amount,
+    buttons: 'undo',
+    paymentId: payment.id,
   };
-  if (billId === null) return null;
+  // The payment is stored, so a failure here must not be reported as a failure to pay.
+  await scheduler.showNow(receipt).catch((error) => noteError('reminder tap', error));
+}
+
+/** Returns what to tell the person, if anything. A date or a payment that is already gone needs no word. */
+async function write({ action, reminder }: ReminderResponse): Promise<Complaint | null> {
+  const { billId, dueDate, paymentId, buttons } = reminder;
+  const { t } = currentLocale();
+  if (billId === null || action === 'open' || action === 'enterAmount') return null;
+  const failure = { body: t(`notification.${action}Failed`), buttons };
   if (databaseStore.getState().status !== 'ready') return failure;
   if (action === 'snooze' && isPausedBill(billId))
     return { body: t('reminders.snoozePaused'), buttons: 'none' };
   try {
-    if (action === 'pay') await changeBill(billId, recordPayments([{ dueDate, paidDate: today() }]));
-    else await snoozeUntilTomorrow(billId, dueDate, notificationId);
+    if (action === 'pay') await payWithReceipt(billId, dueDate);
+    else if (action === 'snooze') await repository.snoozeUntilTomorrow(billId, dueDate);
+    else if (paymentId) await changeBill(billId, removePayment(paymentId));
     return null;
   } catch (error) {
     const reason = error instanceof Refusal ? error.reason : null;
-    if (reason === 'notOwed' || reason === 'billGone') return null;
+    if (reason === 'notOwed' || reason === 'billGone' || reason === 'paymentGone') return null;
     if (reason === 'amountNeeded') return { body: t('refusal.amountNeeded'), buttons: 'enterAmount' };
-    noteError('write', error);
+    if (reason === null) noteError('write', error);
     return failure;
   }
 }
 
-/** Mark paid or Snooze with no screen. The notification goes when it worked, and otherwise comes back and says why. */
-export const actInBackground = (response: ReminderResponse): Promise<void> =>
-  actOnce(response, async () => {
-    const complaint = await write(response);
-    if (!complaint)
-      await scheduler
-        .dismiss(response.reminder.notificationId)
-        .catch((error) => noteError('reminder tap', error));
-    await syncReminders();
-    // After the sync, which clears the tray. With a time of its own, a press on this one is a new tap.
-    if (complaint) await scheduler.showNow({ ...response.reminder, ...complaint, fireAt: now() });
+/** A button that leaves the app closed. The notification goes if it worked, and otherwise comes back and says why. */
+export async function actInBackground(response: ReminderResponse): Promise<void> {
+  let complaint = null as Complaint | null;
+  await actOnce(response, async () => {
+    complaint = await write(response);
+    if (!complaint) await dismiss(response.reminder.notificationId);
     return true;
   });
+  // Outside `actOnce`, so that the next button need not wait for it.
+  await syncReminders();
+  // After the sync, which tidies the tray. With a time of its own, a press on this one is a new tap.
+  if (complaint)
+    await scheduler
+      .showNow({ ...response.reminder, ...complaint, fireAt: now() })
+      .catch((error) => noteError('reminder tap', error));
+}

@@ -1,88 +1,91 @@
 import type { ReminderRepository } from '@/data/reminderRecords';
-import type { Bill } from '@/domain/bills/bill';
-import { openDateOn } from '@/domain/bills/schedule';
-import { isPaused } from '@/domain/bills/timeline';
-import { findDelivered, idsOf, type Late } from '@/domain/reminders/delivery';
+import { findDelivered, hasTimeCome, idsOf } from '@/domain/reminders/delivery';
 import type { Moment } from '@/domain/reminders/plan';
-import type { ScheduledReminder } from '@/domain/reminders/reminder';
+import type { RemindedBill, ScheduledReminder } from '@/domain/reminders/reminder';
+import { isReceiptOutdated, outdatedInTray } from '@/domain/reminders/tray';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import type { Attempt } from './handOver';
-import { toWanted, type Wording } from './noticeText';
 
 export interface Survey {
   held: PendingReminder[];
+  /** The reminders in the tray, and the receipts there. */
   shown: PendingReminder[];
+  receipts: PendingReminder[];
   delivered: ScheduledReminder[];
   /** The held ones that have not come, and their records. */
   waiting: PendingReminder[];
   waitingRecords: ScheduledReminder[];
+  /** Those whose time came while a browser's page was closed or asleep. */
+  missed: ScheduledReminder[];
 }
 
 /** Tells what has come from what has not. The moment is taken first, so one that fires meanwhile is not late. */
 export async function surveySystem(
   scheduler: ReminderScheduler,
-  records: readonly ScheduledReminder[],
-  moment: Moment,
+  { records, moment, isAllowed }: { records: ScheduledReminder[]; moment: Moment; isAllowed: boolean },
   attempt: Attempt,
 ): Promise<Survey> {
+  const { remindsWhenClosed } = scheduler;
   const held = await scheduler.listPending();
-  let shown: PendingReminder[] = [];
-  await attempt(scheduler.listShown().then((listed) => (shown = listed)));
-  const delivered = findDelivered(records, { held, shown }, moment);
+  let tray: PendingReminder[] = [];
+  await attempt(scheduler.listShown().then((listed) => (tray = listed)));
+  const shown = tray.filter(({ paymentId }) => !paymentId);
+  const showsWhatItHeld = remindsWhenClosed && isAllowed;
+  const delivered = findDelivered(records, { held, shown, showsWhatItHeld }, moment);
   const deliveredIds = idsOf(delivered);
   const waiting = held.filter(({ notificationId }) => !deliveredIds.has(notificationId));
   const waitingIds = idsOf(waiting);
-  const waitingRecords = records.filter(({ notificationId }) => waitingIds.has(notificationId));
-  return { held, shown, delivered, waiting, waitingRecords };
+  const unshown = records.filter((record) => !record.delivered && !deliveredIds.has(record.notificationId));
+  return {
+    held,
+    shown,
+    receipts: tray.filter(({ paymentId }) => paymentId),
+    delivered,
+    waiting,
+    waitingRecords: unshown.filter(({ notificationId }) => waitingIds.has(notificationId)),
+    missed: remindsWhenClosed ? [] : unshown.filter(hasTimeCome(moment)),
+  };
 }
 
-/** Shows what the system is late with. Where that fails, the one that it holds is spared, and may yet come. */
-export async function showLate(
-  scheduler: ReminderScheduler,
-  late: readonly Late[],
-  wording: Wording,
-  attempt: Attempt,
-): Promise<{ shownNow: PendingReminder[]; spared: Set<string> }> {
-  const shownNow: PendingReminder[] = [];
-  const spared = new Set<string>();
-  for (const { batch, heldId } of late) {
-    const { content, ...timed } = toWanted(wording, batch);
-    const reminder = { ...timed, ...content() };
-    if (await attempt(scheduler.showNow(reminder))) shownNow.push(reminder);
-    else spared.add(heldId);
-  }
-  return { shownNow, spared };
-}
-
-const fingerprint = (records: readonly ScheduledReminder[]): string =>
-  records
-    .map(({ notificationId, fireAt, time, delivered }) => `${notificationId} ${fireAt} ${time} ${delivered}`)
-    .sort()
-    .join();
+const isSameRecord = (a: ScheduledReminder, b: ScheduledReminder | undefined): boolean =>
+  a.fireAt === b?.fireAt &&
+  a.time === b.time &&
+  a.delivered === b.delivered &&
+  a.covers.length === b.covers.length &&
+  a.covers.every(({ billId, dueDate, isCancelBy }, index) => {
+    const twin = b.covers[index];
+    return billId === twin?.billId && dueDate === twin.dueDate && isCancelBy === twin.isCancelBy;
+  });
 
 /** Writes the records only when they differ from those stored. Of two with one id, the later stands. */
 export function recordKeeper(
   repository: ReminderRepository,
   stored: readonly ScheduledReminder[],
 ): (records: readonly ScheduledReminder[]) => Promise<void> {
-  let current = fingerprint(stored);
+  const byId = (records: readonly ScheduledReminder[]): Map<string, ScheduledReminder> =>
+    new Map(records.map((record) => [record.notificationId, record]));
+  let current = byId(stored);
   return async (records) => {
-    const distinct = [...new Map(records.map((record) => [record.notificationId, record])).values()];
-    const next = fingerprint(distinct);
-    if (next !== current) await repository.replaceReminderRecords(distinct);
+    const next = byId(records);
+    const distinct = [...next.values()];
+    const isSame =
+      next.size === current.size &&
+      distinct.every((record) => isSameRecord(record, current.get(record.notificationId)));
+    if (!isSame) await repository.replaceReminderRecords(distinct);
     current = next;
   };
 }
 
-/** Clears the tray of what is settled, paused or deleted. A merged one names many bills, and goes with the last. */
-export async function dismissOutdated(
+export async function tidyTray(
   scheduler: ReminderScheduler,
-  shown: readonly PendingReminder[],
-  bills: ReadonlyMap<string, Bill>,
+  { shown, receipts, delivered }: Survey,
+  shownNow: readonly ScheduledReminder[],
+  bills: ReadonlyMap<string, RemindedBill>,
+  moment: Moment,
 ): Promise<void> {
-  for (const { notificationId, billId, dueDate } of shown) {
-    const bill = billId === null ? undefined : bills.get(billId);
-    const stands = billId === null ? bills.size > 0 : bill && !isPaused(bill) && openDateOn(bill, dueDate);
-    if (!stands) await scheduler.dismiss(notificationId);
-  }
+  const outdated = [
+    ...outdatedInTray([...shown, ...shownNow], [...delivered, ...shownNow], bills, moment),
+    ...idsOf(receipts.filter((receipt) => isReceiptOutdated(receipt, bills, moment.now))),
+  ];
+  for (const notificationId of outdated) await scheduler.dismiss(notificationId);
 }

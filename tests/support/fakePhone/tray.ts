@@ -37,7 +37,7 @@ function subscribe<Listener>(listeners: Set<Listener>, listener: Listener) {
 /** What the person sees and presses, and how the app's process hears of it. */
 export function createTray(os: Os, clock: Clock) {
   const visible = new Map<string, Notification>();
-  const shown: { id: string; at: number; title?: string; body?: string }[] = [];
+  const shown: { id: string; at: number; title?: string; body?: string; channelId?: string }[] = [];
   const categories = new Map<string, Button[]>();
   const receivedListeners = new Set<(notification: Notification) => void>();
   const responseListeners = new Set<(response: Response) => void>();
@@ -56,7 +56,13 @@ export function createTray(os: Os, clock: Clock) {
         if (!(await handler?.handleNotification(notification))?.shouldShowList) return;
       }
       visible.set(id, notification);
-      shown.push({ id, at: clock.now, title: content.title, body: content.body });
+      shown.push({
+        id,
+        at: clock.now,
+        title: content.title,
+        body: content.body,
+        channelId: request.trigger?.channelId,
+      });
     },
     calls: {
       getPresentedNotificationsAsync: () => [...visible.values()],
