@@ -81,6 +81,8 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withoutNetwork',
     './plugins/withoutCloudBackup',
+    './plugins/withAnsweredFetch',
+    './plugins/withGradleMemory',
     // Built with Xcode 27, an app that has not adopted scenes dies at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],

@@ -73,7 +73,7 @@ test.describe('with notifications allowed', () => {
     await expect(app.id('reminder-row')).toHaveCount(2);
     await page.goto('about:blank');
     await page.clock.setSystemTime('2027-03-13T12:00:00Z');
-    await app.restart();
+    await app.open();
     await expect.poll(() => shownNotifications(page)).toEqual(['Rent due in 2 days | $1,200.00 · Mar 15']);
     await app.tap('open-reminders');
     await expect(app.id('reminder-row')).toHaveCount(1);
@@ -94,7 +94,9 @@ test.describe('with notifications allowed', () => {
     await app.addBill({ ...RENT, name: 'Gas', amount: '60' });
     await app.tap('accept-summary');
     await expect(app.id('summary-offer')).toBeHidden();
+    await app.restart();
     await app.tap('open-reminders');
+    await expect(app.id('reminder-row')).toHaveCount(6);
     await expect(app.id('daily-summary').and(page.getByRole('switch'))).toBeChecked();
     await app.jumpTo('2027-03-12T09:05:00Z');
     await expect

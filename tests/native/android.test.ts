@@ -45,6 +45,12 @@ describe('permissions', () => {
   );
 });
 
+test('Gradle has the metaspace that a release build needs', () => {
+  expect(project.read('gradle.properties').match(/^org\.gradle\.jvmargs=.*/gm)).toEqual([
+    expect.stringContaining('-XX:MaxMetaspaceSize=2048m'),
+  ]);
+});
+
 test('notifications have their own small icon at every density', () => {
   expect(manifest()).toContain(
     '"expo.modules.notifications.default_notification_icon" android:resource="@drawable/notification_icon"',

@@ -34,6 +34,17 @@ test('the app asks to refresh in the background, and for no protected resource a
   expect(info()).not.toMatch(/BGTaskSchedulerPermittedIdentifiers|UsageDescription|UIFileSharingEnabled/);
 });
 
+test('a background fetch is answered when no scene has started React Native', () => {
+  const library = (path: string) => readFileSync(`node_modules/expo/ios/AppDelegates/${path}.swift`, 'utf8');
+  expect(library('ExpoAppDelegate')).toMatch(
+    /open func application\(\s*_ application: UIApplication,\s*performFetch/,
+  );
+  expect(library('ExpoAppSceneDelegate')).toMatch(/provider\.window = window.*startReactNative/s);
+  expect(project.read(`${APP}/AppDelegate.swift`)).toMatch(
+    /class AppDelegate[^}]*var window: UIWindow\?[^}]*performFetchWithCompletionHandler[^}]*window == nil \{\s*completionHandler\(\.noData\)\s*\} else \{\s*super\.application/,
+  );
+});
+
 test("expo-sqlite's folder is kept out of iCloud before the app's code starts", () => {
   const library = readFileSync('node_modules/expo-sqlite/ios/SQLiteModule.swift', 'utf8');
   const [, folder] =
