@@ -1,5 +1,6 @@
 import type { Backup, Inventory, PaymentKeys, ReportProgress } from '@/domain/backup/backup';
-import { MAX_BILLS, MAX_PAYMENTS, settleCoveredDates, type BillLedger } from '@/domain/ledger/ledger';
+import { withAccounts } from '@/domain/ledger/account';
+import { MAX_BILLS, MAX_PAYMENTS, type BillLedger } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
 import type { Payment } from '@/domain/payments/payment';
 import type { SqlConnection } from '@/platform/sqlite';
@@ -12,6 +13,7 @@ import {
   toBillRow,
   updateBillRow,
 } from './billRows';
+import { without } from './bills';
 import { fixed, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
@@ -89,26 +91,23 @@ async function addBackup(
   const stored = await selectLedgersAndCounts(sql, billIdsOf(payments));
   if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
     throw new Refusal('full');
+  const storedPayments = stored.ledgers.flatMap((ledger) => ledger.payments);
   const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
   const byId = new Map([...stored.ledgers, ...fresh].map((ledger) => [ledger.bill.id, ledger]));
   for (const payment of payments) byId.get(payment.billId)?.payments.push(payment);
-  // Part payments from two sources may add up to a date's amount, and then the latest of them settles it.
-  const settling: Payment[] = [];
-  for (const ledger of byId.values()) {
-    const covered = settleCoveredDates(ledger).payments;
-    settling.push(...covered.filter((payment, index) => payment !== ledger.payments[index]));
-    ledger.payments = covered;
-  }
+  // Payments from two sources may share a date, so only the stored ones and the new ones together say what settles it.
+  const ledgers = [...byId.values()].map(withAccounts);
+  const all = ledgers.flatMap((ledger) => ledger.payments);
+  const rewritten = without(all, storedPayments);
+  await deleteRows(sql, 'payments', without(storedPayments, all));
 
-  await insertBillRows(sql, fresh.map(toBillRow));
+  await insertBillRows(sql, ledgers.slice(stored.ledgers.length).map(toBillRow));
   await insertPeriods(sql, bills);
   const insertAll = (): Promise<void> =>
-    insertPayments(sql, payments, (count) => report?.(count / payments.length));
+    insertPayments(sql, rewritten, (count) => report?.(count / rewritten.length));
   await (payments.length > stored.paymentCount ? withoutIndexes(sql, 'payments', insertAll) : insertAll());
-  await deleteRows(sql, 'payments', settling);
-  await insertPayments(sql, settling);
   await insertSplits(sql, splits);
-  for (const ledger of stored.ledgers) await updateBillRow(sql, toBillRow(ledger));
+  for (const ledger of ledgers.slice(0, stored.ledgers.length)) await updateBillRow(sql, toBillRow(ledger));
 }
 
 async function removeBackup(sql: SqlConnection, { bills, payments, splits }: Backup): Promise<void> {
@@ -116,7 +115,12 @@ async function removeBackup(sql: SqlConnection, { bills, payments, splits }: Bac
   await deleteRows(sql, 'bills', bills);
   await deleteRows(sql, 'splits', splits);
   const ledgers = await selectLedgers(sql, billIdsOf(payments));
-  for (const ledger of ledgers) await updateBillRow(sql, toBillRow(ledger));
+  for (const before of ledgers) {
+    const after = withAccounts(before);
+    await deleteRows(sql, 'payments', without(before.payments, after.payments));
+    await insertPayments(sql, without(after.payments, before.payments));
+    await updateBillRow(sql, toBillRow(after));
+  }
 }
 
 export const createBackupRepository = (database: Database): BackupRepository => ({

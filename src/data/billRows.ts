@@ -1,6 +1,7 @@
 import type { Bill, BillRecord, BillStanding } from '@/domain/bills/bill';
 import type { Period } from '@/domain/bills/timeline';
-import { standingOf, type BillLedger } from '@/domain/ledger/ledger';
+import type { BillLedger } from '@/domain/ledger/ledger';
+import { standingOf } from '@/domain/ledger/standing';
 import type { Payment } from '@/domain/payments/payment';
 import { BILL_FIELDS } from '@/domain/records/billFields';
 import { PERIOD_FIELDS } from '@/domain/records/periodFields';

@@ -1,7 +1,7 @@
 import type { Bill, BillRecord } from '@/domain/bills/bill';
 import type { Month } from '@/domain/calendar/day';
 import type { DayRange } from '@/domain/history/history';
-import { finishWrite } from '@/domain/ledger/autopay';
+import { finishWrite } from '@/domain/ledger/finishWrite';
 import type { Household } from '@/domain/ledger/household';
 import {
   MAX_BILLS,
@@ -41,6 +41,8 @@ export interface BillRepository {
   /** By their due dates, oldest first. */
   listPaymentsDue: (range: DayRange) => Promise<Payment[]>;
   getLedger: (billId: string) => Promise<BillLedger | null>;
+  /** Of those bills that exist. */
+  getLedgers: (billIds: readonly string[]) => Promise<BillLedger[]>;
   addBill: (bill: NewBill) => Promise<BillChange>;
   /** Applies each rule to its bill as that is stored now, all in one transaction. */
   changeBills: (rules: ReadonlyMap<string, LedgerRule>) => Promise<BillChange[]>;
@@ -48,12 +50,12 @@ export interface BillRepository {
   deleteBill: (id: string) => Promise<BillChange>;
 }
 
-interface HouseholdColumns extends Pick<Household, 'paidCount' | 'onTimeCount'> {
+interface HouseholdColumns extends Pick<Household, 'paidCount' | 'onTimeCount' | 'latestDay'> {
   bills: BillCells[];
   paid: Payment[];
 }
 
-function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
+export function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
   const left = new Set(others);
   return payments.filter((payment) => !left.has(payment));
 }
@@ -66,7 +68,7 @@ async function writeLedger(
   context: WriteContext,
   room: number,
 ): Promise<BillChange> {
-  const after = finishWrite(changed, context);
+  const after = finishWrite(before, changed, context);
   const { bill } = after;
   const removed = without(before?.payments ?? [], after.payments);
   const added = without(after.payments, before?.payments ?? []);
@@ -88,6 +90,25 @@ async function writeLedger(
   };
 }
 
+export async function applyRules(
+  sql: SqlConnection,
+  rules: ReadonlyMap<string, LedgerRule>,
+  context: WriteContext,
+): Promise<BillChange[]> {
+  const { ledgers, paymentCount } = await selectLedgersAndCounts(sql, [...rules.keys()]);
+  const byId = new Map(ledgers.map((ledger) => [ledger.bill.id, ledger]));
+  const changes: BillChange[] = [];
+  let room = MAX_PAYMENTS - paymentCount;
+  for (const [id, rule] of rules) {
+    const before = byId.get(id);
+    if (!before) throw new Refusal('billGone');
+    const change = await writeLedger(sql, before, rule(before, context), context, room);
+    room -= change.added.length - change.removed.length;
+    changes.push(change);
+  }
+  return changes;
+}
+
 export const createBillRepository = ({ read, write }: Database, stamps: Stamps): BillRepository => ({
   listBills: () => read(selectBills),
 
@@ -97,6 +118,7 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
         sql,
         clause`SELECT ${BILLS_AS_JSON} AS bills,
            ${paymentsAsJson(clause`WHERE listed_month = ${month} AND state = 'paid'`)} AS paid,
+           (SELECT json_quote(latest_day) FROM clock) AS latestDay,
            count(*) AS paidCount, coalesce(sum(on_time), 0) AS onTimeCount
          FROM payments WHERE state = 'paid' AND settles`,
       );
@@ -113,6 +135,8 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
 
   getLedger: (id) => read(async (sql) => (await selectLedgers(sql, [id]))[0] ?? null),
 
+  getLedgers: (ids) => read((sql) => selectLedgers(sql, ids)),
+
   addBill: (fields) =>
     write(async (sql) => {
       const { billCount, paymentCount } = await selectLedgersAndCounts(sql, []);
@@ -127,22 +151,7 @@ export const createBillRepository = ({ read, write }: Database, stamps: Stamps):
       return writeLedger(sql, null, { bill, payments: [] }, context, MAX_PAYMENTS - paymentCount);
     }),
 
-  changeBills: (rules) =>
-    write(async (sql) => {
-      const { ledgers, paymentCount } = await selectLedgersAndCounts(sql, [...rules.keys()]);
-      const byId = new Map(ledgers.map((ledger) => [ledger.bill.id, ledger]));
-      const context = contextOf(stamps);
-      const changes: BillChange[] = [];
-      let room = MAX_PAYMENTS - paymentCount;
-      for (const [id, rule] of rules) {
-        const before = byId.get(id);
-        if (!before) throw new Refusal('billGone');
-        const change = await writeLedger(sql, before, rule(before, context), context, room);
-        room -= change.added.length - change.removed.length;
-        changes.push(change);
-      }
-      return changes;
-    }),
+  changeBills: (rules) => write((sql) => applyRules(sql, rules, contextOf(stamps))),
 
   deleteBill: (billId) =>
     write(async (sql) => {

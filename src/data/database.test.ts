@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { billOf } from '@/domain/ledger/ledger';
+import { billOf } from '@/domain/ledger/standing';
 import { awkwardLedger } from '../../tests/support/awkwardData';
 import { openLedger } from '../../tests/support/ledger';
 import { createDatabase } from './database';
@@ -103,12 +103,25 @@ it.each(versions)('has not edited the migration that wrote format %i', async (ve
   expect(schemaOf(fresh)).toEqual(schemaOf(stored));
 });
 
+/** What a fixture holds, with the few things that today's format spells another way. */
+function inTodaysTerms(json: string, version: number) {
+  // Format 1 stored a made-up name for an unnamed person, who now follows the language.
+  const held = JSON.parse(json.replace(/"Person \d"/g, '""'));
+  for (const bill of version < 3 ? held.bills : []) {
+    delete bill.estimate;
+    delete bill.lastAutomaticDate;
+    if (bill.endsOn !== bill.periods[0].firstDueDate) continue;
+    bill.endsOn = null;
+    bill.periods[0].repeatUnit = 'once';
+  }
+  return held;
+}
+
 it.each(versions)('opens a database of format %i whole, and can write to it', async (version) => {
   const ledger = await openLedger('2027-04-20', readFileSync(`${FIXTURES}/format-${version}.db`));
   const { snoozes, records } = await ledger.getReminderSources();
   expect({ ...(await ledger.readEverything()), snoozes, records }).toMatchObject(
-    // Format 1 stored a made-up name for an unnamed person, who now follows the language.
-    JSON.parse(readFileSync(`${FIXTURES}/format-${version}.json`, 'utf8').replace(/"Person \d"/g, '""')),
+    inTodaysTerms(readFileSync(`${FIXTURES}/format-${version}.json`, 'utf8'), version),
   );
   for (const bill of await ledger.listBills())
     expect(bill).toEqual(billOf((await ledger.getLedger(bill.id))!));

@@ -22,6 +22,9 @@ const WRITES: Record<string, Write> = {
         [bills[2].id, resumeBill],
       ]),
     ),
+  noteToday: (ledger) => ((ledger.calendar.today = '2027-04-21'), ledger.noteToday()),
+  setLatestDay: (ledger, { bills }) =>
+    ledger.setLatestDay('2027-04-20', new Map([[bills[2].id, resumeBill]])),
   deleteBill: (ledger, { bills }) => ledger.deleteBill(bills[0].id),
   snoozeUntilTomorrow: (ledger, { bills }) => ledger.snoozeUntilTomorrow(bills[0].id, '2027-05-10'),
   replaceReminderRecords: (ledger, { bills }) =>
@@ -63,18 +66,19 @@ it.each(Object.entries(WRITES))(
   '%s rejects and changes nothing, whichever statement fails',
   async (_, write) => {
     const ledger = await awkwardLedger();
-    const [stored, before] = [await ledger.readEverything(), ledger.dump()];
+    const dump = () => [ledger.dump(), ledger.sqlite.exec('SELECT * FROM clock')];
+    const [stored, before] = [await ledger.readEverything(), dump()];
     let statement = 0;
     for (; ; statement += 1) {
       ledger.failNextWrite(statement);
       const error = await write(ledger, stored).then(() => null, String);
       if (error === null) break;
       expect(error).toContain('disk is full');
-      expect(ledger.dump()).toEqual(before);
+      expect(dump()).toEqual(before);
     }
     // At least BEGIN, one statement and COMMIT have failed, and with no failure it did write.
     expect(statement).toBeGreaterThanOrEqual(3);
-    expect(ledger.dump()).not.toEqual(before);
+    expect(dump()).not.toEqual(before);
   },
 );
 

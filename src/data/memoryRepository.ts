@@ -45,7 +45,7 @@ export async function createMemoryRepository(stamps: Stamps, file?: Uint8Array):
     if (sql.startsWith('BEGIN')) position = -1;
     if (position === undefined) return;
     position += 1;
-    const isDue = failAt === position || (failAt === 'commit' && sql === 'COMMIT');
+    const isDue = (failAt === position && sql !== 'ROLLBACK') || (failAt === 'commit' && sql === 'COMMIT');
     if (isDue || sql === 'COMMIT') failAt = undefined;
     if (isDue || sql === 'COMMIT' || sql === 'ROLLBACK') position = undefined;
     if (isDue) throw new Error('database or disk is full');

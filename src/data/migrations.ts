@@ -159,7 +159,80 @@ const FORMAT_2: Migration = [
   CREATE INDEX payments_with_note ON payments (search_note, bill_id) WHERE search_note != ''`,
 ];
 
-const FORMAT_3: Migration = ['ALTER TABLE scheduled_reminders ADD covers TEXT'];
+const FORMAT_3: Migration = [
+  `CREATE TABLE clock (id INTEGER PRIMARY KEY CHECK (id = 1), latest_day TEXT NOT NULL) STRICT;
+  ALTER TABLE scheduled_reminders ADD covers TEXT;
+  ALTER TABLE bills ADD moved_dates TEXT NOT NULL DEFAULT '{}';
+  ALTER TABLE bills ADD instalments_before INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE bills ADD ended_on TEXT;
+  ALTER TABLE bills ADD pay_to TEXT NOT NULL DEFAULT '';
+  ALTER TABLE bills ADD cancel_by TEXT;
+  ALTER TABLE bills ADD answered_weekend_offer INTEGER NOT NULL DEFAULT 0`,
+
+  // Once becomes a kind of repeat. Format 2 stored a one-off as a bill that ends on its first date.
+  `ALTER TABLE periods RENAME TO old_periods;
+  CREATE TABLE periods (
+    bill_id TEXT NOT NULL REFERENCES bills ON DELETE CASCADE,
+    starts_on TEXT NOT NULL,
+    ends_on TEXT CHECK (ends_on >= starts_on),
+    first_due_date TEXT NOT NULL,
+    repeat_unit TEXT NOT NULL CHECK (repeat_unit IN ('once', 'day', 'week', 'month', 'year')),
+    repeat_every INTEGER NOT NULL CHECK (repeat_every >= 1),
+    amount INTEGER NOT NULL CHECK (amount > 0),
+    currency TEXT NOT NULL,
+    days_of_month TEXT,
+    weekday_of_month TEXT,
+    working_day_of_month INTEGER,
+    months TEXT,
+    on_weekend TEXT NOT NULL DEFAULT 'stay' CHECK (on_weekend IN ('stay', 'later', 'earlier')),
+    weekend TEXT NOT NULL DEFAULT '[]',
+    mean_from TEXT,
+    PRIMARY KEY (bill_id, starts_on)
+  ) STRICT, WITHOUT ROWID;
+  INSERT INTO periods
+    (bill_id, starts_on, ends_on, first_due_date, repeat_unit, repeat_every, amount, currency, days_of_month)
+  SELECT * FROM old_periods;
+  UPDATE periods SET repeat_unit = 'once', repeat_every = 1 WHERE (bill_id, first_due_date) IN (
+    SELECT id, first_due_date FROM bills JOIN old_periods AS last ON bill_id = id AND last.ends_on IS NULL
+    WHERE bills.ends_on = first_due_date AND days_of_month IS NULL AND instalments IS NULL);
+  UPDATE bills SET ends_on = NULL WHERE id IN (SELECT bill_id FROM periods WHERE repeat_unit = 'once');
+  DROP TABLE old_periods`,
+
+  // Every date that format 2 counted as paid stays paid. As a default, that rewrites no row.
+  `ALTER TABLE payments ADD late_fee INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE payments ADD counts_as_full INTEGER NOT NULL DEFAULT 1;
+  UPDATE payments SET counts_as_full = 0 WHERE NOT settles OR state = 'skipped'`,
+
+  // A date paid in parts was settled by the one entered last. Now it is the one that reached the amount.
+  `CREATE TEMP TABLE settling AS SELECT id, bill_id, due_date FROM (
+    SELECT *, row_number() OVER (PARTITION BY bill_id, due_date ORDER BY NOT covers, iif(covers, turn, -turn)) AS rank
+    FROM (
+      SELECT payments.id, payments.bill_id, due_date, row_number() OVER paid AS turn,
+        sum(amount_paid * (payments.currency = periods.currency)) OVER paid
+          >= coalesce(date_amounts ->> ('$."' || due_date || '"'), amount) AS covers
+      FROM (SELECT DISTINCT bill_id, due_date FROM payments WHERE NOT settles) AS in_parts
+      JOIN payments USING (bill_id, due_date)
+      JOIN bills ON bills.id = payments.bill_id
+      JOIN periods ON periods.bill_id = bills.id AND starts_on = (SELECT min(starts_on) FROM periods AS later
+        WHERE later.bill_id = bills.id AND coalesce(later.ends_on >= in_parts.due_date, 1))
+      WHERE EXISTS (SELECT 1 FROM payments AS other
+        WHERE other.bill_id = bills.id AND other.due_date = in_parts.due_date AND other.counts_as_full)
+      WINDOW paid AS (PARTITION BY payments.bill_id, due_date ORDER BY paid_date, payments.created_at, payments.id)))
+  WHERE rank = 1;
+  UPDATE payments SET settles = 0, on_time = 0 WHERE (bill_id, due_date) IN (SELECT bill_id, due_date FROM settling);
+  UPDATE payments SET settles = 1, on_time = paid_date <= due_date WHERE id IN (SELECT id FROM settling);
+  DROP TABLE settling`,
+
+  `UPDATE bills SET standing = json_set(json_remove(standing, '$.estimate', '$.lastAutomaticDate'),
+    '$.paidInstalments', json((SELECT json_group_array(due_date) FROM (SELECT due_date FROM payments
+      WHERE instalments IS NOT NULL AND bill_id = bills.id AND state = 'paid' AND settles ORDER BY due_date))),
+    '$.estimates', json((SELECT json_group_object(starts_on, mean) FROM (
+      SELECT starts_on, (SELECT (2 * sum(total) + count(*)) / (2 * count(*)) FROM (
+        SELECT sum(amount_paid) AS total FROM payments
+        WHERE bill_id = bills.id AND currency = periods.currency AND NOT is_estimate
+        GROUP BY due_date HAVING max(state = 'paid' AND settles) ORDER BY due_date DESC LIMIT 3)) AS mean
+      FROM periods WHERE varies AND bill_id = bills.id) WHERE mean)))`,
+];
 
 /** Migration n takes the database to format n + 1. Once released, an entry never changes. */
 export const MIGRATIONS: readonly Migration[] = [FORMAT_1, FORMAT_2, FORMAT_3];

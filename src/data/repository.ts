@@ -1,5 +1,6 @@
 import { createBackupRepository, type BackupRepository } from './backups';
 import { createBillRepository, type BillRepository } from './bills';
+import { createClock, type ClockRepository } from './clock';
 import type { Database } from './database';
 import { createHistoryRepository, type HistoryRepository } from './history';
 import { createInsightRepository, type InsightRepository } from './insights';
@@ -11,6 +12,7 @@ import type { Stamps } from './stamps';
 export interface Repository
   extends
     BillRepository,
+    ClockRepository,
     HistoryRepository,
     InsightRepository,
     ReminderRepository,
@@ -19,12 +21,16 @@ export interface Repository
   open: Database['open'];
 }
 
-export const createRepository = (database: Database, stamps: Stamps): Repository => ({
-  open: database.open,
-  ...createBillRepository(database, stamps),
-  ...createHistoryRepository(database),
-  ...createInsightRepository(database),
-  ...createReminderRepository(database, stamps),
-  ...createSplitRepository(database, stamps),
-  ...createBackupRepository(database),
-});
+export function createRepository(database: Database, stamps: Stamps): Repository {
+  const [clock, guarded] = createClock(database, stamps);
+  return {
+    open: database.open,
+    ...clock,
+    ...createBillRepository(guarded, stamps),
+    ...createHistoryRepository(database),
+    ...createInsightRepository(database),
+    ...createReminderRepository(database, stamps),
+    ...createSplitRepository(guarded, stamps),
+    ...createBackupRepository(guarded),
+  };
+}

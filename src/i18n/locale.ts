@@ -19,11 +19,15 @@ export interface Locale {
 }
 
 /** A list asks for the same few sentences in every row, so each is translated once. */
-function rememberTranslations(i18next: i18n): TFunction {
+function rememberTranslations(i18next: i18n, isRtl: boolean): TFunction {
   const translate = i18next.t as (key: string, values: object) => string;
   const sentence = memoize((key: string) => memoize((values: string) => translate(key, JSON.parse(values))));
+  const plain = memoize((key: string) => {
+    const text: string | undefined = i18next.getResource(i18next.language, 'translation', key);
+    return text === undefined ? translate(key, {}) : asLine(text, isRtl);
+  });
   return ((key: string, values?: object) =>
-    sentence(key)(values ? JSON.stringify(values) : '{}')) as TFunction;
+    values ? sentence(key)(JSON.stringify(values)) : plain(key)) as TFunction;
 }
 
 export function createLocale(choice: string, device: DeviceLocale): Locale {
@@ -48,8 +52,10 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
     fallbackLng: 'en',
     resources: { en: { translation: CATALOGUES.en() }, [language]: { translation: CATALOGUES[language]() } },
     initAsync: false,
+    nsSeparator: false,
+    ignoreJSONStructure: false,
     postProcess: isRtl && 'direction',
     interpolation: { escapeValue: false, alwaysFormat: true },
   });
-  return { language, isRtl, uses24HourClock, i18next, t: rememberTranslations(i18next), format };
+  return { language, isRtl, uses24HourClock, i18next, t: rememberTranslations(i18next, isRtl), format };
 }

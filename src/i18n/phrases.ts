@@ -1,10 +1,13 @@
 import type { ReminderOffset } from '@/domain/bills/bill';
 import { categoryOf } from '@/domain/bills/categories';
-import type { Repeat } from '@/domain/bills/repeat';
+import type { Interval } from '@/domain/bills/repeat';
 import { daysBetween, type Day } from '@/domain/calendar/day';
+import { MAX_BILLS, MAX_PAYMENTS } from '@/domain/ledger/ledger';
+import { DateRefusal, Refusal } from '@/domain/ledger/refusal';
 import { MAX_AMOUNT, type AmountProblem } from '@/domain/money/amount';
 import { decimalsOf } from '@/domain/money/currency';
 import { daysLate, statusOf, type Payment } from '@/domain/payments/payment';
+import { MAX_SPLITS } from '@/domain/splits/split';
 import type { Locale } from './locale';
 
 // Wording that several screens share.
@@ -19,10 +22,26 @@ export function relativeDue({ t }: Locale, dueDate: Day, today: Day): string {
   return days > 0 ? t('due.inDays', { count: days }) : t('due.daysOverdue', { count: -days });
 }
 
-export const repeatName = ({ t }: Locale, { repeatUnit, repeatEvery }: Repeat): string =>
-  repeatEvery === 1
+export function repeatName({ t }: Locale, { repeatUnit, repeatEvery }: Interval): string {
+  if (repeatUnit === 'once') return t('schedule.once');
+  if (repeatUnit === 'month' && repeatEvery === 3) return t('repeat.quarterly');
+  if (repeatUnit === 'month' && repeatEvery === 6) return t('repeat.halfYearly');
+  return repeatEvery === 1
     ? t(`repeat.once.${repeatUnit}`)
     : t(`repeat.every.${repeatUnit}`, { count: repeatEvery });
+}
+
+/** Why a rule has refused a change. */
+export function refusalText({ t, format }: Locale, refusal: Refusal): string {
+  if (!(refusal instanceof DateRefusal))
+    return t(`refusal.${refusal.reason}`, { bills: MAX_BILLS, payments: MAX_PAYMENTS, splits: MAX_SPLITS });
+  const { problem } = refusal;
+  if (problem.kind === 'tooEarly')
+    return t('problem.notAfterPrevious', { date: format.dayWithYear(problem.previous) });
+  if (problem.kind === 'tooLate')
+    return t('problem.notBeforeNext', { date: format.dayWithYear(problem.next) });
+  return t(`problem.${problem.kind}`);
+}
 
 export function offsetName({ t }: Locale, offsetDays: ReminderOffset): string {
   return offsetDays === 7 ? t('reminders.weekBefore') : t('reminders.daysBefore', { count: offsetDays });

@@ -3,8 +3,9 @@ import { expect, it, vi } from 'vitest';
 import { isPaidAutomatically } from '@/domain/bills/bill';
 import { openDates } from '@/domain/bills/schedule';
 import { addDays, monthOf } from '@/domain/calendar/day';
-import { billOf, type BillChange } from '@/domain/ledger/ledger';
+import type { BillChange } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
+import { billOf } from '@/domain/ledger/standing';
 import { anyAction, anyBill } from '../../tests/support/everyKind';
 import { DETAILS, monthly, openLedger, type Ledger } from '../../tests/support/ledger';
 import {
@@ -16,10 +17,12 @@ import {
   loadHousehold,
   undoChanges,
 } from './bills';
+import { acceptToday, isClockBack, readMendings } from './clock';
 
 const app = vi.hoisted(() => ({ repository: {} as Ledger }));
 vi.mock('@/data/appRepository', () => app);
 vi.mock('@/platform/clock', () => ({ today: () => app.repository.calendar.today }));
+vi.mock('@/platform/ids', () => ({ newId: () => 'unused' }));
 vi.mock('./queryClient', () => ({ readAgain: () => undefined }));
 
 const START = '2027-01-28';
@@ -75,6 +78,8 @@ it('holds in memory what a fresh read gives, after any run of commands, failed o
           if (kind === 'wait' || kind === 'clockBack') {
             ledger.calendar.today = addDays(ledger.calendar.today, kind === 'wait' ? pick : -pick);
             await keepUpWithToday();
+            if (kind === 'clockBack') expect(ledger.dump()).toEqual(before);
+            if (isClockBack()) await acceptToday(await readMendings());
           } else if (kind === 'twoAtOnce') {
             await Promise.all([action, other].map(({ rule }) => changeBill(id, rule).catch(expectedFailure)));
           } else {
@@ -135,11 +140,12 @@ it('autopay records each date once through restarts, months away, failed writes,
         await visit(today);
         ledger.failNextWrite(Infinity);
         await visit(today);
+        if (isClockBack()) await acceptToday(await readMendings());
 
         // The last day of each month from January 2027, by Date rather than by the product.
         const expected = Array.from({ length: 120 }, (_, month) =>
           new Date(Date.UTC(2027, month + 1, 0)).toISOString().slice(0, 10),
-        ).filter((day) => day <= today);
+        ).filter((day) => day <= householdStore.getState().latestDay!);
         const payments = (await ledger.listPayments({})).reverse();
         expect(
           payments.map(({ dueDate, paidDate, isAutomatic, onTime }) => [

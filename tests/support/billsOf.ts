@@ -1,6 +1,6 @@
 import type { Backup } from '@/domain/backup/backup';
 import type { BillRecord } from '@/domain/bills/bill';
-import { startTimeline, type Terms } from '@/domain/bills/timeline';
+import { startTimeline, type Terms } from '@/domain/bills/periods';
 import { BILL_DEFAULTS } from '@/domain/records/billFields';
 import { DETAILS, monthly } from './ledger';
 

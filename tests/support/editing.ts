@@ -1,31 +1,34 @@
 import type { Bill, BillRecord } from '@/domain/bills/bill';
+import type { Terms } from '@/domain/bills/periods';
 import { openDates } from '@/domain/bills/schedule';
-import type { Terms } from '@/domain/bills/timeline';
 import type { BillEdit } from '@/domain/editing/edit';
-import { editBill, needsAnswer, type Answer } from '@/domain/editing/editBill';
-import { previewEdit } from '@/domain/editing/preview';
-import { revert, type BillChange } from '@/domain/ledger/ledger';
+import { editBill } from '@/domain/editing/editBill';
+import { previewOf } from '@/domain/editing/preview';
+import { dryRun } from '@/domain/ledger/finishWrite';
+import { revert, type BillChange, type LedgerRule } from '@/domain/ledger/ledger';
 import { decimalsOf } from '@/domain/money/currency';
 import { toDecimalString } from '@/domain/money/money';
 import { changesBetween } from '@/features/editor/billDraft';
 import { billSchema, formOf, openBill, type BillForm } from '@/features/editor/billForm';
-import type { DatesForm } from '@/features/editor/datesForm';
 import { DETAILS, openLedger, type Ledger } from './ledger';
 import { localeOf } from './localeOf';
 
 const ENGLISH = localeOf('en', 'US');
 
-export type Typed = Partial<Omit<BillForm, 'dates'> & DatesForm>;
+/** What is typed into the editor's fields. `first` and `next` are its two dates. */
+export type Typed = Partial<BillForm> & { first?: string; next?: string };
 
-export const MISTAKE: Answer = { kind: 'mistake' };
-export const FROM_DATE: Answer = { kind: 'fromDate' };
+export const ALWAYS = { startsLater: false };
+export const FROM_NEXT = { startsLater: true };
 
-/** The editor's real form on a bill. `changes` gives what saving it with some fields retyped would ask for. */
+/** The editor's real form on a bill. `changes` gives the edit that saving it would make, or null if a field is wrong. */
 export function openEditor(bill: Bill, today: string) {
   const opened = openBill(bill, today);
   const form = formOf(opened.draft, ENGLISH);
-  function changes(typed: Typed): BillEdit | null {
-    const values = { ...form, ...typed, dates: { ...form.dates, ...typed } };
+  function changes({ first, next, ...typed }: Typed): BillEdit | null {
+    const typedDate = first ?? next;
+    const date = typedDate ? ({ typedField: first ? 'firstDate' : 'nextDate', typedDate } as const) : {};
+    const values = { ...form, ...date, ...typed };
     const draft = billSchema(values, opened, ENGLISH).safeParse(values).data;
     return draft ? changesBetween(opened.draft, draft) : null;
   }
@@ -39,33 +42,35 @@ const figure = (amount: number, currency: string) =>
 export function billIn(ledger: Ledger, id: string) {
   const stored = async () => (await ledger.getLedger(id))!;
   const editor = async () => openEditor(await ledger.bill(id), ledger.calendar.today);
-  const changes = async (typed: Typed) => (await editor()).changes(typed)!;
+  const editOf = async (typed: Typed, answer: BillEdit) => ({
+    ...(await editor()).changes(typed)!,
+    ...answer,
+  });
+  const change = (rule: LedgerRule) => ledger.change(id, rule);
   return {
     id,
     ledger,
     stored,
     editor,
-    changes,
+    change,
     bill: () => ledger.bill(id),
+    /** Lets time pass, as opening the app does. */
+    visit: (day: string) => ((ledger.calendar.today = day), change((same) => same)),
     pay: (dueDate: string, paidDate: string | null = ledger.calendar.today, amount?: number) =>
       ledger.pay(id, dueDate, paidDate, amount),
-    payPart: (dueDate: string, amount: number) =>
-      ledger.settle(id, [{ dueDate, paidDate: ledger.calendar.today, amount, settles: false }]),
-    asks: async (typed: Typed) => needsAnswer(await stored(), await changes(typed), ledger.calendar.today),
-    preview: async (typed: Typed, answer: Answer) =>
-      previewEdit(await stored(), await changes(typed), answer, ledger.calendar.today)!,
-    /** Without an answer, it fails if the editor would ask for one. */
-    async save(typed: Typed, answer?: Answer) {
-      const edit = await changes(typed);
-      if (needsAnswer(await stored(), edit, ledger.calendar.today) !== (answer !== undefined))
-        throw new Error(answer ? 'The editor does not ask' : 'The editor asks');
-      return ledger.change(id, editBill(edit, answer ?? { kind: 'simply' }));
+    payPart: async (dueDate: string, amount: number, paidDate = ledger.calendar.today) =>
+      (await ledger.settle(id, [{ dueDate, paidDate, amount, inFull: false }])).at(-1)!,
+    async preview(typed: Typed, answer: BillEdit = {}) {
+      const [before, { today }] = [await stored(), ledger.calendar];
+      return previewOf(before, dryRun(before, editBill(await editOf(typed, answer)), today), today);
     },
-    undo: (change: BillChange) => ledger.change(id, (now) => revert(now, change)),
+    save: async (typed: Typed, answer: BillEdit = {}) => change(editBill(await editOf(typed, answer))),
+    undo: (made: BillChange) => change((now) => revert(now, made)),
     /** The first open dates, as "2027-01-11 1200". */
     owed: async (max = 2) =>
       openDates(await ledger.bill(id), { max }).map(
-        ({ dueDate, amount, currency }) => `${dueDate} ${figure(amount, currency)}`,
+        ({ dueDate, amount, currency, isEstimate }) =>
+          `${dueDate} ${isEstimate ? '~' : ''}${figure(amount, currency)}`,
       ),
     /** As "2027-01-11 1200 on time". */
     paid: async () =>

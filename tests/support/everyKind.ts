@@ -1,40 +1,85 @@
 import fc from 'fast-check';
-import { REPEAT_UNITS } from '@/domain/bills/repeat';
+import { startTimeline } from '@/domain/bills/periods';
+import { comingDate, isOnce } from '@/domain/bills/present';
+import { countsInMonths, hasSoundRules, REPEAT_UNITS, repeatOf, WEEKEND_MOVES } from '@/domain/bills/repeat';
 import { openDates } from '@/domain/bills/schedule';
-import { startTimeline } from '@/domain/bills/timeline';
+import { dateFrom, seriesOf } from '@/domain/bills/series';
 import { addDays } from '@/domain/calendar/day';
-import { amend, billOf, type LedgerRule } from '@/domain/ledger/ledger';
-import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
+import { moveDate } from '@/domain/editing/moveDate';
+import { amend, type LedgerRule } from '@/domain/ledger/ledger';
+import { endBill, nextDateOnRestart, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
+import { billOf } from '@/domain/ledger/standing';
 import { catchUp } from '@/domain/payments/catchUp';
 import { correctPayment, recordPayments, removePayment, setDateAmount } from '@/domain/payments/paying';
 import { BILL_DEFAULTS } from '@/domain/records/billFields';
-import { PERIOD_DEFAULTS } from '@/domain/records/periodFields';
 import { DETAILS } from './ledger';
+
+const WEEKENDS = [[6, 7], [5, 6], [7], [4, 5, 6, 7]];
+
+/** Any repeat that the editor lets through, with every rule for real due dates. */
+export const anyRepeat = fc
+  .record({
+    repeatUnit: fc.constantFrom(...REPEAT_UNITS, 'month', 'month', 'month', 'once'),
+    repeatEvery: fc.constantFrom(1, 1, 1, 2, 3),
+    day: fc.oneof(
+      { arbitrary: fc.constant({}), weight: 3 },
+      fc.record({ daysOfMonth: fc.constantFrom([31], [1, 15], [29, 31], [15, 31]) }),
+      fc.record({
+        weekdayOfMonth: fc.record({
+          nth: fc.constantFrom(1, 2, 4, -1),
+          weekday: fc.integer({ min: 1, max: 7 }),
+        }),
+      }),
+      fc.record({ workingDayOfMonth: fc.constantFrom(1, 3, 10, -1) }),
+    ),
+    months: fc.constantFrom(null, null, null, [1, 4, 5, 6, 7, 8, 9, 10, 11, 12], [2, 3, 10]),
+    onWeekend: fc.constantFrom(...WEEKEND_MOVES, 'stay'),
+    weekend: fc.constantFrom(...WEEKENDS),
+  })
+  .map(({ repeatUnit, repeatEvery, day, months, onWeekend, weekend }) => {
+    if (!countsInMonths({ repeatUnit }))
+      return repeatOf({ repeatUnit, repeatEvery: repeatUnit === 'once' ? 1 : repeatEvery });
+    const isMonthly = repeatUnit === 'month' && repeatEvery === 1;
+    const rules = {
+      ...(repeatUnit === 'month' && structuredClone(day)),
+      months: isMonthly && months ? [...months] : null,
+    };
+    const move = 'workingDayOfMonth' in rules ? 'stay' : onWeekend;
+    const needsWeekend = move !== 'stay' || 'workingDayOfMonth' in rules;
+    return repeatOf({
+      repeatUnit,
+      repeatEvery,
+      ...rules,
+      onWeekend: move,
+      weekend: needsWeekend ? weekend : [],
+    });
+  })
+  .filter(hasSoundRules);
 
 /** A new bill of any kind, first due within some weeks of `today`. */
 export const anyBill = (today: string) =>
   fc
     .record({
       offset: fc.integer({ min: -70, max: 30 }),
-      repeatUnit: fc.constantFrom(...REPEAT_UNITS, 'month', 'month'),
-      repeatEvery: fc.integer({ min: 1, max: 3 }),
-      days: fc.constantFrom(null, null, [31], [1, 15], [29, 31], [15, 31]),
-      end: fc.constantFrom('never', 'never', 'once', 'day', 'instalments'),
+      repeat: anyRepeat,
+      end: fc.constantFrom('never', 'never', 'day', 'instalments'),
       size: fc.integer({ min: 1, max: 6 }),
       amount: fc.integer({ min: 100, max: 90_000 }),
       currency: fc.constantFrom('USD', 'USD', 'JPY'),
+      startsToday: fc.constantFrom(false, false, false, true),
       varies: fc.boolean(),
       autopay: fc.boolean(),
     })
-    .map(({ offset, days, end, size, varies, autopay, ...terms }) => {
-      const dueDate = addDays(today, offset);
-      const endsOn = { once: dueDate, day: addDays(dueDate, size * 30) }[end as string] ?? null;
-      const daysOfMonth = terms.repeatUnit === 'month' && end !== 'once' && days ? [...days] : null;
-      const instalments = end === 'instalments' ? size : null;
+    .map(({ offset, repeat, end, size, varies, autopay, ...terms }) => {
+      const day = addDays(today, offset);
+      const dueDate = dateFrom(seriesOf(repeat, day), day);
+      const repeats = repeat.repeatUnit !== 'once';
+      const endsOn = repeats && end === 'day' ? addDays(dueDate, size * 30) : null;
+      const instalments = repeats && end === 'instalments' ? size : null;
       return {
         ...BILL_DEFAULTS,
         ...DETAILS,
-        ...startTimeline({ ...PERIOD_DEFAULTS, ...terms, dueDate, daysOfMonth, endsOn, instalments }, today),
+        ...startTimeline({ ...repeat, ...terms, dueDate, endsOn, instalments }, today),
         varies,
         autopayFrom: autopay ? today : null,
       };
@@ -62,7 +107,7 @@ const ACTIONS: Record<string, (pick: number) => LedgerRule> = {
     ),
   payPart: (pick) =>
     onOpenDate(pick, (dueDate, owed, paidDate) =>
-      recordPayments([{ dueDate, paidDate, amount: Math.ceil((owed * (pick + 1)) / 5), settles: false }]),
+      recordPayments([{ dueDate, paidDate, amount: Math.ceil((owed * (pick + 1)) / 5), inFull: false }]),
     ),
   skip: (pick) => onOpenDate(pick, (dueDate) => recordPayments([{ dueDate, paidDate: null }])),
   ownAmount: (pick) =>
@@ -74,19 +119,30 @@ const ACTIONS: Record<string, (pick: number) => LedgerRule> = {
         dueDate,
         paidDate: pick === 0 ? null : today,
         amount: 70 * pick,
-        settles: pick % 2 === 0,
+        inFull: pick % 2 === 0,
       }),
     ),
   move: (pick) =>
     onOpenDate(pick, (dueDate) =>
-      onPayment(pick, (id, _, paidDate) => correctPayment(id, { dueDate, paidDate, amount: 90 })),
+      onPayment(pick, (id, _, paidDate) =>
+        correctPayment(id, { dueDate, paidDate, amount: 90, inFull: false }),
+      ),
     ),
   catchUp: (pick) => (ledger, context) =>
     catchUp(pick % 2 ? 'skip' : 'onDueDates', addDays(context.today, -1), {})(ledger, context),
   pause: () => pauseBill,
   resume: () => resumeBill,
-  cancel: (pick) => cancelBill(pick % 2 ? 'keep' : 'skip'),
-  restart: (pick) => restartBill(pick % 2 ? 'once' : 'repeating'),
+  cancel: (pick) => endBill(pick % 2 ? 'keep' : 'skip'),
+  restart: (pick) => (ledger, context) => {
+    const bill = billOf(ledger);
+    if (comingDate(bill, context.today)) return ledger;
+    const instalments = pick % 2 && !isOnce(bill, context.today) ? pick : null;
+    return restartBill({ dueDate: nextDateOnRestart(bill, context.today), endsOn: null, instalments })(
+      ledger,
+      context,
+    );
+  },
+  moveDate: (pick) => onOpenDate(pick, (dueDate) => moveDate(dueDate, addDays(dueDate, pick * 4 - 11))),
   autopay: (pick) => (ledger, context) =>
     amend(ledger, { autopayFrom: pick % 2 ? context.today : null }, context),
 };

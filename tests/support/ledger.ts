@@ -1,6 +1,6 @@
 import { createMemoryRepository } from '@/data/memoryRepository';
 import type { BillDetails, BillRecord } from '@/domain/bills/bill';
-import { startTimeline, type Terms } from '@/domain/bills/timeline';
+import { startTimeline, type Terms } from '@/domain/bills/periods';
 import { amend, type LedgerRule } from '@/domain/ledger/ledger';
 import { pauseBill, resumeBill } from '@/domain/ledger/lifecycle';
 import { recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
@@ -43,12 +43,12 @@ export async function ledgerOn(stamps: Stamps, file?: Uint8Array) {
       (await change(id, paused ? pauseBill : resumeBill)).after!,
     bill: async (id: string) => (await repository.listBills()).find((bill) => bill.id === id)!,
     pay: async (billId: string, dueDate: string, paidDate: string | null = dueDate, amount?: number) =>
-      (await settle(billId, [{ dueDate, paidDate, amount }]))[0],
+      (await settle(billId, [{ dueDate, paidDate, amount, inFull: true }]))[0],
     unpay: (payment: { billId: string; id: string }) => change(payment.billId, removePayment(payment.id)),
-    /** Every row of every table. */
+    /** Every row of every table, apart from the latest day seen. */
     dump: () =>
       repository.sqlite
-        .exec("SELECT name FROM sqlite_master WHERE type = 'table' ORDER BY name")[0]
+        .exec("SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'clock' ORDER BY name")[0]
         .values.map(([table]) => [
           table,
           repository.sqlite.exec(`SELECT * FROM ${table} ORDER BY 1, 2`)[0]?.values ?? [],

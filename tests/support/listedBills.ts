@@ -1,6 +1,7 @@
-import { isFinished, type Bill } from '@/domain/bills/bill';
+import type { Bill } from '@/domain/bills/bill';
 import { categoryOf } from '@/domain/bills/categories';
-import { currentPeriod, isOnce } from '@/domain/bills/timeline';
+import { isFinished } from '@/domain/bills/present';
+import { lastPeriod } from '@/domain/bills/timeline';
 import type { ImportPlan } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
 import { decimalsOf } from '@/domain/money/currency';
@@ -12,8 +13,8 @@ export const TODAY = '2027-03-10';
 
 /** A bill in one line, with whatever is not as usual: "Flat 900.00 USD / 1 month, due 2027-04-01, paused". */
 export function lineOf(bill: Bill): string {
-  const { amount, currency, repeatEvery, repeatUnit, daysOfMonth } = currentPeriod(bill);
-  const repeat = isOnce(bill) ? 'once' : `${repeatEvery} ${repeatUnit}`;
+  const { amount, currency, repeatEvery, repeatUnit, daysOfMonth } = lastPeriod(bill);
+  const repeat = repeatUnit === 'once' ? 'once' : `${repeatEvery} ${repeatUnit}`;
   return [
     `${bill.name} ${toDecimalString(amount, decimalsOf(currency))} ${currency} / ${repeat}`,
     daysOfMonth && `on ${daysOfMonth.join(' ')}`,
@@ -21,7 +22,7 @@ export function lineOf(bill: Bill): string {
     bill.varies && 'varies',
     bill.autopayFrom && 'autopay',
     bill.pausedOn && 'paused',
-    isFinished(bill) && 'finished',
+    isFinished(bill, TODAY) && 'finished',
     bill.instalments && `${bill.instalments} instalments`,
     categoryOf(bill.categoryId).key !== 'other' && categoryOf(bill.categoryId).key,
     bill.notes,

@@ -1,6 +1,6 @@
 import type { BillRecord } from '@/domain/bills/bill';
+import type { Terms } from '@/domain/bills/periods';
 import { overdueDates } from '@/domain/bills/schedule';
-import type { Terms } from '@/domain/bills/timeline';
 import { addDays } from '@/domain/calendar/day';
 import type { PaymentEntry } from '@/domain/payments/paying';
 import { createRandom } from './household';
@@ -26,7 +26,7 @@ const kindsFrom = (first: string): [Partial<Terms>, Partial<BillRecord>][] => [
   [{ repeatUnit: 'week', repeatEvery: 3, currency: 'JPY' }, {}],
   [{ repeatUnit: 'year', amount: 1e9 }, {}],
   [{ daysOfMonth: [15, 31] }, {}],
-  [{}, { endsOn: first }],
+  [{ repeatUnit: 'once' }, {}],
   [{}, { instalments: 6 }],
   [{}, { endsOn: addDays(first, 200) }],
   [{}, { pausedOn: addDays(first, 40) }],
@@ -44,23 +44,32 @@ export async function mixedHousehold(seed: number) {
     // Few first dates, so that bills share due dates.
     const first = addDays(TODAY, -DAYS_LIVED + pick([0, 0, 9, 400, 800]));
     const [terms, fields] = kindsFrom(first)[kind];
-    ledger.calendar.today = first;
+    const { autopayFrom = null, ...others } = fields;
     const bill = await ledger.add(
-      { ...DETAILS, name: pick(NAMES), categoryId: between(1, 3), ...fields },
+      { ...DETAILS, name: pick(NAMES), categoryId: between(1, 3), ...others },
       monthly(first, terms),
     );
-    ledger.calendar.today = TODAY;
+    await ledger.set(bill.id, { autopayFrom });
     const dayNear = (dueDate: string) =>
       [addDays(dueDate, chance(0.2) ? between(1, 40) : -between(0, 9)), TODAY].sort()[0];
-    const dates = overdueDates(bill, TODAY).filter(({ dueDate }) => dueDate < (bill.autopayFrom ?? TODAY));
-    const entries = dates.flatMap(({ dueDate, amount }): PaymentEntry[] => {
-      const parts = chance(0.15)
-        ? [{ dueDate, paidDate: dayNear(dueDate), amount: 700, settles: false }]
-        : [];
-      if (chance(forgetfulness)) return parts;
-      const rest = pick([amount, amount, amount + 900]) - 700 * parts.length;
+    const dates = overdueDates(bill, TODAY).filter(({ dueDate }) => dueDate < (autopayFrom ?? TODAY));
+    const inParts = dates.filter(() => chance(0.15));
+    await ledger.settle(
+      bill.id,
+      inParts.map(({ dueDate, amount, isEstimate }) => ({
+        dueDate,
+        paidDate: dayNear(dueDate),
+        amount: 700,
+        inFull: false,
+        fullAmount: isEstimate ? amount : undefined,
+      })),
+    );
+    const entries = dates.flatMap((date): PaymentEntry[] => {
+      if (chance(forgetfulness)) return [];
+      const { dueDate, amount } = date;
+      const rest = pick([amount, amount, amount + 900]) - 700 * Number(inParts.includes(date));
       const paidDate = chance(0.08) ? null : dayNear(dueDate);
-      return [...parts, { dueDate, paidDate, amount: rest, note: chance(0.05) ? 'Réf. AB-12' : '' }];
+      return [{ dueDate, paidDate, amount: rest, note: chance(0.05) ? 'Réf. AB-12' : '' }];
     });
     await ledger.settle(bill.id, entries);
   }

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { FIRST_DAY, isDay, LAST_DAY, type Day } from '@/domain/calendar/day';
 import { parsePercent, type Reading } from '@/domain/money/amount';
+import { parseWholeNumber } from '@/domain/text/digits';
 import { cleanText, isBlank, lengthOf } from '@/domain/text/text';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText } from '@/i18n/phrases';
@@ -71,4 +72,11 @@ export const dayRule = ({ t, format }: Locale, check: (day: Day) => string | fal
           last: format.digits(LAST_DAY.slice(0, 4)),
         });
     return error ? { error } : { value: text };
+  });
+
+/** A whole number from 1 to `max`. */
+export const countRule = ({ t }: Locale, max: number): Rule<number> =>
+  typedRule((text) => {
+    const value = parseWholeNumber(text) ?? 0;
+    return value >= 1 && value <= max ? { value } : { error: t('problem.repeatRange', { min: 1, max }) };
   });

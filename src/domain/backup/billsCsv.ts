@@ -1,6 +1,16 @@
 import type { BillRecord } from '../bills/bill';
-import { currentPeriod, isPaused, periodOn, type Period } from '../bills/timeline';
-import { standingOf, type BillLedger } from '../ledger/ledger';
+import { hasSoundRules } from '../bills/repeat';
+import {
+  endless,
+  isPaused,
+  keepsDatesInOrder,
+  lastPeriod,
+  periodOn,
+  type Period,
+  type Timeline,
+} from '../bills/timeline';
+import type { BillLedger } from '../ledger/ledger';
+import { standingOf } from '../ledger/standing';
 import { BILL_FIELDS } from '../records/billFields';
 import {
   readField,
@@ -49,15 +59,15 @@ export const BILLS_CSV = csvLayout(
 );
 
 const currencyOf =
-  (timeline: { periods: Period[] }): CurrencyOn =>
+  (timeline: Timeline): CurrencyOn =>
   (day) =>
-    (day ? periodOn(timeline, day) : currentPeriod(timeline)).currency;
+    (day ? periodOn(timeline, day) : lastPeriod(timeline)).currency;
 
 export const statusCell = (bill: BillRecord): string => (isPaused(bill) ? 'paused' : 'active');
 
 export function writeBill(ledger: BillLedger): Cells {
   const { bill } = ledger;
-  const period = currentPeriod(bill);
+  const period = lastPeriod(bill);
   return {
     ...writeFields(CURRENT_PERIOD_FIELDS, period, currencyOf(bill)),
     ...writeFields(BILL_FIELDS, bill, currencyOf(bill)),
@@ -66,6 +76,18 @@ export function writeBill(ledger: BillLedger): Cells {
     starts_on: period.startsOn === period.firstDueDate ? '' : period.startsOn,
     earlier_periods: writeEarlierPeriods(bill.periods.slice(0, -1)),
   };
+}
+
+/** Versions 1.0.0 and 1.1.0 wrote a one-off as a bill that ends on its first date. */
+function withOnceAsRepeat(bill: BillRecord): BillRecord {
+  const { firstDueDate, daysOfMonth } = lastPeriod(bill);
+  if (bill.endsOn !== firstDueDate || daysOfMonth !== null || bill.instalments !== null) return bill;
+  const periods = bill.periods.map((period) =>
+    period.firstDueDate === firstDueDate
+      ? { ...period, repeatUnit: 'once' as const, repeatEvery: 1 }
+      : period,
+  );
+  return { ...bill, periods, endsOn: null };
 }
 
 /** `known` and `knownTerms` are taken in place of their cells. */
@@ -79,5 +101,9 @@ export function readBill(
   const startsOn = readField({ ...PERIOD_FIELDS.startsOn, default: firstDueDate }, row);
   const current = readFields(PERIOD_FIELDS, row, () => currency, { ...knownTerms, startsOn, endsOn: null });
   const periods = [...readEarlierPeriods(row, current), current];
-  return { ...readFields(BILL_FIELDS, row, currencyOf({ periods }), known), periods };
+  if (!periods.every(hasSoundRules)) row.fail({ is: 'badList' }, 'repeat_unit');
+  const timeline = endless({ periods, movedDates: readField(BILL_FIELDS.movedDates, row) });
+  if (!keepsDatesInOrder(timeline)) row.fail({ is: 'badList' }, 'moved_dates');
+  const bill = { ...readFields(BILL_FIELDS, row, currencyOf(timeline), known), periods };
+  return row.hasColumn('moved_dates') ? bill : withOnceAsRepeat(bill);
 }

@@ -44,5 +44,9 @@ export function readPayment(row: CellSource, known: Partial<Payment> = {}): Paym
   const paidDate =
     state === 'skipped' ? null : (payment.paidDate ?? row.fail({ is: 'missing' }, 'paid_date'));
   if (paidDate !== null && amountPaid === 0) row.fail({ is: 'amount', problem: 'zero', currency }, 'amount');
+  if (payment.lateFee > 0 && payment.lateFee >= amountPaid)
+    row.fail({ is: 'amount', problem: 'tooLarge', currency }, 'late_fee');
+  // Before this column, a payment that settled its date did so whatever its size.
+  if (!row.hasColumn('counts_as_full')) payment.countsAsFull = settles && paidDate !== null;
   return Object.assign(payment, outcomeOf(dueDate, paidDate, amountPaid, settles));
 }

@@ -13,7 +13,7 @@ async function files() {
   const ledger = await awkwardLedger();
   const notes = 'Été, "one"\ntwo\n\nthree';
   const { id } = await ledger.add({ ...DETAILS, notes, instalments: 12 }, monthly(TODAY));
-  await ledger.settle(id, [{ dueDate: TODAY, paidDate: TODAY, amount: 12_345, settles: false, note: notes }]);
+  await ledger.settle(id, [{ dueDate: TODAY, paidDate: TODAY, amount: 12_345, inFull: false, note: notes }]);
   return exported(ledger);
 }
 

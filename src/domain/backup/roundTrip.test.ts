@@ -96,10 +96,8 @@ it('settles a date whose part payments on two phones add up to its amount', asyn
   const first = await openLedger('2027-04-20');
   const { id } = await first.add(DETAILS, monthly('2027-04-01'));
   const second = await openLedger('2027-04-20', first.sqlite.export());
-  await first.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-01', amount: 30_000, settles: false }]);
-  await second.settle(id, [
-    { dueDate: '2027-04-01', paidDate: '2027-04-02', amount: 20_000, settles: false },
-  ]);
+  await first.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-01', amount: 30_000, inFull: false }]);
+  await second.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-02', amount: 20_000, inFull: false }]);
   await importInto(second, await exported(first));
   expect(await second.bill(id)).toMatchObject({ nextDueDate: '2027-05-01', partPaid: {}, paidCount: 1 });
 });

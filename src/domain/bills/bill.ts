@@ -1,5 +1,5 @@
 import type { Day } from '../calendar/day';
-import type { Pricing, Standing } from './schedule';
+import type { Instalments, Pricing, Standing } from './schedule';
 import type { Timeline } from './timeline';
 
 export const REMINDER_OFFSETS = [1, 3, 7] as const;
@@ -7,6 +7,7 @@ export type ReminderOffset = (typeof REMINDER_OFFSETS)[number];
 
 export const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 500;
+export const MAX_PAY_TO_LENGTH = 500;
 
 /** What can change without touching what is owed. */
 export interface BillDetails {
@@ -20,12 +21,24 @@ export interface BillDetails {
 export interface Autopay {
   /** Dates from this day on are recorded as paid once they have come. Null for a bill paid by hand. */
   autopayFrom: Day | null;
-  /** Dates whose automatic payment the person deleted. They are not recorded again. */
+  /** Dates that the person opened again once they had come. They are owed, and autopay never records them. */
   autopayDeclined: Day[];
 }
 
+/** What most bills have no need of. */
+export interface Extras {
+  /** An account number, a reference or a link. */
+  payTo: string;
+  /** The last day for cancelling, such as the end of a free trial. */
+  cancelBy: Day | null;
+  /** The day on which the person ended it by hand. What is owed goes by `endsOn`. */
+  endedOn: Day | null;
+  /** The offer to move its dates off weekends is made once. */
+  answeredWeekendOffer: boolean;
+}
+
 /** A bill as it is stored and exported. */
-export interface BillRecord extends BillDetails, Timeline, Pricing, Autopay {
+export interface BillRecord extends BillDetails, Timeline, Instalments, Pricing, Autopay, Extras {
   id: string;
   /** ISO 8601, in UTC. */
   createdAt: string;
@@ -38,23 +51,11 @@ export interface BillStanding extends Standing {
   lastSettledDate: Day | null;
   /** How many dates were settled by paying. */
   paidCount: number;
-  /** The latest automatic payment that nobody has corrected. */
-  lastAutomaticDate: Day | null;
+  /** With instalments, those dates, in order. */
+  paidInstalments: Day[];
 }
 
 export interface Bill extends BillRecord, BillStanding {}
-
-/** A fixed amount, paid by hand. */
-export const ORDINARY_BILL: Pricing & Autopay = {
-  varies: false,
-  dateAmounts: {},
-  autopayFrom: null,
-  autopayDeclined: [],
-};
-
-/** It has ended and owes nothing. */
-export const isFinished = ({ nextDueDate, pausedOn }: Pick<Bill, 'nextDueDate' | 'pausedOn'>): boolean =>
-  nextDueDate === null && pausedOn === null;
 
 /** Whether autopay will record this date, so that the person need not. */
 export const isPaidAutomatically = ({ autopayFrom, autopayDeclined }: Autopay, dueDate: Day): boolean =>
@@ -62,3 +63,6 @@ export const isPaidAutomatically = ({ autopayFrom, autopayDeclined }: Autopay, d
 
 export const byName = (bills: readonly Bill[], compareNames: (a: string, b: string) => number): Bill[] =>
   [...bills].sort((a, b) => compareNames(a.name, b.name));
+
+export const isFinished = ({ nextDueDate, pausedOn }: Pick<Bill, 'nextDueDate' | 'pausedOn'>): boolean =>
+  nextDueDate === null && pausedOn === null;

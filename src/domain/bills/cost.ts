@@ -1,37 +1,40 @@
 import { addDays, type Day } from '../calendar/day';
 import { totalsByCurrency, type Money } from '../money/money';
 import { divideHalfUp } from '../money/rounding';
-import { isFinished, type Bill } from './bill';
+import type { Bill } from './bill';
+import { billStatus, instalmentsPutOff, isOnce, presentTerms, usualAmount } from './present';
 import type { RepeatUnit } from './repeat';
-import { owedIn, usualAmount } from './schedule';
-import { currentPeriod, isOnce, isPaused } from './timeline';
+import { owedIn } from './schedule';
 
-/** Which of its instalments an open date is, from 1. */
+/** Which instalment an open or paid date is, from 1. Paying dates in another order changes no number. */
 export const instalmentNumber = (bill: Bill, dueDate: Day): number =>
-  bill.paidCount + owedIn(bill, { to: addDays(dueDate, -1) }).count + 1;
+  bill.instalmentsBefore +
+  bill.paidInstalments.filter((day) => day < dueDate).length +
+  owedIn(bill, { to: addDays(dueDate, -1) }).count +
+  1;
+
+export const hasEnd = ({ instalments, endsOn }: Bill): boolean => instalments !== null || endsOn !== null;
 
 /** All that a bill with an end has yet to be paid. A pause only puts it off. */
-export function leftToPay(bill: Bill, defaultCurrency: string): Money[] {
-  const { count, amounts } = owedIn(bill, {});
-  const putOff = isPaused(bill) && bill.instalments !== null ? bill.instalments - bill.paidCount - count : 0;
-  const usual = usualAmount(bill);
+export function leftToPay(bill: Bill, today: Day, defaultCurrency: string): Money[] {
+  const putOff = instalmentsPutOff(bill);
+  const usual = usualAmount(bill, today);
   const later = putOff > 0 ? [{ ...usual, amount: usual.amount * putOff }] : [];
-  return totalsByCurrency([...amounts, ...later], defaultCurrency);
+  return totalsByCurrency([...owedIn(bill, {}).amounts, ...later], defaultCurrency);
 }
 
 const IN_A_YEAR: Record<RepeatUnit, number> = { day: 365, week: 52, month: 12, year: 1 };
 
-/** At its present terms. A single date costs its amount. */
-export function yearlyCost(bill: Bill): Money {
-  const usual = usualAmount(bill);
-  if (isOnce(bill)) return usual;
-  const { repeatUnit, repeatEvery, daysOfMonth } = currentPeriod(bill);
-  const dates = IN_A_YEAR[repeatUnit] * (daysOfMonth?.length ?? 1);
-  return { ...usual, amount: divideHalfUp(usual.amount, dates, repeatEvery) };
+/** At its present terms, and for no more dates than it has left. A single date costs its amount. */
+export function yearlyCost(bill: Bill, today: Day): Money {
+  const usual = usualAmount(bill, today);
+  const { repeatUnit, repeatEvery, daysOfMonth, months } = presentTerms(bill, today);
+  if (repeatUnit === 'once') return usual;
+  const dates = (months?.length ?? IN_A_YEAR[repeatUnit]) * (daysOfMonth?.length ?? 1);
+  const isEnding = hasEnd(bill) && billStatus(bill, today) === 'active';
+  const left = isEnding ? owedIn(bill, { from: today }).count : Infinity;
+  return { ...usual, amount: Math.min(divideHalfUp(usual.amount, dates, repeatEvery), usual.amount * left) };
 }
-
-const keepsComing = (bill: Bill, today: Day): boolean =>
-  !isFinished(bill) && !isPaused(bill) && !isOnce(bill) && (bill.endsOn === null || bill.endsOn > today);
 
 /** What the bills that go on repeating cost on average. */
 export function runningCosts(
@@ -39,8 +42,11 @@ export function runningCosts(
   today: Day,
   defaultCurrency: string,
 ): { month: Money[]; year: Money[] } {
+  const costs = bills
+    .filter((bill) => billStatus(bill, today) === 'active' && !isOnce(bill, today))
+    .map((bill) => yearlyCost(bill, today));
   const year = totalsByCurrency(
-    bills.filter((bill) => keepsComing(bill, today)).map(yearlyCost),
+    costs.filter(({ amount }) => amount > 0),
     defaultCurrency,
   );
   return { year, month: year.map((total) => ({ ...total, amount: divideHalfUp(total.amount, 1, 12) })) };

@@ -20,7 +20,7 @@ it('marks days by their due dates, and a part-paid or skipped one not as paid', 
   await ledger.settle(id, [
     { dueDate: '2027-03-01', paidDate: '2027-02-27' },
     { dueDate: '2027-03-08', paidDate: null },
-    { dueDate: '2027-03-15', paidDate: '2027-03-15', amount: 1, settles: false },
+    { dueDate: '2027-03-15', paidDate: '2027-03-15', amount: 1, inFull: false },
   ]);
   const payments = await ledger.listPaymentsDue({ from: '2027-03-01', to: '2027-03-31' });
   const marks = marksOf('2027-03', await ledger.listBills(), payments, '2027-03-16');
@@ -40,7 +40,7 @@ it('costs a month and a year from the bills that go on repeating', async () => {
   await add({ amount: 30_000, repeatEvery: 3 });
   await add({ amount: 500, daysOfMonth: [1, 15] });
   await add({ amount: 900, currency: 'EUR' }, { varies: true });
-  await add({ endsOn: '2027-04-01' });
+  await add({ repeatUnit: 'once' });
   await add({}, { pausedOn: '2027-03-16' });
   expect(runningCosts(await ledger.listBills(), '2027-03-16', 'USD')).toEqual({
     year: [

@@ -1,93 +1,124 @@
-import {
-  addDays,
-  clampedDay,
-  dayOfMonth,
-  daysBetween,
-  laterOf,
-  monthNumberOf,
-  SHORTEST_MONTH,
-  type Day,
-} from '../calendar/day';
+// How a bill repeats. `series.ts` turns this into dates.
+import { SHORTEST_MONTH } from '../calendar/day';
+import { longestRest, WEEKDAYS, type Weekend } from '../calendar/weekend';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type RepeatUnit = (typeof REPEAT_UNITS)[number];
 
 /** The limits of `repeatEvery`. */
 export const REPEAT_RANGE = { min: 1, max: 365 } as const;
+
 export const isRepeatCount = (count: number): boolean =>
   Number.isInteger(count) && count >= REPEAT_RANGE.min && count <= REPEAT_RANGE.max;
 
 /** As a day of the month, it clamps to the last one. */
 export const LAST_OF_MONTH = 31;
+export const MAX_NTH_WEEKDAY = 4;
+export const MAX_NTH_WORKING_DAY = 10;
 
-export interface Repeat {
-  repeatUnit: RepeatUnit;
+export const WEEKEND_MOVES = ['stay', 'later', 'earlier'] as const;
+
+export interface Interval {
+  repeatUnit: RepeatUnit | 'once';
   repeatEvery: number;
-  /** For a repeat in months: one or two days, ascending. Null keeps to the day of the first date. */
-  daysOfMonth: number[] | null;
 }
 
-export interface Series extends Repeat {
-  /** Every date is counted from this one, and none falls before it. */
-  firstDueDate: Day;
+/** For a repeat in months or years. At most one of the first three is set; with none, the first date's day is kept. */
+export interface DateRules {
+  /** One or two, ascending. */
+  daysOfMonth: number[] | null;
+  /** Such as the second Wednesday. An `nth` of -1 is the last. */
+  weekdayOfMonth: { nth: number; weekday: number } | null;
+  /** The first to tenth, or -1 for the last. */
+  workingDayOfMonth: number | null;
+  /** The only months with a date, from 1 for January, ascending. */
+  months: number[] | null;
+  onWeekend: (typeof WEEKEND_MOVES)[number];
+  /** Empty unless a rule needs it. It is stored, so that travel moves no date. */
+  weekend: Weekend;
 }
+
+export interface Repeat extends Interval, DateRules {}
+
+export const NO_DATE_RULES: DateRules = {
+  daysOfMonth: null,
+  weekdayOfMonth: null,
+  workingDayOfMonth: null,
+  months: null,
+  onWeekend: 'stay',
+  weekend: [],
+};
+
+/** The repeat alone, out of anything that has one. */
+export function repeatOf(terms: Interval & Partial<DateRules>): Repeat {
+  const { repeatUnit, repeatEvery, daysOfMonth = null, weekdayOfMonth = null, months = null } = terms;
+  const { workingDayOfMonth = null, onWeekend = 'stay', weekend = [] } = terms;
+  return {
+    repeatUnit,
+    repeatEvery,
+    daysOfMonth,
+    weekdayOfMonth,
+    workingDayOfMonth,
+    months,
+    onWeekend,
+    weekend,
+  };
+}
+
+export const isSameRepeat = (a: Repeat, b: Repeat): boolean =>
+  JSON.stringify(repeatOf(a)) === JSON.stringify(repeatOf(b));
 
 export const countsInMonths = ({ repeatUnit }: Pick<Repeat, 'repeatUnit'>): boolean =>
   repeatUnit === 'month' || repeatUnit === 'year';
 
-const STEPS: Record<RepeatUnit, number> = { day: 1, week: 7, month: 1, year: 12 };
+/** Whether its day of the month is simply that of its first date. */
+export const keepsOwnDay = (repeat: Repeat): boolean =>
+  countsInMonths(repeat) && !repeat.daysOfMonth && !repeat.weekdayOfMonth && !repeat.workingDayOfMonth;
+
+const STEPS = { once: 0, day: 1, week: 7, month: 1, year: 12 };
 
 /** The interval in months, or in days for a repeat that does not count in months. */
-export const stepOf = (repeat: Repeat): number => STEPS[repeat.repeatUnit] * repeat.repeatEvery;
+export const stepOf = ({ repeatUnit, repeatEvery }: Interval): number => STEPS[repeatUnit] * repeatEvery;
 
-/** Slots number the dates from the first one's cycle on. Two days that clamp to one date take two slots. */
-interface Slots {
-  dateIn: (slot: number) => Day;
-  firstFrom: (from: Day) => number;
+/** Whether the two fall due equally often, so that each date of one has its counterpart in the other. */
+export const keepsRhythm = (a: Repeat, b: Repeat): boolean =>
+  countsInMonths(a) === countsInMonths(b) &&
+  stepOf(a) === stepOf(b) &&
+  (a.daysOfMonth?.length ?? 1) === (b.daysOfMonth?.length ?? 1) &&
+  a.months?.length === b.months?.length;
+
+/** Two days of the month that are close together could be moved onto the same working day. */
+export function couldMeetOffWeekend({
+  daysOfMonth,
+  weekend,
+}: Pick<Repeat, 'daysOfMonth' | 'weekend'>): boolean {
+  const [first = 0, second] = daysOfMonth ?? [];
+  if (second === undefined) return false;
+  const inFebruary = Math.min(second, SHORTEST_MONTH);
+  return Math.min(inFebruary - first, SHORTEST_MONTH - inFebruary + first) <= longestRest(weekend);
 }
 
-function slotsOf(series: Series): Slots {
-  const { firstDueDate } = series;
-  const step = stepOf(series);
-  if (!countsInMonths(series)) {
-    return {
-      dateIn: (slot) => addDays(firstDueDate, slot * step),
-      firstFrom: (from) => Math.ceil(daysBetween(firstDueDate, laterOf(from, firstDueDate)) / step),
-    };
-  }
-  const firstMonth = monthNumberOf(firstDueDate);
-  const days = series.daysOfMonth ?? [dayOfMonth(firstDueDate)];
-  const dateIn = (slot: number): Day =>
-    clampedDay(firstMonth + Math.floor(slot / days.length) * step, days[slot % days.length] as number);
-  function firstFrom(from: Day): number {
-    const day = laterOf(from, firstDueDate);
-    let slot = Math.floor((monthNumberOf(day) - firstMonth) / step) * days.length;
-    while (dateIn(slot) < day) slot += 1;
-    return slot;
-  }
-  return { dateIn, firstFrom };
+export type RuleProblem = 'noMonth' | 'noWeekend' | 'noWorkingDay' | 'tooFewWorkingDays' | 'datesCouldMeet';
+
+/** What makes the rules senseless, if anything. */
+export function findRuleProblem(rules: DateRules): RuleProblem | null {
+  const { months, weekend, workingDayOfMonth, onWeekend } = rules;
+  const workingDays = WEEKDAYS.filter((weekday) => !weekend.includes(weekday)).length;
+  if (months?.length === 0) return 'noMonth';
+  if (onWeekend === 'stay' && workingDayOfMonth === null) return null;
+  if (weekend.length === 0) return 'noWeekend';
+  if (workingDays === 0) return 'noWorkingDay';
+  if ((workingDayOfMonth ?? 0) > (workingDays * SHORTEST_MONTH) / 7) return 'tooFewWorkingDays';
+  return onWeekend !== 'stay' && couldMeetOffWeekend(rules) ? 'datesCouldMeet' : null;
 }
 
-/** Visits the dates from `from` through `to` in order, until `visit` returns false. */
-export function walkDates(series: Series, from: Day, to: Day, visit: (day: Day) => boolean): void {
-  const { dateIn, firstFrom } = slotsOf(series);
-  let previous: Day | undefined;
-  for (let slot = firstFrom(from); ; slot += 1) {
-    const day = dateIn(slot);
-    if (day > to || (day !== previous && !visit(day))) return;
-    previous = day;
-  }
-}
-
-/** By arithmetic, so that decades of a daily bill cost no more than a week. */
-export function countDates(series: Series, from: Day, to: Day): number {
-  if (from > to) return 0;
-  const [first = 0, second] = series.daysOfMonth ?? [];
-  if (second === undefined || first < SHORTEST_MONTH) {
-    const { firstFrom } = slotsOf(series);
-    return firstFrom(addDays(to, 1)) - firstFrom(from);
-  }
-  let count = 0;
-  walkDates(series, from, to, () => (count += 1) > 0);
-  return count;
+/** For a repeat that comes from a file, where no form has checked it. */
+export function hasSoundRules(repeat: Repeat): boolean {
+  const { daysOfMonth, weekdayOfMonth, workingDayOfMonth, months, onWeekend, repeatUnit } = repeat;
+  const dayRules = [daysOfMonth, weekdayOfMonth, workingDayOfMonth].filter(Boolean).length;
+  const isMonthly = repeatUnit === 'month' && repeat.repeatEvery === 1;
+  const canMove = countsInMonths(repeat) || repeatUnit === 'once';
+  return (
+    dayRules <= 1 && (isMonthly || !months) && (canMove || onWeekend === 'stay') && !findRuleProblem(repeat)
+  );
 }

@@ -3,15 +3,18 @@ import { expect, it } from 'vitest';
 import { anyAction, anyBill } from '../../../tests/support/everyKind';
 import { DETAILS, monthly } from '../../../tests/support/ledger';
 import { addDays } from '../calendar/day';
-import { billOf, settleCoveredDates, type BillLedger } from '../ledger/ledger';
+import { finishWrite } from '../ledger/finishWrite';
+import type { BillLedger } from '../ledger/ledger';
 import { Refusal } from '../ledger/refusal';
+import { billOf } from '../ledger/standing';
 import { totalsByCurrency } from '../money/money';
+import { BILL_DEFAULTS } from '../records/billFields';
 import { compareText } from '../text/text';
 import { buildAgenda, listOwed, totalOwed } from './agenda';
-import { ORDINARY_BILL } from './bill';
-import { countDates, walkDates } from './repeat';
+import { startTimeline } from './periods';
 import { openDates } from './schedule';
-import { startTimeline } from './timeline';
+import type { Series } from './series';
+import { countDueDates, dueDates } from './timeline';
 
 const TODAY = '2027-02-10';
 const STAMPS = { createdAt: '2027-01-01T00:00:00.000Z', updatedAt: '2027-01-01T00:00:00.000Z' };
@@ -28,7 +31,7 @@ const usedBill = fc
         newId: () => `p${(ids += 1)}`,
       };
       try {
-        ledger = settleCoveredDates(rule(ledger, context));
+        ledger = finishWrite(ledger, rule(ledger, context), context);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
       }
@@ -77,7 +80,7 @@ it('gives the days of the month that a walk through the calendar finds', () => {
           repeatUnit: 'month',
           repeatEvery,
           daysOfMonth: [...chosen].sort((a, b) => a - b),
-        } as const;
+        } satisfies Partial<Series>;
         const [from, to] = [addDays(firstDueDate, skipped - 20), addDays(firstDueDate, 500)];
         const monthOf = (date: Date) => date.getUTCFullYear() * 12 + date.getUTCMonth();
         const expected = Array.from({ length: 501 }, (_, index) => addDays(firstDueDate, index)).filter(
@@ -92,10 +95,9 @@ it('gives the days of the month that a walk through the calendar finds', () => {
             );
           },
         );
-        const found: string[] = [];
-        walkDates(series, from, to, (day) => found.push(day) > 0);
-        expect(found).toEqual(expected);
-        expect(countDates(series, from, to)).toBe(expected.length);
+        const timeline = startTimeline(monthly(firstDueDate, series), firstDueDate);
+        expect(dueDates(timeline, { from, to }).map(({ dueDate }) => dueDate)).toEqual(expected);
+        expect(countDueDates(timeline, { from, to })).toBe(expected.length);
       },
     ),
   );
@@ -105,7 +107,7 @@ it('totals a thousand daily bills unpaid since 1970, and lists only the rows ask
   const timeline = startTimeline(monthly('1970-01-01', { repeatUnit: 'day', amount: 100 }), TODAY);
   const bills = Array.from({ length: 1000 }, (_, index) =>
     billOf({
-      bill: { ...DETAILS, ...ORDINARY_BILL, ...timeline, ...STAMPS, id: String(index) },
+      bill: { ...DETAILS, ...BILL_DEFAULTS, ...timeline, ...STAMPS, id: String(index) },
       payments: [],
     }),
   );

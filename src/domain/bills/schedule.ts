@@ -1,8 +1,17 @@
+// Which of a bill's dates are open, and what each still owes. Nothing here reads a payment.
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
 import type { Money } from '../money/money';
 import { memoize } from '../shared/memoize';
-import { countDates } from './repeat';
-import { currentPeriod, dueDates, stretchOf, type DateWindow, type DueDate, type Timeline } from './timeline';
+import {
+  countByPeriod,
+  dueDateOn,
+  dueDates,
+  periodOn,
+  type DateWindow,
+  type DueDate,
+  type Period,
+  type Timeline,
+} from './timeline';
 
 /** What a date costs, where that is not simply its period's amount. */
 export interface Pricing {
@@ -10,6 +19,13 @@ export interface Pricing {
   varies: boolean;
   /** Exact amounts for single dates, in their period's currency. */
   dateAmounts: Record<Day, number>;
+}
+
+export interface Instalments {
+  /** The bill ends once this many dates are paid. Skips do not count. */
+  instalments: number | null;
+  /** How many of them were paid before the app kept the record. */
+  instalmentsBefore: number;
 }
 
 /** Just enough of a bill's payments to tell what is open, without reading them. */
@@ -22,11 +38,11 @@ export interface Standing {
   lastInstalment: Day | null;
   /** What has been paid so far towards dates that are still open. */
   partPaid: Record<Day, number>;
-  /** For a bill that varies and has been paid, the mean of its last three dates. */
-  estimate: Money | null;
+  /** For a bill that varies, the mean of the last three paid dates, by the `startsOn` of each period that has one. */
+  estimates: Record<Day, number>;
 }
 
-export interface Schedule extends Timeline, Pricing, Standing {}
+export interface Schedule extends Timeline, Instalments, Pricing, Standing {}
 
 /** An open date, with what is still owed for it. */
 export interface Occurrence extends DueDate {
@@ -36,35 +52,37 @@ export interface Occurrence extends DueDate {
 
 const setOf = memoize((days: Day[]) => new Set(days));
 
-function usualPrice({ varies, estimate }: Schedule, { amount, currency }: Money): Money {
-  if (!varies) return { amount, currency };
-  return { amount: estimate?.currency === currency ? estimate.amount : amount, currency, isEstimate: true };
+/** What one of the period's dates costs, unless it has an amount of its own. */
+export function usualPrice({ varies, estimates }: Schedule, { amount, currency, startsOn }: Period): Money {
+  return varies
+    ? { amount: estimates[startsOn] ?? amount, currency, isEstimate: true }
+    : { amount, currency };
 }
 
 function priced(schedule: Schedule, date: DueDate): Occurrence {
   const own = schedule.dateAmounts[date.dueDate];
   const paidSoFar = schedule.partPaid[date.dueDate];
-  // A remainder of an estimate could be nothing, so a part-paid date keeps to the typed figure.
+  // The rest of an estimate could come to nothing, so a part-paid date keeps to the typed figure.
   if (paidSoFar !== undefined) return { ...date, amount: (own ?? date.amount) - paidSoFar, paidSoFar };
   if (own !== undefined) return { ...date, amount: own };
-  return schedule.varies ? { dueDate: date.dueDate, ...usualPrice(schedule, date) } : date;
+  return schedule.varies ? { ...date, ...usualPrice(schedule, periodOn(schedule, date.dueDate)) } : date;
 }
-
-const openWindow = (
-  { lastInstalment }: Standing,
-  nextDueDate: Day,
-  { from = FIRST_DAY, to = LAST_DAY, max }: DateWindow,
-): DateWindow => ({ from: laterOf(from, nextDueDate), to: earlierOf(to, lastInstalment ?? LAST_DAY), max });
 
 /** The dates that no payment or skip has settled, in order. */
 export function openDates(schedule: Schedule, window: DateWindow): Occurrence[] {
   if (schedule.nextDueDate === null) return [];
-  return dueDates(
-    schedule,
-    openWindow(schedule, schedule.nextDueDate, window),
-    setOf(schedule.settledAhead),
-  ).map((date) => priced(schedule, date));
+  const settled = schedule.settledAhead.length > 0 ? setOf(schedule.settledAhead) : undefined;
+  return dueDates(schedule, openPartOf(schedule, window), settled).map((date) => priced(schedule, date));
 }
+
+const openPartOf = (
+  { nextDueDate, lastInstalment }: Standing,
+  { from = FIRST_DAY, to = LAST_DAY, max }: DateWindow,
+): DateWindow => ({
+  from: laterOf(from, nextDueDate ?? from),
+  to: earlierOf(to, lastInstalment ?? to),
+  max,
+});
 
 export const openDateOn = (schedule: Schedule, day: Day): Occurrence | undefined =>
   openDates(schedule, { from: day, to: day })[0];
@@ -77,25 +95,21 @@ export interface Owed {
 
 /** What `openDates` would list, counted and summed without listing it. */
 export function owedIn(schedule: Schedule, window: Omit<DateWindow, 'max'>): Owed {
-  const owed: Owed = { count: 0, amounts: [] };
-  if (schedule.nextDueDate === null) return owed;
-  const open = openWindow(schedule, schedule.nextDueDate, window);
+  if (schedule.nextDueDate === null) return { count: 0, amounts: [] };
   const { settledAhead, dateAmounts, partPaid } = schedule;
-  const exceptions = new Set([...settledAhead, ...Object.keys(dateAmounts), ...Object.keys(partPaid)]);
-  for (const period of schedule.periods) {
-    const { from, to } = stretchOf(schedule, period, open);
-    let usual = countDates(period, from, to);
+  const open = openPartOf(schedule, window);
+  const { from = FIRST_DAY, to = LAST_DAY } = open;
+  const unusual = [
+    ...new Set([...settledAhead, ...Object.keys(dateAmounts), ...Object.keys(partPaid)]),
+  ].filter((day) => day >= from && day <= to && dueDateOn(schedule, day));
+  const amounts: Money[] = unusual.flatMap((day) => openDateOn(schedule, day) ?? []);
+  const owed = { count: amounts.length, amounts };
+  for (const { period, count } of countByPeriod(schedule, open)) {
+    const usual = count && count - unusual.filter((day) => periodOn(schedule, day) === period).length;
     if (usual === 0) continue;
-    for (const day of exceptions) {
-      if (day < from || day > to || countDates(period, day, day) === 0) continue;
-      usual -= 1;
-      const date = openDateOn(schedule, day);
-      if (date) owed.count += 1;
-      if (date) owed.amounts.push(date);
-    }
     const price = usualPrice(schedule, period);
     owed.count += usual;
-    if (usual > 0) owed.amounts.push({ ...price, amount: price.amount * usual });
+    amounts.push({ ...price, amount: price.amount * usual });
   }
   return owed;
 }
@@ -103,6 +117,7 @@ export function owedIn(schedule: Schedule, window: Omit<DateWindow, 'max'>): Owe
 const UPCOMING_DAYS = 30;
 
 export const overdueWindow = (today: Day): DateWindow => ({ to: addDays(today, -1) });
+
 export const upcomingWindow = (today: Day): DateWindow => ({
   from: today,
   to: addDays(today, UPCOMING_DAYS),
@@ -111,10 +126,4 @@ export const upcomingWindow = (today: Day): DateWindow => ({
 export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
   openDates(schedule, overdueWindow(today));
 
-/** What a date usually costs from here on. */
-export const usualAmount = (schedule: Schedule): Money => usualPrice(schedule, currentPeriod(schedule));
-
-export function costsAsUsual(schedule: Schedule, { amount, currency }: Occurrence): boolean {
-  const usual = usualAmount(schedule);
-  return amount === usual.amount && currency === usual.currency;
-}
+export const usualAmount = (schedule: Schedule): Money => usualPrice(schedule, periodOn(schedule, LAST_DAY));

@@ -1,33 +1,32 @@
+// The dates that a bill calls for. Each comes from a period's series, and may then be moved: off a weekend, or by
+// hand. Periods, pauses and the end are held against the unmoved date, and everything else against the due date.
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
+import { workingDayFrom } from '../calendar/weekend';
 import type { Money } from '../money/money';
-import { countDates, walkDates, type Repeat, type Series } from './repeat';
+import { memoize } from '../shared/memoize';
+import { datesOf, type Series } from './series';
 
 export const MAX_INSTALMENTS = 999;
 
-/** A stretch of a bill's life with one set of terms. A date is owed only inside a period. */
+/** A part of a bill's life with one series and one price. A date is owed only inside a period. */
 export interface Period extends Series, Money {
   /** The first due date may lie before it. */
   startsOn: Day;
   /** Included. Null for the last period, and only for it. */
   endsOn: Day | null;
+  /** For an amount that varies: dates before this were paid before `amount` was typed, and are left out of the mean. */
+  meanFrom: Day | null;
 }
 
 export interface Timeline {
   /** In order, never empty, never overlapping. */
   periods: Period[];
+  /** Single dates that the person moved, by their unmoved date. Each stays between its neighbours. */
+  movedDates: Record<Day, Day>;
   /** While paused, the last day that can be owed. Resuming cuts the gap out of the periods. */
   pausedOn: Day | null;
   /** The bill's last day, included. */
   endsOn: Day | null;
-  /** It ends once this many dates are paid. Skips do not count. */
-  instalments: number | null;
-}
-
-/** What a new bill's dates and price come from. */
-export interface Terms extends Repeat, Money, Partial<Pick<Timeline, 'endsOn' | 'instalments'>> {
-  dueDate: Day;
-  /** Owe none of the dates before today. */
-  startsToday?: boolean;
 }
 
 export interface DateWindow {
@@ -39,108 +38,156 @@ export interface DateWindow {
 
 export interface DueDate extends Money {
   dueDate: Day;
+  /** Only when it was moved. */
+  movedFrom?: Day;
 }
 
-/** The part of a period that lies in a window and can be owed. It is empty when `from` is after `to`. */
-export function stretchOf(
-  { pausedOn, endsOn }: Timeline,
-  period: Period,
-  { from = FIRST_DAY, to = LAST_DAY }: DateWindow,
-): { from: Day; to: Day } {
-  return {
-    from: laterOf(from, period.startsOn),
-    to: earlierOf(
-      earlierOf(to, period.endsOn ?? LAST_DAY),
-      earlierOf(pausedOn ?? LAST_DAY, endsOn ?? LAST_DAY),
-    ),
-  };
+export const unmovedDateOf = ({ dueDate, movedFrom }: Pick<DueDate, 'dueDate' | 'movedFrom'>): Day =>
+  movedFrom ?? dueDate;
+
+/** Where the weekend rule puts a date. */
+export const offWeekend = ({ onWeekend, weekend }: Series, day: Day): Day =>
+  onWeekend === 'stay' ? day : workingDayFrom(day, onWeekend === 'later' ? 1 : -1, weekend);
+
+/** The due dates of one period, by their index in its series. */
+interface PeriodDates {
+  period: Period;
+  /** The index of its first date, and the one after its last. */
+  start: number;
+  end: number;
+  dateAt: (index: number) => DueDate;
+  /** Of the first one due on or after the day. Past the last one, `end`. */
+  indexFrom: (day: Day) => number;
 }
 
-/** The dates that a timeline calls for, in order, less those in `except`. Instalments need payments, so are not counted here. */
+function periodDatesOf({ movedDates, pausedOn, endsOn }: Timeline, period: Period): PeriodDates {
+  const { amount, currency, onWeekend } = period;
+  const series = datesOf(period);
+  const lastDay = earlierOf(period.endsOn ?? LAST_DAY, earlierOf(pausedOn ?? LAST_DAY, endsOn ?? LAST_DAY));
+  const start = period.startsOn > period.firstDueDate ? series.indexFrom(period.startsOn) : 0;
+  const end = Math.max(start, series.indexFrom(addDays(lastDay, 1)));
+  const canMove = onWeekend !== 'stay' || Object.keys(movedDates).length > 0;
+  const dueDateOf = (day: Day): Day => movedDates[day] ?? offWeekend(period, day);
+
+  function dateAt(index: number): DueDate {
+    const movedFrom = series.dateAt(index);
+    const dueDate = dueDateOf(movedFrom);
+    return dueDate === movedFrom ? { dueDate, amount, currency } : { dueDate, amount, currency, movedFrom };
+  }
+  function indexFrom(day: Day): number {
+    let index = Math.min(Math.max(series.indexFrom(day), start), end);
+    if (!canMove) return index;
+    // Moving keeps the dates in order, so the answer is close to the unmoved one.
+    while (index > start && dueDateOf(series.dateAt(index - 1)) >= day) index -= 1;
+    while (index < end && dueDateOf(series.dateAt(index)) < day) index += 1;
+    return index;
+  }
+  return { period, start, end, dateAt, indexFrom: memoize(indexFrom) };
+}
+
+const datesByPeriod = memoize((timeline: Timeline) =>
+  timeline.periods.map((period) => periodDatesOf(timeline, period)),
+);
+
+/** In order, less those in `except`. Instalments depend on the payments, so they are not counted here. */
 export function dueDates(timeline: Timeline, window: DateWindow, except?: ReadonlySet<Day>): DueDate[] {
-  const { max = Infinity } = window;
+  const { from = FIRST_DAY, to = LAST_DAY, max = Infinity } = window;
   const found: DueDate[] = [];
-  for (const period of timeline.periods) {
-    const { from, to } = stretchOf(timeline, period, window);
-    if (from > to || found.length >= max) continue;
-    walkDates(period, from, to, (dueDate) => {
-      if (!except?.has(dueDate)) found.push({ dueDate, amount: period.amount, currency: period.currency });
-      return found.length < max;
-    });
+  for (const { dateAt, indexFrom } of datesByPeriod(timeline)) {
+    const end = indexFrom(addDays(to, 1));
+    for (let index = indexFrom(from); index < end && found.length < max; index += 1) {
+      const date = dateAt(index);
+      if (!except?.has(date.dueDate)) found.push(date);
+    }
   }
   return found;
 }
 
-export function countDueDates(timeline: Timeline, window: DateWindow): number {
-  return timeline.periods.reduce((count, period) => {
-    const { from, to } = stretchOf(timeline, period, window);
-    return count + countDates(period, from, to);
-  }, 0);
+export const dueDateOn = (timeline: Timeline, day: Day): DueDate | undefined =>
+  dueDates(timeline, { from: day, to: day })[0];
+
+/** How many dates each period has in the window. Decades of a daily bill cost no more than a week. */
+export const countByPeriod = (
+  timeline: Timeline,
+  { from = FIRST_DAY, to = LAST_DAY }: DateWindow,
+): { period: Period; count: number }[] =>
+  datesByPeriod(timeline).map(({ period, indexFrom }) => ({
+    period,
+    count: Math.max(0, indexFrom(addDays(to, 1)) - indexFrom(from)),
+  }));
+
+export const countDueDates = (timeline: Timeline, window: DateWindow): number =>
+  countByPeriod(timeline, window).reduce((sum, { count }) => sum + count, 0);
+
+/** The date that has this many before it. */
+export function nthDueDate(timeline: Timeline, before: number): DueDate | undefined {
+  let left = before;
+  for (const { dateAt, start, end } of before < 0 ? [] : datesByPeriod(timeline)) {
+    if (left < end - start) return dateAt(start + left);
+    left -= end - start;
+  }
+  return undefined;
 }
 
-/** The terms that apply from here on. */
-export function currentPeriod({ periods }: Pick<Timeline, 'periods'>): Period {
+export const lastDueDateBy = (timeline: Timeline, day: Day): DueDate | undefined =>
+  nthDueDate(timeline, countDueDates(timeline, { to: day }) - 1);
+
+export const firstDueDateAfter = (timeline: Timeline, day: Day): DueDate | undefined =>
+  dueDates(timeline, { from: addDays(day, 1), max: 1 })[0];
+
+/** As if it were neither paused nor to end. */
+export const endless = ({ periods, movedDates }: Pick<Timeline, 'periods' | 'movedDates'>): Timeline => ({
+  periods,
+  movedDates,
+  pausedOn: null,
+  endsOn: null,
+});
+
+/** The last day to give a period, a pause or the bill so that it holds exactly the dates due by `day`. */
+export function lastDayHolding(timeline: Timeline, day: Day): Day {
+  const whole = endless(timeline);
+  const [last, next] = [lastDueDateBy(whole, day), firstDueDateAfter(whole, day)];
+  const withLast = last ? laterOf(day, unmovedDateOf(last)) : day;
+  return next ? earlierOf(withLast, addDays(unmovedDateOf(next), -1)) : withLast;
+}
+
+/** The date that comes from the given unmoved one, if the series has that. */
+export function dateUnmovedOn({ periods, movedDates }: Timeline, day: Day): DueDate | undefined {
+  const period = periods.find(({ startsOn, endsOn }) => startsOn <= day && day <= (endsOn ?? day));
+  return (
+    period && nthDueDate(endless({ periods: [{ ...period, startsOn: day, endsOn: day }], movedDates }), 0)
+  );
+}
+
+/** Whether every date that was moved by hand is still between its neighbours. */
+export function keepsDatesInOrder({ periods, movedDates }: Timeline): boolean {
+  const byRule = endless({
+    periods: periods.map((period) => ({ ...period, onWeekend: 'stay' })),
+    movedDates: {},
+  });
+  const whole = endless({ periods, movedDates });
+  return Object.entries(movedDates).every(([from, to]) => {
+    if (!dueDateOn(byRule, from)) return true;
+    const before = countDueDates(byRule, { to: from }) - 1;
+    const [previous, next] = [nthDueDate(whole, before - 1), nthDueDate(whole, before + 1)];
+    return (!previous || previous.dueDate < to) && (!next || to < next.dueDate);
+  });
+}
+
+export function lastPeriod({ periods }: Pick<Timeline, 'periods'>): Period {
   const period = periods[periods.length - 1];
   if (!period) throw new Error('A bill has no period');
   return period;
 }
 
-/** The terms of a day. One outside every period, such as a date paid early and then paused over, takes the next. */
-export const periodOn = (timeline: Pick<Timeline, 'periods'>, day: Day): Period =>
-  timeline.periods.find(({ endsOn }) => endsOn === null || day <= endsOn) ?? currentPeriod(timeline);
+/** The terms of a due date. One outside every period, such as a date paid early and then paused over, takes the next. */
+export function periodOn(timeline: Timeline, dueDate: Day): Period {
+  if (timeline.periods.length === 1) return lastPeriod(timeline);
+  return (
+    countByPeriod(timeline, { from: dueDate, to: dueDate }).find(({ count }) => count > 0)?.period ??
+    timeline.periods.find(({ endsOn }) => endsOn === null || dueDate <= endsOn) ??
+    lastPeriod(timeline)
+  );
+}
 
 export const isPaused = ({ pausedOn }: Pick<Timeline, 'pausedOn'>): boolean => pausedOn !== null;
-
-export const isOnce = (timeline: Timeline): boolean =>
-  timeline.endsOn === currentPeriod(timeline).firstDueDate;
-
-export function startTimeline(terms: Terms, today: Day): Timeline {
-  const {
-    dueDate,
-    repeatUnit,
-    repeatEvery,
-    daysOfMonth,
-    amount,
-    currency,
-    endsOn = null,
-    instalments = null,
-  } = terms;
-  const startsOn = terms.startsToday ? laterOf(dueDate, today) : dueDate;
-  return {
-    periods: [
-      {
-        firstDueDate: dueDate,
-        repeatUnit,
-        repeatEvery,
-        daysOfMonth,
-        amount,
-        currency,
-        startsOn,
-        endsOn: null,
-      },
-    ],
-    pausedOn: null,
-    endsOn,
-    instalments,
-  };
-}
-
-/** The periods up to and including `day`, and those after it. One that spans the day is cut in two. */
-export function cutAfter(periods: readonly Period[], day: Day): [Period[], Period[]] {
-  const endsAfter = ({ endsOn }: Period): boolean => endsOn === null || endsOn > day;
-  return [
-    periods
-      .filter(({ startsOn }) => startsOn <= day)
-      .map((period) => (endsAfter(period) ? { ...period, endsOn: day } : period)),
-    periods
-      .filter(endsAfter)
-      .map((period) => ({ ...period, startsOn: laterOf(period.startsOn, addDays(day, 1)) })),
-  ];
-}
-
-/** The periods without the days after `lastOwed` and before `resumesOn`. */
-export function withGap(periods: Period[], lastOwed: Day, resumesOn: Day): Period[] {
-  const lastOfGap = addDays(resumesOn, -1);
-  if (lastOwed >= lastOfGap) return periods;
-  return [...cutAfter(periods, lastOwed)[0], ...cutAfter(periods, lastOfGap)[1]];
-}

@@ -15,7 +15,7 @@ export const DAY_MS = 86_400_000;
 
 interface MonthFacts {
   month: Month;
-  /** Those named so far, by date. A string that is used again need not be built or hashed again. */
+  /** The days of the month that have been asked for, so that each string is built once. */
   days: Day[];
 }
 
@@ -69,6 +69,15 @@ export const daysBetween = (from: Day, to: Day): number => toDayNumber(to) - toD
 export function clampedDay(monthNumber: number, date: number): Day {
   return dayIn(factsOf(monthNumber), date <= SHORTEST_MONTH ? date : Math.min(date, lengthOf(monthNumber)));
 }
+
+/** From 1 for Monday to 7 for Sunday. Day number 0 was a Thursday. */
+export const weekdayOfNumber = (dayNumber: number): number => ((((dayNumber + 3) % 7) + 7) % 7) + 1;
+
+export const weekdayOf = (day: Day): number => weekdayOfNumber(toDayNumber(day));
+
+/** The same day of a later or earlier month, or that month's last. */
+export const addMonths = (day: Day, months: number): Day =>
+  clampedDay(monthNumberOf(day) + months, dayOfMonth(day));
 
 export const shiftMonth = (month: Month, months: number): Month =>
   factsOf(monthNumberOf(month) + months).month;

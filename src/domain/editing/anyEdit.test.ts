@@ -4,20 +4,19 @@ import { billIn, openEditor, type Typed } from '../../../tests/support/editing';
 import { DETAILS, openLedger } from '../../../tests/support/ledger';
 import { buildAgenda } from '../bills/agenda';
 import type { Bill } from '../bills/bill';
+import { pausesOf } from '../bills/periods';
+import { isOnce } from '../bills/present';
 import { openDates, overdueDates } from '../bills/schedule';
-import { currentPeriod, dueDates, isOnce, periodOn } from '../bills/timeline';
+import { dueDates, lastPeriod, periodOn } from '../bills/timeline';
 import { addDays, earlierOf, isDay, type Day } from '../calendar/day';
-import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
-import { cancelBill } from '../ledger/lifecycle';
+import { settledDatesOf, type BillLedger } from '../ledger/ledger';
+import { endBill } from '../ledger/lifecycle';
+import { billOf } from '../ledger/standing';
 import type { Money } from '../money/money';
 import { setDateAmount } from '../payments/paying';
 import type { Payment } from '../payments/payment';
-import { changeStart } from './changeFromDate';
-import { pausesOf } from './cycles';
 import { changesDates, changesEnd, changesPrice, type BillEdit } from './edit';
-import { editBill, needsAnswer, type Answer } from './editBill';
-import { previewEdit, type EditPreview } from './preview';
-import { daysOf } from './series';
+import { editBill } from './editBill';
 
 const START = '2027-01-06';
 const days = (min: number, max: number) => fc.integer({ min, max });
@@ -159,7 +158,7 @@ function expectOnlyWhatWasShown({ before, after, edit, answer, preview, today }:
     expect(dueDates(is, { from: addDays(lastOwed, 1), to: addDays(resumesOn, -1) })).toEqual([]);
 
   // With nothing said to be dropped, and no pause to cross, each date has the same story as before.
-  const keepsRhythm = !edit.repeat && daysOf(currentPeriod(was)).length === daysOf(currentPeriod(is)).length;
+  const keepsRhythm = !edit.repeat && daysOf(lastPeriod(was)).length === daysOf(lastPeriod(is)).length;
   const isPlain = was.periods.length === 1 && pausesOf(was).length === 0 && was.pausedOn === null;
   const isOnDates = before.payments.every(
     ({ dueDate }) => dueDates(was, { from: dueDate, to: dueDate }).length > 0,
@@ -251,7 +250,7 @@ async function live(stored: Stored, step: Exclude<Step, { do: 'edit' }>) {
   }
   if (!('which' in step))
     return step.do === 'cancel'
-      ? ledger.change(id, cancelBill('keep'))
+      ? ledger.change(id, endBill('keep'))
       : ledger.setPaused(id, bill.pausedOn === null);
   const payment = (await stored.stored()).payments[step.which];
   if (step.do === 'unpay') return payment && ledger.unpay(payment);

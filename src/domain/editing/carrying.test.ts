@@ -2,8 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { billOn, FROM_DATE, MISTAKE } from '../../../tests/support/editing';
 import { monthly } from '../../../tests/support/ledger';
 import type { BillRecord } from '../bills/bill';
-import { isOnce, type Terms } from '../bills/timeline';
-import { cancelBill } from '../ledger/lifecycle';
+import type { Terms } from '../bills/periods';
+import { isOnce } from '../bills/present';
+import { endBill } from '../ledger/lifecycle';
 import { setDateAmount } from '../payments/paying';
 import { editBill } from './editBill';
 
@@ -37,7 +38,7 @@ describe('a new day takes along', () => {
   it('the end of a cancelled bill, which owes nothing new', async () => {
     const gym = await bill('2026-12-08');
     await gym.pay('2026-12-08');
-    await gym.ledger.change(gym.id, cancelBill('keep'));
+    await gym.ledger.change(gym.id, endBill('keep'));
     await gym.save({ dueDate: '2026-12-04' }, MISTAKE);
     expect(await gym.owed()).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { billOn, FROM_DATE, MISTAKE } from '../../../tests/support/editing';
 import { monthly } from '../../../tests/support/ledger';
-import type { Terms } from '../bills/timeline';
+import type { Terms } from '../bills/periods';
 import { editBill } from './editBill';
 
 const TODAY = '2027-01-06';

@@ -1,131 +1,182 @@
+// What an edit would do, told by the difference between the ledger as it is and as it would be.
 import type { Bill } from '../bills/bill';
-import { openDateOn, openDates, overdueWindow, owedIn, type Occurrence, type Owed } from '../bills/schedule';
-import { currentPeriod, dueDates, periodOn } from '../bills/timeline';
-import { addDays, firstDayOf, laterOf, monthOf, type Day } from '../calendar/day';
-import { finishWrite } from '../ledger/autopay';
-import { billOf, settledDatesOf, type BillLedger } from '../ledger/ledger';
+import { presentTerms } from '../bills/present';
+import { openDateOn, openDates, overdueWindow, owedIn, type Occurrence } from '../bills/schedule';
+import { dueDateOn, endless, lastPeriod, periodOn, unmovedDateOf } from '../bills/timeline';
+import {
+  addDays,
+  earlierOf,
+  firstDayOf,
+  LAST_DAY,
+  laterOf,
+  monthOf,
+  weekdayOf,
+  type Day,
+} from '../calendar/day';
+import { dryRun } from '../ledger/finishWrite';
+import { settledDatesOf, type BillLedger } from '../ledger/ledger';
 import { resumeBill } from '../ledger/lifecycle';
-import { Refusal } from '../ledger/refusal';
-import type { Payment } from '../payments/payment';
-import { lastCycleUpTo, lastDayOfBill } from './cycles';
-import type { BillEdit, Outcome } from './edit';
-import { outcomeOfEdit, type Answer } from './editBill';
-import { daysOf } from './series';
+import { billOf } from '../ledger/standing';
+import { isSamePrice } from '../money/money';
+import { countsForOnTime, type Payment } from '../payments/payment';
+import { compareText } from '../text/text';
+
+export type Span = 'week' | 'month' | 'year';
+
+/** A week, month or year that would have another number of dates. */
+export interface CountChange {
+  /** Its first day. */
+  start: Day;
+  countBefore: number;
+  dates: Day[];
+}
+
+export interface Preview {
+  /** As it would be stored. */
+  ledger: BillLedger;
+  bill: Bill;
+  /** The next few open dates, and the first that differs if that is later. Of a paused bill, once it is resumed. */
+  coming: Occurrence[];
+  /** Of a bill with an end, the last open date. */
+  lastDate: Day | null;
+  /** Negative when fewer dates would be overdue. */
+  moreOverdue: number;
+  span: Span;
+  /** In order, for a year past the last thing that changes. */
+  countChanges: CountChange[];
+  /** Payments that would have another date or amount, as they would be, by due date. */
+  corrected: Payment[];
+  /** Paid dates that would be open again. */
+  opened: Occurrence[];
+  /** Open dates that their part payments would settle. */
+  settled: Day[];
+  /** Payments whose dates stay paid, although these would cost more. */
+  keptPaid: Payment[];
+  /** Part payments that would count towards nothing: their date is gone, or has another currency. */
+  uncounted: Payment[];
+  /** How many payments autopay would record, and how many would go. */
+  recordedCount: number;
+  removedCount: number;
+}
 
 const COMING_DATES = 3;
+const DAYS_IN_YEAR = 366;
 
-export interface EditPreview {
-  /** As it would be stored. */
-  bill: Bill;
-  /** The first date on the new terms. */
-  startsOn: Day;
-  overdue: Owed;
-  overdueCountBefore: number;
-  /** The next few open dates, with the first on the new terms among them. Of a paused bill, once it is resumed. */
-  coming: Occurrence[];
-  /** Of a bill that ends, the last date that it calls for. */
-  lastDate: Day | null;
-  /** The earliest open date that another replaces. */
-  moved: { from: Day; to: Day } | null;
-  /** Open dates that would no longer be owed, apart from coming ones that an end cuts off. */
-  dropped: Day[];
-  /** The two dates of a month in which a monthly bill would fall due twice. */
-  twice: [Day, Day] | null;
-  /** Payments that would change, as they would be, by due date. */
-  corrected: Payment[];
-  /** How many payments autopay would record, and how many it would take back as not yet made. */
-  recordedCount: number;
-  takenBackCount: number;
+const lastOpenDate = (bill: Bill): Day | null =>
+  bill.lastInstalment ?? (bill.endsOn && openDates(bill, {}).pop()?.dueDate) ?? null;
+
+/** Past the last change of either bill, each year goes as the one before. */
+function horizonOf(bills: Bill[], today: Day): Day {
+  const days = bills.flatMap((bill) => [lastPeriod(bill).startsOn, bill.lastSettledDate, lastOpenDate(bill)]);
+  const last = days.reduce<Day>((latest, day) => laterOf(latest, day ?? latest), today);
+  return earlierOf(LAST_DAY, addDays(last, DAYS_IN_YEAR));
 }
 
-function comingDates(bill: Bill, startsOn: Day, today: Day): Occurrence[] {
-  const next = openDates(bill, { from: today, max: COMING_DATES });
-  const changed = openDates(bill, { from: startsOn, max: COMING_DATES - 1 });
-  const isShown = changed.length === 0 || next.some(({ dueDate }) => dueDate >= startsOn) || startsOn < today;
-  return isShown ? next : [...next.slice(0, 1), ...changed];
+const isSameDate = (a: Occurrence, b?: Occurrence): boolean => a.dueDate === b?.dueDate && isSamePrice(a, b);
+
+function comingDates(before: Bill, after: Bill, today: Day, horizon: Day): Occurrence[] {
+  const old = openDates(before, { from: today, to: horizon });
+  const dates = openDates(after, { from: today, max: old.length + COMING_DATES });
+  const changed = dates.findIndex((date, index) => index < old.length && !isSameDate(date, old[index]));
+  return changed < COMING_DATES
+    ? dates.slice(0, COMING_DATES)
+    : [...dates.slice(0, 1), ...dates.slice(changed, changed + COMING_DATES - 1)];
 }
 
-/** Beyond every boundary of both, old and new dates pair off without exception. */
-function fateOfOpenDates(
-  before: Bill,
-  after: Bill,
-  outcome: Outcome,
-  today: Day,
-): Pick<EditPreview, 'moved' | 'dropped'> {
-  const horizon = [
-    today,
-    outcome.startsOn,
-    currentPeriod(before).startsOn,
-    currentPeriod(after).startsOn,
-  ].reduce(laterOf);
-  const settled = settledDatesOf(outcome.ledger.payments);
-  const lastDay = lastDayOfBill(after);
-  const fates = [
-    ...openDates(before, { to: horizon }),
-    ...openDates(before, { from: addDays(horizon, 1), max: 1 }),
-  ].map(({ dueDate }) => {
-    const to = outcome.successorOf(dueDate) ?? dueDate;
-    return { from: dueDate, to, isOwed: settled.has(to) || openDateOn(after, to) !== undefined };
-  });
-  const moved = fates.find(({ from, to, isOwed }) => isOwed && from !== to);
-  return {
-    moved: moved ? { from: moved.from, to: moved.to } : null,
-    dropped: fates.flatMap(({ from, to, isOwed }) =>
-      isOwed || (from >= today && lastDay !== null && to > lastDay) ? [] : from,
-    ),
-  };
+function spanOf(bills: Bill[], today: Day): Span {
+  const terms = bills.map((bill) => presentTerms(bill, today));
+  if (terms.every(({ repeatUnit }) => repeatUnit === 'year')) return 'year';
+  return terms.every(({ repeatUnit, repeatEvery }) => repeatUnit === 'week' && repeatEvery === 1)
+    ? 'week'
+    : 'month';
 }
 
-function twiceInMonth(before: Bill, after: Bill, startsOn: Day): EditPreview['twice'] {
-  const month = { from: firstDayOf(monthOf(startsOn)), to: startsOn };
-  const [first, second] = dueDates(after, month)
-    .slice(-2)
-    .map(({ dueDate }) => dueDate);
-  if (first === undefined || second === undefined) return null;
-  const isMonthly = [first, second].every((day) => daysOf(periodOn(after, day)).length === 1);
-  const wasSo = dueDates(before, { from: second, to: second }).length > 0;
-  return isMonthly && !wasSo ? [first, second] : null;
-}
+const SPAN_STARTS: Record<Span, (day: Day) => Day> = {
+  week: (day) => addDays(day, 1 - weekdayOf(day)),
+  month: (day) => firstDayOf(monthOf(day)),
+  year: (day) => `${day.slice(0, 4)}-01-01`,
+};
 
-function describe(stored: BillLedger, edit: BillEdit, answer: Answer, today: Day): EditPreview {
-  let ids = 0;
-  const context = { today, timestamp: stored.bill.updatedAt, newId: () => `preview-${(ids += 1)}` };
-  const edited = outcomeOfEdit(stored, edit, answer, context);
-  const outcome = { ...edited, ledger: finishWrite(edited.ledger, context) };
-  const { ledger, startsOn } = outcome;
-  const [before, bill] = [billOf(stored), billOf(ledger)];
-  const resumed = billOf(resumeBill(ledger, context));
-  const lastDay = lastDayOfBill(resumed);
-  const old = new Map(stored.payments.map((payment) => [payment.id, payment]));
-  const kept = ledger.payments.filter(({ id }) => old.has(id));
-  return {
-    bill,
-    startsOn,
-    overdue: owedIn(bill, overdueWindow(today)),
-    overdueCountBefore: owedIn(before, overdueWindow(today)).count,
-    coming: comingDates(resumed, startsOn, today),
-    lastDate: lastDay && (lastCycleUpTo(resumed, lastDay) ?? lastDay),
-    ...fateOfOpenDates(before, bill, outcome, today),
-    twice: twiceInMonth(before, bill, startsOn),
-    corrected: kept
-      .filter((payment) => payment !== old.get(payment.id))
-      .sort((a, b) => (a.dueDate < b.dueDate ? -1 : 1)),
-    recordedCount: ledger.payments.length - kept.length,
-    takenBackCount: old.size - kept.length,
-  };
-}
-
-/** What saving would do, found by running the rules that save it. Null when they would refuse. */
-export function previewEdit(
-  stored: BillLedger,
-  edit: BillEdit,
-  answer: Answer,
-  today: Day,
-): EditPreview | null {
-  try {
-    return describe(stored, edit, answer, today);
-  } catch (error) {
-    if (error instanceof Refusal) return null;
-    throw error;
+/** Open and settled dates alike. One that is moved off a weekend still belongs to the month that it came from. */
+function datesBySpan(bill: Bill, payments: Payment[], span: Span, horizon: Day): Map<Day, Day[]> {
+  const whole = endless(bill);
+  const settled = [...settledDatesOf(payments)].map((dueDate) => dueDateOn(whole, dueDate) ?? { dueDate });
+  const bySpan = new Map<Day, Day[]>();
+  for (const date of [...settled, ...openDates(bill, { to: addDays(horizon, DAYS_IN_YEAR) })]) {
+    const start = SPAN_STARTS[span](unmovedDateOf(date));
+    if (start <= horizon) bySpan.set(start, [...(bySpan.get(start) ?? []), date.dueDate].sort());
   }
+  return bySpan;
 }
+
+const countChangesBetween = (before: Map<Day, Day[]>, after: Map<Day, Day[]>): CountChange[] =>
+  [...new Set([...before.keys(), ...after.keys()])]
+    .sort()
+    .map((start) => ({ start, countBefore: before.get(start)?.length ?? 0, dates: after.get(start) ?? [] }))
+    .filter(({ countBefore, dates }) => countBefore !== dates.length);
+
+type PaymentChanges = Pick<
+  Preview,
+  'corrected' | 'opened' | 'settled' | 'keptPaid' | 'uncounted' | 'recordedCount' | 'removedCount'
+>;
+
+function paymentChanges(stored: BillLedger, ledger: BillLedger, before: Bill, after: Bill): PaymentChanges {
+  const oldById = new Map(stored.payments.map((payment) => [payment.id, payment]));
+  const [wasSettled, isSettled] = [settledDatesOf(stored.payments), settledDatesOf(ledger.payments)];
+  const pairs = ledger.payments
+    .flatMap((now) => {
+      const old = oldById.get(now.id);
+      return old ? [{ old, now }] : [];
+    })
+    .sort((a, b) => compareText(a.now.dueDate, b.now.dueDate));
+  const those = (test: (old: Payment, now: Payment) => boolean): Payment[] =>
+    pairs.filter(({ old, now }) => test(old, now)).map(({ now }) => now);
+  const isTowardsOpenDate = (bill: Bill, { dueDate, currency }: Payment): boolean =>
+    currency === periodOn(bill, dueDate).currency && openDateOn(bill, dueDate) !== undefined;
+  const nowSettled = those((old, now) => !wasSettled.has(old.dueDate) && isSettled.has(now.dueDate));
+  return {
+    corrected: those(
+      (old, now) =>
+        old.dueDate !== now.dueDate || old.amountPaid !== now.amountPaid || old.currency !== now.currency,
+    ),
+    opened: those((old, now) => countsForOnTime(old) && !isSettled.has(now.dueDate)).flatMap(
+      ({ dueDate }) => openDateOn(after, dueDate) ?? [],
+    ),
+    settled: [...new Set(nowSettled.map(({ dueDate }) => dueDate))],
+    keptPaid: those((old, now) => now.countsAsFull && !old.countsAsFull),
+    uncounted: those(
+      (old, now) =>
+        !isSettled.has(now.dueDate) && isTowardsOpenDate(before, old) && !isTowardsOpenDate(after, now),
+    ),
+    recordedCount: ledger.payments.length - pairs.length,
+    removedCount: stored.payments.length - pairs.length,
+  };
+}
+
+export function previewOf(stored: BillLedger, ledger: BillLedger, today: Day): Preview {
+  const [before, after] = [billOf(stored), billOf(ledger)];
+  const [resumedBefore, resumed] = [stored, ledger].map((one) => billOf(dryRun(one, resumeBill, today))) as [
+    Bill,
+    Bill,
+  ];
+  const horizon = horizonOf([resumedBefore, resumed], today);
+  const span = spanOf([before, after], today);
+  const overdue = overdueWindow(today);
+  return {
+    ledger,
+    bill: after,
+    coming: comingDates(resumedBefore, resumed, today, horizon),
+    lastDate: lastOpenDate(resumed),
+    moreOverdue: owedIn(after, overdue).count - owedIn(before, overdue).count,
+    span,
+    countChanges: countChangesBetween(
+      datesBySpan(resumedBefore, stored.payments, span, horizon),
+      datesBySpan(resumed, ledger.payments, span, horizon),
+    ),
+    ...paymentChanges(stored, ledger, before, after),
+  };
+}
+
+/** Whether the edit reaches what is paid or overdue, so that even a plain one is shown before it is saved. */
+export const reachesThePast = ({ moreOverdue, opened, settled, uncounted, removedCount }: Preview): boolean =>
+  moreOverdue !== 0 || opened.length + settled.length + uncounted.length + removedCount > 0;

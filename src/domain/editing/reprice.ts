@@ -1,12 +1,10 @@
 import { periodOn, type Period } from '../bills/timeline';
-import type { BillLedger } from '../ledger/ledger';
+import type { Day } from '../calendar/day';
+import { mapPayments, type BillLedger } from '../ledger/ledger';
 import { decimalsOf } from '../money/currency';
-import type { Money } from '../money/money';
+import { isSamePrice, type Money } from '../money/money';
 import { divideHalfUp } from '../money/rounding';
-import type { Payment } from '../payments/payment';
-
-export const isSamePrice = (a: Money, b: Money): boolean =>
-  a.amount === b.amount && a.currency === b.currency;
+import { paidTowards, type Payment } from '../payments/payment';
 
 /** The same figure in another currency: 900.00 dollars are 900 yen. It is rounded only where decimals are lost. */
 export const relabel = ({ amount, currency }: Money, label: string): Money => ({
@@ -14,32 +12,29 @@ export const relabel = ({ amount, currency }: Money, label: string): Money => ({
   currency: label,
 });
 
-/** Gives periods new prices. A date's own amount keeps its figure, in its period's currency. */
-export function reprice({ bill, payments }: BillLedger, priceOf: (period: Period) => Money): BillLedger {
-  const periods = bill.periods.map((period) => {
-    const { amount, currency } = priceOf(period);
-    return { ...period, amount, currency };
-  });
-  const dateAmounts = Object.entries(bill.dateAmounts).map(([day, amount]): [string, number] => [
+/** Gives the bill periods with new prices. A date's own amount keeps its figure, in its period's currency. */
+export function reprice({ bill, payments }: BillLedger, periods: Period[]): BillLedger {
+  const repriced = { ...bill, periods };
+  const dateAmounts = Object.entries(bill.dateAmounts).map(([day, amount]): [Day, number] => [
     day,
-    relabel({ amount, currency: periodOn(bill, day).currency }, periodOn({ periods }, day).currency).amount,
+    relabel({ amount, currency: periodOn(bill, day).currency }, periodOn(repriced, day).currency).amount,
   ]);
-  return { bill: { ...bill, periods, dateAmounts: Object.fromEntries(dateAmounts) }, payments };
+  return { bill: { ...repriced, dateAmounts: Object.fromEntries(dateAmounts) }, payments };
 }
 
 /** As `reprice`, for a price that was never true: payments of exactly that take the new one, and all its currency. */
-export function correctPrice(ledger: BillLedger, priceOf: (period: Period) => Money): BillLedger {
-  const { bill } = reprice(ledger, priceOf);
-  function correct(payment: Payment): Payment {
+export function correctPrice(ledger: BillLedger, periods: Period[]): BillLedger {
+  const repriced = reprice(ledger, periods);
+  const { bill } = repriced;
+  return mapPayments(repriced, (payment): Payment => {
     const [old, price] = [periodOn(ledger.bill, payment.dueDate), periodOn(bill, payment.dueDate)];
-    if (payment.currency !== old.currency) return payment;
-    const paid = { amount: payment.amountPaid, currency: payment.currency };
-    const wasUsual = isSamePrice(paid, old) && bill.dateAmounts[payment.dueDate] === undefined;
-    const { amount, currency } = wasUsual ? price : relabel(paid, price.currency);
-    const amountPaid = payment.state === 'skipped' ? 0 : amount;
-    return isSamePrice(paid, { amount: amountPaid, currency })
-      ? payment
-      : { ...payment, amountPaid, currency };
-  }
-  return { bill, payments: ledger.payments.map(correct) };
+    if (payment.currency !== old.currency || isSamePrice(old, price)) return payment;
+    const { currency } = price;
+    const relabelled = (amount: number): number => amount && relabel({ ...old, amount }, currency).amount;
+    const wasUsual = paidTowards(payment) === old.amount && !(payment.dueDate in bill.dateAmounts);
+    const lateFee = relabelled(payment.lateFee);
+    const amountPaid = (wasUsual ? price.amount : relabelled(paidTowards(payment))) + lateFee;
+    const isUnchanged = amountPaid === payment.amountPaid && currency === payment.currency;
+    return isUnchanged ? payment : { ...payment, amountPaid, lateFee, currency };
+  });
 }

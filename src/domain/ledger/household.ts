@@ -1,5 +1,5 @@
 import type { Bill } from '../bills/bill';
-import { monthOf, type Month } from '../calendar/day';
+import { monthOf, type Day, type Month } from '../calendar/day';
 import { comparePayments, countsForOnTime, type Payment } from '../payments/payment';
 import type { BillChange } from './ledger';
 
@@ -13,6 +13,8 @@ export interface Household {
   /** The two counts behind the on-time figure of all payments. */
   paidCount: number;
   onTimeCount: number;
+  /** The latest day that the app has seen. Null until one is stored. */
+  latestDay: Day | null;
 }
 
 /** What reading it again would give after a write. Whatever the write left alone stays the same object. */
@@ -32,6 +34,7 @@ export function withChanges(household: Household, changes: readonly BillChange[]
       ...changes.flatMap(({ before, after }) => (before === null && after) || []),
     ],
     month,
+    latestDay: household.latestDay,
     paidThisMonth: [
       ...added.filter(({ paidDate }) => paidDate !== null && monthOf(paidDate) === month),
       ...paidThisMonth.filter(({ id }) => !removedIds.has(id)),

@@ -5,7 +5,7 @@ import { doubtsAboutPastDates, PAST_DATES_ANSWERS } from '../bills/pastDates';
 import { overdueWindow, owedIn } from '../bills/schedule';
 import type { Day } from '../calendar/day';
 import type { ImportProblem } from '../csv/importError';
-import { billOf } from '../ledger/ledger';
+import { billOf } from '../ledger/standing';
 import type { Payment } from '../payments/payment';
 import { ListReading, type LeftOutRow } from './ListReading';
 import type { Layout } from './matchColumns';

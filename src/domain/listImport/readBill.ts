@@ -1,7 +1,8 @@
 import { readBill } from '../backup/billsCsv';
 import { MAX_NAME_LENGTH, REMINDER_OFFSETS, type BillRecord, type ReminderOffset } from '../bills/bill';
 import { OTHER_CATEGORY } from '../bills/categories';
-import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS, type Series } from '../bills/repeat';
+import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS } from '../bills/repeat';
+import type { Series } from '../bills/series';
 import { clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
 import { toPlainDigits } from '../text/digits';
 import { STATUS_TERMS } from './columnScores';
@@ -47,7 +48,7 @@ const nextOn = (days: number[], today: Day): Day =>
 
 type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'>;
 
-function readSeries(row: Row, today: Day): ListedSeries & { isOnce: boolean } {
+function readSeries(row: Row, today: Day): ListedSeries {
   const { unit, every, isOnce = false, isTwiceMonthly, days: daysOfRepeat } = readRepeatCell(row);
   const repeatEvery = every * (row.count('repeat_every', REPEAT_RANGE.max) ?? 1);
   if (!isRepeatCount(repeatEvery)) row.fail({ is: 'badCount', max: REPEAT_RANGE.max }, 'repeat_unit');
@@ -65,10 +66,9 @@ function readSeries(row: Row, today: Day): ListedSeries & { isOnce: boolean } {
   const isDayOfFirstDate = days?.length === 1 && days[0] === dayOfMonth(firstDueDate);
   return {
     firstDueDate,
-    repeatUnit: unit,
+    repeatUnit: isOnce ? 'once' : unit,
     repeatEvery,
     daysOfMonth: exported ?? (isDayOfFirstDate ? null : days),
-    isOnce,
   };
 }
 
@@ -108,7 +108,7 @@ export function readLooseBill(
   const amount =
     (ignoresSign ? row.magnitude('amount', currency) : row.amount('amount', currency)) ||
     row.fail('missing', 'amount');
-  const { isOnce, ...series } = readSeries(row, context.today);
+  const series = readSeries(row, context.today);
   const [status, pausedOn] = [statusOf(row), row.date('paused_on')];
   const category = row.cell('category') ?? row.cell('type');
   const createdAt = row.timestamp('created_at') ?? context.timestamp;
@@ -118,7 +118,6 @@ export function readLooseBill(
     categoryId: (category && row.reader.words.categoryOf(category)) || OTHER_CATEGORY.id,
     reminderOffsets: readOffsets(row) ?? context.defaultOffsets,
     pausedOn: (status ? status === 'paused' : pausedOn) ? (pausedOn ?? context.today) : null,
-    ...(isOnce && { endsOn: series.firstDueDate }),
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
   };

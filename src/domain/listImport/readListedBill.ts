@@ -1,5 +1,5 @@
 import type { BillRecord } from '../bills/bill';
-import { currentPeriod } from '../bills/timeline';
+import { lastPeriod } from '../bills/timeline';
 import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../calendar/day';
 import { isFilled } from '../csv/rows';
 import { outcomeOf, type Payment } from '../payments/payment';
@@ -62,7 +62,7 @@ export const startingOn = (bill: BillRecord, day: Day): BillRecord => ({
   ...bill,
   periods: [
     ...bill.periods.slice(0, -1),
-    { ...currentPeriod(bill), startsOn: laterOf(currentPeriod(bill).startsOn, day) },
+    { ...lastPeriod(bill), startsOn: laterOf(lastPeriod(bill).startsOn, day) },
   ],
 });
 
@@ -81,7 +81,7 @@ export function readListedBill(
   if (ignoresSign && price && !price.isNegative) return 'income';
 
   const read = readLooseBill(row, id, context, { ignoresSign });
-  const { firstDueDate, amount, currency } = currentPeriod(read);
+  const { firstDueDate, amount, currency } = lastPeriod(read);
   const isAutopay = statusOf(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
     ...read,

@@ -1,16 +1,15 @@
 import type { BillRecord } from '../bills/bill';
-import { currentPeriod, dueDates } from '../bills/timeline';
+import { dueDates, lastPeriod } from '../bills/timeline';
 import { compareText, foldForSearch } from '../text/text';
 import type { ListedBill } from './readListedBill';
 
-const firstDateOf = ({ bill }: ListedBill): string => currentPeriod(bill).firstDueDate;
+const firstDateOf = ({ bill }: ListedBill): string => lastPeriod(bill).firstDueDate;
 
 const isDateOf = (bill: BillRecord, day: string): boolean =>
-  dueDates({ ...bill, periods: [{ ...currentPeriod(bill), startsOn: day }] }, { from: day, to: day }).length >
-  0;
+  dueDates({ ...bill, periods: [{ ...lastPeriod(bill), startsOn: day }] }, { from: day, to: day }).length > 0;
 
 const isPaid = (listed: ListedBill): boolean =>
-  listed.payment !== undefined || currentPeriod(listed.bill).startsOn > firstDateOf(listed);
+  listed.payment !== undefined || lastPeriod(listed.bill).startsOn > firstDateOf(listed);
 
 /**
  * A sheet with a row for each month lists one bill many times. These are its spare rows: all but the first

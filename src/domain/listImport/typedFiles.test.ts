@@ -24,7 +24,7 @@ it.each([
   ['5,2027-04-15,Semi-annually', '5.00 USD / 6 month, due 2027-04-15'],
   ['5,2027-04-15,One-time', '5.00 USD / once, due 2027-04-15'],
   ['5,2027-04-15,,Cancelled', '5.00 USD / 1 month, finished'],
-  ['5,1970-01-01,,Cancelled', '5.00 USD / once, finished'],
+  ['5,1970-01-01,,Cancelled', '5.00 USD / 1 month, finished'],
   ['5,2027-04-01,,Autopay', '5.00 USD / 1 month, due 2027-04-01, autopay'],
   ['5,2027-03-01,,Paid', '5.00 USD / 1 month, due 2027-04-01'],
   ['5,2027-03-01,,Overdue', '5.00 USD / 1 month, due 2027-03-01'],

@@ -6,6 +6,9 @@ export interface Money {
   isEstimate?: boolean;
 }
 
+export const isSamePrice = (a: Money, b: Money): boolean =>
+  a.amount === b.amount && a.currency === b.currency;
+
 /** Moves the point without a float: 120050 with two decimals is "1200.50". */
 export function toDecimalString(units: number, decimals: number): string {
   const digits = String(Math.abs(units)).padStart(decimals + 1, '0');

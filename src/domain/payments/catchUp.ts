@@ -1,6 +1,7 @@
 import { openDates, type Occurrence, type Schedule } from '../bills/schedule';
 import { addDays, type Day } from '../calendar/day';
-import { billOf, type LedgerRule } from '../ledger/ledger';
+import type { LedgerRule } from '../ledger/ledger';
+import { billOf } from '../ledger/standing';
 import { recordPayments } from './paying';
 
 export const CATCH_UP_WAYS = ['onDueDates', 'today', 'skip'] as const;

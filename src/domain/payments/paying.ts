@@ -1,11 +1,13 @@
-import type { Bill } from '../bills/bill';
+// What a person can do to payments. These rules store what was said; `ledger/account.ts` decides what it comes to.
+import type { Bill, BillRecord } from '../bills/bill';
 import { openDateOn, openDates, type Occurrence } from '../bills/schedule';
-import { periodOn } from '../bills/timeline';
 import { addDays, type Day } from '../calendar/day';
-import { amend, billOf, fullAmountOn, type BillLedger, type LedgerRule } from '../ledger/ledger';
+import { accountOf, priceOn } from '../ledger/account';
+import { amend, mapPayments, type BillLedger, type LedgerRule, type WriteContext } from '../ledger/ledger';
 import { Refusal } from '../ledger/refusal';
-import { sumOf } from '../money/rounding';
-import { BY_HAND, countsForOnTime, outcomeOf, withOutcome, type Payment } from './payment';
+import { billOf } from '../ledger/standing';
+import { PAYMENT_DEFAULTS } from '../records/paymentFields';
+import { outcomeOf, paidTowards, withOutcome, type Payment } from './payment';
 
 /** What a person says about a date. */
 export interface PaymentEntry {
@@ -14,8 +16,12 @@ export interface PaymentEntry {
   paidDate: Day | null;
   /** All that is owed when left out, which an estimate does not allow. */
   amount?: number;
-  /** False when the rest is still owed. */
-  settles?: boolean;
+  /** The part of the amount that was a fee for paying late. */
+  lateFee?: number;
+  /** Needed when the date is left short: whether it counts as paid all the same. */
+  inFull?: boolean;
+  /** For a payment that is only part of an estimate: what the date really costs. */
+  fullAmount?: number;
   note?: string;
 }
 
@@ -25,33 +31,61 @@ export function dateToPay(bill: Bill, tapped?: Day): Occurrence | undefined {
   return candidates.flatMap((day) => (day && openDateOn(bill, day)) || [])[0];
 }
 
-function amountOf({ paidDate, amount }: PaymentEntry, owed: Occurrence): number {
-  if (amount === undefined && paidDate !== null && owed.isEstimate) throw new Refusal('amountNeeded');
-  return amount ?? owed.amount;
+/** Whether a payment's date counts as paid with less than it owes. That is never assumed, except of an estimate. */
+function countsAsFull(
+  owed: Occurrence,
+  paid: number,
+  { inFull, fullAmount }: Partial<PaymentEntry>,
+): boolean {
+  if (owed.isEstimate) return fullAmount === undefined;
+  if (paid >= owed.amount) return false;
+  if (inFull === undefined) throw new Refusal('answerNeeded');
+  return inFull;
+}
+
+function withDateAmount(
+  ledger: BillLedger,
+  dueDate: Day,
+  amount: number | null,
+  context: WriteContext,
+): BillLedger {
+  const others = Object.entries(ledger.bill.dateAmounts).filter(([day]) => day !== dueDate);
+  const own: [Day, number][] = amount === null ? [] : [[dueDate, amount]];
+  return amend(ledger, { dateAmounts: Object.fromEntries([...others, ...own].sort()) }, context);
+}
+
+function paymentFor(bill: Bill, entry: PaymentEntry, { today, timestamp, newId }: WriteContext): Payment {
+  const { dueDate, paidDate, lateFee = 0, note = '' } = entry;
+  if (paidDate !== null && paidDate > today) throw new Refusal('paidInFuture');
+  const owed = openDateOn(bill, dueDate);
+  if (!owed) throw new Refusal('notOwed');
+  if (entry.amount === undefined && paidDate !== null && owed.isEstimate) throw new Refusal('amountNeeded');
+  const amount = entry.amount ?? owed.amount + lateFee;
+  return {
+    ...PAYMENT_DEFAULTS,
+    id: newId(),
+    billId: bill.id,
+    dueDate,
+    currency: owed.currency,
+    ...outcomeOf(dueDate, paidDate, amount),
+    ...(paidDate !== null && { lateFee, countsAsFull: countsAsFull(owed, amount - lateFee, entry) }),
+    note,
+    createdAt: timestamp,
+  };
 }
 
 /** Refuses unless every date is open. That is what keeps a date from being paid twice. */
 export const recordPayments =
   (entries: readonly PaymentEntry[]): LedgerRule =>
-  (ledger, { today, timestamp, newId }) => {
+  (ledger, context) => {
+    if (new Set(entries.map(({ dueDate }) => dueDate)).size < entries.length) throw new Refusal('notOwed');
     const bill = billOf(ledger);
-    const added = entries.map((entry): Payment => {
-      const { dueDate, paidDate, settles, note = '' } = entry;
-      if (paidDate !== null && paidDate > today) throw new Refusal('paidInFuture');
-      const owed = openDateOn(bill, dueDate);
-      if (!owed) throw new Refusal('notOwed');
-      return {
-        id: newId(),
-        billId: bill.id,
-        dueDate,
-        currency: owed.currency,
-        ...outcomeOf(dueDate, paidDate, amountOf(entry, owed), settles),
-        ...BY_HAND,
-        note,
-        createdAt: timestamp,
-      };
-    });
-    return { ...ledger, payments: [...ledger.payments, ...added] };
+    const added = entries.map((entry) => paymentFor(bill, entry, context));
+    return entries.reduce(
+      (result, { dueDate, fullAmount }) =>
+        fullAmount ? withDateAmount(result, dueDate, fullAmount, context) : result,
+      { ...ledger, payments: [...ledger.payments, ...added] },
+    );
   };
 
 function requirePayment({ payments }: BillLedger, id: string): Payment {
@@ -60,38 +94,53 @@ function requirePayment({ payments }: BillLedger, id: string): Payment {
   return payment;
 }
 
-/** Its date is open again: autopay leaves it alone, and a payment that only finished it becomes a part. */
+/** "Less counts as paid" was said of the date's payments as they were, so it goes when one of them changes. */
+const withdrawn = (ledger: BillLedger, gone: Payment): BillLedger =>
+  mapPayments(ledger, (payment) => {
+    if (payment === gone) return null;
+    return payment.dueDate === gone.dueDate && payment.countsAsFull
+      ? { ...payment, countsAsFull: false }
+      : payment;
+  });
+
+/** If that leaves its date short, the date is open again. */
 export const removePayment =
   (id: string): LedgerRule =>
-  (ledger, context) => {
-    const { bill } = ledger;
-    const gone = requirePayment(ledger, id);
-    const others = ledger.payments.filter((payment) => payment !== gone);
-    const sameDate = others.filter(({ dueDate }) => dueDate === gone.dueDate);
-    const isShort = sumOf(sameDate.map(({ amountPaid }) => amountPaid)) < fullAmountOn(bill, gone.dueDate);
-    const reopened = isShort ? sameDate.find(countsForOnTime) : undefined;
-    const payments = others.map((payment) =>
-      payment === reopened ? withOutcome(payment, { settles: false }) : payment,
-    );
-    const declined = gone.isAutomatic ? [gone.dueDate] : [];
-    const autopayDeclined = [...new Set([...bill.autopayDeclined, ...declined])].sort();
-    return amend({ bill, payments }, { autopayDeclined }, context);
-  };
+  (ledger) =>
+    withdrawn(ledger, requirePayment(ledger, id));
 
 /** What the sheet needs to correct a payment. */
 export interface Correction {
   payment: Payment;
-  /** What its date would owe without it. Nothing, if the bill has since changed currency. */
+  /** What its date would owe without it. */
   owed: Occurrence;
-  isSettledByAnother: boolean;
-  /** The nearest open dates, to which it can be moved. */
-  otherDates: Occurrence[];
+  /** The date's other payments cover it, or it is skipped. */
+  isSettledByOthers: boolean;
+}
+
+/** The amount of a date that varies is still unknown while it has no amount of its own, and no other payment. */
+const isEstimated = (bill: BillRecord, dueDate: Day, others: readonly Payment[]): boolean =>
+  bill.varies && !(dueDate in bill.dateAmounts) && others.length === 0;
+
+export function correctionOf({ bill, payments }: BillLedger, payment: Payment): Correction {
+  const { id, dueDate } = payment;
+  const others = payments.filter((other) => other.dueDate === dueDate && other.id !== id);
+  const price = priceOn(bill, dueDate);
+  const { paid, isCovered } = accountOf(price, others);
+  const isSettledByOthers = isCovered || others.some(({ state }) => state === 'skipped');
+  // A skip has no money, so it takes the date's currency when it becomes a payment.
+  const currency = payment.state === 'skipped' ? price.currency : payment.currency;
+  const left = isSettledByOthers || currency !== price.currency ? 0 : price.amount - paid;
+  const amount = payment.isEstimate ? payment.amountPaid : left;
+  const isEstimate = payment.isEstimate || isEstimated(bill, dueDate, others);
+  return { payment, owed: { dueDate, amount, currency, isEstimate }, isSettledByOthers };
 }
 
 const DAYS_LOOKED_BACK = 366;
 const DATES_EACH_WAY = 4;
 
-function openDatesAround(bill: Bill, { dueDate, currency }: Payment): Occurrence[] {
+/** The open dates around a payment's own, to which it can be moved. */
+export function datesToMoveTo(bill: Bill, { dueDate, currency }: Payment): Occurrence[] {
   const before = openDates(bill, { from: addDays(dueDate, -DAYS_LOOKED_BACK), to: addDays(dueDate, -1) });
   const after = openDates(bill, { from: addDays(dueDate, 1), max: DATES_EACH_WAY });
   const all = [...openDates(bill, { max: 1 }), ...before.slice(-DATES_EACH_WAY), ...after];
@@ -100,49 +149,47 @@ function openDatesAround(bill: Bill, { dueDate, currency }: Payment): Occurrence
   );
 }
 
-export function correctionOf(ledger: BillLedger, payment: Payment): Correction {
-  const { bill } = ledger;
-  const { id, dueDate, currency } = payment;
-  const others = ledger.payments.filter((other) => other.dueDate === dueDate && other.id !== id);
-  const left = fullAmountOn(bill, dueDate) - sumOf(others.map(({ amountPaid }) => amountPaid));
-  const isEstimate = bill.varies && !(dueDate in bill.dateAmounts) && payment.settles && others.length === 0;
-  const amount = periodOn(bill, dueDate).currency === currency ? Math.max(0, left) : 0;
-  return {
-    payment,
-    owed: { dueDate, currency, isEstimate, amount: payment.isEstimate ? payment.amountPaid : amount },
-    isSettledByAnother: others.some(({ settles }) => settles),
-    otherDates: openDatesAround(billOf(ledger), payment),
-  };
-}
-
-/** Changes a payment, turns it into a skip or back, or moves it to another open date. */
+/** Changes only what is given: the payment's note, day or amount, whether it is a skip, or the date that it is for. */
 export const correctPayment =
-  (id: string, entry: PaymentEntry & { amount: number }): LedgerRule =>
+  (id: string, changes: Partial<PaymentEntry>): LedgerRule =>
   (ledger, context) => {
-    const { dueDate, paidDate, amount } = entry;
     const old = requirePayment(ledger, id);
-    if (paidDate !== null && paidDate !== old.paidDate && paidDate > context.today)
-      throw new Refusal('paidInFuture');
+    const { note = old.note, ...facts } = changes;
+    if (Object.values(facts).every((value) => value === undefined)) {
+      const noted = note === old.note ? old : { ...old, note, isCorrected: old.isAutomatic };
+      return mapPayments(ledger, (payment) => (payment === old ? noted : payment));
+    }
+
+    const { dueDate = old.dueDate, paidDate = old.paidDate, lateFee = old.lateFee, fullAmount } = facts;
+    const isPaid = paidDate !== null;
+    if (isPaid && paidDate !== old.paidDate && paidDate > context.today) throw new Refusal('paidInFuture');
+    if (isPaid && old.state === 'skipped' && facts.amount === undefined) throw new Refusal('amountNeeded');
+    const own = correctionOf(ledger, old);
     const isMoved = dueDate !== old.dueDate;
-    if (isMoved && openDateOn(billOf(ledger), dueDate)?.currency !== old.currency)
+    const owed = isMoved ? openDateOn(billOf(ledger), dueDate) : own.owed;
+    if (owed?.currency !== own.owed.currency || (!isPaid && !isMoved && own.isSettledByOthers))
       throw new Refusal('notOwed');
-    const corrected = withOutcome(old, {
+
+    const isEstimate = isPaid && old.isEstimate && facts.amount === undefined;
+    const draft = withOutcome(old, {
       dueDate,
       paidDate,
-      amountPaid: amount,
-      settles: entry.settles ?? old.settles,
-      note: entry.note ?? old.note,
-      isAutomatic: old.isAutomatic && paidDate !== null,
-      isCorrected: old.isAutomatic && paidDate !== null,
-      isEstimate: false,
+      amountPaid: facts.amount ?? old.amountPaid,
+      lateFee: isPaid ? lateFee : 0,
+      currency: owed.currency,
+      isAutomatic: old.isAutomatic && isPaid,
+      isCorrected: old.isAutomatic && isPaid,
+      isEstimate,
+      note,
     });
-    // An automatic payment that is moved or made a part leaves a date that the bank did not pay.
-    const leavesDate = isMoved || (old.settles && !corrected.settles);
-    const { bill, payments } = leavesDate ? removePayment(id)(ledger, context) : ledger;
-    const others = payments.filter((payment) => payment !== old);
-    if (corrected.settles && others.some((other) => other.settles && other.dueDate === dueDate))
-      throw new Refusal('notOwed');
-    return { bill, payments: [...others, corrected] };
+    // A payment in a currency that its date no longer has cannot be measured against it, and counts as it did.
+    const isForeign = owed.currency !== priceOn(ledger.bill, dueDate).currency;
+    const isFull = isForeign
+      ? old.settles
+      : isEstimate || (isPaid && countsAsFull(owed, paidTowards(draft), facts));
+    const { bill, payments } = withdrawn(ledger, old);
+    const corrected = { bill, payments: [...payments, { ...draft, countsAsFull: isPaid && isFull }] };
+    return fullAmount ? withDateAmount(corrected, dueDate, fullAmount, context) : corrected;
   };
 
 /** Gives one open date an amount of its own, or with null takes it away. */
@@ -150,7 +197,5 @@ export const setDateAmount =
   (dueDate: Day, amount: number | null): LedgerRule =>
   (ledger, context) => {
     if (!openDateOn(billOf(ledger), dueDate)) throw new Refusal('notOwed');
-    const others = Object.entries(ledger.bill.dateAmounts).filter(([day]) => day !== dueDate);
-    const own: [Day, number][] = amount === null ? [] : [[dueDate, amount]];
-    return amend(ledger, { dateAmounts: Object.fromEntries([...others, ...own].sort()) }, context);
+    return withDateAmount(ledger, dueDate, amount, context);
   };

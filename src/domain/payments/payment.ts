@@ -13,15 +13,19 @@ export interface Payment {
   paidDate: Day | null;
   /** Zero for a skip. */
   amountPaid: number;
+  /** The part of `amountPaid` that was a fee for paying late. It does not go towards the date's amount. */
+  lateFee: number;
   currency: string;
   state: 'paid' | 'skipped';
-  /** False for a part payment. A date has at most one payment that settles it. */
+  /** The person has said that the date is paid, even if its payments come to less than its amount. */
+  countsAsFull: boolean;
+  /** It is the one payment that settles its date. `ledger/account.ts` works this out after every change. */
   settles: boolean;
-  /** False for a skip and for a part payment. */
+  /** False for a skip and for a payment that does not settle its date. */
   onTime: boolean;
   /** Recorded by autopay. */
   isAutomatic: boolean;
-  /** An automatic payment that the person has changed, so that it is never taken back. */
+  /** An automatic payment that the person has changed. From then on it is theirs, and the app leaves it alone. */
   isCorrected: boolean;
   /** Recorded by autopay for a bill that varies, with the real amount not entered yet. */
   isEstimate: boolean;
@@ -30,7 +34,11 @@ export interface Payment {
   createdAt: string;
 }
 
-export const BY_HAND = { isAutomatic: false, isCorrected: false, isEstimate: false, note: '' };
+export const isUntouchedAutomatic = ({ isAutomatic, isCorrected }: Payment): boolean =>
+  isAutomatic && !isCorrected;
+
+/** What it takes off its date's amount. */
+export const paidTowards = ({ amountPaid, lateFee }: Payment): number => amountPaid - lateFee;
 
 export const PAYMENT_STATUSES = ['onTime', 'late', 'partial', 'skipped'] as const;
 export type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
@@ -72,7 +80,7 @@ export function statusOf({ dueDate, paidDate, settles }: Dates & Pick<Payment, '
 export const daysLate = ({ dueDate, paidDate }: Dates): number =>
   paidDate === null ? 0 : Math.max(0, daysBetween(dueDate, paidDate));
 
-/** No more than this before its due date is a payment taken on trust. Further, the year is likelier a slip. */
+/** A payment further ahead of its due date than this may have a slip in its year, so it is questioned. */
 const PLAUSIBLE_DAYS_EARLY = 180;
 
 export const isImplausiblyEarly = (dueDate: Day, paidDate: Day): boolean =>

@@ -1,4 +1,10 @@
-import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH, REMINDER_OFFSETS, type BillRecord } from '../bills/bill';
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  MAX_PAY_TO_LENGTH,
+  REMINDER_OFFSETS,
+  type BillRecord,
+} from '../bills/bill';
 import { CATEGORIES, categoryOf } from '../bills/categories';
 import { MAX_INSTALMENTS } from '../bills/timeline';
 import { defaultsOf, type Fields, type Kind } from './fields';
@@ -8,6 +14,7 @@ import {
   count,
   DAY,
   DAYS,
+  DAYS_BY_DAY,
   ID,
   nullable,
   numbersAmong,
@@ -43,6 +50,12 @@ export const BILL_FIELDS = {
   autopayDeclined: { column: 'autopay_declined', kind: DAYS, default: [] },
   createdAt: { column: 'created_at', kind: TIMESTAMP },
   updatedAt: { column: 'updated_at', kind: TIMESTAMP },
+  movedDates: { column: 'moved_dates', kind: DAYS_BY_DAY, default: {} },
+  instalmentsBefore: { column: 'instalments_before', kind: count(0, MAX_INSTALMENTS), default: 0 },
+  endedOn: { column: 'ended_on', kind: nullable(DAY), default: null },
+  payTo: { column: 'pay_to', kind: text(MAX_PAY_TO_LENGTH), default: '' },
+  cancelBy: { column: 'cancel_by', kind: nullable(DAY), default: null },
+  answeredWeekendOffer: { column: 'answered_weekend_offer', kind: YES_OR_NO, default: false },
 } satisfies Fields<Omit<BillRecord, 'periods'>>;
 
 export const BILL_DEFAULTS = defaultsOf(BILL_FIELDS);

@@ -17,6 +17,8 @@ export const PAYMENT_FIELDS = {
   isEstimate: { column: 'is_estimate', header: 'estimate', kind: YES_OR_NO, default: false },
   note: { column: 'note', kind: text(MAX_PAYMENT_NOTE_LENGTH), default: '' },
   createdAt: { column: 'created_at', kind: TIMESTAMP },
+  countsAsFull: { column: 'counts_as_full', kind: YES_OR_NO, default: false },
+  lateFee: { column: 'late_fee', kind: AMOUNT_OR_ZERO, default: 0 },
 } satisfies Fields<Payment>;
 
 export const PAYMENT_DEFAULTS = defaultsOf(PAYMENT_FIELDS);

@@ -17,10 +17,10 @@ import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { isFinished, type Bill } from '@/domain/bills/bill';
+import type { Bill } from '@/domain/bills/bill';
 import { runningCosts } from '@/domain/bills/cost';
-import { costsAsUsual, openDates, usualAmount } from '@/domain/bills/schedule';
-import { isPaused } from '@/domain/bills/timeline';
+import { billStatus, costsAsUsual, isFinished, usualAmount } from '@/domain/bills/present';
+import { openDates } from '@/domain/bills/schedule';
 import type { Money } from '@/domain/money/money';
 import { matchesSearch } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -40,13 +40,13 @@ const Row = memo(function Row({
   const due = bill.nextDueDate === null ? [] : [t('due.on', { date: format.day(bill.nextDueDate, today) })];
   // The amount is that of the date beside it, as on Home and in Bill details.
   const [owed] = openDates(bill, { max: 1 });
-  const usual = usualAmount(bill);
+  const usual = usualAmount(bill, today);
   const usually =
-    owed && !costsAsUsual(bill, owed)
+    owed && !costsAsUsual(bill, owed, today)
       ? [t('common.nameAndValue', { name: t('bill.usualAmount'), value: format.money(usual) })]
       : [];
   const autopay =
-    bill.autopayFrom !== null && !isFinished(bill)
+    bill.autopayFrom !== null && !isFinished(bill, today)
       ? ({ text: t('bill.autopay'), color: 'brand' } as const)
       : undefined;
   return (
@@ -55,9 +55,9 @@ const Row = memo(function Row({
         categoryId={bill.categoryId}
         name={bill.name}
         money={owed ?? usual}
-        caption={format.facts(scheduleName(locale, bill), ...due, ...usually)}
+        caption={format.facts(scheduleName(locale, bill, today), ...due, ...usually)}
         captionColor={(bill.nextDueDate ?? today) < today ? 'danger' : 'secondary'}
-        status={isPaused(bill) ? { text: t('bill.paused'), color: 'due' } : autopay}
+        status={billStatus(bill, today) === 'paused' ? { text: t('bill.paused'), color: 'due' } : autopay}
         onPress={() => onOpen(bill.id)}
       />
     </CardSlice>
@@ -95,7 +95,8 @@ export function AllBillsScreen({ navigation }: ScreenProps<'AllBills'>): ReactEl
   const { t, format } = useLocale();
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<Sort>('name');
-  const sorted = sortBills(useBills(), sort, useSetting('currency'), format.compareNames);
+  const today = useToday();
+  const sorted = sortBills(useBills(), sort, today, useSetting('currency'), format.compareNames);
   const onOpen = (billId: string): void => navigation.navigate('BillDetail', { billId });
 
   const renderItem = (item: BillItem): ReactElement =>
@@ -108,7 +109,10 @@ export function AllBillsScreen({ navigation }: ScreenProps<'AllBills'>): ReactEl
   return (
     <Screen title={t('bills.title')} onBack={navigation.goBack}>
       <List
-        items={billItems(search === '' ? sorted : sorted.filter(({ name }) => matchesSearch(name, search)))}
+        items={billItems(
+          search === '' ? sorted : sorted.filter(({ name }) => matchesSearch(name, search)),
+          today,
+        )}
         renderItem={renderItem}
         header={
           <View style={styles.header}>

@@ -6,16 +6,18 @@ import { openSheet } from '@/components/overlay/sheets';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { countOverdue } from '@/domain/bills/agenda';
-import { isFinished, type Bill } from '@/domain/bills/bill';
-import { usualAmount, type Occurrence } from '@/domain/bills/schedule';
-import { isOnce, isPaused } from '@/domain/bills/timeline';
+import type { Bill } from '@/domain/bills/bill';
+import { billStatus, comingDate, isOnce, usualAmount } from '@/domain/bills/present';
+import type { Occurrence } from '@/domain/bills/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { CatchUpSheet } from '../catchUp/CatchUpSheet';
 import { record } from '../payments/paymentActions';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { splitThis } from '../payments/splitThis';
-import { cancel, restart, togglePause } from './lifecycleActions';
+import { askAndEnd, togglePause } from './lifecycleActions';
+import { MoveDateSheet } from './MoveDateSheet';
+import { RestartSheet } from './RestartSheet';
 
 const Action = (props: ButtonProps): ReactElement => (
   <Button kind="outlined" style={styles.action} {...props} />
@@ -25,8 +27,11 @@ export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | und
   const { t, format } = useLocale();
   const today = useToday();
   const overdueCount = countOverdue([bill], today);
-  const goesOn = isPaused(bill) || (!isFinished(bill) && (bill.endsOn === null || bill.endsOn > today));
-  const whole = owed ? { ...owed, amount: owed.amount + (owed.paidSoFar ?? 0) } : usualAmount(bill);
+  const status = billStatus(bill, today);
+  // A loan whose last dates are all overdue can still be ended, to say that they are no longer owed.
+  const goesOn = status !== 'finished' && bill.endedOn === null;
+  const repeats = !isOnce(bill, today);
+  const whole = owed ? { ...owed, amount: owed.amount + (owed.paidSoFar ?? 0) } : usualAmount(bill, today);
   return (
     <View style={styles.actions}>
       {owed && (
@@ -52,16 +57,28 @@ export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | und
           onPress={() => splitThis(bill, whole)}
           testID="split-this"
         />
-        {goesOn && (isPaused(bill) || !isOnce(bill)) && (
+        {owed && (
           <Action
-            title={isPaused(bill) ? t('bill.resume') : t('bill.pause')}
+            title={t('move.title')}
+            label={t('move.label', { date: format.day(owed.dueDate, today) })}
+            onPress={() => openSheet(<MoveDateSheet bill={bill} owed={owed} />)}
+            testID="move-date"
+          />
+        )}
+        {goesOn && (status === 'paused' || (repeats && comingDate(bill, today))) && (
+          <Action
+            title={status === 'paused' ? t('bill.resume') : t('bill.pause')}
             onPress={() => togglePause(bill)}
             testID="toggle-pause"
           />
         )}
-        {goesOn && <Action title={t('bill.end')} onPress={() => cancel(bill)} testID="cancel-bill" />}
-        {!goesOn && (isFinished(bill) || !isOnce(bill)) && (
-          <Action title={t('bill.restart')} onPress={() => restart(bill)} testID="restart-bill" />
+        {goesOn && <Action title={t('bill.end')} onPress={() => askAndEnd(bill)} testID="cancel-bill" />}
+        {(status === 'finished' || (repeats && !comingDate(bill, today))) && (
+          <Action
+            title={t('bill.restart')}
+            onPress={() => openSheet(<RestartSheet bill={bill} />)}
+            testID="restart-bill"
+          />
         )}
       </View>
       {overdueCount > 1 && (

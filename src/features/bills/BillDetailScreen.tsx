@@ -11,10 +11,13 @@ import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BarAction } from '@/components/TopBar';
 import { layout } from '@/design/layout';
-import { isFinished, type Bill } from '@/domain/bills/bill';
+import type { Bill } from '@/domain/bills/bill';
+import { isFinished } from '@/domain/bills/present';
 import type { Day } from '@/domain/calendar/day';
 import { dateToPay } from '@/domain/payments/paying';
+import type { Payment } from '@/domain/payments/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
 import { useBill } from '@/state/bills';
 import { usePaymentPages } from '@/state/historyPages';
 import { BillTrackRecord } from '../history/BillTrackRecord';
@@ -23,16 +26,29 @@ import { PaymentRow } from '../payments/PaymentRow';
 import { ReminderPreview } from '../reminders/ReminderPreview';
 import { BillActions } from './BillActions';
 import { BillSummary } from './BillSummary';
+import { CancelByNotice } from './CancelByNotice';
+import { WeekendOffer } from './WeekendOffer';
 
-function Header({ bill, tappedDate }: { bill: Bill; tappedDate?: Day }): ReactElement {
+function Header({
+  bill,
+  tappedDate,
+  payments,
+}: {
+  bill: Bill;
+  tappedDate?: Day;
+  payments: Payment[];
+}): ReactElement {
   const { t } = useLocale();
+  const today = useToday();
   const owed = dateToPay(bill, tappedDate);
   return (
     <>
       <View style={layout.stack}>
         <BillSummary bill={bill} owed={owed} />
         <BillActions bill={bill} owed={owed} />
-        {!isFinished(bill) && (
+        <CancelByNotice bill={bill} />
+        <WeekendOffer payments={payments.slice(0, 1)} />
+        {!isFinished(bill, today) && (
           <Card>
             <ReminderPreview bill={bill} />
           </Card>
@@ -86,7 +102,7 @@ export function BillDetailScreen({ navigation, route }: ScreenProps<'BillDetail'
               />
             )}
             onEndReached={pages.readMore}
-            header={<Header bill={shown} tappedDate={dueDate} />}
+            header={<Header bill={shown} tappedDate={dueDate} payments={payments} />}
             empty={pages.data && <Text color="secondary">{t('history.emptyTitle')}</Text>}
           />
         )}

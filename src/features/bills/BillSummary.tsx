@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount, Totals } from '@/components/Amount';
-import { owedDateNote, scheduleName } from '@/components/billWords';
+import { owedDateNote, repeatParts, scheduleName } from '@/components/billWords';
 import { Card } from '@/components/Card';
 import { CategoryTile } from '@/components/CategoryTile';
 import { IconButton } from '@/components/IconButton';
@@ -11,10 +11,12 @@ import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { isFinished, type Bill } from '@/domain/bills/bill';
-import { leftToPay } from '@/domain/bills/cost';
-import { costsAsUsual, usualAmount, type Occurrence } from '@/domain/bills/schedule';
-import { isOnce, isPaused } from '@/domain/bills/timeline';
+import type { Bill } from '@/domain/bills/bill';
+import { hasEnd, leftToPay } from '@/domain/bills/cost';
+import { billStatus, comingChanges, costsAsUsual, isOnce, usualAmount } from '@/domain/bills/present';
+import type { Occurrence } from '@/domain/bills/schedule';
+import { daysBetween } from '@/domain/calendar/day';
+import { PayTo } from '@/features/payments/PayTo';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName, relativeDue } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
@@ -27,10 +29,14 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
   const { t, format } = locale;
   const today = useToday();
   const defaultCurrency = useSetting('currency');
-  const usual = usualAmount(bill);
-  const hasEnd = (bill.instalments !== null || bill.endsOn !== null) && !isOnce(bill);
-  const left = hasEnd ? leftToPay(bill, defaultCurrency) : [];
-  const note = owed && owedDateNote(locale, bill, owed);
+  const usual = usualAmount(bill, today);
+  const left = hasEnd(bill) && !isOnce(bill, today) ? leftToPay(bill, today, defaultCurrency) : [];
+  const note = owed && owedDateNote(locale, bill, owed, today);
+  const status = billStatus(bill, today);
+  const { nextDueDate } = bill;
+  // The pill above speaks of another date, so this one has to say so itself.
+  const isOtherOverdue = nextDueDate !== null && nextDueDate < today && nextDueDate !== owed?.dueDate;
+
   return (
     <Card style={styles.card}>
       <View style={layout.row}>
@@ -40,7 +46,7 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
             {format.userText(bill.name)}
           </Text>
           <Text variant="caption" color="secondary" testID="bill-schedule">
-            {format.facts(categoryName(locale, bill.categoryId), scheduleName(locale, bill))}
+            {format.facts(categoryName(locale, bill.categoryId), scheduleName(locale, bill, today))}
           </Text>
         </View>
       </View>
@@ -65,8 +71,8 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
             />
           )}
           {note !== undefined && <Pill text={note} tone="brand" />}
-          {isPaused(bill) && <Pill text={t('bill.paused')} tone="due" />}
-          {isFinished(bill) && <Pill text={t('bill.finished')} tone="secondary" />}
+          {status === 'paused' && <Pill text={t('bill.paused')} tone="due" />}
+          {status === 'finished' && <Pill text={t('bill.finished')} tone="secondary" />}
         </View>
       </View>
       {owed && owed.dueDate !== bill.nextDueDate && (
@@ -78,17 +84,33 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
         <Text variant="strong" testID="next-due-date">
           {bill.nextDueDate === null ? '—' : format.dayWithYear(bill.nextDueDate)}
         </Text>
+        {isOtherOverdue && (
+          <Text variant="caption" color="danger" testID="next-is-overdue">
+            {t('due.daysOverdue', { count: daysBetween(nextDueDate, today) })}
+          </Text>
+        )}
       </Fact>
-      {owed && !costsAsUsual(bill, owed) && (
+      {owed && !costsAsUsual(bill, owed, today) && (
         <Fact name={t('bill.usualAmount')}>
           <Amount money={usual} testID="usual-amount" />
         </Fact>
       )}
+      {comingChanges(bill, today).map(({ dueDate, period, price, hasNewDates }) => (
+        <Fact key={dueDate} name={t('bill.comingChange', { date: format.dayWithYear(dueDate) })}>
+          <Text variant="strong" testID="coming-change">
+            {format.facts(
+              ...(price ? [format.money(price)] : []),
+              ...(hasNewDates ? repeatParts(locale, period) : []),
+            )}
+          </Text>
+        </Fact>
+      ))}
       {left.length > 0 && (
         <Fact name={t('bill.leftToPay')}>
           <Totals totals={left} testID="left-to-pay" />
         </Fact>
       )}
+      <PayTo bill={bill} />
       {bill.notes !== '' && (
         <Text selectable color="secondary" testID="bill-notes-shown">
           {bill.notes.split('\n').map(format.userText).join('\n')}

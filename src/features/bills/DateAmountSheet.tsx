@@ -12,8 +12,10 @@ import { closeSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
 import type { Bill } from '@/domain/bills/bill';
 import type { Occurrence } from '@/domain/bills/schedule';
-import { fullAmountOn } from '@/domain/ledger/ledger';
+import { periodOn } from '@/domain/bills/timeline';
+import { priceOn } from '@/domain/ledger/account';
 import { setDateAmount } from '@/domain/payments/paying';
+import { confirmCovered } from '@/features/payments/paymentActions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { changeBill } from '@/state/bills';
 
@@ -26,12 +28,15 @@ export function DateAmountSheet({ bill, owed }: { bill: Bill; owed: Occurrence }
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(z.object({ amount: amountRule(locale, currency) })),
     defaultValues: {
-      amount: owed.isEstimate ? '' : format.amountForField({ amount: fullAmountOn(bill, dueDate), currency }),
+      amount: owed.isEstimate ? '' : format.amountForField(priceOn(bill, dueDate)),
     },
   });
   const { isDirty } = useFormState({ control });
 
   async function store(amount: number | null): Promise<void> {
+    const price = { amount: amount ?? periodOn(bill, dueDate).amount, currency };
+    const paid = { amount: owed.paidSoFar ?? 0, currency };
+    if (paid.amount >= price.amount && !(await confirmCovered(dueDate, paid, price))) return;
     const command = (): ReturnType<typeof changeBill> => changeBill(bill.id, setDateAmount(dueDate, amount));
     if (await commitWithUndo(command, () => t('dateAmount.saved', { date }))) closeSheet();
   }

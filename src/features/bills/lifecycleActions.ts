@@ -1,10 +1,11 @@
 import { commitWithUndo } from '@/components/commit';
-import { totalOwed } from '@/domain/bills/agenda';
 import type { Bill } from '@/domain/bills/bill';
-import { currentPeriod, isOnce, isPaused } from '@/domain/bills/timeline';
+import { nextCancelDay } from '@/domain/bills/cancelBy';
+import { isPaused } from '@/domain/bills/timeline';
+import { addDays, type Day } from '@/domain/calendar/day';
 import type { LedgerRule } from '@/domain/ledger/ledger';
-import { cancelBill, pauseBill, restartBill, resumeBill } from '@/domain/ledger/lifecycle';
-import { repeatName } from '@/i18n/phrases';
+import { endBill, keepPastCancelDay, openAtEnd, pauseBill, resumeBill } from '@/domain/ledger/lifecycle';
+import { totalsByCurrency } from '@/domain/money/money';
 import { today } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { changeBill } from '@/state/bills';
@@ -24,38 +25,31 @@ export function togglePause(bill: Bill): Promise<boolean> {
     : apply(bill, pauseBill, t('bill.pausedToast'));
 }
 
-export async function cancel(bill: Bill): Promise<void> {
+export async function askAndEnd(bill: Bill): Promise<void> {
   const { t, format } = currentLocale();
-  const { count, totals } = totalOwed([bill], { to: today() }, settingsStore.getState().currency);
+  const open = openAtEnd(bill, today());
+  const totals = totalsByCurrency(open, settingsStore.getState().currency);
   const openOnes =
-    count === 0
+    open.length === 0
       ? 'keep'
       : await ask({
           title: t('bill.endTitle', { name: bill.name }),
-          message: t('bill.endWithOpen', { count, amount: format.facts(...totals.map(format.money)) }),
+          message: t('bill.endWithOpen', {
+            count: open.length,
+            amount: format.facts(...totals.map(format.money)),
+          }),
           cancelLabel: t('common.back'),
           answers: [
             { value: 'keep', label: t('bill.endKeep') },
             { value: 'skip', label: t('bill.endSkip') },
           ],
         });
-  if (openOnes) await apply(bill, cancelBill(openOnes), t('bill.endedToast'));
+  if (openOnes) await apply(bill, endBill(openOnes), t('bill.endedToast'));
 }
 
-export async function restart(bill: Bill): Promise<void> {
-  const locale = currentLocale();
-  const { t } = locale;
-  // A repeating bill that was cancelled on its first date is stored just as a single one is.
-  const how = isOnce(bill)
-    ? await ask({
-        title: t('bill.restart'),
-        message: t('bill.restartText'),
-        cancelLabel: t('common.cancel'),
-        answers: [
-          { value: 'once', label: t('schedule.once') },
-          { value: 'repeating', label: repeatName(locale, currentPeriod(bill)) },
-        ],
-      })
-    : 'repeating';
-  if (how) await apply(bill, restartBill(how), t('bill.restartedToast'));
+export function keepBill(bill: Bill, cancelDay: Day): Promise<boolean> {
+  const { t, format } = currentLocale();
+  const next = nextCancelDay(bill, addDays(cancelDay, 1));
+  const toast = next ? t('cancelBy.keptUntil', { date: format.dayWithYear(next) }) : t('cancelBy.kept');
+  return apply(bill, keepPastCancelDay(cancelDay), toast);
 }

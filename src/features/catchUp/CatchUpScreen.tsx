@@ -23,7 +23,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
 import { useSetting } from '@/state/settings';
-import { RealAmounts } from './RealAmounts';
+import { RealAmounts, SkipWarning } from './RealAmounts';
 import { useCatchUp, type AmountsControl } from './useCatchUp';
 
 const ANSWERS = [...CATCH_UP_WAYS, 'leave'] as const;
@@ -80,6 +80,7 @@ function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): Re
         </Text>
       </View>
       <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
+      {answer === 'skip' && <SkipWarning bill={bill} />}
       {answer !== 'leave' && <RealAmounts control={control} bill={bill} way={answer} until={until} />}
     </Card>
   );

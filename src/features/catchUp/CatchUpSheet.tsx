@@ -16,7 +16,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBill } from '@/state/bills';
 import { useSetting } from '@/state/settings';
-import { RealAmounts } from './RealAmounts';
+import { RealAmounts, SkipWarning } from './RealAmounts';
 import { useCatchUp } from './useCatchUp';
 
 const TEST_IDS: Record<CatchUpWay, string> = {
@@ -56,6 +56,7 @@ export function CatchUpSheet({ bill: openedWith }: { bill: Bill }): ReactElement
         <Totals totals={totals} />
       </Fact>
       <RealAmounts control={control} bill={bill} way="today" until={until} Input={SheetInput} />
+      <SkipWarning bill={bill} />
       {CATCH_UP_WAYS.map((way) => (
         <Button
           key={way}

@@ -4,6 +4,7 @@ import { AmountField } from '@/components/form/AmountField';
 import type { InputComponent } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import type { Bill } from '@/domain/bills/bill';
 import { reachOf } from '@/domain/payments/catchUp';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
@@ -43,5 +44,16 @@ export function RealAmounts({ control, bill, way, until, Input }: RealAmountsPro
         </Text>
       )}
     </View>
+  );
+}
+
+/** A skip uses up no instalment, which the person may not expect. */
+export function SkipWarning({ bill }: { bill: Bill }): ReactElement | null {
+  const { t } = useLocale();
+  if (bill.instalments === null || bill.endedOn !== null) return null;
+  return (
+    <Text variant="caption" color="due" testID="skip-warning">
+      {t('catchUp.skipWarning')}
+    </Text>
   );
 }

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/components/routes';
-import { today } from '@/platform/clock';
-import { findBill } from '@/state/bills';
+import { useToday } from '@/platform/clock';
+import { useBill } from '@/state/bills';
 import { BillEditor } from './BillEditor';
 import { openBill } from './billForm';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactElement {
-  const { billId } = route.params;
-  // Taken once for this visit: the form must not change under the person's fingers, nor vanish as its bill is deleted.
-  const [opened] = useState(() => {
-    const bill = billId === undefined ? undefined : findBill(billId);
-    return bill ? openBill(bill, today()) : null;
-  });
-  return <BillEditor opened={opened} />;
+  const stored = useBill(route.params.billId);
+  const today = useToday();
+  // The form stays in sight while its bill is being deleted.
+  const [openedWith] = useState(stored);
+  const bill = stored ?? openedWith;
+  return <BillEditor opened={bill ? openBill(bill, today) : null} />;
 }

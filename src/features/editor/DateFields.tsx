@@ -1,62 +1,83 @@
 import { useEffect, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Later } from '@/components/Later';
+import { openSheet } from '@/components/overlay/sheets';
+import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
-import { clampedDay, isDay, monthNumberOf } from '@/domain/calendar/day';
+import { countOverdue } from '@/domain/bills/agenda';
+import type { Bill } from '@/domain/bills/bill';
+import { openDates, overdueWindow } from '@/domain/bills/schedule';
+import { isDay } from '@/domain/calendar/day';
+import { MoveDateSheet } from '@/features/bills/MoveDateSheet';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
-import { DayField } from './DayField';
+import type { DatesForm } from './datesForm';
+import { useDraftOutcome } from './draftOutcome';
+import { DueDateField, useShownDates } from './DueDateField';
+import { Hint } from './Hint';
 import { NextDates } from './NextDates';
 import { RepeatField } from './RepeatField';
 import { RepeatOptions } from './RepeatOptions';
 
 /** When the bill is due, and what that comes to. */
-export function DateFields({ form, opened }: EditorProps): ReactElement {
-  const { control, getFieldState, trigger } = form;
-  const { t } = useLocale();
-  const dates = useWatch({ control, name: 'dates' });
-  const repeats = dates.repeat !== 'once';
-  const label = !repeats
-    ? t('field.dueDate')
-    : opened?.hasPast
-      ? t('field.nextDueDate')
-      : t('field.firstDueDate');
+export function DateFields(props: EditorProps): ReactElement {
+  const { form, opened } = props;
+  const outcome = useDraftOutcome(props);
+  const { dates } = outcome;
+  const shownDate = useShownDates(opened, outcome);
 
   // These fields depend on each other, so an error at one can be put right at another.
-  const typed = JSON.stringify(dates);
+  const { getFieldState, trigger } = form;
   useEffect(() => {
-    if (getFieldState('dates').invalid) void trigger('dates');
-  }, [typed, getFieldState, trigger]);
+    const wrong = (Object.keys(dates) as (keyof DatesForm)[]).filter((name) => getFieldState(name).invalid);
+    if (wrong.length > 0) void trigger(wrong);
+  }, [dates, getFieldState, trigger]);
 
-  /** A picked date names its own day, unless it is the chosen day in a shorter month. */
-  function followDate(day: string): void {
-    const { monthDay } = dates;
-    if (
-      typeof monthDay === 'number' &&
-      isDay(day) &&
-      day !== dates.dueDate &&
-      clampedDay(monthNumberOf(day), monthDay) !== day
-    )
-      form.setValue('dates.monthDay', 'own');
-  }
-
+  const anchor = [shownDate.nextDate, shownDate.firstDate].find((date) => date && isDay(date.value));
   return (
     <>
-      <DayField
-        control={control}
-        name="dates.dueDate"
-        label={label}
-        onPick={followDate}
-        testID="bill-due-date"
-      />
+      {shownDate.firstDate && <DueDateField {...props} outcome={outcome} shown={shownDate.firstDate} />}
+      {shownDate.nextDate && <DueDateField {...props} outcome={outcome} shown={shownDate.nextDate} />}
+      {opened && <OverdueDates bill={opened.bill} />}
       <View style={layout.tightStack}>
-        <RepeatField control={control} />
+        <RepeatField form={form} />
         <Later>
-          {repeats && <RepeatOptions form={form} dates={dates} opened={opened} />}
-          <NextDates dates={dates} opened={opened} />
+          <RepeatOptions {...props} dates={dates} dueDate={anchor?.value} />
+          <NextDates {...outcome} />
         </Later>
       </View>
     </>
+  );
+}
+
+const OVERDUE_LISTED = 3;
+
+/** Neither date field moves an overdue date alone, so each is named here, with the way to move it. */
+function OverdueDates({ bill }: { bill: Bill }): ReactElement | null {
+  const { t, format } = useLocale();
+  const today = useToday();
+  const listed = openDates(bill, { ...overdueWindow(today), max: OVERDUE_LISTED });
+  const unlisted = countOverdue([bill], today) - listed.length;
+  if (listed.length === 0) return null;
+  return (
+    <View testID="editor-overdue">
+      {listed.map((owed) => (
+        <View key={owed.dueDate} style={layout.spread}>
+          <Text variant="caption" color="danger" style={layout.shrink}>
+            {t('editor.overdueDate', { date: format.day(owed.dueDate, today) })}
+          </Text>
+          <Button
+            title={t('move.open')}
+            label={t('move.label', { date: format.day(owed.dueDate, today) })}
+            kind="link"
+            onPress={() => openSheet(<MoveDateSheet bill={bill} owed={owed} />)}
+            testID="move-overdue"
+          />
+        </View>
+      ))}
+      {unlisted > 0 && <Hint text={t('editor.moreOverdue', { number: unlisted })} />}
+    </View>
   );
 }

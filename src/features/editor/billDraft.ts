@@ -1,26 +1,24 @@
-import { ORDINARY_BILL, type Bill, type BillDetails } from '@/domain/bills/bill';
-import { LAST_OF_MONTH } from '@/domain/bills/repeat';
-import { isOnce, startTimeline, type Terms } from '@/domain/bills/timeline';
-import { dayOfMonth, type Day } from '@/domain/calendar/day';
-import { editedDate, editedPeriod } from '@/domain/editing/cycles';
-import type { BillEdit, Interval } from '@/domain/editing/edit';
-import { isSamePrice, relabel } from '@/domain/editing/reprice';
-import { daysOf, seriesFrom } from '@/domain/editing/series';
-import type { Money } from '@/domain/money/money';
-import type { NewBill } from '@/state/bills';
-
-export interface DraftDates {
-  dueDate: Day;
-  repeat: Interval | 'once';
-  /** Null for the day of `dueDate`. */
-  daysOfMonth: number[] | null;
-  endsOn: Day | null;
-  instalments: number | null;
-}
+// From a stored bill to what the editor shows, and from what it then holds to an edit or a new bill.
+import type { NewBill } from '@/data/bills';
+import type { Bill } from '@/domain/bills/bill';
+import { nextCancelDay } from '@/domain/bills/cancelBy';
+import { startTimeline } from '@/domain/bills/periods';
+import { presentTerms } from '@/domain/bills/present';
+import { isSameRepeat, repeatOf } from '@/domain/bills/repeat';
+import type { Instalments } from '@/domain/bills/schedule';
+import { canStartOn, dateFrom, seriesOf } from '@/domain/bills/series';
+import type { Timeline } from '@/domain/bills/timeline';
+import type { Day } from '@/domain/calendar/day';
+import type { BillEdit } from '@/domain/editing/edit';
+import { relabel } from '@/domain/editing/reprice';
+import { DateRefusal } from '@/domain/ledger/refusal';
+import { isSamePrice, type Money } from '@/domain/money/money';
+import { BILL_DEFAULTS } from '@/domain/records/billFields';
+import type { DraftDates } from './datesForm';
 
 /** What the editor's fields say, once read. */
 export interface BillDraft {
-  details: BillDetails & Pick<Bill, 'varies'>;
+  details: Required<NonNullable<BillEdit['details']>>;
   price: Money;
   /** The price is meant for every open date, even if it was not retyped. */
   isPriceForAll: boolean;
@@ -28,64 +26,45 @@ export interface BillDraft {
   autopay: boolean;
 }
 
-const MONTHLY: Interval = { repeatUnit: 'month', repeatEvery: 1 };
-
-export const plainDates = (dueDate: Day, repeat: DraftDates['repeat'] = MONTHLY): DraftDates => ({
-  dueDate,
-  repeat,
-  daysOfMonth: null,
-  endsOn: null,
-  instalments: null,
-});
-
-function datesOf(bill: Bill, today: Day): DraftDates {
-  const dueDate = editedDate(bill, today);
-  if (isOnce(bill)) return plainDates(dueDate, 'once');
-  const period = editedPeriod(bill, today);
-  const { repeatUnit, repeatEvery } = period;
-  const isOwnDay =
-    daysOf(period).join() === String(dayOfMonth(dueDate)) && !period.daysOfMonth?.includes(LAST_OF_MONTH);
-  return {
-    dueDate,
-    repeat: { repeatUnit, repeatEvery },
-    daysOfMonth: repeatUnit === 'month' && !isOwnDay ? daysOf(period) : null,
-    endsOn: bill.endsOn,
-    // The form shows one end. A cancelled loan has both, and its count is left alone.
-    instalments: bill.endsOn === null ? bill.instalments : null,
-  };
-}
-
 export function draftOf(bill: Bill, today: Day): BillDraft {
-  const { name, categoryId, reminderOffsets, notes, varies } = bill;
-  const { amount, currency } = editedPeriod(bill, today);
+  const { name, categoryId, reminderOffsets, notes, varies, payTo, endsOn } = bill;
+  const terms = presentTerms(bill, today);
   return {
-    details: { name, categoryId, reminderOffsets, notes, varies },
-    price: { amount, currency },
+    details: {
+      name,
+      categoryId,
+      reminderOffsets,
+      notes,
+      varies,
+      payTo,
+      cancelBy: nextCancelDay(bill, today),
+    },
+    price: { amount: terms.amount, currency: terms.currency },
     isPriceForAll: false,
-    dates: datesOf(bill, today),
+    // The form shows one end. A loan that was ended by hand has both, and its count is left alone.
+    dates: { repeat: repeatOf(terms), endsOn, instalments: endsOn === null ? bill.instalments : null },
     autopay: bill.autopayFrom !== null,
   };
 }
 
-const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
-
-export function dateChanges(opened: DraftDates, dates: DraftDates): BillEdit {
-  const { dueDate, repeat, daysOfMonth, endsOn, instalments } = dates;
-  const repeats = repeat !== 'once';
-  const hasNewDays = repeats && repeat.repeatUnit === 'month' && differs(opened.daysOfMonth, daysOfMonth);
+export function dateChanges(
+  opened: DraftDates,
+  { repeat, endsOn, instalments, ...typed }: DraftDates,
+): BillEdit {
+  const repeats = repeat.repeatUnit !== 'once';
   return {
-    ...(differs(opened.repeat, repeat) && { repeat }),
-    ...((opened.dueDate !== dueDate || hasNewDays) && { date: { dueDate, daysOfMonth } }),
+    ...typed,
+    ...(!isSameRepeat(opened.repeat, repeat) && { repeat }),
     ...(repeats && opened.endsOn !== endsOn && { endsOn }),
     ...(repeats && opened.instalments !== instalments && { instalments }),
   };
 }
 
-/** What the person changed since the editor opened. It is empty for an untouched form. */
+/** What the form holds that the bill does not. */
 export function changesBetween(opened: BillDraft, draft: BillDraft): BillEdit {
   const { price, autopay } = draft;
-  const details = Object.entries(draft.details).filter(([name, value]) =>
-    differs(value, opened.details[name as keyof BillDraft['details']]),
+  const details = Object.entries(draft.details).filter(
+    ([name, value]) => String(value) !== String(opened.details[name as keyof BillDraft['details']]),
   );
   const hasNewFigure = !isSamePrice(price, relabel(opened.price, price.currency));
   return {
@@ -98,26 +77,18 @@ export function changesBetween(opened: BillDraft, draft: BillDraft): BillEdit {
   };
 }
 
-export function termsOf(
-  { dueDate, repeat, daysOfMonth, endsOn, instalments }: DraftDates,
-  price: Money,
-): Terms {
-  const { firstDueDate, ...series } = seriesFrom(
-    { ...(repeat === 'once' ? MONTHLY : repeat), daysOfMonth },
-    dueDate,
-  );
-  return {
-    ...series,
-    ...price,
-    dueDate: firstDueDate,
-    endsOn: repeat === 'once' ? dueDate : endsOn,
-    instalments,
-  };
+/** Until a date is typed, a new bill starts with its first date from today on. It throws a `DateRefusal`. */
+export function newTimeline(dates: DraftDates, price: Money, today: Day): Timeline & Instalments {
+  const { repeat, nextDate, endsOn, instalments } = dates;
+  const dueDate = nextDate ?? dateFrom(seriesOf(repeat, today), today);
+  if (!canStartOn(repeat, dueDate)) throw new DateRefusal({ kind: 'offRules' });
+  if (endsOn !== null && endsOn < dueDate) throw new DateRefusal({ kind: 'afterEnd' });
+  return startTimeline({ ...repeat, ...price, dueDate, endsOn, instalments }, today);
 }
 
 export const newBillOf = ({ details, price, dates, autopay }: BillDraft, today: Day): NewBill => ({
-  ...ORDINARY_BILL,
+  ...BILL_DEFAULTS,
   ...details,
-  ...startTimeline(termsOf(dates, price), today),
+  ...newTimeline(dates, price, today),
   autopayFrom: autopay ? today : null,
 });

@@ -1,7 +1,9 @@
 import { commit, reportUnreadable } from '@/components/commit';
 import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
-import { isFinished, type Bill } from '@/domain/bills/bill';
+import type { Bill } from '@/domain/bills/bill';
+import { isFinished } from '@/domain/bills/present';
+import { today } from '@/platform/clock';
 import { deleteBill, readLedger } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 
@@ -12,7 +14,8 @@ export async function askAndDelete(bill: Bill): Promise<boolean> {
   if (!ledger) return false;
   const count = ledger.payments.length;
   const loss = count === 0 ? t('editor.deleteText') : t('editor.deleteWithPayments', { count });
-  const instead = count > 0 && !isFinished(bill) ? [t('editor.endInstead', { action: t('bill.end') })] : [];
+  const instead =
+    count > 0 && !isFinished(bill, today()) ? [t('editor.endInstead', { action: t('bill.end') })] : [];
   const message = [loss, ...instead].join('\n\n');
   if (!(await confirmLoss(t, t('editor.deleteTitle', { name }), message, t('common.delete')))) return false;
   if (!(await commit(() => deleteBill(id)))) return false;

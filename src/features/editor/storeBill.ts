@@ -1,10 +1,11 @@
 import { commit, commitWithUndo } from '@/components/commit';
 import { showToast } from '@/components/overlay/toast';
 import { isPaidAutomatically } from '@/domain/bills/bill';
-import { isPaused } from '@/domain/bills/timeline';
+import { billStatus } from '@/domain/bills/present';
 import type { BillEdit } from '@/domain/editing/edit';
-import { editBill, type Answer } from '@/domain/editing/editBill';
+import { editBill } from '@/domain/editing/editBill';
 import type { BillChange } from '@/domain/ledger/ledger';
+import { today } from '@/platform/clock';
 import { addBill, changeBill, type NewBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 import { askAtFirstBill } from '../reminders/permission';
@@ -13,7 +14,7 @@ import { askAtFirstBill } from '../reminders/permission';
 function describeSave([change]: BillChange[]): string {
   const { t, format } = currentLocale();
   const bill = change?.after;
-  if (bill && isPaused(bill)) return t('editor.savedPaused');
+  if (bill && billStatus(bill, today()) === 'paused') return t('editor.savedPaused');
   if (!bill?.nextDueDate) return t('editor.savedFinished');
   const date = format.dayWithYear(bill.nextDueDate);
   if (change && change.added.length > change.removed.length) return t('editor.savedRecorded', { date });
@@ -30,8 +31,8 @@ export async function storeNewBill(bill: NewBill): Promise<boolean> {
   return true;
 }
 
-export async function storeEdit(id: string, edit: BillEdit, answer: Answer): Promise<boolean> {
-  const isStored = await commitWithUndo(() => changeBill(id, editBill(edit, answer)), describeSave);
+export async function storeEdit(id: string, edit: BillEdit): Promise<boolean> {
+  const isStored = await commitWithUndo(() => changeBill(id, editBill(edit)), describeSave);
   if (isStored && edit.details?.reminderOffsets?.length) void askAtFirstBill();
   return isStored;
 }

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { shallow } from 'zustand/shallow';
+import { instalmentName } from '@/components/billWords';
 import { BillRow } from '@/components/list/BillRow';
 import { CardSlice } from '@/components/list/CardSlice';
 import type { Place } from '@/components/list/place';
@@ -7,7 +8,7 @@ import { moneyOf, statusOf, type Payment } from '@/domain/payments/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { paymentStatusName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
-import { useBillField } from '@/state/bills';
+import { useFromBill } from '@/state/bills';
 import { STATUS_LOOKS } from './statusLook';
 
 interface PaymentRowProps extends Place {
@@ -31,13 +32,19 @@ export const PaymentRow = memo(function PaymentRow({
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
-  const { billId, paidDate, dueDate, note } = payment;
-  const name = useBillField(billId, 'name') ?? '';
-  const categoryId = useBillField(billId, 'categoryId');
+  const { billId, paidDate, dueDate, note, lateFee, currency } = payment;
+  const name = useFromBill(billId, (bill) => bill.name) ?? '';
+  const categoryId = useFromBill(billId, (bill) => bill.categoryId);
   // The paid date says the year, so the due date repeats it only when it differs.
   const due = t('due.on', { date: format.day(dueDate, paidDate ?? today) });
   const dates = paidDate === null ? [due] : [t('payment.paidOn', { date: format.day(paidDate, today) }), due];
-  const [title = '', ...facts] = [...(isUnderItsBill ? [] : [name]), ...dates, ...(note ? [note] : [])];
+  const instalment = useFromBill(billId, (bill) =>
+    paidDate === null ? undefined : instalmentName(locale, bill, dueDate),
+  );
+  const fee = lateFee > 0 && t('payment.withFee', { amount: format.money({ amount: lateFee, currency }) });
+  const [title = '', ...facts] = [!isUnderItsBill && name, ...dates, instalment, fee, note].flatMap(
+    (part) => part || [],
+  );
   const status = statusOf(payment);
   return (
     <CardSlice {...slice}>

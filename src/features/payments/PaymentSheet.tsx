@@ -1,72 +1,99 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useState, type ReactElement } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { instalmentName } from '@/components/billWords';
 import { Button } from '@/components/Button';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlay/Sheet';
 import { SheetInput } from '@/components/overlay/SheetInput';
-import { closeSheet } from '@/components/overlay/sheets';
+import { closeSheet, currentSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import type { Bill } from '@/domain/bills/bill';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
-import { laterOf, type Day } from '@/domain/calendar/day';
-import type { Correction } from '@/domain/payments/paying';
+import type { BillLedger } from '@/domain/ledger/ledger';
+import { correctionOf, datesToMoveTo, type Correction, type PaymentEntry } from '@/domain/payments/paying';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { useBill } from '@/state/bills';
+import { useBill, useLedger } from '@/state/bills';
 import { PaidFields } from './PaidFields';
-import { changePayment, confirmPaidDate, deletePayment, record, type NamedBill } from './paymentActions';
-import { initialForm, paymentSchema, STATES, type FullEntry, type PaymentForm } from './paymentForm';
+import { changePayment, confirmPaidDate, deletePayment, markFailed, recordTyped } from './paymentActions';
+import {
+  changesTo,
+  paymentFormOf,
+  paymentSchema,
+  STATES,
+  type PaymentContext,
+  type PaymentForm,
+} from './paymentForm';
+import { PayTo } from './PayTo';
 import { splitThis } from './splitThis';
 
 interface PaymentSheetProps {
-  bill: NamedBill;
-  /** The date, with what it owes before this payment. */
+  bill: Bill;
+  /** The date, with what it owes without this payment. */
   owed: Occurrence;
   /** Given when correcting a payment rather than recording one. */
   correction?: Correction;
 }
 
-export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({
+  bill: openedWith,
+  owed: openedOn,
+  correction,
+}: PaymentSheetProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
   const [isMoving, setMoving] = useState(false);
-  // An Undo can still be tapped while the sheet is open, and may change what is owed.
-  const current = useBill(bill.id);
-  const ownDate = (!correction && current && openDateOn(current, openedWith.dueDate)) || openedWith;
-  const { payment, otherDates = [] } = correction ?? {};
-  // One made while the clock was fast must still take a note.
-  const lastDay = laterOf(today, payment?.paidDate ?? today);
 
-  const partsFor = (dueDate: Day): { owed: Occurrence; isSettledByAnother: boolean; lastDay: Day } => ({
+  // An Undo can still be tapped while the sheet is open. The fields that the person has not touched follow it.
+  const bill = useBill(openedWith.id) ?? openedWith;
+  const ownDate = (!correction && openDateOn(bill, openedOn.dueDate)) || openedOn;
+  const payment = correction?.payment;
+  const otherDates = payment ? datesToMoveTo(bill, payment) : [];
+  const contextFor = ({ dueDate }: PaymentForm): PaymentContext => ({
+    locale,
+    today,
     owed: otherDates.find((other) => other.dueDate === dueDate) ?? ownDate,
-    isSettledByAnother: dueDate === ownDate.dueDate && (correction?.isSettledByAnother ?? false),
-    lastDay,
+    payment,
   });
-  const { control, handleSubmit } = useForm<PaymentForm, unknown, FullEntry>({
-    defaultValues: initialForm(locale, today, ownDate, payment),
-    resolver: (form, ...rest) =>
-      standardSchemaResolver(paymentSchema(form, { locale, ...partsFor(form.dueDate) }))(form, ...rest),
+  const { control, handleSubmit } = useForm<PaymentForm, unknown, PaymentEntry>({
+    values: paymentFormOf(locale, today, ownDate, payment),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resolver: (form, ...rest) => standardSchemaResolver(paymentSchema(form, contextFor(form)))(form, ...rest),
   });
-  const { isDirty } = useFormState({ control });
+  const hasChanges = Object.keys(useFormState({ control }).dirtyFields).length > 0;
+  const form = useWatch({ control }) as PaymentForm;
   const state = useController({ control, name: 'state' }).field;
   const dueDate = useController({ control, name: 'dueDate' }).field;
-  const parts = partsFor(dueDate.value);
+  const context = contextFor(form);
+  const isSettledByOthers = dueDate.value === ownDate.dueDate && correction?.isSettledByOthers;
 
-  async function store(entry: FullEntry): Promise<void> {
+  async function store(entry: PaymentEntry): Promise<void> {
     if (!(await confirmPaidDate(entry, payment))) return;
-    if (await (payment ? changePayment(payment, entry) : record(bill, entry))) closeSheet();
+    if (
+      await (payment
+        ? changePayment(payment, changesTo(payment, entry), context.owed)
+        : recordTyped(bill, entry, context.owed))
+    )
+      closeSheet();
   }
 
+  const instalment = form.state === 'paid' && instalmentName(locale, bill, dueDate.value);
   return (
-    <Sheet title={payment ? t('payment.editTitle') : t('payment.markPaid')} hasChanges={isDirty}>
+    <Sheet title={payment ? t('payment.editTitle') : t('payment.markPaid')} hasChanges={hasChanges}>
       <View style={layout.spread}>
         <Text color="secondary" style={layout.shrink}>
-          {format.facts(bill.name, t('due.on', { date: format.dayWithYear(dueDate.value) }))}
+          {format.facts(
+            bill.name,
+            t('due.on', { date: format.dayWithYear(dueDate.value) }),
+            ...(instalment ? [instalment] : []),
+          )}
         </Text>
         {otherDates.length > 0 && !isMoving && (
           <Button
@@ -77,6 +104,17 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
           />
         )}
       </View>
+      {!payment && <PayTo bill={bill} />}
+      {payment?.isAutomatic && (
+        <Notice icon="autorenew" text={t('payment.byAutopay')} testID="payment-automatic">
+          <Button
+            title={t('payment.failed')}
+            kind="link"
+            onPress={async () => (await markFailed(bill, payment)) && closeSheet()}
+            testID="payment-failed"
+          />
+        </Notice>
+      )}
       {isMoving && (
         <Field label={t('payment.forDate')}>
           <ChoiceChips
@@ -89,7 +127,7 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
           />
         </Field>
       )}
-      {payment && !parts.isSettledByAnother && (
+      {payment && !isSettledByOthers && (
         <ChoiceChips
           label={t('filter.status')}
           values={STATES}
@@ -99,7 +137,9 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
           testID="payment-state"
         />
       )}
-      {state.value === 'paid' && <PaidFields control={control} {...parts} />}
+      {state.value === 'paid' && (
+        <PaidFields control={control} form={form} context={context} billId={bill.id} />
+      )}
       <FormText
         control={control}
         name="note"
@@ -110,7 +150,7 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
       <Button title={t('common.save')} onPress={handleSubmit(store)} testID="payment-save" />
       {payment && (
         <View style={layout.wrap}>
-          {payment.state === 'paid' && !isDirty && (
+          {payment.state === 'paid' && !hasChanges && (
             <Button
               title={t('bill.splitThis')}
               kind="outlined"
@@ -130,4 +170,25 @@ export function PaymentSheet({ bill, owed: openedWith, correction }: PaymentShee
       )}
     </Sheet>
   );
+}
+
+/** The sheet for a stored payment, which it follows. It closes if the payment goes, as by an Undo behind it. */
+export function CorrectionSheet({
+  opened,
+  paymentId,
+}: {
+  opened: BillLedger;
+  paymentId: string;
+}): ReactElement | null {
+  const ledger = useLedger(opened.bill.id) ?? opened;
+  const bill = useBill(opened.bill.id);
+  const payment = ledger.payments.find(({ id }) => id === paymentId);
+  const isGone = !payment || !bill;
+  const sheet = useRef(currentSheet.getState());
+  useEffect(() => {
+    if (isGone && currentSheet.getState() === sheet.current) closeSheet();
+  }, [isGone]);
+  if (isGone) return null;
+  const correction = correctionOf(ledger, payment);
+  return <PaymentSheet bill={bill} owed={correction.owed} correction={correction} />;
 }

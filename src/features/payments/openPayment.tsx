@@ -3,12 +3,11 @@ import { openSheet } from '@/components/overlay/sheets';
 import type { Bill } from '@/domain/bills/bill';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
-import { correctionOf } from '@/domain/payments/paying';
 import type { Payment } from '@/domain/payments/payment';
 import { today } from '@/platform/clock';
 import { findBill, readLedger } from '@/state/bills';
 import { record } from './paymentActions';
-import { PaymentSheet } from './PaymentSheet';
+import { CorrectionSheet, PaymentSheet } from './PaymentSheet';
 
 export const askForAmount = (bill: Bill, owed: Occurrence): void =>
   openSheet(<PaymentSheet bill={bill} owed={owed} />);
@@ -33,6 +32,5 @@ export async function payToday(billId: string, dueDate: Day): Promise<boolean> {
 export async function editPayment(payment: Payment): Promise<void> {
   const ledger = await readLedger(payment.billId).catch(reportUnreadable);
   if (!ledger) return;
-  const correction = correctionOf(ledger, payment);
-  openSheet(<PaymentSheet bill={ledger.bill} owed={correction.owed} correction={correction} />);
+  openSheet(<CorrectionSheet opened={ledger} paymentId={payment.id} />);
 }

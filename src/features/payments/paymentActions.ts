@@ -1,7 +1,10 @@
 import { commitWithUndo } from '@/components/commit';
 import type { Bill } from '@/domain/bills/bill';
-import { openDateOn } from '@/domain/bills/schedule';
+import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
+import type { Day } from '@/domain/calendar/day';
 import type { BillChange } from '@/domain/ledger/ledger';
+import { payOff, paysOff } from '@/domain/ledger/lifecycle';
+import type { Money } from '@/domain/money/money';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
 import { isImplausiblyEarly, type Payment } from '@/domain/payments/payment';
 import { todayStore } from '@/platform/clock';
@@ -17,7 +20,11 @@ function describe({ name }: NamedBill, { dueDate, paidDate }: PaymentEntry, chan
   const left = change?.after && openDateOn(change.after, dueDate);
   if (left) return t('payment.partToast', { name, amount: format.money(left) });
   const values = { name, date: format.day(dueDate, todayStore.getState()) };
-  return paidDate === null ? t('payment.skippedToast', values) : t('payment.paidToast', values);
+  if (paidDate !== null) return t('payment.paidToast', values);
+  const last = change?.after?.lastInstalment;
+  return last
+    ? t('payment.skippedInstalment', { ...values, last: format.dayWithYear(last) })
+    : t('payment.skippedToast', values);
 }
 
 export async function record(bill: NamedBill, entry: PaymentEntry): Promise<boolean> {
@@ -29,17 +36,76 @@ export async function record(bill: NamedBill, entry: PaymentEntry): Promise<bool
   return isStored;
 }
 
+/** As `record`, for a typed amount. One that covers all that is left of a loan offers to finish it. */
+export async function recordTyped(
+  bill: Bill,
+  entry: PaymentEntry,
+  { currency }: Occurrence,
+): Promise<boolean> {
+  const { t, format } = currentLocale();
+  const paid = { amount: (entry.amount ?? 0) - (entry.lateFee ?? 0), currency };
+  if (entry.fullAmount || !paysOff(bill, paid, todayStore.getState())) return record(bill, entry);
+  const answer = await ask({
+    title: t('payment.payOffTitle', { name: bill.name }),
+    message: t('payment.payOffText', { amount: format.money(paid) }),
+    cancelLabel: t('common.back'),
+    answers: [
+      { value: 'goOn', label: t('payment.payOffDecline') },
+      { value: 'finish', label: t('payment.payOffAccept') },
+    ],
+  });
+  if (answer !== 'finish') return answer !== null && record(bill, entry);
+  return commitWithUndo(
+    () => changeBill(bill.id, payOff(entry)),
+    () => t('payment.paidOff', { name: bill.name }),
+  );
+}
+
+/** Asks before a change makes part payments cover their date. False when the person backs out. */
+export async function confirmCovered(dueDate: Day, paid: Money, price: Money): Promise<boolean> {
+  const { t, format } = currentLocale();
+  const answer = await ask({
+    title: t('payment.coveredTitle', { date: format.dayWithYear(dueDate) }),
+    message: t('payment.coveredText', { paid: format.money(paid), amount: format.money(price) }),
+    cancelLabel: t('common.back'),
+    answers: [{ value: 'confirm', label: t('payment.rest.settles') }],
+  });
+  return answer !== null;
+}
+
+/** The bank did not pay: the date is owed again, and autopay leaves it alone. */
+export function markFailed({ name }: NamedBill, { id, billId, dueDate }: Payment): Promise<boolean> {
+  const { t, format } = currentLocale();
+  return commitWithUndo(
+    () => changeBill(billId, removePayment(id)),
+    () => t('payment.failedToast', { name, date: format.day(dueDate, todayStore.getState()) }),
+  );
+}
+
 export const deletePayment = ({ id, billId }: Payment): Promise<boolean> =>
   commitWithUndo(
     () => changeBill(billId, removePayment(id)),
     () => currentLocale().t('payment.deleted'),
   );
 
-export const changePayment = ({ id, billId }: Payment, entry: Required<PaymentEntry>): Promise<boolean> =>
-  commitWithUndo(
-    () => changeBill(billId, correctPayment(id, entry)),
+/** `owed` is the date that the payment will be for. */
+export async function changePayment(
+  payment: Payment,
+  changes: Partial<PaymentEntry>,
+  owed: Occurrence,
+): Promise<boolean> {
+  if (Object.keys(changes).length === 0) return true;
+  const { amount = payment.amountPaid, lateFee = payment.lateFee } = changes;
+  const { paidSoFar = 0, currency } = owed;
+  const coversParts = changes.dueDate && paidSoFar > 0 && amount - lateFee >= owed.amount;
+  const total = (rest: number): Money => ({ amount: paidSoFar + rest, currency });
+  if (coversParts && !(await confirmCovered(owed.dueDate, total(amount - lateFee), total(owed.amount))))
+    return false;
+  return commitWithUndo(
+    () => changeBill(payment.billId, correctPayment(payment.id, changes)),
     () => currentLocale().t('payment.corrected'),
   );
+}
 
 /** A slip in the year would count as on time, so it is questioned. False when the person goes back to change it. */
 export async function confirmPaidDate(

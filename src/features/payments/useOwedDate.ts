@@ -31,7 +31,7 @@ export function useOwedDate({ bill, dueDate, today, onOpen }: OwedProps): OwedDa
   return {
     owed,
     when: locale.format.facts(date, relativeDue(locale, dueDate, today)),
-    note: owed && owedDateNote(locale, bill, owed),
+    note: owed && owedDateNote(locale, bill, owed, today),
     isOverdue: dueDate < today,
     payLabel: locale.t('payment.markPaidLabel', { name: bill.name, date }),
     pay: () => void payToday(bill.id, dueDate),

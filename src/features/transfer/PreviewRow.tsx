@@ -7,8 +7,9 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
-import { isFinished, type Bill } from '@/domain/bills/bill';
-import { overdueWindow, owedIn, usualAmount } from '@/domain/bills/schedule';
+import type { Bill } from '@/domain/bills/bill';
+import { isFinished, usualAmount } from '@/domain/bills/present';
+import { overdueWindow, owedIn } from '@/domain/bills/schedule';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
@@ -18,11 +19,12 @@ export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const { isCramped } = useTheme();
-  const overdue = owedIn(bill, overdueWindow(useToday())).count;
-  const facts = isFinished(bill)
+  const today = useToday();
+  const overdue = owedIn(bill, overdueWindow(today)).count;
+  const facts = isFinished(bill, today)
     ? [t('bill.finished')]
     : [
-        scheduleName(locale, bill),
+        scheduleName(locale, bill, today),
         bill.nextDueDate && t('due.on', { date: format.dayWithYear(bill.nextDueDate) }),
         bill.pausedOn && t('bill.paused'),
         bill.autopayFrom && t('bill.autopay'),
@@ -35,7 +37,7 @@ export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
           <Text variant="strong" style={layout.flexible}>
             {format.userText(bill.name)}
           </Text>
-          <Amount money={usualAmount(bill)} />
+          <Amount money={usualAmount(bill, today)} />
         </View>
         <Text variant="caption" color="secondary">
           {format.facts(...facts.flatMap((fact) => fact ?? []), categoryName(locale, bill.categoryId))}

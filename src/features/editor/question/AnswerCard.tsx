@@ -7,10 +7,8 @@ import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
-import type { EditPreview } from '@/domain/editing/preview';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useToday } from '@/platform/clock';
-import { previewLines, type PreviewLine } from './previewLines';
+import type { PreviewLine } from './previewLines';
 
 const Line = ({ text, amounts = [], isWarning, color = 'secondary' }: PreviewLine): ReactElement => (
   <View style={layout.spread}>
@@ -25,35 +23,37 @@ const Line = ({ text, amounts = [], isWarning, color = 'secondary' }: PreviewLin
   </View>
 );
 
+export const PreviewLines = ({ lines }: { lines: PreviewLine[] }): ReactElement => (
+  <View style={layout.tightStack} testID="edit-preview">
+    {lines.map((line, index) => (
+      <Line key={index} {...line} />
+    ))}
+  </View>
+);
+
 interface AnswerCardProps {
   title: string;
   text: string;
-  /** Null when the answer would be refused. */
-  preview: EditPreview | null;
+  lines: PreviewLine[];
   isChosen: boolean;
   onChoose: () => void;
   testID: string;
   /** Its own choices, shown once it is chosen. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** One answer, with the dates and amounts that it gives. */
 export function AnswerCard({
   title,
   text,
-  preview,
+  lines,
   isChosen,
   onChoose,
   testID,
   children,
 }: AnswerCardProps): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
+  const { format } = useLocale();
   const styles = useStyles();
-  const today = useToday();
-  const lines = preview
-    ? previewLines(locale, preview, today)
-    : [{ text: t('refusal.outOfRange'), isWarning: true }];
   const spoken = lines.flatMap((line) => [line.text, ...(line.amounts ?? []).map(format.money)]);
   return (
     <View style={[styles.card, isChosen && styles.chosen]}>
@@ -78,9 +78,7 @@ export function AnswerCard({
           </View>
         </View>
         <View style={styles.lines}>
-          {lines.map((line) => (
-            <Line key={line.text} {...line} />
-          ))}
+          <PreviewLines lines={lines} />
         </View>
       </Touchable>
       {isChosen && children ? <View style={styles.choices}>{children}</View> : null}
@@ -92,6 +90,6 @@ const useStyles = themedStyles((colors) => ({
   card: { borderWidth: 1, borderColor: colors.outline, borderRadius: RADIUS.medium },
   chosen: { borderColor: colors.brand, boxShadow: `inset 0 0 0 1px ${colors.brand}` },
   answer: { padding: SPACE.sm, gap: SPACE.xs },
-  lines: { gap: 2, paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.hairline },
+  lines: { paddingTop: SPACE.xs, borderTopWidth: 1, borderColor: colors.hairline },
   choices: { paddingHorizontal: SPACE.sm, paddingBottom: SPACE.sm, gap: SPACE.xs },
 }));

@@ -5,39 +5,22 @@ import { MomentField } from '@/components/form/MomentField';
 import { dayRule } from '@/components/form/rules';
 import { Sheet } from '@/components/overlay/Sheet';
 import { closeSheet } from '@/components/overlay/sheets';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
-import { LAST_DAY, FIRST_DAY, type Day } from '@/domain/calendar/day';
-import { changeStart } from '@/domain/editing/changeFromDate';
-import { changesDates, type BillEdit } from '@/domain/editing/edit';
-import type { Answer } from '@/domain/editing/editBill';
-import { choicesOf } from '@/domain/editing/fixMistake';
-import { previewEdit } from '@/domain/editing/preview';
+import { comingDate } from '@/domain/bills/present';
+import { FIRST_DAY, LAST_DAY } from '@/domain/calendar/day';
+import { changesTerms, type BillEdit } from '@/domain/editing/edit';
+import { editBill } from '@/domain/editing/editBill';
+import { previewOf, type Preview } from '@/domain/editing/preview';
+import { dryRun } from '@/domain/ledger/finishWrite';
 import type { BillLedger } from '@/domain/ledger/ledger';
+import { attempt, Refusal } from '@/domain/ledger/refusal';
+import { billOf } from '@/domain/ledger/standing';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { useLedger } from '@/state/billEdits';
+import { useLedger } from '@/state/bills';
 import { storeEdit } from '../storeBill';
-import { AnswerCard } from './AnswerCard';
-import { EarlierDateChips } from './EarlierDateChips';
-
-/** A date that the person may overrule. `day` is undefined until they do, and while what they typed is wrong. */
-function useChosenDay(min: Day): {
-  day?: Day;
-  text?: string;
-  field: { mode: 'date'; min: Day; max: Day; error?: string; onChange: (text: string) => void };
-} {
-  const locale = useLocale();
-  const [text, onChange] = useState<string>();
-  const tooEarly = (day: Day): string | false =>
-    day < min && locale.t('problem.dateFrom', { date: locale.format.dayWithYear(min) });
-  const reading = text === undefined ? undefined : dayRule(locale, tooEarly).safeParse(text);
-  return {
-    day: reading?.data,
-    text,
-    field: { mode: 'date', min, max: LAST_DAY, error: reading?.error?.issues[0]?.message, onChange },
-  };
-}
+import { AnswerCard, PreviewLines } from './AnswerCard';
+import { previewLines } from './previewLines';
 
 interface EditQuestionProps {
   /** As it was when Save was tapped. */
@@ -46,88 +29,73 @@ interface EditQuestionProps {
   onStored: () => void;
 }
 
-/** Asks whether an edit corrects the past or starts from a date. Neither is chosen beforehand. */
+/** Shows what an edit would do. Of a new amount, currency or repeat it asks when that starts, with neither answer chosen. */
 export function EditQuestion({ opened, edit, onStored }: EditQuestionProps): ReactElement {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const today = useToday();
   const ledger = useLedger(opened.bill.id) ?? opened;
-  const [isBusy, run] = useSingleFlight();
-  const [chosen, setChosen] = useState<'mistake' | 'fromDate'>();
-  const [reach, setReach] = useState<Day | null>();
+  const [answer, setAnswer] = useState<'always' | 'later'>();
+  const [typedStart, setTypedStart] = useState<string>();
+  const previewFor = (one: BillEdit): Preview | Refusal =>
+    attempt(() => previewOf(ledger, dryRun(ledger, editBill(one), today), today));
 
-  const { earlierDates, reachBackTo, earliestFirstDate } = choicesOf(ledger, edit, reach, today);
-  const first = useChosenDay(earliestFirstDate);
-  const mistake: Answer = { kind: 'mistake', firstDate: first.day, reachBackTo };
-  const corrected = previewEdit(ledger, edit, mistake, today);
+  const start = typedStart === undefined ? undefined : dayRule(locale, () => false).safeParse(typedStart);
+  const later = { ...edit, startsLater: true, from: start?.data ?? edit.from };
+  const corrected = attempt(() => dryRun(ledger, editBill({ firstDate: edit.firstDate }), today));
+  const bill = billOf(corrected instanceof Refusal ? ledger : corrected);
+  const firstChanged = edit.nextDate ?? comingDate(bill, later.from ?? today)?.dueDate;
+  // With no open date to start from there is one answer left, and the sheet only shows what it does.
+  const asks = changesTerms(edit) && comingDate(bill, today) !== undefined;
 
-  const asked = useChosenDay(FIRST_DAY);
-  const from = changeStart(ledger, edit, today, asked.day);
-  const fromDate: Answer = { kind: 'fromDate', from: asked.day };
-  const changed = from === null ? null : previewEdit(ledger, edit, fromDate, today);
-
-  // With no open date to change from, one answer is left, and the sheet only shows what it does.
-  const kind = from === null ? 'mistake' : chosen;
-  const isReady =
-    kind === 'mistake' ? corrected && !first.field.error : kind && changed && !asked.field.error;
+  const previews = { always: previewFor(edit), later: asks ? previewFor(later) : null };
+  const chosen = asks ? answer : 'always';
+  const isReady = chosen && !(previews[chosen] instanceof Refusal) && !(chosen === 'later' && start?.error);
 
   async function confirm(): Promise<void> {
-    if (!(await storeEdit(ledger.bill.id, edit, kind === 'mistake' ? mistake : fromDate))) return;
+    if (!(await storeEdit(ledger.bill.id, chosen === 'later' ? later : edit))) return;
     closeSheet();
     onStored();
   }
 
   return (
-    <Sheet title={t('edit.title')} isLocked={isBusy}>
-      <View role="radiogroup" style={layout.stack}>
-        <AnswerCard
-          title={t('edit.mistake')}
-          text={t('edit.mistakeText')}
-          preview={corrected}
-          isChosen={kind === 'mistake'}
-          onChoose={() => setChosen('mistake')}
-          testID="edit-as-mistake"
-        >
-          {(changesDates(edit) || earlierDates.length > 0) && (
-            <>
-              {earlierDates.length > 0 && (
-                <EarlierDateChips dates={earlierDates} reachBackTo={reachBackTo} onChange={setReach} />
-              )}
-              {changesDates(edit) && (
-                <MomentField
-                  {...first.field}
-                  label={t('field.firstDueDate')}
-                  value={first.text ?? corrected?.startsOn ?? today}
-                  testID="edit-first-date"
-                />
-              )}
-            </>
-          )}
-        </AnswerCard>
-        {from !== null && (
+    <Sheet title={asks ? t('edit.title') : t('edit.previewTitle')}>
+      {previews.later ? (
+        <View role="radiogroup" style={layout.stack}>
+          <AnswerCard
+            title={t('edit.mistake')}
+            text={t('edit.mistakeText')}
+            lines={previewLines(locale, previews.always, edit, today)}
+            isChosen={chosen === 'always'}
+            onChoose={() => setAnswer('always')}
+            testID="edit-as-mistake"
+          />
           <AnswerCard
             title={t('edit.fromDate')}
-            text={t('edit.fromDateText', { date: format.day(from, today) })}
-            preview={changed}
-            isChosen={kind === 'fromDate'}
-            onChoose={() => setChosen('fromDate')}
+            text={t('edit.fromDateText', { date: format.day(firstChanged ?? today, today) })}
+            lines={previewLines(locale, previews.later, edit, today)}
+            isChosen={chosen === 'later'}
+            onChoose={() => setAnswer('later')}
             testID="edit-from-date"
           >
-            <MomentField
-              {...asked.field}
-              label={t('edit.from')}
-              value={asked.text ?? from}
-              testID="edit-start"
-            />
+            {!edit.nextDate && (
+              <MomentField
+                mode="date"
+                label={t('edit.from')}
+                value={typedStart ?? firstChanged ?? today}
+                onChange={setTypedStart}
+                min={FIRST_DAY}
+                max={LAST_DAY}
+                error={start?.error?.issues[0]?.message}
+                testID="edit-start"
+              />
+            )}
           </AnswerCard>
-        )}
-      </View>
-      <Button
-        title={t('common.save')}
-        onPress={() => run(confirm)}
-        disabled={!isReady}
-        busy={isBusy}
-        testID="edit-confirm"
-      />
+        </View>
+      ) : (
+        <PreviewLines lines={previewLines(locale, previews.always, edit, today)} />
+      )}
+      <Button title={t('common.save')} onPress={confirm} disabled={!isReady} testID="edit-confirm" />
     </Sheet>
   );
 }

@@ -1,12 +1,15 @@
+import { movedDateName } from '@/components/billWords';
 import type { ColorName } from '@/design/tokens';
-import { overdueDates } from '@/domain/bills/schedule';
-import { currentPeriod, isPaused } from '@/domain/bills/timeline';
-import { monthOf, type Day } from '@/domain/calendar/day';
-import type { EditPreview } from '@/domain/editing/preview';
+import { billStatus, isOnce } from '@/domain/bills/present';
+import { overdueDates, overdueWindow, owedIn } from '@/domain/bills/schedule';
+import { addDays, addMonths, monthOf, type Day } from '@/domain/calendar/day';
+import type { BillEdit } from '@/domain/editing/edit';
+import type { CountChange, Preview, Span } from '@/domain/editing/preview';
+import { Refusal } from '@/domain/ledger/refusal';
 import { totalsByCurrency, type Money } from '@/domain/money/money';
 import { moneyOf } from '@/domain/payments/payment';
 import type { Locale } from '@/i18n/locale';
-import { paymentStatusName, relativeDue } from '@/i18n/phrases';
+import { paymentStatusName, refusalText, relativeDue } from '@/i18n/phrases';
 
 export interface PreviewLine {
   text: string;
@@ -19,25 +22,75 @@ export interface PreviewLine {
 /** More dates than this are counted rather than listed. */
 const MAX_LISTED = 3;
 
-type Lines = (locale: Locale, preview: EditPreview, today: Day) => (PreviewLine | false | null)[];
+type Lines = (locale: Locale, preview: Preview, today: Day) => (PreviewLine | false | null)[];
 
-const warnings: Lines = ({ t, format }, { dropped, twice, overdue, overdueCountBefore }, today) => {
-  const named = (days: Day[]): string[] => days.map((day) => format.day(day, today));
-  const [first = '', last = ''] = named([...dropped.slice(0, 1), ...dropped.slice(-1)]);
-  const dates =
-    dropped.length > MAX_LISTED
-      ? t('edit.droppedRange', { first, last, number: dropped.length })
-      : format.facts(...named(dropped));
-  const moreOverdue = overdue.count - overdueCountBefore;
+const warning = (text: string, amounts?: Money[]): PreviewLine => ({ text, amounts, isWarning: true });
+
+const COUNT_KINDS = ['none', 'fewer', 'more'] as const;
+
+function kindOf({ countBefore, dates }: CountChange): (typeof COUNT_KINDS)[number] | 'twice' {
+  if (dates.length < countBefore) return dates.length === 0 ? 'none' : 'fewer';
+  return countBefore === 1 && dates.length === 2 ? 'twice' : 'more';
+}
+
+const spanAfter = (start: Day, span: Span): Day =>
+  span === 'week' ? addDays(start, 7) : addMonths(start, span === 'year' ? 12 : 1);
+
+/** Names every week, month or year that gains or loses a payment. Those that follow each other share a range. */
+const countChanges: Lines = ({ t, format }, preview, today) => {
+  const { span } = preview;
+  function nameOf(start: Day): string {
+    if (span === 'week') return t('edit.weekOf', { date: format.day(start, today) });
+    return span === 'month' ? format.month(monthOf(start)) : format.digits(start.slice(0, 4));
+  }
+  function namesOf(starts: Day[]): string {
+    const firsts = starts.filter((start, index) => spanAfter(starts[index - 1] ?? start, span) !== start);
+    const lasts = starts.filter((start, index) => spanAfter(start, span) !== starts[index + 1]);
+    const ranges = firsts.map((first, index) =>
+      first === lasts[index]
+        ? nameOf(first)
+        : t('edit.range', { first: nameOf(first), last: nameOf(lasts[index] ?? first) }),
+    );
+    return format.facts(...ranges);
+  }
+  const twice = preview.countChanges.filter((change) => kindOf(change) === 'twice');
+  const listed = twice.length <= MAX_LISTED ? twice : [];
+  const startsOf = (kind: (typeof COUNT_KINDS)[number]): Day[] =>
+    preview.countChanges
+      .filter((change) => !listed.includes(change) && kindOf(change).replace('twice', 'more') === kind)
+      .map(({ start }) => start);
   return [
-    dropped.length > 0 && t('edit.dropped', { dates }),
-    twice &&
-      t('edit.twice', { month: format.month(monthOf(twice[0])), dates: format.facts(...named(twice)) }),
-    moreOverdue > 0 && t('edit.moreOverdue', { number: moreOverdue }),
-  ].map((text) => (text ? { text, isWarning: true } : null));
+    ...listed.map(({ start, dates }) =>
+      warning(
+        t('edit.twice', {
+          month: nameOf(start),
+          dates: format.facts(...dates.map((day) => format.day(day, today))),
+        }),
+      ),
+    ),
+    ...COUNT_KINDS.map(
+      (kind) =>
+        startsOf(kind).length > 0 && warning(t(`edit.count.${kind}`, { months: namesOf(startsOf(kind)) })),
+    ),
+  ];
 };
 
-const payments: Lines = (locale, { corrected, recordedCount, takenBackCount }, today) => {
+const accounts: Lines = ({ t, format }, { opened, settled, uncounted, keptPaid, moreOverdue }, today) => {
+  const datesOf = (days: Day[]): string => format.facts(...days.map((day) => format.day(day, today)));
+  const dueDatesOf = (dates: { dueDate: Day }[]): string => datesOf(dates.map(({ dueDate }) => dueDate));
+  return [
+    opened.length > 0 &&
+      warning(t('edit.opened', { dates: dueDatesOf(opened) }), totalsByCurrency(opened, '')),
+    settled.length > 0 && warning(t('edit.settled', { dates: datesOf(settled) })),
+    ...uncounted.map((payment) =>
+      warning(t('edit.uncounted', { date: dueDatesOf([payment]) }), [moneyOf(payment)]),
+    ),
+    moreOverdue > 0 && warning(t('edit.moreOverdue', { number: moreOverdue })),
+    keptPaid.length > 0 && { text: t('edit.keptPaid', { dates: dueDatesOf(keptPaid) }) },
+  ];
+};
+
+const payments: Lines = (locale, { corrected, recordedCount, removedCount }, today) => {
   const { t, format } = locale;
   const latest = corrected[corrected.length - 1];
   const settledAs = latest?.state === 'paid' && latest.settles ? [t('status.paid')] : [];
@@ -49,50 +102,64 @@ const payments: Lines = (locale, { corrected, recordedCount, takenBackCount }, t
       color: 'text',
     },
     recordedCount > 0 && { text: t('edit.recorded', { number: recordedCount }) },
-    takenBackCount > 0 && { text: t('edit.takenBack', { number: takenBackCount }) },
+    removedCount > 0 && { text: t('edit.removed', { number: removedCount }) },
   ];
 };
 
-const overdueLines: Lines = (locale, { bill, overdue: { count, amounts } }, today) => {
+const overdueLines: Lines = (locale, { bill }, today) => {
   const { t, format } = locale;
-  return count > MAX_LISTED
-    ? [
-        {
-          text: t('edit.overdue', { number: count }),
-          amounts: totalsByCurrency(amounts, currentPeriod(bill).currency),
-          color: 'danger',
-        },
-      ]
-    : overdueDates(bill, today).map((date) => ({
-        text: format.facts(format.day(date.dueDate, today), relativeDue(locale, date.dueDate, today)),
-        amounts: [date],
-        color: 'danger',
-      }));
+  const { count, amounts } = owedIn(bill, overdueWindow(today));
+  if (count > MAX_LISTED)
+    return [
+      { text: t('edit.overdue', { number: count }), amounts: totalsByCurrency(amounts, ''), color: 'danger' },
+    ];
+  return overdueDates(bill, today).map((date) => ({
+    text: format.facts(format.day(date.dueDate, today), relativeDue(locale, date.dueDate, today)),
+    amounts: [date],
+    color: 'danger',
+  }));
 };
 
-const comingLines: Lines = ({ t, format }, { bill, coming, lastDate }, today) => [
-  isPaused(bill) && { text: t('edit.whenResumed') },
-  ...coming.map((date): PreviewLine => ({
-    text: format.day(date.dueDate, today),
-    amounts: [date],
-    color: 'text',
-  })),
-  lastDate !== null && {
-    text:
-      lastDate > (coming[coming.length - 1]?.dueDate ?? lastDate)
-        ? t('editor.lastDate', { date: format.dayWithYear(lastDate) })
-        : t('edit.nothingOwed'),
-  },
-];
+const comingLines: Lines = (locale, { bill, coming, lastDate }, today) => {
+  const { t, format } = locale;
+  const goesOn =
+    lastDate === null ? coming.length > 0 : lastDate > (coming[coming.length - 1]?.dueDate ?? lastDate);
+  return [
+    billStatus(bill, today) === 'paused' && { text: t('edit.whenResumed') },
+    ...coming.map((date): PreviewLine => ({
+      text: movedDateName(locale, date, today),
+      amounts: [date],
+      color: 'text',
+    })),
+    goesOn && lastDate !== null && { text: t('editor.lastDate', { date: format.dayWithYear(lastDate) }) },
+    (!goesOn || isOnce(bill, today)) && { text: t('edit.nothingOwed') },
+  ];
+};
 
-const move: Lines = ({ t, format }, { moved }, today) => [
-  moved && {
-    text: t('edit.moved', { from: format.day(moved.from, today), to: format.day(moved.to, today) }),
-  },
-];
+/** A month with two payments or none is often a sign that the date was typed into the wrong field. */
+function otherField(
+  { t }: Locale,
+  { countChanges: changes }: Preview,
+  { firstDate, nextDate }: BillEdit,
+): PreviewLine[] {
+  if (!changes.some(({ dates }) => dates.length !== 1)) return [];
+  if (nextDate) return [{ text: t('edit.tryFirstDate', { field: t('field.firstDueDate') }) }];
+  return firstDate ? [{ text: t('edit.tryNextDate', { field: t('field.nextDueDate') }) }] : [];
+}
 
-/** What an answer would do, in the order in which it happens, after anything to beware of. */
-export const previewLines = (locale: Locale, preview: EditPreview, today: Day): PreviewLine[] =>
-  [warnings, move, payments, overdueLines, comingLines]
-    .flatMap((lines) => lines(locale, preview, today))
-    .flatMap((line) => line || []);
+/** What an edit would do, in the order in which it happens, after anything to beware of. */
+export function previewLines(
+  locale: Locale,
+  preview: Preview | Refusal,
+  edit: BillEdit,
+  today: Day,
+): PreviewLine[] {
+  if (preview instanceof Refusal) return [warning(refusalText(locale, preview))];
+  const linesOf = (...parts: Lines[]): PreviewLine[] =>
+    parts.flatMap((lines) => lines(locale, preview, today)).flatMap((line) => line || []);
+  return [
+    ...linesOf(countChanges),
+    ...otherField(locale, preview, edit),
+    ...linesOf(accounts, payments, overdueLines, comingLines),
+  ];
+}
