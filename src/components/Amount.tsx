@@ -6,7 +6,7 @@ import type { Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Text, type TextProps } from './Text';
 
-/** Of the font's size, a little over that of a bold digit. */
+/** As a share of the font size. It is a little more than a bold digit takes. */
 const CHARACTER_WIDTH = 0.62;
 
 /** An amount is never cut or broken: one too wide for a card is set smaller. */

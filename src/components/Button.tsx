@@ -21,7 +21,7 @@ export interface ButtonProps {
   kind?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
   disabled?: boolean;
-  /** Ignores taps for a moment without flashing grey. */
+  /** Disables it without turning it grey, while work runs that it did not start itself. */
   busy?: boolean;
   /** For a stepper, where every tap counts. */
   repeats?: boolean;

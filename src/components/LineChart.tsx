@@ -12,7 +12,7 @@ const HEIGHT = 160;
 /** Room above and below the plot for a dot, and for half of an axis label. */
 const INSET = 9;
 const MONTHS_PER_LABEL = 3;
-/** Of a character of the axis, roughly. */
+/** The rough width of one character of an axis label. */
 const CHARACTER_WIDTH = 6.5;
 
 interface LineChartProps {

@@ -64,7 +64,7 @@ export function useTheme(): Theme {
   return theme;
 }
 
-/** Makes a hook for styles that depend on the colours. Each palette's are created once. */
+/** Makes a hook for styles that depend on the colours. They are created once for light and once for dark. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {

@@ -73,7 +73,7 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
 /** The editor takes the whole window, so that a tab cannot lead away from unsaved changes. */
 export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
 
-/** It lies over room that the screens leave for it, so that hiding it moves nothing. */
+/** It is drawn over the screens, which leave room for it (see `Scene`), so hiding it resizes no screen. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const height = useTabBarHeight();

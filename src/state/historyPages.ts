@@ -20,7 +20,7 @@ import { useScreenMeta } from './useRead';
 /** The first page is one screenful, so that a new filter shows at once. */
 const pageSize = (after: Payment | undefined): number => (after ? 40 : 7);
 
-/** Long enough for a read to wait for its screen. After that, an earlier filter starts from its first page. */
+/** Long enough for a prefetch to outlast the press. After that, going back to a filter starts from its first page. */
 const KEPT_MS = 1000;
 
 /** The payments read so far, and the totals of all that match. */

@@ -76,6 +76,18 @@ test('quick taps elsewhere, a second swipe and a stepper all act', async ({ app,
   await expect(app.id('split-person-name')).toHaveCount(5);
 });
 
+test('the space bar presses a tab and a checkbox, and the keyboard stays out of hidden tabs', async ({
+  app,
+  page,
+}) => {
+  await app.id('tab-settings').press('Space');
+  await expect(app.id('offset-3')).toBeChecked();
+  await app.id('offset-3').press('Space');
+  await expect(app.id('offset-3')).not.toBeChecked();
+  await page.getByTestId('add-bill').focus();
+  await expect(app.id('offset-3')).toBeFocused();
+});
+
 test('a click that a script aims at the same place waits, and is not lost', async ({ app }) => {
   for (const count of [1, 2, 3]) {
     await app.tap('pay-urgent');

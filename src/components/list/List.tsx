@@ -5,10 +5,10 @@ import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { END_SPACE, type ListProps } from './ListProps';
 
-// FlashList's own is animated twice over, for sticky headers.
+// FlashList's default scroll view is an animated one, which only sticky headers need.
 const plainScroller = (props: ScrollViewProps): ReactElement => <ScrollView {...props} />;
 
-// Left alone, it fills the first screen two rows to a commit.
+// By default FlashList fills the first screen two rows at a time, with a render for each step.
 const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
 
 export function List<Item extends { key: string; kind: string }>({

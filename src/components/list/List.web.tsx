@@ -62,7 +62,7 @@ export function List<Item extends { key: string; kind: string }>({
     else if (reached === items.length) startTransition(() => onEndReached?.());
   });
 
-  // An observer reports once the rows are laid out.
+  // The observer also reports once at the start, when the rows have been laid out.
   useEffect(() => {
     const observer = new ResizeObserver(() => follow());
     for (const part of [scroller.current, rows.current]) if (part) observer.observe(part);

@@ -29,12 +29,13 @@ export const SwipeRowsContext = createContext<SwipeRows>({ touch: () => undefine
 interface Swipe {
   pan: PanGesture;
   rows: SwipeRows;
+  /** Returns false, so that the rows' buttons still get the touch. */
   countTouch: () => boolean;
 }
 
 /**
  * The gesture runs on the UI thread, and JavaScript may hear of it late. By then the touched row may show another
- * bill, or the finger may have come down again. In both cases the swipe does nothing.
+ * item, or the finger may have come down again. In both cases the swipe does nothing.
  */
 function createSwipe(
   offset: SharedValue<number>,

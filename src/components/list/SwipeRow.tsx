@@ -8,7 +8,7 @@ import { SOFT_FILLS, type Tone } from '../Pill';
 import { SwipeRowsContext } from './SwipeArea';
 
 interface SwipeRowProps {
-  /** Of what the row shows. A list reuses its rows. */
+  /** Identifies what the row shows, since a list reuses a row for other items. */
   id: string;
   icon: IconName;
   tone: Tone;
@@ -29,7 +29,7 @@ export function SwipeRow(props: SwipeRowProps): ReactElement {
     if (shown.current.id !== id) shown.current = { id, since: rows.countChange() };
   }, [id, rows]);
 
-  /** It only looks on, and leaves the touch to the row's buttons. */
+  /** Returns false, so that the row's buttons still get the touch. */
   function noteTouch(): boolean {
     rows.touch({ shownSince: shown.current.since, onSwipe, follow });
     return false;

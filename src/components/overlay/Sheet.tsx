@@ -16,7 +16,7 @@ import { closeSheet, toastReach } from './sheets';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 200 };
-// A browser scrolls a merely hidden overflow to bring a focused field into view, which would shift the sheet.
+// With `overflow: hidden`, a browser would still scroll this frame to show a focused field, and shift the sheet.
 const CLIPPED = Platform.OS === 'web' ? ({ overflow: 'clip' } as unknown as ViewStyle) : undefined;
 
 interface FrameProps {
@@ -78,7 +78,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         onPress={(event) => guardTap(heading, event, dismiss)}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      {/* The library's own handle and background speak English to screen readers, and it would be one single element. */}
+      {/* By default the library labels the sheet and its handle in English, and makes it all one element to a screen reader. */}
       <BottomSheet
         containerStyle={CLIPPED}
         accessible={false}

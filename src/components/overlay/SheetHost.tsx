@@ -1,15 +1,17 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { layout } from '@/design/layout';
+import { afterPaint } from '@/platform/afterPaint';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { closeSheet, currentSheet } from './sheets';
 
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const sheet = useStore(currentSheet);
-  // A closed sheet vanishes at once, and is taken apart once what it did has been painted.
-  const closed = useDeferredValue(sheet);
-  const mounted = sheet ?? closed;
+  // A closed sheet vanishes at once. Unmounting it is slow, so that waits until what it changed has been painted.
+  const [mounted, setMounted] = useState(sheet);
+  if (sheet && sheet !== mounted) setMounted(sheet);
+  useEffect(() => (sheet ? undefined : afterPaint(() => setMounted(null))), [sheet]);
   return (
     <>
       {/* `inert` does for a browser's keyboard what `aria-hidden` does for screen readers. */}
@@ -36,6 +38,6 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // On a phone it keeps its size: the library's answer to a new one could arrive late, and close the next sheet.
+  // A phone keeps its size. A resized sheet can make the library call `onClose` late, which would close the next one.
   closed: Platform.OS === 'web' ? { display: 'none' } : { opacity: 0, pointerEvents: 'none' },
 });

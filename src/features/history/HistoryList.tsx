@@ -53,7 +53,7 @@ interface HistoryListProps {
   onEndReached: () => void;
 }
 
-/** It knows only what was read, so a new filter draws it once: when that filter's payments are here. */
+/** It takes the filter from `pages` and not from the store, so it renders only when a filter's payments arrive. */
 export const HistoryList = memo(function HistoryList({
   pages,
   onEndReached,
