@@ -81,11 +81,11 @@ test('the space bar presses a tab and a checkbox, and the keyboard stays out of 
   page,
 }) => {
   await app.id('tab-settings').press('Space');
-  await expect(app.id('offset-3')).toBeChecked();
-  await app.id('offset-3').press('Space');
-  await expect(app.id('offset-3')).not.toBeChecked();
+  await expect(app.id('default-offset-3')).toBeChecked();
+  await app.id('default-offset-3').press('Space');
+  await expect(app.id('default-offset-3')).not.toBeChecked();
   await page.getByTestId('add-bill').focus();
-  await expect(app.id('offset-3')).toBeFocused();
+  await expect(app.id('default-offset-3')).toBeFocused();
 });
 
 test('a click that a script aims at the same place waits, and is not lost', async ({ app }) => {
