@@ -32,7 +32,7 @@ for (const locale of LANGUAGE_TAGS) {
         await check('upgrading');
         await finishUpgrade();
         // Rows far from the screen are measured too, as they will be once scrolled to.
-        await page.addStyleTag({ content: '.box { content-visibility: visible !important }' });
+        await page.addStyleTag({ content: '* { content-visibility: visible !important }' });
         await expect(app.id('tab-history')).toContainText(catalogueOf(locale).tab.history);
         await expect(page.getByText(catalogueOf(locale).dashboard.emptyText)).toHaveCSS(
           'font-size',

@@ -15,7 +15,7 @@ import {
 } from './support/person';
 import { count, textOf, wordsIn } from './support/screen';
 
-const FEBRUARY_REMINDERS = ['2027-01-30 09:00 Rent due in 3 days', '2027-02-01 09:00 Rent due in 1 day'];
+const FEBRUARY_REMINDERS = ['2027-01-30 09:00 Rent due in 3 days', '2027-02-01 09:00 Rent due tomorrow'];
 
 beforeEach(() => launch());
 
@@ -44,7 +44,7 @@ test('a bill is added, reminds at 09:00, is paid through the sheet, and is still
   expect(pendingReminders()).toEqual([
     '2027-02-23 09:00 Rent due in 7 days',
     '2027-02-27 09:00 Rent due in 3 days',
-    '2027-03-01 09:00 Rent due in 1 day',
+    '2027-03-01 09:00 Rent due tomorrow',
   ]);
 });
 
