@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { MIGRATIONS } from '@/data/migrations';
 
 // The product has no test hooks. These watch and break it from outside, at the browser's own interfaces.
 export const spyOnBrowser = `
@@ -42,7 +43,7 @@ export const insteadOfCommit = (page: Page, sql: string | null) =>
 /** Stops a first launch at format 1, and starts again. The upgrade then lasts until the returned function is called. */
 export async function startSlowUpgrade(page: Page) {
   await page.addInitScript(`const starts = Number(sessionStorage.starts ?? 0);
-    window.commitsBeforeHold = [1, 0][starts];
+    window.commitsBeforeHold = [1, ${MIGRATIONS.length - 2}][starts];
     sessionStorage.starts = starts + 1`);
   await page.goto('/');
   await page.waitForFunction('"releaseCommit" in window');
