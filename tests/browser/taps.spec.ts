@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { CATALOGUES } from '@/i18n/catalogues';
 import type { App } from './support/App';
 import { expect, NOON, test } from './support/test';
 
@@ -113,6 +114,24 @@ test('a pending Undo outlasts a sheet, and keeps clear of its buttons and of a f
   await app.tap('split-currency');
   await expectClearOf('option-search');
   await page.keyboard.press('Escape');
+  await app.tap('undo');
+  await app.goHome();
+  await expect(app.id('row-overdue')).toHaveCount(1);
+});
+
+test('a new language leaves no toast or list of options in the old one, and keeps a pending Undo', async ({
+  app,
+  page,
+}) => {
+  await app.tap('pay-urgent');
+  await app.tap('tab-settings');
+  await app.tap('open-theme');
+  await expect(app.id('toast')).toContainText('Rent');
+  await page.evaluate(`Object.defineProperty(navigator, 'languages', { value: ['de-DE'] });
+    dispatchEvent(new Event('languagechange'))`);
+  const { done, undo } = CATALOGUES.de().common;
+  await expect(app.id('toast')).toHaveText(done + undo);
+  await expect(app.id('sheet')).toBeHidden();
   await app.tap('undo');
   await app.goHome();
   await expect(app.id('row-overdue')).toHaveCount(1);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
@@ -40,7 +40,10 @@ export function OptionSheet<Value extends string | number | undefined>({
   onChoose,
   prefetch,
 }: OptionSheetProps<Value>): ReactElement {
-  const { t } = useLocale();
+  const { t, language } = useLocale();
+  // The options may have been worded when the sheet opened, so it closes if the phone's language changes.
+  const [openedIn] = useState(language);
+  useEffect(() => void (language !== openedIn && closeSheet()), [language, openedIn]);
   const [search, setSearch] = useState('');
 
   function choose(value: Value): void {

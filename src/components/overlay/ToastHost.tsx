@@ -11,24 +11,35 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { toastReach } from './sheets';
-import { footerHeight, type ToastOptions } from './toast';
+import { footerHeight, type ToastAction, type ToastOptions } from './toast';
 
 const keepSheetBelow = ({ nativeEvent }: LayoutChangeEvent): void =>
   toastReach.setState((reach) => Math.max(reach, SPACE.xs + nativeEvent.layout.height));
+
+function ToastButton({ title, onPress, testID }: ToastAction): ReactElement {
+  function press(): void {
+    Toast.hide();
+    onPress();
+  }
+  return (
+    <Touchable label={title} onPress={press} testID={testID} style={[layout.centered, layout.shrink]}>
+      <Text variant="strong" color="toastAction" centered>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
 
 function ToastCard({
   text,
   isError,
   onUndo,
+  action,
   isAtTop,
 }: ToastOptions & { text?: string; isAtTop: boolean }): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
   const footer = useStore(footerHeight);
-  const undo = (): void => {
-    Toast.hide();
-    onUndo?.();
-  };
   return (
     <View
       key={String(isAtTop)}
@@ -46,12 +57,11 @@ function ToastCard({
             {text}
           </Text>
         </View>
-        {onUndo && (
-          <Touchable label={t('common.undo')} onPress={undo} testID="undo" style={layout.centered}>
-            <Text variant="strong" color="toastAction">
-              {t('common.undo')}
-            </Text>
-          </Touchable>
+        {(action || onUndo) && (
+          <View style={styles.buttons}>
+            {action && <ToastButton {...action} />}
+            {onUndo && <ToastButton title={t('common.undo')} onPress={onUndo} testID="undo" />}
+          </View>
         )}
       </View>
     </View>
@@ -93,6 +103,13 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.small,
     backgroundColor: colors.toast,
     boxShadow: '0 2px 8px #00000040',
+  },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.lg,
+    maxWidth: '100%',
   },
   words: { paddingVertical: 14, pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },

@@ -1,14 +1,23 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { createStore } from 'zustand';
+import { localeStore } from '@/state/locale';
 import { currentSheet } from './sheets';
+
+export interface ToastAction {
+  title: string;
+  onPress: () => unknown;
+  testID: string;
+}
 
 export interface ToastOptions {
   isError?: boolean;
   onUndo?: () => void;
+  /** A second button, beside Undo. */
+  action?: ToastAction;
 }
 
-/** Of the pinned footer in sight. A toast moves up by this much. */
+/** The height of the pinned footer in sight. A toast moves up by this much. */
 export const footerHeight = createStore(() => 0);
 
 let showing: ToastShowParams | null = null;
@@ -20,8 +29,16 @@ function placeToast(): void {
 
 currentSheet.subscribe(placeToast);
 
+// A toast was worded in the last language. It goes, unless it has an Undo, which stays under a plain "Done".
+localeStore.subscribe((locale, last) => {
+  if (!showing || !locale || locale.language === last?.language) return;
+  const { onUndo } = showing.props as ToastOptions;
+  if (onUndo) showToast(locale.t('common.done'), { onUndo });
+  else Toast.hide();
+});
+
 export function showToast(text: string, options: ToastOptions = {}): void {
-  const needsTime = options.isError || options.onUndo;
+  const needsTime = options.isError || options.onUndo || options.action;
   showing = {
     text1: text,
     props: options,

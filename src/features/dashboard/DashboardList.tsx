@@ -13,6 +13,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useAgenda } from '@/state/agenda';
 import { useBills, useHousehold } from '@/state/bills';
+import { ClockQuestion } from '../clock/ClockQuestion';
 import { OwedRow } from '../payments/OwedRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { ReminderBanner } from '../reminders/ReminderBanner';
@@ -27,6 +28,7 @@ const ROWS_AT_A_TIME = 40;
 
 const Header = (): ReactElement => (
   <View style={layout.stack}>
+    <ClockQuestion />
     <ReminderBanner />
     <MonthSummary />
   </View>
