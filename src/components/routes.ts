@@ -12,7 +12,7 @@ export type DashboardRoutes = {
   BillEditor: { billId?: string };
   AllBills: undefined;
   Calendar: undefined;
-  CatchUp: undefined;
+  CatchUp: { billIds?: string[] } | undefined;
   OnTime: { billId?: string } | undefined;
   Reminders: undefined;
 };
