@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 
 export interface ExportedFile {
   name: string;
@@ -15,24 +15,29 @@ export interface PickedFile {
 
 const exportFolder = (): Directory => new Directory(Paths.cache, 'exports');
 
-const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
-const ZIP = { mimeType: 'application/zip', UTI: 'public.zip-archive' };
+const FILE_TYPES = new Map([
+  ['csv', { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' }],
+  ['zip', { mimeType: 'application/zip', UTI: 'public.zip-archive' }],
+  ['pdf', { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' }],
+]);
 
-/** Removes exports, and the picker's copies of imports. A receiver may read late, so not straight after sharing. */
+const typeOf = (name: string): SharingOptions | undefined => FILE_TYPES.get(name.split('.').pop() ?? '');
+
+/** Removes exports, PDFs and the picker's copies of imports. A receiver may read late, so not straight after sharing. */
 export function deleteTransferredFiles(): void {
-  for (const folder of [exportFolder(), new Directory(Paths.cache, 'DocumentPicker')]) {
+  const others = ['DocumentPicker', 'Print'].map((name) => new Directory(Paths.cache, name));
+  for (const folder of [exportFolder(), ...others]) {
     if (folder.exists) folder.delete();
   }
 }
 
-/** Text is a CSV file, and bytes are a zip. */
+/** The name's extension gives the file's type. */
 export function writeExport(name: string, content: string | Uint8Array): ExportedFile {
   exportFolder().create({ idempotent: true });
   const file = new File(exportFolder(), name);
   file.create({ overwrite: true });
   file.write(content);
-  const type = typeof content === 'string' ? CSV : ZIP;
-  return { name, share: () => shareAsync(file.uri, { ...type, dialogTitle: name }) };
+  return { name, share: () => shareAsync(file.uri, { ...typeOf(name), dialogTitle: name }) };
 }
 
 /**

@@ -1,6 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type * as Phone from './files';
 
+const FILE_TYPES = new Map([
+  ['csv', 'text/csv;charset=utf-8'],
+  ['html', 'text/html;charset=utf-8'],
+  ['zip', 'application/zip'],
+]);
+
 let exportUrls: string[] = [];
 
 export const deleteTransferredFiles: typeof Phone.deleteTransferredFiles = () => {
@@ -9,7 +15,7 @@ export const deleteTransferredFiles: typeof Phone.deleteTransferredFiles = () =>
 };
 
 export const writeExport: typeof Phone.writeExport = (name, content) => {
-  const type = typeof content === 'string' ? 'text/csv;charset=utf-8' : 'application/zip';
+  const type = FILE_TYPES.get(name.split('.').pop() ?? '');
   const href = URL.createObjectURL(new Blob([content as BlobPart], { type }));
   exportUrls.push(href);
   return {

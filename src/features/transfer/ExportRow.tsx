@@ -16,7 +16,7 @@ export function ExportRow(): ReactElement {
   const lastExportedOn = useSetting('lastExportedOn');
   const [progress, run] = useProgress();
   const [names, setNames] = useState<string[]>([]);
-  const share = (only?: string): void => run((show) => exportCsv(show, only).then(setNames));
+  const share = (only?: string): Promise<unknown> => run((show) => exportCsv(show, only).then(setNames));
 
   return (
     <>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { SettingRow } from '@/components/list/SettingRow';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useImport } from './useImport';
+import { pickAndReview } from './pickAndReview';
 
 export function ImportRow(): ReactElement {
   const { t } = useLocale();
@@ -10,7 +10,7 @@ export function ImportRow(): ReactElement {
       icon="settings-backup-restore"
       title={t('transfer.import')}
       caption={t('transfer.importHint')}
-      onPress={useImport()}
+      onPress={pickAndReview}
       testID="import-csv"
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useImport } from './useImport';
+import { pickAndReview } from './pickAndReview';
 
 /** For the empty Home, which is what a new phone shows first. */
 export function RestoreButton(): ReactElement {
@@ -11,7 +11,7 @@ export function RestoreButton(): ReactElement {
       title={t('backup.restore')}
       kind="link"
       icon="settings-backup-restore"
-      onPress={useImport()}
+      onPress={pickAndReview}
       testID="restore"
     />
   );

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import type { ReportProgress } from '@/domain/backup/backup';
 import { now } from '@/platform/clock';
 
@@ -20,9 +19,8 @@ export function stage(show: ShowProgress, from: number, to: number): ReportProgr
 
 type Job = (show: ShowProgress) => Promise<unknown>;
 
-/** Runs one long job at a time. The fraction is null while there is nothing to show. */
-export function useProgress(): [fraction: number | null, run: (job: Job) => void] {
-  const [, runAlone] = useSingleFlight();
+/** The fraction is null while no job runs. A control that returns `run`'s promise is disabled until the job ends. */
+export function useProgress(): [fraction: number | null, run: (job: Job) => Promise<unknown>] {
   const [fraction, setFraction] = useState<number | null>(null);
-  return [fraction, (job) => runAlone(() => job(setFraction).finally(() => setFraction(null)))];
+  return [fraction, (job) => job(setFraction).finally(() => setFraction(null))];
 }

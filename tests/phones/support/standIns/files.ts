@@ -95,6 +95,14 @@ export function createFiles(phone: FakePhone) {
       ExpoDocumentPicker: bridge.expoModule({ getDocumentAsync }),
     }),
     shared,
+    /** Stores a file under the cache, as another library would, and gives its address. */
+    put(path: string, bytes: Buffer) {
+      if (isFull) throw new Error('No space left on device');
+      const uri = `${CACHE}/${path}`;
+      folders.add(dirname(uri));
+      contents.set(uri, bytes);
+      return uri;
+    },
     stored: () => [...contents.keys()].map((uri) => basename(uri)),
     isSharing: () => closeShareSheet !== undefined,
     closeShareSheet: () => closeShareSheet!(),

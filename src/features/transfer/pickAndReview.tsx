@@ -1,13 +1,13 @@
 import { openSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { noteError } from '@/platform/errorLog';
 import { pickFiles } from '@/platform/files';
 import { currentLocale } from '@/state/locale';
 import { startImport } from './importSession';
 import { ImportSheet } from './ImportSheet';
 
-async function pickAndReview(): Promise<void> {
+/** Opens the file picker, and then the import's sheet. */
+export async function pickAndReview(): Promise<void> {
   try {
     const files = await pickFiles();
     if (files.length > 0) openSheet(<ImportSheet session={startImport(files)} />);
@@ -15,10 +15,4 @@ async function pickAndReview(): Promise<void> {
     noteError('import', error);
     showToast(currentLocale().t('transfer.unreadable'), { isError: true });
   }
-}
-
-/** Gives a handler that opens the file picker, and then the import's sheet. */
-export function useImport(): () => void {
-  const [, run] = useSingleFlight();
-  return () => run(pickAndReview);
 }
