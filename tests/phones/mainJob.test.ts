@@ -34,7 +34,9 @@ const daysBefore = (day: string, days: number) =>
   new Date(Date.parse(day) - days * 864e5).toISOString().slice(0, 10);
 
 const remindersOf = ([name, , due]: string[]) =>
-  [7, 3, 1].map((days) => `${daysBefore(due, days)} 09:00 ${name} due in ${days} day${days > 1 ? 's' : ''}`);
+  [7, 3, 1].map(
+    (days) => `${daysBefore(due, days)} 09:00 ${name} due ${days > 1 ? `in ${days} days` : 'tomorrow'}`,
+  );
 
 const expectReminders = (bills: string[][]) =>
   expect(pendingReminders().sort()).toEqual(bills.flatMap(remindersOf).sort());
@@ -76,7 +78,7 @@ test('a dozen bills remind, one is paid from its notification, and all outlives 
   expect(pending).toHaveLength(36);
   for (const { title, body } of pending)
     expect([title, body]).toEqual([
-      expect.stringMatching(/يوم|أيام/),
+      expect.stringMatching(/غدًا|أيام/),
       expect.stringMatching(/يناير|فبراير|مارس/),
     ]);
 });
