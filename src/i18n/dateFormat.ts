@@ -12,6 +12,8 @@ export interface DateFormat {
   weekday: (day: Day, width: 'long' | 'short' | 'narrow') => string;
   month: (month: Month) => string;
   shortMonth: (month: Month) => string;
+  /** On its own, as a heading: "2027", or "2027年". */
+  year: (year: number) => string;
 }
 
 /** French says "1er février", which Intl does not know. */
@@ -24,7 +26,10 @@ export function createDateFormat(language: Language, locale: string): DateFormat
   function days(options: Intl.DateTimeFormatOptions): (day: Day) => string {
     const formatter = memoize(() => dateFormat(locale, { ...options, timeZone: 'UTC' }));
     return memoize((day: Day) => {
-      const text = formatter().format(toDayNumber(day) * DAY_MS);
+      // Russian's "г." for "year" must not start a line.
+      const text = formatter()
+        .format(toDayNumber(day) * DAY_MS)
+        .replace(' г.', '\u00a0г.');
       return language === 'fr' && dayOfMonth(day) === 1 ? text.replace(/\b1(?=\s)/, FRENCH_FIRST) : text;
     });
   }
@@ -35,6 +40,7 @@ export function createDateFormat(language: Language, locale: string): DateFormat
   const weekdays = memoize((weekday: Intl.DateTimeFormatOptions['weekday']) => days({ weekday }));
   const month = days({ month: 'long', year: 'numeric' });
   const shortMonth = days({ month: 'short' });
+  const year = days({ year: 'numeric' });
 
   return {
     day: (day, today) => (day.slice(0, 4) === today.slice(0, 4) ? shortDay(day) : dayWithYear(day)),
@@ -43,5 +49,6 @@ export function createDateFormat(language: Language, locale: string): DateFormat
     weekday: (day, width) => weekdays(width)(day),
     month: (value) => capitalize(month(firstDayOf(value))),
     shortMonth: (value) => shortMonth(firstDayOf(value)),
+    year: (value) => year(`${value}-01-01`),
   };
 }

@@ -99,6 +99,16 @@ describe('formats', () => {
     expect([1, 2].map(format.monthDay)).toEqual(['1er', '2']);
   });
 
+  it('write a year as the language does, and keep it with its word', () => {
+    expect(['en', 'ar', 'ja', 'zh-Hans'].map((language) => localeOf(language).format.year(2027))).toEqual([
+      '2027',
+      '٢٠٢٧',
+      '2027年',
+      '2027年',
+    ]);
+    expect(localeOf('ru').format.dayWithYear('2027-03-10')).not.toContain(' г.');
+  });
+
   it('mark an estimate', () => {
     const money = { amount: 1200, currency: 'JPY' };
     const both = ({ format }: Locale) => [format.money({ ...money, isEstimate: true }), format.money(money)];

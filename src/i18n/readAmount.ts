@@ -1,18 +1,7 @@
 import type { Reading } from '@/domain/money/amount';
 import { parseTypedAmount } from '@/domain/money/typedAmount';
-import { memoize } from '@/domain/shared/memoize';
-import { toPlainDigits } from '@/domain/text/digits';
+import { vocabularyOf } from './amountWords';
 import type { Locale } from './locale';
-
-/** The catalogue lists them as "USD buck bucks; GBP quid". */
-const namesByCurrency = memoize((list: string) => {
-  const entries = toPlainDigits(list).split('; ');
-  return new Map(entries.map((entry) => [entry.slice(0, 3), entry.split(' ').slice(1)]));
-});
-
-/** What speakers of the language call a currency, beyond its official name. */
-export const everydayCurrencyNames = ({ t }: Locale, currency: string): string[] =>
-  namesByCurrency(t('currencyWords')).get(currency) ?? [];
 
 /** Reads what was typed in an amount field, as minor units. */
 export const readAmount = (
@@ -23,7 +12,7 @@ export const readAmount = (
 ): Reading =>
   parseTypedAmount(typed, locale.format.locale, currency, {
     allowZero,
-    everydayNames: everydayCurrencyNames(locale, currency),
+    vocabulary: () => vocabularyOf(locale)(currency),
   });
 
 /** Text that means in `to` what this meant in `from`. It is changed only where it has to be. */

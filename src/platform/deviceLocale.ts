@@ -1,4 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 export interface DeviceLocale {
   /** The phone's languages, the preferred one first. */
@@ -11,8 +12,12 @@ export interface DeviceLocale {
 
 export function readDeviceLocale(): DeviceLocale {
   const locales = getLocales();
-  // A language chosen for this app alone comes first in Android's list, and has no region.
-  const regional = locales.find(({ regionCode }) => regionCode);
+  // A language chosen for this app alone comes first in Android's list, and has no region. But a browser's later
+  // languages say nothing of where it is: "ja, en-US" is not in the US.
+  const regional = locales.find(
+    ({ regionCode, languageCode }) =>
+      regionCode && (Platform.OS !== 'web' || languageCode === locales[0].languageCode),
+  );
   return {
     languageTags: locales.map(({ languageTag }) => languageTag),
     region: regional?.regionCode ?? null,

@@ -16,6 +16,28 @@ const CALENDAR_OF_REGION: Record<string, string> = {
 
 type Options = Intl.NumberFormatOptions & Intl.DateTimeFormatOptions;
 
+/** On Android, making a formatter and each use of one is a call into Java. A test may listen for them. */
+export const intlCalls: { listener?: (call: string) => void } = {};
+
+function reportCalls<Formatter extends object>(
+  formatter: Formatter,
+  name: string,
+  listener: (call: string) => void,
+) {
+  listener(`new ${name}`);
+  return new Proxy(formatter, {
+    get(target, key) {
+      const member = Reflect.get(target, key);
+      if (typeof member !== 'function') return member;
+      return (...values: unknown[]) => {
+        const result = member.apply(target, values);
+        listener(`${name}.${String(key)}(${values}): ${result}`);
+        return result;
+      };
+    },
+  });
+}
+
 /**
  * Node has all of Intl and the phones do not. This gives a global the faults of Hermes on both platforms at
  * once. For a `vm` context, pass `vm.runInContext('globalThis', context)`.
@@ -40,7 +62,8 @@ export function imitateHermesIntl({ Intl: intl }: { Intl: typeof Intl }, phoneLo
     const standIn = new Proxy(intl[name], {
       construct(target, [requested, options = {}]) {
         const locale = match(requested, options);
-        return new target(locale, adjust(options, locale) as never);
+        const formatter = new target(locale, adjust(options, locale) as never);
+        return intlCalls.listener ? reportCalls(formatter, name, intlCalls.listener) : formatter;
       },
     });
     Reflect.set(intl, name, standIn);

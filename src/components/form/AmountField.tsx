@@ -14,6 +14,8 @@ import { TextField } from './TextField';
 /** In whole units. From here on, a misplaced mark or zero is easy to miss. */
 const LARGE_AMOUNT = 1000;
 const JOINS_AMOUNTS = /[+＋]/;
+/** A sum, a word, or a sign between digits. */
+const NEEDS_WORKING_OUT = /[+＋\p{L}]|\p{Nd}\s*\p{Sc}\s*\p{Nd}/u;
 
 /**
  * "1,200" is another amount in German, so a switch of language respells what was typed. The language of each field's
@@ -55,7 +57,7 @@ export function AmountField<Values extends FieldValues, Output>({
     const { value: amount } = readAmount(locale, text, currency);
     if (amount === undefined) return undefined;
     const isLarge = amount >= LARGE_AMOUNT * 10 ** decimalsOf(currency);
-    return isLarge || JOINS_AMOUNTS.test(text)
+    return isLarge || NEEDS_WORKING_OUT.test(text)
       ? asLine(`= ${format.money({ amount, currency })}`, isRtl)
       : undefined;
   }

@@ -1,7 +1,31 @@
+import { useState } from 'react';
 import { Platform, StyleSheet, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { useTheme } from '@/design/theme';
-import { asLine, readsRightToLeft, RIGHT_TO_LEFT_MARK } from '@/i18n/bidi';
+import { asLine, keepRunsInOrder, readsRightToLeft, withoutMarks } from '@/i18n/bidi';
 import { useLocale } from '@/i18n/LocaleProvider';
+
+/** Whether an edit left the caret at the end, and did more than delete there. */
+const endsAnew = (before: string, after: string): boolean =>
+  after.startsWith(before) || (!before.startsWith(after) && after.slice(-1) !== before.slice(-1));
+
+/**
+ * An input is shown its text with direction marks, which never reach the form. Moving a mark would move the caret,
+ * and one that came back after Backspace could never be passed, so such an edit stays as the input made it.
+ */
+function useMarkedText(value: string, isRtl: boolean, onChange?: (text: string) => void): TextInputProps {
+  const [asEdited, setAsEdited] = useState<string>();
+  // Android cannot be told a direction. It goes by the first letter, so it is shown an invisible one.
+  const marked = asLine(keepRunsInOrder(value), Platform.OS === 'android' && readsRightToLeft(value, isRtl));
+  const shown = asEdited !== undefined && withoutMarks(asEdited) === value ? asEdited : marked;
+  return {
+    value: shown,
+    onChangeText: (text) => {
+      setAsEdited(endsAnew(shown, text) ? undefined : text);
+      onChange?.(withoutMarks(text));
+    },
+    onBlur: () => setAsEdited(undefined),
+  };
+}
 
 /** What every text input shares: its look, and the direction that its text will have once saved. */
 export function useInputText(
@@ -10,6 +34,7 @@ export function useInputText(
 ): { props: TextInputProps; style: StyleProp<TextStyle> } {
   const { colors, inks, type } = useTheme();
   const { isRtl } = useLocale();
+  const text = useMarkedText(value, isRtl, onChange);
   const direction = (value === '' ? isRtl : readsRightToLeft(value, isRtl)) ? 'rtl' : 'ltr';
   return {
     props: {
@@ -18,13 +43,8 @@ export function useInputText(
       autoComplete: 'off',
       placeholderTextColor: colors.faint,
       cursorColor: colors.brand,
-      value,
-      onChangeText: (text) => onChange?.(text.replaceAll(RIGHT_TO_LEFT_MARK, '')),
-      ...Platform.select<object>({
-        web: { dir: direction },
-        // Android cannot be told a direction. It goes by the first letter, so it is shown an invisible one.
-        android: { value: asLine(value, readsRightToLeft(value, isRtl)) },
-      }),
+      ...text,
+      ...Platform.select<object>({ web: { dir: direction } }),
     },
     style: [
       { fontSize: type.body.style.fontSize },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CURRENCIES } from '@/domain/money/currency';
+import { currencySpellings } from '@/i18n/amountWords';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { everydayCurrencyNames } from '@/i18n/readAmount';
 import { OptionSheet } from './OptionSheet';
 
 export function CurrencySheet({
@@ -20,7 +20,9 @@ export function CurrencySheet({
     get caption(): string {
       return format.currencyName(code);
     },
-    keywords: everydayCurrencyNames(locale, code).join(' '),
+    get keywords(): string {
+      return currencySpellings(locale, code).join(' ');
+    },
   }));
   return (
     <OptionSheet

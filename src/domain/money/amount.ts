@@ -31,6 +31,8 @@ export interface Notation {
   decimals: number;
   /** A lone mark before three digits groups them, even where it is the locale's decimal mark. */
   alwaysGroups?: boolean;
+  /** The power of ten that the figure counts: 3 in "15k", -2 in "50 cents". */
+  power?: number;
 }
 
 export const decimalMarkOf = memoize((locale: string): string =>
@@ -66,8 +68,9 @@ export function readFigure(figure: string, notation: Notation): Reading {
   if (/\D/.test(written) || (/\D/.test(whole) && !isGrouped(whole))) return { problem: 'badGrouping' };
   // Where three digits always group, three decimals can only be written with a zero after them.
   const fraction = notation.alwaysGroups && /^\d\d[1-9]0$/.test(written) ? written.slice(0, 3) : written;
-  if (fraction.length > notation.decimals) return { problem: 'tooManyDecimals' };
-  return { value: Number(whole.replace(/\D/g, '') + fraction.padEnd(notation.decimals, '0')) };
+  const places = notation.decimals + (notation.power ?? 0);
+  if (fraction.length > places) return { problem: 'tooManyDecimals' };
+  return { value: Number(whole.replace(/\D/g, '') + fraction.padEnd(places, '0')) };
 }
 
 /** What every number goes through. `read` gets it in lower case, with plain digits. */

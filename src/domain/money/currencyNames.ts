@@ -58,8 +58,7 @@ export const namesOf = (locale: string, currency: string): string[] =>
 
 /** The figure without a closing dash (12,- or 500/-), and without one of `names` on either side of it. */
 export function withoutCurrency(text: string, names: () => string[]): string {
-  const [, before = '', figure = text, after = ''] =
-    /^(\D*?)([.,٫]?\d(?:.*\d)?[.,万千]?)(\D*)$/.exec(text) ?? [];
+  const [, before = '', figure = text, after = ''] = /^(\D*?)([.,٫]?\d(?:.*\d)?[.,]?)(\D*)$/.exec(text) ?? [];
   const dash = /[.,]$/.test(figure) ? /^[-−–—]{1,2}/ : /^ ?\/[-−–—]/;
   const rest = after.replace(dash, '');
   if (before === '' && rest === '') return figure;

@@ -14,8 +14,14 @@ import { categoryName } from '@/i18n/phrases';
 
 /** Of the font's size, a little over that of an average letter. */
 const LETTER_WIDTH = 0.55;
-/** Room for short names too, and for scripts whose letters are wide. */
-const MIN_LETTERS = 11;
+/** A Chinese or Japanese character is a square, and a line may break after any of them. */
+const SQUARE_LETTER = /[\u3040-\u30ff\u4e00-\u9fff]/;
+/** Leaves short names some room too. In font sizes. */
+const MIN_WIDTH = 6;
+const NAME_PADDING = 2;
+
+/** In font sizes. */
+const widthOf = (word: string): number => word.length * (SQUARE_LETTER.test(word) ? 1 : LETTER_WIDTH);
 
 interface CategoryGridProps<Values extends { categoryId: number }, Output> {
   control: Control<Values, unknown, Output>;
@@ -35,8 +41,8 @@ export function CategoryGrid<Values extends { categoryId: number }, Output>({
 
   // As many columns as leave the language's longest word whole.
   const words = CATEGORIES.flatMap(({ id }) => categoryName(locale, id).split(' '));
-  const letters = Math.max(MIN_LETTERS, ...words.map(({ length }) => length));
-  const columns = Math.max(1, Math.floor(contentWidth / (letters * LETTER_WIDTH * type.caption.fontSize)));
+  const cellWidth = Math.max(MIN_WIDTH, ...words.map(widthOf)) * type.caption.fontSize + 2 * NAME_PADDING;
+  const columns = Math.max(1, Math.floor(contentWidth / cellWidth));
   const isList = columns === 1;
 
   return (
@@ -76,7 +82,7 @@ export function CategoryGrid<Values extends { categoryId: number }, Output>({
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs },
   cell: { alignItems: 'center' },
-  name: { alignSelf: 'stretch', paddingHorizontal: 2 },
+  name: { alignSelf: 'stretch', paddingHorizontal: NAME_PADDING },
   ring: { padding: 3, borderWidth: 2, borderRadius: 19, borderColor: 'transparent' },
   chosen: { borderColor: colors.brand },
 }));
