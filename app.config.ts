@@ -32,21 +32,23 @@ const languages = readdirSync(CATALOGUES)
   .filter((file) => /^[\w-]+\.json$/.test(file))
   .map((file) => basename(file, '.json'));
 
-const appNameIn = (language: string): string =>
-  JSON.parse(readFileSync(join(CATALOGUES, `${language}.json`), 'utf8')).app.name;
+/** The words that the system shows for the app. */
+const wordsIn = (language: string): { name: string; faceId: string } =>
+  JSON.parse(readFileSync(join(CATALOGUES, `${language}.json`), 'utf8')).app;
 
 const config: ExpoConfig = {
-  name: appNameIn('en'),
+  name: wordsIn('en').name,
   slug: 'bill-reminder-splitter',
   version,
   orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   locales: Object.fromEntries(
-    languages.map((language) => [
-      language,
-      { ios: { CFBundleDisplayName: appNameIn(language) }, android: { app_name: appNameIn(language) } },
-    ]),
+    languages.map((language) => {
+      const { name, faceId } = wordsIn(language);
+      const ios = { CFBundleDisplayName: name, NSFaceIDUsageDescription: faceId };
+      return [language, { ios, android: { app_name: name } }];
+    }),
   ),
   updates: { enabled: false },
   experiments: { reactCompiler: true },
@@ -86,6 +88,7 @@ const config: ExpoConfig = {
     // Built with Xcode 27, an app that has not adopted scenes dies at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: GREEN }],
+    ['expo-local-authentication', { faceIDPermission: wordsIn('en').faceId }],
     ['expo-localization', { supportedLocales: languages, supportsRTL: true }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: GREEN }],
     '@react-native-community/datetimepicker',

@@ -1,6 +1,6 @@
 import { addDays, type Day } from '@/domain/calendar/day';
-import { billOf } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
+import { billOf } from '@/domain/ledger/standing';
 import { DAYS_OF_TRAVEL, ownCover } from '@/domain/reminders/delivery';
 import {
   isRemindableOn,

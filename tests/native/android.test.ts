@@ -23,11 +23,13 @@ const permissionsOf = (buildType: string) =>
   ]);
 
 describe('permissions', () => {
-  test('a release build has no INTERNET, and only those that reminders, their daily run and haptics use', () => {
+  test('a release build has no INTERNET, and only those that reminders, their daily run, the lock and haptics use', () => {
     expect(permissionsOf('release')).toEqual([
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
       'android.permission.WAKE_LOCK',
     ]);

@@ -29,9 +29,10 @@ test('the app has adopted scenes, without which it dies at launch when built wit
   expect(appDelegate).not.toMatch(/startReactNative|UIWindow\(/);
 });
 
-test('the app asks to refresh in the background, and for no protected resource and no file sharing', () => {
+test('the app asks to refresh in the background, for Face ID and no other protected resource, and for no file sharing', () => {
   expect(listOf('UIBackgroundModes')).toEqual(['fetch']);
-  expect(info()).not.toMatch(/BGTaskSchedulerPermittedIdentifiers|UsageDescription|UIFileSharingEnabled/);
+  expect(info()).not.toMatch(/BGTaskSchedulerPermittedIdentifiers|UIFileSharingEnabled/);
+  expect(info().match(/\w+UsageDescription/g)).toEqual(['NSFaceIDUsageDescription']);
 });
 
 test('a background fetch is answered when no scene has started React Native', () => {
@@ -78,6 +79,7 @@ describe('languages', () => {
     expect(project.read(`${APP}/Supporting/${file}`)).toMatch(
       new RegExp(`CFBundleDisplayName"? = "${appNameIn(language)}";`),
     );
+    expect(project.read(`${APP}/Supporting/${file}`)).toMatch(/NSFaceIDUsageDescription"? = ".+";/);
     expect(project.read(`${APP}.xcodeproj/project.pbxproj`)).toContain(file);
   });
 

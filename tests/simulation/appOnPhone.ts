@@ -1,7 +1,7 @@
 import { vi } from 'vitest';
 import type { Bill, BillRecord, ReminderOffset } from '@/domain/bills/bill';
-import type { Terms } from '@/domain/bills/timeline';
-import { isBehindClock } from '@/domain/ledger/autopay';
+import type { Terms } from '@/domain/bills/periods';
+import { datesToRecord } from '@/domain/ledger/finishWrite';
 import { createExpoScheduler } from '@/platform/notifications/expoScheduler';
 import type { PermissionStatus } from '@/platform/notifications/ReminderScheduler';
 import type { Rearm } from '@/state/reminders/handOver';
@@ -52,6 +52,7 @@ export async function installApp(start: Start) {
     furtherAhead: false,
     untilPaid: false,
     dailySummary: false,
+    appLock: false,
     locale: localeOf('en'),
   };
   const permissionsReported: PermissionStatus[] = [];
@@ -70,7 +71,7 @@ export async function installApp(start: Start) {
   /** What the state layer does ahead of a sync: it records autopay, and holds the bills in memory. */
   async function readBills() {
     await holdBills();
-    const behind = bills.filter((bill) => isBehindClock(bill, today()));
+    const behind = bills.filter((bill) => datesToRecord(bill, today()).length > 0);
     if (behind.length === 0) return;
     await repository.changeBills(new Map(behind.map(({ id }) => [id, (ledger) => ledger])));
     await holdBills();

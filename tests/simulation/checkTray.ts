@@ -1,5 +1,5 @@
 import type { FakePhone } from '../support/fakePhone';
-import { openDatesOf, type ModelBill } from './model';
+import { cancelDayOf, openDatesOf, type ModelBill } from './model';
 import { isLapseWarning, read } from './reading';
 
 const MOST_IN_TRAY = 20;
@@ -21,7 +21,7 @@ export function* faultsInTray(
     const bill = billNamed(mentions[0].name);
     const open = bill?.pausedOn === null ? openDatesOf(bill, today) : [];
     const stands = mentions.some(({ date, isCancelBy }) =>
-      isCancelBy ? open.length > 0 && bill!.cancelBy === date && date >= today : open.includes(date),
+      isCancelBy ? bill && cancelDayOf(bill, today, today) === date : open.includes(date),
     );
     if (!stands) yield `${id} is still in the tray`;
     if (mentions.length > 1) continue;

@@ -18,6 +18,9 @@ export interface ModelBill {
   dates: number[];
   instalments: number | null;
   autopayFrom: number | null;
+  /** The dates that autopay has paid, and those that it leaves because the person opened them again. */
+  autopaid: Set<number>;
+  declined: Set<number>;
   varies: boolean;
   /** The dates paid or skipped by hand. */
   settled: Map<number, { id: string; isSkip: boolean }>;
@@ -28,6 +31,9 @@ export interface ModelBill {
   snoozes: Map<number, number>;
   pausedOn: number | null;
   cancelBy: number | null;
+  isYearly: boolean;
+  /** By hand. */
+  isEnded: boolean;
 }
 
 export const USUAL_DOLLARS = 1200;
@@ -62,13 +68,35 @@ export function datesOf({ first, repeatUnit, repeatEvery, daysOfMonth }: Recurre
   return [...dates].filter((date) => date >= first);
 }
 
-export const isAutomatic = ({ autopayFrom }: ModelBill, date: number) => date >= (autopayFrom ?? Infinity);
+export const isAutomatic = ({ autopayFrom, declined }: ModelBill, date: number) =>
+  date >= (autopayFrom ?? Infinity) && !declined.has(date);
+
+/** What autopay has paid stays paid after a flight west. */
+export function recordAutopay(bill: ModelBill, today: number) {
+  for (const date of bill.dates)
+    if (
+      date <= Math.min(today, bill.pausedOn ?? Infinity) &&
+      isAutomatic(bill, date) &&
+      !bill.settled.has(date)
+    )
+      bill.autopaid.add(date);
+}
 
 export function openDatesOf(bill: ModelBill, today: number) {
   const { dates, settled, pausedOn, instalments } = bill;
   const paidByHand = [...settled.values()].filter(({ isSkip }) => !isSkip).length;
   return dates
-    .filter((date) => !settled.has(date) && date <= (pausedOn ?? Infinity))
+    .filter((date) => !settled.has(date) && !bill.autopaid.has(date) && date <= (pausedOn ?? Infinity))
     .slice(0, Math.max(0, (instalments ?? Infinity) - paidByHand))
     .filter((date) => date > today || !isAutomatic(bill, date));
+}
+
+/** The first last day for cancelling from `from` on. A yearly bill's comes round every year. */
+export function cancelDayOf(bill: ModelBill, from: number, today: number) {
+  if (bill.cancelBy === null || bill.isEnded || bill.pausedOn !== null) return undefined;
+  if (openDatesOf(bill, today).length === 0) return undefined;
+  const days = bill.isYearly
+    ? datesOf({ first: bill.cancelBy, repeatUnit: 'year', repeatEvery: 1 })
+    : [bill.cancelBy];
+  return days.find((day) => day >= from);
 }

@@ -62,6 +62,8 @@ export async function addToBoth(
     dates: dates.filter((date) => date <= (lastDay ?? Infinity)),
     instalments,
     autopayFrom,
+    autopaid: new Set(),
+    declined: new Set(),
     varies,
     settled: new Map(),
     ownAmounts: new Map(),
@@ -69,5 +71,7 @@ export async function addToBoth(
     snoozes: new Map(),
     pausedOn: null,
     cancelBy: null,
+    isYearly: repeat.repeatUnit === 'year',
+    isEnded: false,
   };
 }

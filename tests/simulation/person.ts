@@ -1,9 +1,10 @@
-import { cutAfter, startTimeline } from '@/domain/bills/timeline';
-import { cancelBill } from '@/domain/ledger/lifecycle';
+import { cutAfter, startTimeline } from '@/domain/bills/periods';
+import { endBill, keepPastCancelDay } from '@/domain/ledger/lifecycle';
 import { setDateAmount } from '@/domain/payments/paying';
 import { monthly } from '../support/ledger';
 import type { App } from './appOnPhone';
 import {
+  cancelDayOf,
   datesOf,
   dayAt,
   dayName,
@@ -32,6 +33,8 @@ export const HABITS = {
   resume: 3,
   cancel: 1,
   replaceBill: 6,
+  setCancelBy: 5,
+  keep: 3,
   snooze: 14,
   changeTime: 3,
   setSwitches: 3,
@@ -79,13 +82,14 @@ export function createPerson(app: App, random: Random) {
       const [due, payment] = [...bill.settled].at(-1) ?? [];
       if (due === undefined) return false;
       await repository.unpay({ billId: bill.id, id: payment!.id });
+      if (due <= today() && isAutomatic(bill, due)) bill.declined.add(due);
       return bill.settled.delete(due);
     },
     payPart: () =>
       onSomeDate((bill, due) => {
         if (bill.varies || bill.partPaid.has(due)) return false;
         bill.partPaid.set(due, 300);
-        const part = { dueDate: dayName(due), paidDate: dayName(today()), amount: 30_000, settles: false };
+        const part = { dueDate: dayName(due), paidDate: dayName(today()), amount: 30_000, inFull: false };
         return repository.settle(bill.id, [part]);
       }),
     enterStatement: () =>
@@ -101,9 +105,11 @@ export function createPerson(app: App, random: Random) {
     async editDates() {
       const bill = random.pick(bills);
       const stored = await repository.bill(bill.id);
-      const lastKept = Math.max(today(), ...bill.settled.keys(), ...bill.partPaid.keys());
+      const lastKept = Math.max(today(), ...bill.settled.keys(), ...bill.partPaid.keys(), ...bill.autopaid);
       if (stored.endsOn !== null || bill.pausedOn !== null || bill.instalments !== null) return false;
       const [first, repeat] = [lastKept + random.between(1, 20), newRepeat()];
+      // The model's bills are yearly for life, or never.
+      if (bill.isYearly || repeat.repeatUnit === 'year') return false;
       const terms = monthly(dayName(first), { ...repeat, amount: USUAL_DOLLARS * 100 });
       bill.dates = [...bill.dates.filter((date) => date <= lastKept), ...datesOf({ first, ...repeat })];
       const [kept] = cutAfter(stored.periods, dayName(lastKept));
@@ -125,13 +131,31 @@ export function createPerson(app: App, random: Random) {
       const bill = random.pick(bills);
       bill.dates = bill.dates.filter((date) => date <= Math.min(today(), bill.pausedOn ?? Infinity));
       bill.pausedOn = null;
-      return repository.change(bill.id, cancelBill('keep'));
+      bill.isEnded = true;
+      return repository.change(bill.id, endBill('keep'));
     },
     async replaceBill() {
       const ended = bills.findIndex((bill) => !openDatesOf(bill, today()).some((date) => date > today() - 9));
       const [bill] = bills.splice(ended >= 0 ? ended : random.between(0, bills.length - 1), 1);
       await repository.deleteBill(bill.id);
       await add();
+    },
+    /** Often just before a due date or on one, as the end of a free trial is. */
+    setCancelBy() {
+      const bill = random.pick(bills);
+      const due = openDatesOf(bill, today()).find((date) => date > today());
+      bill.cancelBy =
+        due !== undefined && random.chance(0.5)
+          ? due - random.between(0, 2)
+          : today() + random.between(0, 20);
+      return repository.set(bill.id, { cancelBy: dayName(bill.cancelBy) });
+    },
+    async keep() {
+      const bill = bills.find((bill) => (cancelDayOf(bill, today(), today()) ?? Infinity) <= today() + 30);
+      if (!bill) return false;
+      const last = cancelDayOf(bill, today(), today())!;
+      bill.cancelBy = cancelDayOf(bill, last + 1, today()) ?? null;
+      return repository.change(bill.id, keepPastCancelDay(dayName(last)));
     },
     async snooze() {
       const withButton = phone.tray().filter((id) => phone.buttonsOf(id).length > 0);

@@ -4,7 +4,7 @@ import { instantOfWall, localTime, MINUTE, wallAt } from '../support/fakePhone/l
 import type { App } from './appOnPhone';
 import { faultsInPending, LEAD, LIMITS, slotOf } from './checkPending';
 import { faultsInTray } from './checkTray';
-import { dayAt, dayNumber, instantOn } from './model';
+import { dayAt, dayNumber, instantOn, recordAutopay } from './model';
 import type { Person } from './person';
 import { isLapseWarning, read } from './reading';
 import { messagesFor, type Message, type Situation, type Told } from './rules';
@@ -19,6 +19,9 @@ interface Appointment {
   at: number;
   wall?: number;
 }
+
+const isLacking = (owed?: Message, planned?: Message) =>
+  (['due', 'cancelBy'] as const).some((part) => owed?.[part] !== undefined && planned?.[part] === undefined);
 
 /** Holds what the phone does against the rules. A slot is one bill's one notification of a day. */
 export function createReferee(app: App, { bills, everNamed }: Person, count: (event: string) => void) {
@@ -51,6 +54,7 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
       .map(({ id }) => id.split('/')[0]);
     const [ahead, late]: Message[][] = [[], []];
     let firstLacking = Infinity;
+    for (const bill of bills) recordAutopay(bill, today);
     for (const bill of isAllowed ? bills : []) {
       const soFar: Told = {
         onDay: (day) => day <= today + 2 && shownSlots.has(slotOf({ bill, day })),
@@ -72,7 +76,7 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
       if (phone.os === 'ios') {
         const owedOn = messagesFor(bill, situation, told, 'forEver');
         for (let day = firstDay; day < Math.min(firstLacking, today + 2 * DAYS_LOOKED_AT); day += 1)
-          if (owedOn(day)?.due !== undefined && messageOn(day)?.due === undefined) firstLacking = day;
+          if (isLacking(owedOn(day), messageOn(day))) firstLacking = day;
       }
     }
     return { situation, today, ahead, late, firstLacking };
@@ -104,7 +108,10 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
   /** A failed run may or may not make a change, but it must not lose what it had no cause to touch. */
   function allowForFailure({ situation, ahead, late }: Expectation) {
     const isUntouched = ({ message, at }: Appointment, now?: Message) =>
-      now?.due === message.due && at === instantOn(now.day, situation.reminderTime, situation.timeZone);
+      now !== undefined &&
+      now.due === message.due &&
+      now.cancelBy === message.cancelBy &&
+      at === instantOn(now.day, situation.reminderTime, situation.timeZone);
     const bySlot = new Map(ahead.map((message) => [slotOf(message), message]));
     wasMerged ||= mayMerge(ahead, situation);
     for (const [slot, appointment] of appointments)
@@ -133,6 +140,7 @@ export function createReferee(app: App, { bills, everNamed }: Person, count: (ev
         shownSlots.add(slot);
         appointments.delete(slot);
         if (message) count(`shown:${message.reason}`);
+        if (message?.due && message.cancelBy) count('shown:dueAndCancelBy');
       }
     }
     judged = phone.shown.length;

@@ -1,5 +1,13 @@
 import { DAY } from '../support/fakePhone/localTime';
-import { dayAt, instantOn, isAutomatic, openDatesOf, USUAL_DOLLARS, type ModelBill } from './model';
+import {
+  cancelDayOf,
+  dayAt,
+  instantOn,
+  isAutomatic,
+  openDatesOf,
+  USUAL_DOLLARS,
+  type ModelBill,
+} from './model';
 
 // The sentences of docs/reminders.md, asked of one calendar day at a time. Nothing here plans, orders or merges.
 
@@ -72,9 +80,11 @@ export function messagesFor(
     return due === day && due < next && !told.ofDate(due, false) ? 'untold' : undefined;
   }
 
+  const nextCancelDay = cancelDayOf(bill, extent === 'everyDate' ? today : firstDay, today) ?? Infinity;
+  const followingCancelDay =
+    (extent === 'forEver' && cancelDayOf(bill, nextCancelDay + 1, today)) || Infinity;
   function cancelByOn(day: number) {
-    const last = bill.cancelBy;
-    if (last === null) return undefined;
+    const last = day <= nextCancelDay ? nextCancelDay : followingCancelDay;
     const isUntold = !hasOneAhead(last, DAYS_BEFORE_CANCELLING) && !told.ofDate(last, true);
     return DAYS_BEFORE_CANCELLING.includes(last - day) || (last === day && isUntold) ? last : undefined;
   }

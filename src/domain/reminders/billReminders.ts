@@ -1,14 +1,8 @@
-import { isPaidAutomatically, REMINDER_OFFSETS } from '../bills/bill';
+import { isPaidAutomatically, REMINDER_OFFSETS, type Bill } from '../bills/bill';
+import { nextCancelDay } from '../bills/cancelBy';
 import { openDates } from '../bills/schedule';
 import { addDays, daysBetween, LAST_DAY, laterOf, toDayNumber, type Day } from '../calendar/day';
-import {
-  isActive,
-  isRemindableOn,
-  reminderDay,
-  type RemindedBill,
-  type Reminder,
-  type Snooze,
-} from './reminder';
+import { isActive, isRemindableOn, reminderDay, type Reminder, type Snooze } from './reminder';
 import { firstUnpaidBefore } from './subject';
 
 // Which reminders one bill gets.
@@ -51,7 +45,7 @@ const hasHadNone = ({ delivered }: BillPast, date: Day, isCancelBy = false): boo
   delivered?.every((had) => had.dueDate !== date || Boolean(had.isCancelBy) !== isCancelBy) ?? false;
 
 /** The earliest open date that still has one of the bill's own reminders ahead. */
-function nextRemindedDate(bill: RemindedBill, firstDay: Day, used: readonly number[]): Day | undefined {
+function nextRemindedDate(bill: Bill, firstDay: Day, used: readonly number[]): Day | undefined {
   const offsets = bill.reminderOffsets;
   const isFree = (day: number): boolean => day >= 0 && !used.includes(day);
   return openDates(bill, {
@@ -68,7 +62,7 @@ function weeklyOffsets(dueDate: Day, { firstDay, weeks }: Span): number[] {
 }
 
 /** The reminders of a bill's due dates. */
-export function dueOffsets(bill: RemindedBill, span: Span, past: BillPast): OffsetsByDay {
+export function dueOffsets(bill: Bill, span: Span, past: BillPast): OffsetsByDay {
   const { today, firstDay, length, reach, untilPaid } = span;
   const first = toDayNumber(firstDay);
   const used = usedDays(span, past);
@@ -107,20 +101,20 @@ export function dueOffsets(bill: RemindedBill, span: Span, past: BillPast): Offs
 }
 
 /** The reminders of a bill's last day for cancelling. They do not depend on the offsets chosen for its due dates. */
-export function cancelByOffsets(bill: RemindedBill, span: Span, past: BillPast): OffsetsByDay {
+export function cancelByOffsets(bill: Bill, span: Span, past: BillPast): OffsetsByDay {
   const byDay: OffsetsByDay = [];
-  if (!bill.cancelBy || !isActive(bill)) return byDay;
-  const last = daysBetween(span.firstDay, bill.cancelBy);
+  const cancelBy = isActive(bill) ? nextCancelDay(bill, span.firstDay) : null;
+  if (cancelBy === null) return byDay;
+  const last = daysBetween(span.firstDay, cancelBy);
   const used = usedDays(span, past);
   const isFree = (offset: number): boolean => last - offset >= 0 && !used.includes(last - offset);
-  const isUntold = !REMINDER_OFFSETS.some(isFree) && hasHadNone(past, bill.cancelBy, true);
+  const isUntold = !REMINDER_OFFSETS.some(isFree) && hasHadNone(past, cancelBy, true);
   for (const offset of isUntold ? [0] : REMINDER_OFFSETS)
     if (isFree(offset) && last - offset < span.length) byDay[last - offset] = offset;
   return byDay;
 }
 
-/** The first day on which the bill will lack a reminder if the app never runs again. Undefined if it never will. */
-export function firstDayLacking(bill: RemindedBill, span: Span, past: BillPast): Day | undefined {
+function firstDueDayLacking(bill: Bill, span: Span, past: BillPast): Day | undefined {
   const planned = dueOffsets(bill, span, past);
   // Plan again, as far as a date whose reminders all lie past those planned.
   const from = addDays(span.firstDay, planned.length + WEEK);
@@ -130,3 +124,16 @@ export function firstDayLacking(bill: RemindedBill, span: Span, past: BillPast):
   const day = owed.findIndex((offset, index) => offset !== undefined && planned[index] === undefined);
   return day < 0 ? undefined : addDays(span.firstDay, day);
 }
+
+/** A yearly last day for cancelling comes round again, and only the next one is planned. */
+function firstCancelDayLacking(bill: Bill, { firstDay }: Span): Day | undefined {
+  const planned = isActive(bill) ? nextCancelDay(bill, firstDay) : null;
+  const following = planned && nextCancelDay(bill, addDays(planned, 1));
+  return following ? addDays(following, -Math.max(...REMINDER_OFFSETS)) : undefined;
+}
+
+/** The first days on which the bill will lack a reminder of each kind, if the app never runs again. */
+export const firstDaysLacking = (bill: Bill, span: Span, past: BillPast): (Day | undefined)[] => [
+  firstDueDayLacking(bill, span, past),
+  firstCancelDayLacking(bill, span),
+];

@@ -1,3 +1,4 @@
+import type { Bill } from '../bills/bill';
 import { addDays, daysBetween } from '../calendar/day';
 import { instantAt, type WallTime } from '../calendar/zone';
 import { byBill, isMerged, type Batch } from './limit';
@@ -8,7 +9,6 @@ import {
   reminderDay,
   reminderId,
   type Notice,
-  type RemindedBill,
   type Reminder,
   type ScheduledReminder,
 } from './reminder';
@@ -27,7 +27,7 @@ export const idsOf = (notices: readonly Notice[]): Set<string> =>
 /** The record of the notification that a batch is to be. `delivered` are those that have come. */
 export function recordOf(
   batch: Batch,
-  bills: ReadonlyMap<string, RemindedBill>,
+  bills: ReadonlyMap<string, Bill>,
   time: WallTime,
   delivered: readonly Notice[],
 ): ScheduledReminder {

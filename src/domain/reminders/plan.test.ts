@@ -1,12 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { DETAILS, monthly } from '../../../tests/support/ledger';
-import { ORDINARY_BILL, type ReminderOffset } from '../bills/bill';
+import type { ReminderOffset } from '../bills/bill';
+import { startTimeline, withGap, type Terms } from '../bills/periods';
 import { REPEAT_UNITS } from '../bills/repeat';
-import { dueDates, startTimeline, withGap, type Terms } from '../bills/timeline';
+import { dueDates } from '../bills/timeline';
 import { addDays, DAY_MS } from '../calendar/day';
-import { billOf } from '../ledger/ledger';
-import { BY_HAND, outcomeOf } from '../payments/payment';
+import { billOf } from '../ledger/standing';
+import { outcomeOf } from '../payments/payment';
+import { BILL_DEFAULTS } from '../records/billFields';
+import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import { planReminders } from './plan';
 import { previewReminders } from './preview';
 
@@ -22,10 +25,10 @@ function billWith(
   gap = 0,
 ) {
   const timeline = startTimeline(terms, TODAY);
-  const periods = withGap(timeline.periods, TODAY, addDays(TODAY, gap));
+  const periods = withGap(timeline.periods, { lastOwed: TODAY, resumesOn: addDays(TODAY, gap) });
   const bill = {
+    ...BILL_DEFAULTS,
     ...DETAILS,
-    ...ORDINARY_BILL,
     ...timeline,
     periods,
     id,
@@ -36,12 +39,12 @@ function billWith(
   const payments = dueDates(bill, { max: 6 })
     .filter((_, index) => paid.includes(index))
     .map(({ dueDate, currency }) => ({
+      ...PAYMENT_DEFAULTS,
       id: dueDate,
       billId: id,
       dueDate,
       currency,
       createdAt,
-      ...BY_HAND,
       ...outcomeOf(dueDate, dueDate, 1),
     }));
   return billOf({ bill, payments });

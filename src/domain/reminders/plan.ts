@@ -1,16 +1,17 @@
+import type { Bill } from '../bills/bill';
 import { openDates } from '../bills/schedule';
 import { addDays, daysBetween, type Day } from '../calendar/day';
 import { instantAt, wallClockAt, type WallTime } from '../calendar/zone';
 import {
   cancelByOffsets,
   dueOffsets,
-  firstDayLacking,
+  firstDaysLacking,
   UNTIL_PAID_OFFSETS,
   type BillPast,
   type Span,
 } from './billReminders';
 import { byBill, fitWithin, type Batch, type Fitted } from './limit';
-import { inPlanOrder, wantsReminders, type RemindedBill, type Reminder, type Snooze } from './reminder';
+import { inPlanOrder, wantsReminders, type Reminder, type Snooze } from './reminder';
 
 export interface Moment {
   now: number;
@@ -19,7 +20,7 @@ export interface Moment {
 }
 
 export interface PlanInput extends Moment {
-  bills: readonly RemindedBill[];
+  bills: readonly Bill[];
   /** How many notifications may be pending. */
   limit: number;
   furtherAhead?: boolean;
@@ -88,7 +89,7 @@ function spanOf(input: PlanInput): Span {
   };
 }
 
-function withTheirPast({ bills, delivered, snoozes = [] }: PlanInput): [RemindedBill, BillPast][] {
+function withTheirPast({ bills, delivered, snoozes = [] }: PlanInput): [Bill, BillPast][] {
   const deliveredByBill = delivered && byBill(delivered);
   return [...bills]
     .sort((a, b) => (a.id < b.id ? -1 : 1))
@@ -147,7 +148,10 @@ export function planReminders(input: PlanInput): Plan {
   const days = remindersByDay(input, span);
   const pastSpan = span.length === Infinity ? null : addDays(span.firstDay, span.length);
   const lacking = warnsOfLapse
-    ? earliest([pastSpan, ...withTheirPast(input).map(([bill, past]) => firstDayLacking(bill, span, past))])
+    ? earliest([
+        pastSpan,
+        ...withTheirPast(input).flatMap(([bill, past]) => firstDaysLacking(bill, span, past)),
+      ])
     : null;
   const needsWarnings = warnsOfLapse && (lacking !== null || days.length > limit);
   const fitted = fitWithin(days, needsWarnings ? limit - LAPSE_WARNINGS.length : limit, dailySummary);

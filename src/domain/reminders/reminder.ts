@@ -1,5 +1,6 @@
-import { isPaidAutomatically, type Autopay, type Bill } from '../bills/bill';
-import { openDateOn, type Schedule } from '../bills/schedule';
+import { isPaidAutomatically, type Bill } from '../bills/bill';
+import { nextCancelDay } from '../bills/cancelBy';
+import { openDateOn } from '../bills/schedule';
 import { isPaused } from '../bills/timeline';
 import { addDays, type Day } from '../calendar/day';
 import type { WallTime } from '../calendar/zone';
@@ -37,11 +38,6 @@ export interface Snooze {
   remindOn: Day;
 }
 
-/** As much of a bill as its reminders depend on, which the editor has before the bill is saved. */
-export interface RemindedBill extends Schedule, Autopay, Pick<Bill, 'id' | 'reminderOffsets'> {
-  cancelBy?: Day | null;
-}
-
 /** The same reminder always has the same id, so scheduling it again replaces it and cannot double it. */
 export const reminderId = ({
   billId,
@@ -60,23 +56,21 @@ export const inPlanOrder = (a: Reminder, b: Reminder): number =>
   (a.billId === b.billId ? (a.isCancelBy ? -1 : 1) : a.billId < b.billId ? -1 : 1);
 
 /** Neither paused nor finished. */
-export const isActive = (bill: RemindedBill): boolean => bill.nextDueDate !== null && !isPaused(bill);
+export const isActive = (bill: Bill): boolean => bill.nextDueDate !== null && !isPaused(bill);
 
-export const wantsReminders = (bill: RemindedBill): boolean =>
-  (bill.reminderOffsets.length > 0 || Boolean(bill.cancelBy)) && isActive(bill);
+export const wantsReminders = (bill: Bill): boolean =>
+  (bill.reminderOffsets.length > 0 || bill.cancelBy !== null) && isActive(bill);
 
 /** Whether a date will still be open on that day. Autopay pays its dates as their due day begins. */
-export const isRemindableOn = (bill: RemindedBill, dueDate: Day, day: Day): boolean =>
+export const isRemindableOn = (bill: Bill, dueDate: Day, day: Day): boolean =>
   !isPaused(bill) &&
   (day < dueDate || !isPaidAutomatically(bill, dueDate)) &&
   openDateOn(bill, dueDate) !== undefined;
 
 /** Whether what a reminder speaks of is still there to be done on that day. */
 export const isStillTrueOn = (
-  bill: RemindedBill,
+  bill: Bill,
   { dueDate, isCancelBy }: Pick<Reminder, 'dueDate' | 'isCancelBy'>,
   day: Day,
 ): boolean =>
-  isCancelBy
-    ? isActive(bill) && bill.cancelBy === dueDate && day <= dueDate
-    : isRemindableOn(bill, dueDate, day);
+  isCancelBy ? isActive(bill) && nextCancelDay(bill, day) === dueDate : isRemindableOn(bill, dueDate, day);

@@ -1,15 +1,9 @@
+import type { Bill } from '../bills/bill';
 import { openDateOn } from '../bills/schedule';
 import { addDays, DAY_MS } from '../calendar/day';
 import { DAYS_OF_TRAVEL, ownCover } from './delivery';
 import { todayOf, type Moment } from './plan';
-import {
-  isStillTrueOn,
-  reminderDay,
-  type Notice,
-  type RemindedBill,
-  type Reminder,
-  type ScheduledReminder,
-} from './reminder';
+import { isStillTrueOn, reminderDay, type Notice, type Reminder, type ScheduledReminder } from './reminder';
 
 /** Some Android phones drop new notifications from an app that shows 24. */
 const MOST_IN_TRAY = 20;
@@ -24,7 +18,7 @@ const subjectOf = ({ billId, dueDate, isCancelBy }: Reminder): string =>
 export function outdatedInTray(
   shown: readonly Notice[],
   records: readonly ScheduledReminder[],
-  bills: ReadonlyMap<string, RemindedBill>,
+  bills: ReadonlyMap<string, Bill>,
   moment: Moment,
 ): string[] {
   const today = todayOf(moment);
@@ -57,7 +51,7 @@ export function outdatedInTray(
 /** A receipt offers Undo for a day, unless its payment has been taken back in the app. */
 export function isReceiptOutdated(
   { billId, dueDate, fireAt }: Notice,
-  bills: ReadonlyMap<string, RemindedBill>,
+  bills: ReadonlyMap<string, Bill>,
   now: number,
 ): boolean {
   const bill = bills.get(billId ?? '');

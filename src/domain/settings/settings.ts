@@ -20,6 +20,8 @@ export interface Settings {
   /** A language tag, or `system`. */
   language: string;
   theme: (typeof THEME_CHOICES)[number];
+  /** The app opens only with the phone's own lock. */
+  appLock: boolean;
   lastExportedOn: Day | null;
   /** A share sheet cannot say whether the backup was kept. */
   lastBackupOfferedOn: Day | null;
@@ -42,6 +44,7 @@ export const DEFAULT_SETTINGS: Settings = {
   currency: 'USD',
   language: 'system',
   theme: 'system',
+  appLock: false,
   lastExportedOn: null,
   lastBackupOfferedOn: null,
   backupNudgedOn: null,
@@ -77,6 +80,7 @@ const CHECKS: Record<keyof Settings, (value: unknown) => boolean> = {
   currency: isText(isCurrency),
   language: isText(),
   theme: isOneOf(THEME_CHOICES),
+  appLock: isBoolean,
   lastExportedOn: isText(isDay),
   lastBackupOfferedOn: isText(isDay),
   backupNudgedOn: isText(isDay),

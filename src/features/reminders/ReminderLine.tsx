@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Text } from '@/components/Text';
-import { reminderDay, type RemindedBill } from '@/domain/reminders/reminder';
+import type { Bill } from '@/domain/bills/bill';
+import { reminderDay } from '@/domain/reminders/reminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { permissionStore } from '@/state/reminders/stores';
@@ -9,7 +10,7 @@ import { useSetting } from '@/state/settings';
 import { usePreview, whySilent } from './usePreview';
 
 /** When a bill, as it is being typed, would next be reminded of. */
-export function ReminderLine({ bill }: { bill: RemindedBill }): ReactElement {
+export function ReminderLine({ bill }: { bill: Bill }): ReactElement {
   const { t, format } = useLocale();
   const [today, time] = [useToday(), useSetting('reminderTime')];
   const [next] = usePreview(bill);

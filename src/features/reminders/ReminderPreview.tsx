@@ -5,7 +5,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { reminderDay, type RemindedBill, type Reminder } from '@/domain/reminders/reminder';
+import type { Bill } from '@/domain/bills/bill';
+import { reminderDay, type Reminder } from '@/domain/reminders/reminder';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { outcomeStore, permissionStore } from '@/state/reminders/stores';
@@ -34,7 +35,7 @@ function DateReminders({ reminders }: { reminders: [Reminder, ...Reminder[]] }):
   return (
     <View style={styles.date} testID="reminder-preview">
       <Text variant="caption">
-        {t(isCancelBy ? 'reminders.cancelBy' : 'due.on', { date: format.day(dueDate, today) })}
+        {t(isCancelBy ? 'cancelBy.on' : 'due.on', { date: format.day(dueDate, today) })}
       </Text>
       {reminders.map((reminder) => (
         <Text
@@ -50,7 +51,7 @@ function DateReminders({ reminders }: { reminders: [Reminder, ...Reminder[]] }):
 }
 
 /** A bill's coming reminders. Those that the system does not hold are named apart, with the reason. */
-export function ReminderPreview({ bill }: { bill: RemindedBill }): ReactElement {
+export function ReminderPreview({ bill }: { bill: Bill }): ReactElement {
   const { t, format } = useLocale();
   const [today, time] = [useToday(), useSetting('reminderTime')];
   const reminders = byDate(usePreview(bill))

@@ -25,7 +25,7 @@ export function PendingRow({ bill, reminder }: { bill: Bill; reminder: Reminder 
       money={isCancelBy ? undefined : owedOn(bill, dueDate)}
       caption={format.facts(format.day(reminderDay(reminder), today), format.time(time))}
       status={{
-        text: t(isCancelBy ? 'reminders.cancelBy' : 'due.on', { date }),
+        text: t(isCancelBy ? 'cancelBy.on' : 'due.on', { date }),
         color: offsetDays < 0 ? 'due' : 'brand',
       }}
       onPress={() =>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '@/components/Card';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { useBills } from '@/state/bills';
 import { syncReminders } from '@/state/reminders/commands';
@@ -19,6 +20,9 @@ import { ReminderBanner } from './ReminderBanner';
 import { ExactAlarmRow, ReminderSwitches, TestReminderRow } from './ReminderControls';
 import { reminderItems, type ReminderItem } from './reminderItems';
 import { PendingRow, SilentRow } from './ReminderRows';
+
+/** A year's plan has thousands of reminders, so rows are made as the list is scrolled. */
+const PAGE = 200;
 
 function Header(): ReactElement {
   const { t, format } = useLocale();
@@ -58,9 +62,11 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
   const { t, format } = useLocale();
   const bills = useBills();
   const pending = useStore(coverageStore, (coverage) => coverage?.pending);
+  const today = useToday();
+  const [count, setCount] = useState(PAGE);
   const items = useMemo(
-    () => (pending ? reminderItems(pending, bills, format.compareNames) : []),
-    [pending, bills, format],
+    () => (pending ? reminderItems(pending, bills, count, today, format.compareNames) : []),
+    [pending, bills, count, today, format],
   );
   useEffect(() => void syncReminders(), []);
 
@@ -85,6 +91,7 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
         items={items}
         renderItem={renderItem}
         header={<Header />}
+        onEndReached={pending && pending.length > count ? () => setCount(2 * count) : undefined}
         empty={
           pending && (
             <EmptyState

@@ -6,7 +6,7 @@ import type { Day } from '@/domain/calendar/day';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { findBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
-import { dismiss, keepRemindersInStep, snoozeUntilTomorrow } from '@/state/reminders/commands';
+import { dismiss, keepRemindersInStep, snoozeUntilTomorrow, syncReminders } from '@/state/reminders/commands';
 import { actInBackground, actOnce, isPausedBill } from '@/state/reminders/responses';
 import { settingsStore } from '@/state/settings';
 import { askForAmount, payToday } from '../payments/openPayment';
@@ -24,7 +24,9 @@ async function snooze(billId: string, dueDate: Day, notificationId: string): Pro
     showToast(t('reminders.snoozePaused'));
     return true;
   }
-  if (!(await commit(() => snoozeUntilTomorrow(billId, dueDate, notificationId)))) return false;
+  if (!(await commit(() => snoozeUntilTomorrow(billId, dueDate)))) return false;
+  await dismiss(notificationId);
+  await syncReminders();
   showToast(t('reminders.snoozedToast', { time: format.time(settingsStore.getState().reminderTime) }));
   return true;
 }

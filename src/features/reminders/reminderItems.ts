@@ -1,7 +1,8 @@
 import { placeOf, type Place } from '@/components/list/place';
-import { byName, isFinished, type Bill } from '@/domain/bills/bill';
-import { monthOf, type Month } from '@/domain/calendar/day';
-import { reminderDay, reminderId, type Reminder } from '@/domain/reminders/reminder';
+import { byName, type Bill } from '@/domain/bills/bill';
+import { isFinished } from '@/domain/bills/present';
+import { monthOf, type Day, type Month } from '@/domain/calendar/day';
+import { reminderDay, type Reminder } from '@/domain/reminders/reminder';
 
 export type ReminderItem = { key: string } & (
   | { kind: 'month'; month: Month }
@@ -10,32 +11,34 @@ export type ReminderItem = { key: string } & (
   | { kind: 'silent'; bill: Bill; place: Place }
 );
 
-/** What is pending by month, then the bills that have nothing pending. */
-export function reminderItems(
-  pending: readonly Reminder[],
-  bills: readonly Bill[],
-  compareNames: (a: string, b: string) => number,
-): ReminderItem[] {
+function pendingItems(pending: readonly Reminder[], bills: readonly Bill[], count: number): ReminderItem[] {
   const billsById = new Map(bills.map((bill) => [bill.id, bill]));
-  const dated = pending.flatMap((reminder) => {
+  // One more than is listed, to tell whether the last one ends its month.
+  const dated = pending.slice(0, count + 1).flatMap((reminder) => {
     const bill = billsById.get(reminder.billId);
     return bill ? [{ bill, reminder, month: monthOf(reminderDay(reminder)) }] : [];
   });
-  const byMonth = dated.flatMap(({ bill, reminder, month }, index): ReminderItem[] => {
+  return dated.slice(0, count).flatMap(({ bill, reminder, month }, index): ReminderItem[] => {
     const place = { isFirst: dated[index - 1]?.month !== month, isLast: dated[index + 1]?.month !== month };
-    const row = {
-      key: `${reminderId(reminder)}/${reminder.isCancelBy ?? false}`,
-      kind: 'reminder',
-      bill,
-      reminder,
-      place,
-    } as const;
+    const key = `${bill.id}/${reminder.fireAt}/${reminder.isCancelBy ?? false}`;
+    const row = { key, kind: 'reminder', bill, reminder, place } as const;
     return place.isFirst ? [{ key: month, kind: 'month', month }, row] : [row];
   });
+}
 
+/** The first `count` pending reminders by month. After the last of all come the bills that have nothing pending. */
+export function reminderItems(
+  pending: readonly Reminder[],
+  bills: readonly Bill[],
+  count: number,
+  today: Day,
+  compareNames: (a: string, b: string) => number,
+): ReminderItem[] {
+  const byMonth = pendingItems(pending, bills, count);
+  if (pending.length > count) return byMonth;
   const remindedIds = new Set(pending.map(({ billId }) => billId));
   const silent = byName(
-    bills.filter((bill) => !remindedIds.has(bill.id) && !isFinished(bill)),
+    bills.filter((bill) => !remindedIds.has(bill.id) && !isFinished(bill, today)),
     compareNames,
   ).map((bill, index, all): ReminderItem => ({
     key: bill.id,

@@ -1,15 +1,15 @@
 import { useStore } from 'zustand';
-import { isFinished } from '@/domain/bills/bill';
+import type { Bill } from '@/domain/bills/bill';
 import { isPaused } from '@/domain/bills/timeline';
 import { previewReminders } from '@/domain/reminders/preview';
-import type { RemindedBill, Reminder } from '@/domain/reminders/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
 import type { Locale } from '@/i18n/locale';
 import { timeZoneStore, useMinute } from '@/platform/clock';
 import { coverageStore } from '@/state/reminders/stores';
 import { useSetting } from '@/state/settings';
 
 /** When a bill's reminders will come, by the same plan that schedules them. */
-export function usePreview(bill: RemindedBill): Reminder[] {
+export function usePreview(bill: Bill): Reminder[] {
   const coverage = useStore(coverageStore);
   return previewReminders(bill, {
     now: useMinute(),
@@ -31,7 +31,7 @@ export function purposeOf({ t }: Locale, { offsetDays }: Reminder): string {
 }
 
 /** Why the plan has nothing for a bill. */
-export function whySilent(bill: RemindedBill): 'paused' | 'noneChosen' | 'noneLeft' {
+export function whySilent(bill: Bill): 'paused' | 'noneChosen' | 'noneLeft' {
   if (isPaused(bill)) return 'paused';
-  return bill.reminderOffsets.length === 0 && !isFinished(bill) ? 'noneChosen' : 'noneLeft';
+  return bill.reminderOffsets.length === 0 && bill.nextDueDate !== null ? 'noneChosen' : 'noneLeft';
 }

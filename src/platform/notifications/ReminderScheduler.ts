@@ -34,6 +34,8 @@ export interface SystemLabels {
   markPaid: string;
   snooze: string;
   undo: string;
+  /** Every button opens the app, so that none can pass by its lock. */
+  opensApp: boolean;
 }
 
 export interface ReminderEvents {

@@ -38,7 +38,8 @@ export function readRequest({ identifier, content }: NotificationRequest): Pendi
   return [{ ...notice, buttons: 'pay', ...rest, ...text }];
 }
 
-/** Each button's id is its action. */
+/** A button's id is its action. Android's have this ending while they open the app. */
+export const IN_APP = 'InApp';
 const BUTTONS = ['pay', 'enterAmount', 'snooze', 'undo'] as const;
 
 /** On Android, these leave the app closed. */
@@ -48,7 +49,7 @@ export function readResponse(
   { actionIdentifier, notification }: NotificationResponse,
   isClosedOnAndroid: boolean,
 ): ReminderResponse[] {
-  const action = BUTTONS.find((button) => button === actionIdentifier) ?? 'open';
+  const action = BUTTONS.find((button) => [button, button + IN_APP].includes(actionIdentifier)) ?? 'open';
   return readRequest(notification.request).map((reminder) => ({
     reminder,
     action,

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { minutesOf, wallClockAt } from '@/domain/calendar/zone';
 import { reminderId } from '@/domain/reminders/reminder';
-import { CATEGORIES, contentOf, readRequest, readResponse } from './expoPayload';
+import { CATEGORIES, contentOf, IN_APP, readRequest, readResponse } from './expoPayload';
 import type { PendingReminder, PermissionStatus, ReminderScheduler, ReminderText } from './ReminderScheduler';
 
 const CHANNEL_ID = 'due-dates';
@@ -126,30 +126,29 @@ export function createExpoScheduler({ os, now, timeZone, isInForeground }: Phone
       lastStatus = undefined;
       await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
-    async setLabels({ channel, receiptChannel, markPaid, snooze, undo }) {
+    async setLabels({ channel, receiptChannel, markPaid, snooze, undo, opensApp }) {
+      // On iOS, an app that is not running hears a button only if the button opens it.
+      const button = (action: string, buttonTitle: string): Notifications.NotificationAction => ({
+        identifier: os === 'android' && opensApp ? action + IN_APP : action,
+        buttonTitle,
+        options: { opensAppToForeground: os === 'ios' || opensApp },
+      });
       if (os === 'android') {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: channel,
-          importance: Notifications.AndroidImportance.HIGH,
-        });
+        const { HIGH, LOW } = Notifications.AndroidImportance;
+        await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: channel, importance: HIGH });
         await Notifications.setNotificationChannelAsync(RECEIPT_CHANNEL_ID, {
           name: receiptChannel,
-          importance: Notifications.AndroidImportance.LOW,
+          importance: LOW,
         });
-        await Notifications.setNotificationCategoryAsync(CATEGORIES.undo, [
-          { identifier: 'undo', buttonTitle: undo, options: { opensAppToForeground: false } },
-        ]);
+        await Notifications.setNotificationCategoryAsync(CATEGORIES.undo, [button('undo', undo)]);
       }
-      // On iOS, an app that is not running hears a button only if the button opens it.
-      const options = { opensAppToForeground: os === 'ios' };
-      const snoozeButton = { identifier: 'snooze', buttonTitle: snooze, options };
       await Notifications.setNotificationCategoryAsync(CATEGORIES.pay, [
-        { identifier: 'pay', buttonTitle: markPaid, options },
-        snoozeButton,
+        button('pay', markPaid),
+        button('snooze', snooze),
       ]);
       await Notifications.setNotificationCategoryAsync(CATEGORIES.enterAmount, [
         { identifier: 'enterAmount', buttonTitle: markPaid, options: { opensAppToForeground: true } },
-        snoozeButton,
+        button('snooze', snooze),
       ]);
     },
     async showTest(text) {

@@ -14,7 +14,9 @@ let tasks: Map<string, Task>;
 let stored: Record<string, unknown>;
 let opens: boolean;
 
-const today = () => localTime(phone.now(), 'UTC').slice(0, 10);
+let wrongNow: number | undefined;
+const now = () => wrongNow ?? phone.now();
+const today = () => localTime(now(), 'UTC').slice(0, 10);
 const waitUntil = (time: string) => phone.advanceTo(instantOf(time, 'UTC'));
 const paidDates = async (id: string) => (await ledger.getLedger(id))!.payments.map(({ dueDate }) => dueDate);
 const pendingDays = () => phone.pending().map(({ firesAt }) => localTime(firesAt!, 'UTC').slice(5, 10));
@@ -40,10 +42,11 @@ async function startProcess() {
     readSettings: async () => ({ settings: stored, isFirstLaunch: false }),
     writeSettings: async (settings: object) => void Object.assign(stored, settings),
   }));
-  vi.doMock('@/platform/clock', () => ({ now: phone.now, timeZone: phone.timeZone, today }));
+  vi.doMock('@/platform/clock', () => ({ now, timeZone: phone.timeZone, today }));
   vi.doMock('@/platform/deviceLocale', () => ({
     readDeviceLocale: () => ({ languageTags: ['en-US'], region: 'US' }),
   }));
+  vi.doMock('@/platform/ids', () => ({ newId: ledger.stamps.newId }));
   vi.doMock('@/platform/errorLog', () => ({ noteError: () => undefined }));
   vi.doMock('@/platform/afterPaint', () => ({ afterPaint: () => undefined }));
   vi.doMock('react-native', () => ({
@@ -78,7 +81,7 @@ beforeEach(async () => {
   phone = createFakePhone({ os: 'android', now: instantOf('2027-05-01 12:00', 'UTC'), timeZone: 'UTC' });
   let ids = 0;
   ledger = await ledgerOn({ newId: () => `id${(ids += 1)}`, now: phone.now, today });
-  [tasks, stored, opens] = [new Map(), {}, true];
+  [tasks, stored, opens, wrongNow] = [new Map(), {}, true, undefined];
   rent = (await ledger.add({ ...DETAILS, reminderOffsets: [3] }, monthly('2027-05-10'))).id;
   await runInBackground();
   await waitUntil('2027-05-07 10:00');
@@ -197,6 +200,8 @@ describe('a button with the app closed', () => {
   ])(
     'says so when %s cannot be stored, and tries again only at a new press',
     async (button, words, afterwards) => {
+      // The day's first run stores the day, which would use up the failure.
+      await runInBackground();
       ledger.failNextWrite();
       const reportAgain = await press(button);
       await reportAgain();
@@ -212,6 +217,32 @@ describe('a button with the app closed', () => {
     opens = false;
     await press('pay');
     expect(phone.shown.at(-1)!.body).toMatch(/^Not marked paid/);
+  });
+
+  it.each(['pay', 'snooze'])(
+    'refuses %s while the date has gone back, and leaves the reminders set',
+    async (button) => {
+      await runInBackground();
+      wrongNow = instantOf('2027-04-01 12:00', 'UTC');
+      const before = phone.pending();
+      await runInBackground();
+      await press(button);
+      expect(phone.shown.at(-1)!.body).toMatch(/^The phone’s date has gone back/);
+      expect([await paidDates(rent), phone.pending()]).toEqual([[], before]);
+      expect((await ledger.getReminderSources()).snoozes).toEqual([]);
+    },
+  );
+
+  it('does not pass by the lock: it comes back with buttons that open the app', async () => {
+    stored.appLock = true;
+    await press('pay');
+    expect(phone.shown.at(-1)!.body).toMatch(/^The app is locked/);
+    expect(phone.buttonsOf(phone.tray()[0]).map(({ options }) => options?.opensAppToForeground)).toEqual([
+      true,
+      true,
+    ]);
+    await press('payInApp');
+    expect([await paidDates(rent), phone.isInForeground()]).toEqual([[], true]);
   });
 
   it('promises no snooze for a paused bill', async () => {

@@ -1,5 +1,6 @@
 import { repository } from '@/data/appRepository';
 import type { Day } from '@/domain/calendar/day';
+import { Refusal } from '@/domain/ledger/refusal';
 import { afterPaint } from '@/platform/afterPaint';
 import { registerBackgroundTasks } from '@/platform/background';
 import { now, timeZone, timeZoneStore, todayStore } from '@/platform/clock';
@@ -8,6 +9,7 @@ import { onForeground } from '@/platform/foreground';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { scheduler } from '@/platform/notifications/scheduler';
 import { householdStore } from '../bills';
+import { isClockBack } from '../clock';
 import { databaseStore } from '../database';
 import { currentLocale, localeStore } from '../locale';
 import { settingsStore } from '../settings';
@@ -28,25 +30,26 @@ const sync = createReminderSync({
   onError: (error) => noteError('reminder sync', error),
 });
 
+let wasClockBack = false;
+
 /** It never rejects. */
 export async function syncReminders(rearm?: Rearm): Promise<void> {
   // Until the bills are read there seem to be none, and everything would be cancelled.
-  if (databaseStore.getState().status === 'ready') outcomeStore.setState(await sync(rearm));
+  if (databaseStore.getState().status !== 'ready') return;
+  // A plan made for a wrong date would replace the right one. The first run afterwards makes up for those skipped.
+  const owed = wasClockBack ? 'all' : rearm;
+  wasClockBack = isClockBack();
+  if (!wasClockBack) outcomeStore.setState(await sync(owed));
 }
 
 /** Android leaves a notification up after one of its buttons is pressed. It never rejects. */
 export const dismiss = (notificationId: string): Promise<void> =>
   scheduler.dismiss(notificationId).catch((error) => noteError('reminder tap', error));
 
-/** Rejects when nothing was stored. */
-export async function snoozeUntilTomorrow(
-  billId: string,
-  dueDate: Day,
-  notificationId: string,
-): Promise<void> {
+/** Rejects when nothing was stored. The reminder is set by the next sync. */
+export async function snoozeUntilTomorrow(billId: string, dueDate: Day): Promise<void> {
+  if (isClockBack()) throw new Refusal('clockBack');
   await repository.snoozeUntilTomorrow(billId, dueDate);
-  await dismiss(notificationId);
-  await syncReminders();
 }
 
 /** If asking fails the permission stays off, which the banner shows. */
@@ -61,7 +64,9 @@ export function keepRemindersInStep(onResponse: (response: ReminderResponse) => 
   // What a tap changed is drawn first. The clock's changes do not wait, since a hidden page never paints.
   const syncAfterPaint = (): void => void afterPaint(syncNow);
   const stops = [
-    householdStore.subscribe((next, last) => next.bills !== last.bills && syncAfterPaint()),
+    householdStore.subscribe(
+      (next, last) => (next.bills !== last.bills || next.latestDay !== last.latestDay) && syncAfterPaint(),
+    ),
     settingsStore.subscribe(
       (next, last) => SYNCED_SETTINGS.some((name) => next[name] !== last[name]) && syncAfterPaint(),
     ),

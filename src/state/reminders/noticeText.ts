@@ -93,7 +93,7 @@ function headingOf(locale: Locale, entry: Entry): string {
       ? t('due.daysOverdue', { count: -offsetDays })
       : relativeDue(locale, dueDate, reminderDay(entry)),
   );
-  if (isCancelBy) return format.facts(when, t('reminders.lastDayToCancel'));
+  if (isCancelBy) return format.facts(when, t('cancelBy.title'));
   if (isPaidAutomatically(bill, dueDate)) return format.facts(when, t('notification.autopay'));
   return offsetDays === -1 ? t('notification.wasDueYesterday') : when;
 }

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { cancelBill } from '@/domain/ledger/lifecycle';
+import { endBill } from '@/domain/ledger/lifecycle';
 import { setDateAmount } from '@/domain/payments/paying';
 import { installApp, SYSTEMS, type App } from '../../../tests/simulation/appOnPhone';
 import { plain } from '../../../tests/support/localeOf';
@@ -60,7 +60,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
   it('a part-paid date carries its remainder', async () => {
     const card = await app.add('Card', '2027-05-10', [3]);
     await app.repository.settle(card, [
-      { dueDate: '2027-05-10', paidDate: '2027-05-01', amount: 30_000, settles: false },
+      { dueDate: '2027-05-10', paidDate: '2027-05-01', amount: 30_000, inFull: false },
     ]);
     expect((await firstShown()).text).toBe('Card due in 3 days | $900.00 still to pay · May 10');
   });
@@ -69,7 +69,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
     Object.assign(app.settings, { furtherAhead: true, untilPaid: true });
     await app.pay(await app.add('Dentist', '2027-05-10', [1], { endsOn: '2027-05-10' }), '2027-05-10');
     await app.pay(await app.add('Loan', '2027-05-10', [1], { instalments: 1 }), '2027-05-10');
-    await app.repository.change(await app.add('Paper', '2027-05-10', [1]), cancelBill('skip'));
+    await app.repository.change(await app.add('Paper', '2027-05-10', [1]), endBill('skip'));
     await app.sync();
     expect(app.pending()).toEqual([]);
   });

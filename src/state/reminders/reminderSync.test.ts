@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { startTimeline, type Terms } from '@/domain/bills/timeline';
+import { startTimeline, type Terms } from '@/domain/bills/periods';
 import { installApp, SYSTEMS, type App } from '../../../tests/simulation/appOnPhone';
 import { monthly } from '../../../tests/support/ledger';
 import { localeOf } from '../../../tests/support/localeOf';

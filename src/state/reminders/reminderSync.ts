@@ -25,11 +25,12 @@ export const SYNCED_SETTINGS = [
   'furtherAhead',
   'untilPaid',
   'dailySummary',
+  'appLock',
 ] as const;
 
-/** Where the reminders stand after a run. */
+/** Where the reminders stand. */
 export interface Coverage {
-  /** Those that the system holds, each with the date that it speaks of. */
+  /** Those that the system holds or is being given, each with the date that it speaks of. */
   pending: Reminder[];
   delivered: Reminder[];
   snoozes: Snooze[];
@@ -106,6 +107,18 @@ async function matchPlan(parts: SyncParts, rearm: Rearm, attempt: Attempt): Prom
     asksToOpen: plan.askToOpen.has(batch),
   }));
 
+  const { mergedFrom, isCrowded } = plan;
+  const publish = (pending: ScheduledReminder[]): void =>
+    parts.onCoverage({
+      pending: coveredBy(pending),
+      delivered: coveredBy(delivered),
+      snoozes,
+      mergedFrom,
+      isCrowded,
+    });
+  // The screen does not wait for hundreds of calls to the system. What fails is taken off it afterwards.
+  publish(wanted);
+
   const before = system.waitingRecords;
   const keep = recordKeeper(repository, records);
   // Recorded first, so that nothing is ever pending without a record. Reminders go on even if this fails.
@@ -134,24 +147,18 @@ async function matchPlan(parts: SyncParts, rearm: Rearm, attempt: Attempt): Prom
   }
   await attempt(tidyTray(scheduler, system, shownNow, bills, moment));
 
-  const { mergedFrom, isCrowded } = plan;
-  parts.onCoverage({
-    pending: coveredBy(set),
-    delivered: coveredBy(delivered),
-    snoozes,
-    mergedFrom,
-    isCrowded,
-  });
+  if (failed.size > 0) publish(set);
   const firstFailed = wanted.find(hasFailed);
   return firstFailed ? reminderDay(firstFailed) : plan.firstDayLeftOut;
 }
 
 export function createReminderSync(parts: SyncParts): SyncReminders {
-  let labelledIn: Locale | undefined;
+  let labelled: { locale: Locale; appLock: boolean } | undefined;
 
   async function label(): Promise<void> {
     const locale = parts.locale();
-    if (labelledIn === locale) return;
+    const { appLock } = parts.settings();
+    if (labelled?.locale === locale && labelled.appLock === appLock) return;
     const { t } = locale;
     await parts.scheduler.setLabels({
       channel: t('notification.channel'),
@@ -159,8 +166,9 @@ export function createReminderSync(parts: SyncParts): SyncReminders {
       markPaid: t('payment.markPaid'),
       snooze: t('notification.snooze'),
       undo: t('common.undo'),
+      opensApp: appLock,
     });
-    labelledIn = locale;
+    labelled = { locale, appLock };
   }
 
   async function run(rearm: Rearm): Promise<SyncOutcome> {

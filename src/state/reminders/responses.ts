@@ -1,4 +1,3 @@
-import { repository } from '@/data/appRepository';
 import { isPaused } from '@/domain/bills/timeline';
 import type { Day } from '@/domain/calendar/day';
 import { Refusal } from '@/domain/ledger/refusal';
@@ -16,7 +15,7 @@ import { changeBill, findBill } from '../bills';
 import { databaseStore } from '../database';
 import { currentLocale } from '../locale';
 import { saveSetting, settingsStore } from '../settings';
-import { dismiss, syncReminders } from './commands';
+import { dismiss, snoozeUntilTomorrow, syncReminders } from './commands';
 
 const RESPONSES_REMEMBERED = 50;
 const oneAtATime = createQueue();
@@ -65,23 +64,26 @@ async function payWithReceipt(billId: string, dueDate: Day): Promise<void> {
 }
 
 /** Returns what to tell the person, if anything. A date or a payment that is already gone needs no word. */
-async function write({ action, reminder }: ReminderResponse): Promise<Complaint | null> {
+async function write({ action, reminder, isInBackground }: ReminderResponse): Promise<Complaint | null> {
   const { billId, dueDate, paymentId, buttons } = reminder;
   const { t } = currentLocale();
   if (billId === null || action === 'open' || action === 'enterAmount') return null;
   const failure = { body: t(`notification.${action}Failed`), buttons };
   if (databaseStore.getState().status !== 'ready') return failure;
+  // It was shown before the lock was switched on. It comes back with buttons that open the app.
+  if (isInBackground && settingsStore.getState().appLock) return { body: t('notification.locked'), buttons };
   if (action === 'snooze' && isPausedBill(billId))
     return { body: t('reminders.snoozePaused'), buttons: 'none' };
   try {
     if (action === 'pay') await payWithReceipt(billId, dueDate);
-    else if (action === 'snooze') await repository.snoozeUntilTomorrow(billId, dueDate);
+    else if (action === 'snooze') await snoozeUntilTomorrow(billId, dueDate);
     else if (paymentId) await changeBill(billId, removePayment(paymentId));
     return null;
   } catch (error) {
     const reason = error instanceof Refusal ? error.reason : null;
     if (reason === 'notOwed' || reason === 'billGone' || reason === 'paymentGone') return null;
     if (reason === 'amountNeeded') return { body: t('refusal.amountNeeded'), buttons: 'enterAmount' };
+    if (reason === 'clockBack') return { body: t('refusal.clockBack'), buttons };
     if (reason === null) noteError('write', error);
     return failure;
   }

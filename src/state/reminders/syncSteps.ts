@@ -1,7 +1,8 @@
 import type { ReminderRepository } from '@/data/reminderRecords';
+import type { Bill } from '@/domain/bills/bill';
 import { findDelivered, hasTimeCome, idsOf } from '@/domain/reminders/delivery';
 import type { Moment } from '@/domain/reminders/plan';
-import type { RemindedBill, ScheduledReminder } from '@/domain/reminders/reminder';
+import type { ScheduledReminder } from '@/domain/reminders/reminder';
 import { isReceiptOutdated, outdatedInTray } from '@/domain/reminders/tray';
 import type { PendingReminder, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import type { Attempt } from './handOver';
@@ -80,7 +81,7 @@ export async function tidyTray(
   scheduler: ReminderScheduler,
   { shown, receipts, delivered }: Survey,
   shownNow: readonly ScheduledReminder[],
-  bills: ReadonlyMap<string, RemindedBill>,
+  bills: ReadonlyMap<string, Bill>,
   moment: Moment,
 ): Promise<void> {
   const outdated = [

@@ -46,6 +46,13 @@ export function createTray(os: Os, clock: Clock) {
   let isInForeground = false;
   let buttonTask: ((payload: ReturnType<typeof taskPayloadOf>) => unknown) | undefined;
 
+  // Android builds a notification's buttons as it shows it. iOS looks them up when they are needed.
+  const buttonsWhenShown = new Map<string, Button[]>();
+  const categoryOf = (id: string) =>
+    categories.get(visible.get(id)?.request.content.categoryIdentifier ?? '') ?? [];
+  const buttonsOf = (id: string) =>
+    os === 'android' && visible.has(id) ? buttonsWhenShown.get(id)! : categoryOf(id);
+
   return {
     async present(request: Request) {
       const { identifier: id, content } = request;
@@ -56,6 +63,7 @@ export function createTray(os: Os, clock: Clock) {
         if (!(await handler?.handleNotification(notification))?.shouldShowList) return;
       }
       visible.set(id, notification);
+      buttonsWhenShown.set(id, categoryOf(id));
       shown.push({
         id,
         at: clock.now,
@@ -84,8 +92,7 @@ export function createTray(os: Os, clock: Clock) {
       categories,
       tray: () => [...visible.keys()],
       /** The buttons of a notification in the tray. */
-      buttonsOf: (id: string) =>
-        categories.get(visible.get(id)?.request.content.categoryIdentifier ?? '') ?? [],
+      buttonsOf,
       clearTray: () => visible.clear(),
       setForeground: (isOpen: boolean) => void (isInForeground = isOpen),
       isInForeground: () => isInForeground,
@@ -104,9 +111,7 @@ export function createTray(os: Os, clock: Clock) {
         const notification = visible.get(id);
         if (!notification) throw new Error(`${id} is not in the tray`);
         const isTap = actionIdentifier === DEFAULT_ACTION_IDENTIFIER;
-        const button = categories
-          .get(notification.request.content.categoryIdentifier ?? '')
-          ?.find(({ identifier }) => identifier === actionIdentifier);
+        const button = buttonsOf(id).find(({ identifier }) => identifier === actionIdentifier);
         if (!isTap && !button) throw new Error(`${id} has no ${actionIdentifier} button`);
         // Android leaves a notification up after one of its buttons is pressed.
         if (isTap || os === 'ios') visible.delete(id);
