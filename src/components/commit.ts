@@ -1,7 +1,7 @@
-import { MAX_BILLS, MAX_PAYMENTS, type BillChange } from '@/domain/ledger/ledger';
+import type { BillChange } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
 import type { Settings } from '@/domain/settings/settings';
-import { MAX_SPLITS } from '@/domain/splits/split';
+import { refusalText } from '@/i18n/phrases';
 import { noteError } from '@/platform/errorLog';
 import { keepStorage } from '@/platform/keepStorage';
 import { undoChanges } from '@/state/bills';
@@ -10,10 +10,9 @@ import { saveSetting } from '@/state/settings';
 import { showToast } from './overlay/toast';
 
 function reportFailure(error: unknown): null {
-  const { t } = currentLocale();
-  const limits = { bills: MAX_BILLS, payments: MAX_PAYMENTS, splits: MAX_SPLITS };
+  const locale = currentLocale();
   if (!(error instanceof Refusal)) noteError('write', error);
-  showToast(error instanceof Refusal ? t(`refusal.${error.reason}`, limits) : t('failure.write'), {
+  showToast(error instanceof Refusal ? refusalText(locale, error) : locale.t('failure.write'), {
     isError: true,
   });
   return null;

@@ -87,7 +87,7 @@ test.describe('on a narrow phone', () => {
   });
 });
 
-test('undoing a part payment under an open sheet makes the remainder a part again', async ({ app }) => {
+test('undoing a part payment under an open sheet brings back the whole amount', async ({ app }) => {
   await app.openAt(NOON);
   await app.addBill({ name: 'Card', amount: '600', due: '2027-03-20' });
   await app.openBill('Card');
@@ -95,5 +95,5 @@ test('undoing a part payment under an open sheet makes the remainder a part agai
   await app.tap('mark-paid');
   await expect(app.id('paid-amount')).toHaveValue('200.00');
   await app.tap('undo');
-  await expect(app.id('sheet')).toContainText('That is $400.00 less than is owed');
+  await expect(app.id('paid-amount')).toHaveValue('600.00');
 });
