@@ -7,7 +7,7 @@ import { keepStorage } from '@/platform/keepStorage';
 import { undoChanges } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 import { saveSetting } from '@/state/settings';
-import { showToast } from './overlay/toast';
+import { showToast, type ToastAction } from './overlay/toast';
 
 function reportFailure(error: unknown): null {
   const locale = currentLocale();
@@ -36,10 +36,13 @@ export const commit = <Result>(command: () => Promise<Result>): Promise<{ result
 export async function commitWithUndo(
   command: () => Promise<BillChange[]>,
   describe: (changes: BillChange[]) => string,
+  actionAfter?: (changes: BillChange[]) => ToastAction | undefined,
 ): Promise<boolean> {
   const done = await commit(command);
-  if (done) showToast(describe(done.result), { onUndo: () => void commit(() => undoChanges(done.result)) });
-  return done !== null;
+  if (!done) return false;
+  const onUndo = (): void => void commit(() => undoChanges(done.result));
+  showToast(describe(done.result), { onUndo, action: actionAfter?.(done.result) });
+  return true;
 }
 
 export const changeSetting = async <Name extends keyof Settings>(

@@ -112,12 +112,9 @@ test('a bill can be due on the last day, twice a month, or for a time', async ({
   await app.choose('bill-month-day', 'twice');
   await app.id('bill-first-day').fill('30');
   await app.tap('bill-save');
-  await expect(app.page.getByRole('alert')).toHaveText([
-    'Choose two different days.',
-    'Choose Apr 30, 2027 or later.',
-  ]);
+  await expect(app.page.getByRole('alert')).toHaveText(['Choose two different days.']);
   await app.id('bill-first-day').fill('15');
-  await expect(app.page.getByRole('alert')).toHaveCount(1);
+  await expect(app.page.getByRole('alert')).toHaveText(['Choose Apr 30, 2027 or later.']);
   await app.choose('bill-end', 'count');
   await app.id('bill-instalments').fill('14');
   await expect(app.id('next-dates')).toHaveText(
@@ -171,4 +168,27 @@ test('Delete says how many payments go with the bill', async ({ app }) => {
   await expect(app.id('bills-search')).toBeVisible();
   await app.tap('tab-history');
   await expect(app.page.getByText('No payments yet')).toBeVisible();
+});
+
+test('one bill after another is added without leaving the editor', async ({ app }) => {
+  await app.tap('add-bill');
+  await app.fillBill({
+    name: 'Water',
+    amount: '30',
+    due: '2027-03-20',
+    repeat: 'year',
+    category: 'pets',
+    offsets: [1],
+  });
+  await app.tap('bill-save-and-add');
+  await expect(app.id('bill-name')).toHaveValue('');
+  await expect(app.id('bill-name')).toBeFocused();
+  await expect(app.id('repeat-month')).toBeChecked();
+  await expect(app.id('offset-7')).toBeChecked();
+  await app.fillBill({ name: 'Rent', amount: '900' });
+  await expect(app.id('category-rent')).toBeChecked();
+  await app.tap('bill-save-and-add');
+  await expect(app.id('bill-name')).toHaveValue('');
+  await app.tap('cancel');
+  await expect(app.id('row-upcoming')).toHaveText([/Rent/, /Water/]);
 });

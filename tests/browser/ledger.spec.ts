@@ -64,6 +64,7 @@ test('it asks before a moved payment, or a lower amount, covers a part-paid date
   await app.tap('sheet-close');
 
   await openPayment(app, '$500.00');
+  await app.tap('payment-more');
   await app.tap('payment-move');
   await app.tap('payment-for-2027-04-05');
   await app.tap('payment-save');
@@ -79,6 +80,7 @@ test('an Undo behind a payment’s sheet stands', async ({ app }) => {
   await app.id('paid-amount').fill('520');
   await app.tap('payment-save');
   await openPayment(app, '$520.00');
+  await app.tap('payment-more');
   await app.id('payment-note').fill('Ref 7');
   await app.tap('undo');
   await expect(app.id('paid-amount')).toHaveValue('500.00');
@@ -118,6 +120,16 @@ test('a loan that starts from today is numbered on, says what a skip does, and i
   await expect(app.id('left-to-pay')).toHaveText('$200.00');
 });
 
+test('catching up says that a skipped instalment makes the loan run longer', async ({ app }) => {
+  await start(app, '2026-12-05', '100', inInstalments(app, '3'), 'track');
+  await app.tap('catch-up');
+  await expect(app.id('skip-warning')).toContainText('runs longer');
+  await app.tap('sheet-close');
+  await app.tap('cancel-bill');
+  await app.tap('dialog-skip');
+  await expect(app.id('date-to-pay')).toContainText('Finished');
+});
+
 test('ending asks about a coming date that is part-paid', async ({ app }) => {
   await start(app, '2027-03-20', '500');
   await app.markPaid({ amount: '200', rest: 'partial' });
@@ -145,6 +157,7 @@ test('an automatic payment says so, takes a note as an estimate, and can be said
   await expect(app.id('bill-payment-row').last()).toContainText(/≈.*Ask for it/);
   await openPayment(app, 'Mar 5');
   await app.tap('payment-failed');
+  await expect(app.id('toast')).toContainText('owed again');
   await app.restart();
   await expect(app.id('row-overdue')).toHaveText([/Mar 5/]);
 });

@@ -42,6 +42,7 @@ test('a payment is moved, turned into a skip and given a note, each with Undo', 
 
   await app.tap('bill-payment-row');
   await expect(app.id('undo')).toBeVisible();
+  await app.tap('payment-more');
   await app.tap('payment-move');
   await app.tap('payment-for-2027-03-05');
   await app.id('payment-note').fill('Ref 77-A');
@@ -50,6 +51,7 @@ test('a payment is moved, turned into a skip and given a note, each with Undo', 
   await expect(app.id('next-due-date')).toHaveText('Apr 5, 2027');
 
   await app.tap('bill-payment-row');
+  await app.tap('payment-more');
   await app.tap('payment-state-skipped');
   await app.tap('payment-save');
   await expect(app.id('bill-payment-row')).toHaveText([/Skipped/]);
@@ -96,4 +98,45 @@ test('undoing a part payment under an open sheet brings back the whole amount', 
   await expect(app.id('paid-amount')).toHaveValue('200.00');
   await app.tap('undo');
   await expect(app.id('paid-amount')).toHaveValue('600.00');
+});
+
+test('one tap pays an overdue date today, and its toast can say that it was on time', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-03-05' });
+  await app.tap('pay-urgent');
+  await expect(app.id('on-time-percent')).toHaveText('0%');
+  await app.tap('was-on-time');
+  await expect(app.id('row-paid')).toHaveText([/Paid Mar 5.*On time/]);
+  await expect(app.id('on-time-percent')).toHaveText('100%');
+});
+
+test('a skip becomes a payment on its due date', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-03-05' });
+  await app.openBill('Rent');
+  await app.tap('skip');
+  await app.tap('bill-payment-row');
+  await app.tap('payment-state-paid');
+  await app.tap('paid-on-due-date');
+  await app.tap('payment-save');
+  await expect(app.id('bill-payment-row')).toHaveText([/Paid Mar 5.*\$500\.00.*On time/]);
+});
+
+test('a late payment names its fee, and is shared as a line of text', async ({ app, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.openAt(NOON);
+  await app.addBill({ name: 'Rent', amount: '500', due: '2027-03-05' });
+  await app.openBill('Rent');
+  await app.tap('mark-paid');
+  await expect(app.id('late-fee')).toBeHidden();
+  await app.id('paid-amount').fill('525');
+  await app.id('late-fee').fill('25');
+  await app.tap('payment-save');
+  await expect(app.id('bill-payment-row')).toContainText('includes $25.00 late fee');
+  await app.tap('bill-payment-row');
+  await app.tap('payment-more');
+  await app.tap('share-payment');
+  await expect
+    .poll(() => app.page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Rent: $525.00 paid on Mar 10, 2027, for the payment due Mar 5, 2027');
 });

@@ -8,6 +8,8 @@ interface DayFieldProps<Values extends FieldValues, Output> {
   name: FieldPath<Values>;
   label: string;
   hint?: string;
+  /** For what is wrong between this field and another. */
+  error?: string;
   min?: Day;
   max?: Day;
   testID: string;
@@ -19,10 +21,10 @@ export function DayField<Values extends FieldValues, Output>({
   name,
   min = FIRST_DAY,
   max = LAST_DAY,
+  error,
   ...props
 }: DayFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useField({ control, name });
-  const error = fieldState.error?.message;
   return (
     <MomentField
       mode="date"
@@ -30,7 +32,7 @@ export function DayField<Values extends FieldValues, Output>({
       onChange={field.onChange}
       min={min}
       max={max}
-      error={error}
+      error={fieldState.error?.message ?? error}
       {...props}
     />
   );

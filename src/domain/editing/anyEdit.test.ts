@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { without } from '@/data/bills';
+import { asTyped } from '@/features/editor/billDraft';
 import { openEditor, type Typed } from '../../../tests/support/editing';
 import { anyAction, anyBill } from '../../../tests/support/everyKind';
 import type { Bill } from '../bills/bill';
@@ -199,7 +200,9 @@ function edit(before: BillLedger, step: EditStep, context: WriteContext, seen: S
   if (!typed) return before;
   const isAsked = hasPast(bill, today) && changesTerms(typed) && comingDate(bill, today);
   const edit = { ...typed, ...(isAsked && { startsLater: step.startsLater }) };
-  const after = attempt(() => finishWrite(before, editBill(edit)(before, context), context));
+  const save = (one: BillEdit) => finishWrite(before, editBill(one)(before, context), context);
+  // As the editor does: a date that its field refuses never reaches the question.
+  const after = attempt(() => (save(asTyped(typed)), save(edit)));
   if (after instanceof Refusal) {
     seen.add(after instanceof DateRefusal ? after.problem.kind : 'refused');
     return before;

@@ -103,11 +103,17 @@ const withdrawn = (ledger: BillLedger, gone: Payment): BillLedger =>
       : payment;
   });
 
+/** A new payment says when it was made. A changed or deleted one cannot, so its bill does, for a restore to compare. */
+const stamped = ({ bill, payments }: BillLedger, { timestamp }: WriteContext): BillLedger => ({
+  bill: { ...bill, updatedAt: timestamp },
+  payments,
+});
+
 /** If that leaves its date short, the date is open again. */
 export const removePayment =
   (id: string): LedgerRule =>
-  (ledger) =>
-    withdrawn(ledger, requirePayment(ledger, id));
+  (ledger, context) =>
+    stamped(withdrawn(ledger, requirePayment(ledger, id)), context);
 
 /** What the sheet needs to correct a payment. */
 export interface Correction {
@@ -156,8 +162,12 @@ export const correctPayment =
     const old = requirePayment(ledger, id);
     const { note = old.note, ...facts } = changes;
     if (Object.values(facts).every((value) => value === undefined)) {
-      const noted = note === old.note ? old : { ...old, note, isCorrected: old.isAutomatic };
-      return mapPayments(ledger, (payment) => (payment === old ? noted : payment));
+      if (note === old.note) return ledger;
+      const noted = { ...old, note, isCorrected: old.isAutomatic };
+      return stamped(
+        mapPayments(ledger, (payment) => (payment === old ? noted : payment)),
+        context,
+      );
     }
 
     const { dueDate = old.dueDate, paidDate = old.paidDate, lateFee = old.lateFee, fullAmount } = facts;
@@ -187,7 +197,7 @@ export const correctPayment =
     const isFull = isForeign
       ? old.settles
       : isEstimate || (isPaid && countsAsFull(owed, paidTowards(draft), facts));
-    const { bill, payments } = withdrawn(ledger, old);
+    const { bill, payments } = stamped(withdrawn(ledger, old), context);
     const corrected = { bill, payments: [...payments, { ...draft, countsAsFull: isPaid && isFull }] };
     return fullAmount ? withDateAmount(corrected, dueDate, fullAmount, context) : corrected;
   };

@@ -43,6 +43,8 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
   const { t } = locale;
   const body = useRef<ScrollView>(null);
   const isDone = useRef(false);
+  // As a key, it gives each further bill fresh fields.
+  const [added, setAdded] = useState(0);
 
   const [blank] = useState(() => blankDraft(settingsStore.getState()));
   const form = useForm<BillForm, unknown, BillDraft>({
@@ -63,24 +65,30 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
   }
 
   // Dates are picked, not typed, so they cannot be brought into view by taking the focus.
-  const showDates = (): void => body.current?.scrollTo({ y: 0 });
+  const scrollToTop = (): void => body.current?.scrollTo({ y: 0 });
 
-  const save = (): Promise<void> =>
+  function startAnother(): void {
+    form.reset(formOf(blank, locale), { keepDirtyValues: false });
+    setAdded(added + 1);
+    scrollToTop();
+  }
+
+  const save = (onStored: () => void): Promise<void> =>
     form.handleSubmit(
       (draft) =>
-        isDone.current ? undefined : saveBill(opened, draft, { onStored: leave, onDateRefused: showDates }),
-      (errors) => PICKED_FIELDS.some((name) => name in errors) && showDates(),
+        isDone.current ? undefined : saveBill(opened, draft, { onStored, onDateRefused: scrollToTop }),
+      (errors) => PICKED_FIELDS.some((name) => name in errors) && scrollToTop(),
     )();
 
   return (
     <Screen
       title={opened ? t('editor.editTitle') : t('editor.addTitle')}
       onCancel={navigation.goBack}
-      actions={<BarAction title={t('common.save')} onPress={save} testID="bill-save" />}
+      actions={<BarAction title={t('common.save')} onPress={() => save(leave)} testID="bill-save" />}
     >
       <LeaveGuard control={control} isDone={isDone} />
       <Body ref={body}>
-        <View style={layout.looseStack}>
+        <View key={added} style={layout.looseStack}>
           <FormText
             control={control}
             name="name"
@@ -96,6 +104,14 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
             <ReminderFields form={form} opened={opened} />
             <CategoryField form={form} opened={opened} />
             <ExtraFields form={form} />
+            {!opened && (
+              <Button
+                title={t('editor.saveAndAdd')}
+                kind="outlined"
+                onPress={() => save(startAnother)}
+                testID="bill-save-and-add"
+              />
+            )}
             {opened && (
               <Button
                 title={t('editor.delete')}

@@ -14,7 +14,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
 import type { DatesForm } from './datesForm';
-import { useDraftOutcome } from './draftOutcome';
+import { isAfterEnd, useDraftOutcome } from './draftOutcome';
 import { DueDateField, useShownDates } from './DueDateField';
 import { Hint } from './Hint';
 import { NextDates } from './NextDates';
@@ -24,6 +24,8 @@ import { RepeatOptions } from './RepeatOptions';
 /** When the bill is due, and what that comes to. */
 export function DateFields(props: EditorProps): ReactElement {
   const { form, opened } = props;
+  const { t, format } = useLocale();
+  const today = useToday();
   const outcome = useDraftOutcome(props);
   const { dates } = outcome;
   const shownDate = useShownDates(opened, outcome);
@@ -36,6 +38,9 @@ export function DateFields(props: EditorProps): ReactElement {
   }, [dates, getFieldState, trigger]);
 
   const anchor = [shownDate.nextDate, shownDate.firstDate].find((date) => date && isDay(date.value));
+  const endError = isAfterEnd(outcome.refusal)
+    ? t('problem.dateFrom', { date: format.dayWithYear(anchor?.value ?? today) })
+    : undefined;
   return (
     <>
       {shownDate.firstDate && <DueDateField {...props} outcome={outcome} shown={shownDate.firstDate} />}
@@ -44,7 +49,7 @@ export function DateFields(props: EditorProps): ReactElement {
       <View style={layout.tightStack}>
         <RepeatField form={form} />
         <Later>
-          <RepeatOptions {...props} dates={dates} dueDate={anchor?.value} />
+          <RepeatOptions {...props} dates={dates} dueDate={anchor?.value} endError={endError} />
           <NextDates {...outcome} />
         </Later>
       </View>

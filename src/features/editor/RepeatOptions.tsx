@@ -29,7 +29,8 @@ export function RepeatOptions({
   opened,
   dates,
   dueDate: shown,
-}: EditorProps & { dates: DatesForm; dueDate?: Day }): ReactElement | null {
+  endError,
+}: EditorProps & { dates: DatesForm; dueDate?: Day; endError?: string }): ReactElement | null {
   const { control } = form;
   const { t, format } = useLocale();
   const today = useToday();
@@ -137,7 +138,13 @@ export function RepeatOptions({
         }}
       />
       {dates.repeat !== 'once' && dates.end === 'date' && (
-        <DayField control={control} name="endsOn" label={t('editor.endsOn')} testID="bill-ends-on" />
+        <DayField
+          control={control}
+          name="endsOn"
+          label={t('editor.endsOn')}
+          error={endError}
+          testID="bill-ends-on"
+        />
       )}
       {dates.repeat !== 'once' && dates.end === 'count' && (
         <FormText

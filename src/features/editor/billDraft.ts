@@ -60,6 +60,12 @@ export function dateChanges(
   };
 }
 
+/** Until the person is asked, a new repeat goes with the date that they typed. */
+export const asTyped = (edit: BillEdit): BillEdit => ({
+  ...edit,
+  startsLater: edit.repeat !== undefined && edit.nextDate !== undefined,
+});
+
 /** What the form holds that the bill does not. */
 export function changesBetween(opened: BillDraft, draft: BillDraft): BillEdit {
   const { price, autopay } = draft;

@@ -2,28 +2,22 @@
 import { useWatch } from 'react-hook-form';
 import type { Bill } from '@/domain/bills/bill';
 import type { Day } from '@/domain/calendar/day';
-import { changesWhatIsOwed, type BillEdit } from '@/domain/editing/edit';
+import { changesWhatIsOwed } from '@/domain/editing/edit';
 import { editBill } from '@/domain/editing/editBill';
 import { dryRun } from '@/domain/ledger/finishWrite';
-import { attempt, Refusal } from '@/domain/ledger/refusal';
+import { attempt, DateRefusal, Refusal } from '@/domain/ledger/refusal';
 import { billOf } from '@/domain/ledger/standing';
 import { BILL_DEFAULTS } from '@/domain/records/billFields';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useLedger } from '@/state/bills';
-import { dateChanges, newTimeline } from './billDraft';
+import { asTyped, dateChanges, newTimeline } from './billDraft';
 import { blankDraft, type BillForm, type EditorProps } from './billForm';
 import { readDates, type DatesForm, type DraftDates } from './datesForm';
 
 /** Dates do not depend on the price, so they are shown before one is typed. */
 const ANY_PRICE = { amount: 1, currency: 'USD' };
-
-/** Until the person is asked, a new repeat goes with the date that they typed. */
-export const asTyped = (edit: BillEdit): BillEdit => ({
-  ...edit,
-  startsLater: edit.repeat !== undefined && edit.nextDate !== undefined,
-});
 
 function newBillWith(dates: DraftDates, today: Day): Bill {
   const { details } = blankDraft(DEFAULT_SETTINGS);
@@ -69,3 +63,6 @@ export function useDraftOutcome({ form: { control }, opened }: EditorProps): Dra
     ? { dates, asks, bill: null, refusal: outcome }
     : { dates, asks, bill: outcome, refusal: null };
 }
+
+export const isAfterEnd = (refusal: Refusal | null): boolean =>
+  refusal instanceof DateRefusal && refusal.problem.kind === 'afterEnd';

@@ -17,14 +17,15 @@ import { attempt, Refusal } from '@/domain/ledger/refusal';
 import { correctPayment, recordPayments, type PaymentEntry } from '@/domain/payments/paying';
 import { statusOf, type Payment } from '@/domain/payments/payment';
 import { paymentStatusName } from '@/i18n/phrases';
+import { readAmount } from '@/i18n/readAmount';
 import { useLedger } from '@/state/bills';
 import {
+  canHaveLateFee,
   changesTo,
   lastPaidDate,
   paymentSchema,
   REST_CHOICES,
   shortfallOf,
-  showsLateFee,
   type PaymentContext,
   type PaymentForm,
 } from './paymentForm';
@@ -35,6 +36,8 @@ interface PaidFieldsProps {
   form: PaymentForm;
   context: PaymentContext;
   billId: string;
+  /** The person has asked for the rarer controls. */
+  showsMore: boolean;
 }
 
 /** How the date would stand with the form's payment among its others. Null while that cannot be told. */
@@ -66,13 +69,14 @@ function useOutcome(
 }
 
 /** When and how much was paid, and what a smaller amount means. */
-export function PaidFields({ control, form, context, billId }: PaidFieldsProps): ReactElement {
+export function PaidFields({ control, form, context, billId, showsMore }: PaidFieldsProps): ReactElement {
   const { locale, today, owed, payment } = context;
   const { t, format } = locale;
   const { dueDate, currency } = owed;
   const paidDate = useController({ control, name: 'paidDate' }).field;
   const { field: rest, fieldState: restState } = useField({ control, name: 'rest' });
   const shortfall = shortfallOf(form, context);
+  const isMoreThanOwed = (readAmount(locale, form.amount, currency).value ?? 0) > owed.amount;
   const question = t('payment.lessThanOwed', { amount: format.money({ amount: shortfall, currency }) });
   const outcome = useOutcome(form, context, billId);
   const status = outcome ? paymentStatusName(locale, outcome) : '';
@@ -114,7 +118,8 @@ export function PaidFields({ control, form, context, billId }: PaidFieldsProps):
         }
         testID="paid-amount"
       />
-      {showsLateFee(form, payment) && (
+      {/* More than is owed, paid late, may well include a fee. */}
+      {canHaveLateFee(form, payment) && (showsMore || form.lateFee !== '' || isMoreThanOwed) && (
         <AmountField {...amountField} name="lateFee" label={t('payment.lateFee')} testID="late-fee" />
       )}
       {owed.isEstimate && (

@@ -15,13 +15,21 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { Bill } from '@/domain/bills/bill';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
+import type { Day } from '@/domain/calendar/day';
 import type { BillLedger } from '@/domain/ledger/ledger';
 import { correctionOf, datesToMoveTo, type Correction, type PaymentEntry } from '@/domain/payments/paying';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBill, useLedger } from '@/state/bills';
 import { PaidFields } from './PaidFields';
-import { changePayment, confirmPaidDate, deletePayment, markFailed, recordTyped } from './paymentActions';
+import {
+  changePayment,
+  confirmPaidDate,
+  deletePayment,
+  markFailed,
+  recordTyped,
+  sharePayment,
+} from './paymentActions';
 import {
   changesTo,
   paymentFormOf,
@@ -37,6 +45,8 @@ interface PaymentSheetProps {
   bill: Bill;
   /** The date, with what it owes without this payment. */
   owed: Occurrence;
+  /** The paid date to start with. By default that is today. */
+  paidOn?: Day;
   /** Given when correcting a payment rather than recording one. */
   correction?: Correction;
 }
@@ -44,12 +54,14 @@ interface PaymentSheetProps {
 export function PaymentSheet({
   bill: openedWith,
   owed: openedOn,
+  paidOn,
   correction,
 }: PaymentSheetProps): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
   const [isMoving, setMoving] = useState(false);
+  const [showsMore, setShowsMore] = useState(false);
 
   // An Undo can still be tapped while the sheet is open. The fields that the person has not touched follow it.
   const bill = useBill(openedWith.id) ?? openedWith;
@@ -63,7 +75,7 @@ export function PaymentSheet({
     payment,
   });
   const { control, handleSubmit } = useForm<PaymentForm, unknown, PaymentEntry>({
-    values: paymentFormOf(locale, today, ownDate, payment),
+    values: paymentFormOf(locale, paidOn ?? today, ownDate, payment),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: (form, ...rest) => standardSchemaResolver(paymentSchema(form, contextFor(form)))(form, ...rest),
   });
@@ -76,12 +88,11 @@ export function PaymentSheet({
 
   async function store(entry: PaymentEntry): Promise<void> {
     if (!(await confirmPaidDate(entry, payment))) return;
-    if (
-      await (payment
-        ? changePayment(payment, changesTo(payment, entry), context.owed)
-        : recordTyped(bill, entry, context.owed))
-    )
-      closeSheet();
+    const { owed } = context;
+    const saving = payment
+      ? changePayment(payment, changesTo(payment, entry), owed)
+      : recordTyped(bill, entry, owed);
+    if (await saving) closeSheet();
   }
 
   const instalment = form.state === 'paid' && instalmentName(locale, bill, dueDate.value);
@@ -95,7 +106,15 @@ export function PaymentSheet({
             ...(instalment ? [instalment] : []),
           )}
         </Text>
-        {otherDates.length > 0 && !isMoving && (
+        {!showsMore && (
+          <Button
+            title={t('payment.more')}
+            kind="link"
+            onPress={() => setShowsMore(true)}
+            testID="payment-more"
+          />
+        )}
+        {showsMore && otherDates.length > 0 && !isMoving && (
           <Button
             title={t('payment.move')}
             kind="link"
@@ -127,7 +146,7 @@ export function PaymentSheet({
           />
         </Field>
       )}
-      {payment && !isSettledByOthers && (
+      {payment && !isSettledByOthers && (showsMore || payment.state === 'skipped') && (
         <ChoiceChips
           label={t('filter.status')}
           values={STATES}
@@ -138,26 +157,37 @@ export function PaymentSheet({
         />
       )}
       {state.value === 'paid' && (
-        <PaidFields control={control} form={form} context={context} billId={bill.id} />
+        <PaidFields control={control} form={form} context={context} billId={bill.id} showsMore={showsMore} />
       )}
-      <FormText
-        control={control}
-        name="note"
-        label={t('payment.note')}
-        Input={SheetInput}
-        testID="payment-note"
-      />
+      {(showsMore || Boolean(payment?.note) || payment?.isEstimate) && (
+        <FormText
+          control={control}
+          name="note"
+          label={t('payment.note')}
+          Input={SheetInput}
+          testID="payment-note"
+        />
+      )}
       <Button title={t('common.save')} onPress={handleSubmit(store)} testID="payment-save" />
       {payment && (
         <View style={layout.wrap}>
-          {payment.state === 'paid' && !hasChanges && (
-            <Button
-              title={t('bill.splitThis')}
-              kind="outlined"
-              onPress={() => splitThis(bill, { amount: payment.amountPaid, currency: payment.currency })}
-              testID="split-payment"
-              style={layout.flexible}
-            />
+          {showsMore && payment.state === 'paid' && !hasChanges && (
+            <>
+              <Button
+                title={t('bill.splitThis')}
+                kind="outlined"
+                onPress={() => splitThis(bill, { amount: payment.amountPaid, currency: payment.currency })}
+                testID="split-payment"
+                style={layout.flexible}
+              />
+              <Button
+                title={t('common.share')}
+                kind="outlined"
+                onPress={() => sharePayment(bill, payment)}
+                testID="share-payment"
+                style={layout.flexible}
+              />
+            </>
           )}
           <Button
             title={t('payment.delete')}

@@ -9,25 +9,21 @@ import { findBill, readLedger } from '@/state/bills';
 import { record } from './paymentActions';
 import { CorrectionSheet, PaymentSheet } from './PaymentSheet';
 
-export const askForAmount = (bill: Bill, owed: Occurrence): void =>
-  openSheet(<PaymentSheet bill={bill} owed={owed} />);
+export const askForAmount = (bill: Bill, owed: Occurrence, paidOn?: Day): void =>
+  openSheet(<PaymentSheet bill={bill} owed={owed} paidOn={paidOn} />);
 
-// A tick and a swipe on one row can both arrive before the first is stored.
-const beingPaid = new Set<string>();
-
-/** Pays what an open date owes, today. An estimate opens the sheet instead. False when the write failed. */
-export async function payToday(billId: string, dueDate: Day): Promise<boolean> {
-  const key = `${billId}/${dueDate}`;
+/** Pays what an open date owes. An estimate opens the sheet instead. False when the write failed. */
+export async function payInFull(billId: string, dueDate: Day, paidDate: Day): Promise<boolean> {
   const bill = findBill(billId);
   const owed = bill && openDateOn(bill, dueDate);
-  if (!bill || !owed || beingPaid.has(key)) return true;
-  if (owed.isEstimate) {
-    askForAmount(bill, owed);
-    return true;
-  }
-  beingPaid.add(key);
-  return record(bill, { dueDate, paidDate: today() }).finally(() => beingPaid.delete(key));
+  if (!bill || !owed) return true;
+  if (!owed.isEstimate) return record(bill, { dueDate, paidDate });
+  askForAmount(bill, owed, paidDate);
+  return true;
 }
+
+export const payToday = (billId: string, dueDate: Day): Promise<boolean> =>
+  payInFull(billId, dueDate, today());
 
 export async function editPayment(payment: Payment): Promise<void> {
   const ledger = await readLedger(payment.billId).catch(reportUnreadable);

@@ -1,4 +1,6 @@
 import { commitWithUndo } from '@/components/commit';
+import type { ToastAction } from '@/components/overlay/toast';
+import { shareOrCopy } from '@/components/shareOrCopy';
 import type { Bill } from '@/domain/bills/bill';
 import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
@@ -6,7 +8,7 @@ import type { BillChange } from '@/domain/ledger/ledger';
 import { payOff, paysOff } from '@/domain/ledger/lifecycle';
 import type { Money } from '@/domain/money/money';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
-import { isImplausiblyEarly, type Payment } from '@/domain/payments/payment';
+import { daysLate, isImplausiblyEarly, moneyOf, type Payment } from '@/domain/payments/payment';
 import { todayStore } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { confirmByTouch } from '@/platform/haptics';
@@ -27,10 +29,28 @@ function describe({ name }: NamedBill, { dueDate, paidDate }: PaymentEntry, chan
     : t('payment.skippedToast', values);
 }
 
+/** A bill is often logged some days after it was paid, so a tap that made it late offers to put that right. */
+function offerOnTime([change]: BillChange[], dueDate: Day): ToastAction | undefined {
+  const { t } = currentLocale();
+  const isNew = ({ id }: Payment): boolean => !change?.removed.some((old) => old.id === id);
+  const late = change?.added.find(
+    (payment) => isNew(payment) && payment.dueDate === dueDate && daysLate(payment) > 0,
+  );
+  if (!late) return undefined;
+  const onPress = (): Promise<boolean> =>
+    commitWithUndo(
+      () => changeBill(late.billId, correctPayment(late.id, { paidDate: dueDate })),
+      () => t('payment.corrected'),
+    );
+  return { title: t('payment.wasOnTime'), onPress, testID: 'was-on-time' };
+}
+
 export async function record(bill: NamedBill, entry: PaymentEntry): Promise<boolean> {
   const isStored = await commitWithUndo(
     () => changeBill(bill.id, recordPayments([entry])),
     ([change]) => describe(bill, entry, change),
+    // In the sheet the person has chosen the day, and typed the amount.
+    (changes) => (entry.amount === undefined ? offerOnTime(changes, entry.dueDate) : undefined),
   );
   if (isStored) confirmByTouch();
   return isStored;
@@ -122,4 +142,21 @@ export async function confirmPaidDate(
     answers: [{ value: 'confirm', label: t('payment.earlyConfirm') }],
   });
   return answer !== null;
+}
+
+/** One line for a supplier who asks whether it was paid. */
+export function sharePayment({ name }: NamedBill, payment: Payment): Promise<void> {
+  const locale = currentLocale();
+  const { t, format } = locale;
+  const { dueDate, paidDate, note } = payment;
+  const line = t('payment.shareLine', {
+    name,
+    amount: format.money(moneyOf(payment)),
+    date: format.dayWithYear(paidDate ?? dueDate),
+    due: format.dayWithYear(dueDate),
+  });
+  return shareOrCopy(note === '' ? line : format.facts(line, note), {
+    copied: t('payTo.copied'),
+    failed: t('payTo.copyFailed'),
+  });
 }

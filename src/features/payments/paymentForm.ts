@@ -54,15 +54,15 @@ export interface PaymentContext {
   payment?: Payment;
 }
 
-/** A fee that is stored stays in sight, even if the payment is no longer late. */
-export const showsLateFee = ({ paidDate, dueDate }: PaymentForm, payment?: Payment): boolean =>
+/** A fee that is stored can be changed, even if the payment is no longer late. */
+export const canHaveLateFee = ({ paidDate, dueDate }: PaymentForm, payment?: Payment): boolean =>
   (isDay(paidDate) && paidDate > dueDate) || Boolean(payment?.lateFee);
 
 /** What the typed amounts put towards the date. Undefined while the amount cannot be read. */
 function typedTowards(form: PaymentForm, { locale, owed, payment }: PaymentContext): number | undefined {
   const read = (text: string): number | undefined => readAmount(locale, text, owed.currency).value;
   const amount = read(form.amount);
-  return amount && amount - ((showsLateFee(form, payment) && read(form.lateFee)) || 0);
+  return amount && amount - ((canHaveLateFee(form, payment) && read(form.lateFee)) || 0);
 }
 
 /** How much less than an exact amount was typed. Zero when there is nothing to ask. */
@@ -111,7 +111,7 @@ export function paymentSchema(
         : unread(null),
       amount: isPaid && !staysEstimate ? amountRule(locale, owed.currency) : unread(isPaid ? undefined : 0),
       lateFee:
-        isPaid && !staysEstimate && showsLateFee(form, payment)
+        isPaid && !staysEstimate && canHaveLateFee(form, payment)
           ? amountRule(locale, owed.currency, { isOptional: true }).check(
               z.refine(() => (towards ?? 1) > 0, t('problem.feeTooLarge')),
             )

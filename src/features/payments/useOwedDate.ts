@@ -4,7 +4,7 @@ import { openDateOn, type Occurrence } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { relativeDue } from '@/i18n/phrases';
-import { payToday } from './openPayment';
+import { payInFull, payToday } from './openPayment';
 
 /** A write replaces only its own bill, so paying one date does not draw the other rows again. */
 export interface OwedProps {
@@ -20,7 +20,8 @@ interface OwedDateView {
   note: string | undefined;
   isOverdue: boolean;
   payLabel: string;
-  pay: () => void;
+  pay: () => Promise<boolean>;
+  payOnDueDate: () => Promise<boolean>;
   open: () => void;
 }
 
@@ -34,7 +35,8 @@ export function useOwedDate({ bill, dueDate, today, onOpen }: OwedProps): OwedDa
     note: owed && owedDateNote(locale, bill, owed, today),
     isOverdue: dueDate < today,
     payLabel: locale.t('payment.markPaidLabel', { name: bill.name, date }),
-    pay: () => void payToday(bill.id, dueDate),
+    pay: () => payToday(bill.id, dueDate),
+    payOnDueDate: () => payInFull(bill.id, dueDate, dueDate),
     open: () => onOpen(bill.id, dueDate),
   };
 }
