@@ -14,7 +14,6 @@ import type { BillLedger } from '@/domain/ledger/ledger';
 import { pauseBill, resumeBill } from '@/domain/ledger/lifecycle';
 import { Refusal } from '@/domain/ledger/refusal';
 import { parsePercent } from '@/domain/money/amount';
-import { parseTypedAmount } from '@/domain/money/typedAmount';
 import { correctPayment, recordPayments, removePayment, type PaymentEntry } from '@/domain/payments/paying';
 import { countsForOnTime, outcomeOf } from '@/domain/payments/payment';
 import { BILL_DEFAULTS } from '@/domain/records/billFields';
@@ -22,10 +21,9 @@ import { PAYMENT_DEFAULTS } from '@/domain/records/paymentFields';
 import { planReminders } from '@/domain/reminders/plan';
 import { breakDown, findSplitProblem, type SplitMethod } from '@/domain/splits/split';
 import { compareText } from '@/domain/text/text';
-import { systemLanguage } from '@/i18n/languages';
-import { everydayCurrencyNames } from '@/i18n/readAmount';
+import { readAmount } from '@/i18n/readAmount';
 import { DETAILS, monthly, openLedger } from '../support/ledger';
-import { localeOf } from '../support/localeOf';
+import { localeOfPhone } from '../support/localeOf';
 
 const FOLDER = process.env.CASES ?? join(import.meta.dirname, 'data');
 const createdAt = '2027-01-01T00:00:00.000Z';
@@ -177,9 +175,7 @@ const RUNNERS = {
   ledger: runLedger,
 
   amounts: ({ text, locale, currency }: Record<string, string>) =>
-    parseTypedAmount(text, locale, currency, {
-      everydayNames: everydayCurrencyNames(localeOf(systemLanguage([locale])), currency),
-    }).value ?? 'invalid',
+    readAmount(localeOfPhone(locale), text, currency).value ?? 'invalid',
 
   async schedule({ bill: given, today }: { bill: CaseBill; today: string }) {
     const [bill] = await (await stored([given])).listBills();

@@ -99,6 +99,7 @@ export function household({
       );
       payments.push({
         ...PAYMENT_DEFAULTS,
+        countsAsFull: varies && paidDate !== null,
         id: `${bill.id}-${dueDate}`,
         billId: bill.id,
         dueDate,

@@ -28,9 +28,9 @@ export function startOfTerms(bill: Bill, today: Day): Period {
 export const hasEarlierTerms = (bill: Bill, today: Day): boolean =>
   startOfTerms(bill, today) !== bill.periods[0];
 
-/** The date that "Next due date" holds: the first open one from `day` on. */
+/** The date that "Next due date" holds: the first open one from `day` on. A paused bill has none to count on from. */
 export const nextDateFrom = (bill: Bill, day: Day): Occurrence | undefined =>
-  openDates(bill, { from: day, max: 1 })[0];
+  isPaused(bill) ? undefined : openDates(bill, { from: day, max: 1 })[0];
 
 /** The first date with which `next` would fall on the typed day, if there is one. */
 export function firstDateGiving(

@@ -18,7 +18,7 @@ import { settledDatesOf, type BillLedger } from '../ledger/ledger';
 import { resumeBill } from '../ledger/lifecycle';
 import { billOf } from '../ledger/standing';
 import { isSamePrice } from '../money/money';
-import { countsForOnTime, type Payment } from '../payments/payment';
+import type { Payment } from '../payments/payment';
 import { compareText } from '../text/text';
 
 export type Span = 'week' | 'month' | 'year';
@@ -133,16 +133,20 @@ function paymentChanges(stored: BillLedger, ledger: BillLedger, before: Bill, af
     pairs.filter(({ old, now }) => test(old, now)).map(({ now }) => now);
   const isTowardsOpenDate = (bill: Bill, { dueDate, currency }: Payment): boolean =>
     currency === periodOn(bill, dueDate).currency && openDateOn(bill, dueDate) !== undefined;
-  const nowSettled = those((old, now) => !wasSettled.has(old.dueDate) && isSettled.has(now.dueDate));
+  /** The dates with a payment that were settled and would not be, or the other way round. */
+  const datesTurning = (settled: boolean): Day[] => {
+    const turning = those(
+      (old, now) => wasSettled.has(old.dueDate) !== settled && isSettled.has(now.dueDate) === settled,
+    );
+    return [...new Set(turning.map(({ dueDate }) => dueDate))];
+  };
   return {
     corrected: those(
       (old, now) =>
         old.dueDate !== now.dueDate || old.amountPaid !== now.amountPaid || old.currency !== now.currency,
     ),
-    opened: those((old, now) => countsForOnTime(old) && !isSettled.has(now.dueDate)).flatMap(
-      ({ dueDate }) => openDateOn(after, dueDate) ?? [],
-    ),
-    settled: [...new Set(nowSettled.map(({ dueDate }) => dueDate))],
+    opened: datesTurning(false).flatMap((day) => openDateOn(after, day) ?? []),
+    settled: datesTurning(true),
     keptPaid: those((old, now) => now.countsAsFull && !old.countsAsFull),
     uncounted: those(
       (old, now) =>

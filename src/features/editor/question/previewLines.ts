@@ -41,7 +41,7 @@ const countChanges: Lines = ({ t, format }, preview, today) => {
   const { span } = preview;
   function nameOf(start: Day): string {
     if (span === 'week') return t('edit.weekOf', { date: format.day(start, today) });
-    return span === 'month' ? format.month(monthOf(start)) : format.digits(start.slice(0, 4));
+    return span === 'month' ? format.month(monthOf(start)) : format.year(Number(start.slice(0, 4)));
   }
   function namesOf(starts: Day[]): string {
     const firsts = starts.filter((start, index) => spanAfter(starts[index - 1] ?? start, span) !== start);
