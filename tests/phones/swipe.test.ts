@@ -39,6 +39,7 @@ test('a swipe does not pay the bill that took its row after the finger came down
   const card = buttonIn('row-upcoming', 'Rent');
   const drag = dragOver(card);
   drag.begin();
+  await settle(20);
   // This stands for a write that was under way when the finger came down.
   await perform(() => tapAtOnce(byId('pay-urgent')));
   expect([textOf('row-upcoming'), buttonIn('row-upcoming').tag]).toEqual([

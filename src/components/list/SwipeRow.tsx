@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { now } from '@/platform/clock';
 import { Icon, type IconName } from '../Icon';
 import { SOFT_FILLS, type Tone } from '../Pill';
-import { SwipeRowsContext } from './SwipeArea';
+import { TouchRowContext } from './SwipeArea';
 
 interface SwipeRowProps {
   /** Identifies what the row shows, since a list reuses a row for other items. */
@@ -22,16 +23,16 @@ interface SwipeRowProps {
  */
 export function SwipeRow(props: SwipeRowProps): ReactElement {
   const { id, onSwipe } = props;
-  const rows = useContext(SwipeRowsContext);
+  const touchRow = useContext(TouchRowContext);
   const [offset, follow] = useState<SharedValue<number> | null>(null);
-  const shown = useRef({ id, since: 0 });
+  const shown = useRef({ id, reusedAt: 0 });
   useLayoutEffect(() => {
-    if (shown.current.id !== id) shown.current = { id, since: rows.countChange() };
-  }, [id, rows]);
+    if (shown.current.id !== id) shown.current = { id, reusedAt: now() };
+  }, [id]);
 
   /** Returns false, so that the row's buttons still get the touch. */
   function noteTouch(): boolean {
-    rows.touch({ shownSince: shown.current.since, onSwipe, follow });
+    touchRow({ reusedAt: shown.current.reusedAt, onSwipe, follow });
     return false;
   }
 
