@@ -65,6 +65,7 @@ function createSwipe(offset: SharedValue<number>): Swipe {
     .maxPointers(1)
     .activeOffsetX([-START_DISTANCE, START_DISTANCE])
     .failOffsetY([-START_DISTANCE, START_DISTANCE])
+    // eslint-disable-next-line no-restricted-syntax -- a worklet cannot call the clock module
     .onBegin(() => scheduleOnRN(noteFingerDown, Date.now()))
     .onStart(() => scheduleOnRN(takeHold))
     .onUpdate(({ translationX }) => offset.set(translationX))
