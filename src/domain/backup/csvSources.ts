@@ -1,5 +1,5 @@
-import { unparse, type UnparseConfig } from 'papaparse';
-import { NEEDS_GUARD } from '../csv/formulaGuard';
+import { unparse } from 'papaparse';
+import { BYTE_ORDER_MARK, SAFE_FOR_SPREADSHEETS } from '../csv/formulaGuard';
 import type { BillLedger } from '../ledger/ledger';
 import type { Cells } from '../records/fields';
 import type { Backup, ReportProgress } from './backup';
@@ -9,13 +9,6 @@ import { PAYMENTS_CSV, writePayment } from './paymentsCsv';
 import { SPLITS_CSV, writeSplit } from './splitsCsv';
 
 const ROWS_PER_STEP = 2000;
-const BYTE_ORDER_MARK = '\ufeff';
-
-const SAFE_FOR_SPREADSHEETS: UnparseConfig = {
-  escapeFormulae: NEEDS_GUARD,
-  // Many spreadsheets split a row at these too, and would run what follows if it looks like a formula.
-  quotes: (cell: string) => cell.includes(';') || cell.includes('\t'),
-};
 
 export interface CsvSource {
   name: string;
