@@ -1,16 +1,15 @@
 import type { Money } from '@/domain/money/money';
-import type { SplitInput } from '@/domain/splits/split';
+import type { Split, SplitInput } from '@/domain/splits/split';
 
 /** A bill or a payment to split. */
-export interface SplitSource extends Money {
+export interface SplitSource extends Money, Pick<SplitInput, 'title' | 'dueDate' | 'paymentId'> {
   billId: string;
-  title: string;
 }
 
 export type SplitterRoutes = {
   /** `from` starts the form again, filled in. */
   Splitter: { from?: SplitSource } | undefined;
-  /** What the form holds, or with `reopenedId` a saved split. */
-  SplitResult: { split: SplitInput; reopenedId?: string };
+  /** A saved split, or else what the form last calculated. */
+  SplitResult: { reopened: Split } | undefined;
   SavedSplits: undefined;
 };

@@ -114,6 +114,8 @@ function inTodaysTerms(json: string, version: number) {
     bill.endsOn = null;
     bill.periods[0].repeatUnit = 'once';
   }
+  // A tick is now a repayment, which splits.test.ts checks.
+  for (const person of held.splits.flatMap(({ people }) => people)) delete person.hasPaidBack;
   return held;
 }
 

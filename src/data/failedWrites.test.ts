@@ -3,6 +3,7 @@ import type { Backup } from '@/domain/backup/backup';
 import { resumeBill } from '@/domain/ledger/lifecycle';
 import { catchUp } from '@/domain/payments/catchUp';
 import { removePayment } from '@/domain/payments/paying';
+import { setPayer, toggleTick } from '@/domain/splits/changes';
 import { awkwardLedger, DINNER } from '../../tests/support/awkwardData';
 import { household } from '../../tests/support/household';
 import { DETAILS, monthly, type Ledger } from '../../tests/support/ledger';
@@ -41,9 +42,14 @@ const WRITES: Record<string, Write> = {
     ]),
   saveSplit: (ledger) => ledger.saveSplit(DINNER),
   changeSplits: (ledger, { splits }) =>
-    ledger.changeSplits([splits[0].id], (split) => ({ ...split, title: 'Changed' })),
-  deleteSplit: (ledger, { splits }) => ledger.deleteSplit(splits[0].id),
-  restoreSplit: (ledger, { splits }) => ledger.restoreSplit({ ...splits[0], id: 'restored' }),
+    ledger.changeSplits((book, context) =>
+      toggleTick(splits[0].id, 1)(setPayer(splits[0].id, 0)(book, context), context),
+    ),
+  revertSplitChange: (ledger, { splits }) =>
+    ledger.revertSplitChange({
+      removed: { splits: [{ ...splits[0], title: 'Before' }], repayments: [] },
+      added: { splits: [splits[0]], repayments: [] },
+    }),
   addBackup: (ledger) => ledger.addBackup(household({ bills: 5, payments: 600, today: '2027-04-20' })),
   removeBackup: (ledger, { bills, payments, splits }) =>
     ledger.removeBackup({ bills: bills.slice(0, 1), payments, splits }),

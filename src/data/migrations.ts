@@ -232,6 +232,51 @@ const FORMAT_3: Migration = [
         WHERE bill_id = bills.id AND currency = periods.currency AND NOT is_estimate
         GROUP BY due_date HAVING max(state = 'paid' AND settles) ORDER BY due_date DESC LIMIT 3)) AS mean
       FROM periods WHERE varies AND bill_id = bills.id) WHERE mean)))`,
+
+  // 1.0.0 stored "Person 3", in its own language and digits, for someone unnamed. From now on a name is as typed.
+  `WITH RECURSIVE numbers (n) AS (SELECT 1 UNION ALL SELECT n + 1 FROM numbers WHERE n < 20),
+    words (word) AS (VALUES ('Person'), ('Persona'), ('Personne'), ('Pessoa'), ('Участник'), ('الشخص'),
+      ('व्यक्ति'), ('メンバー'), ('成员')),
+    gaps (gap) AS (VALUES (''), (' ')),
+    scripts (digits) AS (VALUES ('0123456789'), ('٠١٢٣٤٥٦٧٨٩'), ('۰۱۲۳۴۵۶۷۸۹'), ('०१२३४५६७८९'))
+  UPDATE split_people SET name = '' WHERE name IN (
+    SELECT word || gap || iif(n > 9, substr(digits, n / 10 + 1, 1), '') || substr(digits, n % 10 + 1, 1)
+    FROM words, gaps, numbers, scripts)`,
+
+  // A tick becomes a repayment of that share. `split_id` is no foreign key: an edit or a restore rewrites a split's row.
+  `ALTER TABLE splits ADD updated_at TEXT;
+  ALTER TABLE splits ADD split_date TEXT;
+  ALTER TABLE splits ADD group_name TEXT NOT NULL DEFAULT '';
+  ALTER TABLE splits ADD pay_to TEXT NOT NULL DEFAULT '';
+  ALTER TABLE splits ADD bill_due_date TEXT;
+  ALTER TABLE splits ADD payment_id TEXT;
+  CREATE TABLE repayments (
+    id TEXT PRIMARY KEY,
+    from_person TEXT NOT NULL,
+    to_person TEXT NOT NULL,
+    amount INTEGER NOT NULL CHECK (amount > 0),
+    currency TEXT NOT NULL,
+    group_name TEXT NOT NULL DEFAULT '',
+    paid_on TEXT,
+    split_id TEXT,
+    from_position INTEGER,
+    to_position INTEGER,
+    created_at TEXT NOT NULL,
+    updated_at TEXT
+  ) STRICT;
+  INSERT INTO repayments (id, from_person, to_person, amount, currency, split_id, from_position, to_position, created_at)
+  SELECT id || '-' || debtor.position, debtor.name, payer.name, debtor.computed_total, currency, id,
+    debtor.position, paid_by, created_at
+  FROM splits
+  JOIN split_people AS payer ON payer.split_id = id AND payer.position = paid_by
+  JOIN split_people AS debtor ON debtor.split_id = id AND debtor.position != paid_by
+  WHERE debtor.has_paid_back AND debtor.computed_total > 0;
+  ALTER TABLE split_people DROP has_paid_back`,
+
+  // The on-time record reads its dates in order from the first, and finds the few late fees by the second.
+  `CREATE INDEX payments_by_due_date ON payments (due_date, on_time DESC, is_automatic, listed_on, bill_id)
+    WHERE state = 'paid' AND settles = 1;
+  CREATE INDEX payments_with_fee ON payments (bill_id, due_date, currency, late_fee) WHERE late_fee > 0`,
 ];
 
 /** Migration n takes the database to format n + 1. Once released, an entry never changes. */

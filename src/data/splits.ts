@@ -1,7 +1,10 @@
 import { Refusal } from '@/domain/ledger/refusal';
 import { PERSON_FIELDS } from '@/domain/records/personFields';
+import { REPAYMENT_FIELDS } from '@/domain/records/repaymentFields';
 import { SPLIT_FIELDS } from '@/domain/records/splitFields';
-import { distinctNames, ownName } from '@/domain/splits/names';
+import type { SplitChange, SplitRule } from '@/domain/splits/changes';
+import type { RecentSplit } from '@/domain/splits/names';
+import { MAX_REPAYMENTS, type Repayment, type SplitBook } from '@/domain/splits/repayment';
 import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
 import type { SqlConnection } from '@/platform/sqlite';
 import { clause, fixed, selectJson, type Clause } from './clause';
@@ -9,24 +12,25 @@ import type { Database } from './database';
 import { deleteRows } from './deleteRows';
 import { insertEach } from './insertRows';
 import { columnsOf, recordAsJson, type Columns } from './recordSql';
-import { timestamp, type Stamps } from './stamps';
+import { contextOf, timestamp, type Stamps } from './stamps';
 
 export interface SplitRepository {
-  /** Newest first. */
-  listSplits: () => Promise<Split[]>;
-  getSplit: (id: string) => Promise<Split | null>;
-  getLastSplitOfBill: (billId: string) => Promise<Split | null>;
-  /** The people of the latest splits, the most recent first. */
-  listSplitNames: () => Promise<string[]>;
+  getSplitBook: () => Promise<SplitBook>;
+  /** The split that this payment or date has already, and the bill's last one. */
+  getSplitsOfBill: (source: BillDate) => Promise<{ same: Split | null; last: Split | null }>;
+  /** The latest splits, whose people and groups the form offers. Newest first. */
+  listRecentSplits: () => Promise<RecentSplit[]>;
   saveSplit: (input: SplitInput) => Promise<Split>;
-  /** Applies the rule to those that are still stored, and gives them back as they were. */
-  changeSplits: (ids: readonly string[], rule: (split: Split) => Split) => Promise<Split[]>;
-  deleteSplit: (id: string) => Promise<void>;
-  restoreSplit: (split: Split) => Promise<void>;
+  changeSplits: (rule: SplitRule) => Promise<SplitChange>;
+  revertSplitChange: (change: SplitChange) => Promise<void>;
 }
 
-/** Names are read again after every write, so they must not cost more as splits pile up. */
-const SPLITS_TO_NAME_FROM = 200;
+type BillDate = Pick<SplitInput, 'billId' | 'dueDate' | 'paymentId'>;
+
+/** These are read again after every write, so they must not cost more as splits pile up. */
+const RECENT_SPLITS = 200;
+
+const NEWEST_FIRST = fixed('coalesce(split_date, substr(created_at, 1, 10)) DESC, created_at DESC, id');
 
 const SPLIT_AS_JSON = recordAsJson(SPLIT_FIELDS, {
   people: clause`SELECT json_group_array(${recordAsJson(PERSON_FIELDS)})
@@ -45,17 +49,20 @@ export async function selectSplits(sql: SqlConnection, which = fixed('true')): P
   const { splits } = await selectJson<{ splits: Split[] }>(
     sql,
     clause`SELECT json_group_array(${SPLIT_AS_JSON}) AS splits
-      FROM (SELECT * FROM splits WHERE ${which} ORDER BY created_at DESC, id) AS splits`,
+      FROM (SELECT * FROM splits WHERE ${which} ORDER BY ${NEWEST_FIRST}) AS splits`,
   );
-  for (const { people } of splits) for (const person of people) person.name = ownName(person.name);
   return splits;
+}
+
+async function refuseIfFull(sql: SqlConnection, table: string, mostStored: number): Promise<void> {
+  const { stored } = await sql.one<{ stored: number }>(`SELECT count(*) AS stored FROM ${table}`);
+  if (stored > mostStored) throw new Refusal('full');
 }
 
 /** Refuses to pass `MAX_SPLITS`. */
 export async function insertSplits(sql: SqlConnection, splits: readonly Split[]): Promise<void> {
   if (splits.length === 0) return;
-  const { stored } = await sql.one<{ stored: number }>('SELECT count(*) AS stored FROM splits');
-  if (stored + splits.length > MAX_SPLITS) throw new Refusal('full');
+  await refuseIfFull(sql, 'splits', MAX_SPLITS - splits.length);
   const people = splits.flatMap((split) => {
     const totals = breakDown(split).people;
     return split.people.map((person, position) => ({
@@ -69,38 +76,88 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
   await insertEach(sql, 'split_people', PERSON_COLUMNS, people);
 }
 
-async function selectNames(sql: SqlConnection): Promise<string[]> {
-  const rows = await sql.all<{ name: string }>(
-    `SELECT name FROM (SELECT id, created_at FROM splits ORDER BY created_at DESC LIMIT ${SPLITS_TO_NAME_FROM})
-     JOIN split_people ON split_id = id GROUP BY name ORDER BY max(created_at) DESC, position`,
+/** Newest first. */
+export async function selectRepayments(sql: SqlConnection): Promise<Repayment[]> {
+  const { repayments } = await selectJson<{ repayments: Repayment[] }>(
+    sql,
+    clause`SELECT json_group_array(${recordAsJson(REPAYMENT_FIELDS)}) AS repayments
+      FROM (SELECT * FROM repayments ORDER BY created_at DESC, id)`,
   );
-  return distinctNames(rows.map(({ name }) => ownName(name)));
+  return repayments;
 }
 
-const lastOfBill = (billId: string): Clause =>
-  clause`id = (SELECT id FROM splits WHERE bill_id = ${billId} ORDER BY created_at DESC, id LIMIT 1)`;
-const amongIds = (ids: readonly string[]): Clause =>
-  clause`id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))`;
+/** Refuses to pass `MAX_REPAYMENTS`. */
+export async function insertRepayments(sql: SqlConnection, repayments: readonly Repayment[]): Promise<void> {
+  if (repayments.length === 0) return;
+  await refuseIfFull(sql, 'repayments', MAX_REPAYMENTS - repayments.length);
+  await insertEach(sql, 'repayments', columnsOf(REPAYMENT_FIELDS), repayments);
+}
+
+const selectBook = async (sql: SqlConnection): Promise<SplitBook> => ({
+  splits: await selectSplits(sql),
+  repayments: await selectRepayments(sql),
+});
+
+async function replaceRecords(sql: SqlConnection, removed: SplitBook, added: SplitBook): Promise<void> {
+  // An Undo may come after a later change, so what it brings back may be stored again.
+  await deleteRows(sql, 'splits', [...removed.splits, ...added.splits]);
+  await deleteRows(sql, 'repayments', [...removed.repayments, ...added.repayments]);
+  await insertSplits(sql, added.splits);
+  await insertRepayments(sql, added.repayments);
+}
+
+function without<Item>(items: readonly Item[], others: readonly Item[]): Item[] {
+  const left = new Set(others);
+  return items.filter((item) => !left.has(item));
+}
+
+const onlyIn = (book: SplitBook, other: SplitBook): SplitBook => ({
+  splits: without(book.splits, other.splits),
+  repayments: without(book.repayments, other.repayments),
+});
+
+async function selectNewest(sql: SqlConnection, which: Clause): Promise<Split | null> {
+  const newest = clause`id = (SELECT id FROM splits WHERE ${which} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+  return (await selectSplits(sql, newest))[0] ?? null;
+}
+
+/** A date's split counts for any of its payments, unless it was made for another one that is still there. */
+const isSplitOf = ({ billId, dueDate, paymentId }: BillDate): Clause =>
+  clause`bill_id = ${billId} AND (payment_id = ${paymentId} OR coalesce(bill_due_date, split_date) = ${dueDate}
+    AND (${paymentId} IS NULL OR NOT EXISTS (SELECT 1 FROM payments WHERE payments.id = payment_id)))`;
+
+async function selectRecent(sql: SqlConnection): Promise<RecentSplit[]> {
+  const { splits } = await selectJson<{ splits: RecentSplit[] }>(
+    sql,
+    clause`SELECT json_group_array(json_object('group', group_name, 'paidBy', paid_by, 'payTo', pay_to, 'people',
+        json((SELECT json_group_array(json_object('name', name))
+          FROM (SELECT name FROM split_people WHERE split_id = splits.id ORDER BY position))))) AS splits
+      FROM (SELECT * FROM splits ORDER BY created_at DESC, id LIMIT ${RECENT_SPLITS}) AS splits`,
+  );
+  return splits;
+}
 
 export const createSplitRepository = ({ read, write }: Database, stamps: Stamps): SplitRepository => ({
-  listSplits: () => read(selectSplits),
-  getSplit: (id) => read(async (sql) => (await selectSplits(sql, clause`id = ${id}`))[0] ?? null),
-  getLastSplitOfBill: (billId) =>
-    read(async (sql) => (await selectSplits(sql, lastOfBill(billId)))[0] ?? null),
-  listSplitNames: () => read(selectNames),
+  getSplitBook: () => read(selectBook),
+  getSplitsOfBill: (source) =>
+    read(async (sql) => ({
+      same: await selectNewest(sql, isSplitOf(source)),
+      last: await selectNewest(sql, clause`bill_id = ${source.billId}`),
+    })),
+  listRecentSplits: () => read(selectRecent),
   saveSplit: (input) =>
     write(async (sql) => {
-      const split = { ...input, id: stamps.newId(), createdAt: timestamp(stamps) };
+      const split = { ...input, id: stamps.newId(), createdAt: timestamp(stamps), updatedAt: null };
       await insertSplits(sql, [split]);
       return split;
     }),
-  changeSplits: (ids, rule) =>
+  changeSplits: (rule) =>
     write(async (sql) => {
-      const before = await selectSplits(sql, amongIds(ids));
-      await deleteRows(sql, 'splits', before);
-      await insertSplits(sql, before.map(rule));
-      return before;
+      const before = await selectBook(sql);
+      const after = rule(before, contextOf(stamps));
+      const change = { removed: onlyIn(before, after), added: onlyIn(after, before) };
+      await replaceRecords(sql, change.removed, change.added);
+      return change;
     }),
-  deleteSplit: (id) => write(async (sql) => void (await sql.run('DELETE FROM splits WHERE id = ?', [id]))),
-  restoreSplit: (split) => write((sql) => insertSplits(sql, [split])),
+  revertSplitChange: ({ removed, added }) => write((sql) => replaceRecords(sql, added, removed)),
 });

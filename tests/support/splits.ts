@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { apportion, sumOf } from '@/domain/money/rounding';
 import { PERSON_DEFAULTS } from '@/domain/records/personFields';
 import { SPLIT_DEFAULTS } from '@/domain/records/splitFields';
-import { withPayer } from '@/domain/splits/debts';
 import { SPLIT_METHODS, type Split } from '@/domain/splits/split';
 
 /** 10.00 each, paid by the first. */
@@ -19,9 +18,8 @@ export const splitAmong = (names: string[], changes: Partial<Split> = {}): Split
 });
 
 const person = fc.record({
-  name: fc.constantFrom('', 'Ada', 'ada', 'Bo', 'Cy', 'علي'),
+  name: fc.constantFrom('', 'Ada', 'ada', 'Bo', 'Cy', 'علي', 'Person 3'),
   weight: fc.nat(1000),
-  hasPaidBack: fc.boolean(),
 });
 
 export const anySplit: fc.Arbitrary<Split> = fc
@@ -38,6 +36,7 @@ export const anySplit: fc.Arbitrary<Split> = fc
         fc.array(person, { minLength: 2, maxLength: 20 }),
       )
       .filter((people) => sumOf(people.map(({ weight }) => weight)) > 0),
+    group: fc.constantFrom('', 'Flat', 'flat', 'Trip'),
     slack: fc.constantFrom(-1, 0, 1),
     payer: fc.option(fc.nat()),
   })
@@ -47,15 +46,14 @@ export const anySplit: fc.Arbitrary<Split> = fc
       apportion(10_000 + slack, weights),
       apportion(terms.subtotal + terms.tax, weights),
     ];
-    const split = splitAmong([], {
+    return splitAmong([], {
       ...terms,
-      people: people.map(({ name, hasPaidBack }, index) => ({
+      paidBy: payer === null ? null : payer % people.length,
+      people: people.map(({ name }, index) => ({
         ...PERSON_DEFAULTS,
         name,
         basisPoints: percents[index],
         customAmount: amounts[index],
-        hasPaidBack,
       })),
     });
-    return withPayer(split, payer === null ? null : payer % people.length);
   });

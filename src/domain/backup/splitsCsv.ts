@@ -9,14 +9,22 @@ import {
 } from '../records/fields';
 import { AMOUNT_OR_ZERO, YES_OR_NO } from '../records/kinds';
 import { PERSON_FIELDS } from '../records/personFields';
+import { REPAYMENT_DEFAULTS } from '../records/repaymentFields';
 import { SPLIT_FIELDS } from '../records/splitFields';
-import { ownName } from '../splits/names';
+import type { Share } from '../splits/debts';
+import { isMadeUpName } from '../splits/names';
+import type { Repayment } from '../splits/repayment';
 import { breakDown, findSplitProblem, tipAndGrand, type Split, type SplitPerson } from '../splits/split';
 import { csvLayout } from './csvLayout';
 
 // A split has a row for each person, and each repeats the split's fields. The payer is marked on their own row.
 const { paidBy: _, ...REPEATED_FIELDS } = SPLIT_FIELDS;
 const IS_PAYER = { column: 'is_payer', kind: YES_OR_NO, default: false };
+const IS_UNNAMED = { column: 'unnamed', kind: YES_OR_NO, default: false };
+// Only for people to read, now that repayments have a file of their own. In 1.1.0 it was the record.
+const PAID_BACK = { column: 'paid_back', kind: YES_OR_NO, default: false };
+
+const isFromBeforeRepayments = (row: CellSource): boolean => !row.hasColumn(IS_UNNAMED.column);
 
 export const SPLITS_CSV = csvLayout(
   [
@@ -39,9 +47,11 @@ export const SPLITS_CSV = csvLayout(
   ],
   REPEATED_FIELDS,
   PERSON_FIELDS,
+  { IS_UNNAMED },
 );
 
-export function writeSplit(split: Split): Cells[] {
+/** `shares` are the split's own, from `sharesOf`. */
+export function writeSplit(split: Split, shares: readonly Share[] = []): Cells[] {
   const currencyOn = (): string => split.currency;
   const repeated = writeFields(REPEATED_FIELDS, split, currencyOn);
   const totals = breakDown(split).people;
@@ -51,20 +61,21 @@ export function writeSplit(split: Split): Cells[] {
     person: person.name || `Person ${index + 1}`,
     total: AMOUNT_OR_ZERO.write(totals[index]?.total ?? 0, currencyOn),
     is_payer: YES_OR_NO.write(split.paidBy === index, currencyOn),
+    paid_back: YES_OR_NO.write(
+      shares.some(({ position, left }) => position === index && left === 0),
+      currencyOn,
+    ),
+    unnamed: YES_OR_NO.write(person.name === '', currencyOn),
   }));
 }
 
-function readPerson(
-  row: CellSource,
-  { method, currency }: Omit<Split, 'people'>,
-  canOwe: boolean,
-): SplitPerson {
+function readPerson(row: CellSource, { method, currency }: Omit<Split, 'people'>): SplitPerson {
   const person = readFields(PERSON_FIELDS, row, () => currency, {
     ...(method !== 'percent' && { basisPoints: null }),
     ...(method !== 'custom' && { customAmount: null }),
-    ...(!canOwe && { hasPaidBack: false }),
   });
-  person.name = ownName(person.name);
+  if (isMadeUpName(person.name) && (isFromBeforeRepayments(row) || readField(IS_UNNAMED, row)))
+    person.name = '';
   if (method === 'percent') person.basisPoints ??= 0;
   if (method === 'custom') person.customAmount ??= 0;
   return person;
@@ -89,7 +100,39 @@ export function readSplit(rows: readonly [CellSource, ...CellSource[]], known: P
     ...known,
     paidBy: payer < 0 ? null : payer,
   });
-  const people = rows.map((row, index) => readPerson(row, shared, payer >= 0 && payer !== index));
+  const people = rows.map((row) => readPerson(row, shared));
   const split = { ...shared, people };
   return findSplitProblem(split) || isListedAgain(split, rows) ? first.fail({ is: 'badSplit' }) : split;
+}
+
+/**
+ * The ticks in a split's rows from 1.1.0, as repayments of each share. Any other file has none. The format 3
+ * migration makes the very same records, so restoring an old file over an upgraded database adds nothing.
+ */
+export function readOldTicks(rows: readonly CellSource[], split: Split): Repayment[] {
+  const { id, paidBy, currency, createdAt } = split;
+  if (paidBy === null) return [];
+  const { people } = breakDown(split);
+  return rows.flatMap((row, position) => {
+    const { name = '', total = 0 } = people[position] ?? {};
+    if (!isFromBeforeRepayments(row) || position === paidBy || total === 0 || !readField(PAID_BACK, row))
+      return [];
+    const parties = {
+      from: name,
+      fromPosition: position,
+      to: people[paidBy]?.name ?? '',
+      toPosition: paidBy,
+    };
+    return [
+      {
+        ...REPAYMENT_DEFAULTS,
+        ...parties,
+        id: `${id}-${position}`,
+        amount: total,
+        currency,
+        splitId: id,
+        createdAt,
+      },
+    ];
+  });
 }

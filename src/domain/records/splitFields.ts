@@ -1,10 +1,18 @@
-import { MAX_PEOPLE, MAX_TITLE_LENGTH, SPLIT_METHODS, type Split } from '../splits/split';
+import {
+  MAX_GROUP_LENGTH,
+  MAX_PAY_TO_LENGTH,
+  MAX_PEOPLE,
+  MAX_TITLE_LENGTH,
+  SPLIT_METHODS,
+  type Split,
+} from '../splits/split';
 import { defaultsOf, type Fields } from './fields';
 import {
   AMOUNT,
   AMOUNT_OR_ZERO,
   count,
   CURRENCY,
+  DAY,
   ID,
   nullable,
   oneOf,
@@ -27,6 +35,12 @@ export const SPLIT_FIELDS = {
   billId: { column: 'bill_id', kind: nullable(ID), default: null },
   paidBy: { column: 'paid_by', kind: nullable(count(0, MAX_PEOPLE - 1)), default: null },
   createdAt: { column: 'created_at', kind: TIMESTAMP },
+  updatedAt: { column: 'updated_at', kind: nullable(TIMESTAMP), default: null },
+  date: { column: 'split_date', kind: nullable(DAY), default: null },
+  group: { column: 'group_name', header: 'group', kind: text(MAX_GROUP_LENGTH), default: '' },
+  payTo: { column: 'pay_to', kind: text(MAX_PAY_TO_LENGTH), default: '' },
+  dueDate: { column: 'bill_due_date', kind: nullable(DAY), default: null },
+  paymentId: { column: 'payment_id', kind: nullable(ID), default: null },
 } satisfies Fields<Omit<Split, 'people'>>;
 
 export const SPLIT_DEFAULTS = defaultsOf(SPLIT_FIELDS);

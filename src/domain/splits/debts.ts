@@ -1,90 +1,186 @@
 import type { Money } from '../money/money';
+import { sumOf } from '../money/rounding';
+import { memoize } from '../shared/memoize';
 import { nameKey } from './names';
-import { breakDown, type Split, type SplitInput } from './split';
+import { partiesOf, partyOf, type Party } from './parties';
+import type { SplitBook } from './repayment';
+import { breakDown, type Split } from './split';
 
-/** One person's part of one split. */
+/** A transfer that is still to be made, after netting. */
+export interface Debt extends Money {
+  key: string;
+  /** Empty outside any group. */
+  group: string;
+  from: Party;
+  to: Party;
+  /** The splits in which `from` has yet to pay, newest first. None, if they were paid back too much. */
+  splits: Split[];
+}
+
+/** One person's part of a split that someone else paid. */
 export interface Share {
   split: Split;
   position: number;
+  /** What they paid back on this split itself. */
+  paidBack: number;
+  /** What is still owed of it. Money that was netted, or paid back on no split, covers the oldest shares first. */
+  left: number;
+  /** What ticking it records: the rest of the share, or what they owe after netting if that is less. */
+  toTick: number;
 }
 
-/** What one person still owes another, in one currency. Debts in opposite directions are not set off. */
-export interface Debt extends Money {
-  key: string;
-  /** In the order of the splits given. */
-  shares: [Share, ...Share[]];
+interface Account {
+  party: Party;
+  /** Above zero they are owed, and below zero they owe. */
+  balance: number;
+  /** Oldest first. */
+  shares: (Share & { total: number })[];
 }
 
-/** What each person of a split still owes its payer. Nothing is owed until there is one. */
-export function owedByEach(split: SplitInput): number[] {
-  const owes = split.people.map(
-    ({ hasPaidBack }, position) => split.paidBy !== null && position !== split.paidBy && !hasPaidBack,
-  );
-  if (!owes.includes(true)) return owes.map(() => 0);
-  return breakDown(split).people.map(({ total }, position) => (owes[position] ? total : 0));
+/** People whose balances are netted together in one currency: a whole group, or else two people. */
+interface Pool {
+  group: string;
+  currency: string;
+  accounts: Map<string, Account>;
 }
 
-/** A name is the same person in every split. Someone unnamed, or one of two namesakes, is known in theirs alone. */
-function identitiesOf({ id, people }: Split): unknown[] {
-  const keys = people.map(({ name }) => nameKey(name));
-  return keys.map((key, position) =>
-    key !== '' && keys.indexOf(key) === keys.lastIndexOf(key) ? key : [id, position],
-  );
+function obtain<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
 }
 
-/** A person's debts stand together, and people come in the order of the splits given. */
-export function debtsOf(splits: readonly Split[]): Debt[] {
-  const byDebtor = new Map<string, Map<string, Debt>>();
-  for (const split of splits) {
-    const owed = owedByEach(split);
-    if (split.paidBy === null || !owed.some(Boolean)) continue;
-    const identities = identitiesOf(split);
-    for (const [position, amount] of owed.entries()) {
-      if (amount === 0) continue;
-      const debtor = JSON.stringify(identities[position]);
-      const debts = byDebtor.get(debtor) ?? new Map<string, Debt>();
-      byDebtor.set(debtor, debts);
-      const key = debtor + JSON.stringify([identities[split.paidBy], split.currency]);
-      const debt = debts.get(key);
-      if (debt) {
-        debt.amount += amount;
-        debt.shares.push({ split, position });
-      } else {
-        debts.set(key, { key, amount, currency: split.currency, shares: [{ split, position }] });
-      }
+function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
+  const pools = new Map<string, Pool>();
+
+  /** Notes that `giver` put money in for `taker`, and gives both their accounts. */
+  function move(
+    giver: Party,
+    taker: Party,
+    amount: number,
+    { group, currency }: Omit<Pool, 'accounts'>,
+  ): [Account, Account] {
+    const isPooled = group !== '' && !giver.seat && !taker.seat;
+    const key = JSON.stringify([nameKey(group), currency, isPooled || [giver.key, taker.key].sort()]);
+    const { accounts } = obtain(pools, key, () => ({ group, currency, accounts: new Map() }));
+    const accountOf = (party: Party): Account =>
+      obtain(accounts, party.key, () => ({ party, balance: 0, shares: [] }));
+    const [giving, taking] = [accountOf(giver), accountOf(taker)];
+    giving.balance += amount;
+    taking.balance -= amount;
+    return [giving, taking];
+  }
+
+  for (const split of [...splits].reverse()) {
+    const payer = split.paidBy === null ? undefined : partiesOf(split)[split.paidBy];
+    if (!payer) continue;
+    const totals = breakDown(split).people;
+    for (const [position, party] of partiesOf(split).entries()) {
+      const total = totals[position]?.total ?? 0;
+      if (party === payer || total === 0) continue;
+      const [, debtor] = move(payer, party, total, split);
+      debtor.shares.push({ split, position, total, paidBack: 0, left: 0, toTick: 0 });
     }
   }
-  return [...byDebtor.values()].flatMap((debts) => [...debts.values()]);
+
+  const byId = new Map(splits.map((split) => [split.id, split]));
+  for (const repayment of [...repayments].reverse()) {
+    const split = byId.get(repayment.splitId ?? '');
+    const [from, to] = [partyOf(repayment, 'from', split), partyOf(repayment, 'to', split)];
+    const [{ shares }] = move(from, to, repayment.amount, repayment);
+    const isToPayer = split && partiesOf(split)[split.paidBy ?? -1]?.key === to.key;
+    const share = isToPayer && shares.find((each) => each.split === split);
+    if (share) share.paidBack += repayment.amount;
+  }
+  return pools;
 }
 
-/** Sets the payer and the ticks together, so that neither the payer nor anyone without one is ticked. */
-function withRepayments(split: Split, paidBy: number | null, hasPaid: (position: number) => boolean): Split {
-  const people = split.people.map((person, position) => ({
-    ...person,
-    hasPaidBack: paidBy !== null && position !== paidBy && hasPaid(position),
-  }));
-  return { ...split, paidBy, people };
+/** Spreads what a person owes over their shares, the newest first. */
+function spreadOverShares({ balance, shares }: Account): void {
+  const owed = Math.max(0, -balance);
+  let rest = owed;
+  for (const share of [...shares].reverse()) {
+    const unpaid = Math.max(0, share.total - share.paidBack);
+    share.toTick = Math.min(unpaid, owed);
+    share.left = Math.min(unpaid, rest);
+    rest -= share.left;
+  }
 }
 
-const isTicked = (split: Split, position = -1): boolean => split.people[position]?.hasPaidBack ?? false;
+/** For each group, its people's keys in the order in which they first appear in its splits. */
+function appearancesIn(splits: readonly Split[]): Map<string, Set<string>> {
+  const groups = new Map<string, Set<string>>();
+  for (const split of splits.filter(({ group }) => group !== '').reverse()) {
+    const keys = obtain(groups, nameKey(split.group), () => new Set());
+    for (const { key } of partiesOf(split)) keys.add(key);
+  }
+  return groups;
+}
 
-export const withPayer = (split: Split, paidBy: number | null): Split =>
-  withRepayments(split, paidBy, (position) => isTicked(split, position));
+/** Those who owe pay those who are owed, both in a fixed order. That is why paying one transfer moves no other. */
+function transfersOf(poolKey: string, { group, currency, accounts }: Pool, order: Iterable<string>): Debt[] {
+  const inOrder = [...new Set([...order, ...accounts.keys()])].flatMap((key) => accounts.get(key) ?? []);
+  const creditors = inOrder.filter(({ balance }) => balance > 0).map((account) => ({ ...account }));
+  const debts: Debt[] = [];
+  for (const { party: from, balance, shares } of inOrder) {
+    const splits = shares.flatMap(({ split, left }) => (left > 0 ? [split] : [])).reverse();
+    let owed = -balance;
+    for (const creditor of creditors) {
+      const [to, amount] = [creditor.party, Math.min(owed, creditor.balance)];
+      if (amount <= 0) continue;
+      debts.push({
+        key: poolKey + JSON.stringify([from.key, to.key]),
+        group,
+        currency,
+        from,
+        to,
+        amount,
+        splits,
+      });
+      owed -= amount;
+      creditor.balance -= amount;
+    }
+  }
+  return debts;
+}
 
-export const withPaidBack = (
-  split: Split,
-  position: number,
-  hasPaidBack = !isTicked(split, position),
-): Split =>
-  withRepayments(split, split.paidBy, (other) => (other === position ? hasPaidBack : isTicked(split, other)));
+const reckon = memoize((book: SplitBook) => {
+  const appearances = appearancesIn(book.splits);
+  const byGroup = new Map<string, Debt[]>([['', []]]);
+  const sharesBySplit = new Map<string, Share[]>();
+  for (const [key, pool] of poolsOf(book)) {
+    for (const account of pool.accounts.values()) {
+      spreadOverShares(account);
+      for (const share of account.shares) obtain(sharesBySplit, share.split.id, () => []).push(share);
+    }
+    const group = nameKey(pool.group);
+    obtain(byGroup, group, () => []).push(...transfersOf(key, pool, appearances.get(group) ?? []));
+  }
+  return { debts: [...byGroup.values()].flat(), sharesBySplit };
+});
 
-/**
- * A saved split with new terms. The payer and the ticks stay with their people: `origins` holds each new
- * person's old position, or -1 for one who was added.
- */
-export function withTerms(split: Split, terms: SplitInput, origins: readonly number[]): Split {
-  const payer = split.paidBy === null ? -1 : origins.indexOf(split.paidBy);
-  return withRepayments({ ...split, ...terms }, payer < 0 ? null : payer, (position) =>
-    isTicked(split, origins[position]),
+/** Who is to pay whom. Debts outside any group come first, and each group's stand together. */
+export const debtsOf = (book: SplitBook): Debt[] => reckon(book).debts;
+
+/** One for each person who had anything to pay back, in no order. A split with no payer has none. */
+export const sharesOf = (book: SplitBook, splitId: string): Share[] =>
+  reckon(book).sharesBySplit.get(splitId) ?? [];
+
+export const stillOwedOf = (book: SplitBook, splitId: string): number =>
+  sumOf(sharesOf(book, splitId).map(({ left }) => left));
+
+/** The new and larger debts of those whom a change would leave owing more in all. */
+export function debtsRaised(before: SplitBook, after: SplitBook): Debt[] {
+  const debtorOf = ({ from, currency }: Debt): string => currency + from.key;
+  const growth = new Map<string, number>();
+  for (const [book, sign] of [
+    [before, -1],
+    [after, 1],
+  ] as const)
+    for (const debt of debtsOf(book))
+      growth.set(debtorOf(debt), (growth.get(debtorOf(debt)) ?? 0) + sign * debt.amount);
+  const amounts = new Map(debtsOf(before).map(({ key, amount }) => [key, amount]));
+  return debtsOf(after).filter(
+    (debt) => (growth.get(debtorOf(debt)) ?? 0) > 0 && debt.amount > (amounts.get(debt.key) ?? 0),
   );
 }

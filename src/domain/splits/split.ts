@@ -1,3 +1,4 @@
+import type { Day } from '../calendar/day';
 import { apportion, divideHalfUp, sumOf } from '../money/rounding';
 
 export const SPLIT_METHODS = ['equal', 'percent', 'custom'] as const;
@@ -9,6 +10,8 @@ export const MAX_PEOPLE = 20;
 export const MAX_SPLITS = 5000;
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_PERSON_NAME_LENGTH = 30;
+export const MAX_GROUP_LENGTH = 30;
+export const MAX_PAY_TO_LENGTH = 120;
 export const TIP_PRESETS = [0, 10, 12, 15, 18, 20, 25] as const;
 
 /** Percentages are whole basis points, hundredths of a percent. */
@@ -21,8 +24,6 @@ export interface SplitPerson {
   basisPoints: number | null;
   /** Set only for the custom method. */
   customAmount: number | null;
-  /** Never true of the payer, nor while nobody is named as the payer. */
-  hasPaidBack: boolean;
 }
 
 export interface SplitInput {
@@ -37,14 +38,25 @@ export interface SplitInput {
   people: SplitPerson[];
   /** The bill that it came from, which may since have been deleted. */
   billId: string | null;
+  /** Which of that bill's dates it is for, and which payment, so that neither is split twice. */
+  dueDate: Day | null;
+  paymentId: string | null;
+  /** Null stands for the day on which it is saved, as in every split from before 1.2. */
+  date: Day | null;
+  /** Such as a flat or a trip. Empty for none. */
+  group: string;
   /** The position in `people` of whoever paid the whole bill. */
   paidBy: number | null;
+  /** How the payer likes to be paid back, for the shared message. May be empty. */
+  payTo: string;
 }
 
 export interface Split extends SplitInput {
   id: string;
   /** ISO 8601, in UTC. */
   createdAt: string;
+  /** Null until it is changed. */
+  updatedAt: string | null;
 }
 
 export interface Breakdown {
@@ -56,7 +68,7 @@ export interface Breakdown {
 export type SplitProblem = 'peopleCount' | 'noTotal' | 'percentSum' | 'customSum';
 
 interface Figures extends Pick<SplitInput, 'subtotal' | 'tax' | 'tipBasisPoints' | 'tipOnPreTax' | 'method'> {
-  people: Omit<SplitPerson, 'hasPaidBack'>[];
+  people: SplitPerson[];
 }
 
 const percentsOf = ({ people }: Pick<Figures, 'people'>): number[] =>
@@ -150,7 +162,7 @@ export const scaleAmounts = (split: Pick<Figures, 'people'>, total: number): num
 const termsOf = (split: SplitInput): string =>
   JSON.stringify([
     [split.title, split.currency, split.subtotal, split.tax, split.tipBasisPoints, split.tipOnPreTax],
-    split.method,
+    [split.method, split.date, split.group, split.paidBy, split.payTo],
     split.people.map(({ name, basisPoints, customAmount }) => [name, basisPoints, customAmount]),
   ]);
 

@@ -7,8 +7,8 @@ import { layout } from '@/design/layout';
 import { MAX_PEOPLE, MIN_PEOPLE } from '@/domain/splits/split';
 import { isBlank } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { NameOffers } from './NameOffers';
-import { PersonFields } from './PersonFields';
+import { GroupOffers, NameOffers } from './NameOffers';
+import { PersonFields, ShareRest } from './PersonFields';
 import { newPerson, type SplitFormHandle } from './splitForm';
 
 export function PeopleFields({ form }: { form: SplitFormHandle }): ReactElement {
@@ -40,6 +40,18 @@ export function PeopleFields({ form }: { form: SplitFormHandle }): ReactElement 
     else nameAs(index, name);
   }
 
+  /** Names that were typed already are left alone, since not everyone in a group shares every bill. */
+  function joinGroup(group: string, members: string[]): void {
+    setValue('group', group, { shouldValidate: true });
+    const people = getValues('people');
+    if (people.some(({ name }) => !isBlank(name))) return;
+    for (const [index, name] of members.slice(0, people.length).entries()) nameAs(index, name);
+    append(
+      members.slice(people.length).map((name) => newPerson(name)),
+      { shouldFocus: false },
+    );
+  }
+
   return (
     <View style={layout.stack}>
       {fields.map(({ id }, index) => (
@@ -55,6 +67,7 @@ export function PeopleFields({ form }: { form: SplitFormHandle }): ReactElement 
           )}
         </Fragment>
       ))}
+      <ShareRest form={form} />
       <Button
         title={t('split.addPerson')}
         kind="outlined"
@@ -66,6 +79,7 @@ export function PeopleFields({ form }: { form: SplitFormHandle }): ReactElement 
       />
       <Later>
         <NameOffers typing={typing} onChoose={giveName} />
+        <GroupOffers onChoose={joinGroup} />
       </Later>
     </View>
   );

@@ -8,7 +8,11 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE, TOUCH_TARGET } from '@/design/tokens';
+import { apportion } from '@/domain/money/rounding';
+import type { SplitInput } from '@/domain/splits/split';
+import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
+import type { SplitReading } from './readSplitForm';
 import { useReading } from './RunningReading';
 import { amountText, type SplitFormHandle } from './splitForm';
 import { personName, placeholderName } from './splitText';
@@ -31,23 +35,58 @@ function Figure({ index }: { index: number }): ReactElement {
   );
 }
 
-function AddRest({ form, index, name }: PersonProps & { name: string }): ReactElement {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const { split, rest, obstacle } = useReading();
-  const hasRest = rest > 0 && obstacle !== 'badField';
+/** Writes a person's percentage, in basis points, or their amount. */
+function setPart(
+  form: SplitFormHandle,
+  locale: Locale,
+  split: SplitInput,
+  index: number,
+  part: number,
+): void {
+  if (split.method === 'percent')
+    form.setValue(`people.${index}.percent`, locale.format.percentForField(part));
+  else form.setValue(`people.${index}.amount`, amountText(locale, part, split.currency));
+}
 
-  function addRest(): void {
-    const { basisPoints, customAmount } = split.people[index] ?? {};
-    if (split.method === 'percent')
-      form.setValue(`people.${index}.percent`, format.percentForField((basisPoints ?? 0) + rest));
-    else
-      form.setValue(`people.${index}.amount`, amountText(locale, (customAmount ?? 0) + rest, split.currency));
+const hasRest = ({ split, rest, obstacle }: SplitReading): boolean =>
+  split.method !== 'equal' && rest > 0 && obstacle !== 'badField';
+
+/** Fills the people whose field is empty. A typed zero is not empty. */
+export function ShareRest({ form }: { form: SplitFormHandle }): ReactElement | null {
+  const locale = useLocale();
+  const reading = useReading();
+  const { split, rest, blanks } = reading;
+  if (!hasRest(reading) || blanks.length === 0) return null;
+
+  function shareRest(): void {
+    const parts = apportion(
+      rest,
+      blanks.map(() => 1),
+    );
+    for (const [turn, index] of blanks.entries()) setPart(form, locale, split, index, parts[turn] ?? 0);
   }
 
   return (
+    <Button
+      title={locale.t('split.shareRest')}
+      kind="outlined"
+      onPress={shareRest}
+      testID="split-share-rest"
+    />
+  );
+}
+
+function AddRest({ form, index, name }: PersonProps & { name: string }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const reading = useReading();
+  const { split, rest } = reading;
+  const { basisPoints, customAmount } = split.people[index] ?? {};
+  const addRest = (): void => setPart(form, locale, split, index, (basisPoints ?? customAmount ?? 0) + rest);
+
+  return (
     <View style={styles.rest}>
-      {hasRest && (
+      {hasRest(reading) && (
         <Button
           title={t('split.addRest')}
           label={t('common.nameAndValue', { name, value: t('split.addRest') })}

@@ -1,10 +1,20 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useForm } from 'react-hook-form';
 import { confirmDiscard } from '@/components/overlay/confirm';
-import { haveSameTerms, type SplitInput } from '@/domain/splits/split';
+import { findSplit } from '@/domain/splits/changes';
+import { haveSameTerms, type Split, type SplitInput } from '@/domain/splits/split';
 import { currentLocale } from '@/state/locale';
 import { settingsStore } from '@/state/settings';
+import { useSplitBook } from '@/state/splits';
 import { readSplitForm, splitSchema, type SplitReading } from './readSplitForm';
 import { EMPTY_FORM, type SplitForm, type SplitFormHandle } from './splitForm';
 
@@ -22,6 +32,8 @@ interface Start {
   /** What it held then. Null for the first, empty form. */
   startingTerms: SplitInput | null;
   original: Original | null;
+  /** What it came to when Calculate was last pressed. */
+  calculated: SplitInput | null;
 }
 
 /** The split being worked on. */
@@ -29,6 +41,7 @@ export interface SplitDraft extends Omit<Start, 'startingTerms'> {
   form: SplitFormHandle;
   /** Does nothing once the form has been started again, as it may be before a write ends or is undone. */
   setOriginal: (original: Original | null) => void;
+  setCalculated: (split: SplitInput) => void;
   /** Empties or fills the form. With `savedId` it then stands for that saved split. */
   start: (values?: SplitForm, savedId?: string) => void;
   /** Asks only if something typed would be lost. */
@@ -42,6 +55,15 @@ const read = (values: SplitForm): SplitReading => readSplitForm(values, defaultC
 
 export const serialsOf = ({ people }: SplitForm): number[] => people.map(({ serial }) => serial);
 
+/** Reports a saved split whenever its payer changes. It is a component so that nothing is read while there is none. */
+function SavedPayer({ id, onChange }: { id: string; onChange: (split: Split) => void }): null {
+  const book = useSplitBook().data;
+  const split = book && findSplit(book, id);
+  const report = useEffectEvent(() => split && onChange(split));
+  useEffect(() => report(), [split?.paidBy, split?.payTo]);
+  return null;
+}
+
 /** Holds the form above the splitter's screens, since the result and the saved splits fill and empty it too. */
 export function SplitDraftProvider({ children }: { children: ReactNode }): ReactElement {
   const form = useForm<SplitForm, unknown, SplitInput>({
@@ -50,21 +72,34 @@ export function SplitDraftProvider({ children }: { children: ReactNode }): React
     resolver: (values, ...rest) =>
       standardSchemaResolver(splitSchema(values, defaultCurrency(), currentLocale()))(values, ...rest),
   });
-  const [{ serial, startingTerms, original }, setStart] = useState<Start>({
+  const [{ serial, startingTerms, original, calculated }, setStart] = useState<Start>({
     serial: 0,
     startingTerms: null,
     original: null,
+    calculated: null,
   });
 
   function start(values = EMPTY_FORM, savedId?: string): void {
     const terms = read(values).split;
     const saved = savedId === undefined ? null : { id: savedId, terms, serials: serialsOf(values) };
     form.reset(values);
-    setStart((last) => ({ serial: last.serial + 1, startingTerms: terms, original: saved }));
+    setStart((last) => ({ ...last, serial: last.serial + 1, startingTerms: terms, original: saved }));
   }
 
   function setOriginal(saved: Original | null): void {
     setStart((last) => (last.serial === serial ? { ...last, original: saved } : last));
+  }
+
+  const setCalculated = (split: SplitInput): void => setStart((last) => ({ ...last, calculated: split }));
+
+  /** The result screen can change the saved split's payer too. That is no unsaved change in the form. */
+  function followPayer({ paidBy, payTo }: Split): void {
+    if (!original || (paidBy === original.terms.paidBy && payTo === original.terms.payTo)) return;
+    form.setValue('payer', original.serials[paidBy ?? -1] ?? null);
+    form.setValue('payTo', payTo);
+    const terms = { ...original.terms, paidBy, payTo };
+    setOriginal({ ...original, terms });
+    if (calculated && haveSameTerms(calculated, original.terms)) setCalculated(terms);
   }
 
   // Compares what the fields mean, since `isDirty` would count "12" and "12.00" as a change.
@@ -80,7 +115,12 @@ export function SplitDraftProvider({ children }: { children: ReactNode }): React
   const mayReplace = async (): Promise<boolean> => !hasUnsavedChanges() || confirmDiscard(currentLocale().t);
 
   return (
-    <DraftContext value={{ form, serial, original, setOriginal, start, mayReplace }}>{children}</DraftContext>
+    <DraftContext
+      value={{ form, serial, original, calculated, setOriginal, setCalculated, start, mayReplace }}
+    >
+      {children}
+      {original && <SavedPayer id={original.id} onChange={followPayer} />}
+    </DraftContext>
   );
 }
 

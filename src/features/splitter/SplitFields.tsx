@@ -14,6 +14,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useSetting } from '@/state/settings';
 import { PeopleFields } from './PeopleFields';
 import { RunningReading, useReading } from './RunningReading';
+import { SplitDetails } from './SplitDetails';
 import { SplitFooter } from './SplitFooter';
 import type { SplitControl, SplitFormHandle } from './splitForm';
 import { SplitSums } from './SplitSums';
@@ -91,6 +92,7 @@ export function SplitFields({
           <PeopleFields form={form} />
           <Later>
             <FormText control={control} name="title" label={t('split.titleField')} testID="split-title" />
+            <SplitDetails form={form} />
             <RunningSums />
           </Later>
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { LiveText } from '@/components/LiveText';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { lacksOnlyTax, scaleAmounts } from '@/domain/splits/split';
@@ -22,6 +22,7 @@ function describeRest({ t, format }: Locale, { split, rest }: SplitReading): str
 
 function describeObstacle({ t, format }: Locale, { split, obstacle }: SplitReading): string | null {
   if (obstacle === 'badField') return t('split.fixFields');
+  if (obstacle === 'groupNames') return t('split.groupNames');
   if (obstacle === 'percentSum') return t('split.mustAddUp', { value: format.percent(100) });
   if (obstacle !== 'customSum') return obstacle && t('split.enterTotal');
   const value = format.money({ amount: split.subtotal + split.tax, currency: split.currency });
@@ -53,26 +54,19 @@ export function SplitFooter({
     <View style={layout.tightStack}>
       <View style={layout.spread}>
         {rest && (
-          <Text
+          <LiveText
             variant="captionStrong"
             color={obstacle ? 'due' : 'brand'}
-            aria-live="polite"
             testID="split-remaining"
             style={layout.shrink}
           >
             {rest}
-          </Text>
+          </LiveText>
         )}
         {obstacle && (
-          <Text
-            variant="caption"
-            color="secondary"
-            aria-live="polite"
-            testID="split-obstacle"
-            style={layout.shrink}
-          >
+          <LiveText variant="caption" color="secondary" testID="split-obstacle" style={layout.shrink}>
             {obstacle}
-          </Text>
+          </LiveText>
         )}
       </View>
       {canSpreadTax && (

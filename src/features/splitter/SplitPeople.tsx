@@ -2,61 +2,60 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/Amount';
 import { Chip } from '@/components/Chip';
-import { commit } from '@/components/commit';
-import { ChoiceChips } from '@/components/form/ChoiceChips';
-import { Field } from '@/components/form/Field';
 import { CardSlice } from '@/components/list/CardSlice';
 import { placeOf } from '@/components/list/place';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { withPaidBack } from '@/domain/splits/debts';
-import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
+import type { Share } from '@/domain/splits/debts';
+import { breakDown, type SplitInput } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { changeSplit } from '@/state/splits';
-import { choosePayer } from './splitActions';
-import { personName } from './splitText';
+import { tick } from './debtActions';
+import { knownFacts, personName } from './splitText';
 
-export function PayerChoice({ split }: { split: Split }): ReactElement {
+/** A box to tick, beside whatever differs from simply owing, or having paid back, the whole share. */
+function PaidBack({ share, total }: { share: Share; total: number }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
+  const { split, position, paidBack, left } = share;
+  if (left === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
+  const money = (amount: number): string => format.money({ amount, currency: split.currency });
+  const note = knownFacts(
+    locale,
+    paidBack > 0 && paidBack !== total ? t('split.valuePaidBack', { value: money(paidBack) }) : null,
+    left > 0 && left !== total ? t('split.valueOwed', { value: money(left) }) : null,
+  );
   return (
-    <Field label={t('split.whoPaid')}>
-      <ChoiceChips<number | 'none'>
-        label={t('split.whoPaid')}
-        values={[...split.people.keys(), 'none']}
-        chosen={split.paidBy ?? 'none'}
-        titleOf={(choice) =>
-          choice === 'none' ? t('split.noPayer') : format.userText(personName(locale, split, choice))
-        }
-        onPress={(choice) => void choosePayer(split.id, choice === 'none' ? null : choice)}
-        testID="split-payer"
+    <>
+      <Chip
+        role="checkbox"
+        title={t('split.paidBack')}
+        label={t('common.nameAndValue', {
+          name: personName(locale, split, position),
+          value: t('split.paidBack'),
+        })}
+        isActive={left === 0}
+        onPress={() => void tick(split.id, position)}
+        testID="split-paid-back"
       />
-    </Field>
+      {note !== '' && (
+        <Text variant="captionStrong" color={left > 0 ? 'due' : 'secondary'} style={layout.shrink}>
+          {note}
+        </Text>
+      )}
+    </>
   );
 }
 
-function PaidBack({ split, position }: { split: Split; position: number }): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
-  return (
-    <Chip
-      role="checkbox"
-      title={t('split.paidBack')}
-      label={t('common.nameAndValue', {
-        name: personName(locale, split, position),
-        value: t('split.paidBack'),
-      })}
-      isActive={split.people[position]?.hasPaidBack}
-      onPress={() => void commit(() => changeSplit(split.id, (stored) => withPaidBack(stored, position)))}
-      testID="split-paid-back"
-    />
-  );
-}
-
-/** Each person's total. Those of a saved split with a payer can be ticked off. */
-export function SplitPeople({ split, saved }: { split: SplitInput; saved?: Split }): ReactElement {
+/** Each person's total. Those with one of a saved split's `shares` can be ticked off. */
+export function SplitPeople({
+  split,
+  shares,
+}: {
+  split: SplitInput;
+  shares: readonly Share[];
+}): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const { currency } = split;
@@ -82,15 +81,18 @@ export function SplitPeople({ split, saved }: { split: SplitInput; saved?: Split
                 </Text>
               )}
             </View>
-            {saved && saved.paidBy !== null && (
+            {position === split.paidBy && (
               <View style={layout.wrap}>
-                {position === saved.paidBy ? (
-                  <Pill text={t('split.payer')} tone="brand" />
-                ) : (
-                  total > 0 && <PaidBack split={saved} position={position} />
-                )}
+                <Pill text={t('split.payer')} tone="brand" />
               </View>
             )}
+            {shares
+              .filter((owed) => owed.position === position)
+              .map((owed) => (
+                <View key={position} style={layout.spread}>
+                  <PaidBack share={owed} total={total} />
+                </View>
+              ))}
           </View>
         </CardSlice>
       ))}

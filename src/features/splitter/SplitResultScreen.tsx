@@ -7,38 +7,53 @@ import { confirmDiscard } from '@/components/overlay/confirm';
 import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useSingleFlight } from '@/components/useSingleFlight';
 import { layout } from '@/design/layout';
 import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
+import { findSplit } from '@/domain/splits/changes';
+import { sharesOf } from '@/domain/splits/debts';
 import { haveSameTerms } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useSplit } from '@/state/splits';
+import { useToday } from '@/platform/clock';
+import { useSplitBook } from '@/state/splits';
+import { choosePayer } from './debtActions';
+import { PayerChoice } from './PayerChoice';
 import { copyMessage, saveAsNew, saveChanges, shareMessage } from './splitActions';
 import { useSplitDraft } from './SplitDraft';
-import { formOfSplit } from './splitForm';
-import { PayerChoice, SplitPeople } from './SplitPeople';
+import { formOfNextMonth, formOfSplit, type SplitForm } from './splitForm';
+import { SplitPeople } from './SplitPeople';
 import { SplitSums } from './SplitSums';
-import { splitText, splitTitle } from './splitText';
+import { knownFacts, splitText, splitTitle, useSplitDay } from './splitText';
 
-export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResult'>): ReactElement {
-  const { split, reopenedId } = route.params;
+export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResult'>): ReactElement | null {
+  const reopened = route.params?.reopened;
   const locale = useLocale();
   const { t, format } = locale;
-  const [isBusy, run] = useSingleFlight();
-  const isReopened = reopenedId !== undefined;
+  const today = useToday();
+  const dayOf = useSplitDay();
+  const { isCramped } = useTheme();
   const draft = useSplitDraft();
-  const original = isReopened ? null : draft.original;
-  const changed = original && !haveSameTerms(original.terms, split) ? original : null;
-  const savedId = changed ? undefined : (reopenedId ?? original?.id);
-  const saved = useSplit(savedId);
+  const terms = reopened ?? draft.calculated;
+  const original = reopened ? null : draft.original;
+  const changed = original && terms && !haveSameTerms(original.terms, terms) ? original : null;
+  const savedId = changed ? undefined : (reopened ?? original)?.id;
+  const book = useSplitBook({ enabled: savedId !== undefined }).data;
+  const saved = book && findSplit(book, savedId);
+  const split = saved ?? terms;
+  if (!split) return null;
+  const day = saved ? dayOf(saved) : split.date;
+  const facts = knownFacts(locale, day && format.day(day, today), split.group);
 
-  async function edit(): Promise<void> {
-    if (isReopened) {
-      if (!(await draft.mayReplace())) return;
-      draft.start(formOfSplit(saved ?? split, locale), reopenedId);
-    }
+  async function fillForm(values: SplitForm, id?: string): Promise<void> {
+    if (!(await draft.mayReplace())) return;
+    draft.start(values, id);
     navigation.popTo('Splitter');
+  }
+
+  function edit(): Promise<void> | void {
+    if (!reopened) return navigation.popTo('Splitter');
+    const stored = saved ?? reopened;
+    return fillForm(formOfSplit({ ...stored, date: dayOf(stored) }, locale), stored.id);
   }
 
   async function startNew(): Promise<void> {
@@ -48,30 +63,29 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   }
 
   // Their titles wrap, or a third row of buttons would crowd out the people.
-  const wordy = useTheme().isCramped ? styles.half : layout.flexible;
+  const wordy = isCramped ? styles.half : layout.flexible;
   const saveTitle = changed ? t('split.saveChanges') : t('common.save');
   const footer = (
     <View style={[layout.wrap, styles.footer]}>
       <Button
         title={t('common.share')}
         icon="share"
-        onPress={() => void shareMessage(splitText(locale, saved ?? split))}
+        onPress={() => void shareMessage(splitText(locale, split, today))}
         testID="split-share"
         style={styles.half}
       />
       <Button
         title={t('split.copy')}
         icon="content-copy"
-        onPress={() => void copyMessage(splitText(locale, saved ?? split))}
+        onPress={() => void copyMessage(splitText(locale, split, today))}
         testID="split-copy"
         style={styles.half}
       />
       <Button
         title={savedId === undefined ? saveTitle : t('split.saved')}
         kind="outlined"
-        onPress={() => run(() => (changed ? saveChanges(draft, changed, split) : saveAsNew(draft, split)))}
+        onPress={() => (changed ? saveChanges(draft, changed, split, today) : saveAsNew(draft, split, today))}
         disabled={savedId !== undefined}
-        busy={isBusy}
         testID="split-save"
         style={wordy}
       />
@@ -97,18 +111,39 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
               <Button
                 title={t('split.saveAsNew')}
                 kind="link"
-                onPress={() => run(() => saveAsNew(draft, split))}
-                busy={isBusy}
+                onPress={() => saveAsNew(draft, split, today)}
                 testID="split-save-as-new"
               />
             </Notice>
           )}
-          <Text role="heading" variant="section">
-            {format.userText(splitTitle(locale, saved ?? split))}
-          </Text>
-          <SplitPeople split={saved ?? split} saved={saved} />
-          {saved && <PayerChoice split={saved} />}
-          <SplitSums split={saved ?? split} />
+          <View>
+            <Text role="heading" variant="section">
+              {format.userText(splitTitle(locale, split))}
+            </Text>
+            {facts !== '' && (
+              <Text variant="caption" color="secondary" testID="split-facts">
+                {facts}
+              </Text>
+            )}
+          </View>
+          <SplitPeople split={split} shares={book && saved ? sharesOf(book, saved.id) : []} />
+          {saved && (
+            <PayerChoice
+              split={saved}
+              onChoose={(position) => void choosePayer(saved.id, position)}
+              testID="split-payer"
+            />
+          )}
+          <SplitSums split={split} />
+          {saved && (
+            <Button
+              title={t('split.useAgain')}
+              kind="link"
+              icon="autorenew"
+              onPress={() => fillForm(formOfNextMonth(saved, dayOf(saved), locale))}
+              testID="split-use-again"
+            />
+          )}
           {savedId === undefined && !changed && (
             <Text variant="caption" color="secondary">
               {t('split.saveToTrack')}

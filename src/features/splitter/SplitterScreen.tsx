@@ -3,6 +3,7 @@ import { IconButton } from '@/components/IconButton';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import type { SplitSource } from '@/components/splitterRoutes';
+import { BarAction } from '@/components/TopBar';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { splitBill } from './splitActions';
 import { useSplitDraft } from './SplitDraft';
@@ -14,7 +15,10 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
   const { form } = draft;
 
   const source = route.params?.from;
-  const fillFrom = useEffectEvent((bill: SplitSource) => splitBill(draft, bill));
+  const fillFrom = useEffectEvent(async (bill: SplitSource) => {
+    const reopened = await splitBill(draft, bill);
+    if (reopened) navigation.navigate('SplitResult', { reopened });
+  });
   useEffect(() => {
     if (!source) return;
     navigation.setParams({ from: undefined });
@@ -26,7 +30,10 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
   }
 
   const calculate = (): Promise<void> =>
-    form.handleSubmit((split) => navigation.navigate('SplitResult', { split }))();
+    form.handleSubmit((split) => {
+      draft.setCalculated(split);
+      navigation.navigate('SplitResult');
+    })();
 
   const actions = (
     <>
@@ -37,10 +44,8 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
         onPress={clearForm}
         testID="split-clear"
       />
-      <IconButton
-        icon="bookmarks"
-        color="onBar"
-        label={t('split.savedTitle')}
+      <BarAction
+        title={t('split.savedAndOwed')}
         onPress={() => navigation.navigate('SavedSplits')}
         testID="open-saved-splits"
       />

@@ -1,70 +1,139 @@
 import { commit, reportUnreadable } from '@/components/commit';
+import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
 import { copyAndSay, shareOrCopy } from '@/components/shareOrCopy';
 import type { SplitSource } from '@/components/splitterRoutes';
-import { withPayer, withTerms, type Debt } from '@/domain/splits/debts';
-import type { Split, SplitInput } from '@/domain/splits/split';
-import { currentLocale } from '@/state/locale';
+import type { Day } from '@/domain/calendar/day';
 import {
-  changeSplit,
   deleteSplit,
-  readLastSplitOfBill,
-  restoreSplit,
-  saveSplit,
-  setDebtPaid,
-} from '@/state/splits';
+  editSplit,
+  findSplit,
+  preview,
+  renamedWithRepayments,
+  type Origins,
+  type SplitRule,
+} from '@/domain/splits/changes';
+import { debtsRaised } from '@/domain/splits/debts';
+import type { SplitBook } from '@/domain/splits/repayment';
+import type { Split, SplitInput } from '@/domain/splits/split';
+import { ask } from '@/platform/dialogs';
+import { currentLocale } from '@/state/locale';
+import { readSplitBook, readSplitsOfBill, saveSplit } from '@/state/splits';
+import { changeWithUndo } from './debtActions';
 import { serialsOf, type Original, type SplitDraft } from './SplitDraft';
 import { formOfBill } from './splitForm';
+import { debtSentence, knownFacts, personName } from './splitText';
 
-export async function splitBill(draft: SplitDraft, source: SplitSource): Promise<void> {
-  if (!(await draft.mayReplace())) return;
-  const last = await readLastSplitOfBill(source.billId).catch(reportUnreadable);
-  draft.start(formOfBill(source, last, currentLocale()));
+/** Gives the split that this date or payment has already. If it has none, fills the form. */
+export async function splitBill(draft: SplitDraft, source: SplitSource): Promise<Split | null> {
+  const found = await readSplitsOfBill(source).catch(reportUnreadable);
+  if (!found) return null;
+  if (found.same) showToast(currentLocale().t('split.splitBefore'));
+  else if (await draft.mayReplace()) draft.start(formOfBill(source, found.last, currentLocale()));
+  return found.same;
 }
 
-export async function saveAsNew(draft: SplitDraft, terms: SplitInput): Promise<void> {
+export async function saveAsNew(draft: SplitDraft, terms: SplitInput, today: Day): Promise<void> {
   const serials = serialsOf(draft.form.getValues());
-  const done = await commit(() => saveSplit(terms));
+  // A bill's date or payment stays with the split that was saved for it first.
+  const source = draft.original && { dueDate: null, paymentId: null };
+  const done = await commit(() => saveSplit({ ...terms, ...source, date: terms.date ?? today }));
   if (!done) return;
   draft.setOriginal({ id: done.result.id, terms, serials });
   showToast(currentLocale().t('split.savedToast'));
 }
 
-export async function saveChanges(draft: SplitDraft, original: Original, terms: SplitInput): Promise<void> {
-  const serials = serialsOf(draft.form.getValues());
-  const origins = serials.map((serial) => original.serials.indexOf(serial));
-  const done = await commit(() => changeSplit(original.id, (split) => withTerms(split, terms, origins)));
-  if (!done) return;
-  const before = done.result;
-  if (!before) return saveAsNew(draft, terms);
-  draft.setOriginal({ id: original.id, terms, serials });
-  const undo = (): Promise<unknown> =>
-    changeSplit(before.id, () => before).then(() => draft.setOriginal(original));
-  showToast(currentLocale().t('split.updated'), { onUndo: () => void commit(undo) });
+/** More would not fit a dialog. */
+const DEBTS_TO_NAME = 5;
+
+/** Asks only if someone would owe more afterwards. */
+async function mayRaiseDebts(before: SplitBook, after: SplitBook, label: string): Promise<boolean> {
+  const locale = currentLocale();
+  const lines = debtsRaised(before, after).map((debt) =>
+    knownFacts(locale, debtSentence(locale, debt), debt.group),
+  );
+  if (lines.length === 0) return true;
+  const shown = lines.length > DEBTS_TO_NAME ? [...lines.slice(0, DEBTS_TO_NAME), '…'] : lines;
+  const message = [locale.t('split.newDebtText'), ...shown].join('\n');
+  return confirmLoss(locale.t, locale.t('split.newDebtTitle'), message, label);
 }
 
-export async function removeSplit(draft: SplitDraft, split: Split): Promise<void> {
-  const { original } = draft;
-  const isInForm = original?.id === split.id;
-  if (!(await commit(() => deleteSplit(split.id)))) return;
-  if (isInForm) draft.setOriginal(null);
-  const undo = (): Promise<unknown> =>
-    restoreSplit(split).then(() => isInForm && draft.setOriginal(original));
-  showToast(currentLocale().t('split.deleted'), { onUndo: () => void commit(undo) });
-}
-
-/** Offers Undo where the new payer, or none, takes a tick away. */
-export async function choosePayer(id: string, paidBy: number | null): Promise<void> {
-  const before = (await commit(() => changeSplit(id, (split) => withPayer(split, paidBy))))?.result;
-  if (before?.people.some(({ hasPaidBack }, position) => hasPaidBack && (paidBy ?? position) === position)) {
-    const undo = (): Promise<unknown> => changeSplit(id, () => before);
-    showToast(currentLocale().t('split.payerChanged'), { onUndo: () => void commit(undo) });
+/** Asks about each name typed over someone with money paid back. Null if the person backs out. */
+async function confirmOrigins(
+  book: SplitBook,
+  split: Split,
+  terms: SplitInput,
+  origins: Origins,
+): Promise<Origins | null> {
+  const locale = currentLocale();
+  const { t } = locale;
+  const confirmed = [...origins];
+  for (const position of renamedWithRepayments(book, split, terms, origins)) {
+    const names = {
+      name: personName(locale, terms, position),
+      before: personName(locale, split, origins[position] ?? 0),
+    };
+    const answer = await ask({
+      title: t('split.samePersonTitle', names),
+      message: t('split.samePersonText', names),
+      cancelLabel: t('common.cancel'),
+      answers: [
+        { value: 'someone-else', label: t('split.someoneElse') },
+        { value: 'same-person', label: t('split.samePerson') },
+      ],
+    });
+    if (answer === null) return null;
+    if (answer === 'someone-else') confirmed[position] = -1;
   }
+  return confirmed;
 }
 
-export async function settleDebt(debt: Debt, confirmation: string): Promise<void> {
-  if (await commit(() => setDebtPaid(debt, true)))
-    showToast(confirmation, { onUndo: () => void commit(() => setDebtPaid(debt, false)) });
+export async function saveChanges(
+  draft: SplitDraft,
+  original: Original,
+  terms: SplitInput,
+  today: Day,
+): Promise<void> {
+  const { t } = currentLocale();
+  const book = await readSplitBook().catch(reportUnreadable);
+  if (!book) return;
+  const split = findSplit(book, original.id);
+  if (!split) return saveAsNew(draft, terms, today);
+  const serials = serialsOf(draft.form.getValues());
+  const origins = await confirmOrigins(
+    book,
+    split,
+    terms,
+    serials.map((serial) => original.serials.indexOf(serial)),
+  );
+  if (!origins) return;
+  const editInto = (group: string): SplitRule => editSplit(split.id, { ...terms, group }, origins);
+  const edit = editInto(terms.group);
+  // New shares are meant to change what is owed. Only what the move to another group adds is a surprise.
+  const isMoved = terms.group !== split.group;
+  if (
+    isMoved &&
+    !(await mayRaiseDebts(preview(book, editInto(split.group)), preview(book, edit), t('split.saveChanges')))
+  )
+    return;
+  if (
+    await changeWithUndo(
+      edit,
+      () => t('split.updated'),
+      () => draft.setOriginal(original),
+    )
+  )
+    draft.setOriginal({ id: split.id, terms, serials });
+}
+
+export async function removeSplit(draft: SplitDraft, book: SplitBook, { id }: Split): Promise<void> {
+  const { t } = currentLocale();
+  if (!(await mayRaiseDebts(book, preview(book, deleteSplit(id)), t('common.delete')))) return;
+  const { original } = draft;
+  const isInForm = original?.id === id;
+  const afterUndo = (): unknown => isInForm && draft.setOriginal(original);
+  if ((await changeWithUndo(deleteSplit(id), () => t('split.deleted'), afterUndo)) && isInForm)
+    draft.setOriginal(null);
 }
 
 function copyToasts(copied: 'copied' | 'copiedInstead'): { copied: string; failed: string } {

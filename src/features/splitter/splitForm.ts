@@ -1,5 +1,6 @@
 import type { Control, UseFormReturn } from 'react-hook-form';
 import type { SplitSource } from '@/components/splitterRoutes';
+import { addMonths, type Day } from '@/domain/calendar/day';
 import {
   MIN_PEOPLE,
   scaleAmounts,
@@ -31,7 +32,13 @@ export interface SplitForm {
   tipOnPreTax: boolean;
   method: SplitMethod;
   people: PersonForm[];
-  billId: string | null;
+  /** The serial of the person who paid. */
+  payer: number | null;
+  payTo: string;
+  /** Null until it is chosen, which stands for the day of saving. */
+  date: string | null;
+  group: string;
+  source: Pick<SplitInput, 'billId' | 'dueDate' | 'paymentId'>;
 }
 
 export type SplitFormHandle = UseFormReturn<SplitForm, unknown, SplitInput>;
@@ -56,7 +63,11 @@ export const EMPTY_FORM: SplitForm = {
   tipOnPreTax: true,
   method: 'equal',
   people: Array.from({ length: MIN_PEOPLE }, () => newPerson()),
-  billId: null,
+  payer: null,
+  payTo: '',
+  date: null,
+  group: '',
+  source: { billId: null, dueDate: null, paymentId: null },
 };
 
 /** Zero is shown as an empty field. */
@@ -68,8 +79,25 @@ export const amountText = (
 
 export function formOfSplit(split: SplitInput, locale: Locale): SplitForm {
   const { format } = locale;
-  const { title, currency, tipOnPreTax, method, tipBasisPoints, billId } = split;
+  const {
+    title,
+    currency,
+    tipOnPreTax,
+    method,
+    tipBasisPoints,
+    date,
+    group,
+    payTo,
+    billId,
+    dueDate,
+    paymentId,
+  } = split;
   const preset = TIP_PRESETS.find((percent) => percent * 100 === tipBasisPoints);
+  const people = split.people.map(({ name, basisPoints, customAmount }) => ({
+    ...newPerson(name),
+    percent: basisPoints === null ? '' : format.percentForField(basisPoints),
+    amount: amountText(locale, customAmount, currency),
+  }));
   return {
     title,
     currency,
@@ -79,24 +107,30 @@ export function formOfSplit(split: SplitInput, locale: Locale): SplitForm {
     customTip: preset === undefined ? format.percentForField(tipBasisPoints) : '',
     tipOnPreTax,
     method,
-    people: split.people.map(({ name, basisPoints, customAmount }) => ({
-      ...newPerson(name),
-      percent: basisPoints === null ? '' : format.percentForField(basisPoints),
-      amount: amountText(locale, customAmount, currency),
-    })),
-    billId,
+    people,
+    payer: people[split.paidBy ?? -1]?.serial ?? null,
+    payTo,
+    date,
+    group,
+    source: { billId, dueDate, paymentId },
   };
 }
 
-/** With the people and the method of the bill's last split. Their amounts keep their proportions. */
-export function formOfBill(source: SplitSource, last: SplitInput | null, locale: Locale): SplitForm {
-  const { billId, title, amount, currency } = source;
-  const form = { ...EMPTY_FORM, billId, title, currency, subtotal: amountText(locale, amount, currency) };
+/** With the people, payer, group and method of the bill's last split. Their amounts keep their proportions. */
+export function formOfBill(bill: SplitSource, last: SplitInput | null, locale: Locale): SplitForm {
+  const { title, amount, currency, ...source } = bill;
+  const subtotal = amountText(locale, amount, currency);
+  const form = { ...EMPTY_FORM, source, title, currency, subtotal, date: source.dueDate };
   if (!last) return form;
   const amounts = scaleAmounts(last, amount);
-  const people = formOfSplit(last, locale).people.map((person, index) => ({
+  const { people, method, payer, payTo, group } = formOfSplit(last, locale);
+  const scaled = people.map((person, index) => ({
     ...person,
     amount: amountText(locale, amounts[index], currency),
   }));
-  return { ...form, method: last.method, people };
+  return { ...form, people: scaled, method, payer, payTo, group };
 }
+
+/** The same split a month after `day`, with nothing paid back. */
+export const formOfNextMonth = (split: SplitInput, day: Day, locale: Locale): SplitForm =>
+  formOfSplit({ ...split, date: addMonths(day, 1), dueDate: null, paymentId: null }, locale);

@@ -1,6 +1,10 @@
 import { useStore } from 'zustand';
+import type { Day } from '@/domain/calendar/day';
 import { wallClockAt } from '@/domain/calendar/zone';
 import type { Debt } from '@/domain/splits/debts';
+import { payToOf } from '@/domain/splits/names';
+import type { Party } from '@/domain/splits/parties';
+import type { Repayment } from '@/domain/splits/repayment';
 import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
@@ -15,52 +19,85 @@ export const placeholderName = ({ t }: Locale, position: number): string =>
 export const personName = (locale: Locale, { people }: SplitInput, position: number): string =>
   people[position]?.name || placeholderName(locale, position);
 
-/** Words the day on which a split was saved. */
-export function useSplitDate(): (split: Split) => string {
-  const [{ format }, timeZone, today] = [useLocale(), useStore(timeZoneStore), useToday()];
-  return ({ createdAt }) => format.day(wallClockAt(Date.parse(createdAt), timeZone).day, today);
+export const partyName = (locale: Locale, { name, seat }: Party): string =>
+  name || placeholderName(locale, seat?.position ?? 0);
+
+/** Joins those that are there. */
+export const knownFacts = ({ format }: Locale, ...facts: (string | null | undefined)[]): string =>
+  format.facts(...facts.flatMap((fact) => fact || []));
+
+/** A split from before 1.2 has no date of its own, and stands under the day on which it was saved. */
+export function useSplitDay(): (split: Split) => Day {
+  const timeZone = useStore(timeZoneStore);
+  return ({ date, createdAt }) => date ?? wallClockAt(Date.parse(createdAt), timeZone).day;
 }
+
+export function useSplitDate(): (split: Split) => string {
+  const [{ format }, dayOf, today] = [useLocale(), useSplitDay(), useToday()];
+  return (split) => format.day(dayOf(split), today);
+}
+
+const payToLine = ({ t }: Locale, name: string, details: string): string[] =>
+  details ? [t('split.payToLine', { name, details })] : [];
 
 const asMessage = ({ isRtl }: Locale, lines: string[]): string =>
   lines.map((line) => asLine(line, isRtl)).join('\n');
 
-/** A title line, a line for each person, and the total. */
-export function splitText(locale: Locale, split: SplitInput): string {
+/** A title line, a line for each person, the total, and how to pay the payer. */
+export function splitText(locale: Locale, split: SplitInput, today: Day): string {
   const { t, format } = locale;
   const { people, grand } = breakDown(split);
   const line = (name: string, amount: number): string =>
     t('common.nameAndValue', { name, value: format.money({ amount, currency: split.currency }) });
+  // A bill has the same title every month.
+  const date = split.billId && split.date && format.day(split.date, today);
   return asMessage(locale, [
-    format.userText(splitTitle(locale, split)),
+    knownFacts(locale, format.userText(splitTitle(locale, split)), date),
     ...people.map(({ total }, position) => line(personName(locale, split, position), total)),
     line(t('split.total'), grand),
+    ...payToLine(locale, personName(locale, split, split.paidBy ?? 0), split.payTo),
   ]);
 }
 
-interface DebtWords {
-  name: string;
-  payer: string;
-  /** Its one split, which tells unnamed people apart, or else how many there are. */
-  source: string;
-}
-
-/** `dateOf` words the day of a split, which stands in for a missing title. */
-export function describeDebt(locale: Locale, { shares }: Debt, dateOf: (split: Split) => string): DebtWords {
-  const [{ split, position }] = shares;
-  return {
-    name: personName(locale, split, position),
-    payer: personName(locale, split, split.paidBy ?? 0),
-    source:
-      shares.length > 1 ? locale.t('split.count', { count: shares.length }) : split.title || dateOf(split),
-  };
-}
-
-/** A heading, and a line for each debt. */
-export function debtsText(locale: Locale, debts: readonly Debt[], dateOf: (split: Split) => string): string {
-  const { t, format } = locale;
-  const lines = debts.map((debt) => {
-    const { name, payer, source } = describeDebt(locale, debt, dateOf);
-    return format.facts(t('split.owes', { name, payer, value: format.money(debt) }), source);
+export const debtSentence = (locale: Locale, debt: Debt): string =>
+  locale.t('split.owes', {
+    name: partyName(locale, debt.from),
+    payer: partyName(locale, debt.to),
+    value: locale.format.money(debt),
   });
-  return asMessage(locale, [t('split.stillOwed'), ...lines]);
+
+export const repaymentSentence = (locale: Locale, repayment: Repayment): string =>
+  locale.t('split.repaid', {
+    name: repayment.from || placeholderName(locale, repayment.fromPosition ?? 0),
+    payer: repayment.to || placeholderName(locale, repayment.toPosition ?? 0),
+    value: locale.format.money(repayment),
+  });
+
+/** What a debt is for. `dateOf` words the day of a split, which stands in for a missing title. */
+export function debtSource({ t }: Locale, { group, splits }: Debt, dateOf: (split: Split) => string): string {
+  const [split] = splits;
+  if (group) return group;
+  if (!split) return t('split.overpaid');
+  return splits.length > 1 ? t('split.count', { count: splits.length }) : split.title || dateOf(split);
+}
+
+/** A heading, a line for each debt, and how to pay each person who is owed. */
+export function debtsText(
+  locale: Locale,
+  splits: readonly Split[],
+  debts: readonly Debt[],
+  dateOf: (split: Split) => string,
+): string {
+  const creditors = new Map(debts.map(({ to }) => [to.key, to]));
+  const detailsOf = ({ name, seat }: Party): string =>
+    seat
+      ? (splits.find(({ id, paidBy }) => id === seat.splitId && paidBy === seat.position)?.payTo ?? '')
+      : payToOf(splits, name);
+  return asMessage(locale, [
+    locale.t('split.stillOwed'),
+    ...debts.map((debt) => locale.format.facts(debtSentence(locale, debt), debtSource(locale, debt, dateOf))),
+    ...[...creditors.values()].flatMap((party) =>
+      payToLine(locale, partyName(locale, party), detailsOf(party)),
+    ),
+  ]);
 }
