@@ -48,6 +48,6 @@ export function csvSources({ bills, payments, splits }: Backup, report?: ReportP
     source('payments.csv', PAYMENTS_CSV, payments, (payment) =>
       writePayment(payment, ledgers.get(payment.billId)?.bill.name ?? ''),
     ),
-    ...(splits.length > 0 ? [source('splits.csv', SPLITS_CSV, splits, writeSplit)] : []),
+    ...(splits.length > 0 ? [source('splits.csv', SPLITS_CSV, splits, (split) => writeSplit(split))] : []),
   ];
 }
