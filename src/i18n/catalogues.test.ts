@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import 'intl-pluralrules';
+import './pluralRules';
 import { describe, expect, it } from 'vitest';
+import { localeOf } from '../../tests/support/localeOf';
 import { LANGUAGE_TAGS } from './languages';
+import { OVERLAYS } from './overlays';
 
 const FOLDER = 'src/i18n/locales';
 const PLURAL = /_(zero|one|two|few|many|other)$/;
@@ -64,4 +66,44 @@ it.each(LANGUAGE_TAGS.filter((tag) => tag !== 'en'))('%s leaves no sentence in E
       ([key, text]) => text === english.get(key) && /[a-z]{2,} [a-z]{2,}/i.test(text),
     ),
   ).toEqual([]);
+});
+
+it('has a file for each overlay, and no other', () => {
+  expect(readdirSync('src/i18n/overlays').sort()).toEqual(OVERLAYS.map(({ tag }) => `${tag}.json`).sort());
+});
+
+describe.each(OVERLAYS)('the overlay $tag', ({ language, load }) => {
+  const [base, overlay] = [read(language), new Map(flatten(load()))];
+
+  it('holds only keys that exist, each in all its plural forms', () => {
+    const stems = new Set([...overlay.keys()].map((key) => key.replace(PLURAL, '')));
+    const expected = [...base.keys()].filter((key) => stems.has(key.replace(PLURAL, '')));
+    expect([...overlay.keys()].sort()).toEqual(expected.sort());
+  });
+
+  it('keeps every placeholder', () => {
+    expect(
+      [...overlay].filter(
+        ([key, text]) => placeholdersIn(text).join() !== placeholdersIn(base.get(key)).join(),
+      ),
+    ).toEqual([]);
+  });
+});
+
+it.each([
+  ['en', 'GB', 'US', 'category.dining', 'Eating out'],
+  ['es', 'MX', 'ES', 'field.amount', 'Monto'],
+  ['es', '419', null, 'field.amount', 'Monto'],
+  ['fr', 'CA', 'BE', 'category.groceries', 'Épicerie'],
+  ['pt-BR', 'PT', 'US', 'common.save', 'Guardar'],
+] as const)('words %s for %s, and not for %s', (language, region, elsewhere, key, text) => {
+  const [regional, usual] = [localeOf(language, region), localeOf(language, elsewhere)];
+  expect([regional.t(key), usual.t(key)]).toEqual([text, read(language).get(key)]);
+  // The rest falls back to the language, with its plurals, and not to English.
+  const rest = ({ t }: typeof usual) => [
+    t('tab.history'),
+    t('due.inDays', { count: 1 }),
+    t('due.inDays', { count: 2 }),
+  ];
+  expect(rest(regional)).toEqual(rest(usual));
 });

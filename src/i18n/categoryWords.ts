@@ -8,9 +8,9 @@ import type { Locale } from './locale';
 // English too, since brands are listed there once, and bills are often named in it.
 const suggesterFor = memoize(({ t }: Locale) =>
   createCategorySuggester((key) => {
-    if (key === 'other') return [];
     const { category, categoryWords } = CATALOGUES.en();
-    const lists = [t(`category.${key}`), t(`categoryWords.${key}`), category[key], categoryWords[key]];
+    const names = key === 'other' ? [] : [t(`category.${key}`), category[key]];
+    const lists = [...names, t(`categoryWords.${key}`), categoryWords[key]];
     return toPlainDigits(lists.join()).split(',');
   }),
 );

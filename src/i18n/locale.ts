@@ -1,5 +1,4 @@
-// Hermes has no PluralRules, and without them i18next would silently use English plurals everywhere.
-import 'intl-pluralrules';
+import './pluralRules';
 import { createInstance, type i18n, type TFunction } from 'i18next';
 import { memoize } from '@/domain/shared/memoize';
 import type { DeviceLocale } from '@/platform/deviceLocale';
@@ -7,6 +6,7 @@ import { asLine } from './bidi';
 import { CATALOGUES } from './catalogues';
 import { createFormat, type Format } from './format';
 import { LANGUAGES, resolveLanguage, type Language } from './languages';
+import { overlayFor } from './overlays';
 
 /** Everything that depends on the language and region. A change of either makes a new one. */
 export interface Locale {
@@ -24,6 +24,7 @@ function rememberTranslations(i18next: i18n, isRtl: boolean): TFunction {
   const sentence = memoize((key: string) => memoize((values: string) => translate(key, JSON.parse(values))));
   const plain = memoize((key: string) => {
     const text: string | undefined = i18next.getResource(i18next.language, 'translation', key);
+    // What an overlay leaves out is found by i18next's fallback.
     return text === undefined ? translate(key, {}) : asLine(text, isRtl);
   });
   return ((key: string, values?: object) =>
@@ -35,6 +36,7 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
   const { uses24HourClock } = device;
   const isRtl = LANGUAGES[language].isRtl ?? false;
   const format = createFormat(language, device);
+  const overlay = overlayFor(language, device.region);
 
   const i18next = createInstance().use({
     type: 'formatter',
@@ -48,9 +50,14 @@ export function createLocale(choice: string, device: DeviceLocale): Locale {
   // A sentence that starts with a placeholder would otherwise take its direction from what fills it.
   i18next.use({ type: 'postProcessor', name: 'direction', process: (text: string) => asLine(text, true) });
   void i18next.init({
-    lng: language,
-    fallbackLng: 'en',
-    resources: { en: { translation: CATALOGUES.en() }, [language]: { translation: CATALOGUES[language]() } },
+    lng: overlay?.tag ?? language,
+    fallbackLng: [language, 'en'],
+    load: 'currentOnly',
+    resources: {
+      en: { translation: CATALOGUES.en() },
+      [language]: { translation: CATALOGUES[language]() },
+      ...(overlay && { [overlay.tag]: { translation: overlay.load() } }),
+    },
     initAsync: false,
     nsSeparator: false,
     ignoreJSONStructure: false,
