@@ -64,7 +64,7 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
 
   await app.openBill('Dentist');
   await tap('skip');
-  await dialog('restart-bill', 'restart-bill');
+  await sheet('restart-bill', 'restart-bill');
   await open('back', 'sort-cost', 'all-bills');
   await app.id('bills-search').fill('');
   await open('sort-cost', 'bill-row', 'all-bills-by-cost');
@@ -91,8 +91,8 @@ async function editor({ app, visit, tap, open, openSheet, sheet, dialog }: Guide
   await dialog('bill-delete', 'delete-bill');
   await app.fillBill({ amount: '650', due: '2027-04-20' });
   await openSheet('bill-save');
-  await open('edit-as-mistake', 'edit-first-date', 'edit-as-mistake');
-  await open('edit-from-date', 'edit-start', 'edit-from-date');
+  await open('edit-as-mistake', 'edit-preview', 'edit-as-mistake');
+  await open('edit-from-date', 'edit-preview', 'edit-from-date');
   await tap('sheet-close');
   await dialog('cancel', 'discard', 'confirm');
 
