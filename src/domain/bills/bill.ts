@@ -63,6 +63,3 @@ export const isPaidAutomatically = ({ autopayFrom, autopayDeclined }: Autopay, d
 
 export const byName = (bills: readonly Bill[], compareNames: (a: string, b: string) => number): Bill[] =>
   [...bills].sort((a, b) => compareNames(a.name, b.name));
-
-export const isFinished = ({ nextDueDate, pausedOn }: Pick<Bill, 'nextDueDate' | 'pausedOn'>): boolean =>
-  nextDueDate === null && pausedOn === null;

@@ -125,5 +125,3 @@ export const upcomingWindow = (today: Day): DateWindow => ({
 
 export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
   openDates(schedule, overdueWindow(today));
-
-export const usualAmount = (schedule: Schedule): Money => usualPrice(schedule, periodOn(schedule, LAST_DAY));

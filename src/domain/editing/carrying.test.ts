@@ -225,6 +225,12 @@ it('a bill with no past becomes what the form shows, even one that was started t
   expect(await rent.owed(9)).toEqual(['2027-03-25 5', '2027-04-25 5']);
 });
 
+it('a bill with no past takes a first date, and an end that is typed with it, as they are', async () => {
+  const rent = await bill('2027-03-20');
+  await rent.save({ first: '2027-03-12', end: 'date', endsOn: '2027-03-15' });
+  expect(await rent.owed(9)).toEqual(['2027-03-12 600']);
+});
+
 it('an end is shown first only when it changes what is overdue', async () => {
   const rent = await bill('2026-11-20');
   expect(reachesThePast(await rent.preview({ end: 'date', endsOn: '2027-06-01' }))).toBe(false);

@@ -125,8 +125,9 @@ function withNewTerms(stored: BillLedger, edit: BillEdit, today: Day): BillLedge
 function simplyCorrected(stored: BillLedger, edit: BillEdit, today: Day): BillLedger {
   const priced = changesPrice(edit) ? withCorrectedPrice(stored, edit, today) : stored;
   const start = comingDate(billOf(priced), today);
-  if (!start || !(edit.nextDate || edit.repeat)) return priced;
-  const { bill, payments } = withDatesFrom(priced, edit, start, today);
+  const nextDate = edit.nextDate ?? edit.firstDate;
+  if (!start || !(nextDate || edit.repeat)) return priced;
+  const { bill, payments } = withDatesFrom(priced, { ...edit, nextDate }, start, today);
   const shown = { ...bill, endsOn: stored.bill.endsOn, autopayFrom: stored.bill.autopayFrom };
   return { bill: edit.startsToday ? fromToday(shown, today) : shown, payments };
 }
@@ -160,14 +161,32 @@ function autopayOf(ledger: BillLedger, { autopay }: BillEdit, today: Day): Parti
   return { autopayFrom: earlierOf(autopayFrom, billOf(ledger).nextDueDate ?? today), autopayDeclined: [] };
 }
 
+/** A typed date that the bill's end would cut off could not be shown in its field again. */
+function isCutOff(
+  ledger: BillLedger,
+  { firstDate, nextDate, repeat, startsLater }: BillEdit,
+  today: Day,
+): boolean {
+  if (nextDate) return nextDate > (ledger.bill.endsOn ?? nextDate);
+  if (!firstDate || (repeat && startsLater)) return false;
+  return startOfTerms(billOf(ledger), today).firstDueDate !== firstDate;
+}
+
 function withWhatIsOwed(stored: BillLedger, edit: BillEdit, today: Day): BillLedger {
   const change = hasPast(billOf(stored), today) ? withNewTerms : simplyCorrected;
-  const ended = { ...stored, bill: { ...stored.bill, ...edit.details, ...endOf(edit) } };
-  const { bill, payments } = change(ended, edit, today);
-  // The end moves with the dates, unless it was typed too.
-  const ledger = { bill: { ...bill, periods: joined(bill.periods), ...endOf(edit) }, payments };
-  const endsFirst = edit.nextDate && ledger.bill.endsOn && ledger.bill.endsOn < edit.nextDate;
-  if (endsFirst) throw new DateRefusal({ kind: 'afterEnd' });
+  const end = endOf(edit);
+  // An end moves with the dates. One that was typed too is lifted meanwhile, and then taken as it is.
+  const lifted = {
+    ...('endsOn' in end && { endsOn: null }),
+    ...('instalments' in end && { instalments: null }),
+  };
+  const { bill, payments } = change(
+    { ...stored, bill: { ...stored.bill, ...edit.details, ...lifted } },
+    edit,
+    today,
+  );
+  const ledger = { bill: { ...bill, periods: joined(bill.periods), ...end }, payments };
+  if (isCutOff(ledger, edit, today)) throw new DateRefusal({ kind: 'afterEnd' });
   const dropped = new Set(changesEnd(edit) && edit.dropsLaterAutopay ? autopayAfterEnd(ledger) : []);
   return mapPayments(ledger, (payment) => (dropped.has(payment) ? null : payment));
 }

@@ -75,5 +75,3 @@ export function revert(
     payments: [...kept, ...removed],
   };
 }
-
-export { billOf } from './standing';

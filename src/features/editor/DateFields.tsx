@@ -14,7 +14,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import type { EditorProps } from './billForm';
 import type { DatesForm } from './datesForm';
-import { isAfterEnd, useDraftOutcome } from './draftOutcome';
+import { isAtEndField, useDraftOutcome } from './draftOutcome';
 import { DueDateField, useShownDates } from './DueDateField';
 import { Hint } from './Hint';
 import { NextDates } from './NextDates';
@@ -38,14 +38,16 @@ export function DateFields(props: EditorProps): ReactElement {
   }, [dates, getFieldState, trigger]);
 
   const anchor = [shownDate.nextDate, shownDate.firstDate].find((date) => date && isDay(date.value));
-  const endError = isAfterEnd(outcome.refusal)
+  const endError = isAtEndField(outcome)
     ? t('problem.dateFrom', { date: format.dayWithYear(anchor?.value ?? today) })
     : undefined;
   return (
     <>
       {shownDate.firstDate && <DueDateField {...props} outcome={outcome} shown={shownDate.firstDate} />}
-      {shownDate.nextDate && <DueDateField {...props} outcome={outcome} shown={shownDate.nextDate} />}
-      {opened && <OverdueDates bill={opened.bill} />}
+      <View>
+        {shownDate.nextDate && <DueDateField {...props} outcome={outcome} shown={shownDate.nextDate} />}
+        {opened && <OverdueDates bill={opened.bill} />}
+      </View>
       <View style={layout.tightStack}>
         <RepeatField form={form} />
         <Later>

@@ -20,7 +20,7 @@ import { refusalText } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { fillIn, type EditorProps, type OpenedBill } from './billForm';
 import { repeatIn } from './datesForm';
-import { isAfterEnd, type DraftOutcome } from './draftOutcome';
+import { isAtEndField, type DraftOutcome } from './draftOutcome';
 
 type FieldName = 'firstDate' | 'nextDate';
 
@@ -87,7 +87,7 @@ export function DueDateField(props: DueDateFieldProps): ReactElement {
   const { fieldState } = useField({ control: form.control, name: 'typedDate' });
   // With no date typed it is the repeat that is refused, and the next date says so. The end has its own field.
   const speaksForRepeat = outcome.dates.typedField === '' && name === 'nextDate';
-  const refusal = (isTyped || speaksForRepeat) && !isAfterEnd(outcome.refusal) ? outcome.refusal : null;
+  const refusal = (isTyped || speaksForRepeat) && !isAtEndField(outcome) ? outcome.refusal : null;
   const error =
     (isTyped && fieldState.error?.message) || (refusal ? refusalText(locale, refusal) : undefined);
 

@@ -64,5 +64,6 @@ export function useDraftOutcome({ form: { control }, opened }: EditorProps): Dra
     : { dates, asks, bill: outcome, refusal: null };
 }
 
-export const isAfterEnd = (refusal: Refusal | null): boolean =>
-  refusal instanceof DateRefusal && refusal.problem.kind === 'afterEnd';
+/** A date that lies after the typed last day is said at that field. */
+export const isAtEndField = ({ refusal, dates }: DraftOutcome): boolean =>
+  dates.end === 'date' && refusal instanceof DateRefusal && refusal.problem.kind === 'afterEnd';
