@@ -55,9 +55,9 @@ interface HouseholdColumns extends Pick<Household, 'paidCount' | 'onTimeCount' |
   paid: Payment[];
 }
 
-export function without(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
+export function without<Item>(items: readonly Item[], others: readonly Item[]): Item[] {
   const left = new Set(others);
-  return payments.filter((payment) => !left.has(payment));
+  return items.filter((item) => !left.has(item));
 }
 
 /** Writes what differs between the two. `room` is how many more payments may be stored. */

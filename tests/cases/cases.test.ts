@@ -24,6 +24,7 @@ import { compareText } from '@/domain/text/text';
 import { readAmount } from '@/i18n/readAmount';
 import { DETAILS, monthly, openLedger } from '../support/ledger';
 import { localeOfPhone } from '../support/localeOf';
+import { runDebts } from './debts';
 
 const FOLDER = process.env.CASES ?? join(import.meta.dirname, 'data');
 const createdAt = '2027-01-01T00:00:00.000Z';
@@ -173,6 +174,7 @@ async function runLedger({
 
 const RUNNERS = {
   ledger: runLedger,
+  debts: runDebts,
 
   amounts: ({ text, locale, currency }: Record<string, string>) =>
     readAmount(localeOfPhone(locale), text, currency).value ?? 'invalid',

@@ -1,5 +1,4 @@
 // From a stored bill to what the editor shows, and from what it then holds to an edit or a new bill.
-import type { NewBill } from '@/data/bills';
 import type { Bill } from '@/domain/bills/bill';
 import { nextCancelDay } from '@/domain/bills/cancelBy';
 import { startTimeline } from '@/domain/bills/periods';
@@ -14,6 +13,7 @@ import { relabel } from '@/domain/editing/reprice';
 import { DateRefusal } from '@/domain/ledger/refusal';
 import { isSamePrice, type Money } from '@/domain/money/money';
 import { BILL_DEFAULTS } from '@/domain/records/billFields';
+import type { NewBill } from '@/state/bills';
 import type { DraftDates } from './datesForm';
 
 /** What the editor's fields say, once read. */

@@ -176,7 +176,13 @@ export function PaymentSheet({
               <Button
                 title={t('bill.splitThis')}
                 kind="outlined"
-                onPress={() => splitThis(bill, { amount: payment.amountPaid, currency: payment.currency })}
+                onPress={() =>
+                  splitThis(
+                    bill,
+                    { amount: payment.amountPaid, currency: payment.currency, dueDate: payment.dueDate },
+                    payment.id,
+                  )
+                }
                 testID="split-payment"
                 style={layout.flexible}
               />
