@@ -1,136 +1,36 @@
-import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import type { Bill } from '@/domain/bills/bill';
-import { overdueDates } from '@/domain/bills/schedule';
-import { addDays } from '@/domain/calendar/day';
-import { STATUS_FILTERS, summarize, type PaymentFilter } from '@/domain/history/history';
-import { billsChosenBy, buildRecord, countOverdueIn, type RecordScope } from '@/domain/history/onTimeRecord';
+import { dueDates } from '@/domain/bills/timeline';
+import { STATUS_FILTERS, summarize } from '@/domain/history/history';
+import { billsChosenBy, overdueOf } from '@/domain/history/onTimeRecord';
 import { reviewYear } from '@/domain/history/yearReview';
 import type { Payment } from '@/domain/payments/payment';
-import type { Ledger } from '../../tests/support/ledger';
-import { FOLDED, mixedHousehold, TODAY } from '../../tests/support/mixedHousehold';
+import { mixedHousehold, TODAY } from '../../tests/support/mixedHousehold';
+import {
+  billsIn,
+  byDueDate,
+  counts,
+  daysLateOf,
+  feesOf,
+  figureOf,
+  finds,
+  HAS_STATUS,
+  inEveryHousehold,
+  isLate,
+  listed,
+  missedIn,
+  moneyIn,
+  percentOf,
+  sum,
+  totalOfDate,
+  totalsOf,
+  within,
+  type Row,
+} from '../../tests/support/recount';
 
-// Every figure is held to a plain recount of the stored rows, which shares no code with the queries.
-
-const SEARCHES: Record<string, string> = {
-  ELEC: 'elec',
-  é: 'e',
-  '%': '%',
-  _: '_',
-  strasse: 'strasse',
-  елк: 'елк',
-  'REF. ab': 'ref. ab',
-  " ' OR 1=1": "' or 1=1",
-  '  ': '',
-};
-
-const day = fc.nat(950).map((days) => addDays(TODAY, 20 - days));
-const sometimes = <Value>(arbitrary: fc.Arbitrary<Value>) =>
-  fc.oneof({ weight: 2, arbitrary: fc.constant(undefined) }, { weight: 1, arbitrary });
-const anyChoice = fc.record({
-  bill: sometimes(fc.nat(11)),
-  categoryId: sometimes(fc.constantFrom(1, 2, 3)),
-  range: sometimes(fc.tuple(day, day).map((days) => ({ from: days.sort()[0], to: days[1] }))),
-  status: sometimes(fc.constantFrom(...STATUS_FILTERS)),
-  search: sometimes(fc.constantFrom(...Object.keys(SEARCHES))),
-});
-
-interface Row {
-  id: string;
-  bill: Bill;
-  due: string;
-  paid: string | null;
-  amount: number;
-  currency: string;
-  settles: number;
-  automatic: number;
-  estimate: number;
-  note: string;
-}
-
-interface World {
-  ledger: Ledger;
-  bills: Bill[];
-  rows: Row[];
-  choices: (RecordScope & Pick<PaymentFilter, 'status'>)[];
-}
-
-function inEveryHousehold(check: (world: World) => Promise<void>): Promise<void> {
-  const choices = fc.array(anyChoice, { minLength: 15, maxLength: 15 });
-  const property = fc.asyncProperty(fc.noShrink(fc.integer()), choices, async (seed, choices) => {
-    const ledger = await mixedHousehold(seed);
-    const bills = await ledger.listBills();
-    const [{ columns, values }] = ledger.sqlite
-      .exec(`SELECT id, bill_id AS bill, due_date AS due, paid_date AS paid,
-      amount_paid AS amount, currency, settles, is_automatic AS automatic, is_estimate AS estimate, note FROM payments`);
-    const rows = values
-      .map((cells) => Object.fromEntries(columns.map((name, index) => [name, cells[index]])))
-      .map((row) => ({ ...row, bill: bills.find(({ id }) => id === row.bill) }) as Row);
-    const chosen = choices.map(({ bill, ...rest }) => ({
-      ...rest,
-      billId: bill === undefined ? undefined : (bills[bill]?.id ?? 'gone'),
-    }));
-    await check({ ledger, bills, rows, choices: [{}, ...chosen] });
-  });
-  return fc.assert(property, { numRuns: 10, endOnFailure: true });
-}
-
-const sum = (rows: Row[]) => rows.reduce((total, { amount }) => total + amount, 0);
-const listed = (row: Row) => row.paid ?? row.due;
-const counts = (row: Row) => row.paid !== null && row.settles === 1;
-const isLate = (row: Row) => counts(row) && row.paid! > row.due;
-const within = (day: string, range?: { from: string; to: string }) =>
-  !range || (day >= range.from && day <= range.to);
-const finds = (text: string, search = '  ') => FOLDED[text].includes(SEARCHES[search]);
-const byDueDate = (rows: Row[]) => rows.toSorted((a, b) => (a.due < b.due ? -1 : 1));
-const totalOfDate = (rows: Row[], { bill, due }: Row) =>
-  sum(rows.filter((row) => row.bill === bill && row.due === due));
-
-const HAS_STATUS = {
-  onTime: (row: Row) => counts(row) && !isLate(row),
-  late: isLate,
-  partial: (row: Row) => row.settles === 0,
-  skipped: (row: Row) => row.paid === null,
-  automatic: (row: Row) => row.automatic === 1,
-  byHand: (row: Row) => row.paid !== null && row.automatic === 0,
-};
-
-const moneyIn = (currency: string, rows: Row[]) => {
-  const own = rows.filter((row) => row.currency === currency);
-  return { amount: sum(own), currency, ...(own.some((row) => row.estimate) && { isEstimate: true }) };
-};
-
-function percentOf(rows: Row[]) {
-  const [paid, onTime] = [rows.filter(counts).length, rows.filter(HAS_STATUS.onTime).length];
-  return paid === 0 ? null : Math.floor((200 * onTime + paid) / (2 * paid));
-}
-
-function figureOf(rows: Row[]) {
-  const byHand = percentOf(rows.filter(HAS_STATUS.byHand));
-  return {
-    paidCount: rows.filter(counts).length,
-    onTimeCount: rows.filter(HAS_STATUS.onTime).length,
-    percent: percentOf(rows),
-    byHandPercent: byHand === percentOf(rows) ? null : byHand,
-  };
-}
-
-const billsIn = ({ bills, rows }: World, { billId, categoryId, search }: RecordScope) =>
-  bills.filter(
-    (bill) =>
-      (!billId || billId === bill.id) &&
-      (!categoryId || categoryId === bill.categoryId) &&
-      (finds(bill.name, search) || rows.some((row) => row.bill === bill && finds(row.note, search))),
-  );
-
-const missedIn = (world: World, scope: RecordScope) =>
-  billsIn(world, scope)
-    .flatMap((bill) => overdueDates(bill, TODAY).map(({ dueDate }) => dueDate))
-    .filter((day) => within(day, scope.range));
-
-it('has every status among the payments of a household', async () => {
+it('has every status, and late fees, among the payments of a household', async () => {
   const ledger = await mixedHousehold(1);
   for (const status of STATUS_FILTERS) expect(await ledger.listPayments({ status })).not.toEqual([]);
+  expect((await ledger.listPayments({})).some(({ lateFee }) => lateFee > 0)).toBe(true);
 });
 
 it("recounts History's list, totals, percentages and overdue dates under any filters", () =>
@@ -144,7 +44,8 @@ it("recounts History's list, totals, percentages and overdue dates under any fil
           chosen.includes(row.bill) &&
           within(listed(row), range) &&
           (!rest.status || HAS_STATUS[rest.status](row)) &&
-          (finds(row.bill.name, rest.search) || finds(row.note, rest.search)),
+          (!rest.currency || rest.currency === row.currency) &&
+          finds(row, rest.typed),
       );
 
       const { payments, tallies, foundBillIds } = await ledger.getHistory(filter, 3);
@@ -157,7 +58,7 @@ it("recounts History's list, totals, percentages and overdue dates under any fil
 
       expect(summarize(tallies, 'USD')).toEqual({
         ...figureOf(found),
-        totals: [moneyIn('USD', found), moneyIn('JPY', found)].filter(({ amount }) => amount > 0),
+        totals: totalsOf(found),
       });
       expect(tallies).toMatchObject(
         tallies.map(({ currency, month }) =>
@@ -167,55 +68,74 @@ it("recounts History's list, totals, percentages and overdue dates under any fil
           ),
         ),
       );
-      expect(countOverdueIn(billsChosenBy(bills, filter, foundBillIds), filter, TODAY)).toBe(
-        missedIn(world, { ...rest, range }).length,
-      );
+      const missed = missedIn(world, rest);
+      expect(overdueOf(billsChosenBy(bills, filter, foundBillIds), TODAY)).toEqual({
+        overdueCount: missed.length,
+        overdueBillIds: [...new Set(missed.map(({ bill }) => bill.id))],
+      });
     }
   }));
 
-it("recounts the record's streaks, comparison and late bills", () =>
+it("recounts the record's figure, streaks, comparison, late bills and fees, all by due date", () =>
   inEveryHousehold(async (world) => {
     for (const scope of world.choices) {
-      const stored = await world.ledger.getRecord(scope, TODAY);
-      const record = buildRecord(stored, world.bills, scope, TODAY);
+      const record = await world.ledger.getRecord(world.bills, scope, TODAY);
       const chosen = billsIn(world, scope);
       const rows = world.rows.filter((row) => chosen.includes(row.bill));
       const missed = missedIn(world, scope);
       const due = rows.filter((row) => counts(row) && within(row.due, scope.range));
       const runs = [
         ...due.map((row) => row.due + (isLate(row) ? 'x' : 'o')),
-        ...missed.map((day) => `${day}x`),
+        ...missed.filter(({ dueDate }) => within(dueDate, scope.range)).map(({ dueDate }) => `${dueDate}x`),
       ]
         .sort()
         .map((entry) => entry.at(-1))
         .join('')
         .split('x');
-      const delays = due
-        .filter(isLate)
-        .map((row) => (Date.parse(row.paid!) - Date.parse(row.due)) / 86_400_000);
+      const delays = due.filter(isLate).map(daysLateOf);
 
       const compared = scope.range ?? { from: '2028-03-01', to: '2029-02-28' };
-      const recent = rows.filter((row) => within(listed(row), compared));
+      const recent = rows.filter((row) => within(row.due, compared));
       // A year earlier, 28 February is the last of its month where it was so, and there may be no 29th.
       const back = (day: string) => `${Number(day.slice(0, 4)) - 1}${day.slice(4)}`;
       const earlier = {
         from: back(compared.from).replace('2027-02-29', '2027-02-28'),
         to: back(compared.to).replace('2028-02-28', '2028-02-29'),
       };
-      const [percent, percentBefore] = [
-        percentOf(recent),
-        percentOf(rows.filter((row) => within(listed(row), earlier))),
-      ];
-      const verdict = ['worse', 'same', 'better'][Math.sign(percent! - percentBefore!) + 1];
+      const before = rows.filter((row) => within(row.due, earlier));
+      const [now, then] = [figureOf(recent), figureOf(before)];
+      const fewer = Math.min(now.paidCount, then.paidCount);
+      const gap = now.onTimeCount / now.paidCount - then.onTimeCount / then.paidCount;
+      const isReal = Math.abs(now.percent! - then.percent!) >= 5 && Math.abs(gap) * fewer > 2 - 1e-9;
+      const verdict = ['worse', 'same', 'better'][isReal ? Math.sign(gap) + 1 : 1];
 
       expect(record).toMatchObject({
-        figure: figureOf(rows.filter((row) => within(listed(row), scope.range))),
+        figure: figureOf(due),
         overdueCount: missed.length,
         currentStreak: missed.length > 0 ? 0 : runs.at(-1)!.length,
         bestStreak: Math.max(...runs.map((run) => run.length)),
         averageDaysLate: delays.length === 0 ? null : delays.reduce((a, b) => a + b) / delays.length,
-        comparison: percent === null || percentBefore === null ? null : { verdict, percent, percentBefore },
+        comparison:
+          fewer < 10 || (missed.length > 0 && verdict !== 'worse')
+            ? null
+            : { verdict, percent: percentOf(recent), percentBefore: percentOf(before) },
       });
+      const fees = feesOf(rows.filter((row) => within(row.due, scope.range)));
+      expect(record.fees.map(({ bill, amount, count }) => [bill.id, amount, count]).sort()).toEqual(
+        chosen
+          .map((bill) => fees.filter((row) => row.bill === bill))
+          .flatMap((own) => (own.length > 0 ? [[own[0].bill.id, sum(own), own.length]] : []))
+          .sort(),
+      );
+      const lastYear = rows.filter(
+        (row) => counts(row) && within(row.due, { from: '2028-03-01', to: TODAY }),
+      );
+      expect(record.months).toEqual(
+        [...new Set(lastYear.map(({ due }) => due.slice(0, 7)))].sort().map((month) => {
+          const { paidCount, onTimeCount } = figureOf(lastYear.filter(({ due }) => due.startsWith(month)));
+          return { month, paidCount, onTimeCount };
+        }),
+      );
       const lateBills = chosen
         .map((bill) => recent.filter((row) => row.bill === bill))
         .filter((own) => own.some(isLate))
@@ -226,7 +146,7 @@ it("recounts the record's streaks, comparison and late bills", () =>
     }
   }));
 
-it("recounts a bill's latest dates and change of amount, a date costing the sum of its parts", () =>
+it("recounts a bill's latest dates and change of amount, a date costing the sum of its parts less fees", () =>
   inEveryHousehold(async ({ ledger, bills, rows }) => {
     for (const bill of bills) {
       const settled = byDueDate(rows.filter((row) => row.bill === bill && row.settles)).reverse();
@@ -235,7 +155,7 @@ it("recounts a bill's latest dates and change of amount, a date costing the sum 
       const at = priced.findLastIndex((row, index) =>
         priced.slice(0, index).every((later) => priceOf(later).amount === priceOf(row).amount),
       );
-      expect((await ledger.getRecord({ billId: bill.id }, TODAY)).trail).toEqual({
+      expect((await ledger.getRecord(bills, { billId: bill.id }, TODAY)).trail).toEqual({
         latestDates: settled
           .slice(0, 12)
           .map((row) => ({ dueDate: row.due, paidDate: row.paid, ...priceOf(row) })),
@@ -246,51 +166,59 @@ it("recounts a bill's latest dates and change of amount, a date costing the sum 
     }
   }));
 
-it('recounts the year in review, comparing a year under way only up to the same day', () =>
-  inEveryHousehold(async ({ ledger, bills, rows }) => {
-    for (const year of [2026, 2027, 2028, 2029]) {
-      const review = reviewYear(await ledger.getYear(year, TODAY), bills, 'USD', TODAY);
-      const paidIn = (range: { from: string; to: string }) =>
-        rows.filter(({ paid }) => paid && within(paid, range));
-      const compared = { from: `${year - 1}-01-01`, to: year === 2029 ? '2028-02-29' : `${year - 1}-12-31` };
-      const [now, before] = [paidIn({ from: `${year}-01-01`, to: `${year}-12-31` }), paidIn(compared)];
-      const of = (bill: Bill, rows: Row[]) => rows.filter((row) => row.bill === bill);
-      const costOf = (currency: string, now: Row[], before: Row[]) => ({
-        paid: moneyIn(currency, now),
-        paidBefore: moneyIn(currency, before),
+it('recounts the year in review, comparing only the days that both years cover', () =>
+  inEveryHousehold(async ({ ledger, bills, rows: allRows }) => {
+    for (const [year, categoryId] of [[2026], [2027], [2028], [2029], [2027, 1], [2028, 2], [2029, 3]]) {
+      const review = reviewYear(await ledger.getYear(year, TODAY, categoryId), bills, 'USD', TODAY);
+      const rows = allRows.filter((row) => row.paid && (!categoryId || row.bill.categoryId === categoryId));
+      const paidIn = (from: string, to: string) => rows.filter(({ paid }) => within(paid!, { from, to }));
+      const [first = ''] = rows.map(listed).sort();
+      const month = first.startsWith(`${year - 1}`) ? first.slice(5, 7) : '01';
+      const daysBefore = {
+        from: `${year - 1}-${month}-01`,
+        to: year === 2029 ? '2028-02-29' : `${year - 1}-12-31`,
+      };
+      const [now, before] = [
+        paidIn(`${year}-01-01`, `${year}-12-31`),
+        paidIn(daysBefore.from, daysBefore.to),
+      ];
+      const compared = first < `${year}` ? paidIn(`${year}-${month}-01`, `${year}-12-31`) : [];
+      const costOf = (currency: string, which: (row: Row) => boolean = () => true) => ({
+        paid: moneyIn(currency, now.filter(which)),
+        paidCompared: moneyIn(currency, compared.filter(which)),
+        paidBefore: moneyIn(currency, before.filter(which)),
       });
+      const reviewed = bills.filter((bill) => [...now, ...before].some((row) => row.bill === bill));
 
-      expect(review.comparedWith).toEqual(before.length > 0 ? compared : null);
+      expect(review.comparison).toEqual(
+        before.length > 0
+          ? {
+              daysBefore,
+              days: { from: `${year}-${month}-01`, to: year === 2029 ? TODAY : `${year}-12-31` },
+              isPartial: month !== '01',
+            }
+          : null,
+      );
       expect(review.totals).toEqual(
-        ['USD', 'JPY']
-          .map((currency) => costOf(currency, now, before))
-          .filter(({ paid, paidBefore }) => paid.amount + paidBefore.amount > 0),
+        [costOf('USD'), costOf('JPY')].filter(({ paid, paidBefore }) => paid.amount + paidBefore.amount > 0),
       );
       expect(new Set(review.costs)).toEqual(
         new Set(
-          bills
-            .filter((bill) => of(bill, [...now, ...before]).length > 0)
-            .map((bill) => ({
-              bill,
-              billId: bill.id,
-              paymentCount: of(bill, now).length,
-              ...costOf(bill.periods[0].currency, of(bill, now), of(bill, before)),
-            })),
+          reviewed.map((bill) => ({
+            bill,
+            billId: bill.id,
+            paymentCount: now.filter((row) => row.bill === bill).length,
+            ...costOf(bill.periods[0].currency, (row) => row.bill === bill),
+          })),
         ),
       );
-      const rises = bills.flatMap((bill) => {
-        const priced = byDueDate(of(bill, rows).filter((row) => counts(row) && !bill.varies));
-        const inYear = priced.filter(({ paid }) => paid!.startsWith(`${year}`));
-        if (inYear.length === 0) return [];
-        const ends = [
-          priced.findLast(({ paid }) => paid!.startsWith(`${year - 1}`)) ?? inYear[0],
-          inYear.at(-1)!,
-        ];
-        const [was, is] = ends.map((row) => totalOfDate(rows, row));
-        return is > was && ends[1].due > ends[0].due ? [`${bill.id} ${was} ${is}`] : [];
+      const rises = reviewed.flatMap((bill) => {
+        const dates = dueDates(bill, { to: year === 2029 ? TODAY : `${year}-12-31` });
+        const [was, is] = [dates.findLast(({ dueDate }) => dueDate < `${year}`) ?? dates[0], dates.at(-1)];
+        return !bill.varies && is && is.amount > was.amount ? [`${bill.id} ${was.amount} ${is.amount}`] : [];
       });
       expect(
-        review.rises.map(({ billId, before, after }) => `${billId} ${before.amount} ${after.amount}`).sort(),
+        review.rises.map(({ bill, before, after }) => `${bill.id} ${before.amount} ${after.amount}`).sort(),
       ).toEqual(rises.sort());
     }
   }));
@@ -301,11 +229,19 @@ it('gives Home, History and Charts the same figures, and recounts each category'
     const { tallies } = await ledger.getHistory({}, 1);
     expect(summarize(tallies, 'USD')).toMatchObject({ paidCount, onTimeCount });
     for (const chosen of [null, '2026-01', '2027-12', '2028-02', '2029-01']) {
-      const spending = await ledger.getSpending(chosen);
-      expect(spending.tallies).toEqual(tallies);
+      const spending = await ledger.getSpending(chosen, TODAY);
+      expect(spending.months).toEqual(
+        tallies
+          .filter(({ month, amount }) => month >= '2028-03' && amount > 0)
+          .map(({ month, amount, currency, isEstimate }) => ({ month, amount, currency, isEstimate })),
+      );
       for (const currency of ['USD', 'JPY']) {
         const paid = rows.filter((row) => row.paid && row.currency === currency);
-        const month = chosen ?? paid.map(listed).sort().at(-1)?.slice(0, 7);
+        const months = paid.map((row) => listed(row).slice(0, 7)).sort();
+        expect(spending.spans.find((span) => span.currency === currency)).toEqual(
+          months[0] && { currency, first: months[0], latest: months.at(-1) },
+        );
+        const month = chosen ?? months.at(-1);
         const categories = [1, 2, 3].map((categoryId) => ({
           month,
           categoryId,

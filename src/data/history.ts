@@ -1,12 +1,10 @@
-import type { Month } from '@/domain/calendar/day';
 import type { MonthTally, PaymentFilter } from '@/domain/history/history';
-import type { Spending } from '@/domain/history/spending';
 import type { Payment } from '@/domain/payments/payment';
 import { allOf, clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { conditionFor, foundBillIds, listedInByMonth } from './paymentFilter';
 import { orderKeyOf, PAYMENT_ORDER, paymentsAsJson, selectPayments } from './paymentRows';
-import { talliesAsJson, tallyRows, toMoney, toTally, type TallyCells } from './tallies';
+import { talliesAsJson, tallyRows, toTally, type TallyCells } from './tallies';
 
 export interface History {
   /** Newest first. */
@@ -27,16 +25,12 @@ export interface HistoryRepository {
   getHistory: (filter: PaymentFilter, limit: number) => Promise<History>;
   /** Newest first, from after the given payment. With no `limit`, all of them. */
   listPayments: (filter: PaymentFilter, page?: Page) => Promise<Payment[]>;
-  /** With null, the categories of each currency's latest month. */
-  getSpending: (month: Month | null) => Promise<Spending>;
 }
 
 interface HistoryColumns extends Pick<History, 'foundBillIds'> {
   payments: Payment[];
   tallies: TallyCells[];
 }
-
-type CategoryCells = [month: Month, categoryId: number, amount: number, currency: string, isEstimate: number];
 
 const NEWEST_FIRST = fixed(PAYMENT_ORDER.map((column) => `${column} DESC`).join(', '));
 
@@ -61,31 +55,4 @@ export const createHistoryRepository = ({ read }: Database): HistoryRepository =
     }),
 
   listPayments: (filter, page = { limit: -1 }) => read((sql) => selectPayments(sql, pageOf(filter, page))),
-
-  getSpending: (month) =>
-    read(async (sql) => {
-      const { tallies, categories } = await selectJson<{
-        tallies: TallyCells[];
-        categories: CategoryCells[];
-      }>(
-        sql,
-        clause`WITH months AS MATERIALIZED (${tallyRows(allOf())}),
-          shown AS (SELECT coalesce(${month}, max(month)) AS month, currency FROM months WHERE amount > 0 GROUP BY currency)
-        SELECT ${talliesAsJson(clause`SELECT * FROM months`)} AS tallies,
-          (SELECT json_group_array(json_array(month, category_id, amount, currency, is_estimate)) FROM (
-            SELECT month, category_id, sum(amount_paid) AS amount, currency, max(is_estimate) AS is_estimate
-            FROM shown CROSS JOIN payments USING (currency) CROSS JOIN bills ON bills.id = bill_id
-            WHERE listed_month = month AND state = 'paid'
-            GROUP BY currency, category_id ORDER BY amount DESC, category_id)) AS categories`,
-      );
-      return {
-        tallies: tallies.map(toTally),
-        month,
-        categories: categories.map(([month, categoryId, ...money]) => ({
-          month,
-          categoryId,
-          ...toMoney(...money),
-        })),
-      };
-    }),
 });

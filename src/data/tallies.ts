@@ -4,10 +4,10 @@ import type { Money } from '@/domain/money/money';
 import { clause, type Clause } from './clause';
 import { COUNTED } from './paymentFilter';
 
-export type CountCells = [paid: number, onTime: number, byHand: number, byHandOnTime: number];
+type CountCells = [paid: number, onTime: number, byHand: number, byHandOnTime: number];
 export type TallyCells = [month: Month, currency: string, amount: number, isEstimate: number, CountCells];
 
-export const COUNTS = clause`json_array(
+const COUNTS = clause`json_array(
   count(*) FILTER (WHERE ${COUNTED}), count(*) FILTER (WHERE on_time),
   count(*) FILTER (WHERE ${COUNTED} AND NOT is_automatic), count(*) FILTER (WHERE on_time AND NOT is_automatic))`;
 
@@ -23,12 +23,7 @@ export const talliesAsJson = (rows: Clause): Clause =>
 export const toMoney = (amount: number, currency: string, isEstimate: number): Money =>
   isEstimate === 1 ? { amount, currency, isEstimate: true } : { amount, currency };
 
-export const toCounts = ([
-  paidCount,
-  onTimeCount,
-  byHandCount,
-  byHandOnTimeCount,
-]: CountCells): OnTimeCounts => ({
+const toCounts = ([paidCount, onTimeCount, byHandCount, byHandOnTimeCount]: CountCells): OnTimeCounts => ({
   paidCount,
   onTimeCount,
   byHandCount,
@@ -40,11 +35,3 @@ export const toTally = ([month, currency, amount, isEstimate, counts]: TallyCell
   ...toMoney(amount, currency, isEstimate),
   ...toCounts(counts),
 });
-
-/** For a row of `payments` that settles a date: all that was paid towards it, its part payments included. */
-export const DATE_TOTAL = clause`(amount_paid + coalesce((SELECT sum(part.amount_paid) FROM payments AS part
-  WHERE NOT part.settles AND part.bill_id = payments.bill_id AND part.due_date = payments.due_date
-    AND part.currency = payments.currency), 0))`;
-
-/** The dates whose total is a real price, which autopay's estimate is not. */
-export const PRICED = clause`${COUNTED} AND NOT is_estimate`;

@@ -9,7 +9,7 @@ import { repository } from '@/data/appRepository';
 import type { History } from '@/data/history';
 import type { Day } from '@/domain/calendar/day';
 import type { PaymentFilter } from '@/domain/history/history';
-import { billsChosenBy, countOverdueIn } from '@/domain/history/onTimeRecord';
+import { billsChosenBy, overdueOf, type Overdue } from '@/domain/history/onTimeRecord';
 import type { Payment } from '@/domain/payments/payment';
 import { todayStore, useToday } from '@/platform/clock';
 import { householdStore } from './bills';
@@ -27,8 +27,8 @@ const KEPT_MS = 1000;
 export interface PaymentPages extends Omit<History, 'foundBillIds'> {
   /** What they were read with: the last filter's payments stay in sight until the next one's are here. */
   filter: PaymentFilter;
-  /** The dates of the same bills that are still unpaid. */
-  overdueCount: number;
+  /** Of the same bills, whatever the dates. */
+  overdue: Overdue;
 }
 
 async function readPage(
@@ -42,11 +42,11 @@ async function readPage(
       filter,
       payments: await repository.listPayments(filter, { limit, after }),
       tallies: [],
-      overdueCount: 0,
+      overdue: overdueOf([], today),
     };
   const { foundBillIds, ...history } = await repository.getHistory(filter, limit);
   const bills = billsChosenBy(householdStore.getState().bills, filter, foundBillIds);
-  return { ...history, filter, overdueCount: countOverdueIn(bills, filter, today) };
+  return { ...history, filter, overdue: overdueOf(bills, today) };
 }
 
 const join = ({ pages }: InfiniteData<PaymentPages>): PaymentPages | undefined =>

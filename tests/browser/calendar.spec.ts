@@ -10,7 +10,7 @@ const BILLS = billsOf(
   ['Loan', 31_200, '2027-03-26'],
 );
 
-test('a day lists its bills, totals all that is owed by then, and each can be paid there', async ({
+test('a day lists its bills, totals and lists all that is owed by then, and each can be paid there', async ({
   app,
 }) => {
   await app.openAt(NOON);
@@ -21,8 +21,10 @@ test('a day lists its bills, totals all that is owed by then, and each can be pa
   await app.tap('calendar-day-2027-03-25');
   await expect(app.id('calendar-total')).toHaveText('$2,440.00€9.00');
   await expect(app.id('calendar-day-2027-03-25')).toHaveAccessibleName('Thursday, March 25, 2027, Due');
-  await expectFailedWrite(app, () => app.tap('pay-row'));
-  await app.tap('pay-row');
+  await expect(app.id('calendar-earlier')).toHaveText([/Rent\$1,200\.00/, /Rent\$1,200\.00/, /Gas\$40\.00/]);
+  const pay = () => app.id('calendar-owed').getByTestId('pay-row').click();
+  await expectFailedWrite(app, pay);
+  await pay();
   await expect(app.id('calendar-payment')).toHaveText([/Hosting.*€9\.00/]);
   await expect(app.id('calendar-total')).toHaveText('$2,440.00');
   await expect(app.id('calendar-day-2027-03-25')).toHaveAccessibleName(/Paid$/);

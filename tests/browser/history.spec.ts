@@ -1,3 +1,4 @@
+import { billsOf } from '../support/billsOf';
 import { household } from '../support/household';
 import { expectFailedWrite } from './support/failingWrite';
 import { expect, NOON, test, TODAY } from './support/test';
@@ -59,6 +60,7 @@ test.describe('with a few payments', () => {
       ['range', 'thisMonth', 'This month', 1, '100%'],
       ['range', 'lastMonth', 'Last month', 2, '100%'],
       ['range', 'thisYear', 'This year', 5, '50%'],
+      ['range', 'lastYear', 'Last year', 2, '100%'],
       ['range', 'last12Months', 'Last 12 months', 6, '60%'],
     ] as const;
     for (const [filter, value, name, rows, percent] of FILTERS) {
@@ -184,6 +186,37 @@ for (const [button, statuses] of Object.entries({
     await expect(app.id('bill-payment-row')).toHaveCount(0);
   });
 }
+
+test('Catch up offers each answer once for two bills, and asks before dropping a typed amount', async ({
+  app,
+}) => {
+  await app.openAt(NOON);
+  const backup = billsOf(['Gas', 4000, '2027-03-01'], ['Rent', 50_000, '2027-03-05']);
+  backup.bills[0].varies = true;
+  await app.importBackup(backup);
+  await app.tap('on-time-unpaid');
+  await expect(app.page.getByRole('radio')).toHaveCount(4);
+  await expect(app.id('catch-up-answer')).toHaveCount(2);
+  await app.tap('catch-up-all-onDueDates');
+  await app.id('catch-up-answer').last().click();
+  await app.tap('option-leave');
+  await app.id('catch-up-amount').fill('41.50');
+  await app.tap('back');
+  await app.tap('dialog-cancel');
+  await expect(app.id('catch-up-amount')).toHaveValue('41.50');
+  await app.tap('catch-up-confirm');
+  await expect(app.id('row-paid')).toHaveText([/Gas\$41\.50/]);
+  await expect(app.id('row-overdue')).toHaveText([/Rent/]);
+
+  await app.tap('undo');
+  await expect(app.id('on-time-unpaid')).toHaveText('2');
+  await app.tap('on-time-unpaid');
+  await app.tap('catch-up-all-today');
+  await app.id('catch-up-amount').fill('9');
+  await app.tap('back');
+  await app.tap('dialog-confirm');
+  await expect(app.id('row-overdue')).toHaveCount(2);
+});
 
 test('four payments show without scrolling, and an edit far down keeps the scroll position', async ({
   app,

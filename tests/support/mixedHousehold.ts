@@ -1,5 +1,5 @@
 import type { BillRecord } from '@/domain/bills/bill';
-import type { Terms } from '@/domain/bills/periods';
+import { cutAfter, type Terms } from '@/domain/bills/periods';
 import { overdueDates } from '@/domain/bills/schedule';
 import { addDays } from '@/domain/calendar/day';
 import type { PaymentEntry } from '@/domain/payments/paying';
@@ -31,11 +31,16 @@ const kindsFrom = (first: string): [Partial<Terms>, Partial<BillRecord>][] => [
   [{}, { endsOn: addDays(first, 200) }],
   [{}, { pausedOn: addDays(first, 40) }],
   [{}, { varies: true }],
+  [{ onWeekend: 'later', weekend: [6, 7] }, {}],
+  [{ weekdayOfMonth: { nth: 2, weekday: 3 } }, {}],
+  [{ workingDayOfMonth: -1, weekend: [6, 7] }, {}],
+  [{ months: [1, 6, 8, 10] }, {}],
+  [{}, { dateAmounts: { [first]: 61_000 } }],
   [{}, { autopayFrom: addDays(first, 40) }],
   [{}, { autopayFrom: addDays(first, 40), varies: true }],
 ];
 
-/** Bills of every kind, paid early, late, in parts, by the bank, or not at all, all through the app's own rules. */
+/** Bills of every kind, some with a change of price, paid early, late, with a fee, in parts, by the bank, or not at all, all through the app's own rules. */
 export async function mixedHousehold(seed: number) {
   const { between, chance, pick } = createRandom(seed);
   const ledger = await openLedger(TODAY);
@@ -45,10 +50,15 @@ export async function mixedHousehold(seed: number) {
     const first = addDays(TODAY, -DAYS_LIVED + pick([0, 0, 9, 400, 800]));
     const [terms, fields] = kindsFrom(first)[kind];
     const { autopayFrom = null, ...others } = fields;
-    const bill = await ledger.add(
+    const added = await ledger.add(
       { ...DETAILS, name: pick(NAMES), categoryId: between(1, 3), ...others },
       monthly(first, terms),
     );
+    const [earlier, later] = cutAfter(added.periods, addDays(first, between(50, 800)));
+    const change = pick([0, 0, 3000, -3000]);
+    const repriced = [...earlier, ...later.map((period) => ({ ...period, amount: period.amount + change }))];
+    const bill =
+      change && terms.repeatUnit !== 'once' ? await ledger.set(added.id, { periods: repriced }) : added;
     await ledger.set(bill.id, { autopayFrom });
     const dayNear = (dueDate: string) =>
       [addDays(dueDate, chance(0.2) ? between(1, 40) : -between(0, 9)), TODAY].sort()[0];
@@ -69,7 +79,8 @@ export async function mixedHousehold(seed: number) {
       const { dueDate, amount } = date;
       const rest = pick([amount, amount, amount + 900]) - 700 * Number(inParts.includes(date));
       const paidDate = chance(0.08) ? null : dayNear(dueDate);
-      return [{ dueDate, paidDate, amount: rest, note: chance(0.05) ? 'Réf. AB-12' : '' }];
+      const lateFee = paidDate !== null && paidDate > dueDate && chance(0.4) ? pick([250, 2500]) : 0;
+      return [{ dueDate, paidDate, amount: rest + lateFee, lateFee, note: chance(0.05) ? 'Réf. AB-12' : '' }];
     });
     await ledger.settle(bill.id, entries);
   }

@@ -12,6 +12,7 @@ import {
 import { totalsByCurrency, type Money } from '../money/money';
 import { divideHalfUp, sumOf } from '../money/rounding';
 import { PAYMENT_STATUSES } from '../payments/payment';
+import type { SearchTerm } from './search';
 
 export const STATUS_FILTERS = [...PAYMENT_STATUSES, 'automatic', 'byHand'] as const;
 export type StatusFilter = (typeof STATUS_FILTERS)[number];
@@ -23,8 +24,8 @@ export interface PaymentFilter {
   from?: Day;
   to?: Day;
   status?: StatusFilter;
-  /** In the bill's name or the payment's note. */
-  search?: string;
+  currency?: string;
+  search?: SearchTerm[];
 }
 
 /** Of dates settled by paying. Skips and part payments are in none of them. */
@@ -57,6 +58,19 @@ export interface Summary extends Figure {
 export const onTimePercent = (onTimeCount: number, paidCount: number): number | null =>
   paidCount === 0 ? null : divideHalfUp(onTimeCount, 100, paidCount);
 
+/** How many were late when the figure still rounds to 100%, and otherwise 0. */
+export const lateBehindFullMarks = ({
+  onTimeCount,
+  paidCount,
+}: Pick<OnTimeCounts, 'onTimeCount' | 'paidCount'>): number =>
+  onTimePercent(onTimeCount, paidCount) === 100 ? paidCount - onTimeCount : 0;
+
+const GOOD_PERCENT = 80;
+
+/** The figure counts only what was paid, so it is no good news while anything is overdue. */
+export const isGoodNews = (percent: number | null, overdueCount: number): boolean =>
+  overdueCount === 0 && percent !== null && percent >= GOOD_PERCENT;
+
 export function figureOf(parts: readonly OnTimeCounts[]): Figure {
   const sum = (field: keyof OnTimeCounts): number => sumOf(parts.map((part) => part[field]));
   const [paidCount, onTimeCount] = [sum('paidCount'), sum('onTimeCount')];
@@ -65,7 +79,7 @@ export function figureOf(parts: readonly OnTimeCounts[]): Figure {
   return { paidCount, onTimeCount, percent, byHandPercent: byHand === percent ? null : byHand };
 }
 
-export const paidTotals = (tallies: readonly MonthTally[], defaultCurrency: string): Money[] =>
+export const paidTotals = (tallies: readonly Money[], defaultCurrency: string): Money[] =>
   totalsByCurrency(
     tallies.filter((tally) => tally.amount > 0),
     defaultCurrency,
@@ -76,10 +90,10 @@ export const summarize = (tallies: readonly MonthTally[], defaultCurrency: strin
   totals: paidTotals(tallies, defaultCurrency),
 });
 
-export const talliesOf = (tallies: readonly MonthTally[], month: Month): MonthTally[] =>
+export const talliesOf = <Tally extends { month: Month }>(tallies: readonly Tally[], month: Month): Tally[] =>
   tallies.filter((tally) => tally.month === month);
 
-export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'last12Months'] as const;
+export const RANGE_PRESETS = ['thisMonth', 'lastMonth', 'thisYear', 'lastYear', 'last12Months'] as const;
 export type RangePreset = (typeof RANGE_PRESETS)[number];
 
 export interface DayRange {
@@ -113,6 +127,8 @@ export function presetRange(preset: RangePreset, today: Day): DayRange {
       return monthsRange(shiftMonth(month, -1));
     case 'thisYear':
       return yearRange(yearOf(today));
+    case 'lastYear':
+      return yearRange(yearOf(today) - 1);
     case 'last12Months':
       return monthsRange(shiftMonth(month, -11), month);
   }

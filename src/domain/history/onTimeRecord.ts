@@ -1,25 +1,25 @@
+// Everything in the record goes by due date. By paid date, a range would lose a payment for being late.
 import { countOverdue } from '../bills/agenda';
 import type { Bill } from '../bills/bill';
-import { owedIn } from '../bills/schedule';
-import type { DateWindow } from '../bills/timeline';
-import { addDays, earlierOf, LAST_DAY, type Day } from '../calendar/day';
+import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day, type Month } from '../calendar/day';
 import type { Money } from '../money/money';
-import { sumOf } from '../money/rounding';
 import {
   figureOf,
+  onTimePercent,
   presetRange,
   type DayRange,
   type Figure,
-  type MonthTally,
   type OnTimeCounts,
   type PaymentFilter,
 } from './history';
-import { punctualityOf, type DueDateTally, type Punctuality } from './punctuality';
+import { missedDays, streaksOf, type Punctuality } from './punctuality';
 
 /** Chooses whole bills and a stretch of time, never single payments, so that no late one can be left out. */
 export interface RecordScope extends Pick<PaymentFilter, 'billId' | 'categoryId' | 'search'> {
   range?: DayRange;
 }
+
+export type PaidCounts = Pick<OnTimeCounts, 'paidCount' | 'onTimeCount'>;
 
 export interface LateBill {
   billId: string;
@@ -27,7 +27,13 @@ export interface LateBill {
   paidCount: number;
 }
 
-/** A date that was paid or skipped, with all that was paid towards it. */
+/** The late fees of one bill in one currency. */
+export interface BillFees extends Money {
+  billId: string;
+  count: number;
+}
+
+/** A date that was paid or skipped, with all that was paid towards it apart from late fees. */
 export interface SettledDate extends Money {
   dueDate: Day;
   paidDate: Day | null;
@@ -52,18 +58,20 @@ export interface BillTrail {
 
 /** The record's part that comes from the payments. */
 export interface StoredRecord {
-  /** The bills that a search found. Null without one. */
-  foundBillIds: string[] | null;
-  /** Of the last twelve months, whatever the range. */
-  tallies: MonthTally[];
   counts: OnTimeCounts;
+  /** See `streaksOf`. */
+  marks: string;
+  /** Added up over the late payments. */
+  daysLate: number;
   /** Of the compared range, and of the same days a year earlier. */
-  recent: OnTimeCounts;
-  yearBefore: OnTimeCounts;
-  /** Those that fell due in the range, in order. */
-  dates: DueDateTally[];
+  recent: PaidCounts;
+  yearBefore: PaidCounts;
   /** In the compared range, most often late first. */
   lateBills: LateBill[];
+  /** By currency, then dearest first. */
+  fees: BillFees[];
+  /** The last twelve, whatever the range. */
+  months: (PaidCounts & { month: Month })[];
   trail: BillTrail | null;
 }
 
@@ -73,12 +81,14 @@ export interface Comparison {
   percentBefore: number;
 }
 
-export interface OnTimeRecord extends Punctuality {
+export interface OnTimeRecord extends Punctuality, Pick<StoredRecord, 'months' | 'trail'> {
   figure: Figure;
+  /** The chosen bills that have a date overdue, and how many dates that is. A range hides none of them. */
+  overdueBillIds: string[];
   overdueCount: number;
-  /** Null unless both stretches have a figure. */
   comparison: Comparison | null;
   lateBills: (LateBill & { bill: Bill })[];
+  fees: (BillFees & { bill: Bill })[];
 }
 
 /** What is compared with the year before, and searched for bills that slip. */
@@ -99,41 +109,68 @@ export function billsChosenBy(
   );
 }
 
-const overduePartOf = ({ from, to = LAST_DAY }: Partial<DayRange>, today: Day): DateWindow => ({
-  from,
-  to: earlierOf(to, addDays(today, -1)),
+/** Gives each row its bill, and drops the rows of other bills. */
+export function withBills<Row extends { billId: string }>(
+  rows: readonly Row[],
+  bills: readonly Bill[],
+): (Row & { bill: Bill })[] {
+  const byId = new Map(bills.map((bill) => [bill.id, bill]));
+  return rows.flatMap((row) => {
+    const bill = byId.get(row.billId);
+    return bill ? [{ ...row, bill }] : [];
+  });
+}
+
+export type Overdue = Pick<OnTimeRecord, 'overdueBillIds' | 'overdueCount'>;
+
+export function overdueOf(bills: readonly Bill[], today: Day): Overdue {
+  const behind = bills.filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate < today);
+  return { overdueBillIds: behind.map(({ id }) => id), overdueCount: countOverdue(behind, today) };
+}
+
+export const overduePartOf = (range: DayRange | undefined, today: Day): DayRange => ({
+  from: range?.from ?? FIRST_DAY,
+  to: earlierOf(range?.to ?? LAST_DAY, addDays(today, -1)),
 });
 
-export function countOverdueIn(bills: readonly Bill[], range: Partial<DayRange>, today: Day): number {
-  // Home has worked this one out already.
-  if (range.from === undefined && range.to === undefined) return countOverdue(bills, today);
-  const window = overduePartOf(range, today);
-  return sumOf(bills.map((bill) => owedIn(bill, window).count));
+/** The overdue days that can break a streak. After the last date that was paid there is none left to break. */
+export function streakBreakers(bills: readonly Bill[], range: DayRange | undefined, today: Day): Day[] {
+  const { from, to } = overduePartOf(range, today);
+  const lastSettled = bills.reduce((day, bill) => laterOf(day, bill.lastSettledDate ?? day), FIRST_DAY);
+  return missedDays(bills, { from, to: earlierOf(to, lastSettled) });
 }
 
-function compare(recent: OnTimeCounts, yearBefore: OnTimeCounts): Comparison | null {
-  const [percent, percentBefore] = [figureOf([recent]).percent, figureOf([yearBefore]).percent];
-  if (percent === null || percentBefore === null) return null;
-  const change = percent > percentBefore ? 'better' : 'worse';
-  return { verdict: percent === percentBefore ? 'same' : change, percent, percentBefore };
+/** What a verdict takes: this many payments in each year, and a difference of both so many points and payments. */
+const VERDICT_NEEDS = { paidCount: 10, points: 5, payments: 2 };
+
+export function compare(recent: PaidCounts, before: PaidCounts, overdueCount: number): Comparison | null {
+  const percent = onTimePercent(recent.onTimeCount, recent.paidCount);
+  const percentBefore = onTimePercent(before.onTimeCount, before.paidCount);
+  const fewer = Math.min(recent.paidCount, before.paidCount);
+  const more = Math.max(recent.paidCount, before.paidCount);
+  if (percent === null || percentBefore === null || fewer < VERDICT_NEEDS.paidCount) return null;
+  // The gap between the two shares, as payments of the year that has fewer.
+  const gap = Math.abs(recent.onTimeCount * before.paidCount - before.onTimeCount * recent.paidCount) / more;
+  const isReal = Math.abs(percent - percentBefore) >= VERDICT_NEEDS.points && gap >= VERDICT_NEEDS.payments;
+  if (isReal && percent < percentBefore) return { verdict: 'worse', percent, percentBefore };
+  // What is still overdue can only be paid late, so the recent figure is too good to praise.
+  return overdueCount > 0 ? null : { verdict: isReal ? 'better' : 'same', percent, percentBefore };
 }
 
-export function buildRecord(
-  stored: StoredRecord,
-  allBills: readonly Bill[],
-  scope: RecordScope,
-  today: Day,
-): OnTimeRecord {
-  const bills = billsChosenBy(allBills, scope, stored.foundBillIds);
-  const byId = new Map(bills.map((bill) => [bill.id, bill]));
+/** `bills` are the chosen ones. */
+export function buildRecord(stored: StoredRecord, bills: readonly Bill[], today: Day): OnTimeRecord {
+  const { counts, months, trail } = stored;
+  const overdue = overdueOf(bills, today);
+  const lateCount = counts.paidCount - counts.onTimeCount;
   return {
-    figure: figureOf([stored.counts]),
-    overdueCount: countOverdueIn(bills, scope.range ?? {}, today),
-    comparison: compare(stored.recent, stored.yearBefore),
-    lateBills: stored.lateBills.flatMap((late) => {
-      const bill = byId.get(late.billId);
-      return bill ? [{ ...late, bill }] : [];
-    }),
-    ...punctualityOf(stored.dates, bills, overduePartOf(scope.range ?? {}, today)),
+    figure: figureOf([counts]),
+    ...overdue,
+    ...streaksOf(stored.marks, overdue.overdueCount),
+    averageDaysLate: lateCount === 0 ? null : stored.daysLate / lateCount,
+    comparison: compare(stored.recent, stored.yearBefore, overdue.overdueCount),
+    lateBills: withBills(stored.lateBills, bills),
+    fees: withBills(stored.fees, bills),
+    months,
+    trail,
   };
 }

@@ -8,6 +8,7 @@ import { useLiveMessage } from '@/components/LiveText';
 import { Loaded } from '@/components/Loaded';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
+import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { BarAction } from '@/components/TopBar';
 import { layout } from '@/design/layout';
@@ -26,7 +27,19 @@ import { OwedRow } from '../payments/OwedRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { MonthGrid } from './MonthGrid';
 
-type Row = { key: string } & ({ kind: 'owed'; owed: OwedDate } | { kind: 'payment'; payment: Payment });
+type Entry = { key: string } & (
+  { kind: 'owed' | 'earlier'; owed: OwedDate } | { kind: 'payment'; payment: Payment }
+);
+type Row = (Entry & { place: Place }) | { key: string; kind: 'heading' };
+
+const EARLIER_AT_ONCE = 20;
+
+const owedEntry =
+  (kind: 'owed' | 'earlier') =>
+  (owed: OwedDate): Entry => ({ key: `${owed.dueDate} ${owed.bill.id}`, kind, owed });
+
+const inOneCard = (entries: Entry[]): Row[] =>
+  entries.map((entry, index) => ({ ...entry, place: placeOf(index, entries.length) }));
 
 /** All that is owed up to and including a day, overdue dates too. */
 function OwedBy({ day, today }: { day: Day; today: Day }): ReactElement {
@@ -66,31 +79,43 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const query = usePaymentsDueIn(month);
   const payments = query.data ?? [];
 
-  const rows: Row[] = [
-    ...listOwed(bills, { from: day, to: day }, format.compareNames).map((owed): Row => ({
-      key: owed.bill.id,
-      kind: 'owed',
-      owed,
-    })),
+  const [earlierShown, setEarlierShown] = useState(EARLIER_AT_ONCE);
+
+  const ofDay = inOneCard([
+    ...listOwed(bills, { from: day, to: day }, format.compareNames).map(owedEntry('owed')),
     ...payments
       .filter(({ dueDate }) => dueDate === day)
-      .map((payment): Row => ({ key: payment.id, kind: 'payment', payment })),
-  ];
+      .map((payment): Entry => ({ key: payment.id, kind: 'payment', payment })),
+  ]);
+  // The total takes in the earlier days too, so they are listed under the day's own.
+  const earlier = inOneCard(
+    listOwed(bills, { to: addDays(day, -1), max: earlierShown }, format.compareNames).map(
+      owedEntry('earlier'),
+    ),
+  );
+  const rows: Row[] =
+    earlier.length > 0 ? [...ofDay, { key: 'earlier', kind: 'heading' }, ...earlier] : ofDay;
+
   const onOpen = (billId: string, dueDate: Day): void =>
     navigation.navigate('BillDetail', { billId, dueDate });
-  const renderRow = (row: Row & { place: Place }): ReactElement =>
-    row.kind === 'owed' ? (
+
+  function renderRow(row: Row): ReactElement {
+    if (row.kind === 'heading') return <SectionHeading title={t('calendar.earlier')} />;
+    if (row.kind === 'payment')
+      return (
+        <PaymentRow payment={row.payment} onPress={editPayment} testID="calendar-payment" {...row.place} />
+      );
+    return (
       <OwedRow
         bill={row.owed.bill}
-        dueDate={day}
+        dueDate={row.owed.dueDate}
         today={today}
         onOpen={onOpen}
-        testID="calendar-owed"
+        testID={`calendar-${row.kind}`}
         {...row.place}
       />
-    ) : (
-      <PaymentRow payment={row.payment} onPress={editPayment} testID="calendar-payment" {...row.place} />
     );
+  }
 
   return (
     <Screen
@@ -111,7 +136,8 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
         {() => (
           <SwipeArea>
             <List
-              items={rows.map((row, index) => ({ ...row, place: placeOf(index, rows.length) }))}
+              items={rows}
+              onEndReached={() => setEarlierShown(Math.max(earlierShown, earlier.length + EARLIER_AT_ONCE))}
               renderItem={renderRow}
               header={
                 <>
@@ -123,9 +149,9 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
                     onTurn={(next) => setTapped(next === monthOf(today) ? undefined : firstDayOf(next))}
                   />
                   <OwedBy day={day} today={today} />
+                  {ofDay.length === 0 && <Text color="secondary">{t('calendar.nothing')}</Text>}
                 </>
               }
-              empty={<Text color="secondary">{t('calendar.nothing')}</Text>}
             />
           </SwipeArea>
         )}

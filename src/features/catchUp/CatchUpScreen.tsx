@@ -1,12 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { chipRow, ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { List } from '@/components/list/List';
+import { confirmDiscard } from '@/components/overlay/confirm';
 import { PinnedFooter } from '@/components/PinnedFooter';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -17,17 +19,23 @@ import { totalOwed } from '@/domain/bills/agenda';
 import { byName, type Bill } from '@/domain/bills/bill';
 import { owedIn } from '@/domain/bills/schedule';
 import { addDays, type Day } from '@/domain/calendar/day';
+import { billsChosenBy } from '@/domain/history/onTimeRecord';
 import { sumOf } from '@/domain/money/rounding';
 import { CATCH_UP_WAYS, reachOf } from '@/domain/payments/catchUp';
+import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
 import { useSetting } from '@/state/settings';
+import { Menu } from '../editor/Menu';
 import { RealAmounts, SkipWarning } from './RealAmounts';
 import { useCatchUp, type AmountsControl } from './useCatchUp';
 
 const ANSWERS = [...CATCH_UP_WAYS, 'leave'] as const;
 type Answer = (typeof ANSWERS)[number];
+
+const answerName = ({ t }: Locale, answer: Answer): string =>
+  answer === 'skip' ? t('bill.skip') : t(`catchUp.${answer}`);
 
 interface AnswerProps {
   label: string;
@@ -38,12 +46,12 @@ interface AnswerProps {
 }
 
 function AnswerChips({ answer, onAnswer, ...props }: AnswerProps): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
   return (
     <ChoiceChips<Answer | ''>
       values={ANSWERS}
       chosen={answer ?? ''}
-      titleOf={(value) => (value === 'skip' ? t('bill.skip') : t(`catchUp.${value || 'leave'}`))}
+      titleOf={(value) => answerName(locale, value || 'leave')}
       onPress={(value) => value && onAnswer(value)}
       {...props}
     />
@@ -53,12 +61,15 @@ function AnswerChips({ answer, onAnswer, ...props }: AnswerProps): ReactElement 
 interface BillCardProps extends Pick<AnswerProps, 'onAnswer'> {
   bill: Bill;
   answer: Answer;
+  /** One bill shows every answer. Several have them once, above, and each has a menu for an exception. */
+  isAlone: boolean;
   until: Day;
   control: AmountsControl;
 }
 
-function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): ReactElement {
-  const { t, format } = useLocale();
+function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardProps): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
   const first = format.day(bill.nextDueDate ?? until, until);
   return (
@@ -79,24 +90,47 @@ function BillCard({ bill, answer, onAnswer, until, control }: BillCardProps): Re
           )}
         </Text>
       </View>
-      <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
+      {isAlone ? (
+        <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
+      ) : (
+        <View style={chipRow}>
+          <Menu
+            title={format.userText(bill.name)}
+            options={ANSWERS.map((value) => ({ value, title: answerName(locale, value) }))}
+            chosen={answer}
+            onChoose={onAnswer}
+            testID="catch-up-answer"
+          />
+        </View>
+      )}
       {answer === 'skip' && <SkipWarning bill={bill} />}
       {answer !== 'leave' && <RealAmounts control={control} bill={bill} way={answer} until={until} />}
     </Card>
   );
 }
 
-/** Every overdue date of every bill, with a choice for each bill. Nothing is settled unless it is chosen. */
-export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElement {
+/** The overdue dates of every bill, or of those that a link names, with a choice for each bill. Nothing is settled unless it is chosen. */
+export function CatchUpScreen({ navigation, route }: ScreenProps<'CatchUp'>): ReactElement {
   const { t, format } = useLocale();
   const until = addDays(useToday(), -1);
   const overdue = byName(
-    useBills().filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate <= until),
+    billsChosenBy(useBills(), {}, route.params?.billIds ?? null).filter(
+      ({ nextDueDate }) => nextDueDate !== null && nextDueDate <= until,
+    ),
     format.compareNames,
   );
   const [answers, setAnswers] = useState<ReadonlyMap<string, Answer>>(new Map());
   const answerOf = ({ id }: Bill): Answer => answers.get(id) ?? 'leave';
-  const { control, settle } = useCatchUp();
+  const { control, hasTyped, settle } = useCatchUp();
+
+  const isStored = useRef(false);
+  usePreventRemove(hasTyped, async ({ data }) => {
+    if (isStored.current || (await confirmDiscard(t))) navigation.dispatch(data.action);
+  });
+  function leaveStored(): void {
+    isStored.current = true;
+    navigation.goBack();
+  }
 
   const choices = overdue.flatMap((bill) => {
     const way = answerOf(bill);
@@ -125,6 +159,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
             bill={bill}
             answer={answer}
             onAnswer={(chosen) => setAnswers((earlier) => new Map(earlier).set(bill.id, chosen))}
+            isAlone={overdue.length === 1}
             until={until}
             control={control}
           />
@@ -140,7 +175,7 @@ export function CatchUpScreen({ navigation }: ScreenProps<'CatchUp'>): ReactElem
         <PinnedFooter>
           <Button
             title={count > 0 ? t('catchUp.confirm', { count }) : t('catchUp.choose')}
-            onPress={() => settle(choices, navigation.goBack)}
+            onPress={() => settle(choices, leaveStored)}
             disabled={count === 0}
             testID="catch-up-confirm"
             style={styles.confirm}

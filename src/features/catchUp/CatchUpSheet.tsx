@@ -35,10 +35,10 @@ export function CatchUpSheet({ bill: openedWith }: { bill: Bill }): ReactElement
   const [typed, setTyped] = useState(yesterday);
   const until = isDay(typed) ? earlierOf(typed, yesterday) : addDays(first, -1);
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
-  const { control, settle } = useCatchUp();
+  const { control, hasTyped, settle } = useCatchUp();
   const { isSubmitting } = useFormState({ control });
   return (
-    <Sheet title={t('catchUp.title')} isLocked={isSubmitting}>
+    <Sheet title={t('catchUp.title')} hasChanges={hasTyped} isLocked={isSubmitting}>
       <Text color="secondary">
         {format.facts(bill.name, t('catchUp.since', { date: format.dayWithYear(first) }))}
       </Text>

@@ -1,6 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useRef } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import * as z from 'zod/mini';
 import { commitWithUndo } from '@/components/commit';
 import { amountRule } from '@/components/form/rules';
@@ -30,6 +30,8 @@ export interface CatchUpChoice {
 
 interface CatchUp {
   control: AmountsControl;
+  /** An amount has been typed, which leaving would lose. */
+  hasTyped: boolean;
   /** One transaction, with one Undo. `onStored` is not called when an amount is missing or the write fails. */
   settle: (choices: readonly CatchUpChoice[], onStored: () => void) => Promise<void>;
 }
@@ -82,5 +84,6 @@ export function useCatchUp(): CatchUp {
     })();
   }
 
-  return { control, settle };
+  const hasTyped = useWatch({ control, compute: (form) => Object.values(form).some(Boolean) });
+  return { control, hasTyped, settle };
 }

@@ -13,8 +13,14 @@ import { CategoryBar } from './CategoryBar';
 
 const BARS_IN_SIGHT = 4;
 
+interface CategoryBreakdownProps {
+  categories: CategorySpending[];
+  /** Nothing was ever paid in another, so History needs no filter for it. */
+  isOnlyCurrency: boolean;
+}
+
 /** One month in one currency. A category opens its payments in History. */
-export function CategoryBreakdown({ categories }: { categories: CategorySpending[] }): ReactElement {
+export function CategoryBreakdown({ categories, isOnlyCurrency }: CategoryBreakdownProps): ReactElement {
   const { t } = useLocale();
   const { showPayments } = useHistoryLinks();
   if (categories.length === 0) {
@@ -36,7 +42,13 @@ export function CategoryBreakdown({ categories }: { categories: CategorySpending
       key={spending.categoryId}
       spending={spending}
       percent={percents[index] ?? 0}
-      onPress={() => showPayments({ categoryId: spending.categoryId, range: monthsRange(spending.month) })}
+      onPress={() =>
+        showPayments({
+          categoryId: spending.categoryId,
+          range: monthsRange(spending.month),
+          currency: isOnlyCurrency ? undefined : spending.currency,
+        })
+      }
     />
   ));
   return (

@@ -7,9 +7,10 @@ import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import type { Month } from '@/domain/calendar/day';
-import { paidTotals } from '@/domain/history/history';
-import { paidMonthsOf, type Spending } from '@/domain/history/spending';
+import type { Spending } from '@/domain/history/spending';
+import { totalsByCurrency } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { useToday } from '@/platform/clock';
 import { useSpending } from '@/state/historyReads';
 import { useSetting } from '@/state/settings';
 import { useHistoryLinks } from '../history/useHistoryLinks';
@@ -27,6 +28,7 @@ function NothingToChart(): ReactElement {
 
 function Charts(): ReactElement {
   const { t, format } = useLocale();
+  const today = useToday();
   const defaultCurrency = useSetting('currency');
   const [chosenCurrency, setCurrency] = useState<string>();
   const [chosenMonth, setMonth] = useState<Month | null>(null);
@@ -36,11 +38,16 @@ function Charts(): ReactElement {
     setMonth(null);
   }
 
-  function renderCharts({ tallies, categories, month }: Spending): ReactElement {
-    const currencies = paidTotals(tallies, defaultCurrency).map((total) => total.currency);
-    const currency = currencies.find((code) => code === chosenCurrency) ?? currencies[0];
-    const latestMonth = currency && paidMonthsOf(tallies, currency).pop();
-    if (!currency || !latestMonth) return <NothingToChart />;
+  function renderCharts({ spans, ...spending }: Spending): ReactElement {
+    const ordered = [...spans].sort(
+      (a, b) => Number(b.currency === defaultCurrency) - Number(a.currency === defaultCurrency),
+    );
+    const span = ordered.find(({ currency }) => currency === chosenCurrency) ?? ordered[0];
+    if (!span) return <NothingToChart />;
+    const { currency } = span;
+    const currencies = ordered.map((other) => other.currency);
+    const month = spending.month ?? span.latest;
+    const categories = spending.categories.filter((category) => category.currency === currency);
     return (
       <>
         {currencies.length > 1 && (
@@ -55,23 +62,27 @@ function Charts(): ReactElement {
         )}
         <SectionHeading title={t('charts.byMonth')} isFirst={currencies.length === 1} />
         <MonthlySpending
-          tallies={tallies}
-          currency={currency}
-          month={chosenMonth ?? latestMonth}
+          spent={spending.months}
+          span={span}
+          month={month}
+          total={totalsByCurrency(categories, currency)[0]}
           onChoose={setMonth}
+          stepsFrom={chosenMonth ?? span.latest}
         />
         <SectionHeading title={t('charts.byCategory')}>
           <Text variant="label" color="secondary">
-            {format.month(month ?? latestMonth)}
+            {format.month(month)}
           </Text>
         </SectionHeading>
-        <CategoryBreakdown categories={categories.filter((category) => category.currency === currency)} />
+        <CategoryBreakdown categories={categories} isOnlyCurrency={currencies.length === 1} />
       </>
     );
   }
 
   return (
-    <Loaded query={useSpending(chosenMonth)}>{(spending) => <Body>{renderCharts(spending)}</Body>}</Loaded>
+    <Loaded query={useSpending(chosenMonth, today)}>
+      {(spending) => <Body>{renderCharts(spending)}</Body>}
+    </Loaded>
   );
 }
 

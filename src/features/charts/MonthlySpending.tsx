@@ -6,46 +6,50 @@ import { LineChart } from '@/components/LineChart';
 import { PeriodStepper } from '@/components/PeriodStepper';
 import { Fact } from '@/components/Section';
 import { lastTwelveMonths, monthOf, shiftMonth, type Month } from '@/domain/calendar/day';
-import type { MonthTally } from '@/domain/history/history';
-import { axisMaximum, paidMonthsOf, spendingByMonth } from '@/domain/history/spending';
-import { totalsByCurrency } from '@/domain/money/money';
+import { axisMaximum, spendingIn, type CurrencySpan, type MonthSpending } from '@/domain/history/spending';
+import { totalsByCurrency, type Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 
 interface MonthlySpendingProps {
-  tallies: MonthTally[];
-  currency: string;
+  spent: MonthSpending[];
+  span: CurrencySpan;
   month: Month;
+  /** Of that month. */
+  total: Money | undefined;
+  /** Ahead of `month` while a month is being read, so that quick taps all count. */
+  stepsFrom: Month;
   onChoose: (month: Month) => void;
 }
 
 /** The last twelve months, under the chosen one and its total. The arrows also reach the months before them. */
-export function MonthlySpending({ tallies, currency, month, onChoose }: MonthlySpendingProps): ReactElement {
+export function MonthlySpending({
+  spent,
+  span,
+  month,
+  total,
+  stepsFrom,
+  onChoose,
+}: MonthlySpendingProps): ReactElement {
   const { t, format } = useLocale();
   const today = useToday();
   const months = lastTwelveMonths(today);
-  const amounts = spendingByMonth(tallies, months, currency);
+  const { currency } = span;
+  const amounts = months.map((shown) => spendingIn(shown, spent, span));
   const known = amounts.filter((money) => money !== null);
   const nothing = { amount: 0, currency };
-  const [firstMonth = month] = paidMonthsOf(tallies, currency);
   return (
     <Card>
       <View>
         <PeriodStepper
           title={format.month(month)}
           unit="month"
-          previous={{ label: t('charts.previousMonth'), disabled: month <= firstMonth }}
-          next={{ label: t('charts.nextMonth'), disabled: month >= monthOf(today) }}
-          onStep={(step) => onChoose(shiftMonth(month, step))}
+          previous={{ label: t('charts.previousMonth'), disabled: stepsFrom <= span.first }}
+          next={{ label: t('charts.nextMonth'), disabled: stepsFrom >= monthOf(today) }}
+          onStep={(step) => onChoose(shiftMonth(stepsFrom, step))}
           testID="chart-month"
         />
-        <Amount
-          money={spendingByMonth(tallies, [month], currency)[0] ?? nothing}
-          variant="total"
-          color="brand"
-          centered
-          testID="chart-month-total"
-        />
+        <Amount money={total ?? nothing} variant="total" color="brand" centered testID="chart-month-total" />
       </View>
       <LineChart
         title={t('charts.byMonth')}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { openSheet } from '@/components/overlay/sheets';
 import { countOverdue } from '@/domain/bills/agenda';
 import { openDates } from '@/domain/bills/schedule';
@@ -9,7 +10,9 @@ import { useBill } from '@/state/bills';
 import { usePaymentPages } from '@/state/historyPages';
 import { PaymentSheet } from '../payments/PaymentSheet';
 import { FigureCard, RecordLink } from './FigureCard';
-import { OnTimeFigure, spokenFigure } from './OnTimeFigure';
+import { spokenFigure } from './figureWords';
+import { OnTimeFigure } from './OnTimeFigure';
+import { ShareRecordButton } from './ShareRecordButton';
 
 /** One bill's figure, leading to its record. It shares its read with the list of the bill's payments. */
 export function BillTrackRecord({ billId }: { billId: string }): ReactElement | null {
@@ -24,16 +27,19 @@ export function BillTrackRecord({ billId }: { billId: string }): ReactElement | 
     if (owed) openSheet(<PaymentSheet bill={bill} owed={owed} />);
   };
 
+  const overdueCount = countOverdue([bill], today);
   return (
-    <FigureCard
-      overdueCount={countOverdue([bill], today)}
-      onShowOverdue={payOldest}
-      isCompact
-      testID="bill-unpaid"
-    >
-      <RecordLink label={spokenFigure(locale, figure)} billId={billId} testID="open-bill-record">
-        <OnTimeFigure figure={figure} isCompact testID="bill-on-time" />
-      </RecordLink>
+    <FigureCard overdueCount={overdueCount} onShowOverdue={payOldest} isCompact testID="bill-unpaid">
+      <View style={styles.figure}>
+        <RecordLink label={spokenFigure(locale, figure)} billId={billId} testID="open-bill-record">
+          <OnTimeFigure figure={figure} overdueCount={overdueCount} isCompact testID="bill-on-time" />
+        </RecordLink>
+        <ShareRecordButton billId={billId} color="brand" testID="share-bill-record" />
+      </View>
     </FigureCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', alignItems: 'center' },
+});

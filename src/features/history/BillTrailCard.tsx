@@ -6,7 +6,11 @@ import type { BillTrail } from '@/domain/history/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { LatestDates } from './LatestDates';
 
-export function BillTrailCard({ latestDates, amountChange }: BillTrail): ReactElement | null {
+export function BillTrailCard({
+  latestDates,
+  amountChange,
+  hasFees,
+}: BillTrail & { hasFees: boolean }): ReactElement | null {
   const { t, format } = useLocale();
   if (latestDates.length === 0) return null;
   return (
@@ -23,6 +27,11 @@ export function BillTrailCard({ latestDates, amountChange }: BillTrail): ReactEl
                   date: format.dayWithYear(amountChange.since),
                 })
               : t('onTime.amountSteady')}
+          </Text>
+        )}
+        {hasFees && (
+          <Text variant="caption" color="secondary">
+            {t('onTime.feesLeftOut')}
           </Text>
         )}
       </Card>

@@ -80,6 +80,7 @@ const useStyles = themedStyles((colors) => ({
   count: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingEnd: SPACE.xs },
   row: {
     flexGrow: 1,
+    flexShrink: 1,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -43,6 +43,16 @@ export function FilterBar(): ReactElement {
         {pill('category', t('field.category'), () => openSheet(<CategoryFilterSheet />))}
         {pill('range', t('filter.dates'), () => openSheet(<RangeFilterSheet />))}
         {pill('status', t('filter.status'), () => openSheet(<StatusFilterSheet />))}
+        {filters.currency && (
+          <Chip
+            title={filters.currency}
+            label={t('filter.remove', { name: filters.currency })}
+            isActive
+            endIcon="close"
+            onPress={() => changeFilters({ currency: undefined })}
+            testID="filter-currency"
+          />
+        )}
         {hasFilters(filters) && (
           <Chip
             title={t('filter.clear')}

@@ -58,10 +58,10 @@ export const HistoryList = memo(function HistoryList({
   pages,
   onEndReached,
 }: HistoryListProps): ReactElement {
-  const { payments, filter, tallies, overdueCount } = pages;
+  const { payments, filter, tallies, overdue } = pages;
   const header = (
     <View style={layout.stack}>
-      <SummaryCard tallies={tallies} overdueCount={overdueCount} />
+      <SummaryCard tallies={tallies} overdue={overdue} />
       <FilterBar />
     </View>
   );

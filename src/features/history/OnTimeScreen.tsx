@@ -13,20 +13,22 @@ import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { SPACE } from '@/design/tokens';
-import { buildRecord, type StoredRecord } from '@/domain/history/onTimeRecord';
+import type { OnTimeRecord } from '@/domain/history/onTimeRecord';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
-import { findBill, useBills } from '@/state/bills';
+import { useFromBill } from '@/state/bills';
 import { filtersStore, toRecordScope } from '@/state/historyFilters';
-import { useStoredRecord } from '@/state/historyReads';
+import { useRecord } from '@/state/historyReads';
 import { BillTrailCard } from './BillTrailCard';
 import { FigureCard } from './FigureCard';
-import { useFilterNames } from './filterNames';
+import { useFilterNames, useScopeNames } from './filterNames';
 import { LateBills } from './LateBills';
+import { LateFees } from './LateFees';
 import { MethodSheet } from './MethodSheet';
 import { OnTimeFigure } from './OnTimeFigure';
 import { OnTimeTrend } from './OnTimeTrend';
 import { PunctualityFacts } from './PunctualityFacts';
+import { ShareRecordButton } from './ShareRecordButton';
 import { useHistoryLinks } from './useHistoryLinks';
 import { YearComparison } from './YearComparison';
 
@@ -35,40 +37,38 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
   const { t, format } = useLocale();
   const { showPayments, showOverdue, showBill } = useHistoryLinks();
   const today = useToday();
-  const bills = useBills();
   const historyFilters = useStore(filtersStore);
   const billId = route.params?.billId;
   const filters = billId === undefined ? historyFilters : { billId };
   const scope = toRecordScope(filters, today);
-  const query = useStoredRecord(scope, today);
-  const names = useFilterNames(filters);
-  const chosen = [names.bill, names.category, names.range, filters.search?.trim()].flatMap(
-    (name) => name || [],
-  );
-  const comparedName = names.range ?? t('filter.range.last12Months');
+  const query = useRecord(scope, today);
+  const chosen = useScopeNames(filters);
+  const comparedName = useFilterNames(filters).range ?? t('filter.range.last12Months');
+  // Without the dates: History goes by the day paid, and could leave out the very payment that was late.
+  const showPaymentsOf = (billId: string): void => showPayments({ billId });
 
-  const isGone = billId !== undefined && !findBill(billId);
+  const isGone = !useFromBill(billId, Boolean) && billId !== undefined;
   useEffect(() => {
     if (isGone) navigation.goBack();
   }, [isGone, navigation]);
 
-  function renderRecord(stored: StoredRecord): ReactElement {
-    const { figure, overdueCount, comparison, lateBills, ...punctuality } = buildRecord(
-      stored,
-      bills,
-      scope,
-      today,
-    );
+  function renderRecord(record: OnTimeRecord): ReactElement {
+    const { figure, overdueCount, comparison, lateBills, fees, trail } = record;
     return (
       <Body>
         <FigureCard
           overdueCount={overdueCount}
-          onShowOverdue={billId === undefined ? showOverdue : () => showBill(billId)}
+          onShowOverdue={() => (billId === undefined ? showOverdue(record.overdueBillIds) : showBill(billId))}
           testID="record-unpaid"
         >
           <View style={styles.lead}>
             {chosen.length > 0 && <Pill text={format.facts(...chosen)} tone="brand" />}
-            <OnTimeFigure figure={figure} testID="on-time-detail" />
+            <OnTimeFigure figure={figure} overdueCount={overdueCount} testID="on-time-detail" />
+            {scope.range && (
+              <Text variant="caption" color="secondary" testID="record-basis">
+                {t('onTime.byDueDate')}
+              </Text>
+            )}
             {filters.status && (
               <Text variant="caption" color="secondary">
                 {t('onTime.allStatuses')}
@@ -82,17 +82,18 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
           lateBills={lateBills}
           isOneBill={filters.billId !== undefined}
           when={comparedName}
-          onOpen={(billId) => showPayments({ billId, range: filters.range })}
+          onOpen={showPaymentsOf}
         />
 
         <SectionHeading title={t('onTime.streaks')} />
         <Card>
-          <PunctualityFacts {...punctuality} />
+          <PunctualityFacts {...record} />
         </Card>
 
         <Later>
-          {stored.trail && <BillTrailCard {...stored.trail} />}
-          <OnTimeTrend tallies={stored.tallies} />
+          <LateFees fees={fees} onOpen={showPaymentsOf} />
+          {trail && <BillTrailCard {...trail} hasFees={fees.length > 0} />}
+          <OnTimeTrend tallies={record.months} />
           <View style={styles.links}>
             {billId === undefined && (
               <Card flush>
@@ -119,7 +120,11 @@ export function OnTimeScreen({ navigation, route }: ScreenProps<'OnTime'>): Reac
   }
 
   return (
-    <Screen title={t('onTime.title')} onBack={navigation.goBack}>
+    <Screen
+      title={t('onTime.title')}
+      onBack={navigation.goBack}
+      actions={<ShareRecordButton billId={billId} color="onBar" testID="share-record" />}
+    >
       <Loaded query={query}>{renderRecord}</Loaded>
     </Screen>
   );

@@ -9,13 +9,14 @@ import { percentOrDash } from '@/i18n/phrases';
 import type { PaymentPages } from '@/state/historyPages';
 import { useSetting } from '@/state/settings';
 import { FigureCard, RecordLink } from './FigureCard';
-import { OnTimeFigure, spokenFigure } from './OnTimeFigure';
+import { spokenFigure } from './figureWords';
+import { OnTimeFigure } from './OnTimeFigure';
 import { useHistoryLinks } from './useHistoryLinks';
 
 export function SummaryCard({
   tallies,
-  overdueCount,
-}: Pick<PaymentPages, 'tallies' | 'overdueCount'>): ReactElement {
+  overdue: { overdueCount, overdueBillIds },
+}: Pick<PaymentPages, 'tallies' | 'overdue'>): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const { showOverdue } = useHistoryLinks();
@@ -24,10 +25,14 @@ export function SummaryCard({
     ', ',
   );
   return (
-    <FigureCard overdueCount={overdueCount} onShowOverdue={showOverdue} testID="history-unpaid">
+    <FigureCard
+      overdueCount={overdueCount}
+      onShowOverdue={() => showOverdue(overdueBillIds)}
+      testID="history-unpaid"
+    >
       <RecordLink label={label} testID="open-on-time">
         <View style={[layout.fill, layout.spread]}>
-          <OnTimeFigure figure={figure} testID="history-on-time" />
+          <OnTimeFigure figure={figure} overdueCount={overdueCount} testID="history-on-time" />
           <View style={styles.totals}>
             <Text variant="caption" color="secondary">
               {t('history.totalPaid')}

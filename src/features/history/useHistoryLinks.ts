@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { setFilters, type Filters } from '@/state/historyFilters';
+import { followLinkTo, type Filters } from '@/state/historyFilters';
 import { prefetchHistory } from '@/state/historyPages';
 
 interface HistoryLinks {
   /** Opens History with just these filters. */
   showPayments: (filters: Filters) => void;
   showHome: () => void;
-  showOverdue: () => void;
+  /** Opens Catch up for just these bills. */
+  showOverdue: (billIds: string[]) => void;
   showBill: (billId: string) => void;
 }
 
@@ -15,12 +16,18 @@ export function useHistoryLinks(): HistoryLinks {
   const navigation = useNavigation();
   return {
     showPayments(filters) {
-      setFilters(filters);
+      followLinkTo(filters);
       prefetchHistory();
       navigation.navigate('HistoryTab', { screen: 'History', pop: true });
     },
     showHome: () => navigation.navigate('DashboardTab', { screen: 'Dashboard', pop: true }),
-    showOverdue: () => navigation.navigate('DashboardTab', { screen: 'CatchUp', initial: false, pop: true }),
+    showOverdue: (billIds) =>
+      navigation.navigate('DashboardTab', {
+        screen: 'CatchUp',
+        params: { billIds },
+        initial: false,
+        pop: true,
+      }),
     showBill: (billId) =>
       navigation.navigate('DashboardTab', {
         screen: 'BillDetail',

@@ -127,6 +127,7 @@ async function history({ tap, open, sheet }: Guide) {
   await tap('filter-range');
   await sheet('option-custom', 'custom-range');
   await open('open-on-time', 'late-bill', 'on-time');
+  await sheet('share-record', 'statement');
   await sheet('on-time-method', 'on-time-method');
   await tap('back');
   await open('open-year-review', 'year-cost', 'year-review');

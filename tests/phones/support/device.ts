@@ -6,6 +6,7 @@ import type { Meter } from './runtime/eventLoop';
 import { createDatePicker } from './standIns/datePicker';
 import { createFiles } from './standIns/files';
 import { createKeyValue } from './standIns/keyValue';
+import { createPrinter } from './standIns/print';
 import type { Sqlite } from './standIns/sqlite';
 import { createSystem } from './standIns/system';
 import { createTasks } from './standIns/tasks';
@@ -30,10 +31,12 @@ function createDevice(options: DeviceOptions) {
     travel: options.travel,
     permission: 'notAsked',
   });
+  const files = createFiles(phone);
   return {
     ...options,
     phone,
-    files: createFiles(phone),
+    files,
+    printer: createPrinter(phone, files),
     datePicker: createDatePicker(phone),
     settings: createKeyValue(),
     tasks: createTasks(),

@@ -13,7 +13,6 @@ import { Screen } from '@/components/Screen';
 import { shareOrCopy } from '@/components/shareOrCopy';
 import { layout } from '@/design/layout';
 import { yearOf } from '@/domain/history/history';
-import { billsChosenBy } from '@/domain/history/onTimeRecord';
 import { reviewYear, yearToReview, type StoredYear } from '@/domain/history/yearReview';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { categoryName } from '@/i18n/phrases';
@@ -21,7 +20,6 @@ import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
 import { useStoredYear } from '@/state/historyReads';
 import { useSetting } from '@/state/settings';
-import { yearName } from '../filterNames';
 import { CategorySheet } from '../filterSheets';
 import { useHistoryLinks } from '../useHistoryLinks';
 import { yearItems } from './yearItems';
@@ -39,11 +37,11 @@ export function YearReviewScreen({ navigation }: ScreenProps<'YearReview'>): Rea
   const [year, setYear] = useState(() => yearToReview(bills, today));
   // So that a landlord can be sent the rent without everything else.
   const [categoryId, setCategoryId] = useState<number>();
-  const query = useStoredYear(year, today);
+  const query = useStoredYear(year, today, categoryId);
   const category = categoryId === undefined ? undefined : categoryName(locale, categoryId);
 
   function renderReview(stored: StoredYear): ReactElement {
-    const review = reviewYear(stored, billsChosenBy(bills, { categoryId }, null), currency, today);
+    const review = reviewYear(stored, bills, currency, today);
     const isPaid = review.totals.some(({ paid }) => paid.amount > 0);
     const share = (): Promise<void> =>
       shareOrCopy(yearAsText(locale, review, today), {
@@ -53,7 +51,7 @@ export function YearReviewScreen({ navigation }: ScreenProps<'YearReview'>): Rea
     const header = (
       <Card>
         <PeriodStepper
-          title={yearName(locale, stored.year)}
+          title={locale.format.year(stored.year)}
           unit="year"
           previous={{ label: t('year.previous'), disabled: year <= (stored.firstYear ?? year) }}
           next={{ label: t('year.next'), disabled: year >= yearOf(today) }}
@@ -91,7 +89,7 @@ export function YearReviewScreen({ navigation }: ScreenProps<'YearReview'>): Rea
         testID="year-list"
         items={isPaid ? yearItems(review) : []}
         renderItem={(item) => (
-          <YearRow item={item} year={stored.year} isCompared={review.comparedWith !== null} />
+          <YearRow item={item} year={stored.year} isCompared={review.comparison !== null} />
         )}
         header={header}
         empty={

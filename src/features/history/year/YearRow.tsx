@@ -44,8 +44,8 @@ export const YearRow = memo(function YearRow({ item, year, isCompared }: YearRow
       </CardSlice>
     );
   }
-  const { paid, paidBefore, paymentCount } = item.cost;
-  const color = paid.amount > paidBefore.amount ? 'due' : 'secondary';
+  const { paid, paidCompared, paidBefore, paymentCount } = item.cost;
+  const color = paidCompared.amount > paidBefore.amount ? 'due' : 'secondary';
   return (
     <CardSlice {...item.place} testID="year-cost">
       <BillRow

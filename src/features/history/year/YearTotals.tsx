@@ -21,7 +21,7 @@ export function YearTotals({ review }: { review: YearReview }): ReactElement {
           {note && (
             <Text
               variant="label"
-              color={total.paid.amount > total.paidBefore.amount ? 'due' : 'brand'}
+              color={total.paidCompared.amount > total.paidBefore.amount ? 'due' : 'brand'}
               centered
             >
               {changeInCost(locale, total)}

@@ -14,7 +14,7 @@ export const yearItems = ({ rises, costs }: YearReview): YearItem[] => [
   ...headed(
     'rises',
     rises.map((rise, index) => ({
-      key: `rise ${rise.after.currency} ${rise.billId}`,
+      key: `rise ${rise.bill.id}`,
       kind: 'rise',
       rise,
       place: placeOf(index, rises.length),

@@ -1,11 +1,10 @@
-import { earlierOf, type Day } from '@/domain/calendar/day';
-import { yearRange } from '@/domain/history/history';
-import type { Cost, PriceRise, YearReview } from '@/domain/history/yearReview';
+import type { Day } from '@/domain/calendar/day';
+import { daysSoFar, type Cost, type PriceRise, type YearReview } from '@/domain/history/yearReview';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
-import { rangeName } from '../filterNames';
+import { rangeName } from '../rangeName';
 
-export function changeInCost({ t, format }: Locale, { paid, paidBefore }: Cost): string {
+export function changeInCost({ t, format }: Locale, { paidCompared: paid, paidBefore }: Cost): string {
   const change = paid.amount - paidBefore.amount;
   if (change === 0) return t('year.same');
   const isEstimate = paid.isEstimate ?? paidBefore.isEstimate;
@@ -16,27 +15,32 @@ export function changeInCost({ t, format }: Locale, { paid, paidBefore }: Cost):
 export const riseInPrice = ({ t, format }: Locale, { before, after }: PriceRise): string =>
   t('year.rose', { before: format.money(before), after: format.money(after) });
 
-export const comparisonNote = (locale: Locale, { comparedWith }: YearReview): string | null =>
-  comparedWith && locale.t('year.comparedWith', { dates: rangeName(locale, comparedWith) });
+export function comparisonNote(locale: Locale, { comparison }: YearReview): string | null {
+  if (!comparison) return null;
+  const { t } = locale;
+  const dates = rangeName(locale, comparison.daysBefore);
+  return comparison.isPartial
+    ? t('year.comparedPart', { days: rangeName(locale, comparison.days), dates })
+    : t('year.comparedWith', { dates });
+}
 
 /** A year under way says up to which day it goes, so that nobody takes it for a whole one. */
 export function yearAsText(locale: Locale, review: YearReview, today: Day): string {
   const { t, format, isRtl } = locale;
-  const { from, to } = yearRange(review.year);
   const line = (name: string, value: string): string => t('common.nameAndValue', { name, value });
   const costLine = (name: string, cost: Cost): string => {
     const paid = format.money(cost.paid);
-    return line(name, review.comparedWith ? format.facts(paid, changeInCost(locale, cost)) : paid);
+    return line(name, review.comparison ? format.facts(paid, changeInCost(locale, cost)) : paid);
   };
-  const isPaid = ({ paid }: Cost): boolean => paid.amount > 0;
   const rises = review.rises.map((rise) => line(rise.bill.name, riseInPrice(locale, rise)));
   const paragraphs = [
     [
-      t('year.shareTitle', { dates: rangeName(locale, { from, to: earlierOf(to, today) }) }),
+      t('year.shareTitle', { dates: rangeName(locale, daysSoFar(review.year, today)) }),
       comparisonNote(locale, review) ?? [],
     ].flat(),
-    review.costs.filter(isPaid).map((cost) => costLine(cost.bill.name, cost)),
-    review.totals.filter(isPaid).map((total) => costLine(t('history.totalPaid'), total)),
+    // A bill that has ended has its line too, or the changes would not add up to the total's.
+    review.costs.map((cost) => costLine(cost.bill.name, cost)),
+    review.totals.map((total) => costLine(t('history.totalPaid'), total)),
     rises.length > 0 ? [t('year.rises'), ...rises] : [],
   ];
   return paragraphs
