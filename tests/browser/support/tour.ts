@@ -79,6 +79,7 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
   await visit('part-paid-bill');
   await openSheet('bill-payment-row');
   await visit('edit-payment');
+  await tap('payment-more');
   await open('payment-move', 'payment-save', 'move-payment');
   await tap('sheet-close');
   await open('open-bill-record', 'latest-dates', 'bill-record');
