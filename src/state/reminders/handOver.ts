@@ -1,6 +1,6 @@
-import { DAY_MS } from '@/domain/calendar/day';
+import { DAY_MS, type Day } from '@/domain/calendar/day';
 import { idsOf } from '@/domain/reminders/delivery';
-import type { Notice } from '@/domain/reminders/reminder';
+import { reminderDay, type Notice } from '@/domain/reminders/reminder';
 import type {
   PendingReminder,
   ReminderContent,
@@ -30,7 +30,9 @@ export interface HandOver<Wanted extends Notice> {
   /** Ids to leave as they are. */
   spared: ReadonlySet<string>;
   rearm: Rearm;
+  /** When the plan was made. */
   now: number;
+  today: () => Day;
 }
 
 const isSame = (held: PendingReminder, fireAt: number, content: ReminderContent): boolean =>
@@ -42,7 +44,7 @@ const isSame = (held: PendingReminder, fireAt: number, content: ReminderContent)
 /** Makes the system hold what is wanted. One failure does not stop the rest. Returns the ids that failed. */
 export async function handOver<Wanted extends Notice>(
   scheduler: ReminderScheduler,
-  { held, recorded, wanted, word, spared, rearm, now }: HandOver<Wanted>,
+  { held, recorded, wanted, word, spared, rearm, now, today }: HandOver<Wanted>,
   attempt: Attempt,
 ): Promise<Set<string>> {
   const failed = new Set(spared);
@@ -66,8 +68,10 @@ export async function handOver<Wanted extends Notice>(
       notice.fireAt,
       content,
     );
-    // Its time came since the plan was made.
-    if (id === null && !isHeld) await scheduler.showNow({ ...notice, ...content });
+    if (id !== null || isHeld) return;
+    // Its time came since the plan was made. If the app was suspended past its day, its words are no longer true.
+    if (reminderDay(notice) === today()) await scheduler.showNow({ ...notice, ...content });
+    else failed.add(notice.notificationId);
   }
 
   const heldById = new Map(held.map((reminder) => [reminder.notificationId, reminder]));

@@ -67,6 +67,17 @@ describe.each(TRAVELLING_PHONES)('a reminder for 10 May with offset 1 on $os tha
     expect(app.shown()).toContain('2027-05-09 09:00 Water due tomorrow');
   });
 
+  it('is not shown in stale words when the run that first sets it is suspended past its day', async () => {
+    await app.add('Water', '2027-05-10', [1]);
+    app.phone.beforeEachCall(
+      (call) => call === 'getPresentedNotificationsAsync' && app.waitUntil('2027-05-10 08:00'),
+    );
+    await app.sync();
+    await app.sync();
+    expect(app.shown()).toEqual(['2027-05-09 09:00 Rent due tomorrow']);
+    expect(app.pending()[0]).toBe('2027-05-10 09:00 Water due today');
+  });
+
   it('is left to the system when showing it late fails', async () => {
     app.phone.delayAlarms(HOUR);
     await app.waitUntil('2027-05-09 09:01');

@@ -2,7 +2,7 @@ import type { ReminderRepository } from '@/data/reminderRecords';
 import type { Bill } from '@/domain/bills/bill';
 import { addDays, type Day } from '@/domain/calendar/day';
 import { coverEither, findLate, findMissed, recordOf } from '@/domain/reminders/delivery';
-import { planReminders } from '@/domain/reminders/plan';
+import { planReminders, todayOf } from '@/domain/reminders/plan';
 import {
   reminderDay,
   type Notice,
@@ -133,6 +133,7 @@ async function matchPlan(parts: SyncParts, rearm: Rearm, attempt: Attempt): Prom
       spared,
       rearm,
       now: moment.now,
+      today: () => todayOf({ ...moment, now: parts.now() }),
     },
     attempt,
   );
