@@ -194,7 +194,6 @@ it('recounts the year in review, comparing only the days that both years cover',
         before.length > 0
           ? {
               daysBefore,
-              days: { from: `${year}-${month}-01`, to: year === 2029 ? TODAY : `${year}-12-31` },
               isPartial: month !== '01',
             }
           : null,

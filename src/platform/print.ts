@@ -12,6 +12,7 @@ const [LETTER, A4] = [
 const USES_LETTER = /-(US|CA|MX|PH|PR|CL|CO|CR|GT|NI|PA|SV|VE|BZ)\b/;
 
 /** For iOS. Android takes its margins from the page's own `@page` rule. */
+// eslint-disable-next-line no-restricted-syntax -- these are the library's names for the edges of the paper
 const MARGINS = { top: 36, right: 36, bottom: 36, left: 36 };
 
 /** Prints a page to a PDF, on the paper of the locale's region. `name` has no extension. */

@@ -143,6 +143,7 @@ test.describe('with a few payments', () => {
     await app.tap('payment-save');
     await expect(app.id('payment-row').first()).toHaveText(/\$500\.00Paid Mar 10 · Due Feb 533 days late/);
     await app.id('payment-row').first().click();
+    await app.tap('payment-more');
     await app.tap('payment-state-skipped');
     await app.tap('payment-save');
     await expect(app.id('payment-row').nth(2)).toContainText('Skipped');

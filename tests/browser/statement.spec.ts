@@ -46,7 +46,14 @@ test.describe('with a year of bills', () => {
     expect(name).toBe('payment-record-2027-03-10.html');
     const page = await open(app, text);
     await expect(page.locator('.dates tbody tr')).toHaveCount(193);
-    await expect(page.locator('#summary td')).toHaveText(['Total paid', total, 'On time', percent + counts]);
+    await expect(page.locator('#summary td')).toHaveText([
+      'Total paid',
+      total,
+      'On time',
+      percent + counts,
+      'Overdue',
+      '2 payments',
+    ]);
     await expect(page.locator('#overdue tr').first()).toHaveText(/Daycare.*2 payments.*\$1,240\.00/s);
     await expect(page.getByRole('row').filter({ hasText: NOTE })).toContainText(NAME);
     await expect(page.locator('img, script')).toHaveCount(0);

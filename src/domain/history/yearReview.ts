@@ -36,7 +36,6 @@ export interface StoredYear {
 }
 
 export interface YearComparison {
-  days: DayRange;
   daysBefore: DayRange;
   /** The record starts in the middle of the year before, so the earlier months are not compared. */
   isPartial: boolean;
@@ -68,7 +67,7 @@ export function yearToReview(bills: readonly Bill[], today: Day): number {
 /** Only the days that the record covers in both years. */
 function comparisonOf(soFar: DayRange, firstMonth: Month): YearComparison {
   const days = { from: laterOf(soFar.from, addMonths(firstDayOf(firstMonth), 12)), to: soFar.to };
-  return { days, daysBefore: rangeAYearBefore(days), isPartial: days.from > soFar.from };
+  return { daysBefore: rangeAYearBefore(days), isPartial: days.from > soFar.from };
 }
 
 /** A year's fee is no rise over a month's, and nor is an amount in another currency. */

@@ -28,8 +28,9 @@ small { display: block; font-size: 8pt; font-weight: normal; color: ${secondary}
 .dates { margin-top: 12pt }
 .day { white-space: nowrap }
 .amount { text-align: end }
-td.amount { white-space: nowrap }
-.typed { min-width: 7em; overflow-wrap: anywhere }
+td.amount { min-width: 7em; white-space: nowrap }
+.status { min-width: 7.5em }
+.typed { min-width: 6em; overflow-wrap: anywhere }
 .bad { color: ${danger}; font-weight: bold }
 .method { margin-top: 14pt; font-size: 8.5pt }
 `,

@@ -102,6 +102,7 @@ it('has the rows and figures of a plain recount, as a page and as CSV, whatever 
             ? `On time|${percent}%${late}|${onTimeCount} of ${paidCount} on time|`
             : 'On time|—|No payments to count|',
           byHandPercent === null ? '' : `${english.t('onTime.byHand', { percent: `${byHandPercent}%` })}|`,
+          missed.length > 0 ? `Overdue|${english.t('year.payments', { count: missed.length })}|` : '',
         ].join(''),
       );
       const owed = totalsOf(missed.map((date) => ({ ...date, estimate: date.isEstimate })));

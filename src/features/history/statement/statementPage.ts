@@ -87,7 +87,7 @@ ${line(t('statement.madeOn'), format.dayWithYear(today))}
 </header>`;
 }
 
-function summaryOf({ totals, fees, figure }: Statement, locale: Locale): Markup {
+function summaryOf({ totals, fees, figure, overdue }: Statement, locale: Locale): Markup {
   const { t, format } = locale;
   const fact = (name: string, value: Markup | Markup[] | string): Markup =>
     markup`<tr><td>${name}</td><td class="amount"><b>${value}</b></td></tr>`;
@@ -101,6 +101,7 @@ function summaryOf({ totals, fees, figure }: Statement, locale: Locale): Markup 
 ${fact(t('history.totalPaid'), totals.length > 0 ? amountsOf(locale, totals) : NOTHING)}
 ${fees.length > 0 && fact(t('statement.feesIncluded'), amountsOf(locale, fees))}
 ${fact(t('status.onTime'), markup`${percent}${beneath(countsOf(locale, figure))}${beneath(byHandOf(locale, figure))}`)}
+${overdue.count > 0 && fact(t('statement.overdue'), markup`<span class="bad">${t('year.payments', { count: overdue.count })}</span>`)}
 </table>
 </section>`;
 }

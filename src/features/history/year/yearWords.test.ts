@@ -31,7 +31,8 @@ it('compares only the months that both years cover, and says so', async () => {
   const ledger = await openLedger(TODAY);
   await addPaidUp(ledger, 'Rent', monthly('2026-10-05', { amount: 100_000 }));
   expect(await sharedText(ledger)).toBe(`Bills paid: 2027
-Only the months recorded in both years are compared: Oct 1, 2027 – Dec 31, 2027 with Oct 1, 2026 – Dec 31, 2026
+Compared with Oct 1, 2026 – Dec 31, 2026
+Only the months recorded in both years are compared.
 
 Rent: $12,000.00 · No change
 

@@ -18,10 +18,8 @@ export const riseInPrice = ({ t, format }: Locale, { before, after }: PriceRise)
 export function comparisonNote(locale: Locale, { comparison }: YearReview): string | null {
   if (!comparison) return null;
   const { t } = locale;
-  const dates = rangeName(locale, comparison.daysBefore);
-  return comparison.isPartial
-    ? t('year.comparedPart', { days: rangeName(locale, comparison.days), dates })
-    : t('year.comparedWith', { dates });
+  const compared = t('year.comparedWith', { dates: rangeName(locale, comparison.daysBefore) });
+  return comparison.isPartial ? `${compared}\n${t('year.comparedPart')}` : compared;
 }
 
 /** A year under way says up to which day it goes, so that nobody takes it for a whole one. */
@@ -36,7 +34,7 @@ export function yearAsText(locale: Locale, review: YearReview, today: Day): stri
   const paragraphs = [
     [
       t('year.shareTitle', { dates: rangeName(locale, daysSoFar(review.year, today)) }),
-      comparisonNote(locale, review) ?? [],
+      comparisonNote(locale, review)?.split('\n') ?? [],
     ].flat(),
     // A bill that has ended has its line too, or the changes would not add up to the total's.
     review.costs.map((cost) => costLine(cost.bill.name, cost)),
