@@ -155,6 +155,19 @@ test.describe('with notifications allowed', () => {
     await expect(app.id('add-bill')).toBeVisible();
   });
 
+  test('a long list scrolls to its last reminder, and to the bills that have none', async ({ app }) => {
+    const rows = Array.from({ length: 20 }, (_, index) => `Bill ${index},10,2027-03-14,1`);
+    await app.importFiles({ 'bills.csv': ['name,amount,first_due_date,reminder_days', ...rows].join('\n') });
+    await app.addBill({ name: 'Cash', amount: '5', offsets: [] });
+    await app.tap('keep-reminding');
+    await app.tap('open-reminders');
+    await expect(async () => {
+      await app.id('reminders-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+      await expect(app.id('silent-bill')).toContainText('Cash', { timeout: 500 });
+    }).toPass();
+    await expect(app.id('reminder-row').last()).toContainText('2028');
+  });
+
   test('where the plan is cut, the screen and Bill details both say so', async ({ app }) => {
     const rows = Array.from({ length: 340 }, (_, index) => `Daily ${index},1,2027-03-20,1,day`);
     const head = 'name,amount,first_due_date,reminder_days,repeat_unit';

@@ -8,8 +8,10 @@ import {
   flip,
   openRow,
   pendingReminders,
+  pick,
   storedPayments,
   tap,
+  type,
 } from './support/person';
 import { count, textOf } from './support/screen';
 
@@ -43,6 +45,21 @@ test("a tap opens the reminder's date, though an earlier one is still owed", asy
   await waitUntil('2027-02-23 09:05');
   await pressNotification(device.phone.tray().at(-1)!);
   expect(textOf('date-to-pay')).toContain('in 7 days');
+});
+
+test('a last day to cancel has words of its own and no buttons, and a tap opens its bill', async () => {
+  await tap('add-bill');
+  await type('bill-name', 'Trial');
+  await type('bill-amount', '9.99');
+  await tap('bill-has-cancel-by');
+  await pick('bill-cancel-by', '2027-02-12');
+  await tap('bill-save');
+  quit();
+  await waitUntil('2027-02-05 09:05');
+  const { id, title } = device.phone.shown.at(-1)!;
+  expect([title, device.phone.buttonsOf(id)]).toEqual(['Trial: 7 days left to cancel', []]);
+  await pressNotification(id);
+  expect([textOf('bill-title'), storedPayments()]).toEqual(['Trial', []]);
 });
 
 test('a tap for a bill since deleted says so', async () => {

@@ -6,6 +6,8 @@ import { createPerson, HABITS } from './person';
 import { createReferee, LONGEST_DELAY } from './referee';
 
 const SEED = Number(process.env.SEED ?? 2027);
+/** A run takes about a minute, and several on a busy machine. */
+export const PATIENCE_MS = 600_000;
 const ZONES = [
   'America/New_York',
   'America/Los_Angeles',
