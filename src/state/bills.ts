@@ -126,8 +126,3 @@ export async function reloadHousehold(): Promise<void> {
   await keepUpWithToday();
   readAgain();
 }
-
-export const useBillField = <Name extends keyof Bill>(
-  id: string | undefined,
-  name: Name,
-): Bill[Name] | undefined => useFromBill(id, (bill) => bill[name]);
