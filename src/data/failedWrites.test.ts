@@ -38,6 +38,7 @@ const WRITES: Record<string, Write> = {
         fireAt: 1,
         time: '09:00',
         delivered: false,
+        covers: [],
       },
     ]),
   saveSplit: (ledger) => ledger.saveSplit(DINNER),

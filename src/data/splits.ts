@@ -7,6 +7,7 @@ import type { RecentSplit } from '@/domain/splits/names';
 import { MAX_REPAYMENTS, type Repayment, type SplitBook } from '@/domain/splits/repayment';
 import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
 import type { SqlConnection } from '@/platform/sqlite';
+import { without } from './bills';
 import { clause, fixed, selectJson, type Clause } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
@@ -104,11 +105,6 @@ async function replaceRecords(sql: SqlConnection, removed: SplitBook, added: Spl
   await deleteRows(sql, 'repayments', [...removed.repayments, ...added.repayments]);
   await insertSplits(sql, added.splits);
   await insertRepayments(sql, added.repayments);
-}
-
-function without<Item>(items: readonly Item[], others: readonly Item[]): Item[] {
-  const left = new Set(others);
-  return items.filter((item) => !left.has(item));
 }
 
 const onlyIn = (book: SplitBook, other: SplitBook): SplitBook => ({

@@ -136,6 +136,21 @@ test('a receipt is summed in the fields, and one tap each gives out the rest and
   await expect(app.id('split-person-total')).toHaveText(['$33.72', '$23.67', '$13.61']);
 });
 
+test('the rest is shared equally among those left blank, as amounts or percentages', async ({ app }) => {
+  await app.id('split-total').fill('100');
+  for (let added = 0; added < 3; added += 1) await app.tap('split-add-person');
+  await expect(app.id('split-share-rest')).toBeHidden();
+  await app.tap('method-custom');
+  await fillEach(app, 'split-person-amount', ['', '30', '0']);
+  await app.tap('split-share-rest');
+  await expectValues(app, 'split-person-amount', ['23.34', '30', '0', '23.33', '23.33']);
+  await app.tap('method-percent');
+  await fillEach(app, 'split-person-percent', ['50']);
+  await app.tap('split-share-rest');
+  await expectValues(app, 'split-person-percent', ['50', '12.5', '12.5', '12.5', '12.5']);
+  await expect(app.id('split-calculate')).toBeEnabled();
+});
+
 test('a switch of language keeps the amounts, and rewords an error', async ({ app }) => {
   await app.id('split-total').fill('1,200');
   await app.id('split-tax').fill('1.2.3');

@@ -146,7 +146,7 @@ it('joins a name across splits, nets two people, and keeps currencies apart', ()
     splitAmong(['Ada', 'Bo Li'], { paidBy: 1, subtotal: 1000 }),
     splitAmong(['Ada', 'Bo Li'], { paidBy: null }),
   );
-  expect(owed(book)).toEqual(['Bo Li > Ada 2500', 'Cy > Ada 1000', 'Bo Li > Ada 1000']);
+  expect(owed(book)).toEqual(['Bo Li > Ada 2500', 'Bo Li > Ada 1000', 'Cy > Ada 1000']);
 });
 
 it.each([[['Ada', '']], [['', 'Bo']], [['Sam', 'Sam']]])('never joins %j across splits', (names) => {

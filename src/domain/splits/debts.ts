@@ -146,7 +146,7 @@ function transfersOf(poolKey: string, { group, currency, accounts }: Pool, order
 
 const reckon = memoize((book: SplitBook) => {
   const appearances = appearancesIn(book.splits);
-  const byGroup = new Map<string, Debt[]>([['', []]]);
+  const byGroup = new Map<string, Map<string, Debt[]>>([['', new Map()]]);
   const sharesBySplit = new Map<string, Share[]>();
   for (const [key, pool] of poolsOf(book)) {
     for (const account of pool.accounts.values()) {
@@ -154,12 +154,14 @@ const reckon = memoize((book: SplitBook) => {
       for (const share of account.shares) obtain(sharesBySplit, share.split.id, () => []).push(share);
     }
     const group = nameKey(pool.group);
-    obtain(byGroup, group, () => []).push(...transfersOf(key, pool, appearances.get(group) ?? []));
+    const byDebtor = obtain(byGroup, group, () => new Map<string, Debt[]>());
+    for (const debt of transfersOf(key, pool, appearances.get(group) ?? []))
+      obtain(byDebtor, debt.from.key, () => []).push(debt);
   }
-  return { debts: [...byGroup.values()].flat(), sharesBySplit };
+  return { debts: [...byGroup.values()].flatMap((byDebtor) => [...byDebtor.values()].flat()), sharesBySplit };
 });
 
-/** Who is to pay whom. Debts outside any group come first, and each group's stand together. */
+/** Who is to pay whom. Debts outside any group come first, and those of one group, or one person in it, stand together. */
 export const debtsOf = (book: SplitBook): Debt[] => reckon(book).debts;
 
 /** One for each person who had anything to pay back, in no order. A split with no payer has none. */
