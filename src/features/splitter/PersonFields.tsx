@@ -22,19 +22,6 @@ interface PersonProps {
   index: number;
 }
 
-/** What the person would pay, with tax and tip. */
-function Figure({ index }: { index: number }): ReactElement {
-  const { t, format } = useLocale();
-  const { split, totals } = useReading();
-  const value =
-    split.subtotal > 0 ? format.money({ amount: totals[index] ?? 0, currency: split.currency }) : null;
-  return (
-    <Text variant="captionStrong" color="brand" testID="split-person-figure" style={layout.shrink}>
-      {value && t('split.pays', { value })}
-    </Text>
-  );
-}
-
 /** Writes a person's percentage, in basis points, or their amount. */
 function setPart(
   form: SplitFormHandle,
@@ -106,10 +93,10 @@ interface PersonFieldsProps extends PersonProps {
 
 export function PersonFields({ form, index, onFocusName, onRemove }: PersonFieldsProps): ReactElement {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, format } = locale;
   const { isCramped } = useTheme();
   const { control } = form;
-  const { split } = useReading();
+  const { split, totals } = useReading();
   const { method, currency } = split;
   const name = personName(locale, split, index);
   const part = (label: string): { label: string; 'aria-label': string } => ({
@@ -117,46 +104,53 @@ export function PersonFields({ form, index, onFocusName, onRemove }: PersonField
     'aria-label': t('common.nameAndValue', { name, value: label }),
   });
 
+  // What the person would pay, with tax and tip.
+  const figure = split.subtotal > 0 && (
+    <Text variant="captionStrong" color="brand" testID="split-person-figure" style={layout.shrink}>
+      {t('split.pays', { value: format.money({ amount: totals[index] ?? 0, currency }) })}
+    </Text>
+  );
+
   return (
     <View style={styles.person}>
-      <View style={[layout.fill, layout.tightStack]}>
-        <View style={layout.wrap}>
+      <View style={styles.fields}>
+        <FormText
+          control={control}
+          name={`people.${index}.name`}
+          label={placeholderName(locale, index)}
+          placeholder={t('split.personName')}
+          autoCapitalize="words"
+          onFocus={() => onFocusName(index)}
+          testID="split-person-name"
+          style={isCramped ? styles.ownLine : styles.name}
+        />
+        {method === 'percent' && (
           <FormText
             control={control}
-            name={`people.${index}.name`}
-            label={placeholderName(locale, index)}
-            placeholder={t('split.personName')}
-            autoCapitalize="words"
-            onFocus={() => onFocusName(index)}
-            testID="split-person-name"
-            style={isCramped ? styles.ownLine : styles.name}
+            {...part(t('split.method.percent'))}
+            name={`people.${index}.percent`}
+            inputMode="decimal"
+            testID="split-person-percent"
+            style={isCramped ? styles.ownLine : styles.percent}
           />
-          {method === 'percent' && (
-            <FormText
-              control={control}
-              {...part(t('split.method.percent'))}
-              name={`people.${index}.percent`}
-              inputMode="decimal"
-              testID="split-person-percent"
-              style={isCramped ? styles.ownLine : styles.percent}
-            />
-          )}
-          {method === 'custom' && (
-            <AmountField
-              control={control}
-              currency={currency}
-              {...part(t('field.amount'))}
-              name={`people.${index}.amount`}
-              offersSum
-              testID="split-person-amount"
-              style={isCramped ? styles.ownLine : styles.amount}
-            />
-          )}
-        </View>
-        <View style={layout.spread}>
-          <Figure index={index} />
-          {method !== 'equal' && <AddRest form={form} index={index} name={name} />}
-        </View>
+        )}
+        {method === 'custom' && (
+          <AmountField
+            control={control}
+            currency={currency}
+            {...part(t('field.amount'))}
+            name={`people.${index}.amount`}
+            offersSum
+            testID="split-person-amount"
+            style={isCramped ? styles.ownLine : styles.amount}
+          />
+        )}
+        {(figure || method !== 'equal') && (
+          <View style={[layout.spread, styles.ownLine]}>
+            {figure}
+            {method !== 'equal' && <AddRest form={form} index={index} name={name} />}
+          </View>
+        )}
       </View>
       {onRemove && (
         <View style={styles.remove}>
@@ -174,12 +168,20 @@ export function PersonFields({ form, index, onFocusName, onRemove }: PersonField
 
 const styles = StyleSheet.create({
   person: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xxs },
+  fields: {
+    flex: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACE.xs,
+    rowGap: SPACE.xxs,
+  },
   name: { flexGrow: 3, flexBasis: 100 },
   percent: { flexGrow: 1, flexBasis: 110 },
   amount: { flexGrow: 2, flexBasis: 160 },
   ownLine: { width: '100%' },
   // Keeps its room, so that fields do not move under a finger as the rest comes and goes.
-  rest: { minHeight: TOUCH_TARGET, maxWidth: '100%' },
+  rest: { minHeight: TOUCH_TARGET, maxWidth: '100%', marginStart: 'auto' },
   // Level with the field, under its label.
   remove: { paddingTop: SPACE.xl },
 });

@@ -1,5 +1,13 @@
-import { createContext, use, useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import {
+  createContext,
+  use,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useWatch } from 'react-hook-form';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useSetting } from '@/state/settings';
 import { readSplitForm, type SplitReading } from './readSplitForm';
@@ -27,10 +35,11 @@ export function RunningReading({
   const reading = readSplitForm(values, defaultCurrency, locale);
 
   // A keystroke checks only its own field, but each of these can make another field wrong, or right again.
-  const { errors } = useFormState({ control: form.control });
   const hasBadField = reading.obstacle === 'badField';
+  const hadBadField = useRef(false);
   const checkAll = useEffectEvent(() => {
-    if (hasBadField || Object.keys(errors).length > 0) void form.trigger();
+    if (hasBadField || hadBadField.current) void form.trigger();
+    hadBadField.current = hasBadField;
   });
   useEffect(() => checkAll(), [hasBadField, reading.split.currency, values.method, values.tip, locale]);
 

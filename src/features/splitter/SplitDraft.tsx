@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type Resolver } from 'react-hook-form';
 import { confirmDiscard } from '@/components/overlay/confirm';
 import { findSplit } from '@/domain/splits/changes';
 import { haveSameTerms, type Split, type SplitInput } from '@/domain/splits/split';
@@ -53,6 +53,9 @@ const DraftContext = createContext<SplitDraft | null>(null);
 const defaultCurrency = (): string => settingsStore.getState().currency;
 const read = (values: SplitForm): SplitReading => readSplitForm(values, defaultCurrency(), currentLocale());
 
+const resolver: Resolver<SplitForm, unknown, SplitInput> = (values, context, options) =>
+  standardSchemaResolver(splitSchema(values, defaultCurrency(), currentLocale()))(values, context, options);
+
 export const serialsOf = ({ people }: SplitForm): number[] => people.map(({ serial }) => serial);
 
 /** Reports a saved split whenever its payer changes. It is a component so that nothing is read while there is none. */
@@ -66,12 +69,7 @@ function SavedPayer({ id, onChange }: { id: string; onChange: (split: Split) => 
 
 /** Holds the form above the splitter's screens, since the result and the saved splits fill and empty it too. */
 export function SplitDraftProvider({ children }: { children: ReactNode }): ReactElement {
-  const form = useForm<SplitForm, unknown, SplitInput>({
-    defaultValues: EMPTY_FORM,
-    mode: 'onChange',
-    resolver: (values, ...rest) =>
-      standardSchemaResolver(splitSchema(values, defaultCurrency(), currentLocale()))(values, ...rest),
-  });
+  const form = useForm({ defaultValues: EMPTY_FORM, mode: 'onChange', resolver });
   const [{ serial, startingTerms, original, calculated }, setStart] = useState<Start>({
     serial: 0,
     startingTerms: null,

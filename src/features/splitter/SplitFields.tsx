@@ -1,5 +1,4 @@
 import { type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { AmountField } from '@/components/form/AmountField';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
@@ -11,20 +10,17 @@ import { Body } from '@/components/Screen';
 import { layout } from '@/design/layout';
 import { SPLIT_METHODS } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { useSetting } from '@/state/settings';
 import { PeopleFields } from './PeopleFields';
 import { RunningReading, useReading } from './RunningReading';
 import { SplitDetails } from './SplitDetails';
 import { SplitFooter } from './SplitFooter';
-import type { SplitControl, SplitFormHandle } from './splitForm';
+import type { SplitFormHandle } from './splitForm';
 import { SplitSums } from './SplitSums';
 import { TipFields } from './TipFields';
 
-function AmountFields({ control }: { control: SplitControl }): ReactElement {
+function AmountFields({ form: { control, setValue } }: { form: SplitFormHandle }): ReactElement {
   const { t } = useLocale();
-  const defaultCurrency = useSetting('currency');
-  const { value, onChange } = useController({ control, name: 'currency' }).field;
-  const currency = value ?? defaultCurrency;
+  const { currency } = useReading().split;
   return (
     <>
       <View style={layout.wrap}>
@@ -37,7 +33,11 @@ function AmountFields({ control }: { control: SplitControl }): ReactElement {
           testID="split-total"
           style={layout.flexible}
         />
-        <CurrencyField value={currency} onChange={onChange} testID="split-currency" />
+        <CurrencyField
+          value={currency}
+          onChange={(chosen) => setValue('currency', chosen)}
+          testID="split-currency"
+        />
       </View>
       <AmountField
         control={control}
@@ -50,17 +50,17 @@ function AmountFields({ control }: { control: SplitControl }): ReactElement {
   );
 }
 
-function Method({ control }: { control: SplitControl }): ReactElement {
+function Method({ form }: { form: SplitFormHandle }): ReactElement {
   const { t } = useLocale();
-  const { value, onChange } = useController({ control, name: 'method' }).field;
+  const chosen = useReading().split.method;
   return (
     <Field label={t('split.how')}>
       <ChoiceChips
         label={t('split.how')}
         values={SPLIT_METHODS}
-        chosen={value}
+        chosen={chosen}
         titleOf={(method) => t(`split.method.${method}`)}
-        onPress={onChange}
+        onPress={(method) => form.setValue('method', method)}
         testID="method"
       />
     </Field>
@@ -72,7 +72,7 @@ function RunningSums(): ReactElement | false {
   return split.subtotal > 0 && <SplitSums split={split} />;
 }
 
-/** Watches no value itself, so that a keystroke renders only its field and the running figures. */
+/** Only what is typed has a controller. A choice can't be wrong, so it is read from the running figures and simply set. */
 export function SplitFields({
   form,
   onCalculate,
@@ -86,9 +86,9 @@ export function SplitFields({
     <RunningReading form={form}>
       <Body footer={<SplitFooter form={form} onCalculate={onCalculate} />}>
         <View style={layout.looseStack}>
-          <AmountFields control={control} />
-          <TipFields control={control} />
-          <Method control={control} />
+          <AmountFields form={form} />
+          <TipFields form={form} />
+          <Method form={form} />
           <PeopleFields form={form} />
           <Later>
             <FormText control={control} name="title" label={t('split.titleField')} testID="split-title" />

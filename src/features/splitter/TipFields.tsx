@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { FormText } from '@/components/form/FormText';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { TIP_CHOICES, type SplitControl } from './splitForm';
+import { useReading } from './RunningReading';
+import { TIP_CHOICES, type SplitFormHandle } from './splitForm';
 
 const TIP_BASES = ['beforeTax', 'afterTax'] as const;
 
-export function TipFields({ control }: { control: SplitControl }): ReactElement {
+export function TipFields({ form: { control, setValue } }: { form: SplitFormHandle }): ReactElement {
   const { t, format } = useLocale();
-  const tip = useController({ control, name: 'tip' }).field;
-  const onPreTax = useController({ control, name: 'tipOnPreTax' }).field;
+  const { tip, split } = useReading();
+  const { tipOnPreTax } = split;
   return (
     <Field label={t('split.tip')}>
       <ChoiceChips
         label={t('split.tip')}
         values={TIP_CHOICES}
-        chosen={tip.value}
+        chosen={tip}
         titleOf={(choice) => (choice === 'custom' ? t('common.custom') : format.percent(choice))}
-        onPress={tip.onChange}
+        onPress={(choice) => setValue('tip', choice)}
         testID="tip"
       />
-      {tip.value === 'custom' && (
+      {tip === 'custom' && (
         <FormText
           control={control}
           name="customTip"
@@ -31,13 +31,13 @@ export function TipFields({ control }: { control: SplitControl }): ReactElement 
           testID="split-custom-tip"
         />
       )}
-      {tip.value !== 0 && (
+      {tip !== 0 && (
         <ChoiceChips
           label={t('split.tip')}
           values={TIP_BASES}
-          chosen={onPreTax.value ? 'beforeTax' : 'afterTax'}
+          chosen={tipOnPreTax ? 'beforeTax' : 'afterTax'}
           titleOf={(base) => t(`split.${base}`)}
-          onPress={(base) => onPreTax.onChange(base === 'beforeTax')}
+          onPress={(base) => setValue('tipOnPreTax', base === 'beforeTax')}
           testID="tip"
         />
       )}

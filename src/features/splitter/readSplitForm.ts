@@ -109,6 +109,7 @@ export const splitSchema = (
 export interface SplitReading {
   /** A field that cannot be read counts as empty here, so that the running figures go on. */
   split: SplitInput;
+  tip: SplitForm['tip'];
   totals: number[];
   /** What is left to hand out, in basis points or in minor units. Below zero, too much has been. */
   rest: number;
@@ -127,6 +128,7 @@ export function readSplitForm(form: SplitForm, defaultCurrency: string, locale: 
   const lacksNames = split.group !== '' && namesIn([split]).length < split.people.length;
   return {
     split,
+    tip: form.tip,
     totals: totalsSoFar(split),
     rest: split.method === 'percent' ? remainingBasisPoints(split) : remainingAmount(split),
     blanks: form.people.flatMap(({ percent, amount }, index) =>

@@ -1,4 +1,4 @@
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import type { SplitSource } from '@/components/splitterRoutes';
 import { addMonths, type Day } from '@/domain/calendar/day';
 import {
@@ -42,7 +42,6 @@ export interface SplitForm {
 }
 
 export type SplitFormHandle = UseFormReturn<SplitForm, unknown, SplitInput>;
-export type SplitControl = Control<SplitForm, unknown, SplitInput>;
 
 let lastSerial = 0;
 
