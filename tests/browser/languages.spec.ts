@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { LANGUAGE_TAGS } from '@/i18n/languages';
+import { OVERLAYS } from '@/i18n/overlays';
 import { findMisfits } from './support/findMisfits';
 import { shownNotifications, startSlowUpgrade } from './support/spies';
 import { expect, NOON, test } from './support/test';
@@ -61,6 +62,23 @@ for (const locale of LANGUAGE_TAGS) {
         expect(misfits).toEqual([]);
       });
     }
+  });
+}
+
+for (const { tag, language, load } of OVERLAYS) {
+  test.describe(tag, () => {
+    test.use({ locale: tag, viewport: { width: 320, height: 640 } });
+    test('the tabs and categories are worded for the region, and fit 320 wide', async ({ app, page }) => {
+      const { tab, category } = { ...catalogueOf(language), ...load() };
+      const misfits = () => page.evaluate(findMisfits, { keyPrefixes: KEY_PREFIXES, mayBreak: LONG_WORD });
+      await app.openAt(NOON);
+      await expect(app.id('tab-settings')).toContainText(tab.settings);
+      expect(await misfits()).toEqual([]);
+      await app.tap('add-bill');
+      for (const [key, name] of Object.entries<string>(category))
+        await expect(app.id(`category-${key}`)).toContainText(name);
+      expect(await misfits()).toEqual([]);
+    });
   });
 }
 

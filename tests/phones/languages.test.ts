@@ -39,7 +39,7 @@ test('Arabic turns the app round at once, and rewords the reminders and their bu
   expect(textOf('tab-settings')).toBe(arabic.tab.settings);
   const titles = device.phone.pending().map(({ title }) => title);
   expect(titles).toEqual([expect.stringContaining('أيام'), expect.stringContaining('غدًا')]);
-  expect([...device.phone.categories.values()][0][0].buttonTitle).toBe(arabic.payment.markPaid);
+  expect(device.phone.categories.get('dueDate')![0].buttonTitle).toBe(arabic.payment.markPaid);
   await restart();
   expect(direction()).toBe('rtl');
 });
