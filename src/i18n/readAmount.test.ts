@@ -252,7 +252,7 @@ it.each([
 
 it('does not ask for a decimal mark where the currency refuses one', () => {
   expect(['JPY', 'USD'].map((currency) => amountProblemText(localeOf('en'), 'notANumber', currency))).toEqual(
-    ['Use only digits.', 'Use only digits and a decimal mark.'],
+    ['Use only digits.', 'Enter the amount as a number.'],
   );
 });
 

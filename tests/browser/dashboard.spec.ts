@@ -155,7 +155,7 @@ test('a daily bill unpaid for ten years draws only the rows near the screen, and
   await scrollUntil(-3000, 'Mar 10, 2017');
   await app.openBill('Coffee');
   await app.tap('catch-up');
-  await expect(app.id('sheet')).toContainText('3,652 overdue dates$10,956.00');
+  await expect(app.id('sheet')).toContainText('3,652 overdue payments$10,956.00');
   await app.tap('catch-up-on-time');
   await expect(app.id('next-due-date')).toHaveText('Mar 10, 2027');
 });

@@ -65,7 +65,7 @@ test('a backup brings the data and the settings to a new phone, whose clock is b
   expect(backup.name).toBe('bills-backup-2027-05-09.zip');
   await expect(app.id('backup-nudge')).toBeHidden();
   const files = await app.exportFiles();
-  await expect(app.id('back-up')).toContainText('Last offered for saving May 9, 2027');
+  await expect(app.id('back-up')).toContainText('Last backup made May 9, 2027');
 
   await app.tap('delete-all');
   await app.tap('dialog-confirm');

@@ -118,7 +118,7 @@ test('a bill can be due on the last day, twice a month, or for a time', async ({
   await app.choose('bill-end', 'count');
   await app.id('bill-instalments').fill('14');
   await expect(app.id('next-dates')).toHaveText(
-    'Next dates: Apr 30 · May 15 · May 30 Last date: Nov 15, 2027',
+    'Next dates: Apr 30 · May 15 · May 30 Last payment: Nov 15, 2027',
   );
   await app.saveBill();
   await expect(app.id('toast')).toContainText('next due Apr 30, 2027');

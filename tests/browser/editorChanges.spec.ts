@@ -150,7 +150,7 @@ test('monthly to yearly says which months are no longer owed', async ({ app }) =
   await app.markPaid();
   await retype(app, { repeat: 'year' });
   await expect(app.id('edit-from-date')).toContainText(
-    'No payment is owed any more for: March 2027 to January 2028',
+    'No payment will be due in: March 2027 to January 2028',
   );
   await expect(app.id('edit-as-mistake')).toContainText('February 2027 to December 2027');
 });

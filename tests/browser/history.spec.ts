@@ -101,7 +101,7 @@ test.describe('with a few payments', () => {
       /December 2026: 100% January 2027: 0% February 2027: 100%/,
     );
     // The old loan's unpaid dates end the current streak.
-    await expect(app.id('record-unpaid')).toHaveText('14 overdue dates');
+    await expect(app.id('record-unpaid')).toHaveText('14 overdue payments');
     await expect(app.id('current-streak')).toHaveText('0');
     await expect(app.id('best-streak')).toHaveText('1');
     await expect(app.id('average-late')).toHaveText('7');
@@ -177,7 +177,7 @@ for (const [button, statuses] of Object.entries({
     await app.openBill('Rent');
     await app.tap('catch-up');
     await app.id('catch-up-until').fill('2027-02-05');
-    await expect(app.id('sheet')).toContainText('2 overdue dates$1,000.00');
+    await expect(app.id('sheet')).toContainText('2 overdue payments$1,000.00');
     await expectFailedWrite(app, () => app.tap(`catch-up-${button}`));
     await app.tap(`catch-up-${button}`);
     await expect(app.id('bill-payment-row')).toHaveText(statuses);

@@ -59,7 +59,9 @@ test('it asks before a moved payment, or a lower amount, covers a part-paid date
   await app.markPaid({ amount: '600', rest: 'partial' });
   await app.tap('edit-date-amount');
   await app.tap('date-amount-reset');
-  await expect(app.id('dialog')).toContainText('Its payments would come to $600.00, and it costs $500.00.');
+  await expect(app.id('dialog')).toContainText(
+    'You will have paid $600.00 toward it, and the amount due is $500.00.',
+  );
   await app.tap('dialog-cancel');
   await app.tap('sheet-close');
 
@@ -68,7 +70,9 @@ test('it asks before a moved payment, or a lower amount, covers a part-paid date
   await app.tap('payment-move');
   await app.tap('payment-for-2027-04-05');
   await app.tap('payment-save');
-  await expect(app.id('dialog')).toContainText('Its payments would come to $1,100.00, and it costs $900.00.');
+  await expect(app.id('dialog')).toContainText(
+    'You will have paid $1,100.00 toward it, and the amount due is $900.00.',
+  );
   await app.tap('dialog-confirm');
   await expect(app.id('next-due-date')).toHaveText('Mar 5, 2027');
 });
@@ -177,7 +181,7 @@ test('a date that has gone back stops all changes until the person says which is
   await app.jumpTo('2027-01-15T12:00:00Z');
   await app.tap('clock-wrong');
   await app.tap('skip');
-  await expect(app.id('toast')).toContainText('The phone’s date has gone back');
+  await expect(app.id('toast')).toContainText('The phone’s date was set back');
   await app.jumpTo(NOON);
   await expect(app.id('bill-payment-row')).toHaveCount(3);
 
@@ -204,7 +208,7 @@ test('a weekend rule shows its moved dates, and one that makes no sense is refus
   await expect(app.id('next-dates')).toContainText('Mar 22 (moved from Saturday) · Apr 20');
   await expect(app.id('weekend-day-7')).toBeChecked();
   for (const weekday of [1, 2, 3, 4, 5]) await app.tap(`weekend-day-${weekday}`);
-  await expect(app.page.getByText('Leave at least one working day.')).toBeVisible();
+  await expect(app.page.getByText('Leave at least one business day.')).toBeVisible();
   for (const weekday of [1, 2, 3, 4, 5]) await app.tap(`weekend-day-${weekday}`);
   await app.tap('some-months');
   await app.tap('bill-save');

@@ -18,7 +18,7 @@ test('everything overdue is caught up at once, with a choice for each bill and o
   await app.tap('catch-up-all-onDueDates');
   await app.id('catch-up-bill-skip').first().click();
   await app.id('catch-up-bill-leave').last().click();
-  await expect(app.id('catch-up-confirm')).toHaveText('Settle 8 dates');
+  await expect(app.id('catch-up-confirm')).toHaveText('Update 8 payments');
   await app.id('catch-up-amount').first().fill('91.20');
   await app.tap('catch-up-confirm');
   await expect(app.id('toast')).toContainText('varies');

@@ -83,7 +83,7 @@ test.describe('with three bills', () => {
     await expect(app.id('average-late')).toHaveText('13');
 
     await app.jumpTo('2027-03-21T12:00:00Z');
-    await expect(app.id('record-unpaid')).toHaveText('1 overdue date');
+    await expect(app.id('record-unpaid')).toHaveText('1 overdue payment');
     await expect(app.id('current-streak')).toHaveText('0');
     await app.tap('back');
     await app.tap('history-unpaid');
@@ -130,12 +130,12 @@ test.describe('with three bills', () => {
     await app.importBackup({ bills: [power], payments: [], splits: [] });
     await app.tap('tab-history');
     await expect(app.id('history-on-time')).toHaveText('90%');
-    await expect(app.id('history-on-time-by-hand')).toHaveText('Paid by hand: 88%');
+    await expect(app.id('history-on-time-by-hand')).toHaveText('Paid manually: 88%');
     await expect(app.id('history-totals')).toHaveText('≈ $3,710.00');
     await app.choose('filter-status', 'automatic');
     await expect(app.id('payment-row')).toHaveText([/Power.*Automatic/, /Power.*Automatic/]);
     await app.choose('filter-status', 'partial');
-    await expect(app.id('payment-row')).toHaveText([/Card\$250\.00.*Part payment/]);
+    await expect(app.id('payment-row')).toHaveText([/Card\$250\.00.*Partial payment/]);
     await app.tap('clear-filters');
     for (const [search, rows] of Object.entries({
       'ref. ab': [/Rent.*Paid Jan 5/],

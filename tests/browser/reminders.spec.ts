@@ -176,7 +176,9 @@ test.describe('with notifications allowed', () => {
     await app.tap('open-reminders');
     await expect(app.id('reminders-limit')).toContainText('Reminders are set up to May 9, 2027');
     await app.openBill('Tax');
-    await expect(app.id('reminder-unset')).toContainText('Waiting for room on this device: Nov 24');
+    await expect(app.id('reminder-unset')).toContainText(
+      'Will be set later: this device limits the number of reminders: Nov 24',
+    );
     await expect(app.id('reminder-preview')).toHaveCount(0);
   });
 

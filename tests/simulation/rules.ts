@@ -112,7 +112,7 @@ function spoken(date: number, on: number) {
   return day.getUTCFullYear() === year ? name : `${name}, ${day.getUTCFullYear()}`;
 }
 
-const AUTOPAY = 'Will be taken automatically';
+const AUTOPAY = 'Will be paid automatically';
 const isEstimate = (bill: ModelBill, due: number) => bill.varies && !bill.ownAmounts.has(due);
 
 function amountOf(bill: ModelBill, due: number) {
@@ -165,6 +165,6 @@ export function entriesOf({ bill, day, due, cancelBy, overdueSince }: Message, w
     entries.push(`${heading}: ${bill.name}${withAmount ? ` (${amountOf(bill, due)})` : ''}`);
   }
   if (cancelBy !== undefined) entries.push(`${when(cancelBy)} · Last day to cancel: ${bill.name}`);
-  if (overdueSince) entries.push(`Also overdue from earlier: ${bill.name}`);
+  if (overdueSince) entries.push(`Earlier payments are also overdue: ${bill.name}`);
   return entries.sort();
 }

@@ -227,7 +227,7 @@ describe('a button with the app closed', () => {
       const before = phone.pending();
       await runInBackground();
       await press(button);
-      expect(phone.shown.at(-1)!.body).toMatch(/^The phone’s date has gone back/);
+      expect(phone.shown.at(-1)!.body).toMatch(/^The phone’s date was set back/);
       expect([await paidDates(rent), phone.pending()]).toEqual([[], before]);
       expect((await ledger.getReminderSources()).snoozes).toEqual([]);
     },

@@ -20,7 +20,7 @@ describe.each(SYSTEMS)('the daily summary on %s', (os) => {
       '2027-05-04 09:00 Rent due tomorrow',
     ]);
     expect(app.bodies()[0]!.split('\n')).toEqual([
-      'Tomorrow · Will be taken automatically: Gym ($25.00)',
+      'Tomorrow · Will be paid automatically: Gym ($25.00)',
       'In 3 days: Rent ($1,200.00) · Water ($40.00)',
     ]);
     expect(app.phone.pending().map(({ categoryIdentifier }) => categoryIdentifier)).toEqual([

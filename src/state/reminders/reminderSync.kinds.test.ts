@@ -29,7 +29,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
     app.settings.untilPaid = true;
     await app.add('Gym', '2027-05-10', [3], {}, { autopayFrom: '2027-05-01' });
     expect(await firstShown()).toMatchObject({
-      text: 'Gym due in 3 days | $1,200.00 · May 10 · Will be taken automatically',
+      text: 'Gym due in 3 days | $1,200.00 · May 10 · Will be paid automatically',
       buttons: [],
     });
     expect(app.pending()).toEqual([]);
@@ -42,7 +42,7 @@ describe.each(SYSTEMS)('the reminders of each kind of bill on %s, from 1 May at 
     expect(app.bodies().join()).not.toContain('overdue');
     await app.repository.unpay((await app.repository.getLedger(gym))!.payments[0]);
     expect((await firstShown()).text).toMatch(
-      /Jun 1 · Will be taken automatically \| Also overdue since May 1$/,
+      /Jun 1 · Will be paid automatically \| Also overdue since May 1$/,
     );
   });
 

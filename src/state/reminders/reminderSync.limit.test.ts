@@ -60,9 +60,9 @@ describe('a merged notification', () => {
     expect(app.bodies()[0]!.split('\n')).toEqual([
       '3 days overdue: Card',
       'Today: Loan',
-      'Tomorrow · Will be taken automatically: Gym',
+      'Tomorrow · Will be paid automatically: Gym',
       'In 3 days: Rent · Water',
-      'Also overdue from earlier: Card',
+      'Earlier payments are also overdue: Card',
     ]);
     expect(app.bodies().at(-1)).toMatch(/^Open the app to keep reminders coming\.\n/);
   });

@@ -6,7 +6,7 @@ import { byId, count, findAll } from './screen';
 import type { PickerRequest } from './standIns/datePicker';
 
 const PRESS_MS = 80;
-export const EXACT_ALARMS = 'Remind on the minute';
+export const EXACT_ALARMS = 'Remind me at the exact time';
 const GESTURE = { undetermined: 0, failed: 1, began: 2, active: 4, end: 5 };
 
 /** A finger comes down on a view, or lifts from it. React Native works out who answers. */
