@@ -6,10 +6,8 @@ import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { footerHeight } from './overlay/toast';
 
-/** Holds a screen's main button. Toasts keep above it while its screen is the one in sight. */
-export function PinnedFooter({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const [height, setHeight] = useState(0);
+/** Toasts keep above this height while the screen is the one in sight. */
+export function useToastsAbove(height: number): void {
   useFocusEffect(
     useCallback(() => {
       footerHeight.setState(height);
@@ -17,6 +15,13 @@ export function PinnedFooter({ children }: { children: ReactNode }): ReactElemen
       return () => footerHeight.setState((current) => (current === height ? 0 : current));
     }, [height]),
   );
+}
+
+/** Holds a screen's main button. */
+export function PinnedFooter({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const [height, setHeight] = useState(0);
+  useToastsAbove(height);
   return (
     <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={layout.column}>{children}</View>

@@ -25,6 +25,8 @@ const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 
 const OPTIONS = { headerShown: false };
 const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
+// From iOS 26 a swipe anywhere goes back, which would take a row's swipe. The swipe from the edge still works.
+const WITH_SWIPED_ROWS = { fullScreenGestureEnabled: false };
 
 const Stack = ({ children }: { children: ReactNode }): ReactElement => (
   <Navigator
@@ -51,7 +53,7 @@ export const DashboardStack = (): ReactElement => (
     <Screen name="BillEditor" getComponent={() => BillEditorScreen} options={FROM_BELOW} />
     <Screen name="OnTime" getComponent={() => OnTimeScreen} />
     <Screen name="AllBills" getComponent={() => AllBillsScreen} />
-    <Screen name="Calendar" getComponent={() => CalendarScreen} />
+    <Screen name="Calendar" getComponent={() => CalendarScreen} options={WITH_SWIPED_ROWS} />
     <Screen name="CatchUp" getComponent={() => CatchUpScreen} />
     <Screen name="Reminders" getComponent={() => RemindersScreen} />
   </Stack>
@@ -77,7 +79,7 @@ export const SplitterStack = (): ReactElement => (
     <Stack>
       <Screen name="Splitter" getComponent={() => SplitterScreen} />
       <Screen name="SplitResult" getComponent={() => SplitResultScreen} />
-      <Screen name="SavedSplits" getComponent={() => SavedSplitsScreen} />
+      <Screen name="SavedSplits" getComponent={() => SavedSplitsScreen} options={WITH_SWIPED_ROWS} />
     </Stack>
   </SplitDraftProvider>
 );

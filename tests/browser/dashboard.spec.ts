@@ -1,8 +1,9 @@
 import { CATEGORIES } from '@/domain/bills/categories';
+import { billsOf } from '../support/billsOf';
 import { USUAL_BILLS } from '../support/household';
 import { App } from './support/App';
 import { expectFailedWrite } from './support/failingWrite';
-import { expect, NOON, test } from './support/test';
+import { expect, NOON, test, TODAY } from './support/test';
 
 test('acceptance 1: a first bill shows under Upcoming', async ({ app }) => {
   await app.openAt(NOON);
@@ -87,6 +88,49 @@ test('the month total counts both ends of the month, with one total for each cur
   await expect(app.id('due-this-month')).toHaveText('$10.00');
   await app.addBill({ name: 'Yen', amount: '1,000', currency: 'JPY' });
   await expect(app.id('due-this-month')).toHaveText('$10.00¥1,000');
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 375, height: 740 }, permissions: ['notifications'] });
+  test('the first screen says what is late, and what is due in the next seven days', async ({ app }) => {
+    await app.openAt(NOON);
+    await app.importBackup(
+      billsOf(
+        ['Water', 3000, '2027-03-05'],
+        ['Music', 1000, '2027-03-11', {}, { autopayFrom: TODAY }],
+        ['Rent', 120_000, '2027-03-17'],
+        ['Gym', 3900, '2027-03-18', {}, { cancelBy: '2027-03-20' }],
+      ),
+    );
+    await app.page.clock.fastForward(20_000);
+    await expect(app.id('due-soon')).toContainText('$1,210.00');
+    const rows = app.id('row-upcoming');
+    for (const part of [app.id('row-overdue'), app.id('due-soon'), rows.nth(0), rows.nth(1)])
+      await expect(part).toBeInViewport({ ratio: 1 });
+    await expect(app.id('due-this-month')).toHaveText('$1,279.00');
+    await expect(app.id('overdue-this-month')).toContainText('$30.00');
+    await expect(app.id('heading-upcoming')).toContainText(/Apr 9.*\$1,279\.00/);
+    await expect(app.id('row-cancel-by')).toHaveText(/Gym[^$]*Mar 20[^$]*$/);
+
+    await app.tap('pay-urgent-on-time');
+    await expect(app.id('row-paid')).toHaveText([/Water.*Paid Mar 5.*On time/]);
+    await expect(rows.filter({ has: app.id('pay-urgent') })).toContainText('Rent');
+    await app.page.clock.fastForward(20_000);
+    await app.tap('row-cancel-by');
+    await app.tap('cancel-by-keep');
+    await app.tap('back');
+    await expect(app.id('row-cancel-by')).toBeHidden();
+  });
+});
+
+test('the empty Home imports a list', async ({ app, page }) => {
+  await app.openAt(NOON);
+  const chooser = page.waitForEvent('filechooser');
+  await app.tap('import-list');
+  const buffer = Buffer.from('name,amount,first_due_date,repeat\nRent,500,2027-03-15,monthly');
+  await (await chooser).setFiles({ name: 'bills.csv', mimeType: 'text/csv', buffer });
+  await app.tap('import-confirm');
+  await expect(app.id('row-upcoming')).toHaveText([/Rent.*\$500\.00/]);
 });
 
 test('a swipe pays that date today and in full, and Undo takes it back', async ({ app }) => {

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { billsOf } from '../support/billsOf';
 import { expectFailedWrite } from './support/failingWrite';
 import { expect, NOON, test } from './support/test';
@@ -16,8 +17,10 @@ test('everything overdue is caught up at once, with a choice for each bill and o
   await app.tap('catch-up-all');
   await expect(app.id('catch-up-confirm')).toBeDisabled();
   await app.tap('catch-up-all-onDueDates');
-  await app.id('catch-up-bill-skip').first().click();
-  await app.id('catch-up-bill-leave').last().click();
+  await app.id('catch-up-answer').first().click();
+  await app.tap('option-skip');
+  await app.id('catch-up-answer').last().click();
+  await app.tap('option-leave');
   await expect(app.id('catch-up-confirm')).toHaveText('Update 8 payments');
   await app.id('catch-up-amount').first().fill('91.20');
   await app.tap('catch-up-confirm');
@@ -78,14 +81,20 @@ test('a paid date of 1972 is questioned before it counts as on time', async ({ a
 
 test.describe('on a narrow phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
-  test('the add button lies over no part of the list', async ({ app }) => {
+  test('the add button floats over the list, and the last row can be scrolled clear of it', async ({
+    app,
+  }) => {
     await app.openAt(NOON);
     await app.addBill({ name: 'Milk', amount: '5', repeat: 'week' });
-    const [list, button] = [
-      (await app.id('dashboard-list').boundingBox())!,
-      (await app.id('add-bill').boundingBox())!,
-    ];
-    expect(list.y + list.height).toBeLessThanOrEqual(button.y);
+    const list = app.id('dashboard-list');
+    const bottomOf = async (part: Locator) => part.evaluate((node) => node.getBoundingClientRect().bottom);
+    const button = (await app.id('add-bill').boundingBox())!;
+    expect(await bottomOf(list)).toBeGreaterThan(button.y + button.height);
+    await expect(app.id('row-upcoming')).toHaveCount(5);
+    await expect(async () => {
+      await list.evaluate((node) => node.scrollTo({ top: node.scrollHeight }));
+      expect(await bottomOf(app.id('row-upcoming').last())).toBeLessThanOrEqual(button.y);
+    }).toPass({ timeout: 15_000 });
   });
 });
 

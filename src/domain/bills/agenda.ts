@@ -3,6 +3,7 @@ import { monthsRange } from '../history/history';
 import { totalsByCurrency, type Money } from '../money/money';
 import { memoize } from '../shared/memoize';
 import type { Bill } from './bill';
+import { nextCancelDay } from './cancelBy';
 import { openDates, overdueWindow, owedIn, upcomingWindow, type Occurrence, type Owed } from './schedule';
 import type { DateWindow } from './timeline';
 
@@ -30,18 +31,31 @@ export const totalOwed = (bills: readonly Bill[], window: DateWindow, defaultCur
     defaultCurrency,
   );
 
-type Part = 'overdue' | 'upcoming' | 'thisMonth';
+type Part = 'overdue' | 'upcoming' | 'soon' | 'thisMonth' | 'overdueThisMonth';
 
-/** `thisMonth` is the open dates of this calendar month, overdue or not. */
+/** `soon` is the first days of `upcoming`. `thisMonth` is the open dates of this calendar month, overdue or not. */
 export type Agenda = Record<Part, OwedTotal>;
+
+const SOON_DAYS = 7;
+
+export const lastSoonDay = (today: Day): Day => addDays(today, SOON_DAYS);
 
 // A write replaces only the bills that it changed, so the others are not worked out again.
 const agendaOf = memoize((bill: Bill) =>
-  memoize((today: Day): Record<Part, Owed> => ({
-    overdue: owedIn(bill, overdueWindow(today)),
-    upcoming: owedIn(bill, upcomingWindow(today)),
-    thisMonth: owedIn(bill, monthsRange(monthOf(today))),
-  })),
+  memoize((today: Day): Record<Part, Owed> => {
+    const month = monthsRange(monthOf(today));
+    const overdue = owedIn(bill, overdueWindow(today));
+    const upcoming = owedIn(bill, upcomingWindow(today));
+    const partOf = (whole: Owed, window: DateWindow): Owed =>
+      whole.count > 0 ? owedIn(bill, window) : whole;
+    return {
+      overdue,
+      upcoming,
+      soon: partOf(upcoming, { from: today, to: lastSoonDay(today) }),
+      thisMonth: owedIn(bill, month),
+      overdueThisMonth: partOf(overdue, { ...month, ...overdueWindow(today) }),
+    };
+  }),
 );
 
 export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency: string): Agenda {
@@ -51,7 +65,13 @@ export function buildAgenda(bills: readonly Bill[], today: Day, defaultCurrency:
       ofBills.map((parts) => parts[part]),
       defaultCurrency,
     );
-  return { overdue: total('overdue'), upcoming: total('upcoming'), thisMonth: total('thisMonth') };
+  return {
+    overdue: total('overdue'),
+    upcoming: total('upcoming'),
+    soon: total('soon'),
+    thisMonth: total('thisMonth'),
+    overdueThisMonth: total('overdueThisMonth'),
+  };
 }
 
 export const countOverdue = (bills: readonly Bill[], today: Day): number =>
@@ -90,3 +110,15 @@ export function listOwed(
   }
   return listed.slice(0, max);
 }
+
+export interface CancelDay {
+  bill: Bill;
+  day: Day;
+}
+
+/** The bills whose next last day for cancelling lies between two days, both included. */
+export const listCancelDays = (bills: readonly Bill[], from: Day, to: Day = LAST_DAY): CancelDay[] =>
+  bills.flatMap((bill) => {
+    const day = nextCancelDay(bill, from);
+    return day !== null && day <= to ? [{ bill, day }] : [];
+  });

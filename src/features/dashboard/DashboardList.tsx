@@ -13,20 +13,23 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useAgenda } from '@/state/agenda';
 import { useBills, useHousehold } from '@/state/bills';
+import { CancelByRow } from '../bills/CancelByRow';
 import { ClockQuestion } from '../clock/ClockQuestion';
 import { OwedRow } from '../payments/OwedRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { ReminderBanner } from '../reminders/ReminderBanner';
+import { pickAndReview } from '../transfer/pickAndReview';
 import { RestoreButton } from '../transfer/RestoreButton';
 import { DashboardHeading } from './DashboardHeading';
 import { dashboardItems, type DashboardItem } from './dashboardItems';
 import { MonthSummary } from './MonthSummary';
+import { Offers } from './Offers';
 import { UrgentCard } from './UrgentCard';
-import { WithSuggestions } from './WithSuggestions';
 
 const ROWS_AT_A_TIME = 40;
 
-const Header = (): ReactElement => (
+// The same element each time, so that a change to the list does not draw it again.
+const HEADER = (
   <View style={layout.stack}>
     <ClockQuestion />
     <ReminderBanner />
@@ -44,6 +47,13 @@ function NoBills(): ReactElement {
         onPress={() => navigation.navigate('BillEditor', {})}
         testID="add-first-bill"
       />
+      <Button
+        title={t('dashboard.importList')}
+        kind="link"
+        icon="file-upload"
+        onPress={pickAndReview}
+        testID="import-list"
+      />
       <RestoreButton />
     </EmptyState>
   );
@@ -57,9 +67,8 @@ export function DashboardList(): ReactElement {
   const paid = useHousehold(({ paidThisMonth }) => paidThisMonth);
   const agenda = useAgenda();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
-  const hasMoreRows = rowCount < agenda.overdue.count + agenda.upcoming.count + paid.length;
-  const hasOverdue = agenda.overdue.count > 0;
   const sources = { bills, agenda, paid, today, compareNames: format.compareNames };
+  const items = bills.length > 0 ? dashboardItems(sources, rowCount) : [];
 
   const onOpen = (billId: string, dueDate?: Day): void =>
     navigation.navigate('BillDetail', { billId, dueDate });
@@ -69,31 +78,31 @@ export function DashboardList(): ReactElement {
     if (item.kind === 'heading') return <DashboardHeading section={item.section} />;
     if (item.kind === 'paid')
       return <PaymentRow payment={item.payment} onPress={openPaid} testID="row-paid" {...item.place} />;
-    if (item.kind === 'nothingUpcoming') {
-      const card = (
+    if (item.kind === 'offers') return <Offers />;
+    if (item.kind === 'cancelBy')
+      return <CancelByRow {...item.cancel} today={today} onOpen={onOpen} {...item.place} />;
+    if (item.kind === 'nothingUpcoming')
+      return (
         <Card>
           <Text color="secondary">{t('dashboard.nothingUpcoming')}</Text>
         </Card>
       );
-      return hasOverdue ? card : <WithSuggestions>{card}</WithSuggestions>;
-    }
     const { bill, dueDate } = item.owed;
     const props = { bill, dueDate, today, onOpen, testID: dueDate < today ? 'row-overdue' : 'row-upcoming' };
-    if (item.kind === 'owed') return <OwedRow {...props} {...item.place} />;
-    return (
-      <WithSuggestions>
-        <UrgentCard {...props} />
-      </WithSuggestions>
+    return item.kind === 'owed' ? (
+      <OwedRow {...props} {...item.place} />
+    ) : (
+      <UrgentCard {...props} {...item.place} />
     );
   }
 
   return (
     <List
       testID="dashboard-list"
-      items={bills.length > 0 ? dashboardItems(sources, rowCount) : []}
+      items={items}
       renderItem={renderItem}
-      onEndReached={() => hasMoreRows && setRowCount(rowCount + ROWS_AT_A_TIME)}
-      header={<Header />}
+      onEndReached={() => items.length > rowCount && setRowCount(rowCount + ROWS_AT_A_TIME)}
+      header={HEADER}
       empty={<NoBills />}
     />
   );

@@ -4,8 +4,8 @@ import { SwipeArea } from '@/components/list/SwipeArea';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { AddButton } from './AddButton';
 import { DashboardList } from './DashboardList';
-import { HomeActions } from './HomeActions';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactElement {
   const { t } = useLocale();
@@ -23,7 +23,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
       <SwipeArea>
         <DashboardList />
       </SwipeArea>
-      <HomeActions />
+      <AddButton />
     </Screen>
   );
 }

@@ -2,21 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout } from '@/design/layout';
-import { SPACE } from '@/design/tokens';
+import { SPACE, TOUCH_TARGET } from '@/design/tokens';
 import { monthOf } from '@/domain/calendar/day';
-import { onTimePercent } from '@/domain/history/history';
+import { isGoodNews, lateBehindFullMarks, onTimePercent } from '@/domain/history/history';
 import type { Money } from '@/domain/money/money';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { percentOrDash } from '@/i18n/phrases';
 import { useToday } from '@/platform/clock';
 import { useAgenda, usePaidTotals } from '@/state/agenda';
-import { useHousehold } from '@/state/bills';
+import { useHasBills, useHousehold } from '@/state/bills';
 import { clearFilters } from '@/state/historyFilters';
 import { useSetting } from '@/state/settings';
 
@@ -30,7 +31,8 @@ function paidShare(paid: Money[], left: Money[]): number | null {
 function DueCard(): ReactElement {
   const { t, format } = useLocale();
   const currency = useSetting('currency');
-  const left = useAgenda().thisMonth.totals;
+  const { thisMonth, overdueThisMonth } = useAgenda();
+  const left = thisMonth.totals;
   const paid = usePaidTotals();
   const share = paidShare(paid, left);
   return (
@@ -45,6 +47,13 @@ function DueCard(): ReactElement {
           color={left.length > 0 ? 'due' : 'text'}
         />
       </View>
+      {overdueThisMonth.count > 0 && (
+        <Text variant="caption" color="secondary" testID="overdue-this-month">
+          {t('dashboard.includesOverdue', {
+            amount: format.facts(...overdueThisMonth.totals.map(format.money)),
+          })}
+        </Text>
+      )}
       {share !== null && (
         <View style={styles.bar}>
           <ProgressBar fraction={share} label={t('dashboard.paid')} />
@@ -65,10 +74,10 @@ function OnTimeCard(): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
   const overdue = useAgenda().overdue.count;
-  const figure = percentOrDash(
-    locale,
-    useHousehold(({ onTimeCount, paidCount }) => onTimePercent(onTimeCount, paidCount)),
-  );
+  const percent = useHousehold(({ onTimeCount, paidCount }) => onTimePercent(onTimeCount, paidCount));
+  const lateCount = useHousehold(lateBehindFullMarks);
+  const figure = percentOrDash(locale, percent);
+  const late = lateCount > 0 ? t('onTime.late', { count: lateCount }) : null;
 
   function openHistory(): void {
     clearFilters();
@@ -78,7 +87,10 @@ function OnTimeCard(): ReactElement {
   return (
     <Card flush style={styles.onTime}>
       <Touchable
-        label={t('common.nameAndValue', { name: t('status.onTime'), value: figure })}
+        label={t('common.nameAndValue', {
+          name: t('status.onTime'),
+          value: late ? format.facts(figure, late) : figure,
+        })}
         onPress={openHistory}
         style={styles.figure}
       >
@@ -86,11 +98,20 @@ function OnTimeCard(): ReactElement {
           {t('status.onTime')}
         </Text>
         <View style={layout.spread}>
-          <Text testID="on-time-percent" variant="total" color="brand">
+          <Text
+            testID="on-time-percent"
+            variant="total"
+            color={isGoodNews(percent, overdue) ? 'brand' : 'text'}
+          >
             {figure}
           </Text>
           <Icon name="chevron-right" size={20} color="faint" />
         </View>
+        {late && (
+          <Text variant="captionStrong" color="danger" testID="on-time-late">
+            {late}
+          </Text>
+        )}
       </Touchable>
       {overdue > 0 && (
         <Touchable
@@ -112,12 +133,32 @@ function OnTimeCard(): ReactElement {
 }
 
 export function MonthSummary(): ReactElement {
-  const { format } = useLocale();
+  const navigation = useNavigation();
+  const { t, format } = useLocale();
+  const hasBills = useHasBills();
   return (
-    <View style={styles.summary}>
-      <Text role="heading" variant="title">
-        {format.month(monthOf(useToday()))}
-      </Text>
+    <View>
+      <View style={[layout.spread, styles.top]}>
+        <Text role="heading" variant="section" style={layout.shrink}>
+          {format.month(monthOf(useToday()))}
+        </Text>
+        {hasBills && (
+          <View style={[layout.wrap, styles.links]}>
+            <Button
+              title={t('bills.title')}
+              kind="link"
+              onPress={() => navigation.navigate('AllBills')}
+              testID="open-all-bills"
+            />
+            <Button
+              title={t('calendar.title')}
+              kind="link"
+              onPress={() => navigation.navigate('Calendar')}
+              testID="open-calendar"
+            />
+          </View>
+        )}
+      </View>
       <View style={styles.cards}>
         <DueCard />
         <OnTimeCard />
@@ -127,7 +168,8 @@ export function MonthSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACE.xs },
+  top: { minHeight: TOUCH_TARGET, marginTop: -SPACE.sm, rowGap: 0 },
+  links: { rowGap: 0, maxWidth: '100%' },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   due: { flexGrow: 3, maxWidth: '100%', gap: 2, paddingVertical: SPACE.sm },
   bar: { marginTop: 'auto', paddingTop: SPACE.xxs },

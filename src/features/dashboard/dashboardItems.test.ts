@@ -15,7 +15,14 @@ it('lists the same first rows however few are asked for', async () => {
     const terms = monthly(addDays(TODAY, ((index * 5) % 8) * 9 - 25), {
       repeatUnit: index % 3 === 0 ? 'week' : 'month',
     });
-    await ledger.add({ ...DETAILS, name: `Bill ${(index * 7) % 24}` }, terms);
+    await ledger.add(
+      {
+        ...DETAILS,
+        name: `Bill ${(index * 7) % 24}`,
+        cancelBy: index % 5 === 0 ? addDays(TODAY, index) : null,
+      },
+      terms,
+    );
   }
   const all = await ledger.listBills();
 
@@ -24,11 +31,36 @@ it('lists the same first rows however few are asked for', async () => {
       const agenda = buildAgenda(bills, TODAY, 'USD');
       const rowsOf = (rowCount: number): unknown[] =>
         dashboardItems({ bills, agenda, paid: [], today: TODAY, compareNames }, rowCount).filter(
-          (item) => 'owed' in item,
+          (item) => 'place' in item,
         );
       const whole = rowsOf(1000);
-      expect(whole).toHaveLength(agenda.overdue.count + agenda.upcoming.count);
+      const cancelDays = bills.filter(({ cancelBy }) => cancelBy !== null).length;
+      expect(whole).toHaveLength(agenda.overdue.count + agenda.upcoming.count + cancelDays);
       expect(rowsOf(count)).toEqual(whole.slice(0, count));
     }),
   );
+});
+
+it('highlights the first date that is not paid automatically, and makes its offers after the next seven days', async () => {
+  const ledger = await openLedger(TODAY);
+  await ledger.add({ ...DETAILS, name: 'Music', autopayFrom: TODAY }, monthly('2027-03-11'));
+  await ledger.add({ ...DETAILS, name: 'Rent' }, monthly('2027-03-12'));
+  await ledger.add({ ...DETAILS, name: 'Gym', cancelBy: '2027-03-17' }, monthly('2027-03-18'));
+  const bills = await ledger.listBills();
+  const agenda = buildAgenda(bills, TODAY, 'USD');
+  const items = dashboardItems({ bills, agenda, paid: [], today: TODAY, compareNames }, 40);
+  expect(items.map((item) => ('owed' in item ? `${item.kind} ${item.owed.bill.name}` : item.kind))).toEqual([
+    'heading',
+    'owed Music',
+    'urgent Rent',
+    'cancelBy',
+    'offers',
+    'heading',
+    'owed Gym',
+  ]);
+  expect(items.slice(1, 4)).toMatchObject([
+    { place: { isFirst: true, isLast: true } },
+    { place: { isFirst: false, isLast: false } },
+    { place: { isFirst: true, isLast: true } },
+  ]);
 });
