@@ -10,15 +10,17 @@ type IconButtonProps = Pick<
 > & {
   icon: IconName;
   color?: ColorName;
+  size?: number;
 };
 
 export const IconButton = ({
   icon,
   color = 'secondary',
+  size,
   disabled,
   ...props
 }: IconButtonProps): ReactElement => (
   <Touchable disabled={disabled} style={layout.centered} {...props}>
-    <Icon name={icon} color={disabled ? 'hairline' : color} />
+    <Icon name={icon} size={size} color={disabled ? 'hairline' : color} />
   </Touchable>
 );

@@ -1,9 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, SPACE, TAB_BAR_HEIGHT } from './tokens';
+import { useTheme } from './theme';
+import { CONTENT_WIDTH, SPACE, TAB_BAR_HEIGHT, TALL_TAB_BAR_HEIGHT } from './tokens';
 
 /** With the system's bar beneath it. */
-export const useTabBarHeight = (): number => TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+export const useTabBarHeight = (): number =>
+  (useTheme().isCramped ? TALL_TAB_BAR_HEIGHT : TAB_BAR_HEIGHT) + useSafeAreaInsets().bottom;
 
 export const layout = StyleSheet.create({
   // Without `minWidth`, a browser keeps text as wide as its longest word.

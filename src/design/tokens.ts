@@ -55,6 +55,8 @@ export const RADIUS = { small: 10, medium: 16, large: 24, pill: 999 } as const;
 export const TOUCH_TARGET = 48;
 export const CONTENT_WIDTH = 720;
 export const TAB_BAR_HEIGHT = 65;
+/** With large text on a narrow screen, the tabs are two rows of words. */
+export const TALL_TAB_BAR_HEIGHT = 97;
 
 /** `maxScale` is how far each grows with the system's text size. Large type needs less to stay legible. */
 export const TYPE = {
@@ -70,7 +72,8 @@ export const TYPE = {
   label: { size: 14, weight: '600', maxScale: 2 },
   caption: { size: 13, weight: '400', maxScale: 2 },
   captionStrong: { size: 13, weight: '600', maxScale: 2 },
-  /** Tab labels and chart axes, which have no room to grow. */
+  tab: { size: 11, weight: '600', maxScale: 1.8 },
+  /** Chart axes and weekday letters, which have no room to grow. */
   fixed: { size: 11, weight: '600', maxScale: 1 },
 } as const;
 

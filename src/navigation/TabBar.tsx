@@ -7,8 +7,8 @@ import type { TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout, useTabBarHeight } from '@/design/layout';
-import { themedStyles } from '@/design/theme';
-import { RADIUS, TAB_BAR_HEIGHT } from '@/design/tokens';
+import { themedStyles, useTheme } from '@/design/theme';
+import { RADIUS, TAB_BAR_HEIGHT, TALL_TAB_BAR_HEIGHT, TYPE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { prefetchHistory } from '@/state/historyPages';
 import { prefetchSpending } from '@/state/historyReads';
@@ -32,6 +32,8 @@ const TABS: Record<keyof TabRoutes, TabLook> = {
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
+const NARROWEST_CONTENT = 288;
+
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: keyof TabRoutes;
   routeKey: string;
@@ -43,6 +45,10 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
   const styles = useStyles();
   const { id, icon, prefetch } = TABS[name];
   const title = useLocale().t(`tab.${id}`);
+  const { isCramped, contentWidth, type } = useTheme();
+  // In one row the labels grow only as far as the screen is wider than the narrowest.
+  const room = Math.max(1, contentWidth / NARROWEST_CONTENT);
+  const fontSize = Math.min(type.tab.fontSize, Math.floor(TYPE.tab.size * room));
   const color = isActive ? 'brand' : 'secondary';
   function open(): void {
     // The event is what sends an open tab back to its first screen.
@@ -58,12 +64,20 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
       onPressIn={prefetch}
       onPress={open}
       testID={`tab-${id}`}
-      style={[layout.centered, styles.tab]}
+      style={[layout.centered, styles.tab, isCramped && styles.word, isCramped && isActive && styles.active]}
     >
-      <View style={[layout.centered, styles.pill, isActive && styles.active]}>
-        <Icon name={icon} color={color} />
-      </View>
-      <Text variant="fixed" color={color} centered>
+      {!isCramped && (
+        <View style={[layout.centered, styles.pill, isActive && styles.active]}>
+          <Icon name={icon} color={color} />
+        </View>
+      )}
+      <Text
+        variant="tab"
+        color={color}
+        centered
+        allowFontScaling={isCramped}
+        style={!isCramped && { fontSize, lineHeight: (type.tab.lineHeight * fontSize) / type.tab.fontSize }}
+      >
         {title}
       </Text>
     </Touchable>
@@ -77,9 +91,14 @@ export const hasTabBar = (screen: string | undefined): boolean => screen !== 'Bi
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const height = useTabBarHeight();
+  const { isCramped } = useTheme();
   return (
     <View style={[styles.bar, { height }, !hasTabBar(findFocusedRoute(state)?.name) && styles.hidden]}>
-      <View accessibilityRole={BAR_ROLE} collapsable={false} style={[layout.column, styles.tabs]}>
+      <View
+        accessibilityRole={BAR_ROLE}
+        collapsable={false}
+        style={[layout.column, styles.tabs, isCramped && styles.twoRows]}
+      >
         {state.routes.map(({ key, name }, index) => (
           <Tab
             key={key}
@@ -107,6 +126,9 @@ const useStyles = themedStyles((colors) => ({
   hidden: { display: 'none' },
   tabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1, paddingHorizontal: 2 },
   tab: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
+  twoRows: { flexWrap: 'wrap', alignContent: 'center', height: TALL_TAB_BAR_HEIGHT - 1 },
+  // Never more than three in a row.
+  word: { minWidth: '26%', borderRadius: RADIUS.pill },
   pill: { width: 52, height: 30, borderRadius: RADIUS.pill },
   active: { backgroundColor: colors.brandSoft },
 }));

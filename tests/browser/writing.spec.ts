@@ -95,6 +95,7 @@ test.describe('in Arabic', () => {
     await name.evaluate((input: HTMLInputElement) => input.setSelectionRange(8, 8));
     await page.keyboard.type(' 1234 ');
     await app.fillBill({ amount: '100' });
+    expect(await drawnFromTheLeft(name, '010 1234 5678')).toBe('010 1234 5678');
     await app.saveBill();
     expect(Object.values(await app.exportFiles()).join()).toContain('قناة 010 1234 5678');
   });

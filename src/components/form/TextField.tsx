@@ -25,6 +25,7 @@ export function TextField({
   onChange,
   Input = TextInput,
   action,
+  onBlur,
   ...props
 }: TextFieldProps): ReactElement {
   const { box, invalid } = useBoxStyles();
@@ -44,6 +45,10 @@ export function TextField({
       ]}
       {...text.props}
       {...props}
+      onBlur={(event) => {
+        text.props.onBlur?.(event);
+        onBlur?.(event);
+      }}
       placeholder={isCramped ? undefined : props.placeholder}
     />
   );

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
+import { compareText } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useAgenda } from '@/state/agenda';
@@ -27,6 +28,9 @@ import { Offers } from './Offers';
 import { UrgentCard } from './UrgentCard';
 
 const ROWS_AT_A_TIME = 40;
+
+/** Orders the few bills of one day. A collator would make a call into Java for each pair, at every start. */
+const compareNames = (a: string, b: string): number => compareText(a.toLowerCase(), b.toLowerCase());
 
 // The same element each time, so that a change to the list does not draw it again.
 const HEADER = (
@@ -61,13 +65,13 @@ function NoBills(): ReactElement {
 
 export function DashboardList(): ReactElement {
   const navigation = useNavigation();
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const today = useToday();
   const bills = useBills();
   const paid = useHousehold(({ paidThisMonth }) => paidThisMonth);
   const agenda = useAgenda();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
-  const sources = { bills, agenda, paid, today, compareNames: format.compareNames };
+  const sources = { bills, agenda, paid, today, compareNames };
   const items = bills.length > 0 ? dashboardItems(sources, rowCount) : [];
 
   const onOpen = (billId: string, dueDate?: Day): void =>

@@ -11,6 +11,7 @@ import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { upcomingWindow } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
+import { compareText } from '@/domain/text/text';
 
 export type Section = 'overdue' | 'upcoming' | 'later' | 'paid';
 
@@ -66,9 +67,7 @@ export function dashboardItems(
   const owed = listOwed(soonestDue(bills, rowCount), { to, max: rowCount }, compareNames);
   const urgent = owed.find(({ bill, dueDate }) => !isPaidAutomatically(bill, dueDate));
   const cancelDays = listCancelDays(bills, today, to);
-  const entries = [...owed, ...cancelDays]
-    .sort((a, b) => Number(dayOf(a) > dayOf(b)) - Number(dayOf(a) < dayOf(b)))
-    .slice(0, rowCount);
+  const entries = [...owed, ...cancelDays].sort((a, b) => compareText(dayOf(a), dayOf(b))).slice(0, rowCount);
 
   const overdue = agenda.overdue.count;
   const upcoming = agenda.upcoming.count + cancelDays.length;

@@ -4,7 +4,11 @@ import { BillRow } from '@/components/list/BillRow';
 import { CardSlice } from '@/components/list/CardSlice';
 import type { Place } from '@/components/list/place';
 import { SwipeRow } from '@/components/list/SwipeRow';
+import { useTheme } from '@/design/theme';
 import { useOwedDate, type OwedProps } from './useOwedDate';
+
+/** The tick grows with the text beside it. */
+const TICK_TO_TEXT = 1.5;
 
 /** An open date, paid by its tick or by a swipe. */
 export const OwedRow = memo(function OwedRow({
@@ -14,6 +18,7 @@ export const OwedRow = memo(function OwedRow({
   ...date
 }: OwedProps & Place & { testID: string }): ReactElement {
   const { owed, when, note, isOverdue, payLabel, pay, open } = useOwedDate(date);
+  const { type } = useTheme();
   return (
     <CardSlice isFirst={isFirst} isLast={isLast} testID={testID}>
       <SwipeRow id={`${date.bill.id}/${date.dueDate}`} icon="check-circle" tone="brand" onSwipe={pay}>
@@ -29,6 +34,7 @@ export const OwedRow = memo(function OwedRow({
             <IconButton
               icon="check-circle-outline"
               color="faint"
+              size={type.body.fontSize * TICK_TO_TEXT}
               label={payLabel}
               onPress={pay}
               testID="pay-row"

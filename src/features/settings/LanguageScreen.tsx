@@ -9,6 +9,8 @@ import type { ScreenProps } from '@/components/routes';
 import { Body, Screen } from '@/components/Screen';
 import { SectionHeading } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { decimalsOf, hasUnusedDecimals } from '@/domain/money/currency';
+import type { Money } from '@/domain/money/money';
 import { LANGUAGE_TAGS, LANGUAGES, systemLanguage } from '@/i18n/languages';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
@@ -16,7 +18,11 @@ import { useDeviceLocales } from '@/platform/deviceLocale';
 import { useSetting } from '@/state/settings';
 
 const CHOICES = ['system', ...LANGUAGE_TAGS] as const;
-const SAMPLE_AMOUNT = 123_456_789;
+/** A currency whose decimals nobody uses shows none. */
+const sampleIn = (currency: string): Money => ({
+  amount: hasUnusedDecimals(currency) ? 1_234_567 * 10 ** decimalsOf(currency) : 123_456_789,
+  currency,
+});
 
 export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactElement {
   const { t, format } = useLocale();
@@ -25,7 +31,7 @@ export function LanguageScreen({ navigation }: ScreenProps<'Language'>): ReactEl
   const samples = [
     format.dayWithYear(useToday()),
     format.time(useSetting('reminderTime')),
-    format.money({ amount: SAMPLE_AMOUNT, currency: useSetting('currency') }),
+    format.money(sampleIn(useSetting('currency'))),
   ];
 
   return (
