@@ -15,8 +15,17 @@ it('counts the first and the last day of the month as due this month', async () 
 it("totals older overdue money apart from this month's", async () => {
   const ledger = await openLedger('2027-03-10');
   await ledger.add(DETAILS, monthly('2027-01-05', { amount: 100 }));
-  const { overdue, thisMonth } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
-  expect([overdue.totals[0].amount, thisMonth.totals[0].amount]).toEqual([300, 100]);
+  const { overdue, thisMonth, overdueThisMonth } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
+  expect([overdue, thisMonth, overdueThisMonth].map(({ totals }) => totals[0].amount)).toEqual([
+    300, 100, 100,
+  ]);
+});
+
+it('counts today and the day a week on as soon, and no other', async () => {
+  const ledger = await openLedger('2027-03-10');
+  await ledger.add(DETAILS, monthly('2027-03-09', { amount: 100, repeatUnit: 'day' }));
+  const { soon } = buildAgenda(await ledger.listBills(), '2027-03-10', 'USD');
+  expect(soon).toEqual({ count: 8, totals: [{ amount: 800, currency: 'USD' }] });
 });
 
 it('moves a date from upcoming to overdue when only the day has changed', async () => {

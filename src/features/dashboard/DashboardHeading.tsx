@@ -110,7 +110,7 @@ export const DashboardHeading = memo(function DashboardHeading({
 });
 
 const styles = StyleSheet.create({
-  overdue: { minHeight: TOUCH_TARGET, marginTop: SPACE.xxs },
+  overdue: { minHeight: TOUCH_TARGET, marginTop: SPACE.xxs, alignContent: 'center' },
   upcoming: { paddingTop: SPACE.md, paddingBottom: SPACE.xs, gap: SPACE.xxs },
   title: { alignItems: 'baseline' },
   later: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },

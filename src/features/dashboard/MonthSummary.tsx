@@ -168,7 +168,7 @@ export function MonthSummary(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: TOUCH_TARGET, marginTop: -SPACE.sm, rowGap: 0 },
+  top: { minHeight: TOUCH_TARGET, marginTop: -SPACE.sm, rowGap: 0, alignContent: 'center' },
   links: { rowGap: 0, maxWidth: '100%' },
   cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   due: { flexGrow: 3, maxWidth: '100%', gap: 2, paddingVertical: SPACE.sm },
