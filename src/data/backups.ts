@@ -1,35 +1,42 @@
-import type { Backup, Inventory, PaymentKeys, ReportProgress } from '@/domain/backup/backup';
+import {
+  byId,
+  inSteps,
+  ledgersOf,
+  NOTHING,
+  partOf,
+  type Backup,
+  type ReportProgress,
+} from '@/domain/backup/backup';
 import { withAccounts } from '@/domain/ledger/account';
 import { MAX_BILLS, MAX_PAYMENTS, type BillLedger } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
-import type { Payment } from '@/domain/payments/payment';
+import { isUntouchedAutomatic, type Payment } from '@/domain/payments/payment';
+import { isSameValue } from '@/domain/restore/sameValue';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   insertBillRows,
   insertPeriods,
   selectBills,
-  selectLedgers,
   selectLedgersAndCounts,
   toBillRow,
   updateBillRow,
 } from './billRows';
-import { without } from './bills';
-import { fixed, selectJson } from './clause';
 import type { Database } from './database';
 import { deleteRows } from './deleteRows';
 import { insertPayments, orderKeyOf, PAYMENT_ORDER, selectPayments } from './paymentRows';
-import { insertSplits, selectSplits } from './splits';
+import { insertRepayments, insertSplits, selectRepayments, selectSplits } from './splits';
 import { wipe } from './wipe';
 
 export interface BackupRepository {
   readEverything: (report?: ReportProgress) => Promise<Backup>;
-  readInventory: () => Promise<Inventory>;
-  /** A row that is stored already fails the whole write. */
-  addBackup: (additions: Backup, report?: ReportProgress) => Promise<void>;
+  /** Stores `additions` in the place of `replaced`. In both, a bill comes with all of its payments. */
+  addBackup: (additions: Partial<Backup>, replaced?: Backup, report?: ReportProgress) => Promise<void>;
   /** Takes `addBackup` back. */
-  removeBackup: (additions: Backup) => Promise<void>;
+  removeBackup: (additions: Partial<Backup>, replaced?: Backup) => Promise<void>;
   deleteEverything: (report?: ReportProgress) => Promise<void>;
 }
+
+type BillRow = ReturnType<typeof toBillRow>;
 
 const PAYMENTS_PER_READ = 2000;
 const LARGE_IMPORT = 10_000;
@@ -49,14 +56,6 @@ async function selectAllPayments(sql: SqlConnection, report?: ReportProgress): P
     await report?.(payments.length / total);
   }
   return payments;
-}
-
-async function selectPaymentKeys(sql: SqlConnection): Promise<PaymentKeys[]> {
-  const { keys } = await selectJson<{ keys: [string, string, string, number][] }>(
-    sql,
-    fixed('SELECT json_group_array(json_array(id, bill_id, due_date, settles)) AS keys FROM payments'),
-  );
-  return keys.map(([id, billId, dueDate, settles]) => ({ id, billId, dueDate, settles: settles === 1 }));
 }
 
 /** Building an index afresh is far quicker than updating it for each row. If the write fails, the old indexes come back. */
@@ -79,48 +78,81 @@ async function enlargePages(sql: SqlConnection): Promise<void> {
   if (payments.length === 0) await sql.exec('PRAGMA page_size = 32768; VACUUM');
 }
 
-const billIdsOf = (payments: readonly Payment[]): string[] => [
-  ...new Set(payments.map(({ billId }) => billId)),
-];
-
-async function addBackup(
-  sql: SqlConnection,
-  { bills, payments, splits }: Backup,
-  report?: ReportProgress,
-): Promise<void> {
-  const stored = await selectLedgersAndCounts(sql, billIdsOf(payments));
-  if (stored.billCount + bills.length > MAX_BILLS || stored.paymentCount + payments.length > MAX_PAYMENTS)
-    throw new Refusal('full');
-  const storedPayments = stored.ledgers.flatMap((ledger) => ledger.payments);
-  const fresh = bills.map((bill): BillLedger => ({ bill, payments: [] }));
-  const byId = new Map([...stored.ledgers, ...fresh].map((ledger) => [ledger.bill.id, ledger]));
-  for (const payment of payments) byId.get(payment.billId)?.payments.push(payment);
-  // Payments from two sources may share a date, so only the stored ones and the new ones together say what settles it.
-  const ledgers = [...byId.values()].map(withAccounts);
-  const all = ledgers.flatMap((ledger) => ledger.payments);
-  const rewritten = without(all, storedPayments);
-  await deleteRows(sql, 'payments', without(storedPayments, all));
-
-  await insertBillRows(sql, ledgers.slice(stored.ledgers.length).map(toBillRow));
-  await insertPeriods(sql, bills);
-  const insertAll = (): Promise<void> =>
-    insertPayments(sql, rewritten, (count) => report?.(count / rewritten.length));
-  await (payments.length > stored.paymentCount ? withoutIndexes(sql, 'payments', insertAll) : insertAll());
-  await insertSplits(sql, splits);
-  for (const ledger of ledgers.slice(0, stored.ledgers.length)) await updateBillRow(sql, toBillRow(ledger));
+/** Those of `payments` that `others` does not have with the same values. */
+function differing(payments: readonly Payment[], others: readonly Payment[]): Payment[] {
+  const known = byId(others);
+  return payments.filter((payment) => !isSameValue(payment, known.get(payment.id)));
 }
 
-async function removeBackup(sql: SqlConnection, { bills, payments, splits }: Backup): Promise<void> {
-  await deleteRows(sql, 'payments', payments);
-  await deleteRows(sql, 'bills', bills);
-  await deleteRows(sql, 'splits', splits);
-  const ledgers = await selectLedgers(sql, billIdsOf(payments));
-  for (const before of ledgers) {
-    const after = withAccounts(before);
-    await deleteRows(sql, 'payments', without(before.payments, after.payments));
-    await insertPayments(sql, without(after.payments, before.payments));
-    await updateBillRow(sql, toBillRow(after));
+/** A payment made since the review, as from a notification, is in neither list and stays. Autopay records its own again. */
+function withRecentPayments(next: BillLedger, stored: BillLedger, old?: BillLedger): BillLedger {
+  const reviewed = byId([...next.payments, ...(old?.payments ?? [])]);
+  const recent = stored.payments.filter(
+    (payment) => !reviewed.has(payment.id) && !isUntouchedAutomatic(payment),
+  );
+  return { bill: next.bill, payments: [...next.payments, ...recent] };
+}
+
+async function replaceBills(
+  sql: SqlConnection,
+  old: Backup,
+  next: Backup,
+  report?: ReportProgress,
+): Promise<void> {
+  const [oldLedgers, nextLedgers] = [ledgersOf(old), ledgersOf(next)];
+  await deleteRows(
+    sql,
+    'bills',
+    old.bills.filter(({ id }) => !nextLedgers.has(id)),
+  );
+  const { ledgers, billCount, paymentCount } = await selectLedgersAndCounts(sql, [...nextLedgers.keys()]);
+  const storedLedgers = new Map(ledgers.map((ledger) => [ledger.bill.id, ledger]));
+  const [newRows, changedRows]: [BillRow[], BillRow[]] = [[], []];
+  const [added, removed]: [Payment[][], Payment[][]] = [[], []];
+
+  function prepare(ledger: BillLedger): void {
+    const stored = storedLedgers.get(ledger.bill.id);
+    const after = withAccounts(
+      stored ? withRecentPayments(ledger, stored, oldLedgers.get(ledger.bill.id)) : ledger,
+    );
+    (stored ? changedRows : newRows).push(toBillRow(after));
+    added.push(stored ? differing(after.payments, stored.payments) : after.payments);
+    if (stored) removed.push(differing(stored.payments, after.payments));
   }
+
+  await inSteps([...nextLedgers.values()], 1, prepare, partOf(report, 0, 0.2));
+  const [inserted, deleted] = [added.flat(), removed.flat()];
+  if (
+    billCount + newRows.length > MAX_BILLS ||
+    paymentCount + inserted.length - deleted.length > MAX_PAYMENTS
+  )
+    throw new Refusal('full');
+
+  await deleteRows(sql, 'payments', deleted);
+  // A stored bill keeps its row, since its reminders and snoozes would be deleted with it.
+  for (const row of changedRows) {
+    await updateBillRow(sql, row);
+    await sql.run('DELETE FROM periods WHERE bill_id = ?', [row.id]);
+  }
+  await insertBillRows(sql, newRows);
+  await insertPeriods(sql, next.bills);
+  const reportInserting = partOf(report, 0.2, 1);
+  const insertAll = (): Promise<void> =>
+    insertPayments(sql, inserted, (count) => reportInserting(count / inserted.length));
+  await (inserted.length > paymentCount ? withoutIndexes(sql, 'payments', insertAll) : insertAll());
+}
+
+async function replace(
+  sql: SqlConnection,
+  old: Backup,
+  next: Backup,
+  report?: ReportProgress,
+): Promise<void> {
+  await replaceBills(sql, old, next, report);
+  await deleteRows(sql, 'splits', old.splits);
+  await insertSplits(sql, next.splits);
+  await deleteRows(sql, 'repayments', old.repayments);
+  await insertRepayments(sql, next.repayments);
 }
 
 export const createBackupRepository = (database: Database): BackupRepository => ({
@@ -129,17 +161,13 @@ export const createBackupRepository = (database: Database): BackupRepository => 
       bills: await selectBills(sql),
       payments: await selectAllPayments(sql, report),
       splits: await selectSplits(sql),
+      repayments: await selectRepayments(sql),
     })),
-  readInventory: () =>
-    database.read(async (sql) => ({
-      bills: await selectBills(sql),
-      payments: await selectPaymentKeys(sql),
-      splits: await selectSplits(sql),
-    })),
-  async addBackup(additions, report) {
-    if (additions.payments.length >= LARGE_IMPORT) await database.read(enlargePages);
-    await database.write((sql) => addBackup(sql, additions, report));
+  async addBackup(additions, replaced = NOTHING, report) {
+    const next = { ...NOTHING, ...additions };
+    if (next.payments.length >= LARGE_IMPORT) await database.read(enlargePages);
+    await database.write((sql) => replace(sql, replaced, next, report));
   },
-  removeBackup: (additions) => database.write((sql) => removeBackup(sql, additions)),
+  removeBackup: (additions, replaced = NOTHING) => database.write((sql) => replace(sql, { ...NOTHING, ...additions }, replaced)),
   deleteEverything: (report) => wipe(database, report),
 });

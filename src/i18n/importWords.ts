@@ -23,6 +23,7 @@ const ON_SCREEN = {
   paused: ['bill.paused'],
   finished: ['bill.finished'],
   paid: ['status.paid'],
+  overdue: ['dashboard.overdue', 'status.late'],
   skipped: ['status.skipped'],
   once: ['schedule.once'],
   day: ['repeat.once.day', 'repeat.unit.day'],

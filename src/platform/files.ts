@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface ExportedFile {
   name: string;
@@ -45,6 +46,22 @@ export function writeExport(name: string, content: string | Uint8Array): Exporte
  * the last is closing never opens and never settles. So each further sheet waits for a tap of its own.
  */
 export const offerFiles = async ([first]: readonly ExportedFile[]): Promise<void> => first?.share();
+
+/** iOS has "Save to Files" in its share sheet. Android's sheet often has no way to keep a file on the phone. */
+export const canPickFolder: boolean = Platform.OS === 'android';
+
+export type SaveFile = (name: string, content: Uint8Array) => void;
+
+/** Null when the person backs out. */
+export async function pickFolder(): Promise<SaveFile | null> {
+  try {
+    const folder = await Directory.pickDirectoryAsync();
+    return (name, content) => folder.createFile(name, typeOf(name)?.mimeType ?? null).write(content);
+  } catch (error) {
+    if ((error as { code?: string }).code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  }
+}
 
 /** Any type may be picked, since apps label CSV in many ways. Empty when the person backs out. */
 export async function pickFiles(): Promise<PickedFile[]> {

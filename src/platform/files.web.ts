@@ -29,6 +29,10 @@ export const offerFiles: typeof Phone.offerFiles = async (files) => {
   for (const file of files) await file.share();
 };
 
+export const canPickFolder: typeof Phone.canPickFolder = false;
+
+export const pickFolder: typeof Phone.pickFolder = async () => null;
+
 export const pickFiles: typeof Phone.pickFiles = async () => {
   const { assets } = await getDocumentAsync({ multiple: true, base64: false });
   return (assets ?? []).flatMap(({ file }) =>

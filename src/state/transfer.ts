@@ -1,18 +1,17 @@
 import { repository } from '@/data/appRepository';
-import type { Backup, Inventory, ReportProgress } from '@/domain/backup/backup';
+import type { Backup, ReportProgress } from '@/domain/backup/backup';
+import type { Changes } from '@/domain/restore/Draft';
 import { reloadHousehold } from './bills';
 
 export const readEverything = (report?: ReportProgress): Promise<Backup> => repository.readEverything(report);
 
-export const readInventory = (): Promise<Inventory> => repository.readInventory();
-
-export async function addBackup(additions: Backup, report?: ReportProgress): Promise<void> {
-  await repository.addBackup(additions, report);
+export async function storeImport({ additions, replaced }: Changes, report?: ReportProgress): Promise<void> {
+  await repository.addBackup(additions, replaced, report);
   await reloadHousehold();
 }
 
-export async function removeBackup(additions: Backup): Promise<void> {
-  await repository.removeBackup(additions);
+export async function undoImport({ additions, replaced }: Changes): Promise<void> {
+  await repository.removeBackup(additions, replaced);
   await reloadHousehold();
 }
 

@@ -70,10 +70,11 @@ test('a backup brings the data and the settings to a new phone, whose clock is b
   await app.tap('delete-all');
   await app.tap('dialog-confirm');
   await app.tap('dialog-confirm');
-  await expect(app.id('back-up')).not.toContainText('Last offered');
+  await expect(app.id('back-up')).not.toContainText('Last backup');
   await app.page.evaluate('localStorage.clear()');
   await app.page.clock.setSystemTime(NOON);
   await app.open();
+  await app.tap('clock-right');
   const chooser = app.page.waitForEvent('filechooser');
   await app.tap('restore');
   await (await chooser).setFiles({ name: backup.name, mimeType: 'application/zip', buffer: backup.bytes });
@@ -91,24 +92,24 @@ test.describe('with notifications allowed', () => {
     const original = await filesOf(await (await awkwardLedger()).readEverything());
     await app.openAt('2027-04-20T12:00:00Z');
     await app.pickFiles(original);
-    await expect(app.id('sheet')).toContainText('New bills4New payments5New splits2');
+    await expect(app.id('sheet')).toContainText('New bills4New payments5New splits2New repayments1');
     await expectFailedWrite(app, () => app.tap('import-confirm'));
     await app.tap('import-confirm');
     await expect(app.id('sheet')).toBeHidden();
     await app.setLanguage('ar');
-    const files = await app.exportFiles(3);
+    const files = await app.exportFiles(4);
     expect(files).toEqual(original);
 
     await app.setLanguage('de');
     await app.tap('delete-all');
     await app.tap('dialog-confirm');
     await app.tap('dialog-cancel');
-    await expect(app.id('exported-file')).toHaveCount(3);
+    await expect(app.id('exported-file')).toHaveCount(4);
     await app.tap('delete-all');
     await app.tap('dialog-confirm');
     await app.tap('dialog-confirm');
     await expect(app.id('exported-file')).toHaveCount(0);
-    const tables = ['bills', 'periods', 'payments', 'splits', 'split_people', 'scheduled_reminders'];
+    const tables = ['bills', 'periods', 'payments', 'splits', 'split_people', 'repayments', 'scheduled_reminders'];
     expect(
       await firstRowOf(
         app.page,
@@ -121,9 +122,9 @@ test.describe('with notifications allowed', () => {
     await expect(app.id('reminder-row')).toHaveCount(0);
 
     await app.importFiles(files);
-    expect(await app.exportFiles(3)).toEqual(files);
+    expect(await app.exportFiles(4)).toEqual(files);
     await app.pickFiles(files);
-    await expect(app.id('import-stored')).toHaveText('11');
+    await expect(app.id('import-stored')).toHaveText('12');
     await expect(app.id('import-confirm')).toBeHidden();
   });
 

@@ -6,12 +6,14 @@ import {
   answerAlert,
   deleteAllData,
   importShared,
+  openRow,
   pendingReminders,
+  press,
   share,
   storedPayments,
   tap,
 } from './support/person';
-import { count, textOf } from './support/screen';
+import { byId, count, findAll, textOf } from './support/screen';
 
 const sharedNames = () => device.files.shared.map(({ name }) => name);
 
@@ -77,7 +79,44 @@ test('a list typed in a spreadsheet is imported, and gets its reminders', async 
   device.files.willPick([{ name: 'my bills.csv', bytes }]);
   await tap('import-csv', 'import-confirm', 'tab-dashboard');
   expect(textOf('row-upcoming')).toMatch(/Water.*\$34\.10/);
-  expect(pendingReminders()).toContain('2027-02-21 09:00 Water due in 1 day');
+  expect(pendingReminders()).toContain('2027-02-21 09:00 Water due tomorrow');
+});
+
+test('several files are chosen together, compared with what is stored, and the restore is undone', async () => {
+  await share('export-csv');
+  await share('share-payments.csv');
+  await tap('tab-dashboard');
+  await openRow('row-paid');
+  await tap('payment-delete', 'tab-settings');
+  device.files.willPick(device.files.shared);
+  await tap('import-csv');
+  expect(textOf('difference-file')).toMatch(/Paid Jan 28, 2027/);
+  await tap('keep-all-file', 'import-confirm');
+  expect(storedPayments()).toHaveLength(1);
+  await press(findAll(({ props }) => props.accessibilityLabel === 'Undo', [byId('toast')])[0]);
+  expect(storedPayments()).toEqual([]);
+});
+
+test('a picker that is cancelled opens nothing, and can be opened again', async () => {
+  await tap('import-csv');
+  expect(count('sheet')).toBe(0);
+  device.files.willPick([{ name: 'letter.txt', bytes: Buffer.from('Dear Sam') }]);
+  await tap('import-csv');
+  expect(count('import-problem')).toBe(1);
+});
+
+test('only Android offers to save a backup to a folder, and backing out of that saves nothing', async () => {
+  expect(count('back-up-to-folder')).toBe(device.os === 'android' ? 1 : 0);
+  if (device.os === 'ios') return;
+  await tap('back-up-to-folder');
+  expect(device.files.stored()).toEqual([]);
+  device.files.willPickFolder('content://documents/tree/Bills');
+  await tap('back-up-to-folder');
+  const bytes = device.files.read('content://documents/tree/Bills/bills-backup-2027-01-28.zip')!;
+  expect([textOf('toast'), device.files.shared]).toEqual(['Backup saved', []]);
+  device.files.willPick([{ name: 'backup.zip', bytes }]);
+  await tap('import-csv');
+  expect([textOf('import-made-on'), textOf('import-stored')]).toEqual(['Jan 28, 2027', '2']);
 });
 
 test('backing out at the second question deletes nothing', async () => {

@@ -1,5 +1,6 @@
 import { PERSON_DEFAULTS } from '@/domain/records/personFields';
 import { SPLIT_DEFAULTS } from '@/domain/records/splitFields';
+import { toggleTick } from '@/domain/splits/changes';
 import type { SplitInput } from '@/domain/splits/split';
 import { DETAILS, monthly, openLedger } from './ledger';
 
@@ -51,7 +52,8 @@ export async function awkwardLedger() {
   ledger.calendar.today = '2027-04-20';
   await ledger.setPaused(power.id, false);
 
-  await ledger.saveSplit(DINNER);
+  const dinner = await ledger.saveSplit({ ...DINNER, paidBy: 0, group: '=Trip' });
+  await ledger.changeSplits(toggleTick(dinner.id, 1));
   const people = [10, 20].map((customAmount) => ({ ...PERSON_DEFAULTS, customAmount }));
   await ledger.saveSplit({ ...DINNER, title: '', subtotal: 30, tax: 0, method: 'custom', people });
   return ledger;

@@ -23,6 +23,7 @@ export function lineOf(bill: Bill): string {
     bill.autopayFrom && 'autopay',
     bill.pausedOn && 'paused',
     isFinished(bill, TODAY) && 'finished',
+    bill.endsOn && bill.nextDueDate && `until ${bill.endsOn}`,
     bill.instalments && `${bill.instalments} instalments`,
     categoryOf(bill.categoryId).key !== 'other' && categoryOf(bill.categoryId).key,
     bill.notes,
@@ -45,9 +46,12 @@ export const linesOf = ({ questions, problems, listed, leftOut }: ImportPlan): s
 
 const emptyApp = openLedger(TODAY);
 
-/** The review of one file in an empty app. */
-export const understood = async (text: string | Uint8Array, answers?: Answers, currency?: string) =>
-  linesOf(await review(await emptyApp, { 'list.csv': text }, answers, currency));
+/** The answer for rows that do not say how often they are due. */
+export const MONTHLY = { 'repeat-': '1 month' };
 
-export const reviewOf = async (text: string, answers?: Answers) =>
-  review(await emptyApp, { 'list.csv': text }, answers);
+export const reviewOf = async (text: string | Uint8Array, answers?: Answers, currency?: string) =>
+  review(await emptyApp, { 'list.csv': text }, answers, currency);
+
+/** The review of one file in an empty app, with that answer given. */
+export const understood = async (text: string | Uint8Array, answers?: Answers, currency?: string) =>
+  linesOf(await reviewOf(text, { ...MONTHLY, ...answers }, currency));

@@ -3,7 +3,8 @@ import type { Backup } from '@/domain/backup/backup';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/bills/bill';
 import { MAX_AMOUNT } from '@/domain/money/amount';
 import { MAX_PAYMENT_NOTE_LENGTH } from '@/domain/payments/payment';
-import { MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/splits/split';
+import { REPAYMENT_DEFAULTS } from '@/domain/records/repaymentFields';
+import { MAX_GROUP_LENGTH, MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/splits/split';
 import { createRandom, household } from './household';
 import { splitAmong } from './splits';
 
@@ -45,5 +46,16 @@ export function longestData(size: { bills: number; payments: number; splits: num
       },
     ),
   );
-  return { bills, payments, splits };
+  const repayments = splits.map(({ id, people, createdAt }) => ({
+    ...REPAYMENT_DEFAULTS,
+    id: randomUUID(),
+    from: people[1].name,
+    to: people[0].name,
+    amount: LARGEST,
+    currency: 'KWD',
+    group: emoji(MAX_GROUP_LENGTH),
+    splitId: id,
+    createdAt,
+  }));
+  return { bills, payments, splits, repayments };
 }

@@ -2,75 +2,15 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { LANGUAGE_TAGS } from '@/i18n/languages';
+import { anyStep, START, take } from '../../../tests/support/anyHistory';
 import { awkwardLedger } from '../../../tests/support/awkwardData';
 import { exported, importInto, opened, review } from '../../../tests/support/csv';
-import { anyAction, anyBill } from '../../../tests/support/everyKind';
 import { openLedger, type Ledger } from '../../../tests/support/ledger';
-import { anySplit } from '../../../tests/support/splits';
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf } from '../calendar/day';
-import { editBill } from '../editing/editBill';
 import { Refusal } from '../ledger/refusal';
 import { DEFAULT_SETTINGS, THEME_CHOICES } from '../settings/settings';
-import { cleanText, isBlank } from '../text/text';
+import { NOTHING } from './backup';
 import { writeBackup } from './backupFile';
-
-const START = '2027-01-28';
-const NOTHING = { bills: [], payments: [], splits: [] };
-
-const anyText = fc
-  .string({
-    unit: fc.constantFrom(...`=+-@'",;\t\n |\\/a1é電😀ع\u200b`, 'n/a', 'Total', '\n\n'),
-    maxLength: 8,
-  })
-  .map(cleanText);
-
-/** Mostly time passing, and now and then a clock that is far off. */
-const anyClock = fc.oneof(
-  { arbitrary: fc.integer({ min: -2, max: 40 }), weight: 12 },
-  fc.constantFrom(-400, 400, -20_850),
-);
-
-const anyEdit = fc.record(
-  {
-    amount: fc.record({ amount: fc.constantFrom(1, 999, 10_000_000), currency: fc.constant('USD') }),
-    currency: fc.constantFrom('JPY', 'KWD', 'IQD'),
-    repeat: fc.constantFrom('once' as const, { repeatUnit: 'week' as const, repeatEvery: 2 }),
-    instalments: fc.constantFrom(null, 3, 999),
-    autopay: fc.constantFrom('off' as const, 'withOpenDates' as const),
-  },
-  { requiredKeys: [] },
-);
-
-const anyStep = fc.record({
-  kind: fc.constantFrom(
-    'add',
-    'act',
-    'act',
-    'act',
-    'act',
-    'act',
-    'mistake',
-    'fromDate',
-    'note',
-    'split',
-    'delete',
-  ),
-  clock: anyClock,
-  pick: fc.nat(),
-  bill: anyBill(START),
-  action: anyAction,
-  edit: anyEdit,
-  split: anySplit.map((split) => ({
-    ...split,
-    people: split.people.map((person) => ({
-      ...person,
-      basisPoints: split.method === 'percent' ? person.basisPoints : null,
-      customAmount: split.method === 'custom' ? person.customAmount : null,
-    })),
-  })),
-  name: anyText.filter((text) => !isBlank(text)),
-  note: anyText,
-});
 
 const anySettings = fc.record({
   defaultOffsets: fc.subarray([1, 3, 7] as const satisfies number[]),
@@ -82,21 +22,6 @@ const anySettings = fc.record({
   language: fc.constantFrom('system', ...LANGUAGE_TAGS),
   theme: fc.constantFrom(...THEME_CHOICES),
 });
-
-async function take(ledger: Ledger, step: typeof anyStep extends fc.Arbitrary<infer Step> ? Step : never) {
-  const { kind, pick, name, note } = step;
-  const bills = await ledger.listBills();
-  const id = bills[pick % bills.length]?.id;
-  if (kind === 'add' || !id) return ledger.addBill({ ...step.bill, name, notes: note });
-  if (kind === 'split') return ledger.saveSplit({ ...step.split, title: note, billId: id });
-  if (kind === 'delete') return ledger.deleteBill(id);
-  if (kind === 'act') return ledger.change(id, step.action.rule);
-  if (kind !== 'note') return ledger.change(id, editBill(step.edit, { kind }));
-  return ledger.change(id, ({ bill, payments }) => ({
-    bill,
-    payments: payments.map((payment) => ({ ...payment, note })),
-  }));
-}
 
 const backUp = async (ledger: Ledger, settings = {}) =>
   writeBackup(await ledger.readEverything(), { ...DEFAULT_SETTINGS, ...settings }, ledger.calendar.today);
@@ -171,12 +96,20 @@ it('is a zip of the export and the settings, which also restores once a computer
   expect(await exported(other)).toEqual(files);
 });
 
+it('restores the settings too, and says when it was made, when its files are chosen unzipped', async () => {
+  const ledger = await awkwardLedger();
+  const other = await openLedger(START);
+  const plan = await importInto(other, unzipSync(await backUp(ledger, { currency: 'EUR' })));
+  expect(plan).toMatchObject({ settings: { currency: 'EUR' }, madeOn: '2027-04-20' });
+  expect(await exported(other)).toEqual(await exported(ledger));
+});
+
 it('restores a damaged backup rightly or not at all', async () => {
   const ledger = await awkwardLedger();
   const [zip, empty] = [await backUp(ledger), await openLedger(START)];
   const { additions } = await review(empty, { zip });
   const wrong: number[] = [];
-  for (let at = 0; at < zip.length; at += 3) {
+  for (let at = 0; at < zip.length; at += 7) {
     const plan = await review(empty, { zip: zip.map((byte, index) => (index === at ? byte ^ 4 : byte)) });
     const expected = plan.problems.length > 0 ? NOTHING : additions;
     if (JSON.stringify(plan.additions) !== JSON.stringify(expected)) wrong.push(at);

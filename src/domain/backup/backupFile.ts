@@ -1,5 +1,5 @@
 import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { earlierOf, laterOf, type Day } from '../calendar/day';
+import { clampedDay, earlierOf, isDay, laterOf, monthNumberOf, type Day } from '../calendar/day';
 import { failFile, ImportError } from '../csv/importError';
 import type { NamedBytes } from '../csv/rows';
 import { readSetting, type Settings } from '../settings/settings';
@@ -48,12 +48,17 @@ export async function writeBackup(
   });
   const chosen = Object.fromEntries(BACKED_UP_SETTINGS.map((name) => [name, settings[name]]));
   const sources = csvSources(data, report);
-  const json = JSON.stringify({ format: FORMAT, files: sources.map(({ name }) => name), ...chosen }, null, 2);
+  const json = JSON.stringify(
+    { format: FORMAT, madeOn: today, files: sources.map(({ name }) => name), ...chosen },
+    null,
+    2,
+  );
   for (const { name, write } of [
     { name: SETTINGS_FILE, write: async (take) => take(json) } satisfies CsvSource,
     ...sources,
   ]) {
-    const entry = new ZipDeflate(name, { level: 1 });
+    // Compressing would be most of a backup's time, to save about 130 bytes a payment.
+    const entry = new ZipDeflate(name, { level: 0 });
     // A zip holds no year outside these, and a wrong clock must not stop a backup.
     entry.mtime = `${earlierOf(laterOf(today, '1980-01-02'), '2099-12-30')}T12:00:00`;
     zip.add(entry);
@@ -68,16 +73,25 @@ export const isZip = (bytes: Uint8Array): boolean =>
   bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
 
 const DIRECTORY_ENTRY = { signature: 0x02014b50, checksumAt: 16, length: 46 };
+const BYTES_PER_STEP = 2 ** 16;
 
-/** Whether the zip lists this content's checksum. fflate never checks that, and one changed byte can unpack as another amount. */
-function isIntact(zip: Uint8Array, content: Uint8Array): boolean {
+async function checksumOf(content: Uint8Array, report?: ReportProgress): Promise<number> {
   const summed = new ZipPassThrough('');
   summed.ondata = () => undefined;
-  summed.push(content, true);
+  for (let start = 0; start < content.length; start += BYTES_PER_STEP) {
+    summed.push(content.subarray(start, start + BYTES_PER_STEP));
+    await report?.(start / content.length);
+  }
+  summed.push(new Uint8Array(0), true);
+  return summed.crc;
+}
+
+/** fflate never checks an entry's checksum, and one changed byte can unpack as another amount. */
+function listsChecksum(zip: Uint8Array, checksum: number): boolean {
   const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
   const { signature, checksumAt, length } = DIRECTORY_ENTRY;
   for (let at = zip.length - length; at >= 0; at -= 1)
-    if (view.getUint32(at, true) === signature && view.getInt32(at + checksumAt, true) === summed.crc)
+    if (view.getUint32(at, true) === signature && view.getInt32(at + checksumAt, true) === checksum)
       return true;
   return false;
 }
@@ -87,40 +101,74 @@ const baseName = (path: string): string => path.slice(path.lastIndexOf('/') + 1)
 // A Mac that zips a folder adds a hidden twin of each file.
 const isOurs = (name: string): boolean => name === SETTINGS_FILE || /^[^.].*\.csv$/i.test(name);
 
-function unpack({ name, bytes }: NamedBytes, room: number): NamedBytes[] {
+async function unpack(
+  { name, bytes }: NamedBytes,
+  room: number,
+  report?: ReportProgress,
+): Promise<NamedBytes[]> {
   let size = 0;
   // This pass only adds up the sizes: its filter lets no entry through.
   unzipSync(bytes, {
     filter: ({ originalSize }) => (size += originalSize) > room && failFile(name, 'tooBig'),
   });
   const entries = Object.entries(unzipSync(bytes, { filter: (entry) => isOurs(baseName(entry.name)) }));
-  if (!entries.every(([, content]) => isIntact(bytes, content))) failFile(name, 'damaged');
+  for (const [, content] of entries)
+    if (!listsChecksum(bytes, await checksumOf(content, report))) failFile(name, 'damaged');
   return entries.map(([path, content]) => ({ name: baseName(path), bytes: content }));
 }
 
-function readSettings(file: string, bytes: Uint8Array, files: NamedBytes[]): Partial<Settings> {
-  const stored = JSON.parse(strFromU8(bytes)) as Record<string, unknown>;
-  if (Number(stored.format) > FORMAT) failFile(file, 'tooNew');
-  // No checksum covers the names, and without its payments every bill would look overdue.
-  const listed = Array.isArray(stored.files) ? stored.files : [];
-  if (!listed.every((name) => files.some((found) => found.name === name))) failFile(file, 'damaged');
-  return Object.assign(
-    {},
-    ...BACKED_UP_SETTINGS.map((name) => readSetting(name, JSON.stringify(stored[name]))),
-  );
+/** The day of a zip's first entry: seven bits of years since 1980, four of the month and five of the day. */
+function dayOfZip(zip: Uint8Array): Day {
+  const packed = new DataView(zip.buffer, zip.byteOffset).getUint16(12, true);
+  return clampedDay(monthNumberOf('1980-01') + (packed >> 9) * 12 + ((packed >> 5) & 15) - 1, packed & 31);
+}
+
+/** What a backup says of itself. */
+export interface BackupDetails {
+  settings: Partial<Settings>;
+  madeOn?: Day;
+  /** The files that it was made with. */
+  names: unknown[];
+}
+
+/** Reads a `settings.json`. `file` is what the person chose, which may be the zip around it. */
+export function readDetails(file: string, bytes: Uint8Array): BackupDetails {
+  let stored: Record<string, unknown>;
+  try {
+    stored = { ...JSON.parse(strFromU8(bytes)) };
+  } catch {
+    return failFile(file, 'notABackup');
+  }
+  const { format, madeOn, files } = stored;
+  if (Number(format) > FORMAT) failFile(file, 'tooNew');
+  return {
+    settings: Object.assign(
+      {},
+      ...BACKED_UP_SETTINGS.map((name) => readSetting(name, JSON.stringify(stored[name]))),
+    ),
+    madeOn: typeof madeOn === 'string' && isDay(madeOn) ? madeOn : undefined,
+    names: Array.isArray(files) ? files : [],
+  };
 }
 
 /** `room` is how many bytes it may unpack to. */
-export function readBackup(
+export async function readBackup(
   zip: NamedBytes,
   room: number,
-): { files: NamedBytes[]; settings: Partial<Settings> } {
+  report?: ReportProgress,
+): Promise<{ files: NamedBytes[]; details?: BackupDetails }> {
   try {
-    const entries = unpack(zip, room);
+    const entries = await unpack(zip, room, report);
     const files = entries.filter(({ name }) => name !== SETTINGS_FILE);
-    const settings = entries.find(({ name }) => name === SETTINGS_FILE);
+    const json = entries.find(({ name }) => name === SETTINGS_FILE);
     if (files.length === 0) failFile(zip.name, 'notABackup');
-    return { files, settings: settings ? readSettings(zip.name, settings.bytes, files) : {} };
+    if (!json) return { files };
+    const details = readDetails(zip.name, json.bytes);
+    // No checksum covers the names, and without its payments every bill would look overdue.
+    if (!details.names.every((name) => files.some((found) => found.name === name)))
+      failFile(zip.name, 'damaged');
+    // Version 1.1.0 dated only the zip's entries.
+    return { files, details: { ...details, madeOn: details.madeOn ?? dayOfZip(zip.bytes) } };
   } catch (error) {
     if (error instanceof ImportError) throw error;
     return failFile(zip.name, 'damaged');

@@ -1,11 +1,12 @@
 import { unparse } from 'papaparse';
 import { BYTE_ORDER_MARK, SAFE_FOR_SPREADSHEETS } from '../csv/formulaGuard';
-import type { BillLedger } from '../ledger/ledger';
 import type { Cells } from '../records/fields';
-import type { Backup, ReportProgress } from './backup';
+import { sharesOf } from '../splits/debts';
+import { ledgersOf, type Backup, type ReportProgress } from './backup';
 import { BILLS_CSV, writeBill } from './billsCsv';
 import type { CsvLayout } from './csvLayout';
 import { PAYMENTS_CSV, writePayment } from './paymentsCsv';
+import { REPAYMENTS_CSV, writeRepayment } from './repaymentsCsv';
 import { SPLITS_CSV, writeSplit } from './splitsCsv';
 
 const ROWS_PER_STEP = 2000;
@@ -16,10 +17,10 @@ export interface CsvSource {
   write: (take: (piece: string) => void) => Promise<void>;
 }
 
-/** `bills.csv` and `payments.csv`, and `splits.csv` when there are saved splits. */
-export function csvSources({ bills, payments, splits }: Backup, report?: ReportProgress): CsvSource[] {
-  const ledgers = new Map(bills.map((bill): [string, BillLedger] => [bill.id, { bill, payments: [] }]));
-  for (const payment of payments) ledgers.get(payment.billId)?.payments.push(payment);
+/** `bills.csv` and `payments.csv`, and `splits.csv` and `repayments.csv` when there are any. */
+export function csvSources(backup: Backup, report?: ReportProgress): CsvSource[] {
+  const { bills, payments, splits, repayments } = backup;
+  const ledgers = ledgersOf(backup);
   let done = 0;
 
   const source = <Item>(
@@ -38,7 +39,7 @@ export function csvSources({ bills, payments, splits }: Backup, report?: ReportP
           .map((cells) => headers.map((header) => cells[header] || null));
         // join() makes one flat string. With +, the engine would keep every cell as a string of its own.
         take([unparse(rows, SAFE_FOR_SPREADSHEETS), ''].join('\r\n'));
-        await report?.((done += step.length) / (bills.length + payments.length + splits.length));
+        await report?.((done += step.length) / (bills.length + payments.length + splits.length + repayments.length));
       }
     },
   });
@@ -48,6 +49,7 @@ export function csvSources({ bills, payments, splits }: Backup, report?: ReportP
     source('payments.csv', PAYMENTS_CSV, payments, (payment) =>
       writePayment(payment, ledgers.get(payment.billId)?.bill.name ?? ''),
     ),
-    ...(splits.length > 0 ? [source('splits.csv', SPLITS_CSV, splits, (split) => writeSplit(split))] : []),
+    ...(splits.length > 0 ? [source('splits.csv', SPLITS_CSV, splits, (split) => writeSplit(split, sharesOf(backup, split.id)))] : []),
+    ...(repayments.length > 0 ? [source('repayments.csv', REPAYMENTS_CSV, repayments, writeRepayment)] : []),
   ];
 }

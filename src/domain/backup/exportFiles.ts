@@ -1,4 +1,4 @@
-import type { Backup, ReportProgress } from './backup';
+import { NOTHING, type Backup, type ReportProgress } from './backup';
 import { csvSources } from './csvSources';
 
 export interface CsvFile {
@@ -7,9 +7,9 @@ export interface CsvFile {
 }
 
 /** The export's files, each as one text. */
-export async function exportFiles(backup: Backup, report?: ReportProgress): Promise<CsvFile[]> {
+export async function exportFiles(backup: Partial<Backup>, report?: ReportProgress): Promise<CsvFile[]> {
   const files: CsvFile[] = [];
-  for (const { name, write } of csvSources(backup, report)) {
+  for (const { name, write } of csvSources({ ...NOTHING, ...backup }, report)) {
     const pieces: string[] = [];
     await write((piece) => pieces.push(piece));
     files.push({ name, text: pieces.join('') });

@@ -6,7 +6,7 @@ import { exported, opened, review } from '../../../tests/support/csv';
 import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
 
 const TODAY = '2027-04-20';
-const NOTHING = { bills: [], payments: [], splits: [] };
+const NOTHING = { bills: [], payments: [], splits: [], repayments: [] };
 
 /** Each file's last row has text with quotes and line breaks, or is a split's last person. */
 async function files() {

@@ -4,12 +4,14 @@ import { failFile } from '../csv/importError';
 import { rowsOf, type CellBudget, type NamedBytes, type SourceRow } from '../csv/rows';
 import type { Payment } from '../payments/payment';
 import type { CellSource } from '../records/fields';
+import type { Repayment } from '../splits/repayment';
 import type { Split } from '../splits/split';
 import type { ReportProgress } from './backup';
 import { BILLS_CSV, readBill, statusCell } from './billsCsv';
 import type { CsvLayout } from './csvLayout';
 import { PAYMENTS_CSV, readPayment } from './paymentsCsv';
-import { readSplit, SPLITS_CSV } from './splitsCsv';
+import { readRepayment, REPAYMENTS_CSV } from './repaymentsCsv';
+import { readOldTicks, readSplit, SPLITS_CSV } from './splitsCsv';
 
 // Reads a file that is spelled exactly as some version of the app wrote it. It guesses nothing.
 
@@ -19,12 +21,15 @@ export interface Located<Item> {
   row: number;
 }
 
-/** One file of an export, which holds one kind of record. */
+/** One file of an export, which holds one kind of record. The ticks in an old `splits.csv` are repayments. */
 export interface ExportedFile {
   name: string;
+  /** It is a `payments.csv`, even if one with no rows. */
+  isOfPayments: boolean;
   bills: Located<BillRecord>[];
   payments: Located<Payment>[];
   splits: Located<Split>[];
+  repayments: Located<Repayment>[];
 }
 
 class NotAsExported extends Error {}
@@ -79,7 +84,7 @@ interface Header {
 }
 
 function readHeader({ cells }: SourceRow): Header {
-  const layout = [BILLS_CSV, PAYMENTS_CSV, SPLITS_CSV].find((each) => fits(each, cells));
+  const layout = [BILLS_CSV, PAYMENTS_CSV, SPLITS_CSV, REPAYMENTS_CSV].find((each) => fits(each, cells));
   if (!layout) throw new NotAsExported();
   return { layout, positions: new Map(cells.map((header, position) => [header, position])) };
 }
@@ -89,7 +94,7 @@ async function readExactly(
   budget: CellBudget,
   report?: ReportProgress,
 ): Promise<ExportedFile | undefined> {
-  const read: ExportedFile = { name: file.name, bills: [], payments: [], splits: [] };
+  const read: Omit<ExportedFile, 'isOfPayments'> = { name: file.name, bills: [], payments: [], splits: [], repayments: [] };
   const rowsBySplit = new Map<string | undefined, [ExactRow, ...ExactRow[]]>();
 
   function take(source: SourceRow, { layout, positions }: Header): void {
@@ -97,6 +102,7 @@ async function readExactly(
     const row = new ExactRow(positions, source);
     if (layout === BILLS_CSV) read.bills.push({ record: readExactBill(row), row: source.number });
     else if (layout === PAYMENTS_CSV) read.payments.push({ record: readPayment(row), row: source.number });
+    else if (layout === REPAYMENTS_CSV) read.repayments.push({ record: readRepayment(row), row: source.number });
     else if (!rowsBySplit.get(row.cellOf('id'))?.push(row)) rowsBySplit.set(row.cellOf('id'), [row]);
   }
 
@@ -108,9 +114,12 @@ async function readExactly(
     }
     await report?.(done);
   }
-  for (const rows of rowsBySplit.values())
-    read.splits.push({ record: readSplit(rows), row: rows[0].source.number });
-  return header && read;
+  for (const rows of rowsBySplit.values()) {
+    const [split, row] = [readSplit(rows), rows[0].source.number];
+    read.splits.push({ record: split, row });
+    read.repayments.push(...readOldTicks(rows, split).map((record) => ({ record, row })));
+  }
+  return header && { ...read, isOfPayments: header.layout === PAYMENTS_CSV };
 }
 
 /** Undefined for any other file, such as a person's own list, or an export that a spreadsheet has respelled. */

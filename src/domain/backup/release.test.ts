@@ -45,8 +45,9 @@ describe.each([
   });
 
   it('has every column in the place that it still has', async () => {
-    for (const [name, text] of Object.entries(await exported(await imported(files)))) {
-      const [[before], [now]] = [parse<string[]>(files[name]).data, parse<string[]>(text).data];
+    const written = await exported(await imported(files));
+    for (const [name, text] of Object.entries(files)) {
+      const [[before], [now]] = [parse<string[]>(text).data, parse<string[]>(written[name]).data];
       expect(now.slice(0, before.length)).toEqual(before);
     }
   });

@@ -14,7 +14,7 @@ async function restored(files: Texts) {
 describe('export', () => {
   it('writes UTF-8 with a BOM, ISO dates, plain decimals and quoted line breaks', async () => {
     const files = await exported(await awkwardLedger());
-    expect(Object.keys(files)).toEqual(['bills.csv', 'payments.csv', 'splits.csv']);
+    expect(Object.keys(files)).toEqual(['bills.csv', 'payments.csv', 'splits.csv', 'repayments.csv']);
     expect(files['bills.csv']).toMatch(/^\ufeffid,name,amount,currency,/);
     expect(files['bills.csv']).toContain(
       '"Gas, ""home""",550.00,USD,rent,2027-03-10,month,1,1 3 7,"Meter 4711\nSecond line, with a comma",active',
@@ -98,19 +98,21 @@ it('settles a date whose part payments on two phones add up to its amount', asyn
   const second = await openLedger('2027-04-20', first.sqlite.export());
   await first.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-01', amount: 30_000, inFull: false }]);
   await second.settle(id, [{ dueDate: '2027-04-01', paidDate: '2027-04-02', amount: 20_000, inFull: false }]);
-  await importInto(second, await exported(first));
+  await importInto(second, await exported(first), { [`keep-bill-${id}`]: 'both' });
   expect(await second.bill(id)).toMatchObject({ nextDueDate: '2027-05-01', partPaid: {}, paidCount: 1 });
 });
 
-it('adds nothing twice, and overwrites nothing', async () => {
+it('adds nothing twice, and keeps a later change', async () => {
   const ledger = await awkwardLedger();
   const files = await exported(ledger);
   const [bill] = await ledger.listBills();
+  ledger.calendar.today = '2027-04-21';
   await ledger.set(bill.id, { name: 'Renamed' });
   const before = ledger.dump();
   expect(await importInto(ledger, files)).toMatchObject({
-    additions: { bills: [], payments: [], splits: [] },
-    alreadyStored: 11,
+    additions: { bills: [], payments: [], splits: [], repayments: [] },
+    differences: [{ answer: 'stored' }],
+    alreadyStored: 9,
   });
   expect(ledger.dump()).toEqual(before);
 });

@@ -1,3 +1,4 @@
+import type { Refusal } from '../ledger/refusal';
 import type { AmountProblem } from '../money/amount';
 
 export type FileProblem =
@@ -6,6 +7,7 @@ export type FileProblem =
   | 'rowTooLong'
   | 'notUtf8'
   | 'noHeader'
+  | 'noDueDates'
   | 'cutOff'
   | 'damaged'
   | 'notABackup'
@@ -18,12 +20,10 @@ export type RowProblem =
   | 'missing'
   | 'notYesOrNo'
   | 'badCurrency'
-  | 'badStatus'
-  | 'badReminders'
   | 'badDate'
   | 'ambiguousDate'
   | 'badRepeat'
-  | 'needsDays'
+  | 'offDays'
   | 'badList'
   | 'conflict'
   | 'unknownBill'
@@ -36,6 +36,7 @@ export type RowProblem =
 export type Cause =
   | { is: FileProblem | RowProblem }
   | { is: 'tooLong' | 'badCount'; max: number }
+  | { is: 'refused'; refusal: Refusal }
   | { is: 'notOneOf'; accepted: readonly string[] }
   | { is: 'amount'; problem: AmountProblem; currency?: string };
 
@@ -43,6 +44,10 @@ export interface ImportProblem {
   file: string;
   /** As a spreadsheet numbers it. */
   row?: number;
+  /** Of the row's bill. */
+  name?: string;
+  /** The column as the app calls it. */
+  field?: string;
   /** As the file spells it. */
   column?: string;
   value?: string;

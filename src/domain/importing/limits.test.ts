@@ -11,17 +11,18 @@ import { MAX_CELLS, MAX_IMPORT_BYTES, MAX_ROW_LENGTH } from '../csv/limits';
 import { MAX_BILLS, MAX_PAYMENTS } from '../ledger/ledger';
 import { OWN_LAYOUTS } from '../listImport/columns';
 import { AMOUNTS_BY_DAY, DAYS } from '../records/kinds';
+import { MAX_REPAYMENTS } from '../splits/repayment';
 import { MAX_PEOPLE, MAX_SPLITS } from '../splits/split';
 
 const HEADER = 'name,amount,due,notes';
 
 it('has limits above the largest export', async () => {
   const files = await exportFiles(longestData({ bills: 1, payments: 1, splits: 1 }));
-  const [bill, payment, split] = files.map(({ text }) => Buffer.byteLength(text.slice(text.indexOf('\n'))));
-  expect(bill * MAX_BILLS + payment * MAX_PAYMENTS + split * MAX_SPLITS).toBeLessThan(MAX_IMPORT_BYTES * 0.8);
-  const [bills, payments, splits] = Object.values(OWN_LAYOUTS).map(({ headers }) => headers);
+  const [bill, payment, split, repayment] = files.map(({ text }) => Buffer.byteLength(text.slice(text.indexOf('\n'))));
+  expect(bill * MAX_BILLS + payment * MAX_PAYMENTS + split * MAX_SPLITS + repayment * MAX_REPAYMENTS).toBeLessThan(MAX_IMPORT_BYTES * 0.8);
+  const [bills, payments, splits, repayments] = Object.values(OWN_LAYOUTS).map(({ headers }) => headers);
   expect(
-    bills.length * MAX_BILLS + payments.length * MAX_PAYMENTS + splits.length * MAX_SPLITS * MAX_PEOPLE,
+    bills.length * MAX_BILLS + payments.length * MAX_PAYMENTS + splits.length * MAX_SPLITS * MAX_PEOPLE + repayments.length * MAX_REPAYMENTS,
   ).toBeLessThan(MAX_CELLS);
 });
 

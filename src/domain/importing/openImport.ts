@@ -1,6 +1,7 @@
-import type { ReportProgress } from '../backup/backup';
-import { isZip, readBackup } from '../backup/backupFile';
+import { partOf, type ReportProgress } from '../backup/backup';
+import { isZip, readBackup, readDetails, type BackupDetails } from '../backup/backupFile';
 import { readExport, type ExportedFile } from '../backup/readExport';
+import type { Day } from '../calendar/day';
 import { failFile, problemOf, type ImportProblem } from '../csv/importError';
 import { MAX_CELLS, MAX_IMPORT_BYTES } from '../csv/limits';
 import type { CellBudget, NamedBytes } from '../csv/rows';
@@ -20,6 +21,7 @@ export interface OpenedFiles {
   tables: Table[];
   /** Of a backup. */
   settings: Partial<Settings>;
+  madeOn?: Day;
   /** Of the files that could not be read at all. */
   problems: ImportProblem[];
 }
@@ -30,26 +32,30 @@ export const hasOwnFiles = ({ exports, tables }: OpenedFiles): boolean =>
 const sizeOf = (files: readonly NamedBytes[]): number =>
   files.reduce((sum, { bytes }) => sum + bytes.length, 0);
 
-/** The CSV files among those chosen, and inside any that is a zip. */
+/** The CSV files among those chosen or inside a zip, and the first `settings.json` of either. */
 async function unpack(
   chosen: readonly ImportFile[],
   problems: ImportProblem[],
-): Promise<{ files: NamedBytes[]; settings: Partial<Settings> }> {
+  report?: ReportProgress,
+): Promise<{ files: NamedBytes[]; details?: BackupDetails }> {
   const files: NamedBytes[] = [];
-  let settings: Partial<Settings> = {};
+  const details: (BackupDetails | undefined)[] = [];
   for (const { name, size, read } of chosen) {
     const room = MAX_IMPORT_BYTES - sizeOf(files);
     try {
       if (size > room) failFile(name, 'tooBig');
       const file = { name, bytes: await read() };
-      const content = isZip(file.bytes) ? readBackup(file, room) : { files: [file], settings: {} };
-      files.push(...content.files);
-      settings = { ...content.settings, ...settings };
+      if (isZip(file.bytes)) {
+        const backup = await readBackup(file, room, report);
+        files.push(...backup.files);
+        details.push(backup.details);
+      } else if (name.endsWith('.json')) details.push(readDetails(name, file.bytes));
+      else files.push(file);
     } catch (error) {
       problems.push(problemOf(error));
     }
   }
-  return { files, settings };
+  return { files, details: details.find(Boolean) };
 }
 
 /** The result of each file that `read` does not refuse. */
@@ -85,16 +91,18 @@ export async function openImport(
   report?: ReportProgress,
 ): Promise<OpenedFiles> {
   const problems: ImportProblem[] = [];
-  const { files, settings } = await unpack(chosen, problems);
-  const exact = await readEach(files, readExport, problems, report);
+  const { files, details } = await unpack(chosen, problems, partOf(report, 0, 0.1));
+  const { settings = {}, madeOn } = details ?? {};
+  const reportReading = partOf(report, 0.1, 1);
+  const exact = await readEach(files, readExport, problems, reportReading);
   const exports = [...exact.values()];
-  if (exports.every((file) => file !== undefined)) return { exports, tables: [], settings, problems };
+  if (exports.every((file) => file !== undefined)) return { exports, tables: [], settings, madeOn, problems };
 
   const tables = await readEach(
     [...exact.keys()],
     (file, budget, reportFile) => readTable(file, words, budget, reportFile),
     problems,
-    report,
+    reportReading,
   );
-  return { exports: [], tables: [...tables.values()], settings, problems };
+  return { exports: [], tables: [...tables.values()], settings, madeOn, problems };
 }

@@ -1,16 +1,21 @@
-import { Additions, type Objection } from '../backup/Additions';
-import type { ReportProgress } from '../backup/backup';
-import { readSplit } from '../backup/splitsCsv';
-import type { BillRecord } from '../bills/bill';
+import { byId, inSteps, type ReportProgress } from '../backup/backup';
+import { readRepayment } from '../backup/repaymentsCsv';
+import { readOldTicks, readSplit } from '../backup/splitsCsv';
+import type { Bill } from '../bills/bill';
 import { problemOf, type ImportProblem } from '../csv/importError';
-import { createIdMaker, findKnown } from './identity';
-import { takeApart } from './numberSpellings';
+import type { Draft } from '../restore/Draft';
+import type { FileRecords, Objection } from '../restore/FileRecords';
+import type { FileKind } from './columns';
+import { createIdMaker } from './identity';
+import type { Layout } from './matchColumns';
+import { Questions, type Answers, type Question } from './questions';
 import { readLooseBill } from './readBill';
-import type { ListSource } from './readers';
-import { readListedBill, type LeftOutReason, type ListedBill } from './readListedBill';
+import { readCurrency } from './readCurrency';
+import { createReaders, type ListSource } from './readers';
+import type { LeftOutReason } from './readListedBill';
 import { createBillFinder, readLoosePayment } from './readPayment';
-import { Row, type Reader } from './row';
-import { findSpareRows } from './sameBill';
+import { Row, type Correctable, type Reader } from './row';
+import { TypedRows, type RowLog } from './TypedRows';
 
 export interface LeftOutRow {
   file: string;
@@ -19,126 +24,135 @@ export interface LeftOutRow {
   reason: LeftOutReason;
 }
 
-const ROWS_PER_STEP = 2000;
+/** What the review shows of lists. */
+export interface ListReview {
+  /** Of the files that are not the app's own. */
+  layouts: Layout[];
+  /** The bills of typed rows, as they will stand. */
+  listed: Bill[];
+  leftOut: LeftOutRow[];
+  questions: Question[];
+  /** The typed row behind a bill or a problem. */
+  correctable: Map<Bill | ImportProblem, Correctable>;
+}
+
+const ROWS_PER_STEP = 500;
 
 function failIf(objection: Objection, row: Row): void {
   if (objection) row.fail(objection);
 }
 
-/** Reads the tables' rows into additions, and accounts for every row that it leaves out. */
-export class ListReading {
-  readonly additions: Additions;
-  /** The new bills that came from typed rows. */
-  readonly listed = new Set<BillRecord>();
-  readonly leftOut: LeftOutRow[] = [];
-
-  private readonly billsByListedId = new Map<string, BillRecord | 'several'>();
+/** Reads the files that are not exactly as the app wrote them, and accounts for every row that it leaves out. */
+export class ListReading implements RowLog {
+  private readonly questions: Questions;
+  private readonly layouts: Layout[];
+  private readonly readers: Reader[];
+  private readonly leftOut: LeftOutRow[] = [];
+  private readonly correctable: ListReview['correctable'] = new Map();
+  private readonly typedRows = new Map<Reader, Row[]>();
 
   constructor(
     private readonly source: ListSource,
+    answers: Answers,
     private readonly problems: ImportProblem[],
   ) {
-    this.additions = new Additions(source.stored);
+    this.questions = new Questions(answers);
+    ({ layouts: this.layouts, readers: this.readers } = createReaders(source, this.questions, problems));
   }
 
-  private attempt(row: Row, read: (row: Row) => void): void {
+  attempt(row: Row, read: () => void): void {
     try {
       row.checkShape();
-      read(row);
+      read();
     } catch (error) {
-      this.problems.push(problemOf(error));
+      const problem = problemOf(error);
+      this.problems.push(problem);
+      if (this.typedRows.has(row.reader) && !row.isExported && !row.source.hasOpenQuote)
+        this.correctable.set(problem, row.correctable(problem.field));
     }
   }
 
-  private leaveOut(row: Row, reason: LeftOutReason): void {
-    this.leftOut.push({
-      file: row.reader.table.file,
-      row: row.source.number,
-      name: row.whole('name'),
-      reason,
-    });
+  leaveOut(row: Row, reason: LeftOutReason): void {
+    this.leftOut.push({ file: row.reader.table.file, row: row.source.number, name: row.name(), reason });
   }
 
-  private dropSpareRows(typed: Map<Row, ListedBill>, { questions }: Reader): void {
-    const spare = findSpareRows([...typed.values()]);
-    const [example] = spare;
-    if (!example) return;
-    const subject = { topic: 'sameBill', name: example.bill.name } as const;
-    if (questions.ask('sameBill', subject, ['one', 'separate']) === 'separate') return;
-    for (const [row, listed] of typed)
-      if (spare.has(listed) && typed.delete(row)) this.leaveOut(row, 'sameBill');
+  private readersOf(kind: FileKind): Reader[] {
+    return this.readers.filter((reader) => reader.kind === kind);
   }
 
-  addBills(reader: Reader): void {
-    const idOf = createIdMaker();
-    const rows = reader.table.rows.map((source) => new Row(reader, source));
-    const hasNegatives = rows.some(
-      (row) => !row.isExported && takeApart(row.whole('amount') ?? '', reader.words)?.isNegative,
-    );
-    const typed = new Map<Row, ListedBill>();
-    for (const each of rows)
-      this.attempt(each, (row) => {
-        if (row.isExported)
-          return failIf(this.additions.addBill(readLooseBill(row, idOf(row), this.source)), row);
-        const read = readListedBill(row, idOf(row), this.source, hasNegatives);
-        if (typeof read === 'string') this.leaveOut(row, read);
-        else typed.set(row, read);
-      });
-
-    this.dropSpareRows(typed, reader);
-    const known = findKnown(
-      [...typed.values()].map(({ bill }) => bill),
-      this.additions.billsById,
-    );
-    for (const [row, { bill, payment }] of typed) {
-      const listedId = row.whole('id');
-      if (listedId)
-        this.billsByListedId.set(
-          listedId,
-          this.billsByListedId.has(listedId) ? 'several' : (known.get(bill) ?? bill),
-        );
-      if (known.has(bill)) {
-        this.additions.alreadyStored += 1;
-        this.leaveOut(row, 'known');
-        continue;
-      }
-      this.additions.addBill(bill);
-      this.listed.add(bill);
-      if (payment) this.additions.addPayment(payment);
-    }
-  }
-
-  async addPayments(reader: Reader, report?: ReportProgress): Promise<void> {
-    const idOf = createIdMaker();
-    const findBill = createBillFinder(this.additions.billsById, this.billsByListedId);
-    const add = (row: Row): void =>
-      failIf(this.additions.addPayment(readLoosePayment(row, idOf(row), this.source, findBill(row))), row);
-    const { rows } = reader.table;
-    for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
-      for (const source of rows.slice(start, start + ROWS_PER_STEP))
-        this.attempt(new Row(reader, source), add);
-      await report?.(start / rows.length);
+  /** Reads the exported rows of each table of a kind, and keeps the typed ones for later. */
+  private async readExported(
+    kind: FileKind,
+    read: (row: Row, id: string) => Objection,
+    report?: ReportProgress,
+  ): Promise<void> {
+    for (const reader of this.readersOf(kind)) {
+      const [typed, idOf] = [[] as Row[], createIdMaker()];
+      this.typedRows.set(reader, typed);
+      const take = (row: Row): unknown =>
+        row.isExported ? this.attempt(row, () => failIf(read(row, idOf(row)), row)) : typed.push(row);
+      await inSteps(reader.table.rows, ROWS_PER_STEP, (source) => take(new Row(reader, source)), report);
     }
   }
 
   /** Rows are grouped within one table, since two exports have the same people under the same id. */
-  addSplits(reader: Reader): void {
-    const groups = new Map<string | undefined, Row[]>();
+  private readSplits(reader: Reader, records: FileRecords): void {
+    const groups = new Map<string | undefined, [Row, ...Row[]]>();
     for (const source of reader.table.rows) {
       const row = new Row(reader, source);
       if (!groups.get(row.whole('id'))?.push(row)) groups.set(row.whole('id'), [row]);
     }
     const idOf = createIdMaker();
-    for (const rows of groups.values())
-      this.attempt(rows[0] as Row, (first) => {
+    for (const rows of groups.values()) {
+      const [first] = rows;
+      this.attempt(first, () => {
         if (first.whole('id') === undefined) first.fail('missing', 'id');
         for (const row of rows) row.checkShape();
-        const split = readSplit([first, ...rows.slice(1)], {
+        const split = readSplit(rows, {
           id: idOf(first),
-          currency: first.currency(this.source.defaultCurrency, 'subtotal'),
-          createdAt: first.timestamp('created_at') ?? this.source.timestamp,
+          currency: readCurrency(first, reader.defaultCurrency, 'subtotal'),
+          createdAt: first.timestamp('created_at') ?? reader.timestamp,
         });
-        failIf(this.additions.addSplit(split), first);
+        failIf(records.addSplit(split), first);
+        for (const tick of readOldTicks(rows, split)) failIf(records.addRepayment(tick), first);
       });
+    }
+  }
+
+  /** Those that a spreadsheet has respelled. */
+  async gatherExportedRows(records: FileRecords, report?: ReportProgress): Promise<void> {
+    await this.readExported('bills', (row, id) => records.addBill(readLooseBill(row, id)));
+    const findBill = createBillFinder(
+      new Map([...byId(this.source.stored.bills), ...records.bills]),
+      new Map(),
+    );
+    const addPayment = (row: Row, id: string): Objection => {
+      records.hasPayments = true;
+      const payment = readLoosePayment(row, id, findBill(row));
+      return payment && records.addPayment(payment);
+    };
+    await this.readExported('payments', addPayment, report);
+    for (const reader of this.readersOf('splits')) this.readSplits(reader, records);
+    for (const reader of this.readersOf('repayments'))
+      for (const row of reader.table.rows.map((source) => new Row(reader, source)))
+        this.attempt(row, () => failIf(records.addRepayment(readRepayment(row)), row));
+  }
+
+  async addTypedRows(draft: Draft, report?: ReportProgress): Promise<ListReview> {
+    const typed = new TypedRows(draft, this.questions, this);
+    const rowsOf = (reader: Reader): Row[] => this.typedRows.get(reader) ?? [];
+    for (const reader of this.readersOf('bills')) typed.addBills(rowsOf(reader), createIdMaker());
+    for (const reader of this.readersOf('payments'))
+      await typed.addPayments(rowsOf(reader), createIdMaker(), report);
+
+    const listed = typed.finish(this.source.today);
+    for (const [bill, row] of listed) this.correctable.set(bill, row.correctable());
+    return {
+      layouts: this.layouts.filter(({ table }) => table.ownKind === undefined),
+      listed: [...listed.keys()],
+      leftOut: this.leftOut,
+      questions: this.questions.list(),
+      correctable: this.correctable,
+    };
   }
 }

@@ -1,7 +1,7 @@
 import { parseWholeNumber } from '../text/digits';
 import type { Column } from './columns';
 import { currenciesOf } from './currencySpellings';
-import { readDate } from './dateSpellings';
+import { looksLikeDate } from './dateSpellings';
 import { looksLikeAmount } from './numberSpellings';
 import { readCycle, readDaysOfMonth } from './repeatSpellings';
 import { FIT, toWord, type Term, type Vocabulary } from './vocabulary';
@@ -20,6 +20,7 @@ export const MATCHABLE = {
     'status',
     'paid',
     'paid_date',
+    'amount_paid',
     'active',
     'archived',
     'type',
@@ -35,7 +36,10 @@ export const MATCHABLE = {
 export type ListKind = keyof typeof MATCHABLE;
 export type Matchable = (typeof MATCHABLE)[ListKind][number];
 
-export const STATUS_TERMS = ['active', 'paused', 'finished', 'paid', 'unpaid', 'autopay'] as const;
+export const STATUS_TERMS = ['active', 'paid', 'overdue', 'unpaid', 'paused', 'finished', 'autopay'] as const;
+
+/** "3/10" or "3 of 10". */
+export const PART_OF_WHOLE = /^(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})$/;
 
 /** Above and below the fits of a header. */
 export const SCORE = { ownName: 5, valuesAlone: 1, headerAlone: 0.5 };
@@ -49,7 +53,7 @@ export interface FileColumn {
 
 type Check = (cell: string, words: Vocabulary) => unknown;
 
-const isDate: Check = (cell) => readDate(cell, []);
+const isDate: Check = (cell) => looksLikeDate(cell);
 const isAmount: Check = (cell, words) => looksLikeAmount(cell, words) && !isDate(cell, words);
 const isText: Check = (cell, words) => !looksLikeAmount(cell, words) && !isDate(cell, words);
 const isCount: Check = (cell) => parseWholeNumber(cell.replace(/[.,]0+$/, '')) !== null;
@@ -98,7 +102,12 @@ const RULES: Record<Matchable, Rule> = {
   note: NOTES,
   status: STATUS,
   state: STATUS,
-  paid: { term: 'paid', holds: isOneOf('yes', 'no', 'paid', 'unpaid') },
+  paid: { term: 'paid', holds: isOneOf('yes', 'no', 'paid', 'unpaid', 'overdue') },
+  amount_paid: {
+    term: 'paid',
+    holds: (cell, words) => isAmount(cell, words) && !/^[01]$/.test(cell),
+    isLoose: true,
+  },
   paid_date: { term: 'paidDate', holds: isDate },
   active: { term: 'active', holds: isOneOf('yes', 'no') },
   archived: { term: 'finished', holds: isOneOf('yes', 'no') },
@@ -106,11 +115,14 @@ const RULES: Record<Matchable, Rule> = {
   autopay: { term: 'autopay', holds: isOneOf('yes', 'no', 'autopay'), isLoose: true },
   varies: { term: 'varies', holds: isOneOf('yes', 'no') },
   ends_on: { term: 'endsOn', holds: isDate },
-  instalments: { term: 'instalments', holds: isCount },
+  instalments: {
+    term: 'instalments',
+    holds: (cell, words) => isCount(cell, words) || PART_OF_WHOLE.test(cell),
+  },
   reminder_days: { term: 'reminders', holds: (cell) => /^([137]\D*)+$|^none$/i.test(cell) },
 };
 
-/** Left unused, these would make a bill monthly or in the wrong currency, so their cells are refused instead. */
+/** Their header is enough. A cell that is not understood is then asked about, or named as a problem. */
 const KEPT_BY_HEADER: Column[] = [
   'name',
   'bill_name',
@@ -119,6 +131,11 @@ const KEPT_BY_HEADER: Column[] = [
   'due_date',
   'repeat_unit',
   'currency',
+  'status',
+  'state',
+  'paid',
+  'ends_on',
+  'instalments',
 ];
 
 const shareOf = (cells: string[], check: Check, words: Vocabulary): number =>
@@ -127,6 +144,31 @@ const shareOf = (cells: string[], check: Check, words: Vocabulary): number =>
 /** Whether any of its cells could be the column's, for the choices of a question. */
 export const couldBe = (column: Matchable, { cells }: FileColumn, words: Vocabulary): boolean =>
   shareOf(cells, RULES[column].holds ?? isText, words) > 0;
+
+/** What an unused column may say about what is owed, the likeliest first. */
+export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabulary): Matchable[] {
+  const { header, cells } = file;
+  const mostly = (check: Check): boolean => shareOf(cells, check, words) >= 0.5;
+  const isNamed = (...terms: Term[]): boolean => terms.some((term) => words.fit(header, term) > 0);
+  const hasRepeats = file.allValues().some((cell) => readCycle(cell, words));
+  const clues: [unknown, Matchable[]][] = [
+    [mostly(isDate), ['ends_on', 'paid_date', 'first_due_date', 'due_date']],
+    [mostly(isAmount) && !isNamed('reminders'), ['amount', 'amount_paid']],
+    [
+      mostly(isCount) && !isNamed('reminders'),
+      ['instalments', 'repeat_unit', 'repeat_every', 'first_due_date'],
+    ],
+    [cells.some((cell) => PART_OF_WHOLE.test(cell)) || isNamed('instalments'), ['instalments']],
+    [hasRepeats || isNamed('repeat'), ['repeat_unit']],
+    [isNamed('currency'), ['currency']],
+    [isNamed('endsOn'), ['ends_on']],
+    [mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid')) && !mostly(isOneOf('no')), ['status']],
+    [mostly(isOneOf('yes', 'no')) && isNamed('paid', 'active', 'finished'), ['paid', 'active', 'archived']],
+  ];
+  const allowed: readonly Matchable[] = MATCHABLE[kind];
+  const meanings = clues.flatMap(([isFound, columns]) => (isFound && cells.length > 0 ? columns : []));
+  return [...new Set(meanings)].filter((column) => allowed.includes(column));
+}
 
 /** How well a file's column fits, from its header and its values. Zero is not at all. */
 export function scoreOf(

@@ -16,6 +16,7 @@ const SIGNS = new Map(
     руб: 'RUB',
     '₩': 'KRW',
     '₺': 'TRY',
+    tl: 'TRY',
     '₪': 'ILS',
     '₱': 'PHP',
     '₦': 'NGN',
@@ -39,7 +40,10 @@ const tidy = (sign: string): string => toPlainDigits(sign).trim().replace(/\.$/,
 
 /** The currencies that a code or a sign can stand for. */
 export function currenciesOf(sign: string): string[] {
-  const code = tidy(sign).toUpperCase();
+  // As in "$ (USD)" or "EUR - Euro".
+  const code = (
+    /\(([A-Z]{3})\)$|^([A-Z]{3}) [-(]/.exec(sign)?.slice(1).find(Boolean) ?? tidy(sign)
+  ).toUpperCase();
   return isCurrency(code) ? [code] : (SIGNS.get(tidy(sign)) ?? []);
 }
 
@@ -48,9 +52,9 @@ const ownSigns = memoize((currency: string) => new Set(signsOf('en', currency).m
 export const canMean = (sign: string, currency: string): boolean =>
   currenciesOf(sign).includes(currency) || ownSigns(currency).has(tidy(sign));
 
-/** The code or sign in a header such as "Amount (USD)". A code counts only in capitals or brackets, as "all" is one. */
+/** The code or sign in a header such as "Amount (USD)". A code must stand out, as "all" and "ALL BILLS" have one. */
 export const signInHeader = (header: string): string | undefined =>
   toPlainDigits(header)
-    .match(/[A-Z]{0,2}\$|[€£¥₹₽₩]|\b[A-Z]{3}\b|\([^()]{1,4}\)|_[a-z]{3}$/g)
+    .match(/[A-Z]{0,2}\$|[€£¥₹₽₩]|\b[A-Z]{3}\b(?! [A-Z])|\([^()]{1,4}\)|_[A-Za-z]{3}$/g)
     ?.map((found) => found.replace(/[()_]/g, ''))
     .find((sign) => currenciesOf(sign).length > 0);

@@ -1,4 +1,4 @@
-import { isDay, type Day } from '../calendar/day';
+import { daysBetween, isDay, type Day } from '../calendar/day';
 import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { dateFormat } from '../text/intl';
@@ -53,6 +53,23 @@ function readNamedMonth(text: string): Day | null {
   if (!month || extra) return null;
   return first.length === 4 ? toDay(first, String(month), second) : toDay(second, String(month), first);
 }
+
+/** `Feb 1`, `15-Jan` or `3月15日`, in the year that brings it nearest to `near`. */
+export function readDateWithoutYear(cell: string, near: Day): Day | undefined {
+  const text = isDay(cell) ? '' : tidy(cell);
+  const [, numbered, date] = /^(?:(\d\d?)月 ?)?\D*(\d\d?)\D*$/.exec(text) ?? [];
+  const month = date && (numbered ?? wordsIn(text).map(monthNamed).filter(Boolean).pop());
+  if (!month) return undefined;
+  const distance = (day: Day): number => Math.abs(daysBetween(near, day));
+  return [-1, 0, 1]
+    .flatMap((years) => toDay(String(Number(near.slice(0, 4)) + years), String(month), date) ?? [])
+    .sort((a, b) => distance(a) - distance(b))[0];
+}
+
+const A_LEAP_DAY = '2028-02-29';
+
+export const looksLikeDate = (cell: string): boolean =>
+  Boolean(readDate(cell, []) ?? readDateWithoutYear(cell, A_LEAP_DAY));
 
 /** The orders that these dates prove: 13/04/2027 can only have its day first. */
 export function provenOrders(cells: Iterable<string>): DateOrder[] {

@@ -1,4 +1,5 @@
 import type { BillRecord } from '../bills/bill';
+import { lastPeriod } from '../bills/timeline';
 import { foldForSearch } from '../text/text';
 import type { Row } from './row';
 
@@ -26,29 +27,34 @@ export function createIdMaker(): (row: Row) => string {
   };
 }
 
-const keysOf = ({ name, periods }: BillRecord): string[] =>
-  periods.map(({ amount, currency, firstDueDate }) =>
-    [foldForSearch(name), amount, currency, firstDueDate].join('\0'),
+const hasTermsOf = ({ periods }: BillRecord, typed: BillRecord): boolean => {
+  const { amount, currency, firstDueDate } = lastPeriod(typed);
+  return periods.some(
+    (period) =>
+      period.amount === amount && period.currency === currency && period.firstDueDate === firstDueDate,
   );
+};
 
-/** Pairs typed bills with known ones, by id and then by name, price and first date. No known bill stands for two. */
+/** Pairs typed bills with known ones: by id, then by name, price and first date, then by name. No known bill stands for two. */
 export function findKnown(
   typed: readonly BillRecord[],
   known: ReadonlyMap<string, BillRecord>,
 ): Map<BillRecord, BillRecord> {
   const pairs = new Map<BillRecord, BillRecord>();
   const claimed = new Set<BillRecord>();
-  const alike = new Map<string, BillRecord[]>();
+  const byName = new Map<string, BillRecord[]>();
   for (const bill of typed.length > 0 ? known.values() : [])
-    for (const key of keysOf(bill)) if (!alike.get(key)?.push(bill)) alike.set(key, [bill]);
+    if (!byName.get(foldForSearch(bill.name))?.push(bill)) byName.set(foldForSearch(bill.name), [bill]);
 
-  const firstAlike = (bill: BillRecord, agrees: (notes: string) => boolean): BillRecord | undefined =>
-    alike.get(keysOf(bill)[0] ?? '')?.find((other) => !claimed.has(other) && agrees(other.notes));
+  const namesake = (bill: BillRecord, fits: (other: BillRecord) => boolean): BillRecord | undefined =>
+    byName.get(foldForSearch(bill.name))?.find((other) => !claimed.has(other) && fits(other));
   const ways: ((bill: BillRecord) => BillRecord | undefined)[] = [
     (bill) => known.get(bill.id),
-    (bill) => firstAlike(bill, (notes) => notes === bill.notes),
-    // Notes that differ are what tells two phone lines apart.
-    (bill) => firstAlike(bill, (notes) => notes === '' || bill.notes === ''),
+    // Notes are what tells two phone lines apart.
+    (bill) => namesake(bill, (other) => hasTermsOf(other, bill) && other.notes === bill.notes),
+    (bill) => namesake(bill, (other) => hasTermsOf(other, bill)),
+    (bill) => namesake(bill, (other) => other.notes === bill.notes),
+    (bill) => namesake(bill, () => true),
   ];
   for (const find of ways)
     for (const bill of typed) {

@@ -5,6 +5,7 @@ import { reviewOf, understood } from '../../../tests/support/listedBills';
 import { localeOf, plain } from '../../../tests/support/localeOf';
 import { REPEAT_UNITS } from '../bills/repeat';
 import { withMatch } from './matchColumns';
+import type { Answers } from './questions';
 
 const YEARLY = 'Flat 240.00 EUR / 1 year, due 2027-04-01';
 const MONTHLY = 'Flat 900.00 USD / 1 month, due 2027-04-01';
@@ -62,43 +63,43 @@ it.each([
   ['Bill,Monthly cost,Due,Yearly cost\nFlat,75,2027-04-01,900', '0-bills-amount', '1 3'],
   ['Bill,Monthly cost,Due,Aaa,Cycle\nFlat,75,2027-04-01,900,Yearly', '0-bills-amount', '1 3'],
   ['Name,Amount,Aaa,Bbb\nFlat,900,2027-03-20,2027-04-01', '0-bills-first_due_date', '2 3'],
-  ['Name,Amount,Date,Due date\nFlat,900,2027-03-01,46478', '0-bills-first_due_date', '2 3'],
   ['Category,Amount,Due,Account\nRent,900,2027-04-01,Main', '0-bills-name', '0 3'],
-  [
-    'Bill,Amount,Due,Notes\nA,9,2027-04-01,yearly\nB,9,2027-04-01,every quarter\nC,9,2027-04-01,',
-    '0-bills-repeat_unit',
-    '3 none',
-  ],
   ['Aaa,Amount,Due,Bbb\nSam,900,2027-04-01,Flat', '0-bills-name', '0 3'],
-  [
-    'Name,Amount,Due,Aaa\nA,9,2027-04-01,Card\nB,9,2027-04-01,Cash\nC,9,2027-04-01,Yearly',
-    '0-bills-repeat_unit',
-    '3 none',
-  ],
 ])('asks where the match is in doubt: %s', async (text, key, options) => {
   expect(await understood(text)).toContain(`? ${key}: ${options}`);
   expect((await understood(text, { [key]: '3' })).filter((line) => line.startsWith('?'))).toEqual([]);
 });
 
 it.each([
-  ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,12', '! 2 Frequency badRepeat'],
-  ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,Q', '! 2 Frequency badRepeat'],
-  ['Name,Amount,Due,Currency\nFlat,9,2027-04-01,euros', '! 2 Currency badCurrency'],
-  ['Name,Amount\nFlat,900', '! noHeader'],
-])('never falls back on a default for a column that it cannot read: %s', async (text, problem) => {
-  expect(await understood(text)).toEqual([problem]);
+  ['Name,Amount,Date,Due date\nFlat,900,2027-03-20,46478', '0-bills-3'],
+  ['Name,Amount,Due,Aaa\nA,9,2027-04-01,Card\nB,9,2027-04-01,Cash\nC,9,2027-04-01,Yearly', '0-bills-3'],
+  ['Name,Amount,Due,Contract runs to\nFlat,9,2027-04-01,2028-01-01', '0-bills-3'],
+  ['Name,Amount,Due,Term\nFlat,9,2027-04-01,12', '0-bills-3'],
+  ['Name,Amount,Due,Nr\nFlat,9,2027-04-01,3/10', '0-bills-3'],
+  ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,12', 'unit-0'],
+  ['Name,Amount,Due,Frequency (per year)\nFlat,9,2027-04-01,4', 'unit-0'],
+  ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,Q', 'repeat-q'],
+  ['Name,Amount,Due,Currency\nFlat,9,2027-04-01,euros', 'currency-euros'],
+  ['Name,Amount (Kč),Due\nFlat,9,2027-04-01', 'unmarked-0'],
+  ['Name,Amount,Due,Status\nFlat,9,2027-04-01,Frozen', 'status-frozen'],
+])('never falls back on a default for a column that it cannot read: %s', async (text, key) => {
+  expect((await understood(text)).filter((line) => line.startsWith('?'))).toEqual([
+    expect.stringContaining(`? ${key}: `),
+  ]);
 });
 
 it('lets the person change any match, and change it back', async () => {
   const text = 'Name,Amount,Due,Share,Remark\nFlat,1800,2027-04-01,900,Mine';
-  let answers = {};
+  let answers: Answers = {};
   async function match(position: number, column?: 'amount' | 'notes') {
     answers = withMatch(answers, (await reviewOf(text, answers)).layouts[0], position, column);
     return understood(text, answers);
   }
   expect(await match(3, 'amount')).toEqual([MONTHLY]);
   expect(await match(4, 'notes')).toEqual([`${MONTHLY}, Mine`]);
+  expect(await match(1, 'notes')).toEqual([`${MONTHLY}, 1800`]);
   expect(await match(3, 'notes')).toEqual(['! noHeader']);
   expect(await match(1, 'amount')).toEqual([`${MONTHLY.replace('900', '1800')}, 900`]);
+  await match(4);
   expect(await match(3)).toEqual([MONTHLY.replace('900', '1800')]);
 });

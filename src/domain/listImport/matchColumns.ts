@@ -1,8 +1,8 @@
 import { ImportError } from '../csv/importError';
 import { OWN_LAYOUTS, type Column, type FileKind, type Positions } from './columns';
-import { MATCHABLE, type ListKind } from './columnScores';
+import type { ListKind } from './columnScores';
 import { REQUIRED, type Proposal } from './proposeColumns';
-import { columnKey, NO_COLUMN, type Answers, type Questions } from './questions';
+import { NONE, withAnswer, type Answers, type Questions } from './questions';
 import { namedPositions, type Table } from './table';
 import { toWord } from './vocabulary';
 
@@ -28,9 +28,17 @@ export function ownLayout(table: Table, index: number, kind: FileKind): Layout {
   return { index, table, kind, positions };
 }
 
-function place(positions: Positions, column: Column, answer: string): Positions {
-  const others = Object.entries(positions).filter(([other, at]) => other !== column && String(at) !== answer);
-  return Object.fromEntries(answer === NO_COLUMN ? others : [...others, [column, Number(answer)]]);
+/** An answer is keyed by a meaning and gives a position, or is keyed by a position and gives a meaning. */
+const answerKey = ({ index, kind }: Pick<Layout, 'index' | 'kind'>, about: Column | number): string =>
+  `${index}-${kind}-${about}`;
+
+function place(positions: Positions, column: string, position: string): Positions {
+  const others = Object.entries(positions).filter(
+    ([other, at]) => other !== column && String(at) !== position,
+  );
+  return Object.fromEntries(
+    column === NONE || position === NONE ? others : [...others, [column, Number(position)]],
+  );
 }
 
 /** The proposal, as the person has changed it. */
@@ -41,25 +49,31 @@ export function listLayout(
   proposal: Proposal,
   questions: Questions,
 ): Layout {
+  const keyOf = (about: Column | number): string => answerKey({ index, kind }, about);
   let { positions } = proposal;
   for (const [column, candidates] of proposal.doubts) {
-    const key = columnKey(index, kind, column);
-    const given = questions.answers[key];
     const canBeNone = !REQUIRED[kind].some((required) => required === column);
-    const options = new Set([
-      ...candidates.map(String),
-      ...(canBeNone ? [NO_COLUMN] : []),
-      ...(given ? [given] : []),
-    ]);
+    const options = [...candidates.map(String), ...(canBeNone ? [NONE] : [])];
     positions = place(
       positions,
       column,
-      questions.ask(key, { topic: 'column', table, column }, [...options]),
+      questions.ask(keyOf(column), { topic: 'column', table, column }, options),
     );
   }
-  for (const column of MATCHABLE[kind]) {
-    const answer = questions.answers[columnKey(index, kind, column)];
-    if (answer !== undefined) positions = place(positions, column, answer);
+
+  const seen = new Set([...Object.values(proposal.positions), ...[...proposal.doubts.values()].flat()]);
+  table.headers.forEach((_, position) => {
+    const meanings = seen.has(position) ? [] : proposal.meaningsAt(position);
+    const given = questions.answers[keyOf(position)];
+    const options = [...new Set([NONE, ...meanings, ...(given ? [given] : [])])];
+    if (meanings.length > 0) questions.ask(keyOf(position), { topic: 'unused', table, position }, options);
+  });
+
+  // Answers can contradict each other, so they apply in the order in which they were given.
+  for (const [key, answer] of Object.entries(questions.answers)) {
+    const about = key.startsWith(`${index}-${kind}-`) ? key.split('-')[2] : undefined;
+    if (about)
+      positions = /^\d/.test(about) ? place(positions, answer, about) : place(positions, about, answer);
   }
   return { index, table, kind, positions };
 }
@@ -68,17 +82,5 @@ export const columnAt = ({ positions }: Layout, position: number): Column | unde
   (Object.keys(positions) as Column[]).find((column) => positions[column] === position);
 
 /** The answers after the person has given a column of the file another meaning, or none. */
-export function withMatch(
-  answers: Answers,
-  layout: Layout,
-  position: number,
-  column: Column | undefined,
-): Answers {
-  const keyOf = (name: Column): string => columnKey(layout.index, layout.kind, name);
-  const before = columnAt(layout, position);
-  return {
-    ...answers,
-    ...(before && { [keyOf(before)]: NO_COLUMN }),
-    ...(column && { [keyOf(column)]: String(position) }),
-  };
-}
+export const withMatch = (answers: Answers, layout: Layout, position: number, column?: Column): Answers =>
+  withAnswer(answers, answerKey(layout, position), column ?? NONE);

@@ -2,6 +2,7 @@ import { parseAmount, type Reading } from '../money/amount';
 import { decimalsOf } from '../money/currency';
 import { toPlainDigits } from '../text/digits';
 import { currenciesOf } from './currencySpellings';
+import { namedCycle, type Cycle } from './repeatSpellings';
 import type { Vocabulary } from './vocabulary';
 
 export type DecimalMark = '.' | ',';
@@ -62,19 +63,29 @@ export interface Price {
   sign?: string;
   isNegative: boolean;
   isRough: boolean;
+  /** What it is the price of, as in `$15.49/mo`. */
+  cycle?: Cycle;
+}
+
+/** Takes "/mo" or "per year" off the end of what follows a figure. */
+function withoutCycle(end: string, words: Vocabulary): [string, Cycle?] {
+  const [, rest = '', period] = /^(.*?)(\/.+|\s\S+\s\S+)$/.exec(end) ?? [];
+  const cycle = period && namedCycle(period, words);
+  return cycle ? [rest, cycle] : [end];
 }
 
 /** Takes apart a cell such as `-€18`, `(18.00)` or `Varies (~$82.10)`. Undefined when there is no one figure in it. */
 export function takeApart(cell: string, words: Vocabulary): Price | undefined {
   const text = cell.length > LONGEST_AMOUNT ? '' : toPlainDigits(cell);
-  const [, start = '', figure, end = ''] =
+  const [, start = '', figure, after = ''] =
     /^(\D*?)((?:(?:^|\B)[.,])?\d(?:[\d.,٫٬ '’]*\d)?(?:[.,][-–]+|\/-)?)(\D*)$/.exec(text) ?? [];
   if (figure === undefined) return undefined;
+  const [end, cycle] = withoutCycle(after, words);
   const parts = `${start} ${end}`.split(/[\s()~≈−–-]+/).filter(Boolean);
   const signs = parts.filter((part) => !words.means(part, 'varies'));
   const isRough = signs.length < parts.length || /[~≈]/.test(start);
   const isNegative = /[−–-]/.test(start + end) || (!isRough && /^\(|^\D*\(.*\)$/.test(text));
-  return { figure, sign: signs.join(' ') || undefined, isNegative, isRough };
+  return { figure, sign: signs.join(' ') || undefined, isNegative, isRough, cycle };
 }
 
 export function looksLikeAmount(cell: string, words: Vocabulary): boolean {

@@ -2,7 +2,7 @@ import { OWN_LAYOUTS, type Column, type Positions } from './columns';
 import {
   couldBe,
   MATCHABLE,
-  SCORE,
+  possibleMeanings,
   scoreOf,
   type FileColumn,
   type ListKind,
@@ -10,13 +10,17 @@ import {
 } from './columnScores';
 import { cycleInHeader } from './repeatSpellings';
 import { cellsIn, namedPositions, type Table } from './table';
-import { FIT, toWord, type Vocabulary } from './vocabulary';
+import { FIT, type Vocabulary } from './vocabulary';
 
 export interface Proposal {
   positions: Positions;
   /** For a column that the file leaves in doubt, the positions that it could have. */
   doubts: Map<Matchable, number[]>;
+  /** What the column at a position could mean, if it is left unused. */
+  meaningsAt: (position: number) => Matchable[];
 }
+
+type Assignment = Omit<Proposal, 'meaningsAt'>;
 
 export const REQUIRED = {
   bills: ['name', 'amount', 'first_due_date'],
@@ -25,6 +29,8 @@ export const REQUIRED = {
 
 export const isMissing = (column: Column, positions: Positions): boolean =>
   !(column in positions) && !(column === 'bill_name' && 'bill_id' in positions);
+
+const RULED_BY_DUE_DATE: Column[] = ['first_due_date', 'ends_on', 'paid_date'];
 
 const ROWS_SAMPLED = 10_000;
 const CELLS_SAMPLED = 40;
@@ -49,9 +55,13 @@ interface Match {
 
 /** Every match that is possible, the surest first. */
 function rankMatches(file: FileColumn[], kind: ListKind, words: Vocabulary): Match[] {
-  // A payment is of "Amount paid", where a bill is of "Amount due".
+  // A payment is of "Amount paid" on a "Payment date", where a bill is of "Amount due" and may be due on one.
   const weightOf = (column: Matchable, { header }: FileColumn): number =>
-    kind === 'payments' && column === 'amount' && words.fit(header, 'paid') ? 2 : 1;
+    kind === 'payments' &&
+    words.fit(header, column === 'paid_date' ? 'paidDate' : 'paid') &&
+    column !== 'due_date'
+      ? 2
+      : 1;
   // Among equals the name goes last, since any text could be one.
   const isName = ({ column }: Match): number => Number(column === REQUIRED[kind][0]);
   return MATCHABLE[kind]
@@ -62,20 +72,17 @@ function rankMatches(file: FileColumn[], kind: ListKind, words: Vocabulary): Mat
     .sort((a, b) => b.score - a.score || isName(a) - isName(b));
 }
 
-function assign(file: FileColumn[], matches: Match[], positions: Positions): Proposal {
+function assign(file: FileColumn[], matches: Match[], positions: Positions): Assignment {
   const taken = new Set(Object.values(positions));
   const doubts: Proposal['doubts'] = new Map();
   for (const { column, at, score } of matches) {
     if (taken.has(at) || column in positions || doubts.has(column)) continue;
-    // A header that names the column, over cells that cannot be read, rivals a match that is less than sure.
-    const isRival = (other: Match): boolean =>
-      other.score === score ||
-      (other.score === SCORE.headerAlone && score < FIT.whole && column !== 'repeat_unit');
     const differs = (other: Match): boolean =>
       String(file[other.at]?.allValues()) !== String(file[at]?.allValues());
     const rivals = ASKED_ABOUT.includes(column)
       ? matches.filter(
-          (other) => other.column === column && isRival(other) && !taken.has(other.at) && differs(other),
+          (other) =>
+            other.column === column && other.score === score && !taken.has(other.at) && differs(other),
         )
       : [];
     if (rivals.length > 0) {
@@ -90,7 +97,7 @@ function assign(file: FileColumn[], matches: Match[], positions: Positions): Pro
 
 /** Adds the doubts that no tie shows. */
 function addDoubts(
-  { positions, doubts }: Proposal,
+  { positions, doubts }: Assignment,
   file: FileColumn[],
   kind: ListKind,
   words: Vocabulary,
@@ -101,20 +108,26 @@ function addDoubts(
   const doubt = (column: Matchable, among = candidates(column)): unknown =>
     among.length > 0 && !doubts.has(column) && doubts.set(column, among);
 
-  for (const column of REQUIRED[kind]) if (isMissing(column, positions)) doubt(column);
-  // Text that is merely left over, such as "Account", is taken for the name only where a name would stand.
+  const isFree = (at: number): boolean => !Object.values(positions).includes(at);
+  const hasTwins = (at = -1): boolean => new Set(file[at]?.cells).size < (file[at]?.cells.length ?? 0);
+  const rivalsOf = (column: Matchable): number[] =>
+    candidates(column).filter((at) => isFree(at) || at === positions[column]);
+
   const [name] = REQUIRED[kind];
-  if (name in positions && !words.wholeFit(headerOf(name), 'name') && candidates(name)[0] !== positions[name])
-    doubt(name);
+  for (const column of REQUIRED[kind])
+    if (isMissing(column, positions)) doubt(column, column === name ? candidates(name) : rivalsOf(column));
+  const fit = words.wholeFit(headerOf(name), 'name');
+  // Text that is merely left over, such as "Account", is taken for the name only where a name would stand.
+  if (name in positions && fit === FIT.none && candidates(name)[0] !== positions[name]) doubt(name);
   if (kind === 'payments') return;
+  // Under "Item" or "Description", the same few words on every row are more likely a group than names.
+  const hasBetterNames = rivalsOf(name).some((at) => !hasTwins(at));
+  if (fit < FIT.whole && hasTwins(positions.name) && hasBetterNames) doubt(name, rivalsOf(name));
   // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
-  if ('repeat_unit' in positions && cycleInHeader(headerOf('amount'), words)) doubt('amount');
-  if ('repeat_unit' in positions) return;
-  // Some repeats in an unused column, or mostly repeats in one such as the notes.
-  const mayBeRepeat = (at: number): boolean =>
-    !Object.values(positions).includes(at) ||
-    (at !== positions.name && file[at] !== undefined && scoreOf('repeat_unit', file[at], words) > 0);
-  doubt('repeat_unit', candidates('repeat_unit').filter(mayBeRepeat));
+  if ('repeat_unit' in positions && cycleInHeader(headerOf('amount'), words))
+    doubt('amount', rivalsOf('amount'));
+  else if (!words.wholeFit(headerOf('amount'), 'amount') && rivalsOf('amount').length > 1)
+    doubt('amount', rivalsOf('amount'));
 }
 
 /** Gives each column of a list to what its header and its values fit best. */
@@ -126,17 +139,18 @@ export function proposeColumns(table: Table, kind: ListKind, words: Vocabulary):
   );
   const proposal = assign(file, rankMatches(file, kind, words), namedPositions(table, others));
 
-  // "Frequency: 12" with no unit beside it could be months, days or times a year, so it is read as a repeat.
-  const { positions } = proposal;
-  const count = positions.repeat_every;
-  if (
-    !('repeat_unit' in positions) &&
-    count !== undefined &&
-    toWord(file[count]?.header ?? '') !== 'repeatevery'
-  ) {
-    positions.repeat_unit = count;
-    delete positions.repeat_every;
-  }
   addDoubts(proposal, file, kind, words);
-  return proposal;
+  const { positions } = proposal;
+  const isSettled = (column: Matchable, { header }: FileColumn): boolean =>
+    // With a sure due date, "Start date" and the like add nothing, unless instalments are counted from them.
+    RULED_BY_DUE_DATE.includes(column) &&
+    words.wholeFit(header, 'dueDate') === FIT.likely &&
+    !words.fit(header, 'paidDate') &&
+    !('instalments' in positions) &&
+    words.wholeFit(file[positions.first_due_date ?? -1]?.header ?? '', 'dueDate') === FIT.whole;
+  const meaningsAt = (at: number): Matchable[] => {
+    const own = file[at];
+    return own ? possibleMeanings(own, kind, words).filter((column) => !isSettled(column, own)) : [];
+  };
+  return { ...proposal, meaningsAt };
 }

@@ -1,24 +1,31 @@
+import type { BillRecord } from '../bills/bill';
 import type { Day } from '../calendar/day';
-import type { Column, FileKind } from './columns';
 import type { Matchable } from './columnScores';
 import type { Table } from './table';
 
-/** What the person has said about the files, by the key of each question. */
+/** What the person has said about the files, by the key of each question. The latest comes last. */
 export type Answers = Readonly<Record<string, string>>;
 
-/** The answer that leaves a column unmatched. Any other is a position in the file. */
-export const NO_COLUMN = 'none';
+export function withAnswer(answers: Answers, key: string, answer: string): Answers {
+  const { [key]: _, ...others } = answers;
+  return { ...others, [key]: answer };
+}
 
-export const columnKey = (table: number, kind: FileKind, column: Column): string =>
-  `${table}-${kind}-${column}`;
+/** The answer that leaves a column unused, or gives a heading no meaning. */
+export const NONE = 'none';
+
 export const kindKey = (table: number): string => `${table}-kind`;
 
-type Subject =
+export type Subject =
   | { topic: 'column'; table: Table; column: Matchable }
+  | { topic: 'unused'; table: Table; position: number }
   | { topic: 'dateOrder'; example: string; days: Day[] }
-  | { topic: 'sameBill'; name: string }
-  | { topic: 'currency'; sign: string }
-  | { topic: 'negative' | 'paidAhead' }
+  /** With no word, the rows do not say. */
+  | { topic: 'repeat' | 'currency'; word?: string }
+  | { topic: 'word'; word: string; header: string }
+  | { topic: 'unit' | 'heading'; word: string }
+  | { topic: 'update'; stored: BillRecord }
+  | { topic: 'negative' | 'paidAhead' | 'passed' | 'sameBill' | 'short' }
   | { topic: 'pastDates'; count: number };
 
 export type Question = Subject & {
@@ -26,9 +33,23 @@ export type Question = Subject & {
   options: readonly string[];
   /** Nothing is imported while a question has none. */
   answer?: string;
+  /** It came answered with what the app assumes, and importing confirms that. */
+  isAssumed: boolean;
+  /** It also takes an answer in the person's own words. */
+  takesText: boolean;
+  /** The bills that it is about. */
+  names: Set<string>;
 };
 
-/** Collects what the files leave in doubt. */
+export interface Asking {
+  /** The bill that the question is about this time. */
+  name?: string;
+  assumesFirst?: boolean;
+  /** Makes an answer out of what the person has typed, if that is one. */
+  readText?: (text: string) => string | undefined;
+}
+
+/** Collects what the files leave in doubt. Each key is asked once, however many rows raise it. */
 export class Questions {
   private readonly asked = new Map<string, Question>();
 
@@ -39,11 +60,26 @@ export class Questions {
     key: string,
     subject: Subject,
     options: readonly Option[],
-    preset?: Option,
+    { name, assumesFirst = false, readText }: Asking = {},
   ): Option {
-    const answer = options.find((option) => option === this.answers[key]) ?? preset;
-    if (!this.asked.has(key)) this.asked.set(key, { ...subject, key, options, answer });
-    return answer ?? (options[0] as Option);
+    let question = this.asked.get(key);
+    if (!question) {
+      const given = this.answers[key];
+      const assumed = assumesFirst ? options[0] : undefined;
+      question = {
+        ...subject,
+        key,
+        options,
+        answer:
+          given === undefined ? assumed : (options.find((option) => option === given) ?? readText?.(given)),
+        isAssumed: assumesFirst,
+        takesText: readText !== undefined,
+        names: new Set(),
+      };
+      this.asked.set(key, question);
+    }
+    if (name) question.names.add(name);
+    return (question.answer ?? question.options[0]) as Option;
   }
 
   list(): Question[] {

@@ -1,96 +1,50 @@
 import { readBill } from '../backup/billsCsv';
 import { MAX_NAME_LENGTH, REMINDER_OFFSETS, type BillRecord, type ReminderOffset } from '../bills/bill';
 import { OTHER_CATEGORY } from '../bills/categories';
-import { isRepeatCount, REPEAT_RANGE, REPEAT_UNITS } from '../bills/repeat';
-import type { Series } from '../bills/series';
-import { clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
+import { MAX_INSTALMENTS } from '../bills/timeline';
 import { toPlainDigits } from '../text/digits';
-import { STATUS_TERMS } from './columnScores';
-import {
-  cycleInHeader,
-  MONTHLY,
-  readCycle,
-  readDaysOfMonth,
-  toDaysOfMonth,
-  type Cycle,
-} from './repeatSpellings';
+import { PART_OF_WHOLE } from './columnScores';
+import { readCurrency } from './readCurrency';
+import { readSeries } from './readSeries';
+import { statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
 
-export interface ImportContext {
-  /** ISO 8601, for rows that do not say when they were made. */
-  timestamp: string;
-  today: Day;
-  defaultCurrency: string;
-  defaultOffsets: ReminderOffset[];
-}
-
-function readRepeatCell(row: Row): Cycle {
-  const { words } = row.reader;
-  const cell = row.cell('repeat_unit');
-  if (cell === undefined) return (!row.isExported && cycleInHeader(row.header('amount'), words)) || MONTHLY;
-  const unit = REPEAT_UNITS.find((known) => known === cell);
-  if (unit) return { unit, every: 1 };
-  if (/^\d/.test(cell) && !readCycle(cell, words)) {
-    const counted = cycleInHeader(row.header('repeat_unit'), words) ?? row.fail('badRepeat', 'repeat_unit');
-    return { ...counted, every: counted.every * (row.count('repeat_unit', REPEAT_RANGE.max) ?? 1) };
-  }
-  // Under "Recurring", a yes or a no.
-  const answer = words.meaningOf(cell, ['yes', 'no']);
-  const answered = answer && cell.length > 1 ? { ...MONTHLY, isOnce: answer === 'no' } : undefined;
-  return readCycle(cell, words) ?? answered ?? row.fail('badRepeat', 'repeat_unit');
-}
-
-/** The first date from today on that falls on one of the days. */
-const nextOn = (days: number[], today: Day): Day =>
-  [0, 1]
-    .flatMap((ahead) => days.map((day) => clampedDay(monthNumberOf(today) + ahead, day)))
-    .find((day) => day >= today) ?? today;
-
-type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'>;
-
-function readSeries(row: Row, today: Day): ListedSeries {
-  const { unit, every, isOnce = false, isTwiceMonthly, days: daysOfRepeat } = readRepeatCell(row);
-  const repeatEvery = every * (row.count('repeat_every', REPEAT_RANGE.max) ?? 1);
-  if (!isRepeatCount(repeatEvery)) row.fail({ is: 'badCount', max: REPEAT_RANGE.max }, 'repeat_unit');
-
-  const cell = row.cell('first_due_date') ?? row.fail('missing', 'first_due_date');
-  const typedDays = row.isExported ? null : readDaysOfMonth(cell, row.reader.words);
-  // A day of the month says nothing of the month or the week in which another repeat starts.
-  if (typedDays && (unit !== 'month' || repeatEvery > 1 || isOnce)) row.fail('badDate', 'first_due_date');
-  const firstDueDate = typedDays ? nextOn(typedDays, today) : (row.date('first_due_date') as Day);
-
-  const listed = row.cell('days_of_month')?.split(' ');
-  const exported = listed && (toDaysOfMonth(listed) ?? row.fail('badList', 'days_of_month'));
-  const days = daysOfRepeat ?? typedDays;
-  if (isTwiceMonthly && days?.length !== 2) row.fail('needsDays', 'repeat_unit');
-  const isDayOfFirstDate = days?.length === 1 && days[0] === dayOfMonth(firstDueDate);
-  return {
-    firstDueDate,
-    repeatUnit: isOnce ? 'once' : unit,
-    repeatEvery,
-    daysOfMonth: exported ?? (isDayOfFirstDate ? null : days),
-  };
-}
-
-function readOffsets(row: Row): ReminderOffset[] | undefined {
-  const cell = row.cell('reminder_days');
-  if (cell === undefined) return undefined;
-  if (cell === 'none' || row.reader.words.means(cell, 'no')) return [];
+function toOffsets(text: string): ReminderOffset[] | undefined {
   const days = new Set(
-    toPlainDigits(cell)
+    toPlainDigits(text)
       .replace(/[.,]0+$/, '')
       .replace(/ ?days?( before)?/gi, '')
       .split(/[\s,;|/]+/)
       .map(Number),
   );
   const offsets = REMINDER_OFFSETS.filter((offset) => days.has(offset));
-  return offsets.length === days.size ? offsets : row.fail('badReminders', 'reminder_days');
+  return offsets.length === days.size ? offsets : undefined;
 }
 
-export function statusOf(row: Row): (typeof STATUS_TERMS)[number] | undefined {
-  const cell = row.cell('status');
-  if (cell === undefined || cell === 'active' || cell === 'paused') return cell;
-  return row.reader.words.meaningOf(cell, STATUS_TERMS) ?? row.fail('badStatus', 'status');
+function readOffsets(row: Row): ReminderOffset[] {
+  const { words, defaultOffsets } = row.reader;
+  const cell = row.cell('reminder_days');
+  if (cell === undefined) return defaultOffsets;
+  if (cell === 'none' || words.means(cell, 'no')) return [];
+  const options = [...new Set([defaultOffsets.join(' ') || 'none', ...REMINDER_OFFSETS.map(String), 'none'])];
+  return toOffsets(cell) ?? toOffsets(row.askWord('reminder_days', cell, options)) ?? [];
+}
+
+function readCategory(row: Row, name: string): number {
+  const { words, suggestCategory } = row.reader;
+  const cell = row.cell('category');
+  const id =
+    cell === undefined
+      ? (words.categoryOf(row.cell('type') ?? '') ?? suggestCategory(name))
+      : words.categoryOf(cell);
+  return id ?? OTHER_CATEGORY.id;
+}
+
+/** "3/10" is the third of ten, so two are paid already. */
+function readInstalmentNumber(row: Row): Partial<BillRecord> {
+  const [, nth = 0, total = 0] = (PART_OF_WHOLE.exec(row.cell('instalments') ?? '') ?? []).map(Number);
+  const isSound = nth >= 1 && nth <= total && total <= MAX_INSTALMENTS;
+  return isSound ? { instalments: total, instalmentsBefore: nth - 1 } : {};
 }
 
 /**
@@ -100,26 +54,26 @@ export function statusOf(row: Row): (typeof STATUS_TERMS)[number] | undefined {
 export function readLooseBill(
   row: Row,
   id: string,
-  context: ImportContext,
-  { ignoresSign = false } = {},
+  { ignoresSign, status }: { ignoresSign?: boolean; status?: Status } = {},
 ): BillRecord {
+  const { today, timestamp, defaultCurrency } = row.reader;
   const name = row.text('name', MAX_NAME_LENGTH) ?? row.fail('missing', 'name');
-  const currency = row.currency(context.defaultCurrency);
+  const currency = readCurrency(row, defaultCurrency);
   const amount =
     (ignoresSign ? row.magnitude('amount', currency) : row.amount('amount', currency)) ||
     row.fail('missing', 'amount');
-  const series = readSeries(row, context.today);
-  const [status, pausedOn] = [statusOf(row), row.date('paused_on')];
-  const category = row.cell('category') ?? row.cell('type');
-  const createdAt = row.timestamp('created_at') ?? context.timestamp;
+  const series = readSeries(row, status);
+  const [stated, pausedOn] = [statedStatus(row), row.date('paused_on')];
+  const createdAt = row.timestamp('created_at') ?? timestamp;
   const known = {
     id,
     name,
-    categoryId: (category && row.reader.words.categoryOf(category)) || OTHER_CATEGORY.id,
-    reminderOffsets: readOffsets(row) ?? context.defaultOffsets,
-    pausedOn: (status ? status === 'paused' : pausedOn) ? (pausedOn ?? context.today) : null,
+    categoryId: readCategory(row, name),
+    reminderOffsets: readOffsets(row),
+    pausedOn: (stated ? stated === 'paused' : pausedOn) ? (pausedOn ?? today) : null,
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
+    ...readInstalmentNumber(row),
   };
   return readBill(row, known, { ...series, amount, currency });
 }

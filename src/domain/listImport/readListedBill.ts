@@ -1,28 +1,30 @@
 import type { BillRecord } from '../bills/bill';
+import { cutBefore } from '../bills/periods';
 import { lastPeriod } from '../bills/timeline';
-import { addDays, earlierOf, FIRST_DAY, laterOf, monthOf, type Day } from '../calendar/day';
+import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from '../calendar/day';
 import { isFilled } from '../csv/rows';
 import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
-import { readLooseBill, statusOf, type ImportContext } from './readBill';
-import { readDaysOfMonth } from './repeatSpellings';
+import { readLooseBill } from './readBill';
+import { readStatus, statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
 import type { Term } from './vocabulary';
 
-export type LeftOutReason = 'total' | 'income' | 'sameBill' | 'known';
+export type LeftOutReason = 'total' | 'income' | 'sameBill' | 'known' | 'chosen';
 
+/** What one typed row says. */
 export interface ListedBill {
+  row: Row;
   bill: BillRecord;
-  /** Of its first date, where the row says when that was paid. */
+  /** Of its first date. */
+  status: Status | undefined;
+  /** Where the row says on which day that date was paid. A made-up day would count in the on-time figure. */
   payment?: Payment;
 }
 
 const says = (row: Row, column: Column, term: Term): boolean =>
   row.reader.words.means(row.cell(column) ?? '', term);
-
-const isDayOfMonth = (row: Row): boolean =>
-  readDaysOfMonth(row.cell('first_due_date') ?? '', row.reader.words) !== null;
 
 function isTotal(row: Row): boolean {
   const { words } = row.reader;
@@ -35,82 +37,52 @@ function isTotal(row: Row): boolean {
   return isBareSum || filled.some((cell) => words.fit(cell, 'total') > 0);
 }
 
-/** A bank writes money going out as negative, and then the positive rows are income. */
-function areBillsNegative(row: Row, hasNegatives: boolean): boolean {
-  return (
-    hasNegatives && row.reader.questions.ask('negative', { topic: 'negative' }, ['no', 'yes'], 'no') === 'yes'
-  );
+/** "Paid" beside a date to come may speak of the one before. Beside a "next" date it does. */
+function isFirstDatePaid(row: Row, dueDate: Day): boolean {
+  const { words, today } = row.reader;
+  if (words.fit(row.header('first_due_date'), 'next') > 0) return false;
+  return dueDate <= today || row.ask('paidAhead', { topic: 'paidAhead' }, ['owed', 'paid']) === 'paid';
 }
 
-/** Whether the row's date is behind the person. "Paid" beside a date to come may speak of the one before. */
-function isFirstDatePaid(row: Row, dueDate: Day, today: Day): boolean {
-  const { words, questions } = row.reader;
-  const status = statusOf(row);
-  const said =
-    row.cell('paid') &&
-    (words.meaningOf(row.cell('paid') ?? '', ['paid', 'unpaid']) ?? (row.isYes('paid') ? 'paid' : 'unpaid'));
-  const isMarked =
-    (said ?? status) === 'paid' || (!said && status !== 'unpaid' && row.cell('paid_date') !== undefined);
-  if (!isMarked || words.fit(row.header('first_due_date'), 'next') > 0) return false;
-  if (dueDate <= today) return true;
-  // The day of the month has passed, and the date that was worked out from it is next month's.
-  if (isDayOfMonth(row) && monthOf(dueDate) !== monthOf(today)) return false;
-  return questions.ask('paidAhead', { topic: 'paidAhead' }, ['owed', 'paid']) === 'paid';
+/** It ends before its first date, so that it owes nothing. */
+function finished(bill: BillRecord, today: Day): BillRecord {
+  const endsOn = laterOf(FIRST_DAY, earlierOf(today, addDays(lastPeriod(bill).firstDueDate, -1)));
+  return { ...bill, periods: cutBefore(bill.periods, addDays(endsOn, 1))[1], endsOn, pausedOn: null };
 }
 
-export const startingOn = (bill: BillRecord, day: Day): BillRecord => ({
-  ...bill,
-  periods: [
-    ...bill.periods.slice(0, -1),
-    { ...lastPeriod(bill), startsOn: laterOf(lastPeriod(bill).startsOn, day) },
-  ],
-});
+function readPaymentOf(row: Row, bill: BillRecord): Payment | undefined {
+  const paidDate = row.paidDate();
+  if (paidDate === undefined) return undefined;
+  const { firstDueDate: dueDate, amount, currency } = lastPeriod(bill);
+  const outcome = outcomeOf(dueDate, paidDate, row.amount('amount_paid', currency) ?? amount);
+  const { id, createdAt } = bill;
+  return { ...PAYMENT_DEFAULTS, id, billId: id, dueDate, currency, ...outcome, createdAt };
+}
 
 /** A row of a person's own list, or of another app's export. */
-export function readListedBill(
-  row: Row,
-  id: string,
-  context: ImportContext,
-  hasNegatives: boolean,
-): ListedBill | LeftOutReason {
-  const { today, timestamp } = context;
+export function readListedBill(row: Row, id: string, hasNegatives: boolean): ListedBill | LeftOutReason {
+  const { today, questions } = row.reader;
   if (isTotal(row)) return 'total';
-  if (says(row, 'type', 'income') || says(row, 'category', 'income')) return 'income';
+  const isIncome = says(row, 'type', 'income') || says(row, 'category', 'income');
+  if (isIncome || row.headingMeans() === 'income') return 'income';
   const price = row.price('amount');
-  const ignoresSign = areBillsNegative(row, hasNegatives);
+  // A bank writes money going out as negative, and then the positive rows are income.
+  const ignoresSign =
+    hasNegatives && questions.ask('negative', { topic: 'negative' }, ['no', 'yes']) === 'yes';
   if (ignoresSign && price && !price.isNegative) return 'income';
 
-  const read = readLooseBill(row, id, context, { ignoresSign });
-  const { firstDueDate, amount, currency } = lastPeriod(read);
-  const isAutopay = statusOf(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
+  const status = readStatus(row);
+  const read = readLooseBill(row, id, { ignoresSign, status });
+  const isAutopay =
+    statedStatus(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
     ...read,
     varies: read.varies || Boolean(price?.isRough),
     autopayFrom: read.autopayFrom ?? (isAutopay ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),
   };
-  if (statusOf(row) === 'finished' || row.isYes('archived')) {
-    // It ends before its first date, so that it owes nothing.
-    const endsOn = laterOf(FIRST_DAY, earlierOf(today, addDays(firstDueDate, -1)));
-    return { bill: { ...startingOn(bill, addDays(endsOn, 1)), endsOn, pausedOn: null } };
-  }
-
-  if (!isFirstDatePaid(row, firstDueDate, today)) return { bill };
-  const paidDate = row.date('paid_date');
-  // With no day of payment, a made-up one would count in the on-time figure.
-  if (paidDate === undefined) return { bill: startingOn(bill, addDays(firstDueDate, 1)) };
-  if (paidDate > today) row.fail('paidInFuture', 'paid_date');
-  const outcome = outcomeOf(firstDueDate, paidDate, amount);
-  return {
-    bill,
-    payment: {
-      ...PAYMENT_DEFAULTS,
-      id,
-      billId: id,
-      dueDate: firstDueDate,
-      currency,
-      ...outcome,
-      createdAt: timestamp,
-    },
-  };
+  if (status === 'finished') return { row, bill: finished(bill, today), status };
+  if (status !== 'paid') return { row, bill, status };
+  if (!isFirstDatePaid(row, lastPeriod(bill).firstDueDate)) return { row, bill, status: undefined };
+  return { row, bill, status, payment: readPaymentOf(row, bill) };
 }

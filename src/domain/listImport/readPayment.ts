@@ -1,12 +1,10 @@
 import { readPayment } from '../backup/paymentsCsv';
 import type { BillRecord } from '../bills/bill';
-import { dueDates, periodOn } from '../bills/timeline';
+import { priceOn } from '../ledger/account';
 import type { Payment } from '../payments/payment';
-import { readField } from '../records/fields';
-import { PAYMENT_FIELDS } from '../records/paymentFields';
 import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
-import type { ImportContext } from './readBill';
+import { readCurrency } from './readCurrency';
 import type { Row } from './row';
 
 export type BillFinder = (row: Row) => BillRecord;
@@ -42,28 +40,18 @@ export function createBillFinder(
   };
 }
 
-function isSkip(row: Row): boolean {
-  const cell = row.cell('state') ?? 'paid';
-  const state =
-    cell === 'paid' || cell === 'skipped' ? cell : row.reader.words.meaningOf(cell, ['paid', 'skipped']);
-  return (state ?? readField(PAYMENT_FIELDS.state, row)) === 'skipped';
-}
-
-/** What a list leaves out is taken from the bill. */
-export function readLoosePayment(row: Row, id: string, context: ImportContext, bill: BillRecord): Payment {
-  const dueDate = row.date('due_date') ?? row.fail('missing', 'due_date');
-  const paidDate = isSkip(row) ? null : (row.date('paid_date') ?? row.fail('missing', 'paid_date'));
-  // An export can hold a date that was paid early and then paused over, or paid on a clock that ran fast.
-  if (!row.isExported) {
-    if (dueDates(bill, { from: dueDate, to: dueDate }).length === 0) row.fail('notADueDate', 'due_date');
-    if (paidDate !== null && paidDate > context.today) row.fail('paidInFuture', 'paid_date');
-  }
-  const terms = periodOn(bill, dueDate);
-  const currency = row.currency(terms.currency);
+/** What a list leaves out is taken from the bill. Undefined for a row whose status the person has said is no payment. */
+export function readLoosePayment(row: Row, id: string, bill: BillRecord): Payment | undefined {
+  const state = row.meaning('state', ['paid', 'skipped'], ['leaveOut']);
+  if (state === 'leaveOut') return undefined;
+  const paidDate = state === 'skipped' ? null : (row.paidDate() ?? row.fail('missing', 'paid_date'));
+  const dueDate = row.date('due_date', paidDate ?? row.reader.today) ?? row.fail('missing', 'due_date');
+  const price = priceOn(bill, dueDate);
+  const currency = readCurrency(row, price.currency);
   const amount =
     row.amount('amount', currency, { allowZero: paidDate === null }) ??
-    (paidDate === null || currency === terms.currency ? terms.amount : row.fail('missing', 'amount'));
-  return readPayment(row, {
+    (paidDate === null || currency === price.currency ? price.amount : row.fail('missing', 'amount'));
+  const payment = readPayment(row, {
     id,
     billId: bill.id,
     dueDate,
@@ -71,6 +59,8 @@ export function readLoosePayment(row: Row, id: string, context: ImportContext, b
     amountPaid: amount,
     currency,
     state: paidDate === null ? 'skipped' : 'paid',
-    createdAt: row.timestamp('created_at') ?? context.timestamp,
+    createdAt: row.timestamp('created_at') ?? row.reader.timestamp,
   });
+  // Only a row that says so pays its date with less than the amount.
+  return row.isExported || row.cell('settles') ? payment : { ...payment, countsAsFull: false };
 }

@@ -1,4 +1,4 @@
-import type { Inventory } from '../backup/backup';
+import type { Backup } from '../backup/backup';
 import { failFile, problemOf, type ImportProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
 import { isFilled } from '../csv/rows';
@@ -8,20 +8,17 @@ import { foldForSearch } from '../text/text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
 import { currenciesOf } from './currencySpellings';
-import { provenOrders, type DateOrder } from './dateSpellings';
+import { provenOrders, readDate, type DateOrder } from './dateSpellings';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
-import { provenMarks, takeApart } from './numberSpellings';
+import { looksLikeAmount, provenMarks, takeApart } from './numberSpellings';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
-import type { ImportContext } from './readBill';
-import type { Reader } from './row';
+import type { ImportContext, Reader } from './row';
 import { cellsIn, type Table } from './table';
-import type { Vocabulary } from './vocabulary';
 
 export interface ListSource extends ImportContext {
   tables: Table[];
-  stored: Inventory;
-  words: Vocabulary;
+  stored: Backup;
 }
 
 /** Room for totals and income among the most bills that can be stored. */
@@ -53,6 +50,8 @@ function likelyKind(table: Table, source: ListSource): ListKind {
   );
   if (name === undefined || (amount === undefined && settled.length > 0)) return 'payments';
   if (settled.length < dated.length) return 'bills';
+  const isAhead = (cell: string): boolean => /^\d/.test(cell) && cell > source.today;
+  if ([...cellsIn(table, [paid])].some((cell) => isAhead(readDate(cell, []) ?? ''))) return 'bills';
   const known = knownNames(table, source);
   return [...cellsIn(table, [name])].some((each) => known.has(foldForSearch(each))) ? 'payments' : 'bills';
 }
@@ -66,11 +65,17 @@ function layOut(table: Table, index: number, source: ListSource, questions: Ques
 function checkLayout({ table, kind, positions }: Layout): void {
   if (kind === 'bills' && table.rows.length > MAX_BILL_ROWS) failFile(table.file, 'tooManyRows');
   if (
-    kind !== 'splits' &&
+    (kind === 'bills' || kind === 'payments') &&
     table.rows.length > 0 &&
     REQUIRED[kind].some((column) => isMissing(column, positions))
   )
-    failFile(table.file, 'noHeader');
+    failFile(table.file, kind === 'payments' && isMissing('due_date', positions) ? 'noDueDates' : 'noHeader');
+}
+
+function holdsText({ table, positions }: Layout, position: number, { words }: ListSource): boolean {
+  if (position === positions.notes || position === positions.category) return true;
+  if (Object.values(positions).includes(position)) return false;
+  return [...cellsIn(table, [position])].some((cell) => !looksLikeAmount(cell, words));
 }
 
 /** A layout for each table, and a reader for each that has the columns it needs. */
@@ -109,12 +114,13 @@ export function createReaders(
     const { delimiter, ownKind } = layout.table;
     const notation = { marks: () => marksIn(layout), delimiter, isOwn: ownKind !== undefined };
     return {
+      ...source,
       ...layout,
-      words: source.words,
       questions,
       notation,
       signs: () => signsIn(layout),
       orders: () => ordersFor(layout),
+      holdsText: memoize((position: number) => holdsText(layout, position, source)),
       days: new Map(),
     };
   });

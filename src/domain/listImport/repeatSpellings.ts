@@ -29,8 +29,38 @@ const CYCLES = {
   once: { ...MONTHLY, isOnce: true },
 } satisfies Partial<Record<Term, Cycle>>;
 
+/** The repeats that a question offers, as `readCycle` reads them. */
+export const USUAL_REPEATS = [
+  '1 month',
+  '1 year',
+  '3 month',
+  '6 month',
+  '2 month',
+  '1 week',
+  '2 week',
+  'twice monthly',
+  'once',
+];
+
+/** In words that `readCycle` reads back. */
+export function spellCycle({ unit, every, isOnce, isTwiceMonthly, days }: Cycle): string {
+  if (days) return `month ${days.join(' ')}`;
+  if (isOnce || isTwiceMonthly) return isOnce ? 'once' : 'twice monthly';
+  return `${every} ${unit}`;
+}
+
+/** So many times in a year or a month, where that is an even repeat. */
+export function timesPer(unit: RepeatUnit, times: number): Cycle | undefined {
+  if (times === 1) return { unit, every: 1 };
+  if (unit === 'month') return times === 2 ? CYCLES.twiceMonthly : undefined;
+  if (unit !== 'year') return undefined;
+  if (12 % times === 0) return { unit: 'month', every: 12 / times };
+  return { 24: CYCLES.twiceMonthly, 26: CYCLES.fortnight, 52: CYCLES.week }[times];
+}
+
 const CYCLE_TERMS = Object.keys(CYCLES) as (keyof typeof CYCLES)[];
 const LONGEST_PHRASE = 60;
+const TIMES = /^\s*(\/|[x×]|times)/i;
 
 /** One or two days of the month, ascending, or null. */
 export function toDaysOfMonth(numbers: readonly string[]): number[] | null {
@@ -50,7 +80,8 @@ export function readDaysOfMonth(cell: string, words: Vocabulary): number[] | nul
   return toDaysOfMonth(text.match(/\d+/g) ?? []);
 }
 
-function namedCycle(text: string, words: Vocabulary): Cycle | undefined {
+/** "Yearly" or "per year", with no number. */
+export function namedCycle(text: string, words: Vocabulary): Cycle | undefined {
   const word = toWord(text);
   const bare = [...words.wordsOf('each')].flatMap((each) => [
     ...(word.startsWith(each) ? [word.slice(each.length)] : []),
@@ -60,7 +91,7 @@ function namedCycle(text: string, words: Vocabulary): Cycle | undefined {
   return term && CYCLES[term];
 }
 
-/** "Yearly", "Every 3 Months", "alle 2 Wochen" or "Monthly (1, 15)". */
+/** "Yearly", "Every 3 Months", "alle 2 Wochen", "4/year" or "Monthly (1, 15)". */
 export function readCycle(cell: string, words: Vocabulary): Cycle | undefined {
   if (cell.length > LONGEST_PHRASE) return undefined;
   const text = toPlainDigits(cell);
@@ -68,11 +99,17 @@ export function readCycle(cell: string, words: Vocabulary): Cycle | undefined {
   const [, before = '', count, after = ''] = /^(\D*)(\d+)(.*)$/.exec(text) ?? [];
   if (named || count === undefined) return named;
 
-  const unit = toWord(before) === '' || words.means(before, 'each') ? namedCycle(after, words) : undefined;
-  if (unit)
-    return unit.isOnce || unit.isTwiceMonthly || /\.$/.test(before)
-      ? undefined
-      : { ...unit, every: unit.every * Number(count) };
+  const isBare = toWord(before) === '';
+  const unit =
+    isBare || words.means(before, 'each') ? namedCycle(after.replace(TIMES, ''), words) : undefined;
+  if (unit) {
+    if (unit.isOnce || unit.isTwiceMonthly || /\.$/.test(before)) return undefined;
+    // "2 per month" is twice in one month, where "2 months" is once in two.
+    const [first = '', second] = after.trim().split(' ');
+    const countsTimes = TIMES.test(after) || (second !== undefined && words.means(first, 'each'));
+    if (!countsTimes) return { ...unit, every: unit.every * Number(count) };
+    return isBare && unit.every === 1 ? timesPer(unit.unit, Number(count)) : undefined;
+  }
 
   const parts = text.split(/[\s(]+/);
   for (let split = 1; split < parts.length; split += 1) {

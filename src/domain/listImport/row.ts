@@ -1,42 +1,69 @@
-import { isDay, type Day } from '../calendar/day';
+import type { ReminderOffset } from '../bills/bill';
+import { addMonths, isDay, type Day } from '../calendar/day';
 import { withoutGuard } from '../csv/formulaGuard';
 import { ImportError, type Cause, type RowProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
 import { isFilled, type SourceRow } from '../csv/rows';
 import { parsePercent, type AmountProblem } from '../money/amount';
-import { isCurrency } from '../money/currency';
 import { readField, type CellSource, type CurrencyOn, type Kind } from '../records/fields';
 import { AMOUNT_OR_ZERO, count, isTimestamp, nullable, PERCENT, YES_OR_NO } from '../records/kinds';
 import { parseWholeNumber } from '../text/digits';
-import { cleanText, isBlank, lengthOf } from '../text/text';
+import { cleanText, foldForSearch, isBlank, lengthOf } from '../text/text';
 import type { Column } from './columns';
-import { canMean, currenciesOf, signInHeader } from './currencySpellings';
-import { DATE_ORDERS, readDate, type DateOrder } from './dateSpellings';
+import { MATCHABLE, type ListKind, type Matchable } from './columnScores';
+import { canMean } from './currencySpellings';
+import { DATE_ORDERS, readDate, readDateWithoutYear, type DateOrder } from './dateSpellings';
 import type { Layout } from './matchColumns';
 import { readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
-import type { Questions } from './questions';
-import type { Vocabulary } from './vocabulary';
+import { NONE, type Asking, type Questions, type Subject } from './questions';
+import { cycleInHeader, spellCycle, USUAL_REPEATS } from './repeatSpellings';
+import type { Term, Vocabulary } from './vocabulary';
+
+export interface ImportContext {
+  /** ISO 8601, for rows that do not say when they were made. */
+  timestamp: string;
+  today: Day;
+  defaultCurrency: string;
+  defaultOffsets: ReminderOffset[];
+  suggestCategory: (name: string) => number | null;
+  words: Vocabulary;
+}
 
 /** All that the rows of one table are read with. */
-export interface Reader extends Layout {
-  words: Vocabulary;
+export interface Reader extends Layout, ImportContext {
   questions: Questions;
   notation: Notation;
   /** The orders of day and month that the files' dates prove. */
   orders: () => DateOrder[];
   /** The codes and signs of currencies that the file has. */
   signs: () => string[];
+  /** Whether a column of the file is of words, and not of numbers. */
+  holdsText: (position: number) => boolean;
   /** Cells read before. A long file has few different dates. */
   days: Map<string, Day>;
 }
 
+/** The cells of a typed row that the review lets the person change. They are one answer, as JSON. */
+export interface Correctable {
+  key: string;
+  cells: Partial<Record<Matchable, string>>;
+}
+
+const CORRECTABLE: Record<ListKind, Matchable[]> = {
+  bills: ['name', 'amount', 'currency', 'first_due_date', 'repeat_unit'],
+  payments: ['bill_name', 'amount', 'due_date', 'paid_date'],
+};
+
 const MEANS_EMPTY = new Set(['-', '--', '–', '—', 'n/a', 'N/A']);
+const HEADING_MEANINGS = ['paid', 'overdue', 'paused', 'finished', 'income'];
 const MAX_ID_LENGTH = 200;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
 export class Row implements CellSource {
   /** It comes from an export, perhaps through a spreadsheet, so its id is kept and the rules for new input do not apply. */
   readonly isExported: boolean;
+  private readonly corrected?: Partial<Record<Column, string>>;
+  private askedAbout?: Set<Subject['topic']>;
 
   constructor(
     readonly reader: Reader,
@@ -44,6 +71,74 @@ export class Row implements CellSource {
   ) {
     this.isExported =
       reader.table.ownKind !== undefined && Boolean(this.whole('id') && this.whole('created_at'));
+    const correction = this.isExported ? undefined : reader.questions.answers[this.key()];
+    this.corrected = correction && JSON.parse(correction);
+  }
+
+  private key(): string {
+    return `row-${this.reader.index}-${this.source.number}`;
+  }
+
+  name(): string | undefined {
+    return this.whole('name') ?? this.whole('bill_name');
+  }
+
+  /** `failed` is a column that could not be read. */
+  correctable(failed?: string): Correctable {
+    const kind = this.reader.kind === 'payments' ? 'payments' : 'bills';
+    const columns = MATCHABLE[kind].filter(
+      (column) =>
+        CORRECTABLE[kind].includes(column) || column === failed || this.corrected?.[column] !== undefined,
+    );
+    return {
+      key: this.key(),
+      cells: Object.fromEntries(columns.map((column) => [column, this.whole(column) ?? ''])),
+    };
+  }
+
+  ask<Option extends string>(
+    key: string,
+    subject: Subject,
+    options: readonly Option[],
+    how?: Asking,
+  ): Option {
+    (this.askedAbout ??= new Set()).add(subject.topic);
+    return this.reader.questions.ask(key, subject, options, { name: this.name(), ...how });
+  }
+
+  wasAsked(topic: Subject['topic']): boolean {
+    return this.askedAbout?.has(topic) ?? false;
+  }
+
+  /** Asks once what a word means, for all the rows that have it in that column. */
+  askWord<Option extends string>(column: Column, word: string, options: readonly Option[]): Option {
+    return this.ask(`${column}-${foldForSearch(word)}`, { topic: 'word', word, header: this.header(column) }, options);
+  }
+
+  /** Which of the terms the cell means. If it is none of them, the person says, and may also choose one of `others`. */
+  meaning<Known extends Term, Other extends string = never>(
+    column: Column,
+    terms: readonly Known[],
+    others: readonly Other[] = [],
+  ): Known | Other | undefined {
+    const cell = this.cell(column);
+    if (cell === undefined) return undefined;
+    const known = terms.find((term) => term === cell) ?? this.reader.words.meaningOf(cell, terms);
+    return known ?? this.askWord<Known | Other>(column, cell, [...terms, ...others]);
+  }
+
+  /** What the person says that the heading above the row means: a repeat, a status, or income. */
+  headingMeans(): string | undefined {
+    const { table, words, positions } = this.reader;
+    const word = table.headings.get(this.source);
+    if (word === undefined) return undefined;
+    const likely = cycleInHeader(word, words);
+    const repeats =
+      'repeat_unit' in positions ? [] : [...(likely ? [spellCycle(likely)] : []), ...USUAL_REPEATS];
+    const options = [
+      ...new Set([...repeats.slice(0, likely ? 1 : 0), NONE, ...repeats, ...HEADING_MEANINGS]),
+    ];
+    return this.ask(`heading-${foldForSearch(word)}`, { topic: 'heading', word }, options);
   }
 
   fail(cause: RowProblem | Cause, header?: string): never {
@@ -51,6 +146,8 @@ export class Row implements CellSource {
     throw new ImportError({
       file: this.reader.table.file,
       row: this.source.number,
+      name: this.name(),
+      field: column,
       column: column && (this.header(column) || undefined),
       value: column && this.whole(column),
       cause: typeof cause === 'string' ? { is: cause } : cause,
@@ -62,12 +159,20 @@ export class Row implements CellSource {
     const { cells, hasOpenQuote } = this.source;
     const { table, positions } = this.reader;
     if (hasOpenQuote) this.fail('openQuote');
-    if (cells.length <= table.headers.length) return;
-    // An unquoted "1,200.50" makes a cell too many, and would be read as 1.
-    const isCut =
+    if (this.corrected) return;
+    if (cells.slice(table.headers.length).some(isFilled)) this.fail('extraCells');
+    // An unquoted "1,200.50" is two cells, and would be read as 1. A column of numbers beside it looks the same.
+    const next = (positions.amount ?? NaN) + 1;
+    const isOutOfPlace = cells.length > table.headers.length || this.reader.holdsText(next);
+    const isCut = /^\D*[\d.]+,(\d\d?|\d{3}(\.\d+)?)\W*$/.test(`${cells[next - 1]},${cells[next]}`);
+    if (
       table.delimiter === ',' &&
-      /\d,(\d\d|\d{3}(\.\d+)?)$/.test(cells.slice(positions.amount).slice(0, 2).join());
-    if (isCut || cells.slice(table.headers.length).some(isFilled)) this.fail('extraCells');
+      !this.isExported &&
+      isOutOfPlace &&
+      isCut &&
+      !/\.\d\d?$/.test(cells[next - 1] ?? '')
+    )
+      this.fail('extraCells');
   }
 
   hasColumn(header: string): boolean {
@@ -109,7 +214,9 @@ export class Row implements CellSource {
   /** Of any length, for a cell that holds a list. */
   whole(column: Column): string | undefined {
     const position = this.reader.positions[column];
-    return position === undefined ? undefined : this.source.cells[position]?.trim() || undefined;
+    const cell =
+      this.corrected?.[column] ?? (position === undefined ? undefined : this.source.cells[position]);
+    return cell?.trim() || undefined;
   }
 
   cell(column: Column): string | undefined {
@@ -128,10 +235,8 @@ export class Row implements CellSource {
   }
 
   isYes(column: Column): boolean | undefined {
-    const cell = this.cell(column);
-    if (cell === undefined) return undefined;
-    const meaning = cell === 'yes' || cell === 'no' ? cell : this.reader.words.meaningOf(cell, ['yes', 'no']);
-    return (meaning ?? this.fail('notYesOrNo', column)) === 'yes';
+    const meaning = this.meaning(column, ['yes', 'no']);
+    return meaning && meaning === 'yes';
   }
 
   /** In plain digits where it is a number, without the zeros that a column of decimals adds. */
@@ -144,12 +249,22 @@ export class Row implements CellSource {
     return readField({ column, kind: nullable(count(1, max)), default: null }, this) ?? undefined;
   }
 
-  date(column: Column): Day | undefined {
+  /** With `near`, a date that has no year is taken in the one that brings it nearest. */
+  date(column: Column, near?: Day): Day | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
+    const placed = near && !this.isExported && readDateWithoutYear(cell, near);
+    if (placed) return placed;
     const { days } = this.reader;
     if (!days.has(cell)) days.set(cell, isDay(cell) ? cell : this.spelledDate(cell, column));
     return days.get(cell);
+  }
+
+  /** An export can hold one that was paid on a clock that ran fast. */
+  paidDate(): Day | undefined {
+    const { today } = this.reader;
+    const day = this.date('paid_date', addMonths(today, -6));
+    return day && day > today && !this.isExported ? this.fail('paidInFuture', 'paid_date') : day;
   }
 
   private spelledDate(cell: string, column: Column): Day {
@@ -172,40 +287,6 @@ export class Row implements CellSource {
   price(column: Column): Price | undefined {
     const cell = this.cell(column);
     return cell === undefined ? undefined : takeApart(withoutGuard(cell), this.reader.words);
-  }
-
-  /** From its own column, else from beside the amount, else from the amount's header. `usual` settles a sign such as $. */
-  currency(usual: string, amountColumn: Column = 'amount'): string {
-    const cell = this.cell('currency');
-    if (cell !== undefined && (cell === usual || isCurrency(cell))) return cell;
-    const [beside, above] = [this.price(amountColumn)?.sign, signInHeader(this.header(amountColumn))];
-    // Under "Amount (CAD)", the header says which dollar is meant.
-    const isNarrowed = beside && above && currenciesOf(above).some((code) => canMean(beside, code));
-    const sign = cell ?? (isNarrowed ? above : (beside ?? above));
-    if (sign === undefined) return this.unmarkedCurrency(usual, amountColumn);
-    if (canMean(sign, usual)) return usual;
-    const [only, other] = currenciesOf(sign);
-    if (only === undefined) return cell === undefined ? usual : this.fail('badCurrency', 'currency');
-    return other
-      ? this.reader.questions.ask(`currency-${sign}`, { topic: 'currency', sign }, currenciesOf(sign))
-      : only;
-  }
-
-  /** In a list that names only other currencies, an amount with none may well be in one of those. */
-  private unmarkedCurrency(usual: string, amountColumn: Column): string {
-    const { kind, signs, questions } = this.reader;
-    const sign = this.cell(amountColumn);
-    if (
-      kind !== 'bills' ||
-      sign === undefined ||
-      signs().length === 0 ||
-      signs().some((other) => canMean(other, usual))
-    )
-      return usual;
-    return questions.ask('unmarked', { topic: 'currency', sign }, [
-      ...new Set(signs().flatMap(currenciesOf)),
-      usual,
-    ]);
   }
 
   /** Zero is left for the caller to judge, and so is a minus sign where `price` shows one. */

@@ -1,10 +1,10 @@
 import type { ReportProgress } from '../backup/backup';
 import { failFile } from '../csv/importError';
-import { MAX_COLUMNS } from '../csv/limits';
+import { MAX_CELL_LENGTH, MAX_COLUMNS } from '../csv/limits';
 import { isFilled, rowsOf, sampleOf, type CellBudget, type NamedBytes, type SourceRow } from '../csv/rows';
 import { memoize } from '../shared/memoize';
 import { OWN_HEADERS, type FileKind, type Positions } from './columns';
-import { readDate } from './dateSpellings';
+import { looksLikeDate } from './dateSpellings';
 import { looksLikeAmount } from './numberSpellings';
 import { toWord, type Vocabulary } from './vocabulary';
 
@@ -17,6 +17,10 @@ export interface Table {
   ownKind?: FileKind;
   /** Without the header and the blank ones. */
   rows: SourceRow[];
+  /** What stands above the header. */
+  title: string;
+  /** Where headings divide the list, the one that each row is under. They are not among the rows. */
+  headings: Map<SourceRow, string>;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -37,6 +41,9 @@ function ownKindOf(cells: string[]): FileKind | undefined {
   return OWN_HEADERS.find(([, columns]) => columns.every((column) => words.has(toWord(column))))?.[0];
 }
 
+const isValue = (cell: string, words: Vocabulary): boolean =>
+  looksLikeAmount(cell.trim(), words) || looksLikeDate(cell.trim());
+
 interface Start {
   /** Of the table's first row, which is its header unless it holds values. */
   index: number;
@@ -45,7 +52,7 @@ interface Start {
   score: number;
 }
 
-/** The header is the row with the most known words. In another language, it is the first row wide enough. */
+/** The header is the first row with three known words, or else with two. In another language, it is the first row wide enough. */
 function findStart(rows: string[][], words: Vocabulary): Start | undefined {
   const top = rows
     .slice(0, ROWS_SEARCHED_FOR_HEADER)
@@ -53,8 +60,7 @@ function findStart(rows: string[][], words: Vocabulary): Start | undefined {
   const own = top.findIndex(ownKindOf);
   if (own >= 0) return { index: own, isHeader: true, score: Infinity };
 
-  const valuesIn = (cells: string[]): number =>
-    cells.filter((cell) => looksLikeAmount(cell.trim(), words) || readDate(cell.trim(), [])).length;
+  const valuesIn = (cells: string[]): number => cells.filter((cell) => isValue(cell, words)).length;
   const known = top.map((cells) =>
     valuesIn(cells) * 2 > cells.length
       ? 0
@@ -69,7 +75,7 @@ function findStart(rows: string[][], words: Vocabulary): Start | undefined {
   const most = Math.max(0, ...known.filter(isEligible));
   if (most > 0)
     return {
-      index: known.findIndex((count, index) => count === most && isEligible(count, index)),
+      index: known.findIndex((count, index) => count >= Math.min(most, 3) && isEligible(count, index)),
       isHeader: true,
       score: most,
     };
@@ -89,6 +95,23 @@ function findDelimiter(file: NamedBytes, words: Vocabulary): string {
     if (score === Infinity) break;
   }
   return best.delimiter || failFile(file.name, 'noHeader');
+}
+
+/** A heading is a row of one text with rows of the list below it. `title` then heads the first of them. */
+function splitHeadings(all: SourceRow[], title: string, words: Vocabulary): Pick<Table, 'rows' | 'headings'> {
+  const [rows, headings] = [[] as SourceRow[], new Map<SourceRow, string>()];
+  const headingOf = ({ cells, hasOpenQuote }: SourceRow): string | undefined => {
+    const [text, other] = cells.filter(isFilled);
+    return text && !other && !hasOpenQuote && !isValue(text, words) ? text.trim() : undefined;
+  };
+  let heading = title;
+  all.forEach((row, index) => {
+    const next = all[index + 1];
+    const text = next && !headingOf(next) ? headingOf(row) : undefined;
+    if (text) heading = text;
+    else if (rows.push(row) && heading) headings.set(row, heading);
+  });
+  return { rows, headings: rows.length < all.length ? headings : new Map() };
 }
 
 export async function readTable(
@@ -113,13 +136,12 @@ export async function readTable(
   // Two files pasted into one have a second header.
   const isData = ({ cells }: SourceRow): boolean =>
     !isHeader || cells.some((cell, at) => cell.trim() !== headers[at]);
-  return {
-    file: file.name,
-    delimiter,
-    headers,
-    ownKind: ownKindOf(headers),
-    rows: all.slice(index).filter(isData),
-  };
+  const [ownKind, rows] = [ownKindOf(headers), all.slice(index).filter(isData)];
+  const title = ownKind
+    ? ''
+    : top.slice(0, index).flat().filter(isFilled).join(' ').slice(0, MAX_CELL_LENGTH);
+  const body = ownKind ? { rows, headings: new Map() } : splitHeadings(rows, title, words);
+  return { file: file.name, delimiter, headers, ownKind, title, ...body };
 }
 
 /** The different values in some of a table's columns. */

@@ -29,6 +29,7 @@ export type Term =
   | 'finished'
   | 'paid'
   | 'unpaid'
+  | 'overdue'
   | 'skipped'
   | 'income'
   | 'total'

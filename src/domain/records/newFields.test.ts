@@ -90,7 +90,7 @@ const anyBackup = fc
     ];
     Object.assign(backup.bills[0], ofBill, { periods });
     Object.assign(backup.payments[0], ofPayment);
-    return backup;
+    return { ...backup, repayments: [] };
   });
 
 /** As a German spreadsheet saves it. */

@@ -10,7 +10,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import { MATCHABLE, type ListKind, type Matchable } from '@/domain/listImport/columnScores';
 import { columnAt, withMatch, type Layout } from '@/domain/listImport/matchColumns';
-import { kindKey, NO_COLUMN, type Answers } from '@/domain/listImport/questions';
+import { kindKey, NONE, withAnswer, type Answers } from '@/domain/listImport/questions';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { firstValue, headerName, meaningName } from './columnNames';
 
@@ -34,9 +34,9 @@ function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { posit
   const isUsed = column !== undefined && column !== 'id';
   const meaning = chosen ? meaningName(locale, chosen) : isUsed ? column : t('importReview.unused');
 
-  function choose(choice: Matchable | typeof NO_COLUMN): void {
+  function choose(choice: Matchable | typeof NONE): void {
     setOpen(false);
-    onAnswer(withMatch(answers, file, position, choice === NO_COLUMN ? undefined : choice));
+    onAnswer(withMatch(answers, file, position, choice === NONE ? undefined : choice));
   }
 
   return (
@@ -66,12 +66,12 @@ function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { posit
       </Touchable>
       {isOpen && (
         <View style={styles.row}>
-          <ChoiceChips<Matchable | typeof NO_COLUMN>
+          <ChoiceChips<Matchable | typeof NONE>
             label={header}
-            values={[NO_COLUMN, ...choices]}
-            chosen={chosen ?? (isUsed ? [] : NO_COLUMN)}
+            values={[NONE, ...choices]}
+            chosen={chosen ?? (isUsed ? [] : NONE)}
             titleOf={(choice) =>
-              choice === NO_COLUMN ? t('importReview.unused') : meaningName(locale, choice)
+              choice === NONE ? t('importReview.unused') : meaningName(locale, choice)
             }
             onPress={choose}
             testID="import-match"
@@ -102,7 +102,7 @@ export function ColumnsCard(props: ColumnsProps): ReactElement {
           values={KINDS}
           chosen={file.kind as ListKind}
           titleOf={(kind) => t(`importReview.holds.${kind}`)}
-          onPress={(kind) => onAnswer({ ...answers, [kindKey(file.index)]: kind })}
+          onPress={(kind) => onAnswer(withAnswer(answers, kindKey(file.index), kind))}
           testID="import-kind"
         />
       </View>

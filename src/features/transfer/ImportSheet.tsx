@@ -13,7 +13,7 @@ import { isAnswered } from '@/domain/importing/planImport';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { importProblemText } from './importProblemText';
 import type { ImportSession } from './importSession';
-import { addsSomething, ImportSummary } from './ImportSummary';
+import { changesSomething, ImportSummary } from './ImportSummary';
 import { reviewItems } from './reviewItems';
 import { ReviewRow } from './ReviewRow';
 
@@ -21,7 +21,7 @@ function Confirm({ session }: { session: ImportSession }): ReactElement {
   const { t } = useLocale();
   const { step, progress, plan, settings, restoresSettings } = useStore(session.store);
   const isAsking = plan !== undefined && !isAnswered(plan);
-  const hasWork = plan && (addsSomething(plan) || (restoresSettings && Object.keys(settings).length > 0));
+  const hasWork = plan && (changesSomething(plan) || plan.differences.length > 0 || (restoresSettings && Object.keys(settings).length > 0));
   return (
     <>
       {(step === 'writing' || (step === 'reading' && !plan)) && (
@@ -60,7 +60,7 @@ export function ImportSheet({ session }: { session: ImportSession }): ReactEleme
   // One file that cannot be read at all leaves nothing to review.
   const [problem, another] = plan?.problems ?? [];
   const isRefused =
-    plan && problem && !another && items.length === 2 && !addsSomething(plan) && plan.alreadyStored === 0;
+    plan && problem && !another && items.length === 2 && !changesSomething(plan) && plan.alreadyStored === 0;
 
   if (step === 'failed' || isRefused) {
     const { cause, place } = isRefused
@@ -91,13 +91,15 @@ export function ImportSheet({ session }: { session: ImportSession }): ReactEleme
             keyExtractor={({ key }) => key}
             renderItem={({ item }) => <ReviewRow item={item} answers={answers} onAnswer={session.answer} />}
             ListHeaderComponent={
-              addsSomething(plan) || plan.alreadyStored > 0 ? (
+              changesSomething(plan) || plan.alreadyStored + plan.differences.length > 0 ? (
                 <View style={[layout.stack, styles.summary]}>
                   <ImportSummary plan={plan} session={session} />
                 </View>
               ) : null
             }
             initialNumToRender={30}
+            keyboardShouldPersistTaps="handled"
+            automaticallyAdjustKeyboardInsets
             contentContainerStyle={layout.column}
             testID="import-review"
           />

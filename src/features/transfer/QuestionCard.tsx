@@ -1,88 +1,78 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { ChoiceChips } from '@/components/form/ChoiceChips';
+import { TextField } from '@/components/form/TextField';
+import { IconButton } from '@/components/IconButton';
+import { SheetInput } from '@/components/overlay/SheetInput';
 import { Text } from '@/components/Text';
-import { DATE_ORDERS } from '@/domain/listImport/dateSpellings';
-import { NO_COLUMN, type Question } from '@/domain/listImport/questions';
-import type { Locale } from '@/i18n/locale';
+import type { Question } from '@/domain/listImport/questions';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { pastDatesWording } from '@/i18n/pastDatesWording';
-import { firstValue, headerName, meaningName } from './columnNames';
+import { causeText, excerpt } from './importProblemText';
+import { firstFew, wordingOf } from './questionWording';
 
-interface Wording {
-  title: string;
-  text?: string;
-  titleOf: (option: string) => string;
-}
-
-function wordingOf(locale: Locale, question: Question): Wording {
-  const { t, format } = locale;
-  switch (question.topic) {
-    case 'column': {
-      const { table, column } = question;
-      const nameOf = (at: number): string =>
-        format.facts(...[headerName(locale, table, at), firstValue(table, at)].filter(Boolean));
-      return {
-        title: t('importQuestion.column', { name: meaningName(locale, column) }),
-        text: format.userText(table.file),
-        titleOf: (option) => (option === NO_COLUMN ? t('importReview.none') : nameOf(Number(option))),
-      };
-    }
-    case 'dateOrder':
-      return {
-        title: t('importQuestion.dateOrder', { example: question.example }),
-        titleOf: (option) =>
-          format.dayWithYear(question.days[DATE_ORDERS.findIndex((order) => order === option)] ?? ''),
-      };
-    case 'currency':
-      return { title: t('importQuestion.currency', { sign: question.sign }), titleOf: (code) => code };
-    case 'sameBill':
-      return {
-        title: t('importQuestion.sameBill', { name: question.name }),
-        titleOf: (option) => t(option === 'one' ? 'importQuestion.oneBill' : 'importQuestion.separateBills'),
-      };
-    case 'negative':
-      return {
-        title: t('importQuestion.negative'),
-        titleOf: (option) =>
-          t(option === 'yes' ? 'importQuestion.negativeOnes' : 'importQuestion.positiveOnes'),
-      };
-    case 'paidAhead':
-      return {
-        title: t('importQuestion.paidAhead'),
-        titleOf: (option) => t(option === 'paid' ? 'status.paid' : 'bill.endKeep'),
-      };
-    case 'pastDates':
-      return pastDatesWording(locale, question.count);
-  }
-}
-
-export function QuestionCard({
-  question,
-  onAnswer,
-}: {
+interface QuestionProps {
   question: Question;
+  /** What the person last gave, which may be no answer. */
+  given: string | undefined;
   onAnswer: (option: string) => void;
-}): ReactElement {
-  const { title, text, titleOf } = wordingOf(useLocale(), question);
+}
+
+/** For a repeat or a currency that is not among the options. */
+function OtherAnswer({ question, given, onAnswer }: QuestionProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const [text, setText] = useState('');
+  const isRefused = given === text.trim() && question.answer === undefined;
+  const submit = (): void => void (text.trim() && onAnswer(text.trim()));
   return (
-    <Card testID="import-question">
-      <Text variant="strong" color={question.answer === undefined ? 'due' : 'text'}>
+    <TextField
+      label={t('importAnswer.other')}
+      value={text}
+      onChange={setText}
+      onSubmitEditing={submit}
+      error={isRefused ? causeText(locale, { is: question.topic === 'repeat' ? 'badRepeat' : 'badCurrency' }) : undefined}
+      Input={SheetInput}
+      autoCorrect={false}
+      action={<IconButton icon="check" label={t('common.done')} onPress={submit} testID="answer-other-done" />}
+      testID="answer-other"
+    />
+  );
+}
+
+export function QuestionCard(props: QuestionProps): ReactElement {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { question, given, onAnswer } = props;
+  const { topic, options, answer, names, isAssumed, takesText } = question;
+  const { title, text, titleOf } = wordingOf(locale, question);
+  const isOnlyAssumed = isAssumed && given === undefined;
+  const captions = [
+    text,
+    topic !== 'update' && names.size > 0 && format.facts(...firstFew(locale, [...names], excerpt)),
+    isOnlyAssumed && t('importReview.assumed'),
+  ];
+  return (
+    <Card testID={isAssumed ? 'import-assumption' : 'import-question'}>
+      <Text variant="strong" color={answer === undefined ? 'due' : 'text'}>
         {title}
       </Text>
-      {text && (
-        <Text variant="caption" color="secondary">
-          {text}
-        </Text>
+      {captions.map(
+        (caption, line) =>
+          Boolean(caption) && (
+            <Text key={line} variant="caption" color="secondary">
+              {caption}
+            </Text>
+          ),
       )}
       <ChoiceChips
         label={title}
-        values={question.options}
-        chosen={question.answer ?? ''}
+        values={answer === undefined || options.includes(answer) ? options : [...options, answer]}
+        chosen={answer ?? ''}
         titleOf={titleOf}
         onPress={onAnswer}
-        testID={`answer-${question.topic}`}
+        testID={`answer-${topic}`}
       />
+      {takesText && <OtherAnswer {...props} />}
     </Card>
   );
 }

@@ -19,6 +19,7 @@ const KEYS = {
   state: 'filter.status',
   paid: 'status.paid',
   paid_date: 'payment.paidDate',
+  amount_paid: 'importField.amountPaid',
   active: 'importField.active',
   archived: 'bill.finished',
   type: 'importField.type',

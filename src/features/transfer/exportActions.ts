@@ -5,7 +5,7 @@ import { backupName, writeBackup } from '@/domain/backup/backupFile';
 import { exportFiles } from '@/domain/backup/exportFiles';
 import { today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
-import { offerFiles, writeExport, type ExportedFile } from '@/platform/files';
+import { offerFiles, pickFolder, writeExport, type ExportedFile } from '@/platform/files';
 import { currentLocale } from '@/state/locale';
 import { settingsStore } from '@/state/settings';
 import { readEverything } from '@/state/transfer';
@@ -51,15 +51,24 @@ export async function exportCsv(show: ShowProgress, only?: string): Promise<stri
   }
 }
 
+const makeBackup = async (show: ShowProgress): Promise<Uint8Array> =>
+  writeBackup(await read(show), settingsStore.getState(), today(), stage(show, READING, 1));
+
 export async function backUp(show: ShowProgress): Promise<void> {
   try {
-    const zip = await writeBackup(
-      await read(show),
-      settingsStore.getState(),
-      today(),
-      stage(show, READING, 1),
-    );
-    offer('backup', [writeExport(backupName(today()), zip)]);
+    offer('backup', [writeExport(backupName(today()), await makeBackup(show))]);
+  } catch (error) {
+    reportFailure('backup', error);
+  }
+}
+
+export async function backUpToFolder(show: ShowProgress): Promise<void> {
+  try {
+    const save = await pickFolder();
+    if (!save) return;
+    save(backupName(today()), await makeBackup(show));
+    showToast(currentLocale().t('backup.saved'));
+    await changeSetting('lastBackupOfferedOn', today());
   } catch (error) {
     reportFailure('backup', error);
   }

@@ -1,8 +1,7 @@
-import { REMINDER_OFFSETS } from '@/domain/bills/bill';
 import type { Cause, ImportProblem } from '@/domain/csv/importError';
 import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/limits';
 import type { Locale } from '@/i18n/locale';
-import { amountProblemText } from '@/i18n/phrases';
+import { amountProblemText, refusalText } from '@/i18n/phrases';
 
 const VALUE_SHOWN = 60;
 
@@ -10,7 +9,7 @@ const VALUE_SHOWN = 60;
 export const excerpt = (cell: string): string =>
   cell.length > VALUE_SHOWN ? `${[...cell.slice(0, VALUE_SHOWN + 1)].slice(0, -1).join('')}…` : cell;
 
-function causeText(locale: Locale, cause: Cause): string {
+export function causeText(locale: Locale, cause: Cause): string {
   const { t, format } = locale;
   switch (cause.is) {
     case 'amount':
@@ -21,25 +20,15 @@ function causeText(locale: Locale, cause: Cause): string {
       return t('problem.repeatRange', { min: 1, max: cause.max });
     case 'notOneOf':
       return t('importProblem.notOneOf', { words: format.facts(...cause.accepted) });
-    case 'badStatus': {
-      const states = [
-        t('importField.active'),
-        t('bill.paused'),
-        t('bill.finished'),
-        t('status.paid'),
-        t('dashboard.overdue'),
-      ];
-      return t('importProblem.notOneOf', { words: format.facts(...states) });
-    }
-    case 'badReminders':
-      return t('importProblem.badReminders', { days: format.digits(REMINDER_OFFSETS.join(' ')) });
+    case 'refused':
+      return refusalText(locale, cause.refusal);
     case 'badRepeat':
       return t('importProblem.badRepeat', {
         named: t('repeat.once.year'),
         counted: t('repeat.every.month', { count: 3 }),
       });
-    case 'needsDays':
-      return t('importProblem.needsDays', { example: format.digits('1 & 15') });
+    case 'offDays':
+      return t('problem.offRules');
     case 'badDate':
     case 'ambiguousDate':
       return t(`importProblem.${cause.is}`, { example: format.digits('2027-03-31') });

@@ -2,18 +2,21 @@ import { createStore, type StoreApi } from 'zustand';
 import { commit } from '@/components/commit';
 import { closeSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
-import type { Backup } from '@/domain/backup/backup';
+import type { Day } from '@/domain/calendar/day';
 import { hasOwnFiles, openImport } from '@/domain/importing/openImport';
-import { planImport, type ImportPlan, type ImportSource } from '@/domain/importing/planImport';
+import { isAnswered, planImport, type ImportPlan, type ImportSource } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
+import type { Changes } from '@/domain/restore/Draft';
+import { isSameValue } from '@/domain/restore/sameValue';
 import type { Settings } from '@/domain/settings/settings';
+import { suggestCategory } from '@/i18n/categoryWords';
 import { importWords } from '@/i18n/importWords';
 import { now, today } from '@/platform/clock';
 import { noteError } from '@/platform/errorLog';
 import type { PickedFile } from '@/platform/files';
 import { currentLocale } from '@/state/locale';
 import { saveSettings, settingsStore } from '@/state/settings';
-import { addBackup, readInventory, removeBackup } from '@/state/transfer';
+import { readEverything, storeImport, undoImport } from '@/state/transfer';
 import { askAtFirstBill } from '../reminders/permission';
 import { stage, type ShowProgress } from './progress';
 
@@ -26,6 +29,7 @@ export interface ImportState {
   /** Those of a backup that differ from the app's. */
   settings: Partial<Settings>;
   restoresSettings: boolean;
+  madeOn?: Day;
 }
 
 /** One import, from the picked files to the write. Nothing is stored before `confirm`. */
@@ -36,10 +40,8 @@ export interface ImportSession {
 }
 
 async function readSource(files: readonly PickedFile[], show: ShowProgress): Promise<ImportSource> {
-  const [stored, opened] = await Promise.all([
-    readInventory(),
-    openImport(files, importWords, stage(show, 0, 0.5)),
-  ]);
+  const stored = await readEverything(stage(show, 0, 0.1));
+  const opened = await openImport(files, importWords, stage(show, 0.1, 0.7));
   const { currency: defaultCurrency, defaultOffsets } = settingsStore.getState();
   const timestamp = new Date(now()).toISOString();
   return {
@@ -50,32 +52,44 @@ async function readSource(files: readonly PickedFile[], show: ShowProgress): Pro
     timestamp,
     defaultCurrency,
     defaultOffsets,
+    suggestCategory: (name) => suggestCategory(currentLocale(), name),
   };
 }
 
 function differing(settings: Partial<Settings>): Partial<Settings> {
   const current = settingsStore.getState();
   return Object.fromEntries(
-    Object.entries(settings).filter(
-      ([name, value]) => String(value) !== String(current[name as keyof Settings]),
-    ),
+    Object.entries(settings).filter(([name, value]) => !isSameValue(value, current[name as keyof Settings])),
   );
 }
 
-async function undo(additions: Backup): Promise<void> {
-  if (await commit(() => removeBackup(additions))) showToast(currentLocale().t('transfer.undone'));
-}
-
-/** The data is stored by now, so a failure here says just what is missing. */
-async function finishRestore(settings: Partial<Settings>, isWholeCopy: boolean): Promise<void> {
+/** The data is stored by then, so a failure says just what is missing. */
+async function changeSettings(settings: Partial<Settings>): Promise<boolean> {
   try {
-    await saveSettings({ ...settings, ...(isWholeCopy && { restoredOn: today() }) });
+    await saveSettings(settings);
+    return true;
   } catch (error) {
     noteError('write', error);
-    if (Object.keys(settings).length > 0)
-      return showToast(currentLocale().t('backup.settingsFailed'), { isError: true });
+    return false;
   }
-  showToast(currentLocale().t('transfer.imported'));
+}
+
+async function undo(changes: Changes, settingsBefore: Partial<Settings>): Promise<void> {
+  if (!(await commit(() => undoImport(changes)))) return;
+  const isWhole = await changeSettings(settingsBefore);
+  showToast(currentLocale().t(isWhole ? 'transfer.undone' : 'failure.write'), { isError: !isWhole });
+}
+
+/** Saves the backup's settings, and offers one Undo for them and the data. */
+async function finish(changes: Changes, settings: Partial<Settings>, isWholeCopy: boolean): Promise<void> {
+  const next = { ...settings, ...(isWholeCopy && { restoredOn: today() }) };
+  const current = settingsStore.getState();
+  const before = Object.fromEntries(Object.keys(next).map((name) => [name, current[name as keyof Settings]]));
+  const isError = !(await changeSettings(next)) && Object.keys(settings).length > 0;
+  showToast(currentLocale().t(isError ? 'backup.settingsFailed' : 'transfer.imported'), {
+    isError,
+    onUndo: () => void undo(changes, before),
+  });
 }
 
 export function startImport(files: readonly PickedFile[]): ImportSession {
@@ -93,9 +107,9 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
     store.setState({ answers, step: 'reading' });
     try {
       const source = await reading;
-      const plan = await planImport(source, answers, stage(show, 0.5, 1));
+      const plan = await planImport(source, answers, stage(show, 0.7, 1));
       if (answers === store.getState().answers)
-        store.setState({ plan, settings: differing(source.settings), step: 'reviewing' });
+        store.setState({ plan, settings: differing(source.settings), madeOn: source.madeOn, step: 'reviewing' });
     } catch (error) {
       noteError('import', error);
       store.setState({ plan: undefined, step: 'failed' });
@@ -104,19 +118,17 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
 
   async function confirm(): Promise<void> {
     const { step, plan, settings, restoresSettings } = store.getState();
-    if (step !== 'reviewing' || !plan) return;
-    const { additions } = plan;
+    if (step !== 'reviewing' || !plan || !isAnswered(plan)) return;
     store.setState({ step: 'writing', progress: 0 });
-    if (!(await commit(() => addBackup(additions, stage(show, 0, 0.9)))))
+    if (!(await commit(() => storeImport(plan, stage(show, 0, 0.9)))))
       return store.setState({ step: 'reviewing' });
 
     const source = await reading;
     // The files count as a copy of the app's data only if the app was empty before.
-    if (hasOwnFiles(source) && (plan.listed.length === 0 || Object.keys(settings).length > 0))
-      await finishRestore(restoresSettings ? settings : {}, source.stored.bills.length === 0);
-    else showToast(currentLocale().t('transfer.imported'), { onUndo: () => void undo(additions) });
+    const isWholeCopy = hasOwnFiles(source) && source.stored.bills.length === 0;
+    await finish(plan, restoresSettings ? settings : {}, isWholeCopy);
     closeSheet();
-    if (additions.bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)) void askAtFirstBill();
+    if (plan.additions.bills.some(({ reminderOffsets }) => reminderOffsets.length > 0)) void askAtFirstBill();
   }
 
   void answer({});

@@ -20,6 +20,7 @@ export function createFiles(phone: FakePhone) {
   let closeShareSheet: (() => void) | undefined;
   let closedAt = -Infinity;
   let isFull = false;
+  let folderToPick: string | undefined;
 
   class Entry {
     uri: string;
@@ -36,6 +37,10 @@ export function createFiles(phone: FakePhone) {
     create({ idempotent = false } = {}) {
       if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
       folders.add(this.uri);
+    }
+    createFile(name: string) {
+      contents.set(`${this.uri}/${name}`, Buffer.of());
+      return { uri: `${this.uri}/${name}` };
     }
     delete() {
       if (!folders.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
@@ -82,10 +87,16 @@ export function createFiles(phone: FakePhone) {
     return { canceled: false, assets };
   }
 
+  async function pickDirectoryAsync() {
+    if (folderToPick) return { uri: folderToPick };
+    throw Object.assign(new Error('The file picker was cancelled by the user'), { code: 'ERR_PICKER_CANCELLED' });
+  }
+
   return {
     modules: (bridge: Bridge) => ({
       FileSystem: bridge.expoModule({
         cacheDirectory: `${CACHE}/`,
+        pickDirectoryAsync,
         FileSystemDirectory,
         FileSystemFile: fileClass(bridge),
         FileSystemDownloadTask: Entry,
@@ -109,6 +120,8 @@ export function createFiles(phone: FakePhone) {
     /** The sheet goes away without its completion handler being called. */
     loseShareSheet: () => void (closeShareSheet = undefined),
     willPick: (files: NamedFile[]) => void (toPick = files),
+    willPickFolder: (uri: string) => void (folderToPick = uri),
+    read: (uri: string) => contents.get(uri),
     fillStorage: () => void (isFull = true),
   };
 }

@@ -1,0 +1,70 @@
+// A row's first date and repeat. A date with no year, or only a day of the month, has to be placed in time.
+import { keepsOwnDay, repeatOf, type Repeat } from '../bills/repeat';
+import { canStartOn, dateFrom, seriesOf, startingOn, type Series } from '../bills/series';
+import { addMonths, clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
+import { readDateWithoutYear } from './dateSpellings';
+import { askBothDays, readRepeat } from './readRepeat';
+import type { Status } from './readStatus';
+import { readDaysOfMonth, toDaysOfMonth } from './repeatSpellings';
+import type { Row } from './row';
+
+export type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'>;
+
+/** Of the days given, the date that the row's status speaks of: this month's, or the last one if it is overdue. */
+function dateOnDays(days: number[], status: Status | undefined, today: Day): Day {
+  const datesIn = (months: number): Day[] =>
+    days.map((day) => clampedDay(monthNumberOf(today) + months, day));
+  const passed = [...(status === 'overdue' ? datesIn(-1) : []), ...datesIn(0)].filter((day) => day < today);
+  return passed.pop() ?? datesIn(0)[0] ?? today;
+}
+
+/** The row gives no year or no month, and the date nearest today is past. It may as well mean the next one. */
+function withMeantStart(row: Row, series: Series, status: Status | undefined, isDay: boolean): Series {
+  const { today } = row.reader;
+  if (series.firstDueDate >= today || status === 'paid' || status === 'overdue') return series;
+  // "The 5th" with nothing said of it is simply when the bill is due.
+  const assumesFirst = isDay && status !== 'unpaid';
+  const key = assumesFirst ? 'passedDay' : 'passed';
+  if (
+    status !== 'finished' &&
+    row.ask(key, { topic: 'passed' }, ['next', 'overdue'], { assumesFirst }) !== 'next'
+  )
+    return series;
+  const isOnce = series.repeatUnit === 'once';
+  return startingOn(series, isOnce ? addMonths(series.firstDueDate, 12) : dateFrom(series, today));
+}
+
+export function readSeries(row: Row, status: Status | undefined): ListedSeries {
+  const { words, today } = row.reader;
+  const { unit, every, isOnce = false, isTwiceMonthly, days: daysOfRepeat } = readRepeat(row);
+  const interval = { repeatUnit: isOnce ? ('once' as const) : unit, repeatEvery: every };
+  if (row.isExported) {
+    const listed = row.cell('days_of_month')?.split(' ');
+    return {
+      ...interval,
+      firstDueDate: row.date('first_due_date') ?? row.fail('missing', 'first_due_date'),
+      daysOfMonth: listed ? (toDaysOfMonth(listed) ?? row.fail('badList', 'days_of_month')) : null,
+    };
+  }
+
+  const cell = row.cell('first_due_date') ?? '';
+  const typedDays = readDaysOfMonth(cell, words);
+  // A day of the month says nothing of the month or the week in which another repeat starts.
+  if (typedDays && (unit !== 'month' || every > 1 || isOnce)) row.fail('badDate', 'first_due_date');
+  const placed = typedDays ? dateOnDays(typedDays, status, today) : readDateWithoutYear(cell, today);
+  const date =
+    placed ??
+    row.date('first_due_date') ??
+    (status === 'finished' ? today : row.fail('missing', 'first_due_date'));
+
+  const given = daysOfRepeat ?? typedDays ?? toDaysOfMonth(row.cell('days_of_month')?.split(' ') ?? []);
+  const days = isTwiceMonthly && given?.length !== 2 ? askBothDays(row, dayOfMonth(date)) : given;
+  const repeat: Repeat = repeatOf({ ...interval, daysOfMonth: days });
+  if (!keepsOwnDay(repeat) && !canStartOn(repeat, date)) row.fail('offDays', 'first_due_date');
+  const series = seriesOf(repeat, date);
+  const { firstDueDate, daysOfMonth } = placed
+    ? withMeantStart(row, series, status, typedDays !== null)
+    : series;
+  const isOwnDay = daysOfMonth?.length === 1 && daysOfMonth[0] === dayOfMonth(firstDueDate);
+  return { ...interval, firstDueDate, daysOfMonth: isOwnDay ? null : daysOfMonth };
+}

@@ -1,0 +1,23 @@
+import { STATUS_TERMS } from './columnScores';
+import type { Row } from './row';
+
+export type Status = (typeof STATUS_TERMS)[number];
+
+const PAID_TERMS = ['overdue', 'unpaid', 'paid'] as const;
+
+/** What the row's status column says, or else its heading. */
+export function statedStatus(row: Row): Status | undefined {
+  const heading = row.headingMeans();
+  return row.meaning('status', STATUS_TERMS) ?? STATUS_TERMS.find((term) => term === heading);
+}
+
+/** All that a typed row says of where its bill stands, of which the weightiest counts. */
+export function readStatus(row: Row): Status | undefined {
+  const stated = statedStatus(row);
+  if (stated === 'finished' || row.isYes('archived')) return 'finished';
+  if (stated === 'overdue') return stated;
+  const answer = row.reader.words.meaningOf(row.cell('paid') ?? '', ['yes', 'no']);
+  const ticked = answer ? (answer === 'yes' ? 'paid' : 'unpaid') : row.meaning('paid', PAID_TERMS);
+  if (ticked) return ticked;
+  return stated !== 'unpaid' && row.cell('paid_date') !== undefined ? 'paid' : stated;
+}

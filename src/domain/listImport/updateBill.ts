@@ -1,0 +1,43 @@
+// A typed row that names a stored bill. What it says anew applies from now on, as a change from a date does in the editor.
+import type { BillRecord } from '../bills/bill';
+import { isFinished } from '../bills/present';
+import { repeatOf, type Repeat } from '../bills/repeat';
+import { dateFrom } from '../bills/series';
+import { dateUnmovedOn, dueDateOn, endless, lastPeriod } from '../bills/timeline';
+import { isDay, type Day } from '../calendar/day';
+import type { BillEdit } from '../editing/edit';
+import { editBill } from '../editing/editBill';
+import { amend, type BillLedger, type LedgerRule } from '../ledger/ledger';
+import { billOf } from '../ledger/standing';
+
+const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
+  [repeatUnit, repeatEvery, daysOfMonth?.length === 2 && daysOfMonth].join();
+
+function newTerms({ bill }: BillLedger, typed: BillRecord, today: Day): BillEdit {
+  const [old, next] = [lastPeriod(bill), lastPeriod(typed)];
+  const { amount, currency } = next;
+  const coming = dateFrom(next, today);
+  const isKnownDate =
+    !isDay(coming) || Boolean(dueDateOn(endless(bill), coming) ?? dateUnmovedOn(bill, coming));
+  const hasNewRepeat = rhythmOf(old) !== rhythmOf(next);
+  return {
+    ...((old.amount !== amount || old.currency !== currency) && { amount: { amount, currency } }),
+    ...(hasNewRepeat && { repeat: repeatOf(next) }),
+    ...((hasNewRepeat || !isKnownDate) && isDay(coming) && { nextDate: coming }),
+    ...(typed.endsOn !== null && typed.endsOn !== bill.endsOn && { endsOn: typed.endsOn }),
+  };
+}
+
+/** Undefined when the row says nothing new. */
+export function updateFor(stored: BillLedger, typed: BillRecord, today: Day): LedgerRule | undefined {
+  const { bill } = stored;
+  if (isFinished(billOf({ bill: typed, payments: [] }), today) && lastPeriod(typed).repeatUnit !== 'once')
+    return isFinished(billOf(stored), today) ? undefined : editBill({ endsOn: today });
+
+  const terms = newTerms(stored, typed, today);
+  const pauses = typed.pausedOn !== null && bill.pausedOn === null;
+  const hasOtherNotes = typed.notes !== '' && bill.notes !== '' && typed.notes !== bill.notes;
+  if (Object.keys(terms).length === 0 && !pauses && !hasOtherNotes) return undefined;
+  const edit = editBill({ ...terms, startsLater: true, details: { notes: typed.notes || bill.notes } });
+  return (ledger, context) => amend(edit(ledger, context), pauses ? { pausedOn: today } : {}, context);
+}
