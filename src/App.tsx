@@ -12,6 +12,7 @@ import { ToastHost } from '@/components/overlay/ToastHost';
 import { TapShield } from '@/components/TapShield';
 import { layout } from '@/design/layout';
 import { ThemeProvider, useTheme } from '@/design/theme';
+import { LockGate } from '@/features/lock/LockGate';
 import { CannotOpenScreen } from '@/features/startup/CannotOpenScreen';
 import { iconFontSettled } from '@/features/startup/startUp';
 import { UpgradeScreen } from '@/features/startup/UpgradeScreen';
@@ -50,14 +51,16 @@ function Shell(): ReactElement {
         : { style: [layout.fill, { direction }] })}
     >
       <StatusBar style="light" />
-      <ErrorBoundary>
-        <SheetHost>
-          {state === 'ready' ? <Navigation /> : state !== 'opening' && <CannotOpenScreen problem={state} />}
-          {upgraded !== null && <UpgradeScreen fraction={upgraded} />}
-        </SheetHost>
-      </ErrorBoundary>
-      <ToastHost />
-      <DialogHost />
+      <LockGate>
+        <ErrorBoundary>
+          <SheetHost>
+            {state === 'ready' ? <Navigation /> : state !== 'opening' && <CannotOpenScreen problem={state} />}
+            {upgraded !== null && <UpgradeScreen fraction={upgraded} />}
+          </SheetHost>
+        </ErrorBoundary>
+        <ToastHost />
+        <DialogHost />
+      </LockGate>
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { ask } from '@/platform/dialogs';
+import { whenUnlocked } from '@/state/lock';
 
 /** Asks before something that cannot be undone. */
 export async function confirmLoss(
@@ -9,7 +10,9 @@ export async function confirmLoss(
   label: string,
 ): Promise<boolean> {
   const answers = [{ value: 'confirm', label, destructive: true }];
-  return (await ask({ title, message, cancelLabel: t('common.cancel'), answers })) !== null;
+  const answer = await ask({ title, message, cancelLabel: t('common.cancel'), answers });
+  // The system's dialog stays up over the lock, where anyone could answer it.
+  return answer !== null && whenUnlocked();
 }
 
 export const confirmDiscard = (t: TFunction): Promise<boolean> =>

@@ -6,6 +6,7 @@ import type { Day } from '@/domain/calendar/day';
 import type { ReminderResponse } from '@/platform/notifications/ReminderScheduler';
 import { findBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
+import { whenUnlocked } from '@/state/lock';
 import { dismiss, keepRemindersInStep, snoozeUntilTomorrow, syncReminders } from '@/state/reminders/commands';
 import { actInBackground, actOnce, isPausedBill } from '@/state/reminders/responses';
 import { settingsStore } from '@/state/settings';
@@ -58,10 +59,11 @@ async function actOnScreen({ action, reminder }: ReminderResponse, to: Destinati
 
 /** From the first screen on: keeps reminders in step, and acts on taps. */
 export function followReminders(to: Destinations): () => void {
-  const respond = (response: ReminderResponse): void =>
-    void (response.isInBackground || response.action === 'undo'
-      ? actInBackground(response)
-      : actOnce(response, () => actOnScreen(response, to)));
-  const stops = [offerExactAlarmsOnceAllowed(), keepRemindersInStep(respond)];
+  async function respond(response: ReminderResponse): Promise<void> {
+    if (!response.isInBackground && !(await whenUnlocked())) return;
+    if (response.isInBackground || response.action === 'undo') await actInBackground(response);
+    else await actOnce(response, () => actOnScreen(response, to));
+  }
+  const stops = [offerExactAlarmsOnceAllowed(), keepRemindersInStep((response) => void respond(response))];
   return () => stops.forEach((stop) => stop());
 }

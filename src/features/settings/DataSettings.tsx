@@ -7,6 +7,8 @@ import { SettingRow } from '@/components/list/SettingRow';
 import { Notice } from '@/components/Notice';
 import { layout } from '@/design/layout';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { canLock } from '@/platform/lock';
+import { LockRow } from '../lock/LockRow';
 import { BackupRow } from '../transfer/BackupRow';
 import { ExportRow } from '../transfer/ExportRow';
 import { ImportRow } from '../transfer/ImportRow';
@@ -43,6 +45,11 @@ export function DataSettings(): ReactElement {
   return (
     <View style={layout.stack}>
       <Notice icon="lock-outline" text={t('settings.dataNote')} />
+      {canLock && (
+        <Card flush>
+          <LockRow />
+        </Card>
+      )}
       <Card flush>
         <BackupRow />
         <Divider />

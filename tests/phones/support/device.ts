@@ -6,6 +6,7 @@ import type { Meter } from './runtime/eventLoop';
 import { createDatePicker } from './standIns/datePicker';
 import { createFiles } from './standIns/files';
 import { createKeyValue } from './standIns/keyValue';
+import { createLock } from './standIns/lock';
 import { createPrinter } from './standIns/print';
 import type { Sqlite } from './standIns/sqlite';
 import { createSystem } from './standIns/system';
@@ -40,6 +41,7 @@ function createDevice(options: DeviceOptions) {
     datePicker: createDatePicker(phone),
     settings: createKeyValue(),
     tasks: createTasks(),
+    lock: createLock(),
     system: createSystem(),
     region: { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' },
     /** Tall enough that a list draws every row. */

@@ -57,6 +57,7 @@ export function startProcess() {
       ...notificationModules(bridge, phone),
       ...device.tasks.modules(bridge),
       ...device.files.modules(bridge),
+      ...device.lock.modules(bridge),
       ...device.printer.modules(bridge),
       ...device.system.expoModules(bridge),
     }),
