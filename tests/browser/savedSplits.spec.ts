@@ -157,6 +157,8 @@ test('what each person owes is listed by currency, shared as one message and tic
   await app.id('split-paid-back').last().click();
   await expect(app.id('split-paid-back').last()).toBeChecked();
   await app.tap('split-payer-none');
+  await expect(app.id('toast')).toContainText('Payer changed');
+  await expect(app.id('split-paid-back')).toHaveCount(0);
   await app.tap('undo');
   await expect(app.id('split-paid-back').last()).toBeChecked();
   await app.tap('back');

@@ -21,6 +21,7 @@ export interface Debt extends Money {
 export interface Share {
   split: Split;
   position: number;
+  total: number;
   /** What they paid back on this split itself. */
   paidBack: number;
   /** What is still owed of it. Money that was netted, or paid back on no split, covers the oldest shares first. */
@@ -34,7 +35,7 @@ interface Account {
   /** Above zero they are owed, and below zero they owe. */
   balance: number;
   /** Oldest first. */
-  shares: (Share & { total: number })[];
+  shares: Map<Split, Share>;
 }
 
 /** People whose balances are netted together in one currency: a whole group, or else two people. */
@@ -64,7 +65,7 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
     const key = JSON.stringify([nameKey(group), currency, isPooled || [giver.key, taker.key].sort()]);
     const { accounts } = obtain(pools, key, () => ({ group, currency, accounts: new Map() }));
     const accountOf = (party: Party): Account =>
-      obtain(accounts, party.key, () => ({ party, balance: 0, shares: [] }));
+      obtain(accounts, party.key, () => ({ party, balance: 0, shares: new Map() }));
     const [giving, taking] = [accountOf(giver), accountOf(taker)];
     giving.balance += amount;
     taking.balance -= amount;
@@ -79,7 +80,7 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
       const total = totals[position]?.total ?? 0;
       if (party === payer || total === 0) continue;
       const [, debtor] = move(payer, party, total, split);
-      debtor.shares.push({ split, position, total, paidBack: 0, left: 0, toTick: 0 });
+      debtor.shares.set(split, { split, position, total, paidBack: 0, left: 0, toTick: 0 });
     }
   }
 
@@ -89,7 +90,7 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
     const [from, to] = [partyOf(repayment, 'from', split), partyOf(repayment, 'to', split)];
     const [{ shares }] = move(from, to, repayment.amount, repayment);
     const isToPayer = split && partiesOf(split)[split.paidBy ?? -1]?.key === to.key;
-    const share = isToPayer && shares.find((each) => each.split === split);
+    const share = isToPayer && shares.get(split);
     if (share) share.paidBack += repayment.amount;
   }
   return pools;
@@ -99,7 +100,7 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
 function spreadOverShares({ balance, shares }: Account): void {
   const owed = Math.max(0, -balance);
   let rest = owed;
-  for (const share of [...shares].reverse()) {
+  for (const share of [...shares.values()].reverse()) {
     const unpaid = Math.max(0, share.total - share.paidBack);
     share.toTick = Math.min(unpaid, owed);
     share.left = Math.min(unpaid, rest);
@@ -123,7 +124,7 @@ function transfersOf(poolKey: string, { group, currency, accounts }: Pool, order
   const creditors = inOrder.filter(({ balance }) => balance > 0).map((account) => ({ ...account }));
   const debts: Debt[] = [];
   for (const { party: from, balance, shares } of inOrder) {
-    const splits = shares.flatMap(({ split, left }) => (left > 0 ? [split] : [])).reverse();
+    const splits = [...shares.values()].flatMap(({ split, left }) => (left > 0 ? [split] : [])).reverse();
     let owed = -balance;
     for (const creditor of creditors) {
       const [to, amount] = [creditor.party, Math.min(owed, creditor.balance)];
@@ -151,7 +152,8 @@ const reckon = memoize((book: SplitBook) => {
   for (const [key, pool] of poolsOf(book)) {
     for (const account of pool.accounts.values()) {
       spreadOverShares(account);
-      for (const share of account.shares) obtain(sharesBySplit, share.split.id, () => []).push(share);
+      for (const share of account.shares.values())
+        obtain(sharesBySplit, share.split.id, () => []).push(share);
     }
     const group = nameKey(pool.group);
     const byDebtor = obtain(byGroup, group, () => new Map<string, Debt[]>());

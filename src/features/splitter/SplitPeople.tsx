@@ -15,10 +15,10 @@ import { tick } from './debtActions';
 import { knownFacts, personName } from './splitText';
 
 /** A box to tick, beside whatever differs from simply owing, or having paid back, the whole share. */
-function PaidBack({ share, total }: { share: Share; total: number }): ReactElement {
+function PaidBack({ share }: { share: Share }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const { split, position, paidBack, left } = share;
+  const { split, position, total, paidBack, left } = share;
   if (left === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
   const money = (amount: number): string => format.money({ amount, currency: split.currency });
   const note = knownFacts(
@@ -90,7 +90,7 @@ export function SplitPeople({
               .filter((owed) => owed.position === position)
               .map((owed) => (
                 <View key={position} style={layout.spread}>
-                  <PaidBack share={owed} total={total} />
+                  <PaidBack share={owed} />
                 </View>
               ))}
           </View>

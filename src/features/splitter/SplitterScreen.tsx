@@ -1,9 +1,14 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
 import type { SplitSource } from '@/components/splitterRoutes';
-import { BarAction } from '@/components/TopBar';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { layout } from '@/design/layout';
+import { SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { splitBill } from './splitActions';
 import { useSplitDraft } from './SplitDraft';
@@ -44,11 +49,18 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
         onPress={clearForm}
         testID="split-clear"
       />
-      <BarAction
-        title={t('split.savedAndOwed')}
+      {/* Under its icon, the label leaves the title room on a narrow phone. */}
+      <Touchable
+        label={t('split.savedAndOwed')}
         onPress={() => navigation.navigate('SavedSplits')}
         testID="open-saved-splits"
-      />
+        style={[layout.centered, styles.saved]}
+      >
+        <Icon name="payments" color="onBar" />
+        <Text variant="fixed" color="onBar" centered>
+          {t('split.savedAndOwed')}
+        </Text>
+      </Touchable>
     </>
   );
 
@@ -58,3 +70,5 @@ export function SplitterScreen({ navigation, route }: ScreenProps<'Splitter'>): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ saved: { maxWidth: 120, paddingHorizontal: SPACE.xs } });
