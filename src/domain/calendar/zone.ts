@@ -27,13 +27,29 @@ const clockIn = memoize((timeZone: string) =>
 );
 
 // Intl rather than Date, because Hermes' Date keeps the old zone until the process restarts.
-function offsetAt(instant: number, timeZone: string): number {
+function readOffset(instant: number, timeZone: string): number {
   // Android names a zone this way when the network gives it only an offset, and Intl rejects the name.
   const [, sign, fixed] = /^GMT([+-])(\d\d:\d\d)$/.exec(timeZone) ?? [];
   if (fixed) return (sign === '-' ? -1 : 1) * minutesOf(fixed) * MINUTE_MS;
   const fields = clockIn(timeZone).format(instant).match(/\d+/g) ?? [];
   const [month = NaN, day, year = NaN, hour = NaN, minute] = fields.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
+}
+
+/** No zone changes its clocks twice within this time, so the same offset at both ends holds all through it. */
+const STEADY_MS = 6 * DAY_MS;
+
+const knownOffsets = memoize((timeZone: string) =>
+  memoize((instant: number) => readOffset(instant, timeZone)),
+);
+
+/** Asks Intl seldom, as on Android each answer is a call into Java. */
+function offsetAt(instant: number, timeZone: string): number {
+  const known = knownOffsets(timeZone);
+  const start = Math.floor(instant / STEADY_MS) * STEADY_MS;
+  return known(start) === known(start + STEADY_MS)
+    ? known(start)
+    : known(Math.floor(instant / MINUTE_MS) * MINUTE_MS);
 }
 
 export function wallClockAt(instant: number, timeZone: string): { day: Day; time: WallTime } {
@@ -45,16 +61,12 @@ export function wallClockAt(instant: number, timeZone: string): { day: Day; time
   };
 }
 
-const offsetsAtUtcMidnight = memoize((timeZone: string) =>
-  memoize((dayNumber: number) => offsetAt(dayNumber * DAY_MS, timeZone)),
-);
-
 /** A time that the clock skips moves forward by the gap. A time that it repeats is the first of the two. */
 export function instantAt(day: Day, time: WallTime, timeZone: string): number {
   const dayNumber = toDayNumber(day);
   const wall = dayNumber * DAY_MS + minutesOf(time) * MINUTE_MS;
-  const before = offsetsAtUtcMidnight(timeZone)(dayNumber - 1);
-  const after = offsetsAtUtcMidnight(timeZone)(dayNumber + 2);
+  const before = offsetAt((dayNumber - 1) * DAY_MS, timeZone);
+  const after = offsetAt((dayNumber + 2) * DAY_MS, timeZone);
   if (before === after || offsetAt(wall - before, timeZone) === before) return wall - before;
   return offsetAt(wall - after, timeZone) === after ? wall - after : wall - before;
 }

@@ -14,6 +14,8 @@ export interface ReminderContent extends ReminderText, Pick<Notice, 'isCancelBy'
   buttons: 'pay' | 'enterAmount' | 'undo' | 'none';
   /** Only on a receipt: the quiet notification that confirms a payment made with the app closed. */
   paymentId?: string;
+  /** What the text says, before its amounts and dates are formatted. While this is the same, so is the text. */
+  draft?: string;
 }
 
 /** A notification as the system holds or shows it. */

@@ -10,7 +10,8 @@ export const CATEGORIES = { pay: 'dueDate', enterAmount: 'estimate', undo: 'rece
 type Data = Partial<Omit<PendingReminder, 'notificationId' | 'title' | 'body'>>;
 
 export function contentOf(reminder: PendingReminder): NotificationContentInput {
-  const { billId, dueDate, offsetDays, fireAt, title, body, buttons, isCancelBy, paymentId } = reminder;
+  const { billId, dueDate, offsetDays, fireAt, title, body, buttons, isCancelBy, paymentId, draft } =
+    reminder;
   return {
     title,
     body,
@@ -25,6 +26,7 @@ export function contentOf(reminder: PendingReminder): NotificationContentInput {
       ...(billId !== null && { billId }),
       ...(isCancelBy && { isCancelBy }),
       ...(paymentId && { paymentId }),
+      ...(draft && { draft }),
     },
   };
 }

@@ -26,7 +26,7 @@ export interface HandOver<Wanted extends Notice> {
   /** What it should hold, soonest first. */
   wanted: readonly Wanted[];
   /** Called for one at a time, so that a long plan is worded between the calls to the system. */
-  word: (notice: Wanted) => ReminderContent;
+  word: (notice: Wanted, held?: ReminderContent) => ReminderContent;
   /** Ids to leave as they are. */
   spared: ReadonlySet<string>;
   rearm: Rearm;
@@ -78,7 +78,8 @@ export async function handOver<Wanted extends Notice>(
   const recordedAt = new Map(recorded.map(({ notificationId, fireAt }) => [notificationId, fireAt]));
   for (const [index, notice] of wanted.entries()) {
     const { notificationId, fireAt } = notice;
-    const [twin, content] = [heldById.get(notificationId), word(notice)];
+    const twin = heldById.get(notificationId);
+    const content = word(notice, twin);
     const isSoon = index < SOONEST.most && fireAt < now + SOONEST.within;
     const isInDoubt =
       rearm === 'all' || (rearm === 'soonest' && isSoon) || recordedAt.get(notificationId) !== fireAt;

@@ -144,3 +144,29 @@ export function wordsOf(wording: Wording, record: ScheduledReminder, asksToOpen 
   // First, where a long list cannot push it out of sight.
   return { ...words, body: `${wording.locale.t('notification.openApp')}\n${words.body}` };
 }
+
+/** Writes amounts and dates as they are stored. A date shows its year or not by the year in which it is read. */
+const draftingIn = memoize((locale: Locale): Locale => ({
+  ...locale,
+  format: {
+    ...locale.format,
+    money: ({ amount, currency, isEstimate }) => `${isEstimate ? '~' : ''}${amount}${currency}`,
+    day: (day, today) => `${day}/${today.slice(0, 4)}`,
+  },
+}));
+
+/**
+ * The words of a notification that the system may already hold. Each start goes over them all, and on Android each
+ * amount and date is a call into Java, so the held text is kept when it says the same.
+ */
+export function wordsToHold(
+  wording: Wording,
+  record: ScheduledReminder,
+  asksToOpen: boolean,
+  held?: ReminderContent,
+): ReminderContent {
+  const drafted = wordsOf({ ...wording, locale: draftingIn(wording.locale) }, record, asksToOpen);
+  const draft = [wording.locale.format.locale, drafted.title, drafted.body].join('\n');
+  const { title, body } = held?.draft === draft ? held : wordsOf(wording, record, asksToOpen);
+  return { ...drafted, title, body, draft };
+}

@@ -15,7 +15,7 @@ import { createQueue } from '@/domain/shared/queue';
 import type { Locale } from '@/i18n/locale';
 import type { PermissionStatus, ReminderScheduler } from '@/platform/notifications/ReminderScheduler';
 import { handOver, type Attempt, type Rearm } from './handOver';
-import { wordsOf } from './noticeText';
+import { wordsToHold, wordsOf } from './noticeText';
 import { recordKeeper, surveySystem, tidyTray } from './syncSteps';
 
 /** The settings that what is pending depends on. */
@@ -129,7 +129,7 @@ async function matchPlan(parts: SyncParts, rearm: Rearm, attempt: Attempt): Prom
       held: system.held,
       recorded: records,
       wanted,
-      word: (record) => wordsOf(wording, record, record.asksToOpen),
+      word: (record, held) => wordsToHold(wording, record, record.asksToOpen, held),
       spared,
       rearm,
       now: moment.now,
