@@ -62,7 +62,7 @@ export function writeSplit(split: Split, shares: readonly Share[] = []): Cells[]
     total: AMOUNT_OR_ZERO.write(totals[index]?.total ?? 0, currencyOn),
     is_payer: YES_OR_NO.write(split.paidBy === index, currencyOn),
     paid_back: YES_OR_NO.write(
-      shares.some(({ position, left }) => position === index && left === 0),
+      shares.some(({ position, stillOwed }) => position === index && stillOwed === 0),
       currencyOn,
     ),
     unnamed: YES_OR_NO.write(person.name === '', currencyOn),

@@ -77,7 +77,7 @@ export const toggleTick =
     const [from, to] = [partiesOf(split)[position], partiesOf(split)[split.paidBy ?? -1]];
     if (!from || !to) return book;
     const { currency, group } = split;
-    if (share.left === 0)
+    if (share.stillOwed === 0)
       return removeRepayments(
         book,
         (each) =>

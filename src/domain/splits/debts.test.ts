@@ -166,7 +166,7 @@ describe('a tick', () => {
     const { repayments } = after(bookOf(rent, taxi), toggleTick('s0', 1));
     expect(repayments).toMatchObject([{ from: 'Bo', to: 'Ada', amount: 700 }]);
     const later = { ...bookOf(rent, taxi, rent), repayments };
-    expect(['s0', 's1', 's2'].map((id) => sharesOf(later, id)[0].left)).toEqual([0, 0, 1000]);
+    expect(['s0', 's1', 's2'].map((id) => sharesOf(later, id)[0].stillOwed)).toEqual([0, 0, 1000]);
   });
 });
 

@@ -25,7 +25,7 @@ export interface Share {
   /** What they paid back on this split itself. */
   paidBack: number;
   /** What is still owed of it. Money that was netted, or paid back on no split, covers the oldest shares first. */
-  left: number;
+  stillOwed: number;
   /** What ticking it records: the rest of the share, or what they owe after netting if that is less. */
   toTick: number;
 }
@@ -80,7 +80,7 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
       const total = totals[position]?.total ?? 0;
       if (party === payer || total === 0) continue;
       const [, debtor] = move(payer, party, total, split);
-      debtor.shares.set(split, { split, position, total, paidBack: 0, left: 0, toTick: 0 });
+      debtor.shares.set(split, { split, position, total, paidBack: 0, stillOwed: 0, toTick: 0 });
     }
   }
 
@@ -103,8 +103,8 @@ function spreadOverShares({ balance, shares }: Account): void {
   for (const share of [...shares.values()].reverse()) {
     const unpaid = Math.max(0, share.total - share.paidBack);
     share.toTick = Math.min(unpaid, owed);
-    share.left = Math.min(unpaid, rest);
-    rest -= share.left;
+    share.stillOwed = Math.min(unpaid, rest);
+    rest -= share.stillOwed;
   }
 }
 
@@ -124,7 +124,9 @@ function transfersOf(poolKey: string, { group, currency, accounts }: Pool, order
   const creditors = inOrder.filter(({ balance }) => balance > 0).map((account) => ({ ...account }));
   const debts: Debt[] = [];
   for (const { party: from, balance, shares } of inOrder) {
-    const splits = [...shares.values()].flatMap(({ split, left }) => (left > 0 ? [split] : [])).reverse();
+    const splits = [...shares.values()]
+      .flatMap(({ split, stillOwed }) => (stillOwed > 0 ? [split] : []))
+      .reverse();
     let owed = -balance;
     for (const creditor of creditors) {
       const [to, amount] = [creditor.party, Math.min(owed, creditor.balance)];
@@ -171,7 +173,7 @@ export const sharesOf = (book: SplitBook, splitId: string): Share[] =>
   reckon(book).sharesBySplit.get(splitId) ?? [];
 
 export const stillOwedOf = (book: SplitBook, splitId: string): number =>
-  sumOf(sharesOf(book, splitId).map(({ left }) => left));
+  sumOf(sharesOf(book, splitId).map(({ stillOwed }) => stillOwed));
 
 /** The new and larger debts of those whom a change would leave owing more in all. */
 export function debtsRaised(before: SplitBook, after: SplitBook): Debt[] {

@@ -18,13 +18,13 @@ import { knownFacts, personName } from './splitText';
 function PaidBack({ share }: { share: Share }): ReactElement {
   const locale = useLocale();
   const { t, format } = locale;
-  const { split, position, total, paidBack, left } = share;
-  if (left === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
+  const { split, position, total, paidBack, stillOwed } = share;
+  if (stillOwed === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
   const money = (amount: number): string => format.money({ amount, currency: split.currency });
   const note = knownFacts(
     locale,
     paidBack > 0 && paidBack !== total ? t('split.valuePaidBack', { value: money(paidBack) }) : null,
-    left > 0 && left !== total ? t('split.valueOwed', { value: money(left) }) : null,
+    stillOwed > 0 && stillOwed !== total ? t('split.valueOwed', { value: money(stillOwed) }) : null,
   );
   return (
     <>
@@ -35,12 +35,12 @@ function PaidBack({ share }: { share: Share }): ReactElement {
           name: personName(locale, split, position),
           value: t('split.paidBack'),
         })}
-        isActive={left === 0}
+        isActive={stillOwed === 0}
         onPress={() => void tick(split.id, position)}
         testID="split-paid-back"
       />
       {note !== '' && (
-        <Text variant="captionStrong" color={left > 0 ? 'due' : 'secondary'} style={layout.shrink}>
+        <Text variant="captionStrong" color={stillOwed > 0 ? 'due' : 'secondary'} style={layout.shrink}>
           {note}
         </Text>
       )}
