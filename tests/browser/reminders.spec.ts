@@ -124,7 +124,7 @@ test.describe('with notifications allowed', () => {
     await expect.poll(() => shownNotifications(page)).toEqual(['Rent due tomorrow | Mar 15']);
   });
 
-  test('Further ahead schedules a year, and each silent bill says why', async ({ app, page }) => {
+  test('schedules a year ahead, and each silent bill says why', async ({ app, page }) => {
     await app.addBill({ ...RENT, offsets: [1] });
     await app.addBill({ name: 'Cash', amount: '5', offsets: [] });
     await app.addBill({ name: 'Gym', amount: '5' });

@@ -110,7 +110,7 @@ it('previews a bill under the dates that its reminders speak of', () => {
   expect(preview(weekly)).toEqual([['2027-03-12', 0]]);
 });
 
-it('warns on the first day that Further ahead would fill and the usual plan does not', () => {
+it('warns on the first day that a year’s plan would fill and the usual plan does not', () => {
   const days = (bill: ReturnType<typeof billWith>, more: object) =>
     planReminders({ ...MOMENT, bills: [bill], limit: Infinity, ...more }).reminders.map(
       ({ fireAt }) => fireAt,

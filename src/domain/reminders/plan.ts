@@ -65,7 +65,7 @@ export function firstReminderDay(moment: Moment): Day {
   return day;
 }
 
-/** How many days Further ahead plans, judged by the gap between each bill's next two dates. */
+/** How many days `furtherAhead` plans, judged by the gap between each bill's next two dates. */
 function furthestReach({ bills, untilPaid }: PlanInput, firstDay: Day): number {
   let perDay = 0;
   for (const bill of bills.filter(wantsReminders)) {
