@@ -8,12 +8,11 @@ import {
   importShared,
   openRow,
   pendingReminders,
-  press,
   share,
   storedPayments,
   tap,
 } from './support/person';
-import { byId, count, findAll, textOf } from './support/screen';
+import { count, textOf } from './support/screen';
 
 const sharedNames = () => device.files.shared.map(({ name }) => name);
 
@@ -85,15 +84,15 @@ test('a list typed in a spreadsheet is imported, and gets its reminders', async 
 test('several files are chosen together, compared with what is stored, and the restore is undone', async () => {
   await share('export-csv');
   await share('share-payments.csv');
-  await tap('tab-dashboard');
-  await openRow('row-paid');
+  await tap('tab-history');
+  await openRow('payment-row');
   await tap('payment-delete', 'tab-settings');
   device.files.willPick(device.files.shared);
   await tap('import-csv');
   expect(textOf('difference-file')).toMatch(/Paid Jan 28, 2027/);
   await tap('keep-all-file', 'import-confirm');
   expect(storedPayments()).toHaveLength(1);
-  await press(findAll(({ props }) => props.accessibilityLabel === 'Undo', [byId('toast')])[0]);
+  await tap('undo');
   expect(storedPayments()).toEqual([]);
 });
 

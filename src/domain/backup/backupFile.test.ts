@@ -18,6 +18,7 @@ const anySettings = fc.record({
   hideAmounts: fc.boolean(),
   furtherAhead: fc.boolean(),
   untilPaid: fc.boolean(),
+  dailySummary: fc.boolean(),
   currency: fc.constantFrom('EUR', 'JPY'),
   language: fc.constantFrom('system', ...LANGUAGE_TAGS),
   theme: fc.constantFrom(...THEME_CHOICES),

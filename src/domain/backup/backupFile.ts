@@ -17,6 +17,7 @@ export const BACKED_UP_SETTINGS = [
   'hideAmounts',
   'furtherAhead',
   'untilPaid',
+  'dailySummary',
   'currency',
   'language',
   'theme',

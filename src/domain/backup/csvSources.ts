@@ -9,7 +9,7 @@ import { PAYMENTS_CSV, writePayment } from './paymentsCsv';
 import { REPAYMENTS_CSV, writeRepayment } from './repaymentsCsv';
 import { SPLITS_CSV, writeSplit } from './splitsCsv';
 
-const ROWS_PER_STEP = 2000;
+const ROWS_PER_STEP = 500;
 
 export interface CsvSource {
   name: string;
@@ -39,7 +39,9 @@ export function csvSources(backup: Backup, report?: ReportProgress): CsvSource[]
           .map((cells) => headers.map((header) => cells[header] || null));
         // join() makes one flat string. With +, the engine would keep every cell as a string of its own.
         take([unparse(rows, SAFE_FOR_SPREADSHEETS), ''].join('\r\n'));
-        await report?.((done += step.length) / (bills.length + payments.length + splits.length + repayments.length));
+        await report?.(
+          (done += step.length) / (bills.length + payments.length + splits.length + repayments.length),
+        );
       }
     },
   });
@@ -49,7 +51,9 @@ export function csvSources(backup: Backup, report?: ReportProgress): CsvSource[]
     source('payments.csv', PAYMENTS_CSV, payments, (payment) =>
       writePayment(payment, ledgers.get(payment.billId)?.bill.name ?? ''),
     ),
-    ...(splits.length > 0 ? [source('splits.csv', SPLITS_CSV, splits, (split) => writeSplit(split, sharesOf(backup, split.id)))] : []),
+    ...(splits.length > 0
+      ? [source('splits.csv', SPLITS_CSV, splits, (split) => writeSplit(split, sharesOf(backup, split.id)))]
+      : []),
     ...(repayments.length > 0 ? [source('repayments.csv', REPAYMENTS_CSV, repayments, writeRepayment)] : []),
   ];
 }

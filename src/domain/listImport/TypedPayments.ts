@@ -8,10 +8,12 @@ import type { Row } from './row';
 /** Adds typed payments to one bill. They follow the rules of the payment sheet. */
 export class TypedPayments {
   private readonly byDate: Map<Day, Payment[]>;
+  private readonly storedIds: Set<string>;
   private readonly added = new Map<Payment, Row>();
 
   constructor(private readonly ledger: BillLedger) {
     this.byDate = paymentsByDate(ledger.payments);
+    this.storedIds = new Set(ledger.payments.map(({ id }) => id));
   }
 
   private isSettled(dueDate: Day, payments: Payment[]): boolean {
@@ -23,10 +25,9 @@ export class TypedPayments {
     const { id, dueDate, paidDate, amountPaid } = payment;
     const others = this.byDate.get(dueDate)?.filter((other) => !isUntouchedAutomatic(other)) ?? [];
     const stored = others.filter((other) => !this.added.has(other));
-    const isStored = (other: Payment): boolean =>
-      other.id === id || (other.paidDate === paidDate && other.amountPaid === amountPaid);
-    if (stored.some(isStored) || this.isSettled(dueDate, stored)) return false;
-    if (this.ledger.payments.some((other) => other.id === id)) return false;
+    const isAlike = (other: Payment): boolean =>
+      other.paidDate === paidDate && other.amountPaid === amountPaid;
+    if (this.storedIds.has(id) || stored.some(isAlike) || this.isSettled(dueDate, stored)) return false;
     if (this.isSettled(dueDate, others)) row.fail('conflict');
     this.byDate.set(dueDate, [...others, payment]);
     this.added.set(payment, row);

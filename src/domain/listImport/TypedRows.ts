@@ -66,6 +66,15 @@ export class TypedRows {
     else this.draft.alreadyStored += 1;
   }
 
+  /** After each table, so that the next one finds them. */
+  private putPayments(): void {
+    for (const added of this.payments.values()) {
+      const ledger = added.result(this.questions);
+      if (ledger) this.put(ledger);
+    }
+    this.payments.clear();
+  }
+
   private joinRuns(listed: ListedBill[]): Map<BillRecord, Run> {
     const runs = findRuns(listed);
     const [answer] = runs
@@ -129,6 +138,7 @@ export class TypedRows {
           else if (row !== run[0].row) this.log.leaveOut(row, 'sameBill');
         }
       });
+    this.putPayments();
   }
 
   async addPayments(rows: Row[], idOf: (row: Row) => string, report?: ReportProgress): Promise<void> {
@@ -139,6 +149,7 @@ export class TypedRows {
       else this.log.leaveOut(row, 'chosen');
     };
     await inSteps(rows, ROWS_PER_STEP, (row) => this.log.attempt(row, () => add(row)), report);
+    this.putPayments();
   }
 
   /** The editor's question, asked once for all the new bills that begin in the past. */
@@ -171,10 +182,6 @@ export class TypedRows {
 
   /** Gives the new and the changed bills as they will stand, each with its first row. */
   finish(today: Day): Map<Bill, Row> {
-    for (const added of this.payments.values()) {
-      const ledger = added.result(this.questions);
-      if (ledger) this.put(ledger);
-    }
     this.chooseStart(today);
     return new Map(
       [...this.runs].flatMap(([id, [{ row }]]) => {

@@ -7,6 +7,7 @@ import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
 import { readLooseBill } from './readBill';
+import { readHeading } from './readHeading';
 import { readStatus, statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
 import type { Term } from './vocabulary';
@@ -64,7 +65,7 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
   const { today, questions } = row.reader;
   if (isTotal(row)) return 'total';
   const isIncome = says(row, 'type', 'income') || says(row, 'category', 'income');
-  if (isIncome || row.headingMeans() === 'income') return 'income';
+  if (isIncome || readHeading(row) === 'income') return 'income';
   const price = row.price('amount');
   // A bank writes money going out as negative, and then the positive rows are income.
   const ignoresSign =

@@ -2,6 +2,7 @@
 import { isRepeatCount, LAST_OF_MONTH, REPEAT_RANGE } from '../bills/repeat';
 import { parseWholeNumber } from '../text/digits';
 import { foldForSearch } from '../text/text';
+import { readHeading } from './readHeading';
 import {
   cycleInHeader,
   MONTHLY,
@@ -69,7 +70,7 @@ function readStated(row: Row): Cycle | undefined {
 /** With no repeat of its own, a row may have one in its heading, in the amount's header, or in passing. */
 function readImplied(row: Row): Cycle {
   const { words } = row.reader;
-  const implied = readCycle(row.headingMeans() ?? '', words) ?? cycleInHeader(row.header('amount'), words);
+  const implied = readCycle(readHeading(row) ?? '', words) ?? cycleInHeader(row.header('amount'), words);
   for (const column of ['notes', 'name', 'category'] as const) {
     const text = row.cell(column) ?? '';
     const mentioned = readCycle(text, words) ?? cycleInHeader(text, words);

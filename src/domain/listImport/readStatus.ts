@@ -1,4 +1,5 @@
 import { STATUS_TERMS } from './columnScores';
+import { readHeading } from './readHeading';
 import type { Row } from './row';
 
 export type Status = (typeof STATUS_TERMS)[number];
@@ -7,7 +8,7 @@ const PAID_TERMS = ['overdue', 'unpaid', 'paid'] as const;
 
 /** What the row's status column says, or else its heading. */
 export function statedStatus(row: Row): Status | undefined {
-  const heading = row.headingMeans();
+  const heading = readHeading(row);
   return row.meaning('status', STATUS_TERMS) ?? STATUS_TERMS.find((term) => term === heading);
 }
 

@@ -15,8 +15,7 @@ import { canMean } from './currencySpellings';
 import { DATE_ORDERS, readDate, readDateWithoutYear, type DateOrder } from './dateSpellings';
 import type { Layout } from './matchColumns';
 import { readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
-import { NONE, type Asking, type Questions, type Subject } from './questions';
-import { cycleInHeader, spellCycle, USUAL_REPEATS } from './repeatSpellings';
+import type { Asking, Questions, Subject } from './questions';
 import type { Term, Vocabulary } from './vocabulary';
 
 export interface ImportContext {
@@ -55,7 +54,6 @@ const CORRECTABLE: Record<ListKind, Matchable[]> = {
 };
 
 const MEANS_EMPTY = new Set(['-', '--', '–', '—', 'n/a', 'N/A']);
-const HEADING_MEANINGS = ['paid', 'overdue', 'paused', 'finished', 'income'];
 const MAX_ID_LENGTH = 200;
 
 /** Reads one row's cells. Each reader gives undefined for an empty cell and throws for a wrong one. */
@@ -112,7 +110,11 @@ export class Row implements CellSource {
 
   /** Asks once what a word means, for all the rows that have it in that column. */
   askWord<Option extends string>(column: Column, word: string, options: readonly Option[]): Option {
-    return this.ask(`${column}-${foldForSearch(word)}`, { topic: 'word', word, header: this.header(column) }, options);
+    return this.ask(
+      `${column}-${foldForSearch(word)}`,
+      { topic: 'word', word, header: this.header(column) },
+      options,
+    );
   }
 
   /** Which of the terms the cell means. If it is none of them, the person says, and may also choose one of `others`. */
@@ -125,20 +127,6 @@ export class Row implements CellSource {
     if (cell === undefined) return undefined;
     const known = terms.find((term) => term === cell) ?? this.reader.words.meaningOf(cell, terms);
     return known ?? this.askWord<Known | Other>(column, cell, [...terms, ...others]);
-  }
-
-  /** What the person says that the heading above the row means: a repeat, a status, or income. */
-  headingMeans(): string | undefined {
-    const { table, words, positions } = this.reader;
-    const word = table.headings.get(this.source);
-    if (word === undefined) return undefined;
-    const likely = cycleInHeader(word, words);
-    const repeats =
-      'repeat_unit' in positions ? [] : [...(likely ? [spellCycle(likely)] : []), ...USUAL_REPEATS];
-    const options = [
-      ...new Set([...repeats.slice(0, likely ? 1 : 0), NONE, ...repeats, ...HEADING_MEANINGS]),
-    ];
-    return this.ask(`heading-${foldForSearch(word)}`, { topic: 'heading', word }, options);
   }
 
   fail(cause: RowProblem | Cause, header?: string): never {

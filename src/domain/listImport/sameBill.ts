@@ -24,6 +24,7 @@ export const runOfOne = (listed: ListedBill): Run => [{ ...listed, seriesDate: d
 
 /** The later date of the run that the row stands for, if any. Rows with the same date are twins, not a run. */
 function placeIn(run: Run, listed: ListedBill): Day | undefined {
+  if (dateOf(listed) === dateOf(lastOf(run))) return undefined;
   const [series, own] = [lastPeriod(run[0].bill), lastPeriod(listed.bill)];
   const isAlike = series.currency === own.currency && isSameRepeat(series, own) && own.repeatUnit !== 'once';
   if (!isAlike || listed.status === 'finished' || run[0].status === 'finished') return undefined;

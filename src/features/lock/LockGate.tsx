@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
@@ -37,23 +37,23 @@ function Cover({ isLocked }: { isLocked: boolean }): ReactElement {
   );
 }
 
-/** Draws nothing of the app before the first unlock. Later it only hides it, so that what was typed is kept. */
+/** Hides the app while it is locked or in the switcher. It stays mounted, so that what was typed is kept and reminders are still set. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isOn = useSetting('appLock');
   const isLocked = useStore(lockStore, ({ isOpen }) => isOn && !isOpen);
   const isCovered = useStore(lockStore, ({ isObscured }) => isLocked || (isOn && isObscured));
-  const [wasOpen, setWasOpen] = useState(!isLocked);
-  if (!isLocked && !wasOpen) setWasOpen(true);
   useEffect(() => (isOn ? followLock() : undefined), [isOn]);
   return (
     <>
-      <View style={layout.fill} collapsable={false} aria-hidden={isCovered}>
-        {wasOpen && children}
+      <View style={[layout.fill, isCovered && hidden]} collapsable={false} aria-hidden={isCovered}>
+        {children}
       </View>
       {isCovered && <Cover isLocked={isLocked} />}
     </>
   );
 }
+
+const { hidden } = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });
 
 const useStyles = themedStyles((colors) => ({
   cover: {

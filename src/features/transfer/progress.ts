@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ReportProgress } from '@/domain/backup/backup';
 import { now } from '@/platform/clock';
 
-const MS_BETWEEN_DRAWS = 150;
+const MS_BETWEEN_DRAWS = 50;
 
 export type ShowProgress = (fraction: number) => void;
 
