@@ -1,10 +1,10 @@
-import { strFromU8, strToU8, unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strFromU8, strToU8, unzipSync, ZipPassThrough, zipSync } from 'fflate';
 import { clampedDay, earlierOf, isDay, laterOf, monthNumberOf, type Day } from '../calendar/day';
 import { failFile, ImportError } from '../csv/importError';
 import type { NamedBytes } from '../csv/rows';
 import { readSetting, type Settings } from '../settings/settings';
 import type { Backup, ReportProgress } from './backup';
-import { csvSources, type CsvSource } from './csvSources';
+import { csvSources } from './csvSources';
 
 /** Goes up when the files gain a column, so that an older version refuses a backup rather than lose part of it. */
 const FORMAT = 3;
@@ -42,32 +42,22 @@ export async function writeBackup(
   today: Day,
   report?: ReportProgress,
 ): Promise<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
-  });
+  const files: Record<string, Uint8Array> = {};
+  for (const { name, write } of csvSources(data, report)) {
+    const pieces: Uint8Array[] = [];
+    await write((piece) => pieces.push(strToU8(piece)));
+    files[name] = joined(pieces);
+  }
   const chosen = Object.fromEntries(BACKED_UP_SETTINGS.map((name) => [name, settings[name]]));
-  const sources = csvSources(data, report);
   const json = JSON.stringify(
-    { format: FORMAT, madeOn: today, files: sources.map(({ name }) => name), ...chosen },
+    { format: FORMAT, madeOn: today, files: Object.keys(files), ...chosen },
     null,
     2,
   );
-  for (const { name, write } of [
-    { name: SETTINGS_FILE, write: async (take) => take(json) } satisfies CsvSource,
-    ...sources,
-  ]) {
-    // Compressing would be most of a backup's time, to save about 130 bytes a payment.
-    const entry = new ZipDeflate(name, { level: 0 });
-    // A zip holds no year outside these, and a wrong clock must not stop a backup.
-    entry.mtime = `${earlierOf(laterOf(today, '1980-01-02'), '2099-12-30')}T12:00:00`;
-    zip.add(entry);
-    await write((piece) => entry.push(strToU8(piece)));
-    entry.push(new Uint8Array(0), true);
-  }
-  zip.end();
-  return joined(chunks);
+  // A zip holds no year outside these, and a wrong clock must not stop a backup.
+  const mtime = `${earlierOf(laterOf(today, '1980-01-02'), '2099-12-30')}T12:00:00`;
+  // Compressing would be most of a backup's time, to save about 100 bytes a payment.
+  return zipSync({ [SETTINGS_FILE]: strToU8(json), ...files }, { level: 0, mtime });
 }
 
 export const isZip = (bytes: Uint8Array): boolean =>

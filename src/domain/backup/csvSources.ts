@@ -11,9 +11,9 @@ import { SPLITS_CSV, writeSplit } from './splitsCsv';
 
 const ROWS_PER_STEP = 500;
 
-export interface CsvSource {
+interface CsvSource {
   name: string;
-  /** Hands the text over a piece at a time, so that a zip need never hold all of it. */
+  /** Hands the text over a piece at a time, so that a backup never holds all of it as one string. */
   write: (take: (piece: string) => void) => Promise<void>;
 }
 
