@@ -168,6 +168,7 @@ export const createBackupRepository = (database: Database): BackupRepository => 
     if (next.payments.length >= LARGE_IMPORT) await database.read(enlargePages);
     await database.write((sql) => replace(sql, replaced, next, report));
   },
-  removeBackup: (additions, replaced = NOTHING) => database.write((sql) => replace(sql, { ...NOTHING, ...additions }, replaced)),
+  removeBackup: (additions, replaced = NOTHING) =>
+    database.write((sql) => replace(sql, { ...NOTHING, ...additions }, replaced)),
   deleteEverything: (report) => wipe(database, report),
 });

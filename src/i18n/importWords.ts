@@ -18,7 +18,7 @@ const ON_SCREEN = {
   paidDate: ['payment.paidDate'],
   endsOn: ['importField.endsOn'],
   instalments: ['importField.instalments'],
-  reminders: ['reminders.title'],
+  reminders: ['reminders.title', 'settings.notifications'],
   active: ['importField.active'],
   paused: ['bill.paused'],
   finished: ['bill.finished'],

@@ -109,7 +109,15 @@ test.describe('with notifications allowed', () => {
     await app.tap('dialog-confirm');
     await app.tap('dialog-confirm');
     await expect(app.id('exported-file')).toHaveCount(0);
-    const tables = ['bills', 'periods', 'payments', 'splits', 'split_people', 'repayments', 'scheduled_reminders'];
+    const tables = [
+      'bills',
+      'periods',
+      'payments',
+      'splits',
+      'split_people',
+      'repayments',
+      'scheduled_reminders',
+    ];
     expect(
       await firstRowOf(
         app.page,

@@ -65,15 +65,18 @@ export const anyStep = fc.record({
   note: anyText,
 });
 
-export async function take(ledger: Ledger, step: typeof anyStep extends fc.Arbitrary<infer Step> ? Step : never) {
+export async function take(
+  ledger: Ledger,
+  step: typeof anyStep extends fc.Arbitrary<infer Step> ? Step : never,
+) {
   const { kind, pick, name, note } = step;
   const bills = await ledger.listBills();
   const id = bills[pick % bills.length]?.id;
   if (kind === 'add' || !id) return ledger.addBill({ ...step.bill, name, notes: note });
   if (kind === 'split') {
- const split = await ledger.saveSplit({ ...step.split, title: note, billId: id });
- return ledger.changeSplits(toggleTick(split.id, pick % split.people.length));
-}
+    const split = await ledger.saveSplit({ ...step.split, title: note, billId: id });
+    return ledger.changeSplits(toggleTick(split.id, pick % split.people.length));
+  }
   if (kind === 'delete') return ledger.deleteBill(id);
   if (kind === 'act') return ledger.change(id, step.action.rule);
   if (kind !== 'note') return ledger.change(id, editBill(step.edit, { kind }));
@@ -81,4 +84,3 @@ export async function take(ledger: Ledger, step: typeof anyStep extends fc.Arbit
     stored.payments.reduce((noted, payment) => correctPayment(payment.id, { note })(noted, context), stored),
   );
 }
-

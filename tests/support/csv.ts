@@ -23,7 +23,13 @@ export const opened = (texts: Texts) =>
   );
 
 /** What the import's sheet would show. */
-export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}, defaultCurrency = 'USD', suggestCategory = (_: string): number | null => null) {
+export async function review(
+  ledger: Ledger,
+  texts: Texts,
+  answers: Answers = {},
+  defaultCurrency = 'USD',
+  suggestCategory = (_: string): number | null => null,
+) {
   const files = await opened(texts);
   const { today } = ledger.calendar;
   const context = {
@@ -41,7 +47,9 @@ export async function review(ledger: Ledger, texts: Texts, answers: Answers = {}
 export async function importInto(ledger: Ledger, texts: Texts, answers?: Answers) {
   const plan = await review(ledger, texts, answers);
   if (plan.problems.length > 0 || !isAnswered(plan))
-    throw new Error(JSON.stringify([plan.problems, [...plan.questions, ...plan.differences].map(({ key }) => key)]));
+    throw new Error(
+      JSON.stringify([plan.problems, [...plan.questions, ...plan.differences].map(({ key }) => key)]),
+    );
   await ledger.addBackup(plan.additions, plan.replaced);
   return plan;
 }

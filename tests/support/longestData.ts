@@ -4,7 +4,12 @@ import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/domain/bills/bill';
 import { MAX_AMOUNT } from '@/domain/money/amount';
 import { MAX_PAYMENT_NOTE_LENGTH } from '@/domain/payments/payment';
 import { REPAYMENT_DEFAULTS } from '@/domain/records/repaymentFields';
-import { MAX_GROUP_LENGTH, MAX_PEOPLE, MAX_PERSON_NAME_LENGTH, MAX_TITLE_LENGTH } from '@/domain/splits/split';
+import {
+  MAX_GROUP_LENGTH,
+  MAX_PEOPLE,
+  MAX_PERSON_NAME_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '@/domain/splits/split';
 import { createRandom, household } from './household';
 import { splitAmong } from './splits';
 

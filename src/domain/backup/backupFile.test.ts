@@ -10,7 +10,7 @@ import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf } from '../calendar/da
 import { Refusal } from '../ledger/refusal';
 import { DEFAULT_SETTINGS, THEME_CHOICES } from '../settings/settings';
 import { NOTHING } from './backup';
-import { writeBackup } from './backupFile';
+import { BACKED_UP_SETTINGS, writeBackup } from './backupFile';
 
 const anySettings = fc.record({
   defaultOffsets: fc.subarray([1, 3, 7] as const satisfies number[]),
@@ -75,6 +75,23 @@ it('restores any state that the app can reach, under another clock, zone and lan
   else process.env.TZ = zone;
   expect(Object.entries(seen).filter(([, count]) => count === 0)).toEqual([]);
 }, 120_000);
+
+it('holds every setting but those that describe one phone', () => {
+  const left = Object.keys(DEFAULT_SETTINGS).filter(
+    (name) => !BACKED_UP_SETTINGS.some((kept) => kept === name),
+  );
+  expect(left.sort()).toEqual([
+    'answeredReminderOffer',
+    'answeredSummaryOffer',
+    'appLock',
+    'askedForPermission',
+    'backupNudgedOn',
+    'handledResponses',
+    'lastBackupOfferedOn',
+    'lastExportedOn',
+    'restoredOn',
+  ]);
+});
 
 it('is a zip of the export and the settings, which also restores once a computer has packed it again', async () => {
   const ledger = await awkwardLedger();

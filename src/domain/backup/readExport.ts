@@ -94,7 +94,13 @@ async function readExactly(
   budget: CellBudget,
   report?: ReportProgress,
 ): Promise<ExportedFile | undefined> {
-  const read: Omit<ExportedFile, 'isOfPayments'> = { name: file.name, bills: [], payments: [], splits: [], repayments: [] };
+  const read: Omit<ExportedFile, 'isOfPayments'> = {
+    name: file.name,
+    bills: [],
+    payments: [],
+    splits: [],
+    repayments: [],
+  };
   const rowsBySplit = new Map<string | undefined, [ExactRow, ...ExactRow[]]>();
 
   function take(source: SourceRow, { layout, positions }: Header): void {
@@ -102,7 +108,8 @@ async function readExactly(
     const row = new ExactRow(positions, source);
     if (layout === BILLS_CSV) read.bills.push({ record: readExactBill(row), row: source.number });
     else if (layout === PAYMENTS_CSV) read.payments.push({ record: readPayment(row), row: source.number });
-    else if (layout === REPAYMENTS_CSV) read.repayments.push({ record: readRepayment(row), row: source.number });
+    else if (layout === REPAYMENTS_CSV)
+      read.repayments.push({ record: readRepayment(row), row: source.number });
     else if (!rowsBySplit.get(row.cellOf('id'))?.push(row)) rowsBySplit.set(row.cellOf('id'), [row]);
   }
 

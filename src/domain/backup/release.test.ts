@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { strFromU8, unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { exported, importInto, opened, type Texts } from '../../../tests/support/csv';
@@ -66,4 +67,18 @@ it('restores a backup of 1.1.0, with its settings', async () => {
   const { settings } = await importInto(ledger, { zip: fixture('backup-1.1.0.zip') });
   expect(settings).toMatchObject({ hideAmounts: true, currency: 'EUR' });
   expect(await ledger.readEverything()).toEqual(await migrated(2));
+});
+
+describe('a backup of format 3, which has a value in every column', () => {
+  const zip = fixture('backup-format-3.zip');
+  const { 'settings.json': _, ...files } = unzipSync(zip);
+
+  it.each(Object.keys(files))('gives the same cells in the same places in %s', async (name) => {
+    const before = parse<string[]>(strFromU8(files[name]), { skipEmptyLines: true }).data;
+    const now = parse<string[]>((await exported(await imported({ zip })))[name], {
+      skipEmptyLines: true,
+    }).data;
+    expect(now.map((cells) => cells.slice(0, before[0].length))).toEqual(before);
+    expect(before[0].filter((_header, at) => before.slice(1).every((cells) => !cells[at]))).toEqual([]);
+  });
 });

@@ -18,11 +18,18 @@ const HEADER = 'name,amount,due,notes';
 
 it('has limits above the largest export', async () => {
   const files = await exportFiles(longestData({ bills: 1, payments: 1, splits: 1 }));
-  const [bill, payment, split, repayment] = files.map(({ text }) => Buffer.byteLength(text.slice(text.indexOf('\n'))));
-  expect(bill * MAX_BILLS + payment * MAX_PAYMENTS + split * MAX_SPLITS + repayment * MAX_REPAYMENTS).toBeLessThan(MAX_IMPORT_BYTES * 0.8);
+  const [bill, payment, split, repayment] = files.map(({ text }) =>
+    Buffer.byteLength(text.slice(text.indexOf('\n'))),
+  );
+  expect(
+    bill * MAX_BILLS + payment * MAX_PAYMENTS + split * MAX_SPLITS + repayment * MAX_REPAYMENTS,
+  ).toBeLessThan(MAX_IMPORT_BYTES * 0.8);
   const [bills, payments, splits, repayments] = Object.values(OWN_LAYOUTS).map(({ headers }) => headers);
   expect(
-    bills.length * MAX_BILLS + payments.length * MAX_PAYMENTS + splits.length * MAX_SPLITS * MAX_PEOPLE + repayments.length * MAX_REPAYMENTS,
+    bills.length * MAX_BILLS +
+      payments.length * MAX_PAYMENTS +
+      splits.length * MAX_SPLITS * MAX_PEOPLE +
+      repayments.length * MAX_REPAYMENTS,
   ).toBeLessThan(MAX_CELLS);
 });
 

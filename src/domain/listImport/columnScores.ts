@@ -163,7 +163,10 @@ export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabu
     [isNamed('currency'), ['currency']],
     [isNamed('endsOn'), ['ends_on']],
     [mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid')) && !mostly(isOneOf('no')), ['status']],
-    [mostly(isOneOf('yes', 'no')) && isNamed('paid', 'active', 'finished'), ['paid', 'active', 'archived']],
+    [
+      shareOf(cells, isOneOf('yes', 'no'), words) === 1 && !isNamed('reminders'),
+      ['active', 'archived', 'paid', 'autopay'],
+    ],
   ];
   const allowed: readonly Matchable[] = MATCHABLE[kind];
   const meanings = clues.flatMap(([isFound, columns]) => (isFound && cells.length > 0 ? columns : []));

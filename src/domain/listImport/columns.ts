@@ -3,7 +3,12 @@ import { PAYMENTS_CSV } from '../backup/paymentsCsv';
 import { REPAYMENTS_CSV } from '../backup/repaymentsCsv';
 import { SPLITS_CSV } from '../backup/splitsCsv';
 
-export const OWN_LAYOUTS = { bills: BILLS_CSV, payments: PAYMENTS_CSV, splits: SPLITS_CSV, repayments: REPAYMENTS_CSV };
+export const OWN_LAYOUTS = {
+  bills: BILLS_CSV,
+  payments: PAYMENTS_CSV,
+  splits: SPLITS_CSV,
+  repayments: REPAYMENTS_CSV,
+};
 
 export type FileKind = keyof typeof OWN_LAYOUTS;
 

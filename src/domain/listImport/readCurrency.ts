@@ -20,7 +20,10 @@ function readUnmarked(row: Row, usual: string, amountColumn: Column): string {
   const { kind, signs, words } = row.reader;
   if (kind !== 'bills' || row.isExported) return usual;
   const header = row.header(amountColumn);
-  const others = signs().some((sign) => canMean(sign, usual)) ? [] : signs().flatMap(currenciesOf);
+  // "Amount Eur" may name one, though most such words are no currency's code.
+  const inHeader = currenciesOf(/ (\S{2,3})$/.exec(header)?.[1] ?? '');
+  const inCells = signs().some((sign) => canMean(sign, usual)) ? [] : signs().flatMap(currenciesOf);
+  const others = [...inHeader, ...inCells];
   const mayNameOne = /[([]|\s(in|en|em|в)\s/i.test(header) && !cycleInHeader(header, words);
   return askCurrency(row, undefined, [...others, usual, ...WIDELY_USED], others.length === 0 && !mayNameOne);
 }

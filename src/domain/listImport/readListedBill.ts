@@ -7,6 +7,7 @@ import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
 import { readLooseBill } from './readBill';
+import { readMentionedEnd } from './readEnd';
 import { readHeading } from './readHeading';
 import { readStatus, statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
@@ -78,6 +79,7 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
     statedStatus(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
     ...read,
+    ...(status !== 'finished' && readMentionedEnd(row)),
     varies: read.varies || Boolean(price?.isRough),
     autopayFrom: read.autopayFrom ?? (isAutopay ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),

@@ -49,7 +49,7 @@ export interface Correctable {
 }
 
 const CORRECTABLE: Record<ListKind, Matchable[]> = {
-  bills: ['name', 'amount', 'currency', 'first_due_date', 'repeat_unit'],
+  bills: ['name', 'amount', 'currency', 'first_due_date', 'repeat_unit', 'ends_on', 'instalments'],
   payments: ['bill_name', 'amount', 'due_date', 'paid_date'],
 };
 
@@ -283,6 +283,9 @@ export class Row implements CellSource {
     if (cell === undefined) return undefined;
     const exported = this.isExported ? AMOUNT_OR_ZERO.read(cell, () => currency) : undefined;
     if (exported !== undefined) return exported;
+    const isInCents =
+      /^\d{1,9}$/.test(cell) && /(^|[^a-z])(cents?|pence|minor)|Cents/.test(this.header(column));
+    if (isInCents) return Number(cell);
     const price = this.price(column);
     if (!price || (price.sign && !canMean(price.sign, currency)))
       this.failAmount(column, 'notANumber', currency);

@@ -44,7 +44,10 @@ it.each(
       'Miete 820.00 EUR / 1 month, due 2027-04-01',
       'Hausrat 96.40 EUR / 1 year, due 2027-06-01',
     ],
-    'currency-words': ['Films 220.00 TRY / 1 month, due 2027-04-15', 'Music 11.99 USD / 1 month, due 2027-04-05'],
+    'currency-words': [
+      'Films 220.00 TRY / 1 month, due 2027-04-15',
+      'Music 11.99 USD / 1 month, due 2027-04-05',
+    ],
     'template-status': [FLAT],
     'template-amount-usd': ['Power 61.00 USD / 1 month, due 2027-03-20, utilities'],
     'day-of-month': [FLAT],
@@ -105,7 +108,9 @@ it.each([
 it('makes one bill that ends out of a row for each instalment', async () => {
   const ledger = await openLedger(TODAY);
   await importInto(ledger, sample('instalment-rows'), { ...MONTHLY, sameBill: 'ends' });
-  const amounts = (await ledger.listBills()).map((bill) => openDates(bill, { max: 9 }).map(({ amount }) => amount));
+  const amounts = (await ledger.listBills()).map((bill) =>
+    openDates(bill, { max: 9 }).map(({ amount }) => amount),
+  );
   expect(amounts).toEqual([
     [80_000, 30_000, 30_000, 30_000],
     [15_000, 15_000, 15_000],
@@ -115,8 +120,13 @@ it('makes one bill that ends out of a row for each instalment', async () => {
 it('stores a paid date as a payment, and a late bill as overdue', async () => {
   const ledger = await openLedger(TODAY);
   await importInto(ledger, sample('portuguese-paid'), MONTHLY);
-  expect((await ledger.listBills()).map(({ nextDueDate }) => nextDueDate)).toEqual(['2027-04-02', '2027-03-04']);
-  expect((await ledger.readEverything()).payments).toMatchObject([{ paidDate: '2027-03-02', amountPaid: 12_000 }]);
+  expect((await ledger.listBills()).map(({ nextDueDate }) => nextDueDate)).toEqual([
+    '2027-04-02',
+    '2027-03-04',
+  ]);
+  expect((await ledger.readEverything()).payments).toMatchObject([
+    { paidDate: '2027-03-02', amountPaid: 12_000 },
+  ]);
 });
 
 it('does not take a history of payments for more bills', async () => {
@@ -126,7 +136,9 @@ it('does not take a history of payments for more bills', async () => {
 });
 
 it('refuses an amount that an unquoted comma has cut in two', async () => {
-  expect(linesOf(await review(await openLedger(TODAY), sample('unquoted-thousands')))).toEqual(['! 2 extraCells']);
+  expect(linesOf(await review(await openLedger(TODAY), sample('unquoted-thousands')))).toEqual([
+    '! 2 extraCells',
+  ]);
 });
 
 it('names the bills that lack an amount, and takes one in the review', async () => {

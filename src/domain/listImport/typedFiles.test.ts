@@ -100,6 +100,21 @@ describe('asks rather than guess', () => {
     [`${HEADER}\nA,5,04/05/2027`, 'dateOrder', { dayFirst: 'due 2027-05-04', monthFirst: 'due 2027-04-05' }],
     [`${HEADER}\nA,¥500,2027-05-01`, 'currency-¥', { JPY: '500 JPY', CNY: '500.00 CNY' }],
     [`${HEADER},paid\nA,5,2027-03-20,Yes`, 'paidAhead', { owed: 'due 2027-03-20', paid: 'due 2027-04-20' }],
+    [
+      `${HEADER},notes\nA,5,2027-04-01,6 payments left`,
+      'notes-6 payments left',
+      { none: '04-01, 6 pay', 'instalments 6': '6 instalments' },
+    ],
+    [
+      `${HEADER},notes\nA,5,2027-04-01,ends June 2027`,
+      'notes-ends june 2027',
+      { none: '04-01, ends', 'until 2027-06-30': 'until 2027-06-30' },
+    ],
+    [
+      `${HEADER}\nSofa 3/10,5,2027-04-01`,
+      'name-sofa 3/10',
+      { none: 'due 2027-04-01', 'instalments 8': '8 instalments' },
+    ],
     [`${HEADER}\nA,5,Mar 1`, 'passed', { next: 'due 2027-04-01', overdue: 'due 2027-03-01' }],
     [`${HEADER},status\nA,5,5th,Unpaid`, 'passed', { next: 'due 2027-04-05', overdue: 'due 2027-03-05' }],
     [
@@ -258,7 +273,10 @@ describe('payments', () => {
     [`${HEADER},paid date\nRent,1200,2027-03-05,2027-03-06`, `${PAYMENTS}\n`],
   ])('are added once, and taken back whole: %s with %s', async (bills, payments) => {
     const ledger = await openLedger(TODAY);
-    const [empty, answers] = [ledger.dump(), { ...MONTHLY, ...(payments.includes('amount due') && { '0-payments-3': 'none' }) }];
+    const [empty, answers] = [
+      ledger.dump(),
+      { ...MONTHLY, ...(payments.includes('amount due') && { '0-payments-3': 'none' }) },
+    ];
     const { additions, replaced } = await importInto(ledger, { payments, bills }, answers);
     expect((await ledger.listBills()).map(lineOf)).toEqual(['Rent 1200.00 USD / 1 month, due 2027-04-05']);
     expect((await ledger.readEverything()).payments).toMatchObject([{ amountPaid: 120_000, onTime: false }]);

@@ -4,7 +4,14 @@ import type { ImportProblem } from '../csv/importError';
 import type { BillLedger } from '../ledger/ledger';
 import type { Repayment } from '../splits/repayment';
 import type { Split } from '../splits/split';
-import { compareLedgers, laterSide, missingAutomatic, SIDES, type Comparison, type Side } from './compareLedgers';
+import {
+  compareLedgers,
+  laterSide,
+  missingAutomatic,
+  SIDES,
+  type Comparison,
+  type Side,
+} from './compareLedgers';
 import type { Draft, RecordDraft } from './Draft';
 import type { FileRecords, Objection } from './FileRecords';
 import { isSameValue } from './sameValue';

@@ -39,13 +39,14 @@ function Cover({ isLocked }: { isLocked: boolean }): ReactElement {
 
 /** Hides the app while it is locked or in the switcher. It stays mounted, so that what was typed is kept and reminders are still set. */
 export function LockGate({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const isOn = useSetting('appLock');
   const isLocked = useStore(lockStore, ({ isOpen }) => isOn && !isOpen);
   const isCovered = useStore(lockStore, ({ isObscured }) => isLocked || (isOn && isObscured));
   useEffect(() => (isOn ? followLock() : undefined), [isOn]);
   return (
     <>
-      <View style={[layout.fill, isCovered && hidden]} collapsable={false} aria-hidden={isCovered}>
+      <View style={[layout.fill, isCovered && styles.hidden]} collapsable={false} aria-hidden={isCovered}>
         {children}
       </View>
       {isCovered && <Cover isLocked={isLocked} />}
@@ -53,9 +54,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const { hidden } = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });
-
 const useStyles = themedStyles((colors) => ({
+  hidden: { opacity: 0, pointerEvents: 'none' },
   cover: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -70,9 +70,7 @@ function ColumnRow({ file, answers, onAnswer, position }: ColumnsProps & { posit
             label={header}
             values={[NONE, ...choices]}
             chosen={chosen ?? (isUsed ? [] : NONE)}
-            titleOf={(choice) =>
-              choice === NONE ? t('importReview.unused') : meaningName(locale, choice)
-            }
+            titleOf={(choice) => (choice === NONE ? t('importReview.unused') : meaningName(locale, choice))}
             onPress={choose}
             testID="import-match"
           />

@@ -21,7 +21,7 @@ function CellFields({ row, onDone }: FieldsProps): ReactElement {
   const locale = useLocale();
   const [cells, setCells] = useState(row.cells);
   return (
-    <View style={[layout.tightStack, styles.fields]}>
+    <View style={[layout.stack, styles.fields]}>
       {(Object.keys(cells) as Matchable[]).map((column) => (
         <TextField
           key={column}
@@ -33,7 +33,12 @@ function CellFields({ row, onDone }: FieldsProps): ReactElement {
           testID={`correct-${column}`}
         />
       ))}
-      <Button title={locale.t('common.done')} kind="outlined" onPress={() => onDone(cells)} testID="correct-done" />
+      <Button
+        title={locale.t('common.done')}
+        kind="outlined"
+        onPress={() => onDone(cells)}
+        testID="correct-done"
+      />
     </View>
   );
 }

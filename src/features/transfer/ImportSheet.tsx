@@ -21,7 +21,11 @@ function Confirm({ session }: { session: ImportSession }): ReactElement {
   const { t } = useLocale();
   const { step, progress, plan, settings, restoresSettings } = useStore(session.store);
   const isAsking = plan !== undefined && !isAnswered(plan);
-  const hasWork = plan && (changesSomething(plan) || plan.differences.length > 0 || (restoresSettings && Object.keys(settings).length > 0));
+  const hasWork =
+    plan &&
+    (changesSomething(plan) ||
+      plan.differences.length > 0 ||
+      (restoresSettings && Object.keys(settings).length > 0));
   return (
     <>
       {(step === 'writing' || (step === 'reading' && !plan)) && (

@@ -27,7 +27,8 @@ export function ImportSummary({
   const restoresSettings = useStore(store, (state) => state.restoresSettings);
   // A list of bills has no need to hear that it holds no splits.
   const kinds = KINDS.filter(
-    (kind) => kind === 'bills' || plan.counts[kind] > 0 || (plan.layouts.length === 0 && kind !== 'repayments'),
+    (kind) =>
+      kind === 'bills' || plan.counts[kind] > 0 || (plan.layouts.length === 0 && kind !== 'repayments'),
   );
   const count = (name: string, value: number, testID: string): ReactElement => (
     <Fact key={testID} name={name}>
@@ -41,13 +42,17 @@ export function ImportSummary({
       <Card>
         {madeOn && (
           <Fact name={t('restore.madeOn')}>
-            <Text variant="strong" testID="import-made-on">{format.dayWithYear(madeOn)}</Text>
+            <Text variant="strong" testID="import-made-on">
+              {format.dayWithYear(madeOn)}
+            </Text>
           </Fact>
         )}
         {kinds.map((kind) => count(t(`transfer.new.${kind}`), plan.counts[kind], `import-${kind}`))}
         {plan.alreadyStored > 0 && count(t('transfer.alreadyStored'), plan.alreadyStored, 'import-stored')}
         {!changesSomething(plan) && plan.differences.length + plan.questions.length === 0 && (
-          <Text variant="caption" color="secondary">{t('transfer.nothingNew')}</Text>
+          <Text variant="caption" color="secondary">
+            {t('transfer.nothingNew')}
+          </Text>
         )}
       </Card>
       {hasSettings && (

@@ -30,10 +30,16 @@ function OtherAnswer({ question, given, onAnswer }: QuestionProps): ReactElement
       value={text}
       onChange={setText}
       onSubmitEditing={submit}
-      error={isRefused ? causeText(locale, { is: question.topic === 'repeat' ? 'badRepeat' : 'badCurrency' }) : undefined}
+      error={
+        isRefused
+          ? causeText(locale, { is: question.topic === 'repeat' ? 'badRepeat' : 'badCurrency' })
+          : undefined
+      }
       Input={SheetInput}
       autoCorrect={false}
-      action={<IconButton icon="check" label={t('common.done')} onPress={submit} testID="answer-other-done" />}
+      action={
+        <IconButton icon="check" label={t('common.done')} onPress={submit} testID="answer-other-done" />
+      }
       testID="answer-other"
     />
   );

@@ -15,7 +15,15 @@ import { PreviewRow } from './PreviewRow';
 import { QuestionCard } from './QuestionCard';
 import type { ReviewItem } from './reviewItems';
 
-const Remark = ({ name, title, caption }: { name?: string; title: string; caption: string }): ReactElement => (
+const Remark = ({
+  name,
+  title,
+  caption,
+}: {
+  name?: string;
+  title: string;
+  caption: string;
+}): ReactElement => (
   <View accessible style={styles.remark}>
     {name !== undefined && <Text variant="strong">{name}</Text>}
     <Text>{title}</Text>
@@ -60,7 +68,9 @@ export function ReviewRow({ item, answers, onAnswer }: ReviewRowProps): ReactEle
         <Button
           title={t('restore.takeAll')}
           kind="link"
-          onPress={() => onAnswer({ ...answers, ...Object.fromEntries(item.keys.map((key) => [key, 'file'])) })}
+          onPress={() =>
+            onAnswer({ ...answers, ...Object.fromEntries(item.keys.map((key) => [key, 'file'])) })
+          }
           style={styles.link}
           testID="keep-all-file"
         />
@@ -68,7 +78,10 @@ export function ReviewRow({ item, answers, onAnswer }: ReviewRowProps): ReactEle
     case 'difference':
       return (
         <View style={styles.card}>
-          <DifferenceCard difference={item.difference} onAnswer={(keep) => answer(item.difference.key, keep)} />
+          <DifferenceCard
+            difference={item.difference}
+            onAnswer={(keep) => answer(item.difference.key, keep)}
+          />
         </View>
       );
     case 'problem': {
@@ -93,10 +106,16 @@ export function ReviewRow({ item, answers, onAnswer }: ReviewRowProps): ReactEle
     case 'leftOut': {
       const { file, row, name, reason } = item.row;
       const where = t('transfer.row', { number: row });
-      const why = reason === 'chosen' ? [] : [reason === 'known' ? t('transfer.alreadyStored') : t(`importReview.reason.${reason}`)];
+      const why =
+        reason === 'chosen'
+          ? []
+          : [reason === 'known' ? t('transfer.alreadyStored') : t(`importReview.reason.${reason}`)];
       return (
         <CardSlice {...item.place} testID="import-left-out">
-          <Remark title={name ? format.userText(excerpt(name)) : where} caption={format.facts(...why, file, where)} />
+          <Remark
+            title={name ? format.userText(excerpt(name)) : where}
+            caption={format.facts(...why, file, where)}
+          />
         </CardSlice>
       );
     }

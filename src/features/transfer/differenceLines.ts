@@ -43,7 +43,9 @@ function paymentLine({ t, format }: Locale, payment: Payment): string {
   const outcome = paidDate
     ? [format.money(moneyOf(payment)), t('payment.paidOn', { date: format.dayWithYear(paidDate) })]
     : [t('status.skipped')];
-  return format.facts(...present([t('due.on', { date: format.dayWithYear(dueDate) }), ...outcome, excerpt(note)]));
+  return format.facts(
+    ...present([t('due.on', { date: format.dayWithYear(dueDate) }), ...outcome, excerpt(note)]),
+  );
 }
 
 const personName = ({ t }: Locale, name: string, position: number): string =>
@@ -58,11 +60,20 @@ function splitLines(locale: Locale, split: Split): string[] {
       value: format.money({ amount: totals[position]?.total ?? 0, currency: split.currency }),
     }),
   );
-  return present([format.userText(split.title), split.date && format.dayWithYear(split.date), format.userText(split.group), ...shares]);
+  return present([
+    format.userText(split.title),
+    split.date && format.dayWithYear(split.date),
+    format.userText(split.group),
+    ...shares,
+  ]);
 }
 
 const repaymentLines = ({ format }: Locale, repayment: Repayment): string[] =>
-  present([format.money(repayment), repayment.paidOn && format.dayWithYear(repayment.paidOn), format.userText(repayment.group)]);
+  present([
+    format.money(repayment),
+    repayment.paidOn && format.dayWithYear(repayment.paidOn),
+    format.userText(repayment.group),
+  ]);
 
 export function differenceTitle(locale: Locale, difference: Difference): string {
   const { t, format } = locale;
@@ -74,15 +85,22 @@ export function differenceTitle(locale: Locale, difference: Difference): string 
 
 function allLines(locale: Locale, difference: Difference, side: Side, today: Day): string[] {
   if (difference.kind === 'bill') return billLines(locale, difference[side], today);
-  return difference.kind === 'split' ? splitLines(locale, difference[side]) : repaymentLines(locale, difference[side]);
+  return difference.kind === 'split'
+    ? splitLines(locale, difference[side])
+    : repaymentLines(locale, difference[side]);
 }
 
 /** For each side, what it says that the other does not. */
 export function differenceLines(locale: Locale, difference: Difference, today: Day): Record<Side, string[]> {
-  const [stored, file] = [allLines(locale, difference, 'stored', today), allLines(locale, difference, 'file', today)];
+  const [stored, file] = [
+    allLines(locale, difference, 'stored', today),
+    allLines(locale, difference, 'file', today),
+  ];
   const payments = (side: Side): string[] => {
     const unmatched = difference.kind === 'bill' ? [...difference.unmatched[side]] : [];
-    return firstFew(locale, unmatched.sort(comparePayments).reverse(), (payment) => paymentLine(locale, payment));
+    return firstFew(locale, unmatched.sort(comparePayments).reverse(), (payment) =>
+      paymentLine(locale, payment),
+    );
   };
   return {
     stored: [...stored.filter((line) => !file.includes(line)), ...payments('stored')],

@@ -109,7 +109,12 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
       const source = await reading;
       const plan = await planImport(source, answers, stage(show, 0.7, 1));
       if (answers === store.getState().answers)
-        store.setState({ plan, settings: differing(source.settings), madeOn: source.madeOn, step: 'reviewing' });
+        store.setState({
+          plan,
+          settings: differing(source.settings),
+          madeOn: source.madeOn,
+          step: 'reviewing',
+        });
     } catch (error) {
       noteError('import', error);
       store.setState({ plan: undefined, step: 'failed' });

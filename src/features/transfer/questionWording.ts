@@ -44,13 +44,18 @@ const ANSWERS = {
   settles: 'payment.rest.settles',
 } as const;
 
-/** One of those, a repeat, or days of reminders. */
+/** One of those, an end, a repeat, or days of reminders. */
 function answerName(locale: Locale, option: string): string {
   const { t, format } = locale;
   if (option in ANSWERS) return t(ANSWERS[option as keyof typeof ANSWERS]);
+  const [kind, value = ''] = option.split(' ');
+  if (kind === 'until') return t('schedule.until', { date: format.dayWithYear(value) });
+  if (kind === 'instalments') return t('schedule.instalments', { count: Number(value) });
   const cycle = readCycle(option, importWords);
   if (!cycle)
-    return format.facts(...option.split(' ').map((days) => offsetName(locale, Number(days) as ReminderOffset)));
+    return format.facts(
+      ...option.split(' ').map((days) => offsetName(locale, Number(days) as ReminderOffset)),
+    );
   if (cycle.isTwiceMonthly) return t('editor.twice');
   const repeatUnit = cycle.isOnce ? 'once' : cycle.unit;
   const repeat = repeatOf({ repeatUnit, repeatEvery: cycle.every, daysOfMonth: cycle.days });
@@ -61,6 +66,7 @@ export function wordingOf(locale: Locale, question: Question): Wording {
   const { t, format } = locale;
   const titleOf = (option: string): string => answerName(locale, option);
   const word = 'word' in question && question.word !== undefined ? excerpt(question.word) : '';
+  const quoted = (value: string): string => t('common.nameAndValue', { name: t('restore.file'), value });
   switch (question.topic) {
     case 'column': {
       const { table, column } = question;
@@ -75,8 +81,9 @@ export function wordingOf(locale: Locale, question: Question): Wording {
     case 'unused':
       return {
         title: t('importQuestion.unused', { name: headerName(locale, question.table, question.position) }),
-        text: format.userText(firstValue(question.table, question.position)),
-        titleOf: (option) => (option === NONE ? t('importReview.unused') : meaningName(locale, option as Matchable)),
+        text: quoted(firstValue(question.table, question.position)),
+        titleOf: (option) =>
+          option === NONE ? t('importReview.unused') : meaningName(locale, option as Matchable),
       };
     case 'dateOrder':
       return {
@@ -90,7 +97,7 @@ export function wordingOf(locale: Locale, question: Question): Wording {
         titleOf: (code) => code,
       };
     case 'repeat':
-      return { title: t('importQuestion.repeat'), text: word && format.userText(word), titleOf };
+      return { title: t('importQuestion.repeat'), text: word && quoted(word), titleOf };
     case 'word':
       return { title: t('importQuestion.word', { word }), text: format.userText(question.header), titleOf };
     case 'heading':
@@ -98,7 +105,8 @@ export function wordingOf(locale: Locale, question: Question): Wording {
     case 'unit':
       return {
         title: t('importQuestion.unit', { word }),
-        titleOf: (unit) => t(unit === 'perYear' ? 'importAnswer.perYear' : `repeat.unit.${unit as RepeatUnit}`),
+        titleOf: (unit) =>
+          t(unit === 'perYear' ? 'importAnswer.perYear' : `repeat.unit.${unit as RepeatUnit}`),
       };
     case 'update': {
       const terms = lastPeriod(question.stored);
@@ -123,7 +131,11 @@ export function wordingOf(locale: Locale, question: Question): Wording {
 const SHOWN = 5;
 
 /** The first few, and how many more there are. */
-export const firstFew = <Item>({ t }: Locale, items: readonly Item[], nameOf: (item: Item) => string): string[] => [
+export const firstFew = <Item>(
+  { t }: Locale,
+  items: readonly Item[],
+  nameOf: (item: Item) => string,
+): string[] => [
   ...items.slice(0, SHOWN).map(nameOf),
   ...(items.length > SHOWN ? [t('importReview.more', { number: items.length - SHOWN })] : []),
 ];

@@ -191,6 +191,7 @@ async function importing({ app, tap, arrive, open }: Guide) {
   await arrive('import-question', 'import-question');
   await open('answer-column-1', 'answer-dateOrder-dayFirst', 'import-dates');
   await tap('answer-dateOrder-dayFirst');
+  await tap('answer-update-separate');
   await tap('answer-pastDates-today');
   await open('import-column-2', 'import-bill', 'import-review');
   await tap('sheet-close');

@@ -89,7 +89,9 @@ export function createFiles(phone: FakePhone) {
 
   async function pickDirectoryAsync() {
     if (folderToPick) return { uri: folderToPick };
-    throw Object.assign(new Error('The file picker was cancelled by the user'), { code: 'ERR_PICKER_CANCELLED' });
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
   }
 
   return {
