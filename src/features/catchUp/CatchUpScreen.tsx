@@ -4,11 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { chipRow, ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
 import { List } from '@/components/list/List';
 import { confirmDiscard } from '@/components/overlay/confirm';
+import { OptionSheet } from '@/components/overlay/OptionSheet';
+import { openSheet } from '@/components/overlay/sheets';
 import { PinnedFooter } from '@/components/PinnedFooter';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -27,7 +30,6 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
 import { useSetting } from '@/state/settings';
-import { Menu } from '../editor/Menu';
 import { RealAmounts, SkipWarning } from './RealAmounts';
 import { useCatchUp, type AmountsControl } from './useCatchUp';
 
@@ -72,6 +74,15 @@ function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardP
   const { t, format } = locale;
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
   const first = format.day(bill.nextDueDate ?? until, until);
+  const openAnswers = (): void =>
+    openSheet(
+      <OptionSheet
+        title={format.userText(bill.name)}
+        options={ANSWERS.map((value) => ({ value, title: answerName(locale, value) }))}
+        chosen={answer}
+        onChoose={onAnswer}
+      />,
+    );
   return (
     <Card style={styles.card} testID="catch-up-bill">
       <View accessible>
@@ -94,11 +105,11 @@ function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardP
         <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
       ) : (
         <View style={chipRow}>
-          <Menu
-            title={format.userText(bill.name)}
-            options={ANSWERS.map((value) => ({ value, title: answerName(locale, value) }))}
-            chosen={answer}
-            onChoose={onAnswer}
+          <Chip
+            title={answerName(locale, answer)}
+            label={t('common.nameAndValue', { name: bill.name, value: answerName(locale, answer) })}
+            endIcon="arrow-drop-down"
+            onPress={openAnswers}
             testID="catch-up-answer"
           />
         </View>
