@@ -8,34 +8,55 @@ const { ROOT, isAppSource, namesImported } = require('./namesImported');
  */
 const CHECKED = {
   '@gorhom/bottom-sheet': '5.2.14',
+  'expo-notifications': '57.0.26',
   'expo-sqlite': '57.0.7',
   'react-native-gesture-handler': '2.32.0',
   'react-native-reanimated': '4.5.1',
   'react-native-svg': '15.15.4',
 };
 
-/**
- * When the library's file `from` imports `part`, it gets an empty module. A part that the library offers to apps
- * has `onlyUsing`: the names known to work without it. If the app imports any other name, the part stays.
- */
+/** The names known to work without the parts below. If the app imports any other, that library keeps those parts. */
+const WORKING_NAMES = {
+  '@gorhom/bottom-sheet': /^(default|BottomSheet(ScrollView|TextInput|View))$/,
+  'expo-notifications': /^(?!getExpoPushTokenAsync|setAutoServerRegistrationEnabledAsync)/,
+  'react-native-gesture-handler': /^(Gesture|GestureDetector|GestureHandlerRootView)$/,
+  'react-native-reanimated':
+    /^(default|Easing|cancelAnimation|interpolate|use(AnimatedStyle|DerivedValue|SharedValue)|with(Spring|Timing))$/,
+  'react-native-svg': /^(default|Svg|Defs|G|LinearGradient|Path|Rect|Stop)$/,
+};
+
+/** When the library's file `from` imports `part`, it gets an empty module. */
 const UNUSED_PARTS = [
   {
-    library: 'react-native-reanimated',
-    from: /^(src|lib\/module)\/(layoutReanimation\/)?index\.[jt]s$/,
-    part: /defaultAnimations|defaultTransitions|screenTransition/,
-    onlyUsing: /^(default|Easing|ReduceMotion|cancelAnimation|(use|with|interpolate|runOn)\w*)$/,
+    library: '@gorhom/bottom-sheet',
+    from: /^(src|lib\/module)\/(components\/bottomSheetScrollable\/)?index\.[jt]s$/,
+    part: /\/(bottomSheet(Modal|ModalProvider|Backdrop)|BottomSheet\w+List)$/,
+  },
+  {
+    library: 'expo-notifications',
+    from: /^build\/index\.js$/,
+    part: /getExpoPushTokenAsync|DevicePushTokenAutoRegistration/,
   },
   {
     library: 'react-native-gesture-handler',
     from: /^(src|lib\/module)\/index\.[jt]s$/,
-    part: /components\/(Pressable|DrawerLayout|Swipeable)$/,
-    onlyUsing: /^(Gesture|GestureDetector|GestureHandlerRootView)$/,
+    part: /components\/(Pressable|DrawerLayout|Swipeable|gestureHandlerRootHOC)$/,
+  },
+  {
+    library: 'react-native-reanimated',
+    from: /^(src|lib\/module)\/(layoutReanimation\/)?index\.[jt]s$/,
+    part: /\/(defaultAnimations|defaultTransitions|screenTransition|css|interpolateColor|jestUtils|PerformanceMonitor)$/,
+  },
+  {
+    library: 'react-native-reanimated',
+    from: /^src\/(animation|hook|platformFunctions|layoutReanimation\/animationBuilder)\/index\.ts$/,
+    part: /\/(clamp|decay|repeat|sequence|Keyframe|getRelativeCoords|use(AnimatedKeyboard|AnimatedSensor|FrameCallback|Timestamp))$/,
+    isNeededOnWeb: true,
   },
   {
     library: 'react-native-svg',
     from: /^src\/(ReactNativeSVG|elements)\.ts$/,
-    part: /^\.\/(xml|deprecated|fabric|utils\/fetchData|elements\/filters\/\w+)$/,
-    onlyUsing: /^(default|Svg|Circle|Defs|G|Line|LinearGradient|Path|Rect|Stop)$/,
+    part: /^\.\/(xml|deprecated|fabric|utils\/fetchData|elements\/(?!(Shape|Svg|Defs|G|LinearGradient|Path|Rect|Stop)$).+)$/,
   },
   // Called only behind IS_WEB.
   {
@@ -55,17 +76,19 @@ const installedVersion = (library) =>
 /** Returns a function that says whether an import of a release build gets an empty module. */
 function findUnusedParts(namesOf = namesImported, versionOf = installedVersion) {
   const isChecked = Object.entries(CHECKED).every(([library, version]) => versionOf(library) === version);
-  const unused = UNUSED_PARTS.filter(
-    ({ library, onlyUsing }) =>
-      isChecked && (!onlyUsing || namesOf(library)?.every((name) => onlyUsing.test(name))),
+  const keptWhole = Object.keys(WORKING_NAMES).filter(
+    (library) => !namesOf(library)?.every((name) => WORKING_NAMES[library].test(name)),
   );
+  const unused = UNUSED_PARTS.filter(({ library }) => isChecked && !keptWhole.includes(library));
   if (unused.length < UNUSED_PARTS.length)
     console.warn('A library or its use has changed, so the bundle is larger. See scripts/emptiedModules.js.');
 
   return (importer, name, platform) => {
     const [, owner, file] =
       /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)\/(.+)/.exec(importer.replaceAll('\\', '/')) ?? [];
-    const isCut = unused.some(({ library, onlyUsing }) => onlyUsing && `${name}/`.startsWith(`${library}/`));
+    const isCut = unused.some(
+      ({ library }) => library in WORKING_NAMES && `${name}/`.startsWith(`${library}/`),
+    );
     if (isCut && !isAppSource(importer) && !(owner in CHECKED))
       throw new Error(`${importer} imports ${name}, and may need a part that emptiedModules.js leaves out.`);
     return unused.some(
