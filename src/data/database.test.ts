@@ -106,7 +106,7 @@ it.each(versions)('has not edited the migration that wrote format %i', async (ve
 /** What a fixture holds, with the few things that today's format spells another way. */
 function inTodaysTerms(json: string, version: number) {
   // Format 1 stored a made-up name for an unnamed person, who now follows the language.
-  const held = JSON.parse(json.replace(/"Person \d"/g, '""'));
+  const held = JSON.parse(version < 3 ? json.replace(/"Person \d"/g, '""') : json);
   for (const bill of version < 3 ? held.bills : []) {
     delete bill.estimate;
     delete bill.lastAutomaticDate;

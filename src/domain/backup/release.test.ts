@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { strFromU8, unzipSync } from 'fflate';
 import { parse } from 'papaparse';
 import { describe, expect, it } from 'vitest';
@@ -9,7 +9,7 @@ const fixture = (path: string) => readFileSync(`tests/fixtures/${path}`);
 
 const exportOf = (version: string) =>
   Object.fromEntries(
-    ['bills.csv', 'payments.csv', 'splits.csv'].map((name) => [
+    readdirSync(`tests/fixtures/export-${version}`).map((name) => [
       name,
       String(fixture(`export-${version}/${name}`)),
     ]),
@@ -28,11 +28,13 @@ const migrated = async (format: number) =>
 describe.each([
   ['1.0.0', 1],
   ['1.1.0', 2],
+  ['1.2.0', 3],
 ])('an export of %s', (version, format) => {
   const files = exportOf(version);
+  const count = format < 3 ? 3 : 4;
 
   it('is read exactly, and not as a list', async () =>
-    expect(await opened(files)).toMatchObject({ exports: { length: 3 }, tables: [], problems: [] }));
+    expect(await opened(files)).toMatchObject({ exports: { length: count }, tables: [], problems: [] }));
 
   it('imports to the same data as its database migrates to', async () =>
     expect(await (await imported(files)).readEverything()).toEqual(await migrated(format)));
@@ -41,7 +43,7 @@ describe.each([
     const titled = Object.fromEntries(
       Object.entries(files).map(([name, text]) => [name, `My copy\n${text}`]),
     );
-    expect((await opened(titled)).tables).toHaveLength(3);
+    expect((await opened(titled)).tables).toHaveLength(count);
     expect(await (await imported(titled)).readEverything()).toEqual(await migrated(format));
   });
 
