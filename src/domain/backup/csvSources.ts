@@ -9,7 +9,7 @@ import { PAYMENTS_CSV, writePayment } from './paymentsCsv';
 import { REPAYMENTS_CSV, writeRepayment } from './repaymentsCsv';
 import { SPLITS_CSV, writeSplit } from './splitsCsv';
 
-const ROWS_PER_STEP = 500;
+const ROWS_PER_STEP = 1000;
 
 interface CsvSource {
   name: string;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { commit } from '@/components/commit';
 import { closeSheet } from '@/components/overlay/sheets';
 import { showToast } from '@/components/overlay/toast';
+import type { ReportProgress } from '@/domain/backup/backup';
 import type { Day } from '@/domain/calendar/day';
 import { hasOwnFiles, openImport } from '@/domain/importing/openImport';
 import { isAnswered, planImport, type ImportPlan, type ImportSource } from '@/domain/importing/planImport';
@@ -39,9 +40,13 @@ export interface ImportSession {
   confirm: () => Promise<void>;
 }
 
+/** The sheet can be scrolled and closed meanwhile, so an import pauses more often than a bar alone needs. */
+const importStage = (show: ShowProgress, from: number, to: number): ReportProgress =>
+  stage(show, from, to, 50);
+
 async function readSource(files: readonly PickedFile[], show: ShowProgress): Promise<ImportSource> {
-  const stored = await readEverything(stage(show, 0, 0.1));
-  const opened = await openImport(files, importWords, stage(show, 0.1, 0.7));
+  const stored = await readEverything(importStage(show, 0, 0.1));
+  const opened = await openImport(files, importWords, importStage(show, 0.1, 0.7));
   const { currency: defaultCurrency, defaultOffsets } = settingsStore.getState();
   const timestamp = new Date(now()).toISOString();
   return {
@@ -107,7 +112,7 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
     store.setState({ answers, step: 'reading' });
     try {
       const source = await reading;
-      const plan = await planImport(source, answers, stage(show, 0.7, 1));
+      const plan = await planImport(source, answers, importStage(show, 0.7, 1));
       if (answers === store.getState().answers)
         store.setState({
           plan,
@@ -125,7 +130,7 @@ export function startImport(files: readonly PickedFile[]): ImportSession {
     const { step, plan, settings, restoresSettings } = store.getState();
     if (step !== 'reviewing' || !plan || !isAnswered(plan)) return;
     store.setState({ step: 'writing', progress: 0 });
-    if (!(await commit(() => storeImport(plan, stage(show, 0, 0.9)))))
+    if (!(await commit(() => storeImport(plan, importStage(show, 0, 0.9)))))
       return store.setState({ step: 'reviewing' });
 
     const source = await reading;

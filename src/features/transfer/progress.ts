@@ -2,15 +2,20 @@ import { useState } from 'react';
 import type { ReportProgress } from '@/domain/backup/backup';
 import { now } from '@/platform/clock';
 
-const MS_BETWEEN_DRAWS = 50;
+const MS_BETWEEN_DRAWS = 150;
 
 export type ShowProgress = (fraction: number) => void;
 
 /** Reports a stage that fills `from` to `to` of the bar, and pauses just often enough for it to be drawn. */
-export function stage(show: ShowProgress, from: number, to: number): ReportProgress {
+export function stage(
+  show: ShowProgress,
+  from: number,
+  to: number,
+  pauseEvery = MS_BETWEEN_DRAWS,
+): ReportProgress {
   let shownAt = now();
   return async (done) => {
-    if (Math.abs(now() - shownAt) < MS_BETWEEN_DRAWS) return;
+    if (Math.abs(now() - shownAt) < pauseEvery) return;
     show(from + done * (to - from));
     await new Promise((resolve) => setTimeout(resolve));
     shownAt = now();
