@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Totals } from '@/components/Amount';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { chipRow, ChoiceChips } from '@/components/form/ChoiceChips';
 import { Field } from '@/components/form/Field';
+import { Menu } from '@/components/form/Menu';
 import { List } from '@/components/list/List';
 import { confirmDiscard } from '@/components/overlay/confirm';
-import { OptionSheet } from '@/components/overlay/OptionSheet';
-import { openSheet } from '@/components/overlay/sheets';
 import { PinnedFooter } from '@/components/PinnedFooter';
 import type { ScreenProps } from '@/components/routes';
 import { Screen } from '@/components/Screen';
@@ -74,15 +72,6 @@ function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardP
   const { t, format } = locale;
   const { count, totals } = totalOwed([bill], { to: until }, useSetting('currency'));
   const first = format.day(bill.nextDueDate ?? until, until);
-  const openAnswers = (): void =>
-    openSheet(
-      <OptionSheet
-        title={format.userText(bill.name)}
-        options={ANSWERS.map((value) => ({ value, title: answerName(locale, value) }))}
-        chosen={answer}
-        onChoose={onAnswer}
-      />,
-    );
   return (
     <Card style={styles.card} testID="catch-up-bill">
       <View accessible>
@@ -105,11 +94,11 @@ function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardP
         <AnswerChips label={bill.name} answer={answer} onAnswer={onAnswer} testID="catch-up-bill" />
       ) : (
         <View style={chipRow}>
-          <Chip
-            title={answerName(locale, answer)}
-            label={t('common.nameAndValue', { name: bill.name, value: answerName(locale, answer) })}
-            endIcon="arrow-drop-down"
-            onPress={openAnswers}
+          <Menu
+            title={format.userText(bill.name)}
+            options={ANSWERS.map((value) => ({ value, title: answerName(locale, value) }))}
+            chosen={answer}
+            onChoose={onAnswer}
             testID="catch-up-answer"
           />
         </View>

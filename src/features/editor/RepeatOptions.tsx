@@ -14,10 +14,10 @@ import { END_CHOICES, suggestedLastDay } from '@/features/bills/endForm';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { readDeviceLocale } from '@/platform/deviceLocale';
+import { Menu } from '../../components/form/Menu';
 import { fillIn, type EditorProps } from './billForm';
 import { halfMonthDays, repeatIn, rulesInUse, unitOf, type DatesForm } from './datesForm';
 import { Hint } from './Hint';
-import { Menu } from './Menu';
 import { NthDayMenus, RuleFields } from './RuleFields';
 
 /** Not a day, but the way to the rules that few bills need. */

@@ -18,9 +18,9 @@ import { LAST, WEEKDAYS, weekendOfRegion } from '@/domain/calendar/weekend';
 import { capitalize } from '@/i18n/dateFormat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { readDeviceLocale } from '@/platform/deviceLocale';
+import { Menu } from '../../components/form/Menu';
 import type { BillControl } from './billForm';
 import { repeatIn, rulesInUse, type DatesForm } from './datesForm';
-import { Menu } from './Menu';
 
 interface RuleProps {
   dates: DatesForm;
