@@ -153,7 +153,7 @@ test("the form takes a payer, their details and a group, which fills in next tim
 }) => {
   await app.openAt(NOON);
   await app.tap('tab-splitter');
-  await expect(app.id('open-saved-splits')).toContainText('Saved & owed');
+  await expect(app.id('open-saved-splits')).toContainText('Splits & debts');
   await app.id('split-total').fill('90');
   await app.tap('split-add-person');
   await expect(app.id('split-group')).toBeHidden();
