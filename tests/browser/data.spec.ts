@@ -147,7 +147,7 @@ test.describe('with notifications allowed', () => {
     await tour(app, async () => undefined);
     await app.openBill('Offline');
     await app.markPaid();
-    expect((await app.exportFiles(3))['payments.csv']).toContain('Offline');
+    expect((await app.exportFiles(4))['payments.csv']).toContain('Offline');
     expect(requests.filter((url) => !url.endsWith('favicon.ico'))).toEqual([]);
   });
 });
