@@ -34,7 +34,7 @@ function guideFor(app: App, visit: Visit) {
 
 type Guide = ReturnType<typeof guideFor>;
 
-async function home({ app, visit, tap, open }: Guide) {
+async function home({ app, visit, tap, open, sheet }: Guide) {
   await app.goHome();
   await visit('dashboard');
   await open('open-reminders', 'reminder-row', 'reminders');
@@ -43,12 +43,14 @@ async function home({ app, visit, tap, open }: Guide) {
   await tap('back');
   await open('on-time-unpaid', 'catch-up-confirm', 'catch-up-all');
   await open('catch-up-all-today', 'catch-up-amount', 'catch-up-amounts');
+  await sheet('catch-up-answer', 'catch-up-answer');
   await tap('back');
 }
 
 async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog }: Guide) {
   await app.openBill(MIXED_NAME);
-  await visit('autopay-bill');
+  await arrive('cancel-by', 'autopay-bill');
+  await sheet('move-date', 'move-date');
   await app.openBill(LONG_WORD);
   await visit('varying-bill');
   await sheet('edit-date-amount', 'date-amount');
@@ -57,10 +59,25 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
   await openSheet('mark-paid');
   await app.id('paid-amount').fill('1200+34');
   await visit('pay-estimate');
+  await open('payment-more', 'late-fee', 'pay-more');
+  await open('payment-partial', 'full-amount', 'pay-part-of-estimate');
+  await tap('payment-partial');
   await app.id('paid-date').fill('2025-02-02');
   await dialog('payment-save', 'paid-early');
   await app.id('paid-date').fill('2027-03-01');
   await open('payment-save', 'undo', 'toast');
+
+  await app.openBill(MIXED_NAME);
+  await openSheet('mark-paid');
+  await app.id('paid-amount').fill('54');
+  await dialog('payment-save', 'pay-off');
+  await dialog('sheet-close', 'discard-payment', 'confirm');
+  await app.openBill('Music');
+  await sheet('bill-payment-row', 'automatic-payment');
+  await tap('cancel-bill');
+  await openSheet('restart-bill');
+  await open('restart-end-count', 'restart-instalments', 'restart-repeating-bill');
+  await dialog('sheet-close', 'discard-restart', 'confirm');
 
   await app.openBill('Dentist');
   await tap('skip');
@@ -102,7 +119,14 @@ async function editor({ app, visit, tap, open, openSheet, sheet, dialog }: Guide
   await sheet('bill-currency', 'currencies');
   await openSheet('bill-month-day');
   await visit('month-day');
-  await tap('option-twice');
+  await open('option-weekday', 'bill-nth-weekday', 'weekday-rule');
+  await sheet('bill-nth-weekday', 'nth-weekday');
+  await app.choose('bill-month-day', 'workingDay');
+  await app.choose('bill-month-day', 'rules');
+  await tap('bill-has-cancel-by');
+  await open('some-months', 'month-1', 'all-rules');
+  await tap('some-months');
+  await app.choose('bill-month-day', 'twice');
   await openSheet('bill-end');
   await visit('bill-end');
   await tap('option-count');
@@ -136,7 +160,7 @@ async function history({ tap, open, sheet }: Guide) {
   await open('tab-charts', 'category-bar', 'charts');
 }
 
-async function splitter({ app, tap, open }: Guide) {
+async function splitter({ app, tap, open, sheet }: Guide) {
   await tap('tab-splitter');
   await app.id('split-total').fill('9999999');
   await tap('tip-15');
@@ -147,12 +171,18 @@ async function splitter({ app, tap, open }: Guide) {
   await app.id('split-person-amount').first().fill('9999999');
   await open('split-person-name', 'split-spread-tax', 'split-by-amount');
   await tap('method-equal');
+  await tap('split-details');
+  await open('split-form-payer-0', 'split-pay-to', 'split-details');
+  await app.id('split-group').fill(LONG_WORD);
   await open('split-calculate', 'split-copy', 'split-result');
   await tap('split-save');
   await app.id('split-payer-0').waitFor();
   await open('split-new', 'split-name-offer', 'new-split');
   await open('open-saved-splits', 'owed-row', 'saved-splits');
-  await app.id('saved-split').getByText(LONG_WORD).first().click();
+  await sheet('share-owed', 'share-group');
+  await sheet('owed-row', 'repay');
+  await open('settle-debt', 'repayment-row', 'repaid');
+  await app.id('saved-split').getByText(LONG_WORD).last().click();
   await open('split-paid-back', 'split-payer-none', 'saved-split');
   await tap('split-edit');
   await app.id('split-total').fill('90');
@@ -198,6 +228,18 @@ async function importing({ app, tap, arrive, open }: Guide) {
   await tap('dialog-confirm');
 }
 
+async function clockGoneBack({ app, tap, arrive, open }: Guide) {
+  await app.goHome();
+  const now = await app.page.evaluate(() => Date.now());
+  await app.jumpTo('2027-02-20T12:00:00Z');
+  await arrive('clock-right', 'clock-question');
+  await open('clock-right', 'clock-mending', 'clock-mending');
+  await tap('sheet-close');
+  await arrive('clock-banner', 'clock-banner');
+  await app.jumpTo(new Date(now).toISOString());
+  await expect(app.id('clock-banner')).toBeHidden();
+}
+
 /** Visits every screen, sheet and dialog of an app that holds `tourHousehold`. */
 export async function tour(app: App, visit: Visit) {
   const guide = guideFor(app, async (name) => {
@@ -205,5 +247,6 @@ export async function tour(app: App, visit: Visit) {
     // A toast would hold up the next tap beneath it.
     if (await app.id('toast').isVisible()) await app.page.clock.fastForward(20_000);
   });
-  for (const leg of [home, details, editor, history, splitter, settings, importing]) await leg(guide);
+  for (const leg of [home, details, editor, history, splitter, settings, importing, clockGoneBack])
+    await leg(guide);
 }

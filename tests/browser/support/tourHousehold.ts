@@ -18,8 +18,14 @@ export function tourHousehold(currency: string, rent?: number): Backup {
       4500,
       '2027-03-15',
       { currency: 'KWD', daysOfMonth: [15, 31] },
-      { instalments: 12, autopayFrom: TODAY },
+      {
+        instalments: 12,
+        autopayFrom: TODAY,
+        cancelBy: '2027-03-14',
+        payTo: `https://example.com/${LONG_WORD}`,
+      },
     ],
+    ['Music', 1099, '2027-03-07', { currency }, { autopayFrom: '2027-03-01' }],
     ['Dentist', 9000, TODAY, { currency }, { endsOn: TODAY }],
   );
   const split = splitAmong([LONG_WORD, 'علي', ''], { title: LONG_WORD, currency, subtotal: 999_999_999 });

@@ -63,8 +63,11 @@ export async function openPicker(
   testID: string,
 ): Promise<{ request: PickerRequest; close: (timestamp: number) => void }> {
   await tap(testID);
-  if (device.os === 'android') return device.datePicker.dialog();
-  const [view] = findAll(({ name }) => name === 'RNDateTimePicker');
+  if (device.os === 'android') return device.datePicker.dialog()!;
+  // Other fields may have theirs open too. A field's picker is the first one after it.
+  const field = byId(testID);
+  const views = findAll((view) => view === field || view.name === 'RNDateTimePicker');
+  const view = views[views.indexOf(field) + 1];
   return {
     request: { ...view.props, value: view.props.date },
     close: (timestamp) => app().fabric.send(view, 'topChange', { timestamp }),
@@ -74,6 +77,9 @@ export async function openPicker(
 /** Chooses `YYYY-MM-DD` or `HH:mm`. */
 export async function pick(testID: string, choice: string) {
   const { request, close } = await openPicker(testID);
+  const { first = choice, last = choice } = device.datePicker.daysOf(request);
+  if (choice < first || choice > last)
+    throw new Error(`The picker offers ${first} to ${last}, not ${choice}`);
   await perform(() => close(device.datePicker.timestampFor(request, choice)));
 }
 
@@ -119,7 +125,16 @@ export async function swipe(testID: string, distance: number) {
   await perform(() => drag.end(distance));
 }
 
-export const pressBack = () => perform(() => app().emit('hardwareBackPress'));
+/** A dialog has a window of its own, which takes the key before the app hears of it. */
+export function pressBack() {
+  const { alerts } = device.system;
+  const picker = device.datePicker.dialog();
+  return perform(() => {
+    if (picker) picker.dismiss();
+    else if (alerts.length === 0) app().emit('hardwareBackPress');
+    else if (alerts[0].dismiss) alerts.shift()!.dismiss!();
+  });
+}
 
 export async function answerAlert(title: string, button: string) {
   const alert = device.system.alerts.shift();

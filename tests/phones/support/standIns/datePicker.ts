@@ -11,15 +11,23 @@ export interface PickerRequest {
 
 /** The system's date and time pickers. iOS draws its own as a view; Android opens a dialog. */
 export function createDatePicker(phone: FakePhone) {
-  let dialog: { request: PickerRequest; close: (timestamp: number) => void } | undefined;
+  let dialog: { request: PickerRequest; close: (timestamp: number) => void; dismiss: () => void } | undefined;
   const zoneOf = ({ timeZoneName }: PickerRequest) => timeZoneName || phone.timeZone();
 
   const dialogModule = ({ expose }: Bridge, action: string) =>
     expose({
       open: (request: PickerRequest) =>
-        new Promise(
-          (resolve) => (dialog = { request, close: (timestamp) => resolve({ action, timestamp }) }),
-        ),
+        new Promise((resolve) => {
+          const answer = (result: object) => {
+            dialog = undefined;
+            resolve(result);
+          };
+          dialog = {
+            request,
+            close: (timestamp) => answer({ action, timestamp }),
+            dismiss: () => answer({ action: 'dismissedAction' }),
+          };
+        }),
     });
 
   function limitOf(request: PickerRequest, instant: number | undefined, edge: string) {
@@ -37,7 +45,8 @@ export function createDatePicker(phone: FakePhone) {
       RNCMaterialDatePicker: {},
       RNCMaterialTimePicker: {},
     }),
-    dialog: () => dialog!,
+    /** Android's, while it is open. */
+    dialog: () => dialog,
     /** The day that a picker opens on, and the first and last that it offers. */
     daysOf: (request: PickerRequest) => ({
       first: limitOf(request, request.minimumDate, '00:00'),

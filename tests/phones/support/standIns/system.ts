@@ -4,6 +4,8 @@ interface Alert {
   title: string;
   /** By their words. */
   buttons: Record<string, () => void>;
+  /** What Android's Back button does, unless the alert is not cancelable. */
+  dismiss?: () => void;
 }
 
 type Callback = (...args: unknown[]) => void;
@@ -24,9 +26,15 @@ export function createSystem() {
   };
 
   function modules({ callBack, expose }: Bridge) {
-    const showAlert = (title: string, answers: [string, ...unknown[]][], answer: Callback) =>
+    const showAlert = (
+      title: string,
+      answers: [string, ...unknown[]][],
+      answer: Callback,
+      isCancelable = false,
+    ) =>
       void seen.alerts.push({
         title,
+        dismiss: isCancelable ? () => callBack(answer, 'dismissed') : undefined,
         buttons: Object.fromEntries(
           answers.map(([text, ...args]) => [text, () => callBack(answer, ...args)]),
         ),
@@ -56,6 +64,7 @@ export function createSystem() {
               .filter(([button]) => alert[button])
               .map(([button, key]) => [alert[button], 'clicked', key]),
             answer,
+            Boolean(alert.cancelable),
           ),
       },
       ActionSheetManager: {
