@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { answerAlert, tap } from './support/person';
+import { device } from './support/device';
+import { answerAlert, tap, type } from './support/person';
 import { launchBehind, onBill, openRepayment } from './support/places';
 import { findAll } from './support/screen';
 
@@ -84,6 +85,16 @@ test('the splitter', async () => {
   await tap('method-custom');
   expect(keypads()).toEqual({ ...always, 'split-person-amount': AMOUNT });
   expect(uncorrected()).toContain('split-pay-to');
+});
+
+test("an import's typed answer and corrections, which are read as the file's own text", async () => {
+  const bytes = Buffer.from('name,amount,due,repeat\nPiano,30,2027-04-20,now and then');
+  device.files.willPick([{ name: 'bills.csv', bytes }]);
+  await tap('tab-settings', 'import-csv');
+  expect(keypads()).toEqual({ 'answer-other': LETTERS });
+  await type('answer-other', 'monthly');
+  await tap('answer-other-done', 'import-correct');
+  expect(keypads()).toMatchObject({ 'correct-name': LETTERS, 'correct-amount': LETTERS });
 });
 
 test('paying back', async () => {

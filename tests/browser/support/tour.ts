@@ -211,7 +211,13 @@ async function importing({ app, tap, arrive, open }: Guide) {
   const backup = readFileSync(await (await download).path());
   // With a setting changed since, the backup offers to restore the settings too.
   await tap('hide-amounts');
+  // And with a bill changed since, it asks which to keep.
+  await app.openBill('Gym');
+  await tap('edit-bill');
+  await app.fillBill({ name: 'Pool' });
+  await app.saveBill();
   await app.pickFiles({ 'backup.zip': backup });
+  await app.id('import-difference').waitFor();
   await arrive('import-settings', 'restore');
   await tap('sheet-close');
   await app.pickFiles({ 'letter.csv': 'Dear Sam' });
@@ -224,8 +230,12 @@ async function importing({ app, tap, arrive, open }: Guide) {
   await tap('answer-update-separate');
   await tap('answer-pastDates-today');
   await open('import-column-2', 'import-bill', 'import-review');
+  await open('import-correct', 'correct-done', 'import-correct');
   await tap('sheet-close');
   await tap('dialog-confirm');
+  await app.pickFiles({ 'bills.csv': 'name,amount,due,repeat\nPiano,30,2027-04-20,now and then' });
+  await arrive('answer-other', 'import-other-answer');
+  await tap('sheet-close');
 }
 
 async function clockGoneBack({ app, tap, arrive, open }: Guide) {
