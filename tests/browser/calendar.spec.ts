@@ -37,6 +37,24 @@ test('a day lists its bills, totals and lists all that is owed by then, and each
   await expect(app.id('calendar-owed')).toHaveText([/Rent/]);
 });
 
+test("a last day to cancel is marked and listed with no amount, and a yearly bill's comes round", async ({
+  app,
+}) => {
+  await app.openAt(NOON);
+  await app.importBackup(
+    billsOf(['Cover', 9000, '2026-12-20', { repeatUnit: 'year' }, { cancelBy: '2026-03-12' }]),
+  );
+  await app.tap('open-calendar');
+  await expect(app.id('row-cancel-by')).toBeHidden();
+  await expect(app.id('calendar-day-2027-03-12')).toHaveAccessibleName(/Last day to cancel$/);
+  await app.tap('calendar-day-2027-03-12');
+  await expect(app.id('row-cancel-by')).toHaveText(/Cover[^$]*Mar 12[^$]*$/);
+  await app.tap('row-cancel-by');
+  await app.tap('cancel-by-keep');
+  await app.tap('back');
+  await expect(app.id('row-cancel-by')).toBeHidden();
+});
+
 test.describe('in Santiago, where a clock change skips midnight', () => {
   test.use({ timezoneId: 'America/Santiago', locale: 'en-GB' });
   test('every day is there once, weeks start on Monday, and today moves on', async ({ app, page }) => {

@@ -3,12 +3,14 @@ import {
   dayOfMonth,
   firstDayOf,
   lastDayOf,
+  laterOf,
   toDayNumber,
   type Day,
   type Month,
 } from '../calendar/day';
 import { monthsRange } from '../history/history';
 import type { Payment } from '../payments/payment';
+import { listCancelDays } from './agenda';
 import type { Bill } from './bill';
 import { openDates } from './schedule';
 
@@ -24,7 +26,7 @@ export function weeksOf(month: Month, firstWeekday: number): Day[][] {
   );
 }
 
-export const DAY_MARKS = ['overdue', 'due', 'paid'] as const;
+export const DAY_MARKS = ['overdue', 'due', 'paid', 'cancelBy'] as const;
 export type DayMark = (typeof DAY_MARKS)[number];
 
 /** What each day of a month has, by due date. A day can have both open and paid dates. */
@@ -41,5 +43,7 @@ export function marksOf(
   for (const bill of bills)
     for (const { dueDate } of openDates(bill, range)) mark(dueDate, dueDate < today ? 'overdue' : 'due');
   for (const { dueDate, state, settles } of payments) if (state === 'paid' && settles) mark(dueDate, 'paid');
+  for (const { day } of listCancelDays(bills, laterOf(firstDayOf(month), today), lastDayOf(month)))
+    mark(day, 'cancelBy');
   return marks;
 }

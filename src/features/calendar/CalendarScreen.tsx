@@ -13,22 +13,25 @@ import { Text } from '@/components/Text';
 import { BarAction } from '@/components/TopBar';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import { listOwed, totalOwed, type OwedDate } from '@/domain/bills/agenda';
+import { listCancelDays, listOwed, totalOwed, type CancelDay, type OwedDate } from '@/domain/bills/agenda';
 import { marksOf } from '@/domain/bills/monthMarks';
-import { addDays, earlierOf, firstDayOf, monthOf, type Day } from '@/domain/calendar/day';
+import { addDays, earlierOf, firstDayOf, laterOf, monthOf, type Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useBills } from '@/state/bills';
 import { usePaymentsDueIn } from '@/state/payments';
 import { useSetting } from '@/state/settings';
+import { CancelByRow } from '../bills/CancelByRow';
 import { editPayment } from '../payments/openPayment';
 import { OwedRow } from '../payments/OwedRow';
 import { PaymentRow } from '../payments/PaymentRow';
 import { MonthGrid } from './MonthGrid';
 
 type Entry = { key: string } & (
-  { kind: 'owed' | 'earlier'; owed: OwedDate } | { kind: 'payment'; payment: Payment }
+  | { kind: 'owed' | 'earlier'; owed: OwedDate }
+  | { kind: 'payment'; payment: Payment }
+  | { kind: 'cancelBy'; cancel: CancelDay }
 );
 type Row = (Entry & { place: Place }) | { key: string; kind: 'heading' };
 
@@ -83,6 +86,11 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
 
   const ofDay = inOneCard([
     ...listOwed(bills, { from: day, to: day }, format.compareNames).map(owedEntry('owed')),
+    ...listCancelDays(bills, laterOf(day, today), day).map((cancel): Entry => ({
+      key: `cancel ${cancel.bill.id}`,
+      kind: 'cancelBy',
+      cancel,
+    })),
     ...payments
       .filter(({ dueDate }) => dueDate === day)
       .map((payment): Entry => ({ key: payment.id, kind: 'payment', payment })),
@@ -96,11 +104,13 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactEl
   const rows: Row[] =
     earlier.length > 0 ? [...ofDay, { key: 'earlier', kind: 'heading' }, ...earlier] : ofDay;
 
-  const onOpen = (billId: string, dueDate: Day): void =>
+  const onOpen = (billId: string, dueDate?: Day): void =>
     navigation.navigate('BillDetail', { billId, dueDate });
 
   function renderRow(row: Row): ReactElement {
     if (row.kind === 'heading') return <SectionHeading title={t('calendar.earlier')} />;
+    if (row.kind === 'cancelBy')
+      return <CancelByRow {...row.cancel} today={today} onOpen={onOpen} {...row.place} />;
     if (row.kind === 'payment')
       return (
         <PaymentRow payment={row.payment} onPress={editPayment} testID="calendar-payment" {...row.place} />

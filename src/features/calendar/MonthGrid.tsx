@@ -22,15 +22,17 @@ import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { firstWeekday } from '@/platform/weekStart';
 
-/** Three shapes, so that colour is never the only sign. */
+/** A shape each, so that colour is never the only sign. */
 const LOOKS: Record<DayMark, { icon: IconName; color: ColorName }> = {
   overdue: { icon: 'warning', color: 'danger' },
   due: { icon: 'radio-button-unchecked', color: 'due' },
   paid: { icon: 'check', color: 'brand' },
+  cancelBy: { icon: 'event-busy', color: 'due' },
 };
 
 function markName({ t }: Locale, mark: DayMark): string {
   if (mark === 'due') return t('calendar.due');
+  if (mark === 'cancelBy') return t('cancelBy.title');
   return mark === 'paid' ? t('status.paid') : t('dashboard.overdue');
 }
 
@@ -89,6 +91,10 @@ export function MonthGrid({ chosen, today, marks, onChoose, onTurn }: MonthGridP
   const month = monthOf(chosen);
   const weeks = weeksOf(month, firstWeekday());
   const has = (day: Day, mark: DayMark): boolean => marks.get(day)?.has(mark) ?? false;
+  // Few bills have a last day to cancel, so the legend names that mark only in a month with one.
+  const legend = DAY_MARKS.filter(
+    (mark) => mark !== 'cancelBy' || [...marks.keys()].some((day) => has(day, mark)),
+  );
   return (
     <Card flush style={styles.card}>
       <PeriodStepper
@@ -119,6 +125,7 @@ export function MonthGrid({ chosen, today, marks, onChoose, onTurn }: MonthGridP
                   overdue={has(day, 'overdue')}
                   due={has(day, 'due')}
                   paid={has(day, 'paid')}
+                  cancelBy={has(day, 'cancelBy')}
                   onChoose={onChoose}
                 />
               ) : (
@@ -129,7 +136,7 @@ export function MonthGrid({ chosen, today, marks, onChoose, onTurn }: MonthGridP
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
-        {DAY_MARKS.map((mark) => (
+        {legend.map((mark) => (
           <View key={mark} style={layout.tightRow}>
             <Mark mark={mark} />
             <Text variant="caption" color="secondary">
