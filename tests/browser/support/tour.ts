@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect } from '@playwright/test';
 import type { App } from './App';
+import { fillEach } from './splitting';
 import { LONG_WORD, MIXED_NAME } from './tourHousehold';
 
 export type Visit = (name: string) => Promise<void>;
@@ -160,7 +161,7 @@ async function history({ tap, open, sheet }: Guide) {
   await open('tab-charts', 'category-bar', 'charts');
 }
 
-async function splitter({ app, tap, open, sheet }: Guide) {
+async function splitter({ app, tap, arrive, open, sheet, dialog }: Guide) {
   await tap('tab-splitter');
   await app.id('split-total').fill('9999999');
   await tap('tip-15');
@@ -173,6 +174,7 @@ async function splitter({ app, tap, open, sheet }: Guide) {
   await tap('method-equal');
   await tap('split-details');
   await open('split-form-payer-0', 'split-pay-to', 'split-details');
+  await fillEach(app, 'split-person-name', ['Ada', 'Bo', 'Cy']);
   await app.id('split-group').fill(LONG_WORD);
   await open('split-calculate', 'split-copy', 'split-result');
   await tap('split-save');
@@ -181,12 +183,16 @@ async function splitter({ app, tap, open, sheet }: Guide) {
   await open('open-saved-splits', 'owed-row', 'saved-splits');
   await sheet('share-owed', 'share-group');
   await sheet('owed-row', 'repay');
-  await open('settle-debt', 'repayment-row', 'repaid');
+  await app.id('owed-row').filter({ hasText: 'Cy' }).getByTestId('settle-debt').click();
+  await arrive('repayment-row', 'repaid');
+  await dialog('delete-split', 'new-debt');
   await app.id('saved-split').getByText(LONG_WORD).last().click();
   await open('split-paid-back', 'split-payer-none', 'saved-split');
   await tap('split-edit');
   await app.id('split-total').fill('90');
+  await app.id('split-person-name').nth(1).fill(MIXED_NAME);
   await open('split-calculate', 'split-save-as-new', 'changed-split');
+  await dialog('split-save', 'same-person');
 }
 
 async function settings({ tap, open, sheet, dialog }: Guide) {
