@@ -184,10 +184,11 @@ export function scoreOf(
   const fit = isLoose ? words.fit(header, term) : words.wholeFit(header, term);
   if (isOwnName) return SCORE.ownName;
   // Only a list that has income in it needs its column of types.
-  if (column === 'type')
-    return (fit || header === '') && allValues().some((cell) => words.means(cell, 'income'))
-      ? SCORE.ownName
-      : 0;
+  if (column === 'type') {
+    const isNamed = fit > 0 || header === '' || words.fit(header, 'credit') > 0;
+    const hasIncome = allValues().some((cell) => words.meaningOf(cell, ['income', 'credit']));
+    return isNamed && hasIncome ? SCORE.ownName : 0;
+  }
   if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
   if (cells.length === 0) return column === 'paid_date' ? fit : 0;
   if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;

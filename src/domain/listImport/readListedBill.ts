@@ -39,6 +39,14 @@ function isTotal(row: Row): boolean {
   return isBareSum || filled.some((cell) => words.fit(cell, 'total') > 0);
 }
 
+function isIncome(row: Row): boolean {
+  if (says(row, 'type', 'income') || says(row, 'category', 'income')) return true;
+  // "Credit" is money coming in on a bank's list, and a loan or a card on a person's.
+  const isCredit = says(row, 'type', 'credit');
+  if (isCredit && row.askWord('type', row.cell('type') ?? '', ['bill', 'income']) === 'income') return true;
+  return readHeading(row) === 'income';
+}
+
 /** "Paid" beside a date to come may speak of the one before. Beside a "next" date it does. */
 function isFirstDatePaid(row: Row, dueDate: Day): boolean {
   const { words, today } = row.reader;
@@ -65,8 +73,7 @@ function readPaymentOf(row: Row, bill: BillRecord): Payment | undefined {
 export function readListedBill(row: Row, id: string, hasNegatives: boolean): ListedBill | LeftOutReason {
   const { today, questions } = row.reader;
   if (isTotal(row)) return 'total';
-  const isIncome = says(row, 'type', 'income') || says(row, 'category', 'income');
-  if (isIncome || readHeading(row) === 'income') return 'income';
+  if (isIncome(row)) return 'income';
   const price = row.price('amount');
   // A bank writes money going out as negative, and then the positive rows are income.
   const ignoresSign =

@@ -5,11 +5,26 @@ import type { Row } from './row';
 export type Status = (typeof STATUS_TERMS)[number];
 
 const PAID_TERMS = ['overdue', 'unpaid', 'paid'] as const;
+const STOPPED_TERMS = ['finished', 'paused'] as const;
 
-/** What the row's status column says, or else its heading. */
+/** A name or a note such as "Netflix (cancelled)" may say that the bill has stopped. */
+function mentionedStatus(row: Row): Status | undefined {
+  for (const column of row.isExported ? [] : (['name', 'notes'] as const)) {
+    const text = row.cell(column) ?? '';
+    const term = STOPPED_TERMS.find((each) => row.reader.words.fit(text, each) > 0);
+    if (term) return row.askWord('status', text, ['active', term]);
+  }
+  return undefined;
+}
+
+/** What the row's status column says, or else its heading, or else its own words. */
 export function statedStatus(row: Row): Status | undefined {
   const heading = readHeading(row);
-  return row.meaning('status', STATUS_TERMS) ?? STATUS_TERMS.find((term) => term === heading);
+  return (
+    row.meaning('status', STATUS_TERMS) ??
+    STATUS_TERMS.find((term) => term === heading) ??
+    mentionedStatus(row)
+  );
 }
 
 /** All that a typed row says of where its bill stands, of which the weightiest counts. */

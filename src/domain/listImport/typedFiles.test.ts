@@ -185,6 +185,27 @@ describe('asks rather than guess', () => {
     expect((await understood(text, {}, 'EUR'))[0]).toMatch(/^\? currency-\$: USD CAD/);
   });
 
+  it.each([
+    ['Type', 'Debit', 'Credit'],
+    ['Dr/Cr', 'DR', 'CR'],
+  ])('whether a credit under %s is income', async (header, debit, credit) => {
+    const text = `${HEADER},${header}\nFlat,5,2027-05-01,${debit}\nRefund,9,2027-05-01,${credit}`;
+    const key = `type-${credit.toLowerCase()}`;
+    expect((await understood(text))[0]).toBe(`? ${key}: bill income`);
+    expect(await understood(text, { [key]: 'income' })).toEqual([
+      'Flat 5.00 USD / 1 month, due 2027-05-01',
+      '- Refund: income',
+    ]);
+  });
+
+  it('whether a bill whose name says so has stopped', async () => {
+    const text = `${HEADER}\nClub (cancelled),5,2027-05-01`;
+    expect((await understood(text))[0]).toBe('? status-club (cancelled): active finished');
+    expect(await understood(text, { 'status-club (cancelled)': 'finished' })).toEqual([
+      'Club (cancelled) 5.00 USD / 1 month, finished',
+    ]);
+  });
+
   it('whether the negative amounts are the bills', async () => {
     expect(
       await understood(`${HEADER}\nRent,-5,2027-05-01\nWages,9,2027-05-01`, { negative: 'yes' }),

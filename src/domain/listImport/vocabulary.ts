@@ -32,6 +32,7 @@ export type Term =
   | 'overdue'
   | 'skipped'
   | 'income'
+  | 'credit'
   | 'total'
   | 'each'
   | 'once'

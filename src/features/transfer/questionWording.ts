@@ -30,6 +30,7 @@ const ANSWERS = {
   leaveOut: 'importAnswer.leaveOut',
   separate: 'importQuestion.separateBills',
   none: 'importReview.none',
+  bill: 'filter.bill',
   income: 'importReview.reason.income',
   active: 'importField.active',
   paid: 'status.paid',
