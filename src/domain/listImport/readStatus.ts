@@ -12,7 +12,7 @@ function mentionedStatus(row: Row): Status | undefined {
   for (const column of row.isExported ? [] : (['name', 'notes'] as const)) {
     const text = row.cell(column) ?? '';
     const term = STOPPED_TERMS.find((each) => row.reader.words.fit(text, each) > 0);
-    if (term) return row.askWord('status', text, ['active', term]);
+    if (term) return row.askWord<Status>('status', text, ['active', term]);
   }
   return undefined;
 }
