@@ -93,10 +93,10 @@ const datesByPeriod = memoize((timeline: Timeline) =>
 export function dueDates(timeline: Timeline, window: DateWindow, except?: ReadonlySet<Day>): DueDate[] {
   const { from = FIRST_DAY, to = LAST_DAY, max = Infinity } = window;
   const found: DueDate[] = [];
-  for (const { dateAt, indexFrom } of datesByPeriod(timeline)) {
-    const end = indexFrom(addDays(to, 1));
+  for (const { dateAt, indexFrom, end } of datesByPeriod(timeline)) {
     for (let index = indexFrom(from); index < end && found.length < max; index += 1) {
       const date = dateAt(index);
+      if (date.dueDate > to) break;
       if (!except?.has(date.dueDate)) found.push(date);
     }
   }

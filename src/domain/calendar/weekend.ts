@@ -31,7 +31,7 @@ export const LAST = -1;
 /** Counts a month's days whose weekday passes the test. A month with too few gives its last such day. */
 export function nthDayOfMonth(monthNumber: number, nth: number, counts: (weekday: number) => boolean): Day {
   const first = toDayNumber(clampedDay(monthNumber, 1));
-  let last = toDayNumber(clampedDay(monthNumber, 31));
+  let last = toDayNumber(clampedDay(monthNumber + 1, 1)) - 1;
   while (!counts(weekdayOfNumber(last))) last -= 1;
   for (let dayNumber = first, left = nth; left > 0 && dayNumber < last; dayNumber += 1) {
     if (counts(weekdayOfNumber(dayNumber))) left -= 1;
