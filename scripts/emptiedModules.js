@@ -58,11 +58,11 @@ const UNUSED_PARTS = [
     from: /^src\/(ReactNativeSVG|elements)\.ts$/,
     part: /^\.\/(xml|deprecated|fabric|utils\/fetchData|elements\/(?!(Shape|Svg|Defs|G|LinearGradient|Path|Rect|Stop)$).+)$/,
   },
-  // Called only behind IS_WEB.
+  // Called only behind IS_WEB or SHOULD_BE_USE_WEB.
   {
     library: 'react-native-reanimated',
-    from: /^src\/createAnimatedComponent\/AnimatedComponent\.tsx$/,
-    part: /layoutReanimation\/web/,
+    from: /^src\/(createAnimatedComponent\/AnimatedComponent\.tsx|\w+\/(updateProps|reanimatedModuleInstance)\.ts)$/,
+    part: /(layoutReanimation|common)\/web|js-reanimated$/,
     isNeededOnWeb: true,
   },
   // Called only behind __DEV__.

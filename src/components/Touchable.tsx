@@ -11,10 +11,13 @@ import {
 import { TOUCH_TARGET } from '@/design/tokens';
 import { guardTap } from './tapGuard';
 
+/** Most actions end sooner, and the control need not be drawn again for them. `guardTap` holds it from the start. */
+const BUSY_AFTER_MS = 100;
+
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'disabled' | 'style' | 'children'> {
   label: string;
   role?: 'button' | 'checkbox' | 'radio' | 'tab';
-  /** If it returns a promise, the control is disabled until that settles. */
+  /** If it returns a promise, the control takes no tap until that settles. */
   onPress: () => unknown;
   /** For a stepper, where every tap counts. Otherwise the second half of a double tap does nothing. */
   repeats?: boolean;
@@ -40,8 +43,11 @@ export function Touchable({
     if (repeats ?? (role === 'checkbox' || role === 'tab')) return void onPress();
     const running = guardTap(control, event, onPress);
     if (!running) return;
-    setBusy(true);
-    void running.finally(() => setBusy(false));
+    const timer = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
+    void running.finally(() => {
+      clearTimeout(timer);
+      setBusy(false);
+    });
   }
 
   // In a browser the space bar presses only buttons, though it is the usual key for a checkbox or a tab.

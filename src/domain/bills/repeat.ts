@@ -1,6 +1,6 @@
 // How a bill repeats. `series.ts` turns this into dates.
 import { SHORTEST_MONTH } from '../calendar/day';
-import { longestRest, WEEKDAYS, type Weekend } from '../calendar/weekend';
+import { longestRest, workingWeekdays, type Weekend } from '../calendar/weekend';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type RepeatUnit = (typeof REPEAT_UNITS)[number];
@@ -103,7 +103,7 @@ export type RuleProblem = 'noMonth' | 'noWeekend' | 'noWorkingDay' | 'tooFewWork
 /** What makes the rules senseless, if anything. */
 export function findRuleProblem(rules: DateRules): RuleProblem | null {
   const { months, weekend, workingDayOfMonth, onWeekend } = rules;
-  const workingDays = WEEKDAYS.filter((weekday) => !weekend.includes(weekday)).length;
+  const workingDays = workingWeekdays(weekend).length;
   if (months?.length === 0) return 'noMonth';
   if (onWeekend === 'stay' && workingDayOfMonth === null) return null;
   if (weekend.length === 0) return 'noWeekend';

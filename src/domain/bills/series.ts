@@ -10,7 +10,7 @@ import {
   SHORTEST_MONTH,
   type Day,
 } from '../calendar/day';
-import { nthDayOfMonth } from '../calendar/weekend';
+import { nthDayOfMonth, workingWeekdays } from '../calendar/weekend';
 import { memoize } from '../shared/memoize';
 import { countsInMonths, isSameRepeat, keepsOwnDay, repeatOf, stepOf, type Repeat } from './repeat';
 
@@ -41,12 +41,11 @@ const datesInDays = (first: Day, step: number): NumberedDates => ({
 /** Finds a month's date, or with `turn` 1 the second of its two. */
 function dateInMonthOf(series: Series): (monthNumber: number, turn: number) => Day {
   const { weekdayOfMonth, workingDayOfMonth, weekend } = series;
-  if (weekdayOfMonth)
-    return memoize((month) =>
-      nthDayOfMonth(month, weekdayOfMonth.nth, (day) => day === weekdayOfMonth.weekday),
-    );
-  if (workingDayOfMonth)
-    return memoize((month) => nthDayOfMonth(month, workingDayOfMonth, (day) => !weekend.includes(day)));
+  const nth = weekdayOfMonth?.nth ?? workingDayOfMonth;
+  if (nth) {
+    const weekdays = weekdayOfMonth ? [weekdayOfMonth.weekday] : workingWeekdays(weekend);
+    return memoize((month) => nthDayOfMonth(month, nth, weekdays));
+  }
   const days = series.daysOfMonth ?? [dayOfMonth(series.firstDueDate)];
   return (month, turn) => clampedDay(month, days[turn] as number);
 }

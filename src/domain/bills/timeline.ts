@@ -66,7 +66,9 @@ function periodDatesOf({ movedDates, pausedOn, endsOn }: Timeline, period: Perio
   const lastDay = earlierOf(period.endsOn ?? LAST_DAY, earlierOf(pausedOn ?? LAST_DAY, endsOn ?? LAST_DAY));
   const start = period.startsOn > period.firstDueDate ? series.indexFrom(period.startsOn) : 0;
   const end = Math.max(start, series.indexFrom(addDays(lastDay, 1)));
-  const canMove = onWeekend !== 'stay' || Object.keys(movedDates).length > 0;
+  const isMovedByHand = Object.keys(movedDates).length > 0;
+  const movesLater = isMovedByHand || onWeekend === 'later';
+  const movesEarlier = isMovedByHand || onWeekend === 'earlier';
   const dueDateOf = (day: Day): Day => movedDates[day] ?? offWeekend(period, day);
 
   function dateAt(index: number): DueDate {
@@ -76,10 +78,9 @@ function periodDatesOf({ movedDates, pausedOn, endsOn }: Timeline, period: Perio
   }
   function indexFrom(day: Day): number {
     let index = Math.min(Math.max(series.indexFrom(day), start), end);
-    if (!canMove) return index;
     // Moving keeps the dates in order, so the answer is close to the unmoved one.
-    while (index > start && dueDateOf(series.dateAt(index - 1)) >= day) index -= 1;
-    while (index < end && dueDateOf(series.dateAt(index)) < day) index += 1;
+    while (movesLater && index > start && dueDateOf(series.dateAt(index - 1)) >= day) index -= 1;
+    while (movesEarlier && index < end && dueDateOf(series.dateAt(index)) < day) index += 1;
     return index;
   }
   return { period, start, end, dateAt, indexFrom: memoize(indexFrom) };

@@ -19,7 +19,9 @@ interface MonthFacts {
   days: Day[];
 }
 
-const firstDayNumberOf = memoize((monthNumber: number): number => Date.UTC(1970, monthNumber) / DAY_MS);
+export const firstDayNumberOf = memoize(
+  (monthNumber: number): number => Date.UTC(1970, monthNumber) / DAY_MS,
+);
 
 const factsOf = memoize((monthNumber: number): MonthFacts => {
   const years = Math.floor(monthNumber / 12);

@@ -1,4 +1,4 @@
-import { clampedDay, fromDayNumber, toDayNumber, weekdayOfNumber, type Day } from './day';
+import { firstDayNumberOf, fromDayNumber, toDayNumber, weekdayOfNumber, type Day } from './day';
 
 /** From 1 for Monday to 7 for Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -17,6 +17,9 @@ const OTHER_WEEKENDS: [regions: string, Weekend][] = [
 export const weekendOfRegion = (region: string | null): Weekend =>
   OTHER_WEEKENDS.find(([regions]) => regions.split(' ').includes(region ?? ''))?.[1] ?? [6, 7];
 
+export const workingWeekdays = (weekend: Weekend): number[] =>
+  WEEKDAYS.filter((weekday) => !weekend.includes(weekday));
+
 /** The day itself if it is a working day, and otherwise the next one in that direction. */
 export function workingDayFrom(day: Day, direction: 1 | -1, weekend: Weekend): Day {
   const start = toDayNumber(day);
@@ -28,13 +31,16 @@ export function workingDayFrom(day: Day, direction: 1 | -1, weekend: Weekend): D
 /** As `nth`, the last one of the month. */
 export const LAST = -1;
 
-/** Counts a month's days whose weekday passes the test. A month with too few gives its last such day. */
-export function nthDayOfMonth(monthNumber: number, nth: number, counts: (weekday: number) => boolean): Day {
-  const first = toDayNumber(clampedDay(monthNumber, 1));
-  let last = toDayNumber(clampedDay(monthNumber + 1, 1)) - 1;
-  while (!counts(weekdayOfNumber(last))) last -= 1;
-  for (let dayNumber = first, left = nth; left > 0 && dayNumber < last; dayNumber += 1) {
-    if (counts(weekdayOfNumber(dayNumber))) left -= 1;
+/** The `nth` of a month's days that fall on these weekdays. A month with too few gives its last such day. */
+export function nthDayOfMonth(monthNumber: number, nth: number, weekdays: readonly number[]): Day {
+  const first = firstDayNumberOf(monthNumber);
+  let last = firstDayNumberOf(monthNumber + 1) - 1;
+  while (!weekdays.includes(weekdayOfNumber(last))) last -= 1;
+  // Each whole week has every weekday once, so only the week that holds the day is walked.
+  const weeks = Math.floor((nth - 1) / weekdays.length);
+  let left = nth === LAST ? 0 : nth - weeks * weekdays.length;
+  for (let dayNumber = first + 7 * weeks; left > 0 && dayNumber < last; dayNumber += 1) {
+    if (weekdays.includes(weekdayOfNumber(dayNumber))) left -= 1;
     if (left === 0) return fromDayNumber(dayNumber);
   }
   return fromDayNumber(last);
