@@ -78,3 +78,9 @@ describe('an emptied part', () => {
     expect(() => findUnusedParts()(STRANGER, 'react-native-reanimated', 'ios')).toThrow('may need a part');
   });
 });
+
+test('a joined library is given to every importer, so that there is one of it', () => {
+  const copyFor = shakeLibraries();
+  expect(copyFor(STRANGER, '@react-navigation/core')).toContain('shaken');
+  expect(copyFor(APP, '@react-navigation/core')).toBe(copyFor(STRANGER, '@react-navigation/core'));
+});

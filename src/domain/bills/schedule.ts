@@ -93,15 +93,20 @@ export interface Owed {
   amounts: Money[];
 }
 
+/** The due dates that do not simply owe their period's price. */
+const unusualDaysOf = memoize((schedule: Schedule): Day[] => {
+  const { settledAhead, dateAmounts, partPaid } = schedule;
+  const days = new Set([...settledAhead, ...Object.keys(dateAmounts), ...Object.keys(partPaid)]);
+  return [...days].filter((day) => dueDateOn(schedule, day));
+});
+
 /** What `openDates` would list, counted and summed without listing it. */
 export function owedIn(schedule: Schedule, window: Omit<DateWindow, 'max'>): Owed {
   if (schedule.nextDueDate === null) return { count: 0, amounts: [] };
-  const { settledAhead, dateAmounts, partPaid } = schedule;
   const open = openPartOf(schedule, window);
   const { from = FIRST_DAY, to = LAST_DAY } = open;
-  const unusual = [
-    ...new Set([...settledAhead, ...Object.keys(dateAmounts), ...Object.keys(partPaid)]),
-  ].filter((day) => day >= from && day <= to && dueDateOn(schedule, day));
+  if (from > to) return { count: 0, amounts: [] };
+  const unusual = unusualDaysOf(schedule).filter((day) => day >= from && day <= to);
   const amounts: Money[] = unusual.flatMap((day) => openDateOn(schedule, day) ?? []);
   const owed = { count: amounts.length, amounts };
   for (const { period, count } of countByPeriod(schedule, open)) {
