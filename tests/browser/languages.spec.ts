@@ -51,8 +51,13 @@ for (const locale of LANGUAGE_TAGS) {
         await check('paying the largest amount');
         await app.tap('sheet-close');
         await app.goHome();
-        await app.id('backup-nudge').waitFor();
         await check('largest total');
+        // The offers come after all that is overdue.
+        await expect(async () => {
+          await app.id('dashboard-list').evaluate((list) => list.scrollBy({ top: list.clientHeight }));
+          await app.id('backup-nudge').waitFor({ timeout: 100 });
+        }).toPass({ intervals: [0], timeout: 30_000 });
+        await check('offers');
 
         const secondTab = await context.newPage();
         await secondTab.goto('/');

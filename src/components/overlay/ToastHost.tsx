@@ -17,12 +17,13 @@ const keepSheetBelow = ({ nativeEvent }: LayoutChangeEvent): void =>
   toastReach.setState((reach) => Math.max(reach, SPACE.xs + nativeEvent.layout.height));
 
 function ToastButton({ title, onPress, testID }: ToastAction): ReactElement {
+  const styles = useStyles();
   function press(): void {
     Toast.hide();
     onPress();
   }
   return (
-    <Touchable label={title} onPress={press} testID={testID} style={[layout.centered, layout.shrink]}>
+    <Touchable label={title} onPress={press} testID={testID} style={[layout.centered, styles.button]}>
       <Text variant="strong" color="toastAction" centered>
         {title}
       </Text>
@@ -104,6 +105,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.toast,
     boxShadow: '0 2px 8px #00000040',
   },
+  button: { flexShrink: 1 },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
