@@ -123,6 +123,23 @@ test.describe('on a small phone', () => {
   });
 });
 
+test('a figure that rounds to 100% says how many were late, and is not green while any is overdue', async ({
+  app,
+}) => {
+  await app.openAt(NOON);
+  await app.importBackup(billsOf(['Coffee', 300, '2026-08-01', { repeatUnit: 'day' }]));
+  await app.tap('pay-urgent');
+  await app.tap('catch-up-all');
+  await app.tap('catch-up-all-onDueDates');
+  await app.tap('catch-up-confirm');
+  const figure = app.id('on-time-percent');
+  await expect(figure).toHaveText('100%');
+  await expect(app.id('on-time-late')).toHaveText('1 late');
+  await expect(figure).toHaveCSS('color', 'rgb(0, 108, 76)');
+  await app.jumpTo('2027-03-11T12:00:00Z');
+  await expect(figure).toHaveCSS('color', 'rgb(27, 28, 26)');
+});
+
 test('the empty Home imports a list', async ({ app, page }) => {
   await app.openAt(NOON);
   const chooser = page.waitForEvent('filechooser');

@@ -15,6 +15,7 @@ test('acceptance 11: with notifications denied the banner shows, and a bill stil
   await app.addBill(RENT);
   await expect(app.id('reminders-off')).toBeVisible();
   await expect(app.id('row-upcoming')).toHaveCount(1);
+  await expect(app.id('reminder-offer')).toBeHidden();
   await app.tap('open-reminders');
   await expect(app.id('silent-bill')).toHaveText([
     /Cash.*No reminders chosen/,
@@ -143,8 +144,10 @@ test.describe('with notifications allowed', () => {
     app,
     page,
   }) => {
-    const rows = Array.from({ length: 460 }, (_, index) => `Bill ${index},10,2027-03-14,1`);
-    await app.importFiles({ 'bills.csv': ['name,amount,first_due_date,reminder_days', ...rows].join('\n') });
+    const rows = Array.from({ length: 460 }, (_, index) => `Bill ${index},10,2027-03-14,1,month`);
+    await app.importFiles({
+      'bills.csv': ['name,amount,first_due_date,reminder_days,repeat_unit', ...rows].join('\n'),
+    });
     await app.tap('open-reminders');
     await expect(app.id('reminders-merged')).toContainText('From Mar 13, 2027 on');
     await app.jumpTo('2027-03-13T09:05:00Z');
@@ -156,8 +159,10 @@ test.describe('with notifications allowed', () => {
   });
 
   test('a long list scrolls to its last reminder, and to the bills that have none', async ({ app }) => {
-    const rows = Array.from({ length: 20 }, (_, index) => `Bill ${index},10,2027-03-14,1`);
-    await app.importFiles({ 'bills.csv': ['name,amount,first_due_date,reminder_days', ...rows].join('\n') });
+    const rows = Array.from({ length: 20 }, (_, index) => `Bill ${index},10,2027-03-14,1,month`);
+    await app.importFiles({
+      'bills.csv': ['name,amount,first_due_date,reminder_days,repeat_unit', ...rows].join('\n'),
+    });
     await app.addBill({ name: 'Cash', amount: '5', offsets: [] });
     await app.tap('keep-reminding');
     await app.tap('open-reminders');
@@ -172,7 +177,9 @@ test.describe('with notifications allowed', () => {
     const rows = Array.from({ length: 340 }, (_, index) => `Daily ${index},1,2027-03-20,1,day`);
     const head = 'name,amount,first_due_date,reminder_days,repeat_unit';
     await app.importFiles({ 'bills.csv': [head, 'Tax,900,2027-12-01,7,year', ...rows].join('\n') });
-    await app.tap('keep-reminding');
+    await app.tap('tab-settings');
+    for (const name of ['until-paid', 'further-ahead']) await app.tap(`settings-${name}`);
+    await app.goHome();
     await app.tap('open-reminders');
     await expect(app.id('reminders-limit')).toContainText('Reminders are set up to May 9, 2027');
     await app.openBill('Tax');

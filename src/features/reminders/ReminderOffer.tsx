@@ -9,7 +9,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import type { Settings } from '@/domain/settings/settings';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { coverageStore, useSomeBillWantsReminders } from '@/state/reminders/stores';
+import { coverageStore, permissionStore, useSomeBillWantsReminders } from '@/state/reminders/stores';
 import { saveSettings, settingsStore } from '@/state/settings';
 
 /** What each offer stores when it is answered, and what more when it is accepted. */
@@ -36,13 +36,14 @@ function openOffer(settings: Settings, isCrowded: boolean): keyof typeof OFFERS 
 
 const save = (settings: Partial<Settings>): void => void commit(() => saveSettings(settings));
 
-/** One offer at a time, once there is a bill with reminders. Either answer removes an offer for good. */
+/** One offer at a time, once a bill has reminders and they are allowed. Either answer removes an offer for good. */
 export function ReminderOffer(): ReactElement | null {
   const { t } = useLocale();
   const isWanted = useSomeBillWantsReminders();
   const isCrowded = useStore(coverageStore, (coverage) => coverage?.isCrowded ?? false);
   const name = useStore(settingsStore, (settings) => openOffer(settings, isCrowded));
-  if (!name || !isWanted) return null;
+  const isAllowed = useStore(permissionStore, (permission) => permission === 'granted');
+  if (!name || !isWanted || !isAllowed) return null;
   const { words, answered, accepted, ids } = OFFERS[name];
   return (
     <Card testID={ids.card} style={styles.card}>
