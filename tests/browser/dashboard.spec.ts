@@ -130,7 +130,7 @@ test('a figure that rounds to 100% says how many were late, and is not green whi
   await app.importBackup(billsOf(['Coffee', 300, '2026-08-01', { repeatUnit: 'day' }]));
   await app.tap('pay-urgent');
   await app.tap('catch-up-all');
-  await app.tap('catch-up-all-onDueDates');
+  await app.tap('catch-up-bill-onDueDates');
   await app.tap('catch-up-confirm');
   const figure = app.id('on-time-percent');
   await expect(figure).toHaveText('100%');
