@@ -19,6 +19,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest(context, name, platform);
 };
 
+// The browser's build has the app's version written into a cached module.
+config.cacheVersion = require('./package.json').version;
+
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

@@ -8,7 +8,7 @@ test('the charts count what was paid, by paid date, one currency at a time, and 
   await expect(app.page.getByText('Charts appear after your first payment')).toBeVisible();
   await app.importFiles({
     'bills.csv':
-      'name,amount,currency,category,first_due_date\nA,10,USD,rent,2027-01-05\nB,10,USD,gym,2027-02-25\nC,10,USD,pets,2027-03-01\nD,900,JPY,car,2027-02-01\nE,700,JPY,rent,2027-02-20',
+      'name,amount,currency,category,repeat,first_due_date\nA,10,USD,rent,monthly,2027-01-05\nB,10,USD,gym,monthly,2027-02-25\nC,10,USD,pets,monthly,2027-03-01\nD,900,JPY,car,monthly,2027-02-01\nE,700,JPY,rent,monthly,2027-02-20',
     'payments.csv':
       'bill,due_date,paid_date\nA,2027-01-05,2027-01-05\nA,2027-03-05,2027-03-05\nB,2027-02-25,2027-03-01\nC,2027-03-01,2027-03-01\nD,2027-02-01,2027-02-01\nE,2027-02-20,2027-01-09',
   });

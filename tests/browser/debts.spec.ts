@@ -135,7 +135,7 @@ test('money is paid back in part, with Undo, and deleting what it paid for says 
   await app.tap('undo');
   await expect(app.id('repayment-row')).toHaveCount(1);
   await app.tap('delete-split');
-  await expect(app.page.getByText(/Afterwards:\s+Ada owes Bo \$200\.00/)).toBeVisible();
+  await expect(app.page.getByText(/After this change:\s+Ada owes Bo \$200\.00/)).toBeVisible();
   await app.tap('dialog-cancel');
 
   await reopen(app, 'Rent');

@@ -4,10 +4,10 @@ import { expectFailedWrite } from './support/failingWrite';
 import { expect, NOON, test, TODAY } from './support/test';
 
 const FILES = {
-  'bills.csv': `id,name,amount,currency,category,first_due_date
-rent,Rent,500,USD,rent,2026-12-05
-power,Électricité,80,EUR,utilities,2027-01-20
-old,Old loan,10,USD,loan,2026-01-01`,
+  'bills.csv': `id,name,amount,currency,category,first_due_date,repeat
+rent,Rent,500,USD,rent,2026-12-05,monthly
+power,Électricité,80,EUR,utilities,2027-01-20,monthly
+old,Old loan,10,USD,loan,2026-01-01,monthly`,
   'payments.csv': `bill_id,due_date,paid_date,amount,state
 old,2026-01-01,2026-01-01,10,paid
 rent,2026-12-05,2026-12-05,500,paid

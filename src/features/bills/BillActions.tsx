@@ -102,5 +102,6 @@ export function BillActions({ bill, owed }: { bill: Bill; owed: Occurrence | und
 
 const styles = StyleSheet.create({
   actions: { gap: SPACE.xs },
-  action: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  // Three to a row, so that none of five is left alone and as wide as Mark paid.
+  action: { flexGrow: 1, minWidth: '30%', paddingHorizontal: SPACE.sm },
 });

@@ -11,7 +11,7 @@ import { Fact } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
-import type { Bill } from '@/domain/bills/bill';
+import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { hasEnd, leftToPay } from '@/domain/bills/cost';
 import { billStatus, comingChanges, costsAsUsual, isOnce, usualAmount } from '@/domain/bills/present';
 import type { Occurrence } from '@/domain/bills/schedule';
@@ -36,6 +36,8 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
   const { nextDueDate } = bill;
   // The pill above speaks of another date, so this one has to say so itself.
   const isOtherOverdue = nextDueDate !== null && nextDueDate < today && nextDueDate !== owed?.dueDate;
+  // A date that autopay will pay says so in its pill.
+  const hasOtherAutopay = bill.autopayFrom !== null && owed && !isPaidAutomatically(bill, owed.dueDate);
 
   return (
     <Card style={styles.card}>
@@ -46,7 +48,11 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
             {format.userText(bill.name)}
           </Text>
           <Text variant="caption" color="secondary" testID="bill-schedule">
-            {format.facts(categoryName(locale, bill.categoryId), scheduleName(locale, bill, today))}
+            {format.facts(
+              categoryName(locale, bill.categoryId),
+              scheduleName(locale, bill, today),
+              ...(hasOtherAutopay ? [t('bill.autopay')] : []),
+            )}
           </Text>
         </View>
       </View>
