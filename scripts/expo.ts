@@ -43,9 +43,14 @@ export function readExport(platform: PhoneOs, folder: string): PhoneExport {
   };
 }
 
-/** What ships: Hermes' bytecode, or the minified script where its compiler cannot run. */
-export function exportForPhone(platform: PhoneOs, folder: string, cwd = '.'): PhoneExport {
-  const flags = canCompileBytecode ? [] : ['--no-bytecode'];
+/** Hermes' bytecode, or the minified script where its compiler cannot run. */
+export function exportForPhone(
+  platform: PhoneOs,
+  folder: string,
+  cwd = '.',
+  options: string[] = [],
+): PhoneExport {
+  const flags = canCompileBytecode ? options : [...options, '--no-bytecode'];
   expo(['export', '--platform', platform, '--output-dir', folder, ...flags], cwd);
   return readExport(platform, join(cwd, folder));
 }
