@@ -29,6 +29,7 @@ export function Pill({ text, tone }: { text: string; tone: Tone }): ReactElement
 const styles = StyleSheet.create({
   pill: {
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     paddingHorizontal: SPACE.xs,
     paddingVertical: 2,
     borderRadius: RADIUS.small,

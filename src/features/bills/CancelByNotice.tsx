@@ -24,7 +24,7 @@ export function CancelByNotice({ bill }: { bill: Bill }): ReactElement | null {
       text={t('cancelBy.text')}
       testID="cancel-by"
     >
-      <View style={layout.wrap}>
+      <View style={[layout.wrap, layout.shrink]}>
         <Button
           title={t('cancelBy.keep')}
           kind="link"

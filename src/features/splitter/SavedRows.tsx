@@ -6,6 +6,7 @@ import { SwipeRow } from '@/components/list/SwipeRow';
 import { openSheet } from '@/components/overlay/sheets';
 import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
+import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { stillOwedOf, type Debt } from '@/domain/splits/debts';
 import type { Repayment, SplitBook } from '@/domain/splits/repayment';
@@ -105,6 +106,7 @@ export function RepaymentRow({ repayment, split }: { repayment: Repayment; split
   const locale = useLocale();
   const { t, format } = locale;
   const today = useToday();
+  const { isCramped } = useTheme();
   const { id, paidOn, group } = repayment;
   const sentence = repaymentSentence(locale, repayment);
   const caption = knownFacts(
@@ -114,8 +116,8 @@ export function RepaymentRow({ repayment, split }: { repayment: Repayment; split
     group,
   );
   return (
-    <View style={styles.repayment}>
-      <View accessible style={[layout.fill, styles.words]}>
+    <View style={isCramped ? styles.stacked : styles.repayment}>
+      <View accessible style={[isCramped ? styles.fullWidth : layout.fill, styles.words]}>
         <Text>{sentence}</Text>
         <Text variant="caption" color="secondary">
           {caption}
@@ -133,5 +135,7 @@ export function RepaymentRow({ repayment, split }: { repayment: Repayment; split
 
 const styles = StyleSheet.create({
   repayment: { flexDirection: 'row', alignItems: 'flex-start' },
+  stacked: { alignItems: 'flex-end' },
+  fullWidth: { alignSelf: 'stretch' },
   words: { padding: SPACE.sm, paddingEnd: 0 },
 });
