@@ -113,7 +113,7 @@ test.describe('with three bills', () => {
     await app.tap('remind-until-paid');
     await expect(app.id('remind-until-paid')).toBeHidden();
     await app.tap('on-time-method');
-    await expect(app.id('sheet')).toContainText('A date paid in parts counts once');
+    await expect(app.id('sheet')).toContainText('A bill paid in parts counts once');
     await app.tap('sheet-close');
 
     await app.openBill('Card');

@@ -1,10 +1,10 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Platform, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
 import { layout, useTabBarHeight } from '@/design/layout';
-import { themedStyles } from '@/design/theme';
+import { themedStyles, useTheme } from '@/design/theme';
 import { RADIUS, SPACE } from '@/design/tokens';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { Icon } from '../Icon';
@@ -40,6 +40,7 @@ function ToastCard({
 }: ToastOptions & { text?: string; isAtTop: boolean }): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
+  const { isCramped } = useTheme();
   const footer = useStore(footerHeight);
   return (
     <View
@@ -52,7 +53,7 @@ function ToastCard({
         role={Platform.OS === 'web' ? 'alert' : undefined}
         style={[styles.card, styles.passThrough]}
       >
-        <View style={[layout.row, layout.flexible, styles.words]}>
+        <View style={[layout.row, isCramped ? styles.ownLine : layout.flexible, styles.words]}>
           {isError && <Icon name="error-outline" size={20} color="onToast" />}
           <Text variant="label" color="onToast" style={layout.fill}>
             {text}
@@ -113,6 +114,7 @@ const useStyles = themedStyles((colors) => ({
     columnGap: SPACE.lg,
     maxWidth: '100%',
   },
+  ownLine: { width: '100%' },
   words: { paddingVertical: 14, pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },
 }));

@@ -94,7 +94,7 @@ export function PaidFields({ control, form, context, billId, showsMore }: PaidFi
           testID="paid-date"
         />
         <View style={layout.spread}>
-          <View aria-live="polite" testID="paid-status">
+          <View aria-live="polite" testID="paid-status" style={layout.shrink}>
             {outcome && <Pill text={status} tone={STATUS_LOOKS[statusOf(outcome)].tone} />}
           </View>
           {dueDate < today && (
