@@ -39,8 +39,18 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
     return memoize((units: number) => formatter().format(decimal(units, decimals)));
   }
   const plain = memoize(() => numberFormat(locale, { maximumFractionDigits: 1 }));
-  const number = memoize((value: number) => plain().format(value));
-  const digits = (text: string): string => text.replace(/\d/g, (digit) => number(Number(digit)));
+  // The region's digits from 0 to 9. One call gives them all, and with them every count under a thousand.
+  const numerals = memoize(
+    () =>
+      plain()
+        .format(9_876_543_210)
+        .match(/\p{Nd}/gu)
+        ?.reverse() ?? [],
+  );
+  const digits = (text: string): string => text.replace(/\d/g, (digit) => numerals()[Number(digit)] ?? digit);
+  const number = memoize((value: number) =>
+    /^\d{1,3}$/.test(String(value)) ? digits(String(value)) : plain().format(value),
+  );
   const basisPoints = numbers(4, { style: 'percent' });
   const clock = memoize(() =>
     dateFormat(locale, {

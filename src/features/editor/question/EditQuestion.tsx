@@ -44,7 +44,10 @@ export function EditQuestion({ opened, edit, onStored }: EditQuestionProps): Rea
   const later = { ...edit, startsLater: true, from: start?.data ?? edit.from };
   const corrected = attempt(() => dryRun(ledger, editBill({ firstDate: edit.firstDate }), today));
   const bill = billOf(corrected instanceof Refusal ? ledger : corrected);
-  const firstChanged = edit.nextDate ?? comingDate(bill, later.from ?? today)?.dueDate;
+  // A typed next date takes the place of an open one, which may lie before it.
+  const [firstChanged] = [edit.nextDate, comingDate(bill, later.from ?? today)?.dueDate]
+    .filter(Boolean)
+    .sort();
   // With no open date to start from there is one answer left, and the sheet only shows what it does.
   const asks = changesTerms(edit) && comingDate(bill, today) !== undefined;
 
