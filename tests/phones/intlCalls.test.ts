@@ -43,8 +43,8 @@ async function callsAtStart(billCount: number) {
   return [...calls];
 }
 
-// What is left is for the rows on the first screen, so it varies a little with them and not with the bills.
-test('a cold start makes few calls to Intl, however many bills there are', async () => {
+// The exact number varies with the rows on the first screen.
+test('a cold start makes few calls to Intl, with 30 bills or with 300', async () => {
   device.window.height = 844;
   device.phone.setPermission('granted');
   await launch();
