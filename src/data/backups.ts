@@ -11,7 +11,7 @@ import { withAccounts } from '@/domain/ledger/account';
 import { MAX_BILLS, MAX_PAYMENTS, type BillLedger } from '@/domain/ledger/ledger';
 import { Refusal } from '@/domain/ledger/refusal';
 import { isUntouchedAutomatic, type Payment } from '@/domain/payments/payment';
-import { isSameValue } from '@/domain/restore/sameValue';
+import { isSameValue } from '@/domain/shared/sameValue';
 import type { SqlConnection } from '@/platform/sqlite';
 import {
   insertBillRows,

@@ -40,15 +40,6 @@ export interface DateRules {
 
 export interface Repeat extends Interval, DateRules {}
 
-export const NO_DATE_RULES: DateRules = {
-  daysOfMonth: null,
-  weekdayOfMonth: null,
-  workingDayOfMonth: null,
-  months: null,
-  onWeekend: 'stay',
-  weekend: [],
-};
-
 /** The repeat alone, out of anything that has one. */
 export function repeatOf(terms: Interval & Partial<DateRules>): Repeat {
   const { repeatUnit, repeatEvery, daysOfMonth = null, weekdayOfMonth = null, months = null } = terms;

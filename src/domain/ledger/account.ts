@@ -4,6 +4,7 @@ import { periodOn } from '../bills/timeline';
 import type { Day } from '../calendar/day';
 import type { Money } from '../money/money';
 import { countsForOnTime, listedOn, paidTowards, withOutcome, type Payment } from '../payments/payment';
+import { groupBy } from '../shared/groupBy';
 import { compareText } from '../text/text';
 import { mapPayments, type BillLedger } from './ledger';
 
@@ -42,12 +43,8 @@ export function accountOf(price: Money, payments: readonly Payment[]): Account {
   return { paid, isCovered: covering !== undefined, settledBy: covering ?? (lessCounts ? last : skip) };
 }
 
-export function paymentsByDate(payments: readonly Payment[]): Map<Day, Payment[]> {
-  const byDate = new Map<Day, Payment[]>();
-  for (const payment of payments)
-    if (!byDate.get(payment.dueDate)?.push(payment)) byDate.set(payment.dueDate, [payment]);
-  return byDate;
-}
+export const paymentsByDate = (payments: readonly Payment[]): Map<Day, Payment[]> =>
+  groupBy(payments, ({ dueDate }) => dueDate);
 
 function settlingPayments({ bill, payments }: BillLedger): Map<Day, Payment | undefined> {
   const settling = new Map<Day, Payment | undefined>();

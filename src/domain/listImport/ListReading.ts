@@ -5,6 +5,7 @@ import type { Bill } from '../bills/bill';
 import { problemOf, type ImportProblem } from '../csv/importError';
 import type { Draft } from '../restore/Draft';
 import type { FileRecords, Objection } from '../restore/FileRecords';
+import { groupBy } from '../shared/groupBy';
 import type { FileKind } from './columns';
 import { createIdMaker } from './identity';
 import type { Layout } from './matchColumns';
@@ -97,11 +98,10 @@ export class ListReading implements RowLog {
 
   /** Rows are grouped within one table, since two exports have the same people under the same id. */
   private readSplits(reader: Reader, records: FileRecords): void {
-    const groups = new Map<string | undefined, [Row, ...Row[]]>();
-    for (const source of reader.table.rows) {
-      const row = new Row(reader, source);
-      if (!groups.get(row.whole('id'))?.push(row)) groups.set(row.whole('id'), [row]);
-    }
+    const groups = groupBy(
+      reader.table.rows.map((source) => new Row(reader, source)),
+      (row) => row.whole('id'),
+    );
     const idOf = createIdMaker();
     for (const rows of groups.values()) {
       const [first] = rows;

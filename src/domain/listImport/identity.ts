@@ -1,5 +1,6 @@
 import type { BillRecord } from '../bills/bill';
 import { lastPeriod } from '../bills/timeline';
+import { groupBy } from '../shared/groupBy';
 import { foldForSearch } from '../text/text';
 import type { Row } from './row';
 
@@ -42,9 +43,7 @@ export function findKnown(
 ): Map<BillRecord, BillRecord> {
   const pairs = new Map<BillRecord, BillRecord>();
   const claimed = new Set<BillRecord>();
-  const byName = new Map<string, BillRecord[]>();
-  for (const bill of typed.length > 0 ? known.values() : [])
-    if (!byName.get(foldForSearch(bill.name))?.push(bill)) byName.set(foldForSearch(bill.name), [bill]);
+  const byName = groupBy(typed.length > 0 ? known.values() : [], ({ name }) => foldForSearch(name));
 
   const namesake = (bill: BillRecord, fits: (other: BillRecord) => boolean): BillRecord | undefined =>
     byName.get(foldForSearch(bill.name))?.find((other) => !claimed.has(other) && fits(other));

@@ -1,4 +1,5 @@
 import type { Day } from '../calendar/day';
+import { groupBy } from '../shared/groupBy';
 import { reminderDay, type Reminder } from './reminder';
 
 /** The reminders that share one notification, the most pressing first. Never empty. */
@@ -15,15 +16,8 @@ export interface Fitted {
 export const isMerged = (batch: Batch): boolean => batch.some(({ billId }) => billId !== batch[0].billId);
 
 /** A bill has two reminders on one day when it has a last day for cancelling near a due date. */
-export function byBill(reminders: readonly Reminder[]): Map<string, Batch> {
-  const batches = new Map<string, Batch>();
-  for (const reminder of reminders) {
-    const batch = batches.get(reminder.billId);
-    if (batch) batch.push(reminder);
-    else batches.set(reminder.billId, [reminder]);
-  }
-  return batches;
-}
+export const byBill = (reminders: readonly Reminder[]): Map<string, Batch> =>
+  groupBy(reminders, ({ billId }) => billId);
 
 /** Every day gets one notification. Without a daily summary, the nearest days use the room left for one a bill. */
 export function fitWithin(days: readonly Batch[], limit: number, dailySummary = false): Fitted {

@@ -3,7 +3,7 @@ import type { Day } from '../calendar/day';
 import type { Payment } from '../payments/payment';
 import type { Repayment } from '../splits/repayment';
 import type { Split } from '../splits/split';
-import { isSameValue } from './sameValue';
+import { isSameValue } from '../shared/sameValue';
 
 /** Why a record cannot be taken. */
 export type Objection = 'conflict' | 'unknownBill' | undefined;

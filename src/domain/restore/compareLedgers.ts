@@ -4,7 +4,7 @@ import type { BillRecord } from '../bills/bill';
 import type { BillLedger } from '../ledger/ledger';
 import { isUntouchedAutomatic, type Payment } from '../payments/payment';
 import { BILL_FIELDS } from '../records/billFields';
-import { isSameValue } from './sameValue';
+import { isSameValue } from '../shared/sameValue';
 
 export const SIDES = ['stored', 'file'] as const;
 export type Side = (typeof SIDES)[number];

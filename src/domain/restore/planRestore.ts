@@ -14,7 +14,7 @@ import {
 } from './compareLedgers';
 import type { Draft, RecordDraft } from './Draft';
 import type { FileRecords, Objection } from './FileRecords';
-import { isSameValue } from './sameValue';
+import { isSameValue } from '../shared/sameValue';
 
 export type Keep = Side | 'both';
 

@@ -1,6 +1,7 @@
 import { FIRST_DAY, type Day } from '../calendar/day';
 import type { WriteContext } from '../ledger/ledger';
 import { REPAYMENT_DEFAULTS } from '../records/repaymentFields';
+import { isSameValue } from '../shared/sameValue';
 import { debtsOf, sharesOf, type Debt } from './debts';
 import { nameKey, payToOf } from './names';
 import { partiesOf, partyOf, SIDES, type Party } from './parties';
@@ -157,8 +158,7 @@ function followEdit(
     const [from, fromPosition] = placeOf(partyOf(repayment, 'from', before));
     const [to, toPosition] = placeOf(partyOf(repayment, 'to', before));
     const moved = { ...repayment, from, fromPosition, to, toPosition, group: after.group };
-    const isSame = JSON.stringify(moved) === JSON.stringify(repayment);
-    return isSame ? repayment : { ...moved, updatedAt: after.updatedAt };
+    return isSameValue(moved, repayment) ? repayment : { ...moved, updatedAt: after.updatedAt };
   });
 }
 

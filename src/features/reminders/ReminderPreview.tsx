@@ -7,6 +7,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import type { Bill } from '@/domain/bills/bill';
 import { reminderDay, type Reminder } from '@/domain/reminders/reminder';
+import { groupBy } from '@/domain/shared/groupBy';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { outcomeStore, permissionStore } from '@/state/reminders/stores';
@@ -17,14 +18,9 @@ import { purposeOf, usePreview, whySilent } from './usePreview';
 const DATES_SHOWN = 3;
 
 /** The reminders of each date, in the order of their first ones. */
-function byDate(reminders: readonly Reminder[]): [string, [Reminder, ...Reminder[]]][] {
-  const groups = new Map<string, [Reminder, ...Reminder[]]>();
-  for (const reminder of reminders) {
-    const key = `${reminder.dueDate}/${reminder.isCancelBy ?? false}`;
-    if (!groups.get(key)?.push(reminder)) groups.set(key, [reminder]);
-  }
-  return [...groups];
-}
+const byDate = (reminders: readonly Reminder[]): [string, [Reminder, ...Reminder[]]][] => [
+  ...groupBy(reminders, ({ dueDate, isCancelBy = false }) => `${dueDate}/${isCancelBy}`),
+];
 
 /** One date, and under it each reminder's day and what it is for. */
 function DateReminders({ reminders }: { reminders: [Reminder, ...Reminder[]] }): ReactElement {

@@ -8,7 +8,7 @@ import { hasOwnFiles, openImport } from '@/domain/importing/openImport';
 import { isAnswered, planImport, type ImportPlan, type ImportSource } from '@/domain/importing/planImport';
 import type { Answers } from '@/domain/listImport/questions';
 import type { Changes } from '@/domain/restore/Draft';
-import { isSameValue } from '@/domain/restore/sameValue';
+import { isSameValue } from '@/domain/shared/sameValue';
 import type { Settings } from '@/domain/settings/settings';
 import { suggestCategory } from '@/i18n/categoryWords';
 import { importWords } from '@/i18n/importWords';

@@ -2,6 +2,7 @@ import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { earlierOf, type Day } from '@/domain/calendar/day';
 import { reminderDay, type Reminder, type ScheduledReminder } from '@/domain/reminders/reminder';
 import { firstUnpaidBefore, owedOn } from '@/domain/reminders/subject';
+import { groupBy } from '@/domain/shared/groupBy';
 import { memoize } from '@/domain/shared/memoize';
 import { capitalize } from '@/i18n/dateFormat';
 import type { Locale } from '@/i18n/locale';
@@ -109,13 +110,11 @@ function wordsOfMany(wording: Wording, entries: readonly Entry[], billCount: num
       ? t('notification.nameWithAmount', { name: bill.name, amount: format.money(owedOn(bill, dueDate)) })
       : bill.name;
 
-  const groups = new Map<number, [Entry, ...Entry[]]>();
-  for (const entry of entries) {
+  const groups = groupBy(entries, ({ bill, dueDate, offsetDays, isCancelBy }) => {
     // Each date has up to three lines: to pay by hand, to cancel, and autopay.
-    const kind = entry.isCancelBy ? 1 : 2 * Number(isPaidAutomatically(entry.bill, entry.dueDate));
-    const rank = entry.offsetDays * 3 + kind;
-    if (!groups.get(rank)?.push(entry)) groups.set(rank, [entry]);
-  }
+    const kind = isCancelBy ? 1 : 2 * Number(isPaidAutomatically(bill, dueDate));
+    return offsetDays * 3 + kind;
+  });
   const behind = entries.filter(overdueSince).map(({ bill }) => bill.name);
   const unnamed = billCount - new Set(entries.map(({ bill }) => bill)).size;
   const lines = [
