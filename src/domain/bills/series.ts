@@ -19,14 +19,15 @@ export interface Series extends Repeat {
   firstDueDate: Day;
 }
 
-/** The first date has index 0. Lower indexes give the dates that the repeat would have had before it. */
+/** They go on backwards too, to the dates that the repeat would have had before its first. */
 export interface NumberedDates {
   dateAt: (index: number) => Day;
   /** Of the first date on or after the day. */
   indexFrom: (day: Day) => number;
 }
 
-const NEVER: Day = '9999-12-31';
+/** Later than every date. */
+export const NEVER: Day = '9999-12-31';
 
 const singleDate = (date: Day): NumberedDates => ({
   dateAt: (index) => (index === 0 ? date : NEVER),
@@ -93,16 +94,21 @@ function withoutDoubles({ dateAt, indexFrom }: NumberedDates): NumberedDates {
   };
 }
 
-export const datesOf = memoize((series: Series): NumberedDates => {
+/** For listing and counting, where it does not matter which date has index 0. */
+export const repeatedDates = memoize((series: Series): NumberedDates => {
   const { firstDueDate, daysOfMonth } = series;
   if (series.repeatUnit === 'once') return singleDate(firstDueDate);
   if (!countsInMonths(series)) return datesInDays(firstDueDate, stepOf(series));
   const hasDoubles = daysOfMonth?.length === 2 && Math.min(...daysOfMonth) >= SHORTEST_MONTH;
-  const dates = hasDoubles ? withoutDoubles(datesInMonths(series)) : datesInMonths(series);
-  const first = dates.indexFrom(firstDueDate);
-  if (first === 0) return dates;
-  return { dateAt: (index) => dates.dateAt(first + index), indexFrom: (day) => dates.indexFrom(day) - first };
+  return hasDoubles ? withoutDoubles(datesInMonths(series)) : datesInMonths(series);
 });
+
+/** The first date has index 0. */
+export function datesOf(series: Series): NumberedDates {
+  const { dateAt, indexFrom } = repeatedDates(series);
+  const first = indexFrom(series.firstDueDate);
+  return { dateAt: (index) => dateAt(first + index), indexFrom: (day) => indexFrom(day) - first };
+}
 
 export const seriesOf = (repeat: Repeat, firstDueDate: Day): Series => ({
   ...repeatOf(repeat),
@@ -114,7 +120,7 @@ export const isSameSeries = (a: Series, b: Series): boolean =>
 
 /** The series' first date on or after a day. */
 export function dateFrom(series: Series, day: Day): Day {
-  const { dateAt, indexFrom } = datesOf(series);
+  const { dateAt, indexFrom } = repeatedDates(series);
   return dateAt(indexFrom(day));
 }
 

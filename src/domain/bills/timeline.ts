@@ -4,7 +4,7 @@ import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../c
 import { workingDayFrom } from '../calendar/weekend';
 import type { Money } from '../money/money';
 import { memoize } from '../shared/memoize';
-import { datesOf, type Series } from './series';
+import { NEVER, repeatedDates, type Series } from './series';
 
 export const MAX_INSTALMENTS = 999;
 
@@ -49,41 +49,38 @@ export const unmovedDateOf = ({ dueDate, movedFrom }: Pick<DueDate, 'dueDate' | 
 export const offWeekend = ({ onWeekend, weekend }: Series, day: Day): Day =>
   onWeekend === 'stay' ? day : workingDayFrom(day, onWeekend === 'later' ? 1 : -1, weekend);
 
-/** The due dates of one period, by their index in its series. */
+/** The due dates of one period. Their indexes count up by one, from wherever they start. */
 interface PeriodDates {
   period: Period;
-  /** The index of its first date, and the one after its last. */
-  start: number;
-  end: number;
-  dateAt: (index: number) => DueDate;
-  /** Of the first one due on or after the day. Past the last one, `end`. */
+  /** Undefined outside the period. */
+  dateAt: (index: number) => DueDate | undefined;
+  /** Of the first one due on or after the day. Past the last one, the index that would come next. */
   indexFrom: (day: Day) => number;
 }
 
 function periodDatesOf({ movedDates, pausedOn, endsOn }: Timeline, period: Period): PeriodDates {
   const { amount, currency, onWeekend } = period;
-  const series = datesOf(period);
+  const series = repeatedDates(period);
+  const firstDay = laterOf(period.startsOn, period.firstDueDate);
   const lastDay = earlierOf(period.endsOn ?? LAST_DAY, earlierOf(pausedOn ?? LAST_DAY, endsOn ?? LAST_DAY));
-  const start = period.startsOn > period.firstDueDate ? series.indexFrom(period.startsOn) : 0;
-  const end = Math.max(start, series.indexFrom(addDays(lastDay, 1)));
   const isMovedByHand = Object.keys(movedDates).length > 0;
   const movesLater = isMovedByHand || onWeekend === 'later';
   const movesEarlier = isMovedByHand || onWeekend === 'earlier';
-  const dueDateOf = (day: Day): Day => movedDates[day] ?? offWeekend(period, day);
 
-  function dateAt(index: number): DueDate {
+  function dateAt(index: number): DueDate | undefined {
     const movedFrom = series.dateAt(index);
-    const dueDate = dueDateOf(movedFrom);
+    if (movedFrom < firstDay || movedFrom > lastDay) return undefined;
+    const dueDate = movedDates[movedFrom] ?? offWeekend(period, movedFrom);
     return dueDate === movedFrom ? { dueDate, amount, currency } : { dueDate, amount, currency, movedFrom };
   }
   function indexFrom(day: Day): number {
-    let index = Math.min(Math.max(series.indexFrom(day), start), end);
+    let index = series.indexFrom(laterOf(firstDay, day > lastDay ? addDays(lastDay, 1) : day));
     // Moving keeps the dates in order, so the answer is close to the unmoved one.
-    while (movesLater && index > start && dueDateOf(series.dateAt(index - 1)) >= day) index -= 1;
-    while (movesEarlier && index < end && dueDateOf(series.dateAt(index)) < day) index += 1;
+    while (movesLater && (dateAt(index - 1)?.dueDate ?? '') >= day) index -= 1;
+    while (movesEarlier && (dateAt(index)?.dueDate ?? day) < day) index += 1;
     return index;
   }
-  return { period, start, end, dateAt, indexFrom: memoize(indexFrom) };
+  return { period, dateAt, indexFrom: memoize(indexFrom) };
 }
 
 const datesByPeriod = memoize((timeline: Timeline) =>
@@ -94,10 +91,10 @@ const datesByPeriod = memoize((timeline: Timeline) =>
 export function dueDates(timeline: Timeline, window: DateWindow, except?: ReadonlySet<Day>): DueDate[] {
   const { from = FIRST_DAY, to = LAST_DAY, max = Infinity } = window;
   const found: DueDate[] = [];
-  for (const { dateAt, indexFrom, end } of datesByPeriod(timeline)) {
-    for (let index = indexFrom(from); index < end && found.length < max; index += 1) {
+  for (const { dateAt, indexFrom } of datesByPeriod(timeline)) {
+    for (let index = indexFrom(from); found.length < max; index += 1) {
       const date = dateAt(index);
-      if (date.dueDate > to) break;
+      if (!date || date.dueDate > to) break;
       if (!except?.has(date.dueDate)) found.push(date);
     }
   }
@@ -123,9 +120,11 @@ export const countDueDates = (timeline: Timeline, window: DateWindow): number =>
 /** The date that has this many before it. */
 export function nthDueDate(timeline: Timeline, before: number): DueDate | undefined {
   let left = before;
-  for (const { dateAt, start, end } of before < 0 ? [] : datesByPeriod(timeline)) {
-    if (left < end - start) return dateAt(start + left);
-    left -= end - start;
+  for (const { dateAt, indexFrom } of before < 0 ? [] : datesByPeriod(timeline)) {
+    const start = indexFrom(FIRST_DAY);
+    const count = indexFrom(NEVER) - start;
+    if (left < count) return dateAt(start + left);
+    left -= count;
   }
   return undefined;
 }
