@@ -10,7 +10,7 @@ export const columnsOf = <Item>(fields: Fields<Item>): Record<string, keyof Item
 
 const AS_JSON: Record<Kind<unknown>['storedAs'], (column: string) => string> = {
   plain: (column) => column,
-  flag: (column) => `json(CASE ${column} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`,
+  flag: (column) => `CASE ${column} WHEN 1 THEN json('true') WHEN 0 THEN json('false') END`,
   json: (column) => `json(${column})`,
 };
 

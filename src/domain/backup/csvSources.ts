@@ -34,11 +34,9 @@ export function csvSources(backup: Backup, report?: ReportProgress): CsvSource[]
       take(`${BYTE_ORDER_MARK}${headers.join(',')}\r\n`);
       for (let start = 0; start < items.length; start += ROWS_PER_STEP) {
         const step = items.slice(start, start + ROWS_PER_STEP);
-        const rows = step
-          .flatMap<Cells>(cellsOf)
-          .map((cells) => headers.map((header) => cells[header] || null));
+        const rows = step.flatMap<Cells>(cellsOf);
         // join() makes one flat string. With +, the engine would keep every cell as a string of its own.
-        take([unparse(rows, SAFE_FOR_SPREADSHEETS), ''].join('\r\n'));
+        take([unparse(rows, { ...SAFE_FOR_SPREADSHEETS, columns: headers, header: false }), ''].join('\r\n'));
         await report?.(
           (done += step.length) / (bills.length + payments.length + splits.length + repayments.length),
         );

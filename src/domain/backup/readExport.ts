@@ -69,8 +69,14 @@ const hasByteOrderMark = (bytes: Uint8Array): boolean =>
  * The app ends every row with a line end. Some spreadsheets leave the last one out, but they write all of its
  * cells, and no byte order mark. A row with no id was typed in afterwards.
  */
-const isCutOff = ({ isUnfinished, cells }: SourceRow, width: number, bytes: Uint8Array): boolean =>
-  isUnfinished && cells[0] !== '' && (cells.length < width || hasByteOrderMark(bytes));
+function isCutOff(
+  { isUnfinished, hasOpenQuote, cells }: SourceRow,
+  width: number,
+  bytes: Uint8Array,
+): boolean {
+  if (!isUnfinished) return false;
+  return hasOpenQuote || (cells[0] !== '' && (cells.length < width || hasByteOrderMark(bytes)));
+}
 
 function readExactBill(row: ExactRow): BillRecord {
   const bill = readBill(row);

@@ -12,15 +12,19 @@ async function restored(files: Texts) {
 }
 
 describe('export', () => {
-  it('writes UTF-8 with a BOM, ISO dates, plain decimals and quoted line breaks', async () => {
+  it('writes UTF-8 with a BOM, ISO dates, plain decimals and every cell in quotes', async () => {
     const files = await exported(await awkwardLedger());
     expect(Object.keys(files)).toEqual(['bills.csv', 'payments.csv', 'splits.csv', 'repayments.csv']);
     expect(files['bills.csv']).toMatch(/^\ufeffid,name,amount,currency,/);
     expect(files['bills.csv']).toContain(
-      '"Gas, ""home""",550.00,USD,rent,2027-03-10,month,1,1 3 7,"Meter 4711\nSecond line, with a comma",active',
+      '"Gas, ""home""","550.00","USD","rent","2027-03-10","month","1","1 3 7","Meter 4711\nSecond line, with a comma","active"',
     );
-    expect(files['payments.csv']).toContain(',"Gas, ""home""",2027-02-05,2027-02-13,1234.56,USD,paid,no,');
-    expect(files['payments.csv']).toContain(",'quoted,2027-02-14,2027-02-14,1.250,KWD,paid,yes,");
+    expect(files['payments.csv']).toContain(
+      ',"Gas, ""home""","2027-02-05","2027-02-13","1234.56","USD","paid","no",',
+    );
+    expect(files['payments.csv']).toContain(
+      `,"'quoted","2027-02-14","2027-02-14","1.250","KWD","paid","yes",`,
+    );
   });
 
   it('leaves no cell that a spreadsheet would run', async () => {

@@ -13,6 +13,6 @@ export const BYTE_ORDER_MARK = '\ufeff';
 
 export const SAFE_FOR_SPREADSHEETS: UnparseConfig = {
   escapeFormulae: NEEDS_GUARD,
-  // Many spreadsheets split a row at these too, and would run what follows if it looks like a formula.
-  quotes: (cell: string) => cell.includes(';') || cell.includes('\t'),
+  // Many spreadsheets split a row at a bare semicolon or tab too, and would run what follows if it looks like a formula.
+  quotes: true,
 };

@@ -100,7 +100,7 @@ export function* rowsOf(
     const broken = new Set(errors.map(({ row }) => row));
     const rows: SourceRow[] = [];
     data.forEach((all, index) => {
-      if (!all.some(isFilled)) return;
+      if (!all.some(isFilled) && !broken.has(index)) return;
       const cells = withinWidth(all);
       budget.cells -= Math.max(cells.length, MIN_CELLS_PER_ROW);
       rows.push({

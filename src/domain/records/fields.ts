@@ -64,8 +64,9 @@ export type Cells = Record<string, string>;
 
 export function writeFields<Item>(fields: Fields<Item>, item: NoInfer<Item>, currencyOn: CurrencyOn): Cells {
   const cells: Cells = {};
-  for (const { key, header, kind } of listFields(fields))
+  listFields(fields).forEach(({ key, header, kind }) => {
     cells[header] = kind.write(item[key as keyof Item], currencyOn);
+  });
   return cells;
 }
 
