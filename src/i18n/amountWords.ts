@@ -13,6 +13,12 @@ const entriesOf = memoize((list: string) =>
     .map((entry) => entry.split(' ')),
 );
 
+/** The words of a catalogue's `numberWords`, each with what it is worth. */
+export const numbersIn = (list: string): (readonly [word: string, worth: number])[] =>
+  entriesOf(list).flatMap(([label, ...words]) =>
+    Number.isNaN(Number(label)) ? [] : words.map((word) => [word, Number(label)] as const),
+  );
+
 /** The words of every entry that names the currency. One entry may name several: "USD EUR cent cents". */
 const listedFor = (currency: string, ...lists: string[]): string[] =>
   lists
@@ -41,9 +47,7 @@ export const vocabularyOf = memoize((locale: Locale) =>
         ...names.flatMap((name) => [name, ...name.split(/[ -]/)]),
       ],
       coin: listedFor(currency, t('coinWords'), CATALOGUES.en().coinWords),
-      numbers: entries.flatMap(([label, ...words]) =>
-        Number.isNaN(Number(label)) ? [] : words.map((word) => [word, Number(label)] as const),
-      ),
+      numbers: numbersIn(t('numberWords')),
       joiners: wordsFor('&'),
       fillers: wordsFor('_'),
     });

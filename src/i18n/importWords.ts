@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import { Vocabulary, type Term } from '@/domain/listImport/vocabulary';
+import { numbersIn } from './amountWords';
 import { CATALOGUES } from './catalogues';
 import { categoryNamesInEveryLanguage } from './categoryWords';
 
@@ -44,4 +45,8 @@ function wordsFor(term: Term): string[] {
 }
 
 /** It evaluates the other languages' catalogues only when a file is not the app's own. */
-export const importWords = new Vocabulary({ wordsFor, categoryNames: categoryNamesInEveryLanguage });
+export const importWords = new Vocabulary({
+  wordsFor,
+  categoryNames: categoryNamesInEveryLanguage,
+  numberWords: () => t('numberWords').flatMap(numbersIn),
+});

@@ -13,11 +13,13 @@ export const TODAY = '2027-03-10';
 
 /** A bill in one line, with whatever is not as usual: "Flat 900.00 USD / 1 month, due 2027-04-01, paused". */
 export function lineOf(bill: Bill): string {
-  const { amount, currency, repeatEvery, repeatUnit, daysOfMonth } = lastPeriod(bill);
+  const { amount, currency, repeatEvery, repeatUnit, daysOfMonth, months, weekdayOfMonth } = lastPeriod(bill);
   const repeat = repeatUnit === 'once' ? 'once' : `${repeatEvery} ${repeatUnit}`;
   return [
     `${bill.name} ${toDecimalString(amount, decimalsOf(currency))} ${currency} / ${repeat}`,
     daysOfMonth && `on ${daysOfMonth.join(' ')}`,
+    months && `in months ${months.join(' ')}`,
+    weekdayOfMonth && `on weekday ${weekdayOfMonth.nth} ${weekdayOfMonth.weekday}`,
     bill.nextDueDate && `due ${bill.nextDueDate}`,
     bill.varies && 'varies',
     bill.autopayFrom && 'autopay',

@@ -41,6 +41,9 @@ export const STATUS_TERMS = ['active', 'paid', 'overdue', 'unpaid', 'paused', 'f
 /** "3/10" or "3 of 10". */
 export const PART_OF_WHOLE = /^(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})$/;
 
+/** "14 left" or "24 months". */
+const COUNT_OF_SOMETHING = /^\d{1,3} \p{L}+$/u;
+
 /** Above and below the fits of a header. */
 export const SCORE = { ownName: 5, valuesAlone: 1, headerAlone: 0.5 };
 
@@ -160,6 +163,7 @@ export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabu
     ],
     [cells.some((cell) => PART_OF_WHOLE.test(cell)) || isNamed('instalments'), ['instalments']],
     [hasRepeats || isNamed('repeat'), ['repeat_unit']],
+    [cells.some((cell) => COUNT_OF_SOMETHING.test(cell)) && !isNamed('reminders'), ['instalments']],
     [isNamed('currency'), ['currency']],
     [isNamed('endsOn'), ['ends_on']],
     [mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid')) && !mostly(isOneOf('no')), ['status']],

@@ -14,7 +14,7 @@ const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{
 // With dashes and a short year, 27-01-05 could as well start with its year.
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
 
-const wordsIn = (text: string): string[] => text.match(/[^\d\s.,/'-]{3,}/g) ?? [];
+const wordsIn = (text: string): string[] => text.match(/[^\d\s.,;&()/'–~-]{3,}/g) ?? [];
 
 const monthNamesIn = memoize((language: string): string[] => {
   const format = dateFormat(language, {
@@ -46,9 +46,41 @@ function toDay(year = '', month = '', date = ''): Day | null {
   return isDay(day) ? day : null;
 }
 
+/** The months that a text names, in its order. */
+export function monthsIn(text: string): number[] {
+  const folded = toPlainDigits(foldForSearch(text));
+  const numbered = folded
+    .match(/\d\d?(?=月)/g)
+    ?.map(Number)
+    .filter((month) => month >= 1 && month <= 12);
+  return [...new Set(numbered ?? wordsIn(folded).map(monthNamed).filter(Boolean))];
+}
+
+const weekdayNames = memoize((weekday: number): string[] =>
+  [...LANGUAGES_OF_MONTH_NAMES, 'ja', 'zh'].map((language) =>
+    // 1 January 2001 was a Monday.
+    foldForSearch(
+      dateFormat(language, { weekday: 'long', timeZone: 'UTC' }).format(Date.UTC(2001, 0, weekday)),
+    ),
+  ),
+);
+
+export const namesWeekday = (text: string, weekday: number): boolean =>
+  weekdayNames(weekday).some((name) => foldForSearch(text).includes(name));
+
+/** In French and Spanish, "mar. 5 janv." starts with a Tuesday. */
+const TUESDAY = /^mar\.?,? \d\d? [^\d,&]+(\d{4})?$/;
+
+/** Undefined for text that is more than one day: "15 Jan & 15 Jul", or "2nd Monday of March". */
+function monthOfDate(text: string): number | undefined {
+  const named = monthsIn(text);
+  const [month, other] = named.length === 2 && TUESDAY.test(text) ? named.slice(1) : named;
+  const [, afterDay] = /^\D*\d\d?(?:st|nd|rd|th)? ([a-z]{3,})/.exec(text) ?? [];
+  return other || (afterDay && !monthNamed(afterDay)) ? undefined : month;
+}
+
 function readNamedMonth(text: string): Day | null {
-  // The last name counts, since a weekday may come before it.
-  const month = wordsIn(text).map(monthNamed).filter(Boolean).pop();
+  const month = monthOfDate(text);
   const [first = '', second, extra] = text.match(/\d+/g) ?? [];
   if (!month || extra) return null;
   return first.length === 4 ? toDay(first, String(month), second) : toDay(second, String(month), first);
@@ -58,7 +90,7 @@ function readNamedMonth(text: string): Day | null {
 export function readDateWithoutYear(cell: string, near: Day): Day | undefined {
   const text = isDay(cell) ? '' : tidy(cell);
   const [, numbered, date] = /^(?:(\d\d?)月 ?)?\D*(\d\d?)\D*$/.exec(text) ?? [];
-  const month = date && (numbered ?? wordsIn(text).map(monthNamed).filter(Boolean).pop());
+  const month = date && (numbered ?? monthOfDate(text));
   if (!month) return undefined;
   const distance = (day: Day): number => Math.abs(daysBetween(near, day));
   return [-1, 0, 1]

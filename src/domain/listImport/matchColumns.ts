@@ -13,6 +13,8 @@ export interface Layout {
   table: Table;
   kind: FileKind;
   positions: Positions;
+  /** The columns of a list that are neither used nor asked about. */
+  spare: number[];
 }
 
 export function ownLayout(table: Table, index: number, kind: FileKind): Layout {
@@ -25,7 +27,7 @@ export function ownLayout(table: Table, index: number, kind: FileKind): Layout {
       column: table.headers[repeated],
       cause: { is: 'repeatedColumn' },
     });
-  return { index, table, kind, positions };
+  return { index, table, kind, positions, spare: [] };
 }
 
 /** An answer is keyed by a meaning and gives a position, or is keyed by a position and gives a meaning. */
@@ -62,11 +64,13 @@ export function listLayout(
   }
 
   const seen = new Set([...Object.values(proposal.positions), ...[...proposal.doubts.values()].flat()]);
+  const spare: number[] = [];
   table.headers.forEach((_, position) => {
     const meanings = seen.has(position) ? [] : proposal.meaningsAt(position);
     const given = questions.answers[keyOf(position)];
     const options = [...new Set([NONE, ...meanings, ...(given ? [given] : [])])];
     if (meanings.length > 0) questions.ask(keyOf(position), { topic: 'unused', table, position }, options);
+    else if (!seen.has(position) && !given) spare.push(position);
   });
 
   // Answers can contradict each other, so they apply in the order in which they were given.
@@ -75,7 +79,7 @@ export function listLayout(
     if (about)
       positions = /^\d/.test(about) ? place(positions, answer, about) : place(positions, about, answer);
   }
-  return { index, table, kind, positions };
+  return { index, table, kind, positions, spare };
 }
 
 export const columnAt = ({ positions }: Layout, position: number): Column | undefined =>

@@ -23,7 +23,7 @@ export type Subject =
   /** With no word, the rows do not say. */
   | { topic: 'repeat' | 'currency'; word?: string }
   | { topic: 'word'; word: string; header: string }
-  | { topic: 'unit' | 'heading'; word: string }
+  | { topic: 'unit' | 'heading' | 'scale'; word: string }
   | { topic: 'update'; stored: BillRecord }
   | { topic: 'negative' | 'paidAhead' | 'passed' | 'sameBill' | 'short' }
   | { topic: 'pastDates'; count: number };

@@ -40,11 +40,13 @@ function readCategory(row: Row, name: string): number {
   return id ?? OTHER_CATEGORY.id;
 }
 
-/** "3/10" is the third of ten, so two are paid already. */
+/** "3/10" is the third of ten, so two are paid already. Words, as in "14 left", are left to `withRemarks`. */
 function readInstalmentNumber(row: Row): Partial<BillRecord> {
-  const [, nth = 0, total = 0] = (PART_OF_WHOLE.exec(row.cell('instalments') ?? '') ?? []).map(Number);
-  const isSound = nth >= 1 && nth <= total && total <= MAX_INSTALMENTS;
-  return isSound ? { instalments: total, instalmentsBefore: nth - 1 } : {};
+  const cell = row.cell('instalments') ?? '';
+  const [, nth = 0, total = 0] = (PART_OF_WHOLE.exec(cell) ?? []).map(Number);
+  if (nth >= 1 && nth <= total && total <= MAX_INSTALMENTS)
+    return { instalments: total, instalmentsBefore: nth - 1 };
+  return !row.isExported && total === 0 && /\p{L}/u.test(cell) ? { instalments: null } : {};
 }
 
 /**

@@ -7,8 +7,8 @@ import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
 import { readLooseBill } from './readBill';
-import { readMentionedEnd } from './readEnd';
 import { readHeading } from './readHeading';
+import { withRemarks } from './readRemarks';
 import { readStatus, statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
 import type { Term } from './vocabulary';
@@ -69,6 +69,19 @@ function readPaymentOf(row: Row, bill: BillRecord): Payment | undefined {
   return { ...PAYMENT_DEFAULTS, id, billId: id, dueDate, currency, ...outcome, createdAt };
 }
 
+/** An amount paid on no known day is no payment that can be stored, but it is not owed either. */
+function withUndatedPayment(listed: ListedBill): ListedBill {
+  const { row, bill } = listed;
+  const { firstDueDate, amount, currency } = lastPeriod(bill);
+  const paid = row.amount('amount_paid', currency, { allowZero: true });
+  if (!paid || !isFirstDatePaid(row, firstDueDate)) return listed;
+  const isPaid =
+    paid >= amount || row.ask(`short-${bill.id}`, { topic: 'short' }, ['partial', 'settles']) === 'settles';
+  return isPaid
+    ? { ...listed, status: 'paid' }
+    : { row, bill: { ...bill, dateAmounts: { [firstDueDate]: amount - paid } }, status: 'unpaid' };
+}
+
 /** A row of a person's own list, or of another app's export. */
 export function readListedBill(row: Row, id: string, hasNegatives: boolean): ListedBill | LeftOutReason {
   const { today, questions } = row.reader;
@@ -85,14 +98,13 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
   const isAutopay =
     statedStatus(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
-    ...read,
-    ...(status !== 'finished' && readMentionedEnd(row)),
+    ...(status === 'finished' ? read : withRemarks(row, read)),
     varies: read.varies || Boolean(price?.isRough),
     autopayFrom: read.autopayFrom ?? (isAutopay ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),
   };
   if (status === 'finished') return { row, bill: finished(bill, today), status };
-  if (status !== 'paid') return { row, bill, status };
+  if (status !== 'paid') return withUndatedPayment({ row, bill, status });
   if (!isFirstDatePaid(row, lastPeriod(bill).firstDueDate)) return { row, bill, status: undefined };
   return { row, bill, status, payment: readPaymentOf(row, bill) };
 }

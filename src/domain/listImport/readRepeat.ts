@@ -71,12 +71,23 @@ function readStated(row: Row): Cycle | undefined {
 function readImplied(row: Row): Cycle {
   const { words } = row.reader;
   const implied = readCycle(readHeading(row) ?? '', words) ?? cycleInHeader(row.header('amount'), words);
-  for (const column of ['notes', 'name', 'category'] as const) {
-    const text = row.cell(column) ?? '';
+  for (const text of [...row.remarks().map((remark) => remark.text), row.cell('category') ?? '']) {
     const mentioned = readCycle(text, words) ?? cycleInHeader(text, words);
     if (mentioned && !(implied && isSame(implied, mentioned))) return askRepeat(row, text, [mentioned]);
   }
   return implied ?? askRepeat(row);
+}
+
+/** A note such as "paid yearly" may contradict the row's repeat. A name such as "Day care" is not taken to. */
+function unlessContradicted(row: Row, stated: Cycle): Cycle {
+  for (const { column, text } of row.remarks()) {
+    // With a number first, as in "24 months", it is how long the bill lasts.
+    if (column === 'name' || /^\d/.test(text)) continue;
+    const mentioned = (/\d/.test(text) ? readCycle : cycleInHeader)(text, row.reader.words);
+    if (mentioned && mentioned.unit !== 'day' && !isSame(mentioned, { ...stated, days: undefined }))
+      return askRepeat(row, `${row.cell('repeat_unit')} · ${text}`, [stated, mentioned]);
+  }
+  return stated;
 }
 
 export function readRepeat(row: Row): Cycle {
@@ -84,7 +95,9 @@ export function readRepeat(row: Row): Cycle {
   const cycle =
     stated && priced && !isSame(stated, priced)
       ? askRepeat(row, `${row.cell('amount')} · ${row.cell('repeat_unit')}`, [stated, priced])
-      : (stated ?? priced ?? readImplied(row));
+      : stated
+        ? unlessContradicted(row, stated)
+        : (priced ?? readImplied(row));
   return isRepeatCount(cycle.every)
     ? cycle
     : row.fail({ is: 'badCount', max: REPEAT_RANGE.max }, 'repeat_unit');

@@ -9,8 +9,7 @@ const STOPPED_TERMS = ['finished', 'paused'] as const;
 
 /** A name or a note such as "Netflix (cancelled)" may say that the bill has stopped. */
 function mentionedStatus(row: Row): Status | undefined {
-  for (const column of row.isExported ? [] : (['name', 'notes'] as const)) {
-    const text = row.cell(column) ?? '';
+  for (const { text } of row.remarks()) {
     const term = STOPPED_TERMS.find((each) => row.reader.words.fit(text, each) > 0);
     if (term) return row.askWord<Status>('status', text, ['active', term]);
   }

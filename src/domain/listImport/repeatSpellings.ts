@@ -60,7 +60,8 @@ export function timesPer(unit: RepeatUnit, times: number): Cycle | undefined {
 
 const CYCLE_TERMS = Object.keys(CYCLES) as (keyof typeof CYCLES)[];
 const LONGEST_PHRASE = 60;
-const TIMES = /^\s*(\/|[x×]|times)/i;
+/** After a number, as in "4x a year". */
+export const TIMES = /^\s*(\/|[x×]|times)/i;
 
 /** One or two days of the month, ascending, or null. */
 export function toDaysOfMonth(numbers: readonly string[]): number[] | null {
@@ -69,13 +70,13 @@ export function toDaysOfMonth(numbers: readonly string[]): number[] | null {
   return days.length >= 1 && days.length <= 2 && days.every(isDate) ? days : null;
 }
 
-/** `1`, `18th`, `1st and 15th` or `last day`. Never `3/15`, which is a date without its year. */
+/** `1`, `18th`, `1st and 15th` or `last day`. Never `3/15`, which is a date without its year, or the span `5th-10th`. */
 export function readDaysOfMonth(cell: string, words: Vocabulary): number[] | null {
   if (cell.length > LONGEST_PHRASE) return null;
   if (words.means(cell, 'lastDay')) return [LAST_OF_MONTH];
   const text = toPlainDigits(foldForSearch(cell)).replace(/^(\d+)[.,]0+$/, '$1');
   const others = text.split(/[\d\s.,&()°-]+/).filter(Boolean);
-  if (/^-|\d[.,]\d|\d ?-( ?\d)|\d\. \d/.test(text) || !others.every((word) => words.means(word, 'aroundDay')))
+  if (/^-|\d[.,]\d|\d.*- ?\d|\d\. \d/.test(text) || !others.every((word) => words.means(word, 'aroundDay')))
     return null;
   return toDaysOfMonth(text.match(/\d+/g) ?? []);
 }

@@ -4,7 +4,8 @@ import { withoutGuard } from '../csv/formulaGuard';
 import { ImportError, type Cause, type RowProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
 import { isFilled, type SourceRow } from '../csv/rows';
-import { parsePercent, type AmountProblem } from '../money/amount';
+import { MAX_AMOUNT, parsePercent, type AmountProblem } from '../money/amount';
+import { decimalsOf } from '../money/currency';
 import { readField, type CellSource, type CurrencyOn, type Kind } from '../records/fields';
 import { AMOUNT_OR_ZERO, count, isTimestamp, nullable, PERCENT, YES_OR_NO } from '../records/kinds';
 import { parseWholeNumber } from '../text/digits';
@@ -46,6 +47,14 @@ export interface Reader extends Layout, ImportContext {
 export interface Correctable {
   key: string;
   cells: Partial<Record<Matchable, string>>;
+}
+
+/** Text in which a row may say more than its columns do. */
+export interface Remark {
+  /** None for a spare column. */
+  column?: Column;
+  header: string;
+  text: string;
 }
 
 const CORRECTABLE: Record<ListKind, Matchable[]> = {
@@ -207,6 +216,22 @@ export class Row implements CellSource {
     return cell?.trim() || undefined;
   }
 
+  /** A typed row's free text: its notes, its name, and the cells of the spare columns. */
+  remarks(): Remark[] {
+    if (this.isExported) return [];
+    const { table, spare } = this.reader;
+    const inSpare = spare.flatMap((position) => {
+      const text = this.source.cells[position]?.trim().slice(0, MAX_CELL_LENGTH);
+      return text ? { header: table.headers[position] ?? '', text } : [];
+    });
+    return [...this.remarkIn('notes'), ...this.remarkIn('name'), ...inSpare];
+  }
+
+  remarkIn(column: Column): Remark[] {
+    const text = this.cell(column);
+    return text ? [{ column, header: this.header(column), text }] : [];
+  }
+
   cell(column: Column): string | undefined {
     const cell = this.whole(column);
     if (cell && cell.length > MAX_CELL_LENGTH) this.fail({ is: 'tooLong', max: MAX_CELL_LENGTH }, column);
@@ -290,7 +315,19 @@ export class Row implements CellSource {
     if (!price || (price.sign && !canMean(price.sign, currency)))
       this.failAmount(column, 'notANumber', currency);
     const { value, problem } = readFigureCell(price.figure, currency, this.reader.notation);
-    return problem ? this.failAmount(column, problem, currency) : value;
+    if (problem) this.failAmount(column, problem, currency);
+    const amount = value * this.scaleOf(column);
+    return amount > MAX_AMOUNT * 10 ** decimalsOf(currency)
+      ? this.failAmount(column, 'tooLarge', currency)
+      : amount;
+  }
+
+  /** Under "Amount (k)" or 金額（千円）, 85 may be 85,000. */
+  private scaleOf(column: Column): number {
+    const header = this.header(column);
+    const scales = this.reader.words.scalesIn(header);
+    if (scales.length === 0) return 1;
+    return Number(this.ask(`scale-${header}`, { topic: 'scale', word: header }, [...scales, 1].map(String)));
   }
 
   amount(column: Column, currency: string, { allowZero = false } = {}): number | undefined {

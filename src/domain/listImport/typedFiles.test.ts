@@ -102,17 +102,17 @@ describe('asks rather than guess', () => {
     [`${HEADER},paid\nA,5,2027-03-20,Yes`, 'paidAhead', { owed: 'due 2027-03-20', paid: 'due 2027-04-20' }],
     [
       `${HEADER},notes\nA,5,2027-04-01,6 payments left`,
-      'notes-6 payments left',
+      'notes-6 payments left-instalments 6',
       { none: '04-01, 6 pay', 'instalments 6': '6 instalments' },
     ],
     [
       `${HEADER},notes\nA,5,2027-04-01,ends June 2027`,
-      'notes-ends june 2027',
+      'notes-ends june 2027-until 2027-06-30',
       { none: '04-01, ends', 'until 2027-06-30': 'until 2027-06-30' },
     ],
     [
       `${HEADER}\nSofa 3/10,5,2027-04-01`,
-      'name-sofa 3/10',
+      'name-sofa 3/10-instalments 8',
       { none: 'due 2027-04-01', 'instalments 8': '8 instalments' },
     ],
     [`${HEADER}\nA,5,Mar 1`, 'passed', { next: 'due 2027-04-01', overdue: 'due 2027-03-01' }],

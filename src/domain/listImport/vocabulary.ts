@@ -54,6 +54,8 @@ export interface WordLists {
   /** For each language, a term's words between commas. Those after a semicolon are looser matches. */
   wordsFor: (term: Term) => string[];
   categoryNames: () => Map<number, string[]>;
+  /** Every language's words for numbers, with what each is worth. */
+  numberWords: () => (readonly [word: string, worth: number])[];
 }
 
 /** How well a header fits a term. */
@@ -117,6 +119,21 @@ export class Vocabulary {
     const inPart = entries.some(({ isSure }) => isSure) ? FIT.likely : FIT.loose;
     return this.wholeFit(header, term) || (entries.length > 0 ? inPart : FIT.none);
   }
+
+  /** The thousands or millions that a header names after a bracket or "in", as "Amount (k)" and 金额(万元) do. */
+  readonly scalesIn = memoize((header: string): number[] => {
+    const [, unit] = /(?:[([]| (?:in|en|em|в) )(.*)/.exec(fold(header)) ?? [];
+    if (unit === undefined) return [];
+    const parts = unit.split(/[\s!-/:-@[-`€£¥₹]+/);
+    const isNamed = (word: string): boolean =>
+      /[\u4e00-\u9fff]/.test(word)
+        ? unit.includes(word)
+        : parts.some((part) => (word.length < 3 ? part === word : part.startsWith(word)));
+    const named = [...this.lists.numberWords(), ['000', 1000] as const].filter(
+      ([word, worth]) => worth >= 1000 && isNamed(fold(word)),
+    );
+    return [...new Set(named.map(([, worth]) => worth))];
+  });
 
   /** By its key, its number or its name. */
   categoryOf(text: string): number | undefined {

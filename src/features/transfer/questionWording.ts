@@ -5,6 +5,7 @@ import { lastPeriod } from '@/domain/bills/timeline';
 import type { Matchable } from '@/domain/listImport/columnScores';
 import { DATE_ORDERS } from '@/domain/listImport/dateSpellings';
 import { NONE, type Question } from '@/domain/listImport/questions';
+import { termsOfReading } from '@/domain/listImport/readRemarks';
 import { readCycle } from '@/domain/listImport/repeatSpellings';
 import { importWords } from '@/i18n/importWords';
 import type { Locale } from '@/i18n/locale';
@@ -45,13 +46,15 @@ const ANSWERS = {
   settles: 'payment.rest.settles',
 } as const;
 
-/** One of those, an end, a repeat, or days of reminders. */
+/** One of those, an end, a rule for dates, a repeat, or days of reminders. */
 function answerName(locale: Locale, option: string): string {
   const { t, format } = locale;
   if (option in ANSWERS) return t(ANSWERS[option as keyof typeof ANSWERS]);
-  const [kind, value = ''] = option.split(' ');
-  if (kind === 'until') return t('schedule.until', { date: format.dayWithYear(value) });
-  if (kind === 'instalments') return t('schedule.instalments', { count: Number(value) });
+  const { endsOn, instalments, ...rules } = termsOfReading(option);
+  if (endsOn) return t('schedule.until', { date: format.dayWithYear(endsOn) });
+  if (instalments) return t('schedule.instalments', { count: instalments });
+  if (rules.months ?? rules.weekdayOfMonth)
+    return repeatParts(locale, repeatOf({ repeatUnit: 'month', repeatEvery: 1, ...rules })).at(-1) ?? '';
   const cycle = readCycle(option, importWords);
   if (!cycle)
     return format.facts(
@@ -103,6 +106,11 @@ export function wordingOf(locale: Locale, question: Question): Wording {
       return { title: t('importQuestion.word', { word }), text: format.userText(question.header), titleOf };
     case 'heading':
       return { title: t('importQuestion.word', { word }), titleOf };
+    case 'scale':
+      return {
+        title: t('importQuestion.word', { word }),
+        titleOf: (scale) => `× ${format.number(Number(scale))}`,
+      };
     case 'unit':
       return {
         title: t('importQuestion.unit', { word }),
