@@ -83,7 +83,7 @@ test.describe('with a year of bills', () => {
     await app.tap('statement-notes');
     const { name, text } = await download(app, 'share-record-csv');
     expect(name).toBe('payment-record-2025-12-01-to-2026-02-01.csv');
-    expect(text.match(/^\d{4}-\d\d-\d\d/gm)).toEqual(['2025-12-01', '2026-01-01', '2026-02-01']);
+    expect(text.match(/(?<=^")\d{4}-\d\d-\d\d/gm)).toEqual(['2025-12-01', '2026-01-01', '2026-02-01']);
     expect(text).not.toContain('script');
   });
 

@@ -24,7 +24,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 /** The form in which text is searched: no case, no accents, no Arabic vowel marks. */
 export const foldForSearch = (text: string): string =>
   text
-    .normalize('NFKD')
+    // On Android `normalize` is a call into Java, which plain Latin text can do without.
+    .replace(/[^\0-\x7f].*/s, (rest) => rest.normalize('NFKD'))
     .toLowerCase()
     .replace(/[\u0300-\u036f\u064b-\u065f\u0640\u093c]/g, '')
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)

@@ -9,7 +9,6 @@ import { Text } from '@/components/Text';
 import { layout } from '@/design/layout';
 import type { Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
-import { compareText } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useAgenda } from '@/state/agenda';
@@ -28,9 +27,6 @@ import { Offers } from './Offers';
 import { UrgentCard } from './UrgentCard';
 
 const ROWS_AT_A_TIME = 40;
-
-/** Orders the few bills of one day. A collator would make a call into Java for each pair, at every start. */
-const compareNames = (a: string, b: string): number => compareText(a.toLowerCase(), b.toLowerCase());
 
 // The same element each time, so that a change to the list does not draw it again.
 const HEADER = (
@@ -71,8 +67,7 @@ export function DashboardList(): ReactElement {
   const paid = useHousehold(({ paidThisMonth }) => paidThisMonth);
   const agenda = useAgenda();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
-  const sources = { bills, agenda, paid, today, compareNames };
-  const items = bills.length > 0 ? dashboardItems(sources, rowCount) : [];
+  const items = bills.length > 0 ? dashboardItems({ bills, agenda, paid, today }, rowCount) : [];
 
   const onOpen = (billId: string, dueDate?: Day): void =>
     navigation.navigate('BillDetail', { billId, dueDate });

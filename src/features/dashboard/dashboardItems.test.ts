@@ -6,7 +6,6 @@ import { DETAILS, monthly, openLedger } from '../../../tests/support/ledger';
 import { dashboardItems } from './dashboardItems';
 
 const TODAY = '2027-03-10';
-const compareNames = (a: string, b: string): number => a.localeCompare(b);
 
 it('lists the same first rows however few are asked for', async () => {
   const ledger = await openLedger(TODAY);
@@ -30,9 +29,7 @@ it('lists the same first rows however few are asked for', async () => {
     fc.property(fc.subarray(all), fc.integer({ min: 1, max: 30 }), (bills, count) => {
       const agenda = buildAgenda(bills, TODAY, 'USD');
       const rowsOf = (rowCount: number): unknown[] =>
-        dashboardItems({ bills, agenda, paid: [], today: TODAY, compareNames }, rowCount).filter(
-          (item) => 'place' in item,
-        );
+        dashboardItems({ bills, agenda, paid: [], today: TODAY }, rowCount).filter((item) => 'place' in item);
       const whole = rowsOf(1000);
       const cancelDays = bills.filter(({ cancelBy }) => cancelBy !== null).length;
       expect(whole).toHaveLength(agenda.overdue.count + agenda.upcoming.count + cancelDays);
@@ -48,7 +45,7 @@ it('highlights the first date that is not paid automatically, and makes its offe
   await ledger.add({ ...DETAILS, name: 'Gym', cancelBy: '2027-03-17' }, monthly('2027-03-18'));
   const bills = await ledger.listBills();
   const agenda = buildAgenda(bills, TODAY, 'USD');
-  const items = dashboardItems({ bills, agenda, paid: [], today: TODAY, compareNames }, 40);
+  const items = dashboardItems({ bills, agenda, paid: [], today: TODAY }, 40);
   expect(items.map((item) => ('owed' in item ? `${item.kind} ${item.owed.bill.name}` : item.kind))).toEqual([
     'heading',
     'owed Music',
@@ -62,5 +59,22 @@ it('highlights the first date that is not paid automatically, and makes its offe
     { place: { isFirst: true, isLast: true } },
     { place: { isFirst: false, isLast: false } },
     { place: { isFirst: true, isLast: true } },
+  ]);
+});
+
+it('orders one day’s bills by name, whatever their case and accents', async () => {
+  const ledger = await openLedger(TODAY);
+  for (const name of ['Zins', 'Ärzte', 'bahn', 'Économies'])
+    await ledger.add({ ...DETAILS, name }, monthly(TODAY));
+  const bills = await ledger.listBills();
+  const items = dashboardItems(
+    { bills, agenda: buildAgenda(bills, TODAY, 'USD'), paid: [], today: TODAY },
+    40,
+  );
+  expect(items.flatMap((item) => ('owed' in item ? item.owed.bill.name : []))).toEqual([
+    'Ärzte',
+    'bahn',
+    'Économies',
+    'Zins',
   ]);
 });

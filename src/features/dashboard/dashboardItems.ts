@@ -11,7 +11,8 @@ import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { upcomingWindow } from '@/domain/bills/schedule';
 import type { Day } from '@/domain/calendar/day';
 import type { Payment } from '@/domain/payments/payment';
-import { compareText } from '@/domain/text/text';
+import { memoize } from '@/domain/shared/memoize';
+import { compareText, foldForSearch } from '@/domain/text/text';
 
 export type Section = 'overdue' | 'upcoming' | 'later' | 'paid';
 
@@ -29,12 +30,16 @@ interface Sources {
   agenda: Agenda;
   paid: readonly Payment[];
   today: Day;
-  compareNames: (a: string, b: string) => number;
 }
 
 type Entry = OwedDate | CancelDay;
 
 const dayOf = (entry: Entry): Day => ('dueDate' in entry ? entry.dueDate : entry.day);
+
+const folded = memoize(foldForSearch);
+
+/** Orders the few bills of one day. A collator would make a call into Java for each pair, at every start. */
+const compareNames = (a: string, b: string): number => compareText(folded(a), folded(b));
 
 const heading = (section: Section): DashboardItem => ({ key: section, kind: 'heading', section });
 
@@ -59,10 +64,7 @@ function rowsOf(entries: Entry[], count: number, urgent: OwedDate | undefined): 
 }
 
 /** The list as far as its first `rowCount` rows. Missed dates can run to millions, so the rest are never made. */
-export function dashboardItems(
-  { bills, agenda, paid, today, compareNames }: Sources,
-  rowCount: number,
-): DashboardItem[] {
+export function dashboardItems({ bills, agenda, paid, today }: Sources, rowCount: number): DashboardItem[] {
   const { to } = upcomingWindow(today);
   const owed = listOwed(soonestDue(bills, rowCount), { to, max: rowCount }, compareNames);
   const urgent = owed.find(({ bill, dueDate }) => !isPaidAutomatically(bill, dueDate));

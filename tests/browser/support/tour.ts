@@ -75,6 +75,12 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
   await dialog('sheet-close', 'discard-payment', 'confirm');
   await app.openBill('Music');
   await sheet('bill-payment-row', 'automatic-payment');
+  await tap('edit-bill');
+  await app.choose('bill-end', 'date');
+  await app.id('bill-ends-on').fill('2027-02-20');
+  await dialog('bill-save', 'payments-after-end');
+  await tap('cancel');
+  await tap('dialog-confirm');
   await tap('cancel-bill');
   await openSheet('restart-bill');
   await open('restart-end-count', 'restart-instalments', 'restart-repeating-bill');
@@ -95,6 +101,10 @@ async function details({ app, visit, tap, arrive, open, openSheet, sheet, dialog
   await tap('payment-save');
   await expect(app.id('sheet')).toBeHidden();
   await visit('part-paid-bill');
+  await openSheet('edit-date-amount');
+  await app.id('date-amount').fill('50');
+  await dialog('date-amount-save', 'parts-cover-date');
+  await dialog('sheet-close', 'discard-date-amount', 'confirm');
   await openSheet('bill-payment-row');
   await visit('edit-payment');
   await tap('payment-more');
@@ -239,7 +249,9 @@ async function importing({ app, tap, arrive, open }: Guide) {
   await open('import-correct', 'correct-done', 'import-correct');
   await tap('sheet-close');
   await tap('dialog-confirm');
-  await app.pickFiles({ 'bills.csv': 'name,amount,due,repeat\nPiano,30,2027-04-20,now and then' });
+  await app.pickFiles({
+    'bills.csv': 'name,amount (k),due,repeat,notes\nPiano,30,2027-04-20,now and then,Sep-Jun',
+  });
   await arrive('answer-other', 'import-other-answer');
   await tap('sheet-close');
 }

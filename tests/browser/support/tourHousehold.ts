@@ -25,7 +25,7 @@ export function tourHousehold(currency: string, rent?: number): Backup {
         payTo: `https://example.com/${LONG_WORD}`,
       },
     ],
-    ['Music', 1099, '2027-03-07', { currency }, { autopayFrom: '2027-03-01' }],
+    ['Music', 1099, '2027-02-07', { currency }, { autopayFrom: '2027-02-01' }],
     ['Dentist', 9000, TODAY, { currency }, { endsOn: TODAY }],
   );
   const split = splitAmong([LONG_WORD, 'علي', ''], { title: LONG_WORD, currency, subtotal: 999_999_999 });
