@@ -14,6 +14,9 @@ import { guardTap } from './tapGuard';
 /** Most actions end sooner, and the control need not be drawn again for them. `guardTap` holds it from the start. */
 const BUSY_AFTER_MS = 100;
 
+// Android draws it without JavaScript. Only one in the foreground is cut to the control's round corners.
+const RIPPLE = { color: '#80808066', foreground: true };
+
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'disabled' | 'style' | 'children'> {
   label: string;
   role?: 'button' | 'checkbox' | 'radio' | 'tab';
@@ -63,7 +66,12 @@ export function Touchable({
       accessibilityLabel={label}
       disabled={disabled || isBusy}
       onPress={press}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      android_ripple={RIPPLE}
+      style={
+        Platform.OS === 'android'
+          ? [styles.target, styles.rippled, style]
+          : ({ pressed }) => [styles.target, style, pressed && styles.pressed]
+      }
       {...(Platform.OS === 'web' && role !== 'button' && { onKeyDown: pressOnSpace })}
       {...props}
     />
@@ -72,5 +80,6 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  rippled: { overflow: 'hidden' },
   pressed: { opacity: 0.6 },
 });

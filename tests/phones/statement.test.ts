@@ -47,7 +47,9 @@ test('the same choice is shared as CSV, with no printing', async () => {
   await share('share-record-csv');
   const [{ name, mimeType, bytes }] = device.files.shared;
   expect([name, mimeType]).toEqual(['payment-record-2027-01-01-to-2027-12-31.csv', 'text/csv']);
-  expect(String(bytes).split('\r\n')[1]).toBe('2027-02-02,Rent,Rent,2027-01-28,1200.00,,,USD,On time,,,');
+  expect(String(bytes).split('\r\n')[1]).toBe(
+    '"2027-02-02","Rent","Rent","2027-01-28","1200.00","","","USD","On time","","",""',
+  );
   expect(device.printer.jobs).toEqual([]);
 });
 
