@@ -72,8 +72,12 @@ export function show(changes: BillChange[]): BillChange[] {
 
 // Commands reject when nothing was stored. Each is one transaction, and `undoChanges` takes its result back.
 
-export const addBill = (bill: NewBill): Promise<BillChange[]> =>
-  repository.addBill(bill).then((change) => show([change]));
+/** `onShown` runs before React hears of the bill, so that one render adds it to the lists and leaves the editor. */
+export async function addBill(bill: NewBill, onShown?: () => void): Promise<BillChange[]> {
+  const changes = show([await repository.addBill(bill)]);
+  onShown?.();
+  return changes;
+}
 
 export const changeBills = (rules: ReadonlyMap<string, LedgerRule>): Promise<BillChange[]> =>
   repository.changeBills(rules).then(show);

@@ -49,7 +49,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
   const [blank] = useState(() => blankDraft(settingsStore.getState()));
   const form = useForm<BillForm, unknown, BillDraft>({
     // If the bill changes under the form, the fields that the person has not touched follow it.
-    values: formOf(opened?.draft ?? blank, locale),
+    ...(opened ? { values: formOf(opened.draft, locale) } : { defaultValues: formOf(blank, locale) }),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: (values, ...rest) =>
       standardSchemaResolver(billSchema(values, opened, locale) as z.ZodMiniType<BillDraft, BillForm>)(

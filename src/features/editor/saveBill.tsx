@@ -42,8 +42,7 @@ async function saveNewBill(draft: BillDraft, { onStored, onDateRefused }: SaveEv
   const earlier = await askAboutEarlierDates(count, { startsAutopay: draft.autopay, hasNewStart: true });
   if (earlier === null) return;
   const autopayFrom = earlier === 'paid' ? (nthDueDate(bill, 0)?.dueDate ?? day) : bill.autopayFrom;
-  if (await storeNewBill({ ...(earlier === 'notOwed' ? fromToday(bill, day) : bill), autopayFrom }))
-    onStored();
+  await storeNewBill({ ...(earlier === 'notOwed' ? fromToday(bill, day) : bill), autopayFrom }, onStored);
 }
 
 /** Whether to remove automatic payments that a new end leaves behind. Null when the person backs out. */

@@ -23,12 +23,11 @@ function describeSave([change]: BillChange[]): string {
     : t('editor.saved', { date });
 }
 
-export async function storeNewBill(bill: NewBill): Promise<boolean> {
-  const done = await commit(() => addBill(bill));
-  if (!done) return false;
+export async function storeNewBill(bill: NewBill, onStored: () => void): Promise<void> {
+  const done = await commit(() => addBill(bill, onStored));
+  if (!done) return;
   showToast(describeSave(done.result));
   if (bill.reminderOffsets.length > 0) void askAtFirstBill();
-  return true;
 }
 
 export async function storeEdit(id: string, edit: BillEdit): Promise<boolean> {
