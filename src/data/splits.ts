@@ -5,7 +5,7 @@ import { SPLIT_FIELDS } from '@/domain/records/splitFields';
 import type { SplitChange, SplitRule } from '@/domain/splits/changes';
 import type { RecentSplit } from '@/domain/splits/names';
 import { MAX_REPAYMENTS, type Repayment, type SplitBook } from '@/domain/splits/repayment';
-import { breakDown, MAX_SPLITS, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
+import { MAX_SPLITS, totalsOf, type Split, type SplitInput, type SplitPerson } from '@/domain/splits/split';
 import type { SqlConnection } from '@/platform/sqlite';
 import { without } from './bills';
 import { clause, fixed, selectJson, type Clause } from './clause';
@@ -65,12 +65,12 @@ export async function insertSplits(sql: SqlConnection, splits: readonly Split[])
   if (splits.length === 0) return;
   await refuseIfFull(sql, 'splits', MAX_SPLITS - splits.length);
   const people = splits.flatMap((split) => {
-    const totals = breakDown(split).people;
+    const totals = totalsOf(split);
     return split.people.map((person, position) => ({
       ...person,
       splitId: split.id,
       position,
-      total: totals[position]?.total ?? 0,
+      total: totals[position] ?? 0,
     }));
   });
   await insertEach(sql, 'splits', columnsOf(SPLIT_FIELDS), splits);

@@ -4,7 +4,7 @@ import { memoize } from '../shared/memoize';
 import { nameKey } from './names';
 import { partiesOf, partyOf, type Party } from './parties';
 import type { SplitBook } from './repayment';
-import { breakDown, type Split } from './split';
+import { totalsOf, type Split } from './split';
 
 /** A transfer that is still to be made, after netting. */
 export interface Debt extends Money {
@@ -46,10 +46,16 @@ interface Pool {
 }
 
 function obtain<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  const value = map.get(key) ?? create();
-  map.set(key, value);
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
   return value;
 }
+
+/** Joins the parts of a key. No stored text holds it. */
+const SEPARATOR = '\0';
+
+const accountIn = ({ accounts }: Pool, party: Party): Account =>
+  obtain(accounts, party.key, () => ({ party, balance: 0, shares: new Map() }));
 
 function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
   const pools = new Map<string, Pool>();
@@ -60,35 +66,36 @@ function poolsOf({ splits, repayments }: SplitBook): Map<string, Pool> {
     taker: Party,
     amount: number,
     { group, currency }: Omit<Pool, 'accounts'>,
-  ): [Account, Account] {
+  ): { giving: Account; taking: Account } {
     const isPooled = group !== '' && !giver.seat && !taker.seat;
-    const key = JSON.stringify([nameKey(group), currency, isPooled || [giver.key, taker.key].sort()]);
-    const { accounts } = obtain(pools, key, () => ({ group, currency, accounts: new Map() }));
-    const accountOf = (party: Party): Account =>
-      obtain(accounts, party.key, () => ({ party, balance: 0, shares: new Map() }));
-    const [giving, taking] = [accountOf(giver), accountOf(taker)];
+    const key = [nameKey(group), currency, ...(isPooled ? [] : [giver.key, taker.key].sort())].join(
+      SEPARATOR,
+    );
+    const pool = obtain(pools, key, () => ({ group, currency, accounts: new Map() }));
+    const giving = accountIn(pool, giver);
+    const taking = accountIn(pool, taker);
     giving.balance += amount;
     taking.balance -= amount;
-    return [giving, taking];
+    return { giving, taking };
   }
 
   for (const split of [...splits].reverse()) {
-    const payer = split.paidBy === null ? undefined : partiesOf(split)[split.paidBy];
+    const parties = partiesOf(split);
+    const payer = parties[split.paidBy ?? -1];
     if (!payer) continue;
-    const totals = breakDown(split).people;
-    for (const [position, party] of partiesOf(split).entries()) {
-      const total = totals[position]?.total ?? 0;
-      if (party === payer || total === 0) continue;
-      const [, debtor] = move(payer, party, total, split);
-      debtor.shares.set(split, { split, position, total, paidBack: 0, stillOwed: 0, toTick: 0 });
-    }
+    totalsOf(split).forEach((total, position) => {
+      const party = parties[position];
+      if (!party || party === payer || total === 0) return;
+      const { shares } = move(payer, party, total, split).taking;
+      shares.set(split, { split, position, total, paidBack: 0, stillOwed: 0, toTick: 0 });
+    });
   }
 
   const byId = new Map(splits.map((split) => [split.id, split]));
   for (const repayment of [...repayments].reverse()) {
     const split = byId.get(repayment.splitId ?? '');
     const [from, to] = [partyOf(repayment, 'from', split), partyOf(repayment, 'to', split)];
-    const [{ shares }] = move(from, to, repayment.amount, repayment);
+    const { shares } = move(from, to, repayment.amount, repayment).giving;
     const isToPayer = split && partiesOf(split)[split.paidBy ?? -1]?.key === to.key;
     const share = isToPayer && shares.get(split);
     if (share) share.paidBack += repayment.amount;
@@ -132,7 +139,7 @@ function transfersOf(poolKey: string, { group, currency, accounts }: Pool, order
       const [to, amount] = [creditor.party, Math.min(owed, creditor.balance)];
       if (amount <= 0) continue;
       debts.push({
-        key: poolKey + JSON.stringify([from.key, to.key]),
+        key: [poolKey, from.key, to.key].join(SEPARATOR),
         group,
         currency,
         from,

@@ -115,25 +115,24 @@ function byPercent(grand: number, percents: number[]): number[] {
   return parts.map(({ total }) => total);
 }
 
-function totalsAndTips(split: Figures, tip: number, grand: number): [number[], number[]] {
-  if (split.method === 'custom') {
-    const tips = apportion(tip, amountsOf(split));
-    return [amountsOf(split).map((amount, index) => amount + (tips[index] ?? 0)), tips];
-  }
-  const totals =
-    split.method === 'percent'
-      ? byPercent(grand, percentsOf(split))
-      : apportion(
-          grand,
-          split.people.map(() => 1),
-        );
-  return [totals, apportion(tip, totals)];
+/** What each person pays in all, for a split in which `findSplitProblem` finds nothing. */
+export function totalsOf(split: Figures): number[] {
+  const { tip, grand } = tipAndGrand(split);
+  if (split.method === 'percent') return byPercent(grand, percentsOf(split));
+  if (split.method === 'equal')
+    return apportion(
+      grand,
+      split.people.map(() => 1),
+    );
+  const tips = apportion(tip, amountsOf(split));
+  return amountsOf(split).map((amount, index) => amount + (tips[index] ?? 0));
 }
 
-/** For a split in which `findSplitProblem` finds nothing. */
+/** The same totals, each taken apart into a share and a tip. */
 export function breakDown(split: Figures): Breakdown {
   const { tip, grand } = tipAndGrand(split);
-  const [totals, tips] = totalsAndTips(split, tip, grand);
+  const totals = totalsOf(split);
+  const tips = apportion(tip, split.method === 'custom' ? amountsOf(split) : totals);
   const people = split.people.map(({ name }, index) => {
     const [total, ownTip] = [totals[index] ?? 0, tips[index] ?? 0];
     return { name, share: total - ownTip, tip: ownTip, total };
@@ -143,7 +142,7 @@ export function breakDown(split: Figures): Breakdown {
 
 /** Each person's total while the shares are being typed. Once they add up, it is the breakdown's. */
 export function totalsSoFar(split: Figures): number[] {
-  if (!findSplitProblem(split)) return breakDown(split).people.map(({ total }) => total);
+  if (!findSplitProblem(split)) return totalsOf(split);
   if (split.subtotal <= 0) return split.people.map(() => 0);
   const { tip, grand } = tipAndGrand(split);
   return split.method === 'percent'
