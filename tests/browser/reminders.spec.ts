@@ -69,15 +69,22 @@ test.describe('with notifications allowed', () => {
   });
 
   test('a reminder missed while the page was closed shows on return, once', async ({ app, page }) => {
+    // The list is drawn before its reminders are recorded. History's read waits for that write.
+    async function waitUntilRecorded() {
+      await app.tap('tab-history');
+      await page.getByText('No payments yet').waitFor();
+    }
     await app.addBill(RENT);
     await app.tap('open-reminders');
     await expect(app.id('reminder-row')).toHaveCount(2);
+    await waitUntilRecorded();
     await page.goto('about:blank');
     await page.clock.setSystemTime('2027-03-13T12:00:00Z');
     await app.open();
     await expect.poll(() => shownNotifications(page)).toEqual(['Rent due in 2 days | $1,200.00 · Mar 15']);
     await app.tap('open-reminders');
     await expect(app.id('reminder-row')).toHaveCount(1);
+    await waitUntilRecorded();
     await app.restart();
     await app.tap('open-reminders');
     await expect(app.id('reminder-row')).toHaveCount(1);
