@@ -97,6 +97,6 @@ export function owedDateNote(locale: Locale, bill: Bill, owed: Occurrence, today
     isPaidAutomatically(bill, dueDate) && t('bill.autopay'),
     instalmentName(locale, bill, dueDate),
     movedNote(locale, owed, today),
-  ].flatMap((part) => part || []);
-  return parts.length === 0 ? undefined : format.facts(...parts);
+  ];
+  return parts.some(Boolean) ? format.facts(...parts) : undefined;
 }

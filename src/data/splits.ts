@@ -17,8 +17,7 @@ import { contextOf, timestamp, type Stamps } from './stamps';
 
 export interface SplitRepository {
   getSplitBook: () => Promise<SplitBook>;
-  /** The split that this payment or date has already, and the bill's last one. */
-  getSplitsOfBill: (source: BillDate) => Promise<{ same: Split | null; last: Split | null }>;
+  getSplitsOfBill: (source: BillDate) => Promise<SplitsOfBill>;
   /** The latest splits, whose people and groups the form offers. Newest first. */
   listRecentSplits: () => Promise<RecentSplit[]>;
   saveSplit: (input: SplitInput) => Promise<Split>;
@@ -26,10 +25,21 @@ export interface SplitRepository {
   revertSplitChange: (change: SplitChange) => Promise<void>;
 }
 
+interface SplitsOfBill {
+  /** The one that this payment or date has already. */
+  same: Split | null;
+  /** Version 1.1.0 did not store which date a split was for. This is the one that it saved nearest to this date. */
+  undated: Split | null;
+  last: Split | null;
+}
+
 type BillDate = Pick<SplitInput, 'billId' | 'dueDate' | 'paymentId'>;
 
 /** These are read again after every write, so they must not cost more as splits pile up. */
 const RECENT_SPLITS = 200;
+
+/** How long before or after its due date a bill is taken to be split. */
+const DAYS_TO_SPLIT = 45;
 
 const NEWEST_FIRST = fixed('coalesce(split_date, substr(created_at, 1, 10)) DESC, created_at DESC, id');
 
@@ -112,9 +122,15 @@ const onlyIn = (book: SplitBook, other: SplitBook): SplitBook => ({
   repayments: without(book.repayments, other.repayments),
 });
 
-async function selectNewest(sql: SqlConnection, which: Clause): Promise<Split | null> {
-  const newest = clause`id = (SELECT id FROM splits WHERE ${which} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
-  return (await selectSplits(sql, newest))[0] ?? null;
+async function selectFirst(sql: SqlConnection, which: Clause, order = NEWEST_FIRST): Promise<Split | null> {
+  const first = clause`id = (SELECT id FROM splits WHERE ${which} ORDER BY ${order} LIMIT 1)`;
+  return (await selectSplits(sql, first))[0] ?? null;
+}
+
+function selectUndated(sql: SqlConnection, { billId, dueDate }: BillDate): Promise<Split | null> {
+  const daysApart = clause`abs(julianday(created_at) - julianday(${dueDate}))`;
+  const isUndated = clause`bill_id = ${billId} AND coalesce(bill_due_date, split_date) IS NULL`;
+  return selectFirst(sql, clause`${isUndated} AND ${daysApart} <= ${DAYS_TO_SPLIT}`, daysApart);
 }
 
 /** A date's split counts for any of its payments, unless it was made for another one that is still there. */
@@ -137,8 +153,9 @@ export const createSplitRepository = ({ read, write }: Database, stamps: Stamps)
   getSplitBook: () => read(selectBook),
   getSplitsOfBill: (source) =>
     read(async (sql) => ({
-      same: await selectNewest(sql, isSplitOf(source)),
-      last: await selectNewest(sql, clause`bill_id = ${source.billId}`),
+      same: await selectFirst(sql, isSplitOf(source)),
+      undated: await selectUndated(sql, source),
+      last: await selectFirst(sql, clause`bill_id = ${source.billId}`),
     })),
   listRecentSplits: () => read(selectRecent),
   saveSplit: (input) =>

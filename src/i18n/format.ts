@@ -25,8 +25,8 @@ export interface Format extends MoneyFormat, DateFormat {
   currencyName: (currency: string) => string;
   /** What a person typed, safe to put beside text of either direction. */
   userText: (text: string) => string;
-  /** Separate facts on one line. */
-  facts: (...parts: string[]) => string;
+  /** Separate facts on one line, without those that are not there. */
+  facts: (...parts: (string | false | null | undefined)[]) => string;
   compareNames: (a: string, b: string) => number;
 }
 
@@ -81,7 +81,8 @@ export function createFormat(language: Language, { region, uses24HourClock }: De
     ),
     currencyName: (currency) => capitalize(nameOf(locale, currency)),
     userText: (text) => isolate(text, isRtl),
-    facts: (...parts) => asLine(parts.map((part) => isolate(part, isRtl)).join(separator), isRtl),
+    facts: (...parts) =>
+      asLine(parts.flatMap((part) => (part ? isolate(part, isRtl) : [])).join(separator), isRtl),
     compareNames: (a, b) => names().compare(a, b),
   };
 }

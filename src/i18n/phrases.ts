@@ -55,6 +55,10 @@ export function paymentStatusName(
   return status === 'late' ? t('status.daysLate', { count: daysLate(payment) }) : t(`status.${status}`);
 }
 
+/** Someone in a split: by name, or else as "Person 2". */
+export const nameOrNumber = ({ t }: Locale, name: string | undefined, position: number): string =>
+  name || t('split.person', { number: position + 1 });
+
 export const percentOrDash = ({ format }: Locale, percent: number | null): string =>
   percent === null ? '—' : format.percent(percent);
 

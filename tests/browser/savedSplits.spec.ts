@@ -1,3 +1,4 @@
+import { billsOf } from '../support/billsOf';
 import { splitAmong } from '../support/splits';
 import { expectFailedWrite } from './support/failingWrite';
 import { clipboard, expectValues, fillEach, openWithSplits, reopen } from './support/splitting';
@@ -222,4 +223,29 @@ test("Split this fills the form with the bill, and then with its last split's pe
   await app.tap('back');
   await app.tap('open-saved-splits');
   await expect(app.id('saved-split')).toHaveText([/April/, /Rent/]);
+});
+
+test('Split this asks about a split that 1.1.0 saved near the date, and opens it or starts a new one', async ({
+  app,
+}) => {
+  const { bills } = billsOf(['Rent', 120_000, '2027-03-15']);
+  const terms = {
+    title: 'Rent',
+    billId: bills[0].id,
+    subtotal: 120_000,
+    createdAt: '2027-03-08T10:00:00.000Z',
+  };
+  await app.openAt(NOON);
+  await app.importBackup({ bills, splits: [splitAmong(['Ada', 'Bo'], terms)] });
+  await app.openBill('Rent');
+  await app.tap('split-this');
+  await expect(app.id('dialog')).toContainText('Rent · $1,200.00 · Mar 8, 2027');
+  await app.tap('dialog-same');
+  await expect(app.id('split-person-total')).toHaveText(['$600.00', '$600.00']);
+  await expect(app.id('split-edit')).toBeVisible();
+
+  await app.openBill('Rent');
+  await app.tap('split-this');
+  await app.tap('dialog-new');
+  await expect(app.id('split-total')).toHaveValue('1200.00');
 });

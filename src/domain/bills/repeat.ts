@@ -1,6 +1,7 @@
 // How a bill repeats. `series.ts` turns this into dates.
 import { SHORTEST_MONTH } from '../calendar/day';
 import { longestRest, workingWeekdays, type Weekend } from '../calendar/weekend';
+import { isSameValue } from '../shared/sameValue';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type RepeatUnit = (typeof REPEAT_UNITS)[number];
@@ -56,8 +57,7 @@ export function repeatOf(terms: Interval & Partial<DateRules>): Repeat {
   };
 }
 
-export const isSameRepeat = (a: Repeat, b: Repeat): boolean =>
-  JSON.stringify(repeatOf(a)) === JSON.stringify(repeatOf(b));
+export const isSameRepeat = (a: Repeat, b: Repeat): boolean => isSameValue(repeatOf(a), repeatOf(b));
 
 export const countsInMonths = ({ repeatUnit }: Pick<Repeat, 'repeatUnit'>): boolean =>
   repeatUnit === 'month' || repeatUnit === 'year';

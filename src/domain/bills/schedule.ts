@@ -128,5 +128,8 @@ export const upcomingWindow = (today: Day): DateWindow => ({
   to: addDays(today, UPCOMING_DAYS),
 });
 
+export const firstOverdueDay = ({ nextDueDate }: Standing, today: Day): Day | null =>
+  nextDueDate !== null && nextDueDate < today ? nextDueDate : null;
+
 export const overdueDates = (schedule: Schedule, today: Day): Occurrence[] =>
   openDates(schedule, overdueWindow(today));

@@ -1,6 +1,7 @@
 // Everything in the record goes by due date. By paid date, a range would lose a payment for being late.
 import { countOverdue } from '../bills/agenda';
 import type { Bill } from '../bills/bill';
+import { firstOverdueDay } from '../bills/schedule';
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day, type Month } from '../calendar/day';
 import type { Money } from '../money/money';
 import {
@@ -124,7 +125,7 @@ export function withBills<Row extends { billId: string }>(
 export type Overdue = Pick<OnTimeRecord, 'overdueBillIds' | 'overdueCount'>;
 
 export function overdueOf(bills: readonly Bill[], today: Day): Overdue {
-  const behind = bills.filter(({ nextDueDate }) => nextDueDate !== null && nextDueDate < today);
+  const behind = bills.filter((bill) => firstOverdueDay(bill, today));
   return { overdueBillIds: behind.map(({ id }) => id), overdueCount: countOverdue(behind, today) };
 }
 

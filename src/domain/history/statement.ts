@@ -1,7 +1,7 @@
 // The record as something to show to others. Like the on-time record, it takes whole bills and goes by due date.
 import { listOwed, totalOwed, type OwedTotal } from '../bills/agenda';
 import type { Bill } from '../bills/bill';
-import { overdueWindow } from '../bills/schedule';
+import { firstOverdueDay, overdueWindow } from '../bills/schedule';
 import type { Day } from '../calendar/day';
 import type { Money } from '../money/money';
 import { countsForOnTime, moneyOf, type Payment } from '../payments/payment';
@@ -100,10 +100,9 @@ export function buildStatement(
     fees: paidTotals(payments.map(feeOf), defaultCurrency),
     figure: figureOfPayments(payments),
     overdue: overdueOf(bills),
-    overdueBills: bills.flatMap((bill) =>
-      bill.nextDueDate !== null && bill.nextDueDate < today
-        ? [{ bill, since: bill.nextDueDate, ...overdueOf([bill]) }]
-        : [],
-    ),
+    overdueBills: bills.flatMap((bill) => {
+      const since = firstOverdueDay(bill, today);
+      return since ? [{ bill, since, ...overdueOf([bill]) }] : [];
+    }),
   };
 }

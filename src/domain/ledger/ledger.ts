@@ -1,6 +1,7 @@
 import type { Bill, BillRecord } from '../bills/bill';
 import type { Day } from '../calendar/day';
 import type { Payment } from '../payments/payment';
+import { isSameValue } from '../shared/sameValue';
 import { Refusal } from './refusal';
 
 /** Far above any household's, and low enough that a phone can back all of it up and restore it. */
@@ -45,10 +46,8 @@ export function mapPayments(ledger: BillLedger, change: (payment: Payment) => Pa
   return isUnchanged ? ledger : { ...ledger, payments };
 }
 
-const isSame = (a: unknown, b: unknown): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
-
 const fieldsThatDiffer = (fields: Partial<BillRecord>, other: BillRecord): (keyof BillRecord)[] =>
-  (Object.keys(fields) as (keyof BillRecord)[]).filter((name) => !isSame(fields[name], other[name]));
+  (Object.keys(fields) as (keyof BillRecord)[]).filter((name) => !isSameValue(fields[name], other[name]));
 
 /** Sets some of a bill's fields. If they are so already, nothing changes, not even `updatedAt`. */
 export function amend(

@@ -1,6 +1,6 @@
 import { isPaidAutomatically, type Bill } from '../bills/bill';
 import { usualAmount } from '../bills/present';
-import { openDateOn, openDates, type Occurrence } from '../bills/schedule';
+import { firstOverdueDay, openDateOn, openDates, type Occurrence } from '../bills/schedule';
 import { addDays, firstDayOf, lastDayOf, monthOf, type Day, type Month } from '../calendar/day';
 import { memoize } from '../shared/memoize';
 import { reminderDay, type Reminder } from './reminder';
@@ -31,9 +31,9 @@ export const owedOn = (bill: Bill, dueDate: Day): Occurrence =>
 
 /** The earliest open date before that day which autopay will not pay. */
 export function firstUnpaidBefore(bill: Bill, day: Day): Day | undefined {
-  const { nextDueDate } = bill;
-  if (nextDueDate === null || nextDueDate >= day) return undefined;
-  if (!isPaidAutomatically(bill, nextDueDate)) return nextDueDate;
+  const first = firstOverdueDay(bill, day);
+  if (first === null) return undefined;
+  if (!isPaidAutomatically(bill, first)) return first;
   return openDates(bill, { to: addDays(day, -1) }).find(({ dueDate }) => !isPaidAutomatically(bill, dueDate))
     ?.dueDate;
 }

@@ -20,7 +20,7 @@ import { SPACE } from '@/design/tokens';
 import type { Bill } from '@/domain/bills/bill';
 import { runningCosts } from '@/domain/bills/cost';
 import { billStatus, costsAsUsual, isFinished, usualAmount } from '@/domain/bills/present';
-import { openDates } from '@/domain/bills/schedule';
+import { firstOverdueDay, openDates } from '@/domain/bills/schedule';
 import type { Money } from '@/domain/money/money';
 import { matchesSearch } from '@/domain/text/text';
 import { useLocale } from '@/i18n/LocaleProvider';
@@ -56,7 +56,7 @@ const Row = memo(function Row({
         name={bill.name}
         money={owed ?? usual}
         caption={format.facts(scheduleName(locale, bill, today), ...due, ...usually)}
-        captionColor={(bill.nextDueDate ?? today) < today ? 'danger' : 'secondary'}
+        captionColor={firstOverdueDay(bill, today) ? 'danger' : 'secondary'}
         status={billStatus(bill, today) === 'paused' ? { text: t('bill.paused'), color: 'due' } : autopay}
         onPress={() => onOpen(bill.id)}
       />

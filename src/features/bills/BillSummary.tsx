@@ -14,6 +14,7 @@ import { SPACE } from '@/design/tokens';
 import { isPaidAutomatically, type Bill } from '@/domain/bills/bill';
 import { hasEnd, leftToPay } from '@/domain/bills/cost';
 import { billStatus, comingChanges, costsAsUsual, isOnce, usualAmount } from '@/domain/bills/present';
+import { firstOverdueDay } from '@/domain/bills/schedule';
 import type { Occurrence } from '@/domain/bills/schedule';
 import { daysBetween } from '@/domain/calendar/day';
 import { PayTo } from '@/features/payments/PayTo';
@@ -33,9 +34,8 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
   const left = hasEnd(bill) && !isOnce(bill, today) ? leftToPay(bill, today, defaultCurrency) : [];
   const note = owed && owedDateNote(locale, bill, owed, today);
   const status = billStatus(bill, today);
-  const { nextDueDate } = bill;
   // The pill above speaks of another date, so this one has to say so itself.
-  const isOtherOverdue = nextDueDate !== null && nextDueDate < today && nextDueDate !== owed?.dueDate;
+  const overdue = firstOverdueDay(bill, today);
   // A date that autopay will pay says so in its pill.
   const hasOtherAutopay = bill.autopayFrom !== null && owed && !isPaidAutomatically(bill, owed.dueDate);
 
@@ -51,7 +51,7 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
             {format.facts(
               categoryName(locale, bill.categoryId),
               scheduleName(locale, bill, today),
-              ...(hasOtherAutopay ? [t('bill.autopay')] : []),
+              hasOtherAutopay && t('bill.autopay'),
             )}
           </Text>
         </View>
@@ -90,9 +90,9 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
         <Text variant="strong" testID="next-due-date">
           {bill.nextDueDate === null ? '—' : format.dayWithYear(bill.nextDueDate)}
         </Text>
-        {isOtherOverdue && (
+        {overdue && overdue !== owed?.dueDate && (
           <Text variant="caption" color="danger" testID="next-is-overdue">
-            {t('due.daysOverdue', { count: daysBetween(nextDueDate, today) })}
+            {t('due.daysOverdue', { count: daysBetween(overdue, today) })}
           </Text>
         )}
       </Fact>
@@ -104,10 +104,7 @@ export function BillSummary({ bill, owed }: { bill: Bill; owed: Occurrence | und
       {comingChanges(bill, today).map(({ dueDate, period, price, hasNewDates }) => (
         <Fact key={dueDate} name={t('bill.comingChange', { date: format.dayWithYear(dueDate) })}>
           <Text variant="strong" testID="coming-change">
-            {format.facts(
-              ...(price ? [format.money(price)] : []),
-              ...(hasNewDates ? repeatParts(locale, period) : []),
-            )}
+            {format.facts(price && format.money(price), ...(hasNewDates ? repeatParts(locale, period) : []))}
           </Text>
         </Fact>
       ))}

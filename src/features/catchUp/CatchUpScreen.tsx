@@ -84,10 +84,7 @@ function BillCard({ bill, answer, onAnswer, isAlone, until, control }: BillCardP
           </View>
         </View>
         <Text variant="caption" color="danger">
-          {format.facts(
-            t('catchUp.since', { date: first }),
-            ...(count > 1 ? [t('catchUp.dates', { count })] : []),
-          )}
+          {format.facts(t('catchUp.since', { date: first }), count > 1 && t('catchUp.dates', { count }))}
         </Text>
       </View>
       {isAlone ? (

@@ -100,11 +100,7 @@ export function PaymentSheet({
     <Sheet title={payment ? t('payment.editTitle') : t('payment.markPaid')} hasChanges={hasChanges}>
       <View style={layout.spread}>
         <Text color="secondary" style={layout.shrink}>
-          {format.facts(
-            bill.name,
-            t('due.on', { date: format.dayWithYear(dueDate.value) }),
-            ...(instalment ? [instalment] : []),
-          )}
+          {format.facts(bill.name, t('due.on', { date: format.dayWithYear(dueDate.value) }), instalment)}
         </Text>
         {!showsMore && (
           <Button

@@ -4,6 +4,7 @@ import type { Occurrence } from '@/domain/bills/schedule';
 import { isDay, laterOf, type Day } from '@/domain/calendar/day';
 import type { PaymentEntry } from '@/domain/payments/paying';
 import { MAX_PAYMENT_NOTE_LENGTH, moneyOf, type Payment } from '@/domain/payments/payment';
+import { isSameValue } from '@/domain/shared/sameValue';
 import { isBlank } from '@/domain/text/text';
 import type { Locale } from '@/i18n/locale';
 import { readAmount } from '@/i18n/readAmount';
@@ -96,7 +97,7 @@ export function paymentSchema(
   const isShort = isPaid && shortfallOf(form, context) > 0;
   const isPartOfEstimate = isPaid && owed.isEstimate && rest === 'partial';
   const asStored = payment && paymentFormOf(locale, today, { ...owed, dueDate: payment.dueDate }, payment);
-  const isOnlyNoted = JSON.stringify({ ...asStored, note: form.note }) === JSON.stringify(form);
+  const isOnlyNoted = isSameValue({ ...asStored, note: form.note }, form);
   // Autopay's estimate can take a note, or another day, before its real amount is known.
   const staysEstimate = payment?.isEstimate && isBlank(form.amount) && !isPartOfEstimate;
   const towards = typedTowards(form, context);

@@ -12,10 +12,11 @@ import { apportion } from '@/domain/money/rounding';
 import type { SplitInput } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { nameOrNumber } from '@/i18n/phrases';
 import type { SplitReading } from './readSplitForm';
 import { useReading } from './RunningReading';
 import { amountText, type SplitFormHandle } from './splitForm';
-import { personName, placeholderName } from './splitText';
+import { personName } from './splitText';
 
 interface PersonProps {
   form: SplitFormHandle;
@@ -117,7 +118,7 @@ export function PersonFields({ form, index, onFocusName, onRemove }: PersonField
         <FormText
           control={control}
           name={`people.${index}.name`}
-          label={placeholderName(locale, index)}
+          label={nameOrNumber(locale, '', index)}
           placeholder={t('split.personName')}
           autoCapitalize="words"
           onFocus={() => onFocusName(index)}

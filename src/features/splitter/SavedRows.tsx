@@ -20,7 +20,6 @@ import { useSplitDraft } from './SplitDraft';
 import {
   debtSentence,
   debtSource,
-  knownFacts,
   partyName,
   repaymentSentence,
   splitTitle,
@@ -84,7 +83,7 @@ export function DebtRow({ debt }: { debt: Debt }): ReactElement {
     <BillRow
       name={partyName(locale, debt.from)}
       money={debt}
-      caption={knownFacts(locale, t('split.owedTo', { name: partyName(locale, debt.to) }), source)}
+      caption={locale.format.facts(t('split.owedTo', { name: partyName(locale, debt.to) }), source)}
       onPress={() => openSheet(<RepaySheet debt={debt} />)}
       action={
         <IconButton
@@ -109,8 +108,7 @@ export function RepaymentRow({ repayment, split }: { repayment: Repayment; split
   const { isCramped } = useTheme();
   const { id, paidOn, group } = repayment;
   const sentence = repaymentSentence(locale, repayment);
-  const caption = knownFacts(
-    locale,
+  const caption = locale.format.facts(
     paidOn && format.day(paidOn, today),
     split && splitTitle(locale, split),
     group,

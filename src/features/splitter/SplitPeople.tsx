@@ -12,7 +12,7 @@ import type { Share } from '@/domain/splits/debts';
 import { breakDown, type SplitInput } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { tick } from './debtActions';
-import { knownFacts, personName } from './splitText';
+import { personName } from './splitText';
 
 /** A box to tick, beside whatever differs from simply owing, or having paid back, the whole share. */
 function PaidBack({ share }: { share: Share }): ReactElement {
@@ -21,8 +21,7 @@ function PaidBack({ share }: { share: Share }): ReactElement {
   const { split, position, total, paidBack, stillOwed } = share;
   if (stillOwed === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
   const money = (amount: number): string => format.money({ amount, currency: split.currency });
-  const note = knownFacts(
-    locale,
+  const note = locale.format.facts(
     paidBack > 0 && paidBack !== total ? t('split.valuePaidBack', { value: money(paidBack) }) : null,
     stillOwed > 0 && stillOwed !== total ? t('split.valueOwed', { value: money(stillOwed) }) : null,
   );

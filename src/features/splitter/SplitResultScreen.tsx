@@ -23,7 +23,7 @@ import { useSplitDraft } from './SplitDraft';
 import { formOfNextMonth, formOfSplit, type SplitForm } from './splitForm';
 import { SplitPeople } from './SplitPeople';
 import { SplitSums } from './SplitSums';
-import { knownFacts, splitText, splitTitle, useSplitDay } from './splitText';
+import { splitText, splitTitle, useSplitDay } from './splitText';
 
 export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResult'>): ReactElement | null {
   const reopened = route.params?.reopened;
@@ -42,7 +42,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   const split = saved ?? terms;
   if (!split) return null;
   const day = saved ? dayOf(saved) : split.date;
-  const facts = knownFacts(locale, day && format.day(day, today), split.group);
+  const facts = locale.format.facts(day && format.day(day, today), split.group);
 
   async function fillForm(values: SplitForm, id?: string): Promise<void> {
     if (!(await draft.mayReplace())) return;

@@ -15,22 +15,46 @@ import {
 } from '@/domain/splits/changes';
 import { debtsRaised } from '@/domain/splits/debts';
 import type { SplitBook } from '@/domain/splits/repayment';
-import type { Split, SplitInput } from '@/domain/splits/split';
+import { tipAndGrand, type Split, type SplitInput } from '@/domain/splits/split';
+import { timeZoneStore } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
 import { currentLocale } from '@/state/locale';
 import { readSplitBook, readSplitsOfBill, saveSplit } from '@/state/splits';
 import { changeWithUndo } from './debtActions';
 import { serialsOf, type Original, type SplitDraft } from './SplitDraft';
 import { formOfBill } from './splitForm';
-import { debtSentence, knownFacts, personName } from './splitText';
+import { debtSentence, personName, splitDay, splitTitle } from './splitText';
+
+/** Null if the person backs out. */
+async function isSplitOfThisDate(split: Split): Promise<boolean | null> {
+  const locale = currentLocale();
+  const { t, format } = locale;
+  const grand = format.money({ amount: tipAndGrand(split).grand, currency: split.currency });
+  const day = format.dayWithYear(splitDay(split, timeZoneStore.getState()));
+  const answer = await ask({
+    title: t('split.maybeSplitBefore'),
+    message: format.facts(splitTitle(locale, split), grand, day),
+    cancelLabel: t('common.cancel'),
+    answers: [
+      { value: 'new', label: t('split.new') },
+      { value: 'same', label: t('split.openThat') },
+    ],
+  });
+  return answer && answer === 'same';
+}
 
 /** Gives the split that this date or payment has already. If it has none, fills the form. */
 export async function splitBill(draft: SplitDraft, source: SplitSource): Promise<Split | null> {
   const found = await readSplitsOfBill(source).catch(reportUnreadable);
   if (!found) return null;
-  if (found.same) showToast(currentLocale().t('split.splitBefore'));
-  else if (await draft.mayReplace()) draft.start(formOfBill(source, found.last, currentLocale()));
-  return found.same;
+  const { same, undated, last } = found;
+  if (same) {
+    showToast(currentLocale().t('split.splitBefore'));
+    return same;
+  }
+  const isSame = undated !== null && (await isSplitOfThisDate(undated));
+  if (isSame === false && (await draft.mayReplace())) draft.start(formOfBill(source, last, currentLocale()));
+  return isSame ? undated : null;
 }
 
 export async function saveAsNew(draft: SplitDraft, terms: SplitInput, today: Day): Promise<void> {
@@ -50,7 +74,7 @@ const DEBTS_TO_NAME = 5;
 async function mayRaiseDebts(before: SplitBook, after: SplitBook, label: string): Promise<boolean> {
   const locale = currentLocale();
   const lines = debtsRaised(before, after).map((debt) =>
-    knownFacts(locale, debtSentence(locale, debt), debt.group),
+    locale.format.facts(debtSentence(locale, debt), debt.group),
   );
   if (lines.length === 0) return true;
   const shown = lines.length > DEBTS_TO_NAME ? [...lines.slice(0, DEBTS_TO_NAME), '…'] : lines;

@@ -9,27 +9,24 @@ import { breakDown, type Split, type SplitInput } from '@/domain/splits/split';
 import { asLine } from '@/i18n/bidi';
 import type { Locale } from '@/i18n/locale';
 import { useLocale } from '@/i18n/LocaleProvider';
+import { nameOrNumber } from '@/i18n/phrases';
 import { timeZoneStore, useToday } from '@/platform/clock';
 
 export const splitTitle = ({ t }: Locale, { title }: SplitInput): string => title || t('split.untitled');
 
-export const placeholderName = ({ t }: Locale, position: number): string =>
-  t('split.person', { number: position + 1 });
-
 export const personName = (locale: Locale, { people }: SplitInput, position: number): string =>
-  people[position]?.name || placeholderName(locale, position);
+  nameOrNumber(locale, people[position]?.name, position);
 
 export const partyName = (locale: Locale, { name, seat }: Party): string =>
-  name || placeholderName(locale, seat?.position ?? 0);
-
-/** Joins those that are there. */
-export const knownFacts = ({ format }: Locale, ...facts: (string | null | undefined)[]): string =>
-  format.facts(...facts.flatMap((fact) => fact || []));
+  nameOrNumber(locale, name, seat?.position ?? 0);
 
 /** A split from before 1.2 has no date of its own, and stands under the day on which it was saved. */
+export const splitDay = ({ date, createdAt }: Split, timeZone: string): Day =>
+  date ?? wallClockAt(Date.parse(createdAt), timeZone).day;
+
 export function useSplitDay(): (split: Split) => Day {
   const timeZone = useStore(timeZoneStore);
-  return ({ date, createdAt }) => date ?? wallClockAt(Date.parse(createdAt), timeZone).day;
+  return (split) => splitDay(split, timeZone);
 }
 
 export function useSplitDate(): (split: Split) => string {
@@ -52,7 +49,7 @@ export function splitText(locale: Locale, split: SplitInput, today: Day): string
   // A bill has the same title every month.
   const date = split.billId && split.date && format.day(split.date, today);
   return asMessage(locale, [
-    knownFacts(locale, format.userText(splitTitle(locale, split)), date),
+    locale.format.facts(format.userText(splitTitle(locale, split)), date),
     ...people.map(({ total }, position) => line(personName(locale, split, position), total)),
     line(t('split.total'), grand),
     ...payToLine(locale, personName(locale, split, split.paidBy ?? 0), split.payTo),
@@ -68,8 +65,8 @@ export const debtSentence = (locale: Locale, debt: Debt): string =>
 
 export const repaymentSentence = (locale: Locale, repayment: Repayment): string =>
   locale.t('split.repaid', {
-    name: repayment.from || placeholderName(locale, repayment.fromPosition ?? 0),
-    payer: repayment.to || placeholderName(locale, repayment.toPosition ?? 0),
+    name: nameOrNumber(locale, repayment.from, repayment.fromPosition ?? 0),
+    payer: nameOrNumber(locale, repayment.to, repayment.toPosition ?? 0),
     value: locale.format.money(repayment),
   });
 

@@ -8,6 +8,7 @@ import { layout } from '@/design/layout';
 import { SPACE } from '@/design/tokens';
 import type { Matchable } from '@/domain/listImport/columnScores';
 import type { Correctable } from '@/domain/listImport/row';
+import { isSameValue } from '@/domain/shared/sameValue';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { meaningName } from './columnNames';
 
@@ -59,7 +60,7 @@ export function CorrectableRow({ row, onAnswer, children }: CorrectableRowProps)
 
   function finish(corrected: Correctable['cells']): void {
     setOpen(false);
-    if (JSON.stringify(corrected) !== JSON.stringify(cells)) onAnswer(key, JSON.stringify(corrected));
+    if (!isSameValue(corrected, cells)) onAnswer(key, JSON.stringify(corrected));
   }
 
   return (

@@ -29,7 +29,7 @@ export function DifferenceCard({ difference, onAnswer }: DifferenceProps): React
       {SIDES.map((side) => (
         <View key={side} accessible testID={`difference-${side}`}>
           <Text variant="captionStrong" color="secondary">
-            {format.facts(t(`restore.${side}`), ...(side === later ? [t('restore.later')] : []))}
+            {format.facts(t(`restore.${side}`), side === later && t('restore.later'))}
           </Text>
           <Text variant="caption">{lines[side].join('\n') || '—'}</Text>
         </View>

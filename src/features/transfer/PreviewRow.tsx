@@ -40,7 +40,7 @@ export function PreviewRow({ bill }: { bill: Bill }): ReactElement {
           <Amount money={usualAmount(bill, today)} />
         </View>
         <Text variant="caption" color="secondary">
-          {format.facts(...facts.flatMap((fact) => fact ?? []), categoryName(locale, bill.categoryId))}
+          {format.facts(...facts, categoryName(locale, bill.categoryId))}
         </Text>
         {overdue > 0 && (
           <Text variant="captionStrong" color="danger">

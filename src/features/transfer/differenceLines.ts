@@ -11,7 +11,7 @@ import type { Difference } from '@/domain/restore/planRestore';
 import type { Repayment } from '@/domain/splits/repayment';
 import { breakDown, type Split } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
-import { categoryName } from '@/i18n/phrases';
+import { categoryName, nameOrNumber } from '@/i18n/phrases';
 import { excerpt } from './importProblemText';
 import { firstFew } from './questionWording';
 
@@ -43,20 +43,15 @@ function paymentLine({ t, format }: Locale, payment: Payment): string {
   const outcome = paidDate
     ? [format.money(moneyOf(payment)), t('payment.paidOn', { date: format.dayWithYear(paidDate) })]
     : [t('status.skipped')];
-  return format.facts(
-    ...present([t('due.on', { date: format.dayWithYear(dueDate) }), ...outcome, excerpt(note)]),
-  );
+  return format.facts(t('due.on', { date: format.dayWithYear(dueDate) }), ...outcome, excerpt(note));
 }
-
-const personName = ({ t }: Locale, name: string, position: number): string =>
-  name || t('split.person', { number: position + 1 });
 
 function splitLines(locale: Locale, split: Split): string[] {
   const { t, format } = locale;
   const totals = breakDown(split).people;
   const shares = split.people.map(({ name }, position) =>
     t('common.nameAndValue', {
-      name: personName(locale, name, position),
+      name: nameOrNumber(locale, name, position),
       value: format.money({ amount: totals[position]?.total ?? 0, currency: split.currency }),
     }),
   );
@@ -80,7 +75,10 @@ export function differenceTitle(locale: Locale, difference: Difference): string 
   if (difference.kind === 'bill') return format.userText(difference.stored.bill.name);
   if (difference.kind === 'split') return format.userText(difference.stored.title) || t('tab.splitter');
   const { from, fromPosition, to, toPosition } = difference.stored;
-  return format.facts(personName(locale, from, fromPosition ?? 0), personName(locale, to, toPosition ?? 0));
+  return format.facts(
+    nameOrNumber(locale, from, fromPosition ?? 0),
+    nameOrNumber(locale, to, toPosition ?? 0),
+  );
 }
 
 function allLines(locale: Locale, difference: Difference, side: Side, today: Day): string[] {

@@ -50,5 +50,5 @@ export function importProblemText(
   const [name, shown] = [column && excerpt(column), value && excerpt(value)];
   const cell = name && shown ? t('common.nameAndValue', { name, value: shown }) : (name ?? shown);
   const parts = [file, row === undefined ? undefined : t('transfer.row', { number: row }), cell];
-  return { place: format.facts(...parts.flatMap((part) => part ?? [])), cause: causeText(locale, cause) };
+  return { place: format.facts(...parts), cause: causeText(locale, cause) };
 }

@@ -75,7 +75,7 @@ export function wordingOf(locale: Locale, question: Question): Wording {
     case 'column': {
       const { table, column } = question;
       const nameOf = (at: number): string =>
-        format.facts(...[headerName(locale, table, at), firstValue(table, at)].filter(Boolean));
+        format.facts(headerName(locale, table, at), firstValue(table, at));
       return {
         title: t('importQuestion.column', { name: meaningName(locale, column) }),
         text: format.userText(table.file),

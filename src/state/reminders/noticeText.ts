@@ -47,9 +47,9 @@ function dueWords(locale: Locale, hideAmounts: boolean, entry: Entry): ReminderC
   const money = format.money(owed);
   const amount = owed.paidSoFar === undefined ? money : t('notification.remainder', { amount: money });
   const facts = format.facts(
-    ...(hideAmounts ? [] : [amount]),
+    !hideAmounts && amount,
     format.day(dueDate, day),
-    ...(isAutomatic ? [t('notification.autopay')] : []),
+    isAutomatic && t('notification.autopay'),
   );
   const since = overdueSince(entry);
   const byHand = owed.isEstimate ? 'enterAmount' : 'pay';

@@ -172,7 +172,8 @@ async function history({ tap, open, sheet }: Guide) {
 }
 
 async function splitter({ app, tap, arrive, open, sheet, dialog }: Guide) {
-  await tap('tab-splitter');
+  await app.openBill('Gym');
+  await dialog('split-this', 'maybe-split-before');
   await app.id('split-total').fill('9999999');
   await tap('tip-15');
   await tap('split-add-person');

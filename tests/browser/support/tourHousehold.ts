@@ -29,5 +29,11 @@ export function tourHousehold(currency: string, rent?: number): Backup {
     ['Dentist', 9000, TODAY, { currency }, { endsOn: TODAY }],
   );
   const split = splitAmong([LONG_WORD, 'علي', ''], { title: LONG_WORD, currency, subtotal: 999_999_999 });
-  return { ...usual, bills: [...usual.bills, ...bills], splits: [split] };
+  const undated = splitAmong(['Ada', 'Bo'], {
+    id: 'undated',
+    billId: usual.bills.find(({ name }) => name === 'Gym')?.id,
+    currency,
+    createdAt: '2027-03-01T10:00:00.000Z',
+  });
+  return { ...usual, bills: [...usual.bills, ...bills], splits: [split, undated] };
 }

@@ -91,10 +91,7 @@ function summaryOf({ totals, fees, figure, overdue }: Statement, locale: Locale)
   const { t, format } = locale;
   const fact = (name: string, value: Markup | Markup[] | string): Markup =>
     markup`<tr><td>${name}</td><td class="amount"><b>${value}</b></td></tr>`;
-  const percent = format.facts(
-    percentOrDash(locale, figure.percent),
-    ...[lateOf(locale, figure) ?? []].flat(),
-  );
+  const percent = format.facts(percentOrDash(locale, figure.percent), lateOf(locale, figure));
   return markup`<section class="together" id="summary">
 <h2>${t('statement.summary')}</h2>
 <table>
