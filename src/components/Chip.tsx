@@ -68,7 +68,7 @@ export function Chip({
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { maxWidth: '100%', paddingVertical: SPACE.xxs },
+  target: { maxWidth: '100%', paddingVertical: SPACE.xxs, borderRadius: RADIUS.large },
   pill: {
     paddingHorizontal: SPACE.sm,
     borderRadius: RADIUS.large,

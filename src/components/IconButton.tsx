@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/design/layout';
-import type { ColorName } from '@/design/tokens';
+import { RADIUS, type ColorName } from '@/design/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -20,7 +21,9 @@ export const IconButton = ({
   disabled,
   ...props
 }: IconButtonProps): ReactElement => (
-  <Touchable disabled={disabled} style={layout.centered} {...props}>
+  <Touchable disabled={disabled} style={[layout.centered, styles.round]} {...props}>
     <Icon name={icon} size={size} color={disabled ? 'hairline' : color} />
   </Touchable>
 );
+
+const styles = StyleSheet.create({ round: { borderRadius: RADIUS.large } });

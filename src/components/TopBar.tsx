@@ -77,7 +77,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.bar },
   content: { flexDirection: 'row', alignItems: 'center', minHeight: 56, paddingHorizontal: SPACE.xxs },
   title: { flex: 1, minWidth: 0, marginHorizontal: SPACE.xxs, paddingVertical: SPACE.xxs },
-  action: { paddingHorizontal: SPACE.xs },
+  action: { paddingHorizontal: SPACE.xs, borderRadius: RADIUS.large },
   actionPill: {
     paddingHorizontal: SPACE.md,
     paddingVertical: 7,

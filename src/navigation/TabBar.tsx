@@ -125,7 +125,7 @@ const useStyles = themedStyles((colors) => ({
   },
   hidden: { display: 'none' },
   tabs: { flexDirection: 'row', height: TAB_BAR_HEIGHT - 1, paddingHorizontal: 2 },
-  tab: { flexGrow: 1, gap: 2, paddingHorizontal: 2 },
+  tab: { flexGrow: 1, gap: 2, paddingHorizontal: 2, borderRadius: RADIUS.small },
   twoRows: { flexWrap: 'wrap', alignContent: 'center', height: TALL_TAB_BAR_HEIGHT - 1 },
   // Never more than three in a row.
   word: { minWidth: '26%', borderRadius: RADIUS.pill },
