@@ -5,7 +5,7 @@ import type { Day } from '../calendar/day';
 import { failFile, problemOf, type ImportProblem } from '../csv/importError';
 import { MAX_CELLS, MAX_IMPORT_BYTES } from '../csv/limits';
 import type { CellBudget, NamedBytes } from '../csv/rows';
-import { readTable, type Table } from '../listImport/table';
+import { readTables, type Table } from '../listImport/table';
 import type { Vocabulary } from '../listImport/vocabulary';
 import type { Settings } from '../settings/settings';
 
@@ -100,9 +100,9 @@ export async function openImport(
 
   const tables = await readEach(
     [...exact.keys()],
-    (file, budget, reportFile) => readTable(file, words, budget, reportFile),
+    (file, budget, reportFile) => readTables(file, words, budget, reportFile),
     problems,
     reportReading,
   );
-  return { exports: [], tables: [...tables.values()], settings, madeOn, problems };
+  return { exports: [], tables: [...tables.values()].flat(), settings, madeOn, problems };
 }

@@ -41,9 +41,6 @@ export const STATUS_TERMS = ['active', 'paid', 'overdue', 'unpaid', 'paused', 'f
 /** "3/10" or "3 of 10". */
 export const PART_OF_WHOLE = /^(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})$/;
 
-/** "14 left" or "24 months". */
-const COUNT_OF_SOMETHING = /^\d{1,3} \p{L}+$/u;
-
 /** Above and below the fits of a header. */
 export const SCORE = { ownName: 5, valuesAlone: 1, headerAlone: 0.5 };
 
@@ -151,6 +148,7 @@ export const couldBe = (column: Matchable, { cells }: FileColumn, words: Vocabul
 /** What an unused column may say about what is owed, the likeliest first. */
 export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabulary): Matchable[] {
   const { header, cells } = file;
+  if (words.wholeFit(header, 'identifier')) return [];
   const mostly = (check: Check): boolean => shareOf(cells, check, words) >= 0.5;
   const isNamed = (...terms: Term[]): boolean => terms.some((term) => words.fit(header, term) > 0);
   const hasRepeats = file.allValues().some((cell) => readCycle(cell, words));
@@ -163,7 +161,7 @@ export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabu
     ],
     [cells.some((cell) => PART_OF_WHOLE.test(cell)) || isNamed('instalments'), ['instalments']],
     [hasRepeats || isNamed('repeat'), ['repeat_unit']],
-    [cells.some((cell) => COUNT_OF_SOMETHING.test(cell)) && !isNamed('reminders'), ['instalments']],
+    [cells.some((cell) => /^\d+ /.test(cell) && readCycle(cell, words)), ['instalments']],
     [isNamed('currency'), ['currency']],
     [isNamed('endsOn'), ['ends_on']],
     [mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid')) && !mostly(isOneOf('no')), ['status']],
@@ -197,5 +195,7 @@ export function scoreOf(
   if (cells.length === 0) return column === 'paid_date' ? fit : 0;
   if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;
   const isKept = KEPT_BY_HEADER.includes(column) || shareOf(cells, holds, words) > 0;
-  return isKept && words.wholeFit(header, term) ? SCORE.headerAlone : 0;
+  // "Payee" is French for "paid", once its accent is gone.
+  const isName = term !== 'name' && words.wholeFit(header, 'name') > 0 && shareOf(cells, isText, words) === 1;
+  return isKept && !isName && words.wholeFit(header, term) ? SCORE.headerAlone : 0;
 }

@@ -5,7 +5,7 @@ import { toPlainDigits } from '../text/digits';
 
 const SIGNS = new Map(
   Object.entries({
-    $: 'USD CAD AUD NZD MXN SGD',
+    $: 'USD CAD AUD NZD MXN SGD COP CLP ARS',
     '¥': 'JPY CNY',
     kr: 'SEK NOK DKK',
     rs: 'INR PKR LKR NPR',
@@ -22,6 +22,14 @@ const SIGNS = new Map(
     '₦': 'NGN',
     '฿': 'THB',
     zł: 'PLN',
+    'ر.س': 'SAR',
+    'ج.م': 'EGP',
+    'د.إ': 'AED',
+    'د.ك': 'KWD',
+    ريال: 'SAR QAR OMR',
+    جنيه: 'EGP',
+    درهم: 'AED MAD',
+    دينار: 'KWD JOD BHD IQD',
     円: 'JPY',
     元: 'CNY',
     rmb: 'CNY',

@@ -4,12 +4,13 @@ import { toPlainDigits } from '../text/digits';
 import { dateFormat } from '../text/intl';
 import { foldForSearch } from '../text/text';
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
+export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
 const LANGUAGES_OF_MONTH_NAMES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'ar', 'hi'];
 const LONGEST_DATE = 80;
+const NEAR_DAYS = 3 * 365;
 const TIME_OF_DAY = /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?$/;
+const WEEKDAY_AFTER = / ?\([^\d()]+\)$/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
 // With dashes and a short year, 27-01-05 could as well start with its year.
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
@@ -38,7 +39,9 @@ const monthNamed = memoize((word: string): number => {
 
 function tidy(cell: string): string {
   const text = cell.replace(/\s+/g, ' ');
-  return text.length > LONGEST_DATE ? '' : toPlainDigits(foldForSearch(text)).replace(TIME_OF_DAY, '');
+  return text.length > LONGEST_DATE
+    ? ''
+    : toPlainDigits(foldForSearch(text)).replace(WEEKDAY_AFTER, '').replace(TIME_OF_DAY, '');
 }
 
 function toDay(year = '', month = '', date = ''): Day | null {
@@ -46,14 +49,16 @@ function toDay(year = '', month = '', date = ''): Day | null {
   return isDay(day) ? day : null;
 }
 
-/** The months that a text names, in its order. */
+const monthsNamedIn = (text: string): number[] => [...new Set(wordsIn(text).map(monthNamed).filter(Boolean))];
+
+/** The months that a text names, or numbers as in 4月, in its order. */
 export function monthsIn(text: string): number[] {
   const folded = toPlainDigits(foldForSearch(text));
   const numbered = folded
     .match(/\d\d?(?=月)/g)
     ?.map(Number)
     .filter((month) => month >= 1 && month <= 12);
-  return [...new Set(numbered ?? wordsIn(folded).map(monthNamed).filter(Boolean))];
+  return numbered ? [...new Set(numbered)] : monthsNamedIn(folded);
 }
 
 const weekdayNames = memoize((weekday: number): string[] =>
@@ -73,7 +78,7 @@ const TUESDAY = /^mar\.?,? \d\d? [^\d,&]+(\d{4})?$/;
 
 /** Undefined for text that is more than one day: "15 Jan & 15 Jul", or "2nd Monday of March". */
 function monthOfDate(text: string): number | undefined {
-  const named = monthsIn(text);
+  const named = monthsNamedIn(text);
   const [month, other] = named.length === 2 && TUESDAY.test(text) ? named.slice(1) : named;
   const [, afterDay] = /^\D*\d\d?(?:st|nd|rd|th)? ([a-z]{3,})/.exec(text) ?? [];
   return other || (afterDay && !monthNamed(afterDay)) ? undefined : month;
@@ -112,6 +117,13 @@ export function provenOrders(cells: Iterable<string>): DateOrder[] {
     if (Number(second) > 12) orders.add('monthFirst');
   }
   return [...orders];
+}
+
+/** `27/04/28` as Japan writes it, if that is within a few years of `near`. */
+export function readYearFirst(cell: string, near: Day): Day | null {
+  const [, year = '', month, date] = /^(\d\d)[/.](\d\d?)[/.](\d\d)$/.exec(tidy(cell)) ?? [];
+  const day = toDay(year, month, date);
+  return day && Math.abs(daysBetween(near, day)) < NEAR_DAYS ? day : null;
 }
 
 /** Null for text that is no date. */

@@ -113,6 +113,16 @@ function addDoubts(
   const rivalsOf = (column: Matchable): number[] =>
     candidates(column).filter((at) => isFree(at) || at === positions[column]);
 
+  // As a list's only date, "Fecha de pago" is when to pay.
+  if (
+    kind === 'bills' &&
+    isMissing('first_due_date', positions) &&
+    words.fit(headerOf('paid_date'), 'dueDate')
+  ) {
+    positions.first_due_date = positions.paid_date;
+    delete positions.paid_date;
+  }
+
   const [name] = REQUIRED[kind];
   for (const column of REQUIRED[kind])
     if (isMissing(column, positions)) doubt(column, column === name ? candidates(name) : rivalsOf(column));
@@ -124,9 +134,8 @@ function addDoubts(
   const hasBetterNames = rivalsOf(name).some((at) => !hasTwins(at));
   if (fit < FIT.whole && hasTwins(positions.name) && hasBetterNames) doubt(name, rivalsOf(name));
   // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
-  if ('repeat_unit' in positions && cycleInHeader(headerOf('amount'), words))
-    doubt('amount', rivalsOf('amount'));
-  else if (!words.wholeFit(headerOf('amount'), 'amount') && rivalsOf('amount').length > 1)
+  const isWorkedOut = 'repeat_unit' in positions && cycleInHeader(headerOf('amount'), words);
+  if ((isWorkedOut || !words.wholeFit(headerOf('amount'), 'amount')) && rivalsOf('amount').length > 1)
     doubt('amount', rivalsOf('amount'));
 }
 

@@ -19,7 +19,8 @@ export const kindKey = (table: number): string => `${table}-kind`;
 export type Subject =
   | { topic: 'column'; table: Table; column: Matchable }
   | { topic: 'unused'; table: Table; position: number }
-  | { topic: 'dateOrder'; example: string; days: Day[] }
+  | { topic: 'dateOrder'; example: string; days: ReadonlyMap<string, Day> }
+  | { topic: 'eachPayment'; word: string; currency: string }
   /** With no word, the rows do not say. */
   | { topic: 'repeat' | 'currency'; word?: string }
   | { topic: 'word'; word: string; header: string }

@@ -4,6 +4,7 @@ import { OTHER_CATEGORY } from '../bills/categories';
 import { MAX_INSTALMENTS } from '../bills/timeline';
 import { toPlainDigits } from '../text/digits';
 import { PART_OF_WHOLE } from './columnScores';
+import { readDate } from './dateSpellings';
 import { readCurrency } from './readCurrency';
 import { readSeries } from './readSeries';
 import { statedStatus, type Status } from './readStatus';
@@ -49,6 +50,12 @@ function readInstalmentNumber(row: Row): Partial<BillRecord> {
   return !row.isExported && total === 0 && /\p{L}/u.test(cell) ? { instalments: null } : {};
 }
 
+/** Such as "Dec 2027" or "Ongoing", which are left to `withRemarks` too. */
+function hasEndInWords(row: Row): boolean {
+  const cell = row.cell('ends_on') ?? '';
+  return !row.isExported && /\p{L}/u.test(cell) && readDate(cell, []) === null;
+}
+
 /**
  * Reads the columns that people spell in ways of their own, and leaves the others to the bill's description.
  * `readListedBill` adds the columns that no export has.
@@ -76,6 +83,7 @@ export function readLooseBill(
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
     ...readInstalmentNumber(row),
+    ...(hasEndInWords(row) && { endsOn: null }),
   };
   return readBill(row, known, { ...series, amount, currency });
 }

@@ -22,6 +22,11 @@ function readUnmarked(row: Row, usual: string, amountColumn: Column): string {
   const header = row.header(amountColumn);
   // "Amount Eur" may name one, though most such words are no currency's code.
   const inHeader = currenciesOf(/ (\S{2,3})$/.exec(header)?.[1] ?? '');
+  // As in "Rent (EUR)". It is asked for that row alone.
+  for (const { text } of row.remarks()) {
+    const sign = signInHeader(text);
+    if (sign && !canMean(sign, usual)) return askCurrency(row, text, [...currenciesOf(sign), usual]);
+  }
   const inCells = signs().some((sign) => canMean(sign, usual)) ? [] : signs().flatMap(currenciesOf);
   const others = [...inHeader, ...inCells];
   const mayNameOne = /[([]|\s(in|en|em|в)\s/i.test(header) && !cycleInHeader(header, words);

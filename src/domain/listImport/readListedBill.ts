@@ -8,6 +8,7 @@ import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
 import { readLooseBill } from './readBill';
 import { readHeading } from './readHeading';
+import { withMeantPrice } from './readPrice';
 import { withRemarks } from './readRemarks';
 import { readStatus, statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
@@ -42,8 +43,9 @@ function isTotal(row: Row): boolean {
 function isIncome(row: Row): boolean {
   if (says(row, 'type', 'income') || says(row, 'category', 'income')) return true;
   // "Credit" is money coming in on a bank's list, and a loan or a card on a person's.
-  const isCredit = says(row, 'type', 'credit');
-  if (isCredit && row.askWord('type', row.cell('type') ?? '', ['bill', 'income']) === 'income') return true;
+  // A "Salary" is earned, or paid to a nanny.
+  const inDoubt = says(row, 'type', 'credit') ? 'type' : says(row, 'name', 'income') && 'name';
+  if (inDoubt && row.askWord(inDoubt, row.cell(inDoubt) ?? '', ['bill', 'income']) === 'income') return true;
   return readHeading(row) === 'income';
 }
 
@@ -86,19 +88,18 @@ function withUndatedPayment(listed: ListedBill): ListedBill {
 export function readListedBill(row: Row, id: string, hasNegatives: boolean): ListedBill | LeftOutReason {
   const { today, questions } = row.reader;
   if (isTotal(row)) return 'total';
-  if (isIncome(row)) return 'income';
   const price = row.price('amount');
   // A bank writes money going out as negative, and then the positive rows are income.
   const ignoresSign =
     hasNegatives && questions.ask('negative', { topic: 'negative' }, ['no', 'yes']) === 'yes';
-  if (ignoresSign && price && !price.isNegative) return 'income';
+  if ((ignoresSign && price && !price.isNegative) || isIncome(row)) return 'income';
 
   const status = readStatus(row);
   const read = readLooseBill(row, id, { ignoresSign, status });
   const isAutopay =
     statedStatus(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
-    ...(status === 'finished' ? read : withRemarks(row, read)),
+    ...(status === 'finished' ? read : withMeantPrice(row, withRemarks(row, read))),
     varies: read.varies || Boolean(price?.isRough),
     autopayFrom: read.autopayFrom ?? (isAutopay ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),

@@ -1,18 +1,33 @@
 // What a row says only in passing of its end or its dates: "6 payments left", "until June", "Apr-Jan only" or
 // "first Monday". None of it is taken as read. The person is shown what it could mean, and chooses.
 import type { BillRecord } from '../bills/bill';
-import { countsInMonths, keepsOwnDay, MAX_NTH_WEEKDAY, stepOf, type DateRules } from '../bills/repeat';
+import {
+  countsInMonths,
+  keepsOwnDay,
+  LAST_OF_MONTH,
+  MAX_NTH_WEEKDAY,
+  stepOf,
+  type DateRules,
+} from '../bills/repeat';
 import { canStartOn } from '../bills/series';
 import { lastPeriod, MAX_INSTALMENTS, type Period } from '../bills/timeline';
-import { clampedDay, dayOfMonth, isDay, lastDayOf, monthNumberOf, monthOf, weekdayOf } from '../calendar/day';
+import {
+  addMonths,
+  clampedDay,
+  dayOfMonth,
+  isDay,
+  monthNumberOf,
+  weekdayOf,
+  type Day,
+} from '../calendar/day';
 import { LAST } from '../calendar/weekend';
 import { toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
-import { monthsIn, namesWeekday, readDate } from './dateSpellings';
+import { monthsIn, namesWeekday, readDate, readDateWithoutYear } from './dateSpellings';
 import { NONE } from './questions';
 import { readCycle, TIMES } from './repeatSpellings';
 import type { Remark, Row } from './row';
-import type { Vocabulary } from './vocabulary';
+import type { Term, Vocabulary } from './vocabulary';
 
 type MeantTerms = Partial<
   Pick<BillRecord, 'endsOn' | 'instalments'> & Pick<DateRules, 'months' | 'weekdayOfMonth'>
@@ -28,27 +43,44 @@ export function termsOfReading(reading: string): MeantTerms {
   return kind === 'weekday' ? { weekdayOfMonth: { nth: first, weekday: second } } : {};
 }
 
-const PART_OF_WHOLE = /(?:^|[\s(])(\d{1,3}) ?(?:\/|of) ?(\d{1,3})(?:$|[\s)])/;
+const PART_OF_WHOLE = /(?:^|[\s(])(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})(?:$|[\s)])/;
+/** "Ongoing", "None" and "Never". */
+const NO_END = ['active', 'no', 'once'] as const;
 const ALL_MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 
 const asInstalments = (count: number): string[] =>
   Number.isInteger(count) && count >= 1 && count <= MAX_INSTALMENTS ? [`instalments ${count}`] : [];
 
-/** A last day, or how many payments are left. */
-function readingsAsEnd(text: string, { firstDueDate }: Period): string[] {
-  const [, nth, total] = (PART_OF_WHOLE.exec(text) ?? []).map(Number);
-  const day = readDate(/\d[\d./-]{5,}\d/.exec(text)?.[0] ?? text, []);
-  const month = readDate(`1 ${text.replace(/^\S+ /, '')}`, []);
-  const start = monthNumberOf(firstDueDate);
-  const comingMonths = /\d{4}/.test(text)
-    ? []
-    : monthsIn(text).map((named) => start + ((named + 11 - (start % 12)) % 12));
-  return [
-    ...(day && isDay(day) ? [`until ${day}`] : []),
-    ...(month && isDay(month) ? [`until ${lastDayOf(monthOf(month))}`] : []),
-    ...comingMonths.map((coming) => `until ${clampedDay(coming, 31)}`),
-    ...asInstalments(nth && total ? total - nth + 1 : Number(/^\D*(\d{1,3})\D*$/.exec(text)?.[1])),
+const YEAR = /(?<!\d)2[01]\d\d(?!\d)/;
+const NUMBERED_MONTH = /(?<![\d./-])\d\d?(?=[./-]2[01]\d\d)|(?<=2[01]\d\d[./-])\d\d?/;
+const NUMBERED_DATE = /\d\d?[./-]\d\d?[./-]\d{2,4}|\d{4}[./年-]\d\d?[./月-]\d\d?/;
+
+/** The text's date, each way round. Without one, the end of its month, or else of its year. */
+function lastDaysIn(text: string, from: Day): Day[] {
+  // From the word before its first number on, which may be the month.
+  const spelled = NUMBERED_DATE.exec(text)?.[0] ?? text.replace(/^\D*?(?=\S+ \d|\d)/, '');
+  const dates = [
+    readDate(spelled, ['dayFirst']),
+    readDate(spelled, ['monthFirst']),
+    readDateWithoutYear(spelled, addMonths(from, 6)),
   ];
+  const days = dates.filter((date): date is Day => isDay(date ?? ''));
+  if (days.length > 0) return days;
+
+  const [year] = YEAR.exec(text) ?? [];
+  const months = NUMBERED_MONTH.exec(text)?.map(Number) ?? monthsIn(text);
+  if (months.length === 0) return year ? [`${year}-12-31`] : [];
+  const start = monthNumberOf(year ? `${year}-01` : from);
+  return months.map((month) => clampedDay(start + ((month + 11 - (start % 12)) % 12), LAST_OF_MONTH));
+}
+
+const readingsAsLastDay = (text: string, earliest: Day): string[] =>
+  lastDaysIn(text, earliest).flatMap((day) => (day >= earliest ? `until ${day}` : []));
+
+/** How many payments are left. */
+function readingsAsCount(text: string): string[] {
+  const [, nth, total] = (PART_OF_WHOLE.exec(text) ?? []).map(Number);
+  return asInstalments(nth && total ? total - nth + 1 : Number(/^\D*(\d{1,3})\D*$/.exec(text)?.[1]));
 }
 
 const monthsFrom = (first: number, count: number): number[] =>
@@ -97,30 +129,50 @@ function readingsOfWeekday(text: string, period: Period): string[] {
     .map((nth) => `weekday ${nth} ${weekday}`);
 }
 
-function askAbout(row: Row, { column, header, text }: Remark, bill: BillRecord): MeantTerms {
-  const { words } = row.reader;
-  const [period, plain] = [lastPeriod(bill), toPlainDigits(text)];
+function readingsAsEnd({ column, text }: Remark, period: Period, words: Vocabulary): string[] {
+  const plain = toPlainDigits(text);
+  // Without its number, "残り6回" or "(10x)" is words that can be looked up.
+  const has = (...terms: Term[]): boolean =>
+    terms.some((term) => words.fit(plain.replace(/\d+/g, ' '), term));
+  const hasEndWord = column === 'ends_on' || has('endsOn', 'ending', 'finished');
+  // In any language, a later month with its year may be the last.
+  const hasMonthAndYear = YEAR.test(plain) && (monthsIn(text).length > 0 || /\d[./-]\d/.test(plain));
+  const earliest = addMonths(period.firstDueDate, hasEndWord ? 0 : 1);
+  const countsPayments = has('instalments', 'ending') && !has('day');
+  const mayBeCount = column === 'instalments' || countsPayments || PART_OF_WHOLE.test(plain);
+  return [
+    ...readingsOfLength(plain, period, words),
+    ...(hasEndWord || hasMonthAndYear ? readingsAsLastDay(plain, earliest) : []),
+    ...(mayBeCount ? readingsAsCount(plain) : []),
+    // Such as "final payment".
+    ...(words.means(text, 'endsOn') ? asInstalments(1) : []),
+  ];
+}
+
+function askAbout(row: Row, remark: Remark, bill: BillRecord): MeantTerms {
+  const { column, header, text } = remark;
+  const period = lastPeriod(bill);
   const hasEnd = (bill.endsOn ?? bill.instalments) !== null;
-  const hasEndWord = words.fit(text, 'endsOn') > 0 || words.fit(text, 'instalments') > 0;
-  const hasEndInWords = hasEndWord && (/\d/.test(plain) || monthsIn(text).length > 0);
-  const mentionsEnd = !hasEnd && (column === 'instalments' || hasEndInWords || PART_OF_WHOLE.test(plain));
   const readings = new Set([
-    ...(hasEnd ? [] : readingsOfLength(plain, period, words)),
-    ...(mentionsEnd ? readingsAsEnd(plain, period) : []),
+    ...(hasEnd ? [] : readingsAsEnd(remark, period, row.reader.words)),
     ...readingsOfMonths(text, period),
     ...readingsOfWeekday(text, period),
   ]);
-  if (readings.size === 0 && !mentionsEnd) return {};
+  if (readings.size === 0 && column !== 'ends_on' && column !== 'instalments') return {};
   // The readings depend on the row's date, so the same words can be another question in another row.
   const key = [column ?? 'spare', foldForSearch(text), ...readings].join('-');
   return termsOfReading(row.ask(key, { topic: 'word', word: text, header }, [NONE, ...readings]));
 }
 
 export function withRemarks(row: Row, bill: BillRecord): BillRecord {
+  const { words } = row.reader;
   const remarks = [
     // Such as "Monthly (Apr-Jan)" and "14 left", which have more in them than their columns can take.
-    ...row.remarkIn('repeat_unit').filter(({ text }) => !readCycle(text, row.reader.words)),
+    ...row.remarkIn('repeat_unit').filter(({ text }) => !readCycle(text, words)),
     ...(bill.instalments === null ? row.remarkIn('instalments') : []),
+    ...(bill.endsOn === null
+      ? row.remarkIn('ends_on').filter(({ text }) => !words.meaningOf(text, NO_END))
+      : []),
     ...row.remarks(),
   ];
   return remarks.reduce((soFar, remark) => {

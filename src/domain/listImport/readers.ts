@@ -8,7 +8,7 @@ import { foldForSearch } from '../text/text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
 import { currenciesOf } from './currencySpellings';
-import { provenOrders, readDate, type DateOrder } from './dateSpellings';
+import { looksLikeDate, provenOrders, readDate, readYearFirst, type DateOrder } from './dateSpellings';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { looksLikeAmount, provenMarks, takeApart } from './numberSpellings';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
@@ -120,6 +120,11 @@ export function createReaders(
       notation,
       signs: () => signsIn(layout),
       orders: () => ordersFor(layout),
+      mayStartWithYear: memoize(() =>
+        [...cellsOf(layout, DATE_COLUMNS)]
+          .filter(looksLikeDate)
+          .every((cell) => readYearFirst(cell, source.today)),
+      ),
       holdsText: memoize((position: number) => holdsText(layout, position, source)),
       days: new Map(),
     };

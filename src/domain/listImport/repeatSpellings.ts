@@ -84,10 +84,14 @@ export function readDaysOfMonth(cell: string, words: Vocabulary): number[] | nul
 /** "Yearly" or "per year", with no number. */
 export function namedCycle(text: string, words: Vocabulary): Cycle | undefined {
   const word = toWord(text);
-  const bare = [...words.wordsOf('each')].flatMap((each) => [
-    ...(word.startsWith(each) ? [word.slice(each.length)] : []),
-    ...(word.endsWith(each) ? [word.slice(0, -each.length)] : []),
-  ]);
+  // Without a space, "Ana" would be the French "an" and the English "a".
+  const isOneWord = /^[a-z]+$/i.test(text.trim());
+  const bare = [...words.wordsOf('each')]
+    .filter(({ length }) => length > 1 || !isOneWord)
+    .flatMap((each) => [
+      ...(word.startsWith(each) ? [word.slice(each.length)] : []),
+      ...(word.endsWith(each) ? [word.slice(0, -each.length)] : []),
+    ]);
   const term = [word, ...bare].map((rest) => words.meaningOf(rest, CYCLE_TERMS)).find(Boolean);
   return term && CYCLES[term];
 }

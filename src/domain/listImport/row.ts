@@ -13,7 +13,7 @@ import { cleanText, foldForSearch, isBlank, lengthOf } from '../text/text';
 import type { Column } from './columns';
 import { MATCHABLE, type ListKind, type Matchable } from './columnScores';
 import { canMean } from './currencySpellings';
-import { DATE_ORDERS, readDate, readDateWithoutYear, type DateOrder } from './dateSpellings';
+import { readDate, readDateWithoutYear, readYearFirst, type DateOrder } from './dateSpellings';
 import type { Layout } from './matchColumns';
 import { readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
 import type { Asking, Questions, Subject } from './questions';
@@ -35,6 +35,8 @@ export interface Reader extends Layout, ImportContext {
   notation: Notation;
   /** The orders of day and month that the files' dates prove. */
   orders: () => DateOrder[];
+  /** Whether all of its dates could be like `27/04/28`, with a short year first. */
+  mayStartWithYear: () => boolean;
   /** The codes and signs of currencies that the file has. */
   signs: () => string[];
   /** Whether a column of the file is of words, and not of numbers. */
@@ -134,7 +136,8 @@ export class Row implements CellSource {
   ): Known | Other | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
-    const known = terms.find((term) => term === cell) ?? this.reader.words.meaningOf(cell, terms);
+    // A looser word is asked about: "cancelado" is cancelled in Spain, and paid in Peru.
+    const known = terms.find((term) => term === cell) ?? this.reader.words.sureMeaningOf(cell, terms);
     return known ?? this.askWord<Known | Other>(column, cell, [...terms, ...others]);
   }
 
@@ -281,14 +284,23 @@ export class Row implements CellSource {
   }
 
   private spelledDate(cell: string, column: Column): Day {
-    const { orders, questions } = this.reader;
+    const { orders, mayStartWithYear, questions, today } = this.reader;
     const day = readDate(cell, orders()) ?? this.fail('badDate', column);
-    if (day !== 'ambiguous') return day;
     // The file has dates in both orders, so no one answer would be right.
-    if (orders().length > 0) this.fail('ambiguousDate', column);
-    const days = DATE_ORDERS.map((order) => readDate(cell, [order]) as Day);
-    const order = questions.ask('dateOrder', { topic: 'dateOrder', example: cell, days }, DATE_ORDERS);
-    return days[DATE_ORDERS.indexOf(order)] as Day;
+    if (day === 'ambiguous' && orders().length > 0) this.fail('ambiguousDate', column);
+    const readings = new Map<DateOrder, Day>(
+      day === 'ambiguous'
+        ? (['dayFirst', 'monthFirst'] as const).map((order) => [order, readDate(cell, [order]) as Day])
+        : [[orders()[0] ?? 'dayFirst', day]],
+    );
+    const yearFirst = !this.isExported && readYearFirst(cell, today);
+    if (yearFirst && yearFirst !== day && mayStartWithYear()) readings.set('yearFirst', yearFirst);
+    if (readings.size === 1) return day;
+    const subject = { topic: 'dateOrder' as const, example: cell, days: readings };
+    return (
+      readings.get(questions.ask('dateOrder', subject, [...readings.keys()])) ??
+      this.fail('ambiguousDate', column)
+    );
   }
 
   /** Where a spreadsheet has respelled a time, only its day is kept. That is enough, as times only sort lists. */

@@ -111,15 +111,43 @@ function splitHeadings(all: SourceRow[], title: string, words: Vocabulary): Pick
     if (text) heading = text;
     else if (rows.push(row) && heading) headings.set(row, heading);
   });
-  return { rows, headings: rows.length < all.length ? headings : new Map() };
+  // A title alone is asked about only if it says that the bills have stopped, or are income.
+  const isTelling = (['finished', 'paused', 'income'] as const).some((term) => words.fit(title, term));
+  return { rows, headings: rows.length < all.length || isTelling ? headings : new Map() };
 }
 
-export async function readTable(
+/** A row with no figure, and with two of the words that head columns. */
+const isAnotherHeader = ({ cells }: SourceRow, words: Vocabulary): boolean =>
+  !cells.some((cell) => /\d/.test(cell)) &&
+  cells.filter(isFilled).length >= 3 &&
+  cells.filter((cell) => HEADER_TERMS.some((term) => words.wholeFit(cell, term))).length >= 2;
+
+/** One for each header, as a sheet may have several tables under each other. */
+function tablesIn(all: SourceRow[], source: Pick<Table, 'file' | 'delimiter'>, words: Vocabulary): Table[] {
+  const top = all.slice(0, ROWS_SEARCHED_FOR_HEADER).map(({ cells }) => cells);
+  const { index, isHeader } = findStart(top, words) ?? failFile(source.file, 'noHeader');
+  const first = top[index]?.slice(0, MAX_COLUMNS) ?? [];
+  const headers = first.map((cell) => (isHeader ? cell.trim() : ''));
+  // Two files pasted into one have the same header twice.
+  const isData = ({ cells }: SourceRow): boolean =>
+    !isHeader || cells.some((cell, at) => cell.trim() !== headers[at]);
+  const [ownKind, rows] = [ownKindOf(headers), all.slice(index).filter(isData)];
+  if (ownKind) return [{ ...source, headers, ownKind, title: '', rows, headings: new Map() }];
+
+  const title = top.slice(0, index).flat().filter(isFilled).join(' ').slice(0, MAX_CELL_LENGTH);
+  const next = rows.findIndex((row, at) => at > 0 && isAnotherHeader(row, words));
+  const hasTitle = rows[next - 1]?.cells.filter(isFilled).length === 1;
+  const end = next < 0 ? rows.length : next - Number(hasTitle);
+  const table = { ...source, headers, title, ...splitHeadings(rows.slice(0, end), title, words) };
+  return next < 0 ? [table] : [table, ...tablesIn(rows.slice(end), source, words)];
+}
+
+export async function readTables(
   file: NamedBytes,
   words: Vocabulary,
   budget: CellBudget,
   report?: ReportProgress,
-): Promise<Table> {
+): Promise<Table[]> {
   const delimiter = findDelimiter(file, words);
   const all: SourceRow[] = [];
   // Most cells of a long file repeat, and take a third less memory when equal ones are one string.
@@ -128,20 +156,7 @@ export async function readTable(
     for (const row of rows) all.push(Object.assign(row, { cells: row.cells.map(shared) }));
     await report?.(done);
   }
-
-  const top = all.slice(0, ROWS_SEARCHED_FOR_HEADER).map(({ cells }) => cells);
-  const { index, isHeader } = findStart(top, words) ?? failFile(file.name, 'noHeader');
-  const first = top[index]?.slice(0, MAX_COLUMNS) ?? [];
-  const headers = first.map((cell) => (isHeader ? cell.trim() : ''));
-  // Two files pasted into one have a second header.
-  const isData = ({ cells }: SourceRow): boolean =>
-    !isHeader || cells.some((cell, at) => cell.trim() !== headers[at]);
-  const [ownKind, rows] = [ownKindOf(headers), all.slice(index).filter(isData)];
-  const title = ownKind
-    ? ''
-    : top.slice(0, index).flat().filter(isFilled).join(' ').slice(0, MAX_CELL_LENGTH);
-  const body = ownKind ? { rows, headings: new Map() } : splitHeadings(rows, title, words);
-  return { file: file.name, delimiter, headers, ownKind, title, ...body };
+  return tablesIn(all, { file: file.name, delimiter }, words);
 }
 
 /** The different values in some of a table's columns. */

@@ -21,6 +21,8 @@ export type Term =
   | 'paidDate'
   | 'endsOn'
   | 'instalments'
+  | 'ending'
+  | 'identifier'
   | 'reminders'
   | 'yes'
   | 'no'
@@ -98,6 +100,15 @@ export class Vocabulary {
   meaningOf<Known extends Term>(text: string, terms: readonly Known[]): Known | undefined {
     const word = toWord(text);
     return terms.find((term) => this.wordsOf(term).has(word));
+  }
+
+  /** The same, without the looser words. */
+  sureMeaningOf<Known extends Term>(text: string, terms: readonly Known[]): Known | undefined {
+    const term = this.meaningOf(text, terms);
+    const word = toWord(text);
+    return term && this.entriesOf(term).some((entry) => entry.isSure && entry.word === word)
+      ? term
+      : undefined;
   }
 
   means(text: string, term: Term): boolean {

@@ -3,7 +3,6 @@ import type { ReminderOffset } from '@/domain/bills/bill';
 import { repeatOf, type RepeatUnit } from '@/domain/bills/repeat';
 import { lastPeriod } from '@/domain/bills/timeline';
 import type { Matchable } from '@/domain/listImport/columnScores';
-import { DATE_ORDERS } from '@/domain/listImport/dateSpellings';
 import { NONE, type Question } from '@/domain/listImport/questions';
 import { termsOfReading } from '@/domain/listImport/readRemarks';
 import { readCycle } from '@/domain/listImport/repeatSpellings';
@@ -92,8 +91,7 @@ export function wordingOf(locale: Locale, question: Question): Wording {
     case 'dateOrder':
       return {
         title: t('importQuestion.dateOrder', { example: question.example }),
-        titleOf: (option) =>
-          format.dayWithYear(question.days[DATE_ORDERS.findIndex((order) => order === option)] ?? ''),
+        titleOf: (option) => format.dayWithYear(question.days.get(option) ?? ''),
       };
     case 'currency':
       return {
@@ -110,6 +108,12 @@ export function wordingOf(locale: Locale, question: Question): Wording {
       return {
         title: t('importQuestion.word', { word }),
         titleOf: (scale) => `× ${format.number(Number(scale))}`,
+      };
+    case 'eachPayment':
+      return {
+        title: t('importQuestion.eachPayment', { name: [...question.names][0] }),
+        text: quoted(word),
+        titleOf: (amount) => format.money({ amount: Number(amount), currency: question.currency }),
       };
     case 'unit':
       return {

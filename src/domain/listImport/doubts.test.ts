@@ -28,6 +28,13 @@ it.each([
   ['ends Dec', 'until 2027-12-31', 'until 2027-12-31'],
   ['until Feb', 'until 2028-02-29', 'until 2028-02-29'],
   ['until June 2029', 'until 2029-06-30', 'until 2029-06-30'],
+  ['last payment Aug 2027', 'until 2027-08-31', 'until 2027-08-31'],
+  ['through 12/2027', 'until 2027-12-31', 'until 2027-12-31'],
+  ['2027年8月まで', 'until 2027-08-31', 'until 2027-08-31'],
+  ['final payment', 'instalments 1', '1 instalments'],
+  ['4 more to go', 'instalments 4', '4 instalments'],
+  ['残り6回', 'instalments 6', '6 instalments'],
+  ['parcela 2 de 6', 'instalments 5', '5 instalments'],
   ['paid yearly', '1 year', '/ 1 year'],
   ['cancelled in May', 'finished', 'finished'],
 ])('asks what %s means, in the notes or in a spare column', async (remark, answer, result) => {
@@ -40,6 +47,11 @@ it.each([
 it.each([
   'Call Jan about it',
   'acct 12345',
+  'card ends in 1234',
+  '200 GB',
+  '22 days remaining',
+  'Ana',
+  'since May 2020',
   'may go up',
   'Joint account',
   'Monthly pass',
@@ -68,11 +80,45 @@ it('asks again where the same words give another row other months', async () => 
 });
 
 it.each([
-  ['14 left', 14],
-  ['3 years', 36],
-])('reads %s in a column that the person says is the instalments', async (cell, count) => {
-  const text = `${HEADER},Term\nA,5,2027-04-05,Monthly,${cell}`;
-  expect(await billAfter(text, 'instalments', `instalments ${count}`)).toContain(`${count} instalments`);
+  ['Term', '3 years', ['instalments', 'instalments 36'], '36 instalments'],
+  ['Instalments', '14 left', ['instalments 14'], '14 instalments'],
+  ['End date', 'Dec 2027', ['until 2027-12-31'], 'until 2027-12-31'],
+  ['End date', 'Ongoing', [], 'due 2027-04-05$'],
+  ['Notes', 'cancelled from 30 June 2027', ['active', 'until 2027-06-30'], 'until 2027-06-30'],
+  ['Notes', 'in EUR', ['EUR'], '5.00 EUR'],
+  ['Account', '4421', [], 'due 2027-04-05$'],
+  ['Payee', 'Landlord', [], 'due 2027-04-05$'],
+  ['Type', 'In', ['income'], '- A: income'],
+  ['Status', 'Cancelado', ['active'], 'due 2027-04-05$'],
+])('reads a column %s that holds %s', async (header, cell, answers, result) => {
+  expect(await billAfter(`${HEADER},${header}\nA,5,2027-04-05,Monthly,${cell}`, ...answers)).toMatch(
+    new RegExp(result),
+  );
+});
+
+it.each([
+  ['Bill,Total,Instalments,Due,Repeat\nA,1200,12,2027-04-05,Monthly', '10000', 'A 100.00 USD / 1 month'],
+  ['Bill,Monthly cost,Due,Repeat\nA,50,2027-04-05,Yearly', '60000', 'A 600.00 USD / 1 year'],
+  ['Bill,Annual cost,Due,Repeat\nA,520,2027-04-05,Every 2 weeks', '2000', 'A 20.00 USD / 2 week'],
+  ['Bill,Annual cost,Due,Repeat\nA,600,2027-04-05,Monthly', '60000', 'A 600.00 USD / 1 month'],
+  [`${HEADER}\nA,5,27/04/28,Yearly`, 'yearFirst', 'due 2027-04-28'],
+  [`${HEADER}\nA,5,27/04/28,Yearly`, 'dayFirst', 'due 2028-04-27'],
+  [`Cancelled subscriptions\n${HEADER}\nA,5,2027-04-05,Monthly`, 'finished', 'finished'],
+  [`${HEADER}\nSalary,5,2027-04-05,Monthly`, 'income', '- Salary: income'],
+])('asks about %j', async (text, answer, result) => {
+  expect(await billAfter(text, answer)).toContain(result);
+});
+
+it.each([
+  [`${HEADER}\nA,5,28/04/27,Yearly\nB,5,13/04/27,Yearly`, 'due 2027-04-28'],
+  ['Concepto,Monto,Fecha de pago,Frecuencia\nA,5,25/03/2027,Mensual', 'due 2027-03-25'],
+  [`${HEADER}\nA,320 ر.س,2027年8月1日(日),Yearly`, '320.00 SAR / 1 year, due 2027-08-01'],
+  [
+    `${HEADER}\nA,5,2027-04-05,Monthly\nAbroad\nDue,Bill,Amount (EUR),Repeat\n2027-05-01,B,7,Yearly`,
+    'B 7.00 EUR / 1 year',
+  ],
+])('asks nothing about %j', async (text, result) => {
+  expect(await billAfter(text)).toContain(result);
 });
 
 it.each([
@@ -97,12 +143,16 @@ it('does not count as owed what was paid on a day that the row does not give', a
   ]);
 });
 
-it.each(['15 Jan & 15 Jul', '"Mar 15, Sep 15"', 'Jan & Jul 15', '2nd Monday of April', '5th-10th'])(
-  'refuses %s as a due date, since it is more than one day',
-  async (due) => {
-    expect(await understood(`${HEADER}\nA,5,${due},Monthly`)).toEqual(['! 2 Due badDate']);
-  },
-);
+it.each([
+  '15 Jan & 15 Jul',
+  '"Mar 15, Sep 15"',
+  'Jan & Jul 15',
+  '2nd Monday of April',
+  '5th-10th',
+  '2027年8月',
+])('refuses %s as a due date, since it is not one day', async (due) => {
+  expect(await understood(`${HEADER}\nA,5,${due},Monthly`)).toEqual(['! 2 Due badDate']);
+});
 
 it.each(['mar. 6 avr. 2027', 'Tue 6 April 2027', 'Apr 6 (Tue)'])('reads %s as one day', async (due) => {
   expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
