@@ -6,7 +6,7 @@ import { monthly } from '../../../tests/support/ledger';
 import { addDays, monthOf, shiftMonth } from '../calendar/day';
 import { WEEKDAYS, weekendOfRegion } from '../calendar/weekend';
 import { acceptWeekendRule, declineWeekendRule, suggestsWeekendRule } from '../editing/weekendOffer';
-import { endBill, pauseBill, resumeBill } from '../ledger/lifecycle';
+import { endBill, openAtEnd, pauseBill, resumeBill } from '../ledger/lifecycle';
 import type { Payment } from '../payments/payment';
 import { yearlyCost } from './cost';
 import { startTimeline, type Terms } from './periods';
@@ -140,19 +140,20 @@ describe('a date that has moved from Saturday 20 March to Monday 22', () => {
     ]);
   });
 
-  it.each([pauseBill, endBill('keep')])(
-    'is owed only if the bill is paused or ended once it has come',
-    async (stop) => {
-      for (const [today, terms, owed] of [
-        ['2027-03-21', {}, []],
-        ['2027-03-22', {}, ['2027-03-22 500']],
-        ['2027-03-19', { onWeekend: 'earlier' }, ['2027-03-19 500']],
-        ['2027-03-18', { onWeekend: 'earlier' }, []],
-      ] as const) {
-        const rent = await bill(today, terms);
-        await rent.change(stop);
-        expect(await rent.owed()).toEqual(owed);
-      }
+  it.each([
+    ['2027-03-19', {}, [], []],
+    ['2027-03-21', {}, [], ['2027-03-22 500']],
+    ['2027-03-22', {}, ['2027-03-22 500'], ['2027-03-22 500']],
+    ['2027-03-19', { onWeekend: 'earlier' }, ['2027-03-19 500'], ['2027-03-19 500']],
+    ['2027-03-18', { onWeekend: 'earlier' }, [], []],
+  ] as const)(
+    'is owed after a pause once it is due, and after an end once either day has come: %s %j',
+    async (today, terms, whenPaused, whenEnded) => {
+      const [paused, ended] = [await bill(today, terms), await bill(today, terms)];
+      expect(openAtEnd(await ended.bill(), today)).toHaveLength(whenEnded.length);
+      await paused.change(pauseBill);
+      await ended.change(endBill('keep'));
+      expect([await paused.owed(), await ended.owed()]).toEqual([whenPaused, whenEnded]);
     },
   );
 

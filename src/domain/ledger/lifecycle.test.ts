@@ -4,6 +4,7 @@ import { monthly } from '../../../tests/support/ledger';
 import { nextCancelDay } from '../bills/cancelBy';
 import { instalmentNumber, yearlyCost } from '../bills/cost';
 import { billStatus, presentTerms } from '../bills/present';
+import { moveDate } from '../editing/moveDate';
 import { endBill, keepPastCancelDay, openAtEnd, payOff, paysOff, restartBill } from './lifecycle';
 
 const TODAY = '2027-03-10';
@@ -104,3 +105,17 @@ it('a last day for cancelling moves on a year for a yearly bill, and otherwise i
   const trial = await billOn(TODAY, monthly('2027-04-01'), { cancelBy: '2027-03-31' });
   expect((await trial.change(keepPastCancelDay('2027-03-31'))).after!.cancelBy).toBeNull();
 });
+
+it.each([
+  ['keep', ['2027-03-25 500'], []],
+  ['skip', [], ['2027-03-25 skipped']],
+] as const)(
+  'asks about an overdue date that was put off, when the bill is ended: %s',
+  async (answer, owed, paid) => {
+    const water = await billOn(TODAY, monthly('2027-03-09'));
+    await water.change(moveDate('2027-03-09', '2027-03-25'));
+    expect(openAtEnd(await water.bill(), TODAY)).toMatchObject([{ dueDate: '2027-03-25' }]);
+    await water.change(endBill(answer));
+    expect([await water.owed(), await water.paid()]).toEqual([owed, paid]);
+  },
+);

@@ -6,7 +6,7 @@ import { cutAfter, everyDateOf, firstDayHolding, withGap } from '../bills/period
 import { instalmentsPutOff, presentTerms, usualAmount } from '../bills/present';
 import { openDateOn, openDates, owedIn, type Occurrence } from '../bills/schedule';
 import { canStartOn, dateFrom, seriesOf, startingOn } from '../bills/series';
-import { dueDates, endless, lastDayHolding, MAX_INSTALMENTS } from '../bills/timeline';
+import { dueDates, endless, lastDayHolding, MAX_INSTALMENTS, unmovedDateOf } from '../bills/timeline';
 import { addDays, earlierOf, FIRST_DAY, LAST_DAY, laterOf, type Day } from '../calendar/day';
 import type { Money } from '../money/money';
 import { sumOf } from '../money/rounding';
@@ -37,11 +37,18 @@ const partPaidDates = (bill: Bill): Occurrence[] =>
     .sort()
     .flatMap((day) => openDateOn(bill, day) ?? []);
 
-/** What ending the bill has to ask about: the open dates that have come, and later ones that are part-paid. */
-export const openAtEnd = (bill: Bill, today: Day): Occurrence[] => [
-  ...openDates(bill, { to: today }),
-  ...partPaidDates(bill).filter(({ dueDate }) => dueDate > today),
-];
+/** Today, or the due date of one that has been put off from today or before. */
+function lastDayOwedAtEnd(bill: Bill, today: Day): Day {
+  const mostPutOff = Object.keys(bill.movedDates).length + 1;
+  const coming = dueDates(bill, { from: addDays(today, 1), max: mostPutOff });
+  return coming.filter((date) => unmovedDateOf(date) <= today).pop()?.dueDate ?? today;
+}
+
+/** What ending the bill has to ask about: the open dates that have come or were put off, and later ones that are part-paid. */
+export function openAtEnd(bill: Bill, today: Day): Occurrence[] {
+  const to = lastDayOwedAtEnd(bill, today);
+  return [...openDates(bill, { to }), ...partPaidDates(bill).filter(({ dueDate }) => dueDate > to)];
+}
 
 /** Ends the bill with `day`, or with a later date that is part-paid. Open dates other than `kept` are skipped. */
 function endWith(
@@ -72,13 +79,15 @@ function endWith(
 /** No later date is owed. Those of `openAtEnd` stay owed, or are skipped. */
 export const endBill =
   (openOnes: 'keep' | 'skip'): LedgerRule =>
-  (ledger, context) =>
-    endWith(
+  (ledger, context) => {
+    const [bill, { today }] = [billOf(ledger), context];
+    return endWith(
       ledger,
-      context.today,
-      openOnes === 'keep' ? openAtEnd(billOf(ledger), context.today) : [],
+      lastDayOwedAtEnd(bill, today),
+      openOnes === 'keep' ? openAtEnd(bill, today) : [],
       context,
     );
+  };
 
 /** Whether one payment covers all that is left of a bill that has an end, and several dates to go. */
 export function paysOff(bill: Bill, paid: Money, today: Day): boolean {
