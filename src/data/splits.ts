@@ -28,8 +28,8 @@ export interface SplitRepository {
 interface SplitsOfBill {
   /** The one that this payment or date has already. */
   same: Split | null;
-  /** Version 1.1.0 did not store which date a split was for. This is the one that it saved nearest to this date. */
-  undated: Split | null;
+  /** Those for a date near this one, the nearest first. One from 1.1.0 has no date, and goes by when it was saved. */
+  near: Split[];
   last: Split | null;
 }
 
@@ -38,8 +38,7 @@ type BillDate = Pick<SplitInput, 'billId' | 'dueDate' | 'paymentId'>;
 /** These are read again after every write, so they must not cost more as splits pile up. */
 const RECENT_SPLITS = 200;
 
-/** How long before or after its due date a bill is taken to be split. */
-const DAYS_TO_SPLIT = 45;
+const NEAR_DAYS = 45;
 
 const NEWEST_FIRST = fixed('coalesce(split_date, substr(created_at, 1, 10)) DESC, created_at DESC, id');
 
@@ -55,12 +54,16 @@ const PERSON_COLUMNS: Columns<SplitPerson & { splitId: string; position: number;
   computed_total: 'total',
 };
 
-/** Newest first. `which` is a condition on the table `splits`. */
-export async function selectSplits(sql: SqlConnection, which = fixed('true')): Promise<Split[]> {
+/** `which` is a condition on the table `splits`. */
+export async function selectSplits(
+  sql: SqlConnection,
+  which = fixed('true'),
+  order = NEWEST_FIRST,
+): Promise<Split[]> {
   const { splits } = await selectJson<{ splits: Split[] }>(
     sql,
     clause`SELECT json_group_array(${SPLIT_AS_JSON}) AS splits
-      FROM (SELECT * FROM splits WHERE ${which} ORDER BY ${NEWEST_FIRST}) AS splits`,
+      FROM (SELECT * FROM splits WHERE ${which} ORDER BY ${order}) AS splits`,
   );
   return splits;
 }
@@ -122,15 +125,14 @@ const onlyIn = (book: SplitBook, other: SplitBook): SplitBook => ({
   repayments: without(book.repayments, other.repayments),
 });
 
-async function selectFirst(sql: SqlConnection, which: Clause, order = NEWEST_FIRST): Promise<Split | null> {
-  const first = clause`id = (SELECT id FROM splits WHERE ${which} ORDER BY ${order} LIMIT 1)`;
-  return (await selectSplits(sql, first))[0] ?? null;
+async function selectNewest(sql: SqlConnection, which: Clause): Promise<Split | null> {
+  const newest = clause`id = (SELECT id FROM splits WHERE ${which} ORDER BY ${NEWEST_FIRST} LIMIT 1)`;
+  return (await selectSplits(sql, newest))[0] ?? null;
 }
 
-function selectUndated(sql: SqlConnection, { billId, dueDate }: BillDate): Promise<Split | null> {
-  const daysApart = clause`abs(julianday(created_at) - julianday(${dueDate}))`;
-  const isUndated = clause`bill_id = ${billId} AND coalesce(bill_due_date, split_date) IS NULL`;
-  return selectFirst(sql, clause`${isUndated} AND ${daysApart} <= ${DAYS_TO_SPLIT}`, daysApart);
+function selectNear(sql: SqlConnection, { billId, dueDate }: BillDate): Promise<Split[]> {
+  const daysApart = clause`abs(julianday(coalesce(bill_due_date, split_date, created_at)) - julianday(${dueDate}))`;
+  return selectSplits(sql, clause`bill_id = ${billId} AND ${daysApart} <= ${NEAR_DAYS}`, daysApart);
 }
 
 /** A date's split counts for any of its payments, unless it was made for another one that is still there. */
@@ -153,9 +155,9 @@ export const createSplitRepository = ({ read, write }: Database, stamps: Stamps)
   getSplitBook: () => read(selectBook),
   getSplitsOfBill: (source) =>
     read(async (sql) => ({
-      same: await selectFirst(sql, isSplitOf(source)),
-      undated: await selectUndated(sql, source),
-      last: await selectFirst(sql, clause`bill_id = ${source.billId}`),
+      same: await selectNewest(sql, isSplitOf(source)),
+      near: await selectNear(sql, source),
+      last: await selectNewest(sql, clause`bill_id = ${source.billId}`),
     })),
   listRecentSplits: () => read(selectRecent),
   saveSplit: (input) =>

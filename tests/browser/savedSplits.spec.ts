@@ -249,3 +249,26 @@ test('Split this asks about a split that 1.1.0 saved near the date, and opens it
   await app.tap('dialog-new');
   await expect(app.id('split-total')).toHaveValue('1200.00');
 });
+
+test('Split this asks about the split of a date that has since been moved, and not about another month’s', async ({
+  app,
+}) => {
+  const { bills } = billsOf(
+    ['Rent', 120_000, '2027-03-13', {}, { movedDates: { '2027-03-13': '2027-03-15' } }],
+    ['Gas', 5000, '2027-03-13'],
+  );
+  const splitOf = (billId: string, dueDate: string) =>
+    splitAmong(['Ada', 'Bo'], { id: billId, billId, dueDate, date: dueDate });
+  await app.openAt(NOON);
+  await app.importBackup({
+    bills,
+    splits: [splitOf(bills[0].id, '2027-03-13'), splitOf(bills[1].id, '2027-04-13')],
+  });
+  await app.openBill('Gas');
+  await app.tap('split-this');
+  await expect(app.id('split-total')).toHaveValue('50.00');
+  await app.openBill('Rent');
+  await app.tap('split-this');
+  await app.tap('dialog-same');
+  await expect(app.id('split-facts')).toHaveText('Mar 13');
+});

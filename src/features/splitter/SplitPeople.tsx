@@ -21,9 +21,11 @@ function PaidBack({ share }: { share: Share }): ReactElement {
   const { split, position, total, paidBack, stillOwed } = share;
   if (stillOwed === 0 && paidBack === 0) return <Pill text={t('split.nothingOwed')} tone="brand" />;
   const money = (amount: number): string => format.money({ amount, currency: split.currency });
+  // Money that was netted, or paid back on no split, is not in `paidBack`.
+  const addsUp = paidBack + stillOwed >= total;
   const note = locale.format.facts(
-    paidBack > 0 && paidBack !== total ? t('split.valuePaidBack', { value: money(paidBack) }) : null,
-    stillOwed > 0 && stillOwed !== total ? t('split.valueOwed', { value: money(stillOwed) }) : null,
+    paidBack > 0 && paidBack !== total && addsUp && t('split.valuePaidBack', { value: money(paidBack) }),
+    stillOwed > 0 && stillOwed !== total && t('split.valueOwed', { value: money(stillOwed) }),
   );
   return (
     <>

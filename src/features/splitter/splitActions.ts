@@ -3,6 +3,8 @@ import { confirmLoss } from '@/components/overlay/confirm';
 import { showToast } from '@/components/overlay/toast';
 import { copyAndSay, shareOrCopy } from '@/components/shareOrCopy';
 import type { SplitSource } from '@/components/splitterRoutes';
+import { everyDateOf } from '@/domain/bills/periods';
+import { dueDateOn } from '@/domain/bills/timeline';
 import type { Day } from '@/domain/calendar/day';
 import {
   deleteSplit,
@@ -18,12 +20,19 @@ import type { SplitBook } from '@/domain/splits/repayment';
 import { tipAndGrand, type Split, type SplitInput } from '@/domain/splits/split';
 import { timeZoneStore } from '@/platform/clock';
 import { ask } from '@/platform/dialogs';
+import { findBill } from '@/state/bills';
 import { currentLocale } from '@/state/locale';
 import { readSplitBook, readSplitsOfBill, saveSplit } from '@/state/splits';
 import { changeWithUndo } from './debtActions';
 import { serialsOf, type Original, type SplitDraft } from './SplitDraft';
 import { formOfBill } from './splitForm';
 import { debtSentence, personName, splitDay, splitTitle } from './splitText';
+
+/** It was saved by 1.1.0, which stored no date, or its date has since been moved or corrected. */
+function isForNoDate({ billId, dueDate, date }: Split): boolean {
+  const [bill, day] = [findBill(billId ?? ''), dueDate ?? date];
+  return !(bill && day && dueDateOn(everyDateOf(bill), day));
+}
 
 /** Null if the person backs out. */
 async function isSplitOfThisDate(split: Split): Promise<boolean | null> {
@@ -47,14 +56,15 @@ async function isSplitOfThisDate(split: Split): Promise<boolean | null> {
 export async function splitBill(draft: SplitDraft, source: SplitSource): Promise<Split | null> {
   const found = await readSplitsOfBill(source).catch(reportUnreadable);
   if (!found) return null;
-  const { same, undated, last } = found;
+  const { same, near, last } = found;
   if (same) {
     showToast(currentLocale().t('split.splitBefore'));
     return same;
   }
-  const isSame = undated !== null && (await isSplitOfThisDate(undated));
+  const stray = near.find(isForNoDate);
+  const isSame = stray !== undefined && (await isSplitOfThisDate(stray));
   if (isSame === false && (await draft.mayReplace())) draft.start(formOfBill(source, last, currentLocale()));
-  return isSame ? undated : null;
+  return (isSame && stray) || null;
 }
 
 export async function saveAsNew(draft: SplitDraft, terms: SplitInput, today: Day): Promise<void> {
