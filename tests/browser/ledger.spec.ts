@@ -213,7 +213,9 @@ test('a weekend rule shows its moved dates, and one that makes no sense is refus
   await app.tap('some-months');
   await app.tap('bill-save');
   await expect(app.page.getByText('Choose at least one month.')).toBeVisible();
-  for (const month of [3, 6]) await app.tap(`month-${month}`);
+  await app.tap('month-6');
+  await expect(app.id('bill-due-date')).toHaveValue('2027-03-20');
+  await app.tap('month-3');
   await expect(app.id('next-dates')).toContainText(
     'Mar 22 (moved from Saturday) · Jun 21 (moved from Sunday) · Mar 20, 2028',
   );

@@ -6,7 +6,9 @@ import { byId, count, findAll, textOf } from './support/screen';
 
 const TAB_BAR = 65;
 
-/** What the screen in sight leaves free beneath it, besides the system's own bar. */
+const SYSTEM_BAR = 34;
+
+/** What the screen in sight leaves free beneath it. */
 const roomBelow = () =>
   findAll(({ props }) => props.flex === 1 && props.marginBottom !== undefined)[0].props.marginBottom;
 
@@ -15,11 +17,11 @@ beforeEach(async () => {
   await addRent();
 });
 
-test('the editor takes the room of the tabs, and gives it back', async () => {
+test('the editor takes the room of the tabs but not of the system’s bar, and gives it back', async () => {
   const atHome = roomBelow();
   expect(atHome).toBeGreaterThanOrEqual(TAB_BAR);
   await tap('add-bill');
-  expect([count('tab-history'), roomBelow()]).toEqual([0, 0]);
+  expect([count('tab-history'), roomBelow()]).toEqual([0, SYSTEM_BAR]);
   await tap('cancel');
   expect([count('tab-history'), roomBelow()]).toEqual([1, atHome]);
 });

@@ -37,6 +37,8 @@ export interface Preview {
   bill: Bill;
   /** The next few open dates, and the first that differs if that is later. Of a paused bill, once it is resumed. */
   coming: Occurrence[];
+  /** There are unchanged dates between the first of `coming` and the second. */
+  leavesDatesOut: boolean;
   /** Of a bill with an end, the last open date. */
   lastDate: Day | null;
   /** Negative when fewer dates would be overdue. */
@@ -74,13 +76,20 @@ function horizonOf(bills: Bill[], today: Day): Day {
 
 const isSameDate = (a: Occurrence, b?: Occurrence): boolean => a.dueDate === b?.dueDate && isSamePrice(a, b);
 
-function comingDates(before: Bill, after: Bill, today: Day, horizon: Day): Occurrence[] {
+function comingDates(
+  before: Bill,
+  after: Bill,
+  today: Day,
+  horizon: Day,
+): Pick<Preview, 'coming' | 'leavesDatesOut'> {
   const old = openDates(before, { from: today, to: horizon });
   const dates = openDates(after, { from: today, max: old.length + COMING_DATES });
   const changed = dates.findIndex((date, index) => index < old.length && !isSameDate(date, old[index]));
-  return changed < COMING_DATES
-    ? dates.slice(0, COMING_DATES)
-    : [...dates.slice(0, 1), ...dates.slice(changed, changed + COMING_DATES - 1)];
+  const leavesDatesOut = changed >= COMING_DATES;
+  const coming = leavesDatesOut
+    ? [...dates.slice(0, 1), ...dates.slice(changed, changed + COMING_DATES - 1)]
+    : dates.slice(0, COMING_DATES);
+  return { coming, leavesDatesOut };
 }
 
 function spanOf(bills: Bill[], today: Day): Span {
@@ -169,7 +178,7 @@ export function previewOf(stored: BillLedger, ledger: BillLedger, today: Day): P
   return {
     ledger,
     bill: after,
-    coming: comingDates(resumedBefore, resumed, today, horizon),
+    ...comingDates(resumedBefore, resumed, today, horizon),
     lastDate: lastOpenDate(resumed),
     moreOverdue: owedIn(after, overdue).count - owedIn(before, overdue).count,
     span,

@@ -80,6 +80,15 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
       (errors) => PICKED_FIELDS.some((name) => name in errors) && scrollToTop(),
     )();
 
+  const saveAndAdd = (
+    <Button
+      title={t('editor.saveAndAdd')}
+      kind="link"
+      onPress={() => save(startAnother)}
+      testID="bill-save-and-add"
+    />
+  );
+
   return (
     <Screen
       title={opened ? t('editor.editTitle') : t('editor.addTitle')}
@@ -87,7 +96,7 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
       actions={<BarAction title={t('common.save')} onPress={() => save(leave)} testID="bill-save" />}
     >
       <LeaveGuard control={control} isDone={isDone} />
-      <Body ref={body}>
+      <Body ref={body} footer={!opened && saveAndAdd}>
         <View key={added} style={layout.looseStack}>
           <FormText
             control={control}
@@ -104,14 +113,6 @@ export function BillEditor({ opened }: { opened: OpenedBill | null }): ReactElem
             <ReminderFields form={form} opened={opened} />
             <CategoryField form={form} opened={opened} />
             <ExtraFields form={form} />
-            {!opened && (
-              <Button
-                title={t('editor.saveAndAdd')}
-                kind="outlined"
-                onPress={() => save(startAnother)}
-                testID="bill-save-and-add"
-              />
-            )}
             {opened && (
               <Button
                 title={t('editor.delete')}

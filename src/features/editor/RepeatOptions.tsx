@@ -41,14 +41,14 @@ export function RepeatOptions({
   const paidCount = opened ? opened.bill.paidCount + opened.bill.instalmentsBefore : 0;
   if (dates.repeat === 'once' && repeat.onWeekend === 'stay' && !wantsRules) return null;
 
-  /** A typed date that the new rule does not give becomes the rule's date of that month, in plain sight. */
+  /** A typed date that is off the new rule's day becomes that day of its month, in plain sight. It never leaves its month. */
   function changeRules(fields: Partial<DatesForm>): void {
     const weekend =
       dates.weekend.length > 0 || 'weekend' in fields
         ? {}
         : { weekend: weekendOfRegion(readDeviceLocale().region) };
     const changed = { ...dates, ...weekend, ...fields };
-    const rules = repeatIn(changed);
+    const rules = { ...repeatIn(changed), months: null };
     const isOff = isDay(changed.typedDate) && hasSoundRules(rules) && !canStartOn(rules, changed.typedDate);
     const typedDate =
       isOff && dateFrom(seriesOf(rules, changed.typedDate), firstDayOf(monthOf(changed.typedDate)));

@@ -120,17 +120,16 @@ const overdueLines: Lines = (locale, { bill }, today) => {
   }));
 };
 
-const comingLines: Lines = (locale, { bill, coming, lastDate }, today) => {
+const comingLines: Lines = (locale, { bill, coming, leavesDatesOut, lastDate }, today) => {
   const { t, format } = locale;
   const goesOn =
     lastDate === null ? coming.length > 0 : lastDate > (coming[coming.length - 1]?.dueDate ?? lastDate);
   return [
     billStatus(bill, today) === 'paused' && { text: t('edit.whenResumed') },
-    ...coming.map((date): PreviewLine => ({
-      text: movedDateName(locale, date, today),
-      amounts: [date],
-      color: 'text',
-    })),
+    ...coming.flatMap((date, index): PreviewLine[] => [
+      ...(leavesDatesOut && index === 1 ? [{ text: '…' }] : []),
+      { text: movedDateName(locale, date, today), amounts: [date], color: 'text' },
+    ]),
     goesOn && lastDate !== null && { text: t('editor.lastDate', { date: format.dayWithYear(lastDate) }) },
     (!goesOn || isOnce(bill, today)) && { text: t('edit.nothingOwed') },
   ];
