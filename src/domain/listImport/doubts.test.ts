@@ -104,6 +104,7 @@ it.each([
   [`${HEADER}\nA,5,27/04/28,Yearly`, 'yearFirst', 'due 2027-04-28'],
   [`${HEADER}\nA,5,27/04/28,Yearly`, 'dayFirst', 'due 2028-04-27'],
   [`Cancelled subscriptions\n${HEADER}\nA,5,2027-04-05,Monthly`, 'finished', 'finished'],
+  [`${HEADER}\nA,5,last Friday,Monthly`, 'weekday -1 5', 'on weekday -1 5, due 2027-03-26'],
   [`${HEADER}\nSalary,5,2027-04-05,Monthly`, 'income', '- Salary: income'],
 ])('asks about %j', async (text, answer, result) => {
   expect(await billAfter(text, answer)).toContain(result);
@@ -111,6 +112,8 @@ it.each([
 
 it.each([
   [`${HEADER}\nA,5,28/04/27,Yearly\nB,5,13/04/27,Yearly`, 'due 2027-04-28'],
+  [`${HEADER}\nA,5,Friday,Weekly`, '/ 1 week, due 2027-03-12'],
+  [`${HEADER}\nA,5,2nd Tuesday,Monthly`, 'on weekday 2 2, due 2027-04-13'],
   ['Concepto,Monto,Fecha de pago,Frecuencia\nA,5,25/03/2027,Mensual', 'due 2027-03-25'],
   [`${HEADER}\nA,320 ر.س,2027年8月1日(日),Yearly`, '320.00 SAR / 1 year, due 2027-08-01'],
   [
@@ -150,6 +153,7 @@ it.each([
   '2nd Monday of April',
   '5th-10th',
   '2027年8月',
+  '1st and 3rd Friday',
 ])('refuses %s as a due date, since it is not one day', async (due) => {
   expect(await understood(`${HEADER}\nA,5,${due},Monthly`)).toEqual(['! 2 Due badDate']);
 });

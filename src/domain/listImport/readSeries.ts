@@ -1,14 +1,26 @@
-// A row's first date and repeat. A date with no year, or only a day of the month, has to be placed in time.
-import { keepsOwnDay, repeatOf, type Repeat } from '../bills/repeat';
+// A row's first date and repeat. A date with no year, or only a day of the month or the week, has to be placed in time.
+import { keepsOwnDay, repeatOf, type Interval, type Repeat } from '../bills/repeat';
 import { canStartOn, dateFrom, seriesOf, startingOn, type Series } from '../bills/series';
-import { addMonths, clampedDay, dayOfMonth, monthNumberOf, type Day } from '../calendar/day';
-import { readDateWithoutYear } from './dateSpellings';
+import {
+  addDays,
+  addMonths,
+  clampedDay,
+  dayOfMonth,
+  monthNumberOf,
+  weekdayOf,
+  type Day,
+} from '../calendar/day';
+import { LAST, WEEKDAYS } from '../calendar/weekend';
+import { toPlainDigits } from '../text/digits';
+import { looksLikeDate, monthsIn, namesWeekday, readDateWithoutYear } from './dateSpellings';
+import { termsOfReading } from './readRemarks';
 import { askBothDays, readRepeat } from './readRepeat';
 import type { Status } from './readStatus';
 import { readDaysOfMonth, toDaysOfMonth } from './repeatSpellings';
 import type { Row } from './row';
 
-export type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'>;
+export type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'> &
+  Partial<Pick<Series, 'weekdayOfMonth'>>;
 
 /** Of the days given, the date that the row's status speaks of: this month's, or the last one if it is overdue. */
 function dateOnDays(days: number[], status: Status | undefined, today: Day): Day {
@@ -34,6 +46,26 @@ function withMeantStart(row: Row, series: Series, status: Status | undefined, is
   return startingOn(series, isOnce ? addMonths(series.firstDueDate, 12) : dateFrom(series, today));
 }
 
+/** "Friday" for a weekly bill, or "2nd Friday" for a monthly one, from today on. Without a figure it asks which Friday. */
+function readWeekdaySeries(row: Row, cell: string, interval: Interval): ListedSeries | undefined {
+  const [weekday, other] = looksLikeDate(cell) ? [] : WEEKDAYS.filter((each) => namesWeekday(cell, each));
+  if (!weekday || other || interval.repeatEvery > 1 || monthsIn(cell).length > 0) return undefined;
+  const { today } = row.reader;
+  const figures = toPlainDigits(cell).match(/\d+/g) ?? [];
+  if (interval.repeatUnit === 'week' && figures.length === 0)
+    return {
+      ...interval,
+      daysOfMonth: null,
+      firstDueDate: addDays(today, (weekday - weekdayOf(today) + 7) % 7),
+    };
+  if (interval.repeatUnit !== 'month' || figures.length > 1) return undefined;
+
+  const readings = [1, 2, 3, 4, LAST].map((nth) => `weekday ${nth} ${weekday}`);
+  const stated = readings.find((reading) => reading === `weekday ${figures[0]} ${weekday}`);
+  const rule = { ...interval, ...termsOfReading(stated ?? row.askWord('first_due_date', cell, readings)) };
+  return { ...repeatOf(rule), firstDueDate: dateFrom(seriesOf(repeatOf(rule), today), today) };
+}
+
 export function readSeries(row: Row, status: Status | undefined): ListedSeries {
   const { words, today } = row.reader;
   const { unit, every, isOnce = false, isTwiceMonthly, days: daysOfRepeat } = readRepeat(row);
@@ -48,6 +80,9 @@ export function readSeries(row: Row, status: Status | undefined): ListedSeries {
   }
 
   const cell = row.cell('first_due_date') ?? '';
+  const onWeekday =
+    isTwiceMonthly || status === 'overdue' ? undefined : readWeekdaySeries(row, cell, interval);
+  if (onWeekday) return onWeekday;
   const typedDays = readDaysOfMonth(cell, words);
   // A day of the month says nothing of the month or the week in which another repeat starts.
   if (typedDays && (unit !== 'month' || every > 1 || isOnce)) row.fail('badDate', 'first_due_date');

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { changeSetting } from '@/components/commit';
 import { Field } from '@/components/form/Field';
 import { MomentField } from '@/components/form/MomentField';
+import { Later } from '@/components/Later';
 import { Divider } from '@/components/list/CardSlice';
 import { SettingRow } from '@/components/list/SettingRow';
 import { SwitchRow } from '@/components/list/SwitchRow';
@@ -69,23 +70,25 @@ export function ReminderSettings(): ReactElement {
       />
       <Divider />
       <ReminderSwitches idPrefix="settings-" />
-      <Divider />
-      <SwitchRow
-        icon="visibility-off"
-        title={t('settings.hideAmounts')}
-        value={useSetting('hideAmounts')}
-        onChange={(value) => void changeSetting('hideAmounts', value)}
-        testID="hide-amounts"
-      />
-      <Divider />
-      <Field label={t('settings.defaultOffsets')} style={styles.offsets}>
-        <OffsetChips
-          label={t('settings.defaultOffsets')}
-          offsets={useSetting('defaultOffsets')}
-          onChange={(offsets) => void changeSetting('defaultOffsets', offsets)}
-          testID="default-offset"
+      <Later>
+        <Divider />
+        <SwitchRow
+          icon="visibility-off"
+          title={t('settings.hideAmounts')}
+          value={useSetting('hideAmounts')}
+          onChange={(value) => void changeSetting('hideAmounts', value)}
+          testID="hide-amounts"
         />
-      </Field>
+        <Divider />
+        <Field label={t('settings.defaultOffsets')} style={styles.offsets}>
+          <OffsetChips
+            label={t('settings.defaultOffsets')}
+            offsets={useSetting('defaultOffsets')}
+            onChange={(offsets) => void changeSetting('defaultOffsets', offsets)}
+            testID="default-offset"
+          />
+        </Field>
+      </Later>
     </Card>
   );
 }
