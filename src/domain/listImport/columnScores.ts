@@ -191,6 +191,7 @@ export function scoreOf(
     const hasIncome = allValues().some((cell) => words.meaningOf(cell, ['income', 'credit']));
     return isNamed && hasIncome ? SCORE.ownName : 0;
   }
+  if (fit === FIT.none && term !== 'name' && words.wholeFit(header, 'identifier')) return 0;
   if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
   if (cells.length === 0) return column === 'paid_date' ? fit : 0;
   if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;

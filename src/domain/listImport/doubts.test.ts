@@ -158,6 +158,12 @@ it.each([
   expect(await understood(`${HEADER}\nA,5,${due},Monthly`)).toEqual(['! 2 Due badDate']);
 });
 
+it('does not take an account number for an amount that it cannot read', async () => {
+  expect(await understood(`${HEADER},Account\nA,1.2E+3,2027-04-05,Monthly,4421`)).toEqual([
+    '! 2 Amount notANumber',
+  ]);
+});
+
 it.each(['mar. 6 avr. 2027', 'Tue 6 April 2027', 'Apr 6 (Tue)'])('reads %s as one day', async (due) => {
   expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
 });

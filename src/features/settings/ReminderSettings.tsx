@@ -70,15 +70,15 @@ export function ReminderSettings(): ReactElement {
       />
       <Divider />
       <ReminderSwitches idPrefix="settings-" />
+      <Divider />
+      <SwitchRow
+        icon="visibility-off"
+        title={t('settings.hideAmounts')}
+        value={useSetting('hideAmounts')}
+        onChange={(value) => void changeSetting('hideAmounts', value)}
+        testID="hide-amounts"
+      />
       <Later>
-        <Divider />
-        <SwitchRow
-          icon="visibility-off"
-          title={t('settings.hideAmounts')}
-          value={useSetting('hideAmounts')}
-          onChange={(value) => void changeSetting('hideAmounts', value)}
-          testID="hide-amounts"
-        />
         <Divider />
         <Field label={t('settings.defaultOffsets')} style={styles.offsets}>
           <OffsetChips
