@@ -5,7 +5,7 @@ import type { BillRecord } from './bill';
 import { repeatOf, type DateRules, type Interval } from './repeat';
 import type { Instalments } from './schedule';
 import { isSameSeries } from './series';
-import { countDueDates, endless, lastDayHolding, type Period, type Timeline } from './timeline';
+import { countDueDates, endless, lastDayHolding, lastPeriod, type Period, type Timeline } from './timeline';
 
 /** What a new bill's dates and price come from. */
 export interface Terms extends Interval, Partial<DateRules>, Money {
@@ -31,6 +31,11 @@ export function cutAfter(periods: readonly Period[], day: Day): [Period[], Perio
 
 export const cutBefore = (periods: readonly Period[], day: Day): [Period[], Period[]] =>
   cutAfter(periods, addDays(day, -1));
+
+export const withLastPeriod = (bill: BillRecord, changes: Partial<Period>): BillRecord => ({
+  ...bill,
+  periods: [...bill.periods.slice(0, -1), { ...lastPeriod(bill), ...changes }],
+});
 
 /** The days after `lastOwed` and before `resumesOn`. */
 export interface Gap {

@@ -39,6 +39,7 @@ const partPaidDates = (bill: Bill): Occurrence[] =>
 
 /** Today, or the due date of one that has been put off from today or before. */
 function lastDayOwedAtEnd(bill: Bill, today: Day): Day {
+  // Each one that was moved by hand, and one off a weekend.
   const mostPutOff = Object.keys(bill.movedDates).length + 1;
   const coming = dueDates(bill, { from: addDays(today, 1), max: mostPutOff });
   return coming.filter((date) => unmovedDateOf(date) <= today).pop()?.dueDate ?? today;

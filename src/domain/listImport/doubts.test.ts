@@ -138,6 +138,7 @@ it.each([
 it('does not count as owed what was paid on a day that the row does not give', async () => {
   const paid = (amount: number) => `${HEADER},Amount paid\nA,900,2027-03-01,Monthly,${amount}`;
   expect(await billAfter(paid(900))).toContain('due 2027-04-01');
+  expect(await billAfter(paid(2700), 'unpaid')).toContain('due 2027-03-01');
   expect(await billAfter(paid(0))).toContain('due 2027-03-01');
   expect(await billAfter(paid(400), 'settles')).toContain('due 2027-04-01');
   const [{ key }] = (await reviewOf(paid(400))).questions.filter(({ topic }) => topic === 'short');

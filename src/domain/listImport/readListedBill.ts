@@ -77,11 +77,18 @@ function withUndatedPayment(listed: ListedBill): ListedBill {
   const { firstDueDate, amount, currency } = lastPeriod(bill);
   const paid = row.amount('amount_paid', currency, { allowZero: true });
   if (!paid || !isFirstDatePaid(row, firstDueDate)) return listed;
-  const isPaid =
-    paid >= amount || row.ask(`short-${bill.id}`, { topic: 'short' }, ['partial', 'settles']) === 'settles';
-  return isPaid
-    ? { ...listed, status: 'paid' }
-    : { row, bill: { ...bill, dateAmounts: { [firstDueDate]: amount - paid } }, status: 'unpaid' };
+  // More than the amount may be all that was ever paid.
+  if (paid > amount)
+    return {
+      ...listed,
+      status: row.askWord('amount_paid', row.cell('amount_paid') ?? '', ['unpaid', 'paid']),
+    };
+  if (
+    paid === amount ||
+    row.ask(`short-${bill.id}`, { topic: 'short' }, ['partial', 'settles']) === 'settles'
+  )
+    return { ...listed, status: 'paid' };
+  return { row, bill: { ...bill, dateAmounts: { [firstDueDate]: amount - paid } }, status: 'unpaid' };
 }
 
 /** A row of a person's own list, or of another app's export. */

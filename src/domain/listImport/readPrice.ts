@@ -1,11 +1,12 @@
 import type { BillRecord } from '../bills/bill';
+import { withLastPeriod } from '../bills/periods';
 import { stepOf, type Interval } from '../bills/repeat';
 import { lastPeriod } from '../bills/timeline';
 import { divideHalfUp } from '../money/rounding';
 import { cycleInHeader } from './repeatSpellings';
 import type { Row } from './row';
 
-/** Twelve months are 52 weeks, as people reckon a price. */
+/** As a fraction. A year has 52 weeks here, as it has when people reckon a price. */
 function timesAYear(interval: Interval): [times: number, years: number] {
   const times = { day: 365, week: 52 * 7, month: 12, year: 12, once: 0 }[interval.repeatUnit];
   return [times, stepOf(interval)];
@@ -32,5 +33,5 @@ export function withMeantPrice(row: Row, bill: BillRecord): BillRecord {
   const word = `${row.header('amount')}: ${row.cell('amount')}`;
   const subject = { topic: 'eachPayment' as const, word, currency: period.currency };
   const amount = Number(row.ask(`eachPayment-${bill.id}`, subject, [other, period.amount].map(String)));
-  return { ...bill, periods: [...bill.periods.slice(0, -1), { ...period, amount }] };
+  return withLastPeriod(bill, { amount });
 }

@@ -1,6 +1,7 @@
 // What a row says only in passing of its end or its dates: "6 payments left", "until June", "Apr-Jan only" or
 // "first Monday". None of it is taken as read. The person is shown what it could mean, and chooses.
 import type { BillRecord } from '../bills/bill';
+import { withLastPeriod } from '../bills/periods';
 import {
   countsInMonths,
   keepsOwnDay,
@@ -176,16 +177,7 @@ export function withRemarks(row: Row, bill: BillRecord): BillRecord {
     ...row.remarks(),
   ];
   return remarks.reduce((soFar, remark) => {
-    const period = lastPeriod(soFar);
-    const {
-      months = period.months,
-      weekdayOfMonth = period.weekdayOfMonth,
-      ...end
-    } = askAbout(row, remark, soFar);
-    return {
-      ...soFar,
-      ...end,
-      periods: [...soFar.periods.slice(0, -1), { ...period, months, weekdayOfMonth }],
-    };
+    const { endsOn = soFar.endsOn, instalments = soFar.instalments, ...rules } = askAbout(row, remark, soFar);
+    return withLastPeriod({ ...soFar, endsOn, instalments }, rules);
   }, bill);
 }

@@ -95,9 +95,7 @@ export function readRepeat(row: Row): Cycle {
   const cycle =
     stated && priced && !isSame(stated, priced)
       ? askRepeat(row, `${row.cell('amount')} · ${row.cell('repeat_unit')}`, [stated, priced])
-      : stated
-        ? unlessContradicted(row, stated)
-        : (priced ?? readImplied(row));
+      : ((stated && unlessContradicted(row, stated)) ?? priced ?? readImplied(row));
   return isRepeatCount(cycle.every)
     ? cycle
     : row.fail({ is: 'badCount', max: REPEAT_RANGE.max }, 'repeat_unit');
