@@ -81,7 +81,7 @@ function withUndatedPayment(listed: ListedBill): ListedBill {
   if (paid > amount)
     return {
       ...listed,
-      status: row.askWord('amount_paid', row.cell('amount_paid') ?? '', ['unpaid', 'paid']),
+      status: row.askWord<Status>('amount_paid', row.cell('amount_paid') ?? '', ['unpaid', 'paid']),
     };
   if (
     paid === amount ||
