@@ -272,3 +272,15 @@ test('Split this asks about the split of a date that has since been moved, and n
   await app.tap('dialog-same');
   await expect(app.id('split-facts')).toHaveText('Mar 13');
 });
+
+test('a bill’s split is used again on that bill’s next date', async ({ app }) => {
+  const { bills } = billsOf(['Rent', 120_000, '2027-01-31']);
+  const source = { billId: bills[0].id, dueDate: '2027-02-28', date: '2027-02-28' };
+  await app.openAt(NOON);
+  await app.importBackup({ bills, splits: [splitAmong(['Ada', 'Bo'], source)] });
+  await app.tap('tab-splitter');
+  await app.tap('open-saved-splits');
+  await app.tap('saved-split');
+  await app.tap('split-use-again');
+  await expect(app.id('split-date')).toHaveValue('2027-03-31');
+});

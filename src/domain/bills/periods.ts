@@ -1,11 +1,20 @@
 // Starting, cutting and joining a bill's periods.
-import { addDays, FIRST_DAY, laterOf, type Day } from '../calendar/day';
+import { addDays, addMonths, FIRST_DAY, laterOf, monthNumberOf, type Day } from '../calendar/day';
 import { isSamePrice, type Money } from '../money/money';
 import type { BillRecord } from './bill';
 import { repeatOf, type DateRules, type Interval } from './repeat';
 import type { Instalments } from './schedule';
 import { isSameSeries } from './series';
-import { countDueDates, endless, lastDayHolding, lastPeriod, type Period, type Timeline } from './timeline';
+import {
+  countDueDates,
+  dueDates,
+  endless,
+  lastDayHolding,
+  lastPeriod,
+  unmovedDateOf,
+  type Period,
+  type Timeline,
+} from './timeline';
 
 /** What a new bill's dates and price come from. */
 export interface Terms extends Interval, Partial<DateRules>, Money {
@@ -104,6 +113,14 @@ export const everyDateOf = ({ periods, movedDates }: Timeline): Timeline =>
       return gap ? { ...period, startsOn: laterOf(period.firstDueDate, addDays(gap.lastOwed, 1)) } : period;
     }),
   });
+
+/** The bill's date in the month after that of `day`, if `day` is one of its dates and that month has just one. */
+export function dateInNextMonth(timeline: Timeline, day: Day): Day | undefined {
+  const dates = dueDates(everyDateOf(timeline), { from: day, to: addMonths(day, 3) });
+  const months = dates.map((date) => monthNumberOf(unmovedDateOf(date)));
+  const next = dates.filter((_, index) => months[index] === (months[0] ?? 0) + 1);
+  return dates[0]?.dueDate === day && next.length === 1 ? next[0]?.dueDate : undefined;
+}
 
 /** Joins neighbours that nothing sets apart, so that changes which cancel out leave no trace. */
 export const joined = (periods: readonly Period[]): Period[] =>

@@ -9,7 +9,7 @@ import { acceptWeekendRule, declineWeekendRule, suggestsWeekendRule } from '../e
 import { endBill, openAtEnd, pauseBill, resumeBill } from '../ledger/lifecycle';
 import type { Payment } from '../payments/payment';
 import { yearlyCost } from './cost';
-import { startTimeline, type Terms } from './periods';
+import { dateInNextMonth, startTimeline, type Terms } from './periods';
 import { findRuleProblem, repeatOf, type Repeat } from './repeat';
 import { dateFrom, seriesOf, type Series } from './series';
 import { countDueDates, dueDates, unmovedDateOf } from './timeline';
@@ -200,6 +200,18 @@ it.each<[Partial<Repeat>, string | null]>([
   [{ ...SATURDAY_BILL, daysOfMonth: [14, 17] }, null],
 ])('finds what is wrong with %o', (rules, problem) => {
   expect(findRuleProblem(repeatOf({ repeatUnit: 'month', repeatEvery: 1, ...rules }))).toBe(problem);
+});
+
+it.each<[string, Partial<Terms>, string, string | undefined]>([
+  ['2027-01-31', {}, '2027-02-28', '2027-03-31'],
+  ['2027-01-28', {}, '2027-02-28', '2027-03-28'],
+  ['2027-01-31', SATURDAY_BILL, '2027-02-01', '2027-03-01'],
+  ['2027-01-31', SATURDAY_BILL, '2027-03-01', '2027-03-31'],
+  ['2027-01-31', {}, '2027-02-27', undefined],
+  ['2027-01-01', { daysOfMonth: [1, 15] }, '2027-01-15', undefined],
+  ['2027-01-05', { repeatEvery: 3 }, '2027-01-05', undefined],
+])('a bill from %s with %o has, in the month after %s, the date %s', (first, rules, day, next) => {
+  expect(dateInNextMonth(startTimeline(monthly(first, rules), START), day)).toBe(next);
 });
 
 it('has the weekend of every region as Node’s own copy of CLDR has it', () => {

@@ -1,5 +1,6 @@
 import type { UseFormReturn } from 'react-hook-form';
 import type { SplitSource } from '@/components/splitterRoutes';
+import { dateInNextMonth } from '@/domain/bills/periods';
 import { addMonths, type Day } from '@/domain/calendar/day';
 import {
   MIN_PEOPLE,
@@ -9,6 +10,7 @@ import {
   type SplitMethod,
 } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
+import { findBill } from '@/state/bills';
 
 export const TIP_CHOICES = [...TIP_PRESETS, 'custom'] as const;
 
@@ -130,6 +132,9 @@ export function formOfBill(bill: SplitSource, last: SplitInput | null, locale: L
   return { ...form, people: scaled, method, payer, payTo, group };
 }
 
-/** The same split a month after `day`, with nothing paid back. */
-export const formOfNextMonth = (split: SplitInput, day: Day, locale: Locale): SplitForm =>
-  formOfSplit({ ...split, date: addMonths(day, 1), dueDate: null, paymentId: null }, locale);
+/** The same split a month after `day`, with nothing paid back. One for a bill follows that bill's dates. */
+export function formOfNextMonth(split: SplitInput, day: Day, locale: Locale): SplitForm {
+  const bill = findBill(split.billId ?? '');
+  const date = (bill && dateInNextMonth(bill, day)) ?? addMonths(day, 1);
+  return formOfSplit({ ...split, date, dueDate: null, paymentId: null }, locale);
+}
