@@ -1,12 +1,14 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/design/layout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, useTabBarHeight } from '@/design/layout';
 import { themedStyles } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { footerHeight } from './overlay/toast';
+import { hasTabBar } from './routes';
 
-/** Toasts keep above this height while the screen is the one in sight. */
+/** Toasts keep this far above the tabs while the screen is the one in sight. */
 export function useToastsAbove(height: number): void {
   useFocusEffect(
     useCallback(() => {
@@ -21,7 +23,9 @@ export function useToastsAbove(height: number): void {
 export function PinnedFooter({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
-  useToastsAbove(height);
+  const tabsHeight = useTabBarHeight() - useSafeAreaInsets().bottom;
+  // Without tabs, the footer stands in their place.
+  useToastsAbove(hasTabBar(useRoute().name) ? height : height - tabsHeight);
   return (
     <View style={styles.footer} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View style={layout.column}>{children}</View>

@@ -38,6 +38,9 @@ export type Routes = DashboardRoutes & HistoryRoutes & SplitterRoutes & Settings
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
+/** The editor takes the whole window, so that a tab cannot lead away from unsaved changes. */
+export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
+
 /** For what navigates from outside a screen, such as a sheet or a notification. */
 export const navigationRef = createNavigationContainerRef<Routes>();
 

@@ -3,7 +3,7 @@ import { findFocusedRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
-import type { TabRoutes } from '@/components/routes';
+import { hasTabBar, type TabRoutes } from '@/components/routes';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { layout, useTabBarHeight } from '@/design/layout';
@@ -83,9 +83,6 @@ const Tab = memo(function Tab({ name, routeKey, isActive, navigation }: TabProps
     </Touchable>
   );
 });
-
-/** The editor takes the whole window, so that a tab cannot lead away from unsaved changes. */
-export const hasTabBar = (screen: string | undefined): boolean => screen !== 'BillEditor';
 
 /** It is drawn over the screens, which leave room for it (see `Scene`), so hiding it resizes no screen. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {

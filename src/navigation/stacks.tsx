@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
-import type { Routes } from '@/components/routes';
+import { hasTabBar, type Routes } from '@/components/routes';
 import { AllBillsScreen } from '@/features/bills/AllBillsScreen';
 import { BillDetailScreen } from '@/features/bills/BillDetailScreen';
 import { CalendarScreen } from '@/features/calendar/CalendarScreen';
@@ -19,7 +19,6 @@ import { SplitDraftProvider } from '@/features/splitter/SplitDraft';
 import { SplitResultScreen } from '@/features/splitter/SplitResultScreen';
 import { SplitterScreen } from '@/features/splitter/SplitterScreen';
 import { Scene } from './Scene';
-import { hasTabBar } from './TabBar';
 
 const { Navigator, Screen } = createNativeStackNavigator<Routes>();
 

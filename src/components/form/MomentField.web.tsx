@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/design/theme';
+import { RADIUS, SPACE } from '@/design/tokens';
 import { Field, useBoxStyles } from './Field';
 import type { MomentFieldProps } from './moment';
 
@@ -9,11 +10,14 @@ const BARE_INPUT = {
   minHeight: 46,
   minWidth: 0,
   width: '100%',
-  padding: 0,
+  boxSizing: 'border-box',
+  padding: `0 ${SPACE.sm}px`,
+  // The focus ring follows it.
+  borderRadius: RADIUS.small,
   border: 0,
   background: 'none',
   fontFamily: 'system-ui',
-};
+} as const;
 /** The browser's field cannot wrap, so it stops growing where a date would be cut. */
 const MAX_FONT_SIZE = 26;
 
@@ -31,7 +35,7 @@ export function MomentField({
   const fontSize = Math.min(type.body.fontSize, MAX_FONT_SIZE);
   return (
     <Field {...field}>
-      <View style={[box, { paddingVertical: 0 }, Boolean(field.error) && invalid]}>
+      <View style={[box, { paddingVertical: 0, paddingHorizontal: 0 }, Boolean(field.error) && invalid]}>
         <input
           type={mode}
           value={value}

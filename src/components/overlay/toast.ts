@@ -17,7 +17,7 @@ export interface ToastOptions {
   action?: ToastAction;
 }
 
-/** The height of the pinned footer in sight. A toast moves up by this much. */
+/** How far the pinned footer in sight reaches above the tabs. A toast moves up by this much. */
 export const footerHeight = createStore(() => 0);
 
 let showing: ToastShowParams | null = null;
