@@ -104,7 +104,7 @@ export const repeatedDates = memoize((series: Series): NumberedDates => {
 });
 
 /** The first date has index 0. */
-export function datesOf(series: Series): NumberedDates {
+export function datesFromFirst(series: Series): NumberedDates {
   const { dateAt, indexFrom } = repeatedDates(series);
   const first = indexFrom(series.firstDueDate);
   return { dateAt: (index) => dateAt(first + index), indexFrom: (day) => indexFrom(day) - first };

@@ -4,7 +4,7 @@ import { pausesOf, runAround } from '../bills/periods';
 import { presentTerms } from '../bills/present';
 import type { Repeat } from '../bills/repeat';
 import { openDates, type Occurrence } from '../bills/schedule';
-import { datesOf, isSameSeries, seriesOf } from '../bills/series';
+import { datesFromFirst, isSameSeries, seriesOf } from '../bills/series';
 import { isPaused, unmovedDateOf, type Period } from '../bills/timeline';
 import { isDay, type Day } from '../calendar/day';
 import { isSamePrice, type Money } from '../money/money';
@@ -40,9 +40,9 @@ export function firstDateGiving(
   typed: Day,
   today: Day,
 ): Day | null {
-  const place = datesOf(startOfTerms(bill, today)).indexFrom(unmovedDateOf(next));
-  const first = datesOf(seriesOf(repeat, typed)).dateAt(-place);
-  return isDay(first) && datesOf(seriesOf(repeat, first)).dateAt(place) === typed ? first : null;
+  const place = datesFromFirst(startOfTerms(bill, today)).indexFrom(unmovedDateOf(next));
+  const first = datesFromFirst(seriesOf(repeat, typed)).dateAt(-place);
+  return isDay(first) && datesFromFirst(seriesOf(repeat, first)).dateAt(place) === typed ? first : null;
 }
 
 /** The earliest open date whose terms have another price, from before a change or after one that is waiting. */

@@ -4,7 +4,7 @@ import { cutBefore, fromToday, joined, runAround } from '../bills/periods';
 import { comingDate, presentTerms } from '../bills/present';
 import { keepsOwnDay, type Repeat } from '../bills/repeat';
 import { openDateOn } from '../bills/schedule';
-import { canStartOn, dateFrom, datesOf, seriesOf, startingOn, type Series } from '../bills/series';
+import { canStartOn, dateFrom, datesFromFirst, seriesOf, startingOn, type Series } from '../bills/series';
 import { dueDateOn, endless, periodOn, unmovedDateOf, type DueDate, type Period } from '../bills/timeline';
 import {
   addDays,
@@ -40,7 +40,7 @@ function untypedSeries(repeat: Repeat, old: Series, date: Day): Series {
   if (canStartOn(rules, date)) return seriesOf(rules, date);
   const monthStart = firstDayOf(monthOf(date));
   const isSecondOfMonth = old.daysOfMonth?.length === 2 && dateFrom(old, monthStart) < date;
-  const { dateAt, indexFrom } = datesOf(seriesOf(rules, date));
+  const { dateAt, indexFrom } = datesFromFirst(seriesOf(rules, date));
   const first = dateAt(indexFrom(monthStart) + Number(isSecondOfMonth && daysOfMonth?.length === 2));
   if (!isDay(first)) throw new Refusal('outOfRange');
   return startingOn(seriesOf(rules, date), first);

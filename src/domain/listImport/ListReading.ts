@@ -141,7 +141,8 @@ export class ListReading implements RowLog {
   async addTypedRows(draft: Draft, report?: ReportProgress): Promise<ListReview> {
     const typed = new TypedRows(draft, this.questions, this);
     const rowsOf = (reader: Reader): Row[] => this.typedRows.get(reader) ?? [];
-    for (const reader of this.readersOf('bills')) typed.addBills(rowsOf(reader), createIdMaker());
+    for (const readers of groupBy(this.readersOf('bills'), ({ table }) => table.file).values())
+      typed.addBills(readers.flatMap(rowsOf), createIdMaker());
     for (const reader of this.readersOf('payments'))
       await typed.addPayments(rowsOf(reader), createIdMaker(), report);
 

@@ -3,7 +3,7 @@ import type { Bill, BillRecord } from '../bills/bill';
 import { doubtsAboutPastDates, PAST_DATES_ANSWERS } from '../bills/pastDates';
 import { fromToday } from '../bills/periods';
 import { overdueWindow, owedIn } from '../bills/schedule';
-import { dueDateOn } from '../bills/timeline';
+import { dueDateOn, MAX_INSTALMENTS } from '../bills/timeline';
 import type { Day } from '../calendar/day';
 import type { BillLedger } from '../ledger/ledger';
 import { attempt, Refusal } from '../ledger/refusal';
@@ -15,6 +15,7 @@ import { takeApart } from './numberSpellings';
 import type { Questions } from './questions';
 import { readListedBill, type LeftOutReason, type ListedBill } from './readListedBill';
 import { createBillFinder, readLoosePayment } from './readPayment';
+import { askInstalmentsLeft } from './readRemarks';
 import type { Row } from './row';
 import { billOfRun, findRuns, runOfOne, type Run } from './sameBill';
 import { TypedPayments } from './TypedPayments';
@@ -111,7 +112,7 @@ export class TypedRows {
     return ledger.bill;
   }
 
-  /** The rows of one table. */
+  /** The rows of one file. */
   addBills(rows: Row[], idOf: (row: Row) => string): void {
     const hasNegatives = rows.some(
       (row) => takeApart(row.whole('amount') ?? '', row.reader.words)?.isNegative,
@@ -180,9 +181,24 @@ export class TypedRows {
     }
   }
 
+  /** Once it is known which dates count as paid. */
+  private chooseInstalments(): void {
+    for (const [id, [{ row, bill: typed }, second]] of this.runs) {
+      const ledger = this.newIds.has(id) && !second ? this.ledgers.get(id) : undefined;
+      if (!ledger?.bill.instalments) continue;
+      const recorded = billOf(ledger).paidInstalments.length;
+      const paid = ledger.bill.instalmentsBefore + recorded;
+      const left = askInstalmentsLeft(row, typed, Math.max(0, ledger.bill.instalments - paid));
+      const instalments = Math.min(Math.max(ledger.bill.instalments, paid + left), MAX_INSTALMENTS);
+      const instalmentsBefore = Math.max(0, instalments - left - recorded);
+      this.put({ ...ledger, bill: { ...ledger.bill, instalments, instalmentsBefore } });
+    }
+  }
+
   /** Gives the new and the changed bills as they will stand, each with its first row. */
   finish(today: Day): Map<Bill, Row> {
     this.chooseStart(today);
+    this.chooseInstalments();
     return new Map(
       [...this.runs].flatMap(([id, [{ row }]]) => {
         const ledger = this.ledgers.get(id);

@@ -1,8 +1,8 @@
 import { parseWholeNumber } from '../text/digits';
 import type { Column } from './columns';
 import { currenciesOf } from './currencySpellings';
-import { looksLikeDate } from './dateSpellings';
-import { looksLikeAmount } from './numberSpellings';
+import { isDayAndMonth, looksLikeDate } from './dateSpellings';
+import { looksLikeAmount, PART_OF_WHOLE } from './numberSpellings';
 import { readCycle, readDaysOfMonth } from './repeatSpellings';
 import { FIT, toWord, type Term, type Vocabulary } from './vocabulary';
 
@@ -38,9 +38,6 @@ export type Matchable = (typeof MATCHABLE)[ListKind][number];
 
 export const STATUS_TERMS = ['active', 'paid', 'overdue', 'unpaid', 'paused', 'finished', 'autopay'] as const;
 
-/** "3/10" or "3 of 10". */
-export const PART_OF_WHOLE = /^(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})$/;
-
 /** Above and below the fits of a header. */
 export const SCORE = { ownName: 5, valuesAlone: 1, headerAlone: 0.5 };
 
@@ -54,9 +51,11 @@ export interface FileColumn {
 type Check = (cell: string, words: Vocabulary) => unknown;
 
 const isDate: Check = (cell) => looksLikeDate(cell);
+const mayBeDate: Check = (cell) => looksLikeDate(cell) || isDayAndMonth(cell);
 const isAmount: Check = (cell, words) => looksLikeAmount(cell, words) && !isDate(cell, words);
 const isText: Check = (cell, words) => !looksLikeAmount(cell, words) && !isDate(cell, words);
 const isCount: Check = (cell) => parseWholeNumber(cell.replace(/[.,]0+$/, '')) !== null;
+const isPartOfWhole = (cell: string): boolean => PART_OF_WHOLE.exec(cell)?.[0] === cell;
 const isDueDate: Check = (cell, words) => isDate(cell, words) || readDaysOfMonth(cell, words);
 const isCurrencyCell: Check = (cell) => !/^[A-Z]?[a-z]{2,}$/.test(cell) && currenciesOf(cell).length > 0;
 const isOneOf =
@@ -84,11 +83,11 @@ const RULES: Record<Matchable, Rule> = {
   amount: { term: 'amount', holds: isAmount, shows: isAmount, isLoose: true },
   first_due_date: {
     term: 'dueDate',
-    holds: isDueDate,
+    holds: (cell, words) => isDueDate(cell, words) || isDayAndMonth(cell),
     shows: (cell, words) => isDueDate(cell, words) && !isAmount(cell, words),
     isLoose: true,
   },
-  due_date: { term: 'dueDate', holds: isDate, shows: isDate, isLoose: true },
+  due_date: { term: 'dueDate', holds: mayBeDate, shows: isDate, isLoose: true },
   repeat_unit: { term: 'repeat', holds: readCycle, shows: readCycle, isLoose: true },
   repeat_every: { term: 'repeat', holds: isCount, isLoose: true },
   currency: {
@@ -108,7 +107,7 @@ const RULES: Record<Matchable, Rule> = {
     holds: (cell, words) => isAmount(cell, words) && !/^[01]$/.test(cell),
     isLoose: true,
   },
-  paid_date: { term: 'paidDate', holds: isDate },
+  paid_date: { term: 'paidDate', holds: mayBeDate },
   active: { term: 'active', holds: isOneOf('yes', 'no') },
   archived: { term: 'finished', holds: isOneOf('yes', 'no') },
   type: { term: 'type' },
@@ -117,7 +116,7 @@ const RULES: Record<Matchable, Rule> = {
   ends_on: { term: 'endsOn', holds: isDate },
   instalments: {
     term: 'instalments',
-    holds: (cell, words) => isCount(cell, words) || PART_OF_WHOLE.test(cell),
+    holds: (cell, words) => isCount(cell, words) || isPartOfWhole(cell),
   },
   reminder_days: { term: 'reminders', holds: (cell) => /^([137]\D*)+$|^none$/i.test(cell) },
 };
@@ -156,10 +155,10 @@ export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabu
     [mostly(isDate), ['ends_on', 'paid_date', 'first_due_date', 'due_date']],
     [mostly(isAmount) && !isNamed('reminders'), ['amount', 'amount_paid']],
     [
-      mostly(isCount) && !isNamed('reminders'),
+      mostly(isCount) && !isNamed('reminders') && words.fit(header, 'amount') < FIT.likely,
       ['instalments', 'repeat_unit', 'repeat_every', 'first_due_date'],
     ],
-    [cells.some((cell) => PART_OF_WHOLE.test(cell)) || isNamed('instalments'), ['instalments']],
+    [cells.some(isPartOfWhole) || isNamed('instalments'), ['instalments']],
     [hasRepeats || isNamed('repeat'), ['repeat_unit']],
     [cells.some((cell) => /^\d+ /.test(cell) && readCycle(cell, words)), ['instalments']],
     [isNamed('currency'), ['currency']],
@@ -187,7 +186,8 @@ export function scoreOf(
   if (isOwnName) return SCORE.ownName;
   // Only a list that has income in it needs its column of types.
   if (column === 'type') {
-    const isNamed = fit > 0 || header === '' || words.fit(header, 'credit') > 0;
+    const isNamed =
+      fit > 0 || header === '' || words.fit(header, 'credit') > 0 || words.fit(header, 'income') > 0;
     const hasIncome = allValues().some((cell) => words.meaningOf(cell, ['income', 'credit']));
     return isNamed && hasIncome ? SCORE.ownName : 0;
   }

@@ -10,6 +10,8 @@ const SIGNS = new Map(
     kr: 'SEK NOK DKK',
     rs: 'INR PKR LKR NPR',
     '€': 'EUR',
+    euro: 'EUR',
+    euros: 'EUR',
     '£': 'GBP',
     '₹': 'INR',
     '₽': 'RUB',

@@ -1,4 +1,5 @@
-import { daysBetween, isDay, type Day } from '../calendar/day';
+import { daysBetween, isDay, monthNumberOf, monthOf, type Day, type Month } from '../calendar/day';
+import { WEEKDAYS } from '../calendar/weekend';
 import { memoize } from '../shared/memoize';
 import { toPlainDigits } from '../text/digits';
 import { dateFormat } from '../text/intl';
@@ -9,8 +10,11 @@ export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 const LANGUAGES_OF_MONTH_NAMES = ['en', 'es', 'fr', 'de', 'pt', 'ru', 'ar', 'hi'];
 const LONGEST_DATE = 80;
 const NEAR_DAYS = 3 * 365;
-const TIME_OF_DAY = /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?$/;
-const WEEKDAY_AFTER = / ?\([^\d()]+\)$/;
+const TIME_OF_DAY =
+  /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?( \((utc|\w{1,3}t)([+-][\d:]+)?\))?$/;
+const BRACKETS_AFTER = / ?\(([^\d()]+)\)$/;
+const DAY_AND_MONTH = /^\d\d?(?:([-/])\d\d?|(\.)\d\d?\.)$/;
+const MONTH_AND_SHORT_YEAR = /(?<![\d./-])(\d\d?(?=[/-])|\p{L}{3,})[ '/-]+(\d\d)(?![\d./-])/u;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
 // With dashes and a short year, 27-01-05 could as well start with its year.
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
@@ -37,11 +41,13 @@ const monthNamed = memoize((word: string): number => {
   return new Set(matches).size === 1 ? (matches[0] ?? 0) : 0;
 });
 
+/** Empty for a date with a remark, such as "(cancelled)", which must not be passed over. */
 function tidy(cell: string): string {
-  const text = cell.replace(/\s+/g, ' ');
-  return text.length > LONGEST_DATE
-    ? ''
-    : toPlainDigits(foldForSearch(text)).replace(WEEKDAY_AFTER, '').replace(TIME_OF_DAY, '');
+  const spaced = cell.replace(/\s+/g, ' ');
+  const text =
+    spaced.length > LONGEST_DATE ? '' : toPlainDigits(foldForSearch(spaced)).replace(TIME_OF_DAY, '');
+  const [, remark] = BRACKETS_AFTER.exec(text) ?? [];
+  return remark && !isWeekday(remark) ? '' : text.replace(BRACKETS_AFTER, '');
 }
 
 function toDay(year = '', month = '', date = ''): Day | null {
@@ -61,17 +67,27 @@ export function monthsIn(text: string): number[] {
   return numbered ? [...new Set(numbered)] : monthsNamedIn(folded);
 }
 
-const weekdayNames = memoize((weekday: number): string[] =>
-  [...LANGUAGES_OF_MONTH_NAMES, 'ja', 'zh'].map((language) =>
-    // 1 January 2001 was a Monday.
-    foldForSearch(
-      dateFormat(language, { weekday: 'long', timeZone: 'UTC' }).format(Date.UTC(2001, 0, weekday)),
+const weekdayNames = memoize((width: 'long' | 'short') =>
+  memoize((weekday: number): string[] =>
+    [...LANGUAGES_OF_MONTH_NAMES, 'ja', 'zh'].map((language) =>
+      // 1 January 2001 was a Monday.
+      foldForSearch(
+        dateFormat(language, { weekday: width, timeZone: 'UTC' }).format(Date.UTC(2001, 0, weekday)),
+      ),
     ),
   ),
 );
 
 export const namesWeekday = (text: string, weekday: number): boolean =>
-  weekdayNames(weekday).some((name) => foldForSearch(text).includes(name));
+  weekdayNames('long')(weekday).some((name) => foldForSearch(text).includes(name));
+
+/** The whole text is a weekday's name, in full or short. */
+export const isWeekday = (text: string, among: readonly number[] = WEEKDAYS): boolean =>
+  among.some((weekday) =>
+    [...weekdayNames('long')(weekday), ...weekdayNames('short')(weekday)].some(
+      (name) => name.replace('.', '') === foldForSearch(text).replace('.', ''),
+    ),
+  );
 
 /** In French and Spanish, "mar. 5 janv." starts with a Tuesday. */
 const TUESDAY = /^mar\.?,? \d\d? [^\d,&]+(\d{4})?$/;
@@ -91,16 +107,35 @@ function readNamedMonth(text: string): Day | null {
   return first.length === 4 ? toDay(first, String(month), second) : toDay(second, String(month), first);
 }
 
-/** `Feb 1`, `15-Jan` or `3月15日`, in the year that brings it nearest to `near`. */
+/** In the year that brings it nearest to `near`. */
+export function nearestOf(month: number, date: number, near: Day): Day | undefined {
+  const distance = (day: Day): number => Math.abs(daysBetween(near, day));
+  return [-1, 0, 1]
+    .flatMap((years) => toDay(String(Number(near.slice(0, 4)) + years), String(month), String(date)) ?? [])
+    .sort((a, b) => distance(a) - distance(b))[0];
+}
+
+/** `Feb 1`, `15-Jan` or `3月15日`. */
 export function readDateWithoutYear(cell: string, near: Day): Day | undefined {
   const text = isDay(cell) ? '' : tidy(cell);
   const [, numbered, date] = /^(?:(\d\d?)月 ?)?\D*(\d\d?)\D*$/.exec(text) ?? [];
   const month = date && (numbered ?? monthOfDate(text));
-  if (!month) return undefined;
-  const distance = (day: Day): number => Math.abs(daysBetween(near, day));
-  return [-1, 0, 1]
-    .flatMap((years) => toDay(String(Number(near.slice(0, 4)) + years), String(month), date) ?? [])
-    .sort((a, b) => distance(a) - distance(b))[0];
+  return month ? nearestOf(Number(month), Number(date), near) : undefined;
+}
+
+/** `3/15` or `01.06.`. Only a header can tell that these are dates. */
+export const isDayAndMonth = (cell: string): boolean => DAY_AND_MONTH.test(tidy(cell));
+
+/** Gives such a date the year of `near`, so that it reads like any other in numbers. */
+export const withYear = (cell: string, near: Day): string =>
+  tidy(cell).replace(DAY_AND_MONTH, (date, separator = '') => date + separator + near.slice(0, 4));
+
+/** `Jun-27`, `Aug 28` or `06/28` as a month, if that is not before `from` and within ten years of it. */
+export function readShortMonth(text: string, from: Day): Month | undefined {
+  const [, name = '', year] = MONTH_AND_SHORT_YEAR.exec(tidy(text)) ?? [];
+  const day = year && toDay(year, String(Number(name) || monthNamed(name)), '1');
+  const monthsAhead = day ? monthNumberOf(day) - monthNumberOf(from) : -1;
+  return day && monthsAhead >= 0 && monthsAhead <= 120 ? monthOf(day) : undefined;
 }
 
 const A_LEAP_DAY = '2028-02-29';
@@ -108,13 +143,13 @@ const A_LEAP_DAY = '2028-02-29';
 export const looksLikeDate = (cell: string): boolean =>
   Boolean(readDate(cell, []) ?? readDateWithoutYear(cell, A_LEAP_DAY));
 
-/** The orders that these dates prove: 13/04/2027 can only have its day first. */
+/** The orders that these cells prove: 13/04/2027 can only have its day first, as can what is headed DD/MM/YYYY. */
 export function provenOrders(cells: Iterable<string>): DateOrder[] {
   const orders = new Set<DateOrder>();
   for (const cell of cells) {
-    const [, first, , second] = (isDay(cell) ? null : YEAR_LAST.exec(tidy(cell))) ?? [];
-    if (Number(first) > 12) orders.add('dayFirst');
-    if (Number(second) > 12) orders.add('monthFirst');
+    const [, first, , second] = (isDay(cell) ? null : YEAR_LAST.exec(withYear(cell, A_LEAP_DAY))) ?? [];
+    if (Number(first) > 12 || /\bdd.mm.(yy|aa)/i.test(cell)) orders.add('dayFirst');
+    if (Number(second) > 12 || /\bmm.dd.yy/i.test(cell)) orders.add('monthFirst');
   }
   return [...orders];
 }

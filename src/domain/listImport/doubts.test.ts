@@ -1,18 +1,30 @@
-import { expect, it } from 'vitest';
-import { linesOf, reviewOf, understood } from '../../../tests/support/listedBills';
+import { describe, expect, it } from 'vitest';
+import { suggestCategory } from '@/i18n/categoryWords';
+import { review } from '../../../tests/support/csv';
+import { openLedger } from '../../../tests/support/ledger';
+import { linesOf, reviewOf, TODAY, understood } from '../../../tests/support/listedBills';
+import { localeOf } from '../../../tests/support/localeOf';
+import { openDates } from '../bills/schedule';
 
 const HEADER = 'Bill,Amount,Due,Repeat';
 const APRIL_TO_JANUARY = '1 4 5 6 7 8 9 10 11 12';
 
-/** Gives each answer to the one question that is open, and lists the bill as it would then be stored. */
-async function billAfter(text: string, ...answers: string[]) {
+/** Gives each answer to the first question that is open. */
+async function reviewAfter(text: string, answers: string[]) {
   const given: Record<string, string> = {};
   for (const answer of answers) {
     const open = (await reviewOf(text, given)).questions.filter((question) => !question.answer);
     expect(open[0]?.options).toContain(answer);
     given[open[0].key] = answer;
   }
-  return linesOf(await reviewOf(text, given)).join(' | ');
+  return reviewOf(text, given);
+}
+
+/** The bills as they would then be stored. No question may be left. */
+async function billAfter(text: string, ...answers: string[]) {
+  const lines = linesOf(await reviewAfter(text, answers));
+  expect(lines.filter((line) => line.startsWith('?'))).toEqual([]);
+  return lines.join(' | ');
 }
 
 it.each([
@@ -35,6 +47,9 @@ it.each([
   ['4 more to go', 'instalments 4', '4 instalments'],
   ['残り6回', 'instalments 6', '6 instalments'],
   ['parcela 2 de 6', 'instalments 5', '5 instalments'],
+  ['till December', 'until 2027-12-31', 'until 2027-12-31'],
+  ['ends 06/28', 'until 2028-06-30', 'until 2028-06-30'],
+  ['except August', 'months 1 2 3 4 5 6 7 9 10 11 12', 'in months 1 2 3 4 5 6 7 9 10'],
   ['paid yearly', '1 year', '/ 1 year'],
   ['cancelled in May', 'finished', 'finished'],
 ])('asks what %s means, in the notes or in a spare column', async (remark, answer, result) => {
@@ -88,6 +103,14 @@ it.each([
   ['Notes', 'in EUR', ['EUR'], '5.00 EUR'],
   ['Account', '4421', [], 'due 2027-04-05$'],
   ['Payee', 'Landlord', [], 'due 2027-04-05$'],
+  ['Notes', '2nd of 6', ['instalments 5'], '5 instalments'],
+  ['Notes', 'ends Aug 28', ['until 2028-08-31'], 'until 2028-08-31'],
+  ['Notes', 'ends Aug 28', ['until 2027-08-28'], 'until 2027-08-28'],
+  ['Notes', 'about $30 a month', [], '/ 1 month, due 2027-04-05'],
+  ['Notice period', '3 months', [], 'due 2027-04-05$'],
+  ['Income/Expense', 'Income', [], '- A: income'],
+  ['Category', 'Wages', ['bill'], 'due 2027-04-05$'],
+  ['Amount paid', 'not yet', ['paid', 'unpaid'], 'due 2027-04-05$'],
   ['Type', 'In', ['income'], '- A: income'],
   ['Status', 'Cancelado', ['active'], 'due 2027-04-05$'],
 ])('reads a column %s that holds %s', async (header, cell, answers, result) => {
@@ -106,6 +129,19 @@ it.each([
   [`Cancelled subscriptions\n${HEADER}\nA,5,2027-04-05,Monthly`, 'finished', 'finished'],
   [`${HEADER}\nA,5,last Friday,Monthly`, 'weekday -1 5', 'on weekday -1 5, due 2027-03-26'],
   [`${HEADER}\nSalary,5,2027-04-05,Monthly`, 'income', '- Salary: income'],
+  [`${HEADER}\nSam’s paycheck,5,2027-04-05,Monthly`, 'income', 'paycheck: income'],
+  ['Income,Amount,Due,Repeat\nA,5,2027-04-05,Monthly', 'income', '- A: income'],
+  [`${HEADER},Status,Notes\nA,5,2027-04-05,Monthly,Unpaid,cancelled`, 'finished', 'finished'],
+  [`${HEADER},Notes\nA,5,2027-04-05,Every 2 weeks,for 8 weeks`, 'instalments 4', '4 instalments'],
+  [
+    `${HEADER},Notes\nA,5,2027-04-05,Quarterly,Apr Jun Sep Jan`,
+    'months 1 4 6 9',
+    '/ 1 month, in months 1 4 6 9',
+  ],
+  [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'owed', 'due 2027-03-01'],
+  [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'paid', 'due 2027-04-01'],
+  [`${HEADER}\nA,5,4/5,Monthly`, 'dayFirst', 'due 2027-05-04'],
+  ['Bill,Betrag Euro,Due,Repeat\nA,5,2027-04-05,Monthly', 'EUR', '5.00 EUR'],
 ])('asks about %j', async (text, answer, result) => {
   expect(await billAfter(text, answer)).toContain(result);
 });
@@ -116,10 +152,14 @@ it.each([
   [`${HEADER}\nA,5,2nd Tuesday,Monthly`, 'on weekday 2 2, due 2027-04-13'],
   ['Concepto,Monto,Fecha de pago,Frecuencia\nA,5,25/03/2027,Mensual', 'due 2027-03-25'],
   [`${HEADER}\nA,320 ر.س,2027年8月1日(日),Yearly`, '320.00 SAR / 1 year, due 2027-08-01'],
-  [
-    `${HEADER}\nA,5,2027-04-05,Monthly\nAbroad\nDue,Bill,Amount (EUR),Repeat\n2027-05-01,B,7,Yearly`,
-    'B 7.00 EUR / 1 year',
-  ],
+  [`${HEADER}\nA,5,4/5,Monthly\nB,5,3/15,Monthly`, 'due 2027-04-05'],
+  [`${HEADER}\nA,5,01.06.,Yearly`, 'due 2027-06-01'],
+  ['Bill,Amount,Due (MM/DD/YYYY),Repeat\nA,5,04/05/2027,Monthly', 'due 2027-04-05'],
+  ['Bill,Cost (p/m),Due\nA,£9,2027-04-05', '9.00 GBP / 1 month'],
+  ['Bill,Amount,Due\nA,£250 p.a.,2027-04-05', '250.00 GBP / 1 year'],
+  [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-25`, 'due 2027-04-01'],
+  [`${HEADER},Notes\nA,5,2027-04-05,Quarterly,Jan Apr Jul Oct`, '/ 3 month'],
+  [`Income and expenses\nMonthly income,4200\n${HEADER}\nA,5,2027-04-05,Monthly`, 'due 2027-04-05'],
 ])('asks nothing about %j', async (text, result) => {
   expect(await billAfter(text)).toContain(result);
 });
@@ -155,6 +195,9 @@ it.each([
   '5th-10th',
   '2027年8月',
   '1st and 3rd Friday',
+  'Friday 2nd',
+  '2027-04-05 (cancelled)',
+  '5 April 2027 (paid)',
 ])('refuses %s as a due date, since it is not one day', async (due) => {
   expect(await understood(`${HEADER}\nA,5,${due},Monthly`)).toEqual(['! 2 Due badDate']);
 });
@@ -165,6 +208,81 @@ it('does not take an account number for an amount that it cannot read', async ()
   ]);
 });
 
-it.each(['mar. 6 avr. 2027', 'Tue 6 April 2027', 'Apr 6 (Tue)'])('reads %s as one day', async (due) => {
-  expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
+it.each(['mar. 6 avr. 2027', 'Tue 6 April 2027', 'Apr 6 (Tue)', '"April 6, 2027 11:00 PM (PST)"'])(
+  'reads %s as one day',
+  async (due) => {
+    expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
+  },
+);
+
+it.each([
+  ['Instalments,Paid', '2027-04-05,12,4', ['instalments 8'], 8],
+  ['Instalments,Paid', '2027-04-05,12,12', ['finished'], 0],
+  ['Payments left,Status', '2027-03-01,6,Paid', ['instalments 6'], 6],
+  ['Payments left,Status', '2027-03-01,6,Paid', ['instalments 5'], 5],
+  ['Payments left', '2026-09-15,10', ['today', 'instalments 10'], 10],
+  ['Instalments', '2026-09-15,10', ['today'], 4],
+])('counts what is owed of %s with %s, given %j', async (headers, cells, answers, owed) => {
+  const text = `Bill,Amount,Repeat,Due,${headers}\nA,80,Monthly,${cells}`;
+  const { listed, questions } = await reviewAfter(text, answers);
+  expect(questions.filter(({ answer }) => !answer)).toEqual([]);
+  expect(openDates(listed[0], {})).toHaveLength(owed);
+});
+
+it.each([
+  [
+    'Loan,EMI,Due,Repeat,Tenure\nA,5,2027-04-05,Monthly,36 months',
+    ['0', 'instalments', 'instalments 36'],
+    '36 inst',
+  ],
+  ['Bill,Amount,Repeat,Aaa,Bbb\nA,5,Monthly,2027-04-05,2027-09-05', ['3', 'ends_on'], 'until 2027-09-05'],
+])('asks about the column that was not chosen in %j', async (text, answers, result) => {
+  expect(await billAfter(text, ...answers)).toContain(result);
+});
+
+it('asks about rental income, and not about income tax', async () => {
+  const text = `${HEADER}\nIncome tax,5,2027-04-05,Monthly\nRental income,9,2027-04-05,Monthly`;
+  const suggest = (name: string) => suggestCategory(localeOf('en'), name);
+  const lines = linesOf(await review(await openLedger(TODAY), { text }, {}, 'USD', suggest));
+  expect(lines.filter((line) => line.startsWith('?'))).toEqual(['? name-rental income: bill income']);
+});
+
+it('keeps an end that the first of one bill’s rows gives', async () => {
+  const text = `${HEADER},Info\nA,5,2027-04-05,Monthly,ends Dec\nA,5,2027-05-05,Monthly,`;
+  expect(await billAfter(text, 'until 2027-12-31', 'one')).toContain('until 2027-12-31');
+});
+
+describe('a sheet with several tables', () => {
+  const A = 'A,5,2027-04-05,Monthly';
+  const SECOND = 'Due,Bill,Amount,Repeat\n2027-04-05,B,7,Yearly';
+  const BOTH = 'A 5.00 USD / 1 month, due 2027-04-05 | B 7.00 USD / 1 year, due 2027-04-05';
+
+  it.each([
+    ['under each other', `${HEADER}\n${A}\n${SECOND}`, []],
+    ['beside each other', `${HEADER},,${HEADER}\n${A},,B,7,2027-04-05,Yearly`, []],
+    ['with a barer header first', `Loans,Amount,Due\nA,5,2027-04-05\n${SECOND}`, ['1 month']],
+    ['with a title between them', `${HEADER}\n${A}\nAbroad\n${SECOND}`, ['none']],
+  ])('gives the bills of each, %s', async (_, text, answers) => {
+    expect(await billAfter(text, ...answers)).toBe(BOTH);
+  });
+
+  it('asks whether the first one’s currency is the second’s too', async () => {
+    expect(await billAfter(`Bills (EUR)\n${HEADER}\n${A}\n${SECOND}`, 'EUR')).toBe(
+      BOTH.replaceAll('USD', 'EUR'),
+    );
+  });
+
+  it('asks about the second one’s own columns', async () => {
+    const text = `${HEADER}\n${A}\nDebt,Balance,Payoff,Due,Repeat,Notes\nB,4000,70,2027-04-05,Monthly,`;
+    expect(await understood(text)).toContain('? 1-bills-amount: 1 2');
+  });
+
+  it('has two bills where both have the same row', async () => {
+    expect((await reviewOf(`${HEADER}\n${A}\n${HEADER},Notes\n${A},`)).listed).toHaveLength(2);
+  });
+
+  it('does not start one at a row that lacks its figures', async () => {
+    const text = `${HEADER},Category,Status\n${A},,\nGym,,,Monthly,Subscription,Due\nB,7,2027-04-05,Yearly,,`;
+    expect(await billAfter(text)).toBe(`! 3 Amount missing | ${BOTH}`);
+  });
 });

@@ -17,7 +17,7 @@ function fingerprint(text: string): string {
   return [high, low].map((half) => (half >>> 0).toString(16).padStart(8, '0')).join('');
 }
 
-/** Makes the ids of one table's rows. A typed row gets the same id at every import, and its twin gets another. */
+/** Makes the ids of one file's rows. A typed row gets the same id at every import, and its twin gets another. */
 export function createIdMaker(): (row: Row) => string {
   const seen = new Map<string, number>();
   return (row) => {

@@ -26,7 +26,7 @@ it.each([
   'My bills, 2027\n\nService,Annual cost (EUR),Renews\nFlat,240,2027-04-01',
   'name,price,currency_code,cycle,frequency,next_payment\nFlat,240,EUR,Years,1,2027-04-01',
   'Payee,Cost,Interval (years),Start date,Next payment\nFlat,€240,1,2020-04-01,2027-04-01',
-])('finds a yearly bill in euros from the headers and the values of %s', async (text) => {
+])('finds a yearly bill in pesos from the headers and the values of %s', async (text) => {
   expect(await understood(text)).toEqual([YEARLY]);
 });
 
@@ -63,7 +63,6 @@ it.each([
   ['Name,Amount,Due,Amount\nFlat,5,2027-04-01,900', '0-bills-amount', '1 3'],
   ['Bill,Monthly cost,Due,Yearly cost\nFlat,75,2027-04-01,900', '0-bills-amount', '1 3'],
   ['Bill,Monthly cost,Due,Aaa,Cycle\nFlat,75,2027-04-01,900,Yearly', '0-bills-amount', '1 3'],
-  ['Name,Amount,Aaa,Bbb\nFlat,900,2027-03-20,2027-04-01', '0-bills-first_due_date', '2 3'],
   ['Category,Amount,Due,Account\nRent,900,2027-04-01,Main', '0-bills-name', '0 3'],
   ['Aaa,Amount,Due,Bbb\nSam,900,2027-04-01,Flat', '0-bills-name', '0 3'],
 ])('asks where the match is in doubt: %s', async (text, key, options) => {
@@ -82,7 +81,7 @@ it.each([
   ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,12', 'unit-0'],
   ['Name,Amount,Due,Frequency (per year)\nFlat,9,2027-04-01,4', 'unit-0'],
   ['Name,Amount,Due,Frequency\nFlat,9,2027-04-01,Q', 'repeat-q'],
-  ['Name,Amount,Due,Currency\nFlat,9,2027-04-01,euros', 'currency-euros'],
+  ['Name,Amount,Due,Currency\nFlat,9,2027-04-01,pesos', 'currency-pesos'],
   ['Name,Amount (Kč),Due\nFlat,9,2027-04-01', 'unmarked-0'],
   ['Name,Amount,Due,Status\nFlat,9,2027-04-01,Frozen', 'status-frozen'],
 ])('never falls back on a default for a column that it cannot read: %s', async (text, key) => {

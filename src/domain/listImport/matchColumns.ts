@@ -53,6 +53,9 @@ export function listLayout(
 ): Layout {
   const keyOf = (about: Column | number): string => answerKey({ index, kind }, about);
   let { positions } = proposal;
+  const seen = new Set([...Object.values(positions), ...[...proposal.doubts.values()].flat()]);
+  /** For a column that the person did not choose, what it is then not. */
+  const ruledOut = new Map<number, Column[]>();
   for (const [column, candidates] of proposal.doubts) {
     const canBeNone = !REQUIRED[kind].some((required) => required === column);
     const options = [...candidates.map(String), ...(canBeNone ? [NONE] : [])];
@@ -61,16 +64,19 @@ export function listLayout(
       column,
       questions.ask(keyOf(column), { topic: 'column', table, column }, options),
     );
+    if (keyOf(column) in questions.answers)
+      for (const at of candidates) ruledOut.set(at, column === 'amount' ? [column, 'amount_paid'] : [column]);
   }
+  for (const at of ruledOut.keys()) if (!Object.values(positions).includes(at)) seen.delete(at);
 
-  const seen = new Set([...Object.values(proposal.positions), ...[...proposal.doubts.values()].flat()]);
   const spare: number[] = [];
   table.headers.forEach((_, position) => {
-    const meanings = seen.has(position) ? [] : proposal.meaningsAt(position);
+    if (seen.has(position)) return;
+    const meanings = proposal.meaningsAt(position).filter((each) => !ruledOut.get(position)?.includes(each));
     const given = questions.answers[keyOf(position)];
     const options = [...new Set([NONE, ...meanings, ...(given ? [given] : [])])];
     if (meanings.length > 0) questions.ask(keyOf(position), { topic: 'unused', table, position }, options);
-    else if (!seen.has(position) && !given) spare.push(position);
+    else if (!given) spare.push(position);
   });
 
   // Answers can contradict each other, so they apply in the order in which they were given.

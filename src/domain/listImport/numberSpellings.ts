@@ -18,6 +18,10 @@ export interface Notation {
 
 const LONGEST_AMOUNT = 60;
 
+/** "3/10" or "3rd of 10", alone or among words, but not within a date. */
+export const PART_OF_WHOLE =
+  /(?<![\d/]|\d[.,])(\d{1,3})(?:st|nd|rd|th)? ?(?:\/|of|de|von|sur|из) ?(\d{1,3})(?:$|[\s)])/;
+
 /** 1,200 and 1.250 are the only shapes whose mark can either group or start the decimals. */
 const EITHER_WAY = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
 
@@ -67,9 +71,11 @@ export interface Price {
   cycle?: Cycle;
 }
 
-/** Takes "/mo" or "per year" off the end of what follows a figure. */
-function withoutCycle(end: string, words: Vocabulary): [string, Cycle?] {
-  const [, rest = '', period] = /^(.*?)(\/.+|\s\S+\s\S+)$/.exec(end) ?? [];
+/** Takes "/mo", "pcm" or "per year" off the end of what follows a figure. */
+function withoutCycle(end: string, hasSign: boolean, words: Vocabulary): [string, Cycle?] {
+  // With no sign, "36 months" is not a price.
+  const pattern = hasSign ? /^(.*?)(\/.+|(?:\s\S+){1,2})$/ : /^(.*?)(\/.+|\s\S+\s\S+)$/;
+  const [, rest = '', period] = pattern.exec(end) ?? [];
   const cycle = period && namedCycle(period, words);
   return cycle ? [rest, cycle] : [end];
 }
@@ -80,7 +86,7 @@ export function takeApart(cell: string, words: Vocabulary): Price | undefined {
   const [, start = '', figure, after = ''] =
     /^(\D*?)((?:(?:^|\B)[.,])?\d(?:[\d.,٫٬ '’]*\d)?(?:[.,][-–]+|\/-)?)(\D*)$/.exec(text) ?? [];
   if (figure === undefined) return undefined;
-  const [end, cycle] = withoutCycle(after, words);
+  const [end, cycle] = withoutCycle(after, currenciesOf(start).length > 0, words);
   const parts = `${start} ${end}`.split(/[\s()~≈−–-]+/).filter(Boolean);
   const signs = parts.filter((part) => !words.means(part, 'varies'));
   const isRough = signs.length < parts.length || /[~≈]/.test(start);

@@ -3,8 +3,8 @@ import { MAX_NAME_LENGTH, REMINDER_OFFSETS, type BillRecord, type ReminderOffset
 import { OTHER_CATEGORY } from '../bills/categories';
 import { MAX_INSTALMENTS } from '../bills/timeline';
 import { toPlainDigits } from '../text/digits';
-import { PART_OF_WHOLE } from './columnScores';
 import { readDate } from './dateSpellings';
+import { PART_OF_WHOLE } from './numberSpellings';
 import { readCurrency } from './readCurrency';
 import { readSeries } from './readSeries';
 import { statedStatus, type Status } from './readStatus';

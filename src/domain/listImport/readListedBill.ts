@@ -1,7 +1,9 @@
 import type { BillRecord } from '../bills/bill';
+import { categoryOf, OTHER_CATEGORY } from '../bills/categories';
 import { cutBefore } from '../bills/periods';
-import { lastPeriod } from '../bills/timeline';
-import { addDays, earlierOf, FIRST_DAY, laterOf, type Day } from '../calendar/day';
+import { datesFromFirst } from '../bills/series';
+import { lastPeriod, type Period } from '../bills/timeline';
+import { addDays, daysBetween, earlierOf, FIRST_DAY, isDay, laterOf, type Day } from '../calendar/day';
 import { isFilled } from '../csv/rows';
 import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
@@ -9,9 +11,9 @@ import type { Column } from './columns';
 import { readLooseBill } from './readBill';
 import { readHeading } from './readHeading';
 import { withMeantPrice } from './readPrice';
-import { withRemarks } from './readRemarks';
+import { instalmentsPaid, withRemarks } from './readRemarks';
 import { readStatus, statedStatus, type Status } from './readStatus';
-import type { Row } from './row';
+import type { Reader, Row } from './row';
 import type { Term } from './vocabulary';
 
 export type LeftOutReason = 'total' | 'income' | 'sameBill' | 'known' | 'chosen';
@@ -40,20 +42,45 @@ function isTotal(row: Row): boolean {
   return isBareSum || filled.some((cell) => words.fit(cell, 'total') > 0);
 }
 
+/** "Income tax" and "Income insurance" are not. */
+function isNamedLikeIncome({ words, suggestCategory }: Reader, name: string): boolean {
+  if (!words.fit(name, 'income')) return false;
+  const { key } = categoryOf(suggestCategory(name) ?? OTHER_CATEGORY.id);
+  return key !== 'taxes' && key !== 'insurance';
+}
+
 function isIncome(row: Row): boolean {
-  if (says(row, 'type', 'income') || says(row, 'category', 'income')) return true;
+  const { words } = row.reader;
+  if (says(row, 'type', 'income') || words.sureMeaningOf(row.cell('category') ?? '', ['income'])) return true;
   // "Credit" is money coming in on a bank's list, and a loan or a card on a person's.
   // A "Salary" is earned, or paid to a nanny.
-  const inDoubt = says(row, 'type', 'credit') ? 'type' : says(row, 'name', 'income') && 'name';
-  if (inDoubt && row.askWord(inDoubt, row.cell(inDoubt) ?? '', ['bill', 'income']) === 'income') return true;
+  const [doubt] = [
+    ...row.remarkIn('type').filter(({ text }) => words.means(text, 'credit')),
+    ...row.remarkIn('category').filter(({ text }) => words.means(text, 'income')),
+    ...row.remarkIn('name').filter(({ text }) => isNamedLikeIncome(row.reader, text)),
+  ];
+  if (doubt?.column && row.askWord(doubt.column, doubt.text, ['bill', 'income']) === 'income') return true;
   return readHeading(row) === 'income';
 }
 
-/** "Paid" beside a date to come may speak of the one before. Beside a "next" date it does. */
-function isFirstDatePaid(row: Row, dueDate: Day): boolean {
+/** It is no nearer to the row's date than to the one before. */
+function isPaidLongBefore(row: Row, period: Period): boolean {
+  const { dateAt } = datesFromFirst(period);
+  const [paidDate, before] = [row.paidDate(), dateAt(-1)];
+  if (paidDate === undefined || !isDay(before)) return false;
+  return daysBetween(before, paidDate) <= daysBetween(paidDate, period.firstDueDate);
+}
+
+/** "Paid" may speak of the date before, if the row's is to come or the payment is old. Beside a "next" date it does. */
+function isFirstDatePaid(row: Row, period: Period): boolean {
   const { words, today } = row.reader;
   if (words.fit(row.header('first_due_date'), 'next') > 0) return false;
-  return dueDate <= today || row.ask('paidAhead', { topic: 'paidAhead' }, ['owed', 'paid']) === 'paid';
+  const options = ['owed', 'paid'];
+  if (period.firstDueDate > today) return row.ask('paidAhead', { topic: 'paidAhead' }, options) === 'paid';
+  if (!isPaidLongBefore(row, period)) return true;
+  const quote = (column: Column): string => `${row.header(column)}: ${row.cell(column)}`;
+  const subject = { topic: 'word' as const, word: quote('paid_date'), header: quote('first_due_date') };
+  return row.ask('paidLongBefore', subject, options) === 'paid';
 }
 
 /** It ends before its first date, so that it owes nothing. */
@@ -66,7 +93,8 @@ function readPaymentOf(row: Row, bill: BillRecord): Payment | undefined {
   const paidDate = row.paidDate();
   if (paidDate === undefined) return undefined;
   const { firstDueDate: dueDate, amount, currency } = lastPeriod(bill);
-  const outcome = outcomeOf(dueDate, paidDate, row.amount('amount_paid', currency) ?? amount);
+  const paid = instalmentsPaid(row, bill) ? undefined : row.amount('amount_paid', currency);
+  const outcome = outcomeOf(dueDate, paidDate, paid ?? amount);
   const { id, createdAt } = bill;
   return { ...PAYMENT_DEFAULTS, id, billId: id, dueDate, currency, ...outcome, createdAt };
 }
@@ -74,15 +102,15 @@ function readPaymentOf(row: Row, bill: BillRecord): Payment | undefined {
 /** An amount paid on no known day is no payment that can be stored, but it is not owed either. */
 function withUndatedPayment(listed: ListedBill): ListedBill {
   const { row, bill } = listed;
-  const { firstDueDate, amount, currency } = lastPeriod(bill);
-  const paid = row.amount('amount_paid', currency, { allowZero: true });
-  if (!paid || !isFirstDatePaid(row, firstDueDate)) return listed;
+  const period = lastPeriod(bill);
+  const { firstDueDate, amount, currency } = period;
+  const cell = row.cell('amount_paid');
+  if (cell === undefined || instalmentsPaid(row, bill)) return listed;
+  const paid = row.price('amount_paid') && row.amount('amount_paid', currency, { allowZero: true });
+  if (paid === 0 || !isFirstDatePaid(row, period)) return listed;
   // More than the amount may be all that was ever paid.
-  if (paid > amount)
-    return {
-      ...listed,
-      status: row.askWord<Status>('amount_paid', row.cell('amount_paid') ?? '', ['unpaid', 'paid']),
-    };
+  if (paid === undefined || paid > amount)
+    return { ...listed, status: row.askWord<Status>('amount_paid', cell, ['unpaid', 'paid']) };
   if (
     paid === amount ||
     row.ask(`short-${bill.id}`, { topic: 'short' }, ['partial', 'settles']) === 'settles'
@@ -113,6 +141,6 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
   };
   if (status === 'finished') return { row, bill: finished(bill, today), status };
   if (status !== 'paid') return withUndatedPayment({ row, bill, status });
-  if (!isFirstDatePaid(row, lastPeriod(bill).firstDueDate)) return { row, bill, status: undefined };
+  if (!isFirstDatePaid(row, lastPeriod(bill))) return { row, bill, status: undefined };
   return { row, bill, status, payment: readPaymentOf(row, bill) };
 }

@@ -45,7 +45,10 @@ export function readLoosePayment(row: Row, id: string, bill: BillRecord): Paymen
   const state = row.meaning('state', ['paid', 'skipped'], ['leaveOut']);
   if (state === 'leaveOut') return undefined;
   const paidDate = state === 'skipped' ? null : (row.paidDate() ?? row.fail('missing', 'paid_date'));
-  const dueDate = row.date('due_date', paidDate ?? row.reader.today) ?? row.fail('missing', 'due_date');
+  const dueDate =
+    row.dateWithoutYear('due_date', paidDate ?? row.reader.today) ??
+    row.date('due_date') ??
+    row.fail('missing', 'due_date');
   const price = priceOn(bill, dueDate);
   const currency = readCurrency(row, price.currency);
   const amount =

@@ -8,7 +8,7 @@ import {
   LAST_OF_MONTH,
   MAX_NTH_WEEKDAY,
   stepOf,
-  type DateRules,
+  type Repeat,
 } from '../bills/repeat';
 import { canStartOn } from '../bills/series';
 import { lastPeriod, MAX_INSTALMENTS, type Period } from '../bills/timeline';
@@ -17,21 +17,23 @@ import {
   clampedDay,
   dayOfMonth,
   isDay,
+  lastDayOf,
   monthNumberOf,
   weekdayOf,
   type Day,
 } from '../calendar/day';
 import { LAST } from '../calendar/weekend';
-import { toPlainDigits } from '../text/digits';
+import { parseWholeNumber, toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
-import { monthsIn, namesWeekday, readDate, readDateWithoutYear } from './dateSpellings';
+import { monthsIn, namesWeekday, readDate, readDateWithoutYear, readShortMonth } from './dateSpellings';
+import { PART_OF_WHOLE } from './numberSpellings';
 import { NONE } from './questions';
 import { readCycle, TIMES } from './repeatSpellings';
 import type { Remark, Row } from './row';
 import type { Term, Vocabulary } from './vocabulary';
 
 type MeantTerms = Partial<
-  Pick<BillRecord, 'endsOn' | 'instalments'> & Pick<DateRules, 'months' | 'weekdayOfMonth'>
+  Pick<BillRecord, 'endsOn' | 'instalments'> & Pick<Repeat, 'repeatEvery' | 'months' | 'weekdayOfMonth'>
 >;
 
 /** A reading is `until 2027-06-30`, `instalments 6`, `months 2 5 8 11`, or `weekday 1 5` for the first Friday. */
@@ -40,11 +42,10 @@ export function termsOfReading(reading: string): MeantTerms {
   const [first = 0, second = 0] = values.map(Number);
   if (kind === 'until') return { endsOn: values[0] };
   if (kind === 'instalments') return { instalments: first };
-  if (kind === 'months') return { months: values.map(Number) };
+  if (kind === 'months') return { repeatEvery: 1, months: values.map(Number) };
   return kind === 'weekday' ? { weekdayOfMonth: { nth: first, weekday: second } } : {};
 }
 
-const PART_OF_WHOLE = /(?:^|[\s(])(\d{1,3}) ?(?:\/|of|de|von|sur|из) ?(\d{1,3})(?:$|[\s)])/;
 /** "Ongoing", "None" and "Never". */
 const NO_END = ['active', 'no', 'once'] as const;
 const ALL_MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -56,11 +57,13 @@ const YEAR = /(?<!\d)2[01]\d\d(?!\d)/;
 const NUMBERED_MONTH = /(?<![\d./-])\d\d?(?=[./-]2[01]\d\d)|(?<=2[01]\d\d[./-])\d\d?/;
 const NUMBERED_DATE = /\d\d?[./-]\d\d?[./-]\d{2,4}|\d{4}[./年-]\d\d?[./月-]\d\d?/;
 
-/** The text's date, each way round. Without one, the end of its month, or else of its year. */
+/** The text's date, in each way that it can be read. Without one, the end of its month, or else of its year. */
 function lastDaysIn(text: string, from: Day): Day[] {
   // From the word before its first number on, which may be the month.
   const spelled = NUMBERED_DATE.exec(text)?.[0] ?? text.replace(/^\D*?(?=\S+ \d|\d)/, '');
+  const month = readShortMonth(text, from);
   const dates = [
+    month && lastDayOf(month),
     readDate(spelled, ['dayFirst']),
     readDate(spelled, ['monthFirst']),
     readDateWithoutYear(spelled, addMonths(from, 6)),
@@ -87,23 +90,27 @@ function readingsAsCount(text: string): string[] {
 const monthsFrom = (first: number, count: number): number[] =>
   ALL_MONTHS.filter((month) => (month - first + 12) % 12 < count);
 
-/** The ways in which the months could be the only ones of a monthly bill. */
+/** The ways in which the months could be the bill's only ones. A quarterly bill needs four, and not its own four. */
 function asMonths(choices: number[][], period: Period): string[] {
-  if (period.repeatUnit !== 'month' || period.repeatEvery !== 1) return [];
+  const step = stepOf(period);
+  const fitsRepeat = (months: number[]): boolean =>
+    step === 1
+      ? months.length > 1 && months.length < 12
+      : months.length * step === 12 && months.some((month) => (month - (months[0] ?? 0)) % step !== 0);
+  const canStart = (months: number[]): boolean =>
+    canStartOn({ ...period, repeatEvery: 1, months }, period.firstDueDate);
   return choices
-    .filter(
-      (months) =>
-        months.length > 1 && months.length < 12 && canStartOn({ ...period, months }, period.firstDueDate),
-    )
+    .filter((months) => period.repeatUnit === 'month' && fitsRepeat(months) && canStart(months))
     .map((months) => `months ${months.join(' ')}`);
 }
 
 /** "Apr-Jan" is a span, "Jun, Aug, Oct" a list, and "not Feb or Mar" all the others. */
-function readingsOfMonths(text: string, period: Period): string[] {
+function readingsOfMonths(text: string, period: Period, words: Vocabulary): string[] {
   const named = monthsIn(text);
   const [first = 0, last, third] = named;
-  if (last === undefined) return [];
-  const span = third === undefined ? [monthsFrom(first, ((last - first + 12) % 12) + 1)] : [];
+  // One month alone is more often a name, or a day that is past.
+  if (last === undefined && !words.fit(text, 'except')) return [];
+  const span = last && !third ? [monthsFrom(first, ((last - first + 12) % 12) + 1)] : [];
   const those = (areNamed: boolean): number[] =>
     ALL_MONTHS.filter((month) => named.includes(month) === areNamed);
   return asMonths([...span, those(true), those(false)], period);
@@ -111,13 +118,14 @@ function readingsOfMonths(text: string, period: Period): string[] {
 
 /** "24 months" may be how long the bill lasts. "10 months" and "10x a year" may be its part of each year. */
 function readingsOfLength(text: string, period: Period, words: Vocabulary): string[] {
-  const [, digits, rest = ''] = /^\D*(\d{1,3})(\D+)$/.exec(text) ?? [];
+  const [, digits, rest = ''] = /^\D*(?<![$€£¥₹])(\d{1,3})(\D+)$/.exec(text) ?? [];
   const count = Number(digits);
   const { unit } = rest.split(/[\s)/]+/).flatMap((word) => readCycle(`1 ${word}`, words) ?? [])[0] ?? {};
-  if (!countsInMonths(period) || (unit !== 'month' && unit !== 'year')) return [];
+  const length = unit && { repeatUnit: unit, repeatEvery: count };
+  if (!length || unit === 'day' || countsInMonths(length) !== countsInMonths(period)) return [];
   const eachYear = asMonths([monthsFrom((monthNumberOf(period.firstDueDate) % 12) + 1, count)], period);
   if (TIMES.test(rest)) return unit === 'year' ? eachYear : [];
-  const dates = (unit === 'year' ? 12 * count : count) / stepOf(period);
+  const dates = stepOf(length) / stepOf(period);
   return [...(dates > 1 ? asInstalments(dates) : []), ...(unit === 'month' ? eachYear : [])];
 }
 
@@ -153,10 +161,10 @@ function readingsAsEnd({ column, text }: Remark, period: Period, words: Vocabula
 function askAbout(row: Row, remark: Remark, bill: BillRecord): MeantTerms {
   const { column, header, text } = remark;
   const period = lastPeriod(bill);
-  const hasEnd = (bill.endsOn ?? bill.instalments) !== null;
+  const hasEnd = (bill.endsOn ?? bill.instalments) !== null || period.repeatUnit === 'once';
   const readings = new Set([
     ...(hasEnd ? [] : readingsAsEnd(remark, period, row.reader.words)),
-    ...readingsOfMonths(text, period),
+    ...readingsOfMonths(text, period, row.reader.words),
     ...readingsOfWeekday(text, period),
   ]);
   if (readings.size === 0 && column !== 'ends_on' && column !== 'instalments') return {};
@@ -180,4 +188,25 @@ export function withRemarks(row: Row, bill: BillRecord): BillRecord {
     const { endsOn = soFar.endsOn, instalments = soFar.instalments, ...rules } = askAbout(row, remark, soFar);
     return withLastPeriod({ ...soFar, endsOn, instalments }, rules);
   }, bill);
+}
+
+/** Beside 12 instalments, "Paid: 4" is a count and not money. */
+export function instalmentsPaid(row: Row, { instalments }: BillRecord): number | undefined {
+  const count = parseWholeNumber(row.cell('amount_paid') ?? '');
+  return count && instalments && count <= instalments ? count : undefined;
+}
+
+/** How many instalments are owed, where the row counts those left or paid, and its dates come to `byDates`. */
+export function askInstalmentsLeft(row: Row, typed: BillRecord, byDates: number): number {
+  const [stated, paid] = [typed.instalments ?? 0, instalmentsPaid(row, typed)];
+  const saysLeft = ({ header, text }: Remark): boolean =>
+    row.reader.words.fit(`${header} ${text}`.replace(/\d+/g, ' '), 'ending') > 0;
+  const [remark] = paid
+    ? row.remarkIn('amount_paid')
+    : [...row.remarkIn('instalments'), ...row.remarks()].filter(saysLeft);
+  const byWords = stated - (paid ?? typed.instalmentsBefore);
+  if (!remark || byWords === byDates) return byDates;
+  const subject = { topic: 'word' as const, word: remark.text, header: remark.header };
+  const options = [byWords, byDates].map((count) => asInstalments(count)[0] ?? 'finished');
+  return termsOfReading(row.ask(`left-${typed.id}`, subject, options)).instalments ?? 0;
 }

@@ -1,5 +1,5 @@
 // A row's first date and repeat. A date with no year, or only a day of the month or the week, has to be placed in time.
-import { keepsOwnDay, repeatOf, type Interval, type Repeat } from '../bills/repeat';
+import { countsInMonths, keepsOwnDay, repeatOf, type Interval, type Repeat } from '../bills/repeat';
 import { canStartOn, dateFrom, seriesOf, startingOn, type Series } from '../bills/series';
 import {
   addDays,
@@ -12,7 +12,14 @@ import {
 } from '../calendar/day';
 import { LAST, WEEKDAYS } from '../calendar/weekend';
 import { toPlainDigits } from '../text/digits';
-import { looksLikeDate, monthsIn, namesWeekday, readDateWithoutYear } from './dateSpellings';
+import {
+  isDayAndMonth,
+  isWeekday,
+  looksLikeDate,
+  monthsIn,
+  namesWeekday,
+  readShortMonth,
+} from './dateSpellings';
 import { termsOfReading } from './readRemarks';
 import { askBothDays, readRepeat } from './readRepeat';
 import type { Status } from './readStatus';
@@ -48,10 +55,14 @@ function withMeantStart(row: Row, series: Series, status: Status | undefined, is
 
 /** "Friday" for a weekly bill, or "2nd Friday" for a monthly one, from today on. Without a figure it asks which Friday. */
 function readWeekdaySeries(row: Row, cell: string, interval: Interval): ListedSeries | undefined {
-  const [weekday, other] = looksLikeDate(cell) ? [] : WEEKDAYS.filter((each) => namesWeekday(cell, each));
+  // "Friday 2nd" is a day of the month.
+  const fromFigure = toPlainDigits(cell).replace(/^\D+(?=\d)/, '');
+  const [weekday, other] = looksLikeDate(cell)
+    ? []
+    : WEEKDAYS.filter((each) => namesWeekday(fromFigure, each) || isWeekday(cell, [each]));
   if (!weekday || other || interval.repeatEvery > 1 || monthsIn(cell).length > 0) return undefined;
   const { today } = row.reader;
-  const figures = toPlainDigits(cell).match(/\d+/g) ?? [];
+  const figures = fromFigure.match(/\d+/g) ?? [];
   if (interval.repeatUnit === 'week' && figures.length === 0)
     return {
       ...interval,
@@ -84,9 +95,17 @@ export function readSeries(row: Row, status: Status | undefined): ListedSeries {
     isTwiceMonthly || status === 'overdue' ? undefined : readWeekdaySeries(row, cell, interval);
   if (onWeekday) return onWeekday;
   const typedDays = readDaysOfMonth(cell, words);
+  const isMonthly = unit === 'month' && every === 1 && !isOnce;
   // A day of the month says nothing of the month or the week in which another repeat starts.
-  if (typedDays && (unit !== 'month' || every > 1 || isOnce)) row.fail('badDate', 'first_due_date');
-  const placed = typedDays ? dateOnDays(typedDays, status, today) : readDateWithoutYear(cell, today);
+  const lacksMonth = typedDays && !isMonthly;
+  // "Jun-27" is how a spreadsheet writes June 2027, and twice a month "1/15" may be both days.
+  const mayBeMonth =
+    !isMonthly && countsInMonths(interval) && /[-/]/.test(cell) && readShortMonth(cell, today);
+  if (lacksMonth || mayBeMonth || (isTwiceMonthly && isDayAndMonth(cell)))
+    row.fail('badDate', 'first_due_date');
+  const placed = typedDays
+    ? dateOnDays(typedDays, status, today)
+    : row.dateWithoutYear('first_due_date', today);
   const date =
     placed ??
     row.date('first_due_date') ??

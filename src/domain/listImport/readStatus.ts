@@ -8,22 +8,20 @@ const PAID_TERMS = ['overdue', 'unpaid', 'paid'] as const;
 const STOPPED_TERMS = ['finished', 'paused'] as const;
 
 /** A name or a note such as "Netflix (cancelled)" may say that the bill has stopped. */
-function mentionedStatus(row: Row): Status | undefined {
+function mentionedStop(row: Row): Status | undefined {
   for (const { text } of row.remarks()) {
     const term = STOPPED_TERMS.find((each) => row.reader.words.fit(text, each) > 0);
-    if (term) return row.askWord<Status>('status', text, ['active', term]);
+    if (term && row.askWord<Status>('status', text, ['active', term]) === term) return term;
   }
   return undefined;
 }
 
-/** What the row's status column says, or else its heading, or else its own words. */
+/** What the row's status column says, or else its heading. Its own words may still say that it has stopped. */
 export function statedStatus(row: Row): Status | undefined {
   const heading = readHeading(row);
-  return (
-    row.meaning('status', STATUS_TERMS) ??
-    STATUS_TERMS.find((term) => term === heading) ??
-    mentionedStatus(row)
-  );
+  const stated = row.meaning('status', STATUS_TERMS) ?? STATUS_TERMS.find((term) => term === heading);
+  const hasStopped = STOPPED_TERMS.some((term) => term === stated);
+  return (hasStopped ? undefined : mentionedStop(row)) ?? stated;
 }
 
 /** All that a typed row says of where its bill stands, of which the weightiest counts. */

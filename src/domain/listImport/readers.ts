@@ -7,7 +7,7 @@ import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
-import { currenciesOf } from './currencySpellings';
+import { currenciesOf, signInHeader } from './currencySpellings';
 import { looksLikeDate, provenOrders, readDate, readYearFirst, type DateOrder } from './dateSpellings';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { looksLikeAmount, provenMarks, takeApart } from './numberSpellings';
@@ -99,13 +99,20 @@ export function createReaders(
 
   // These scan a whole file, which one spelled as the export spells it never needs.
   const marksIn = memoize((layout: Layout) => provenMarks(cellsOf(layout, NUMBER_COLUMNS)));
-  const ordersIn = memoize((layout: Layout) => provenOrders(cellsOf(layout, DATE_COLUMNS)));
+  const ordersIn = memoize((layout: Layout) =>
+    provenOrders([...layout.table.headers, ...cellsOf(layout, DATE_COLUMNS)]),
+  );
   const signsIn = memoize((layout: Layout) => {
     const beside = [...cellsOf(layout, ['amount'])].flatMap(
       (cell) => takeApart(cell, source.words)?.sign ?? [],
     );
     const named = [...cellsOf(layout, ['currency'])].filter((cell) => cell.length <= MAX_CELL_LENGTH);
-    return [...new Set([...named, ...beside])].filter((sign) => currenciesOf(sign).length > 0);
+    const overOtherTables = source.tables
+      .filter((table) => table !== layout.table && table.file === layout.table.file)
+      .flatMap(({ title, headers }) => [title, ...headers].flatMap((text) => signInHeader(text) ?? []));
+    return [...new Set([...named, ...beside, ...overOtherTables])].filter(
+      (sign) => currenciesOf(sign).length > 0,
+    );
   });
   // Files picked together come from one spreadsheet, so one can settle the order of another's dates.
   const ordersFor = (layout: Layout): DateOrder[] =>

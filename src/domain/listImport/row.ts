@@ -1,5 +1,5 @@
 import type { ReminderOffset } from '../bills/bill';
-import { addMonths, isDay, type Day } from '../calendar/day';
+import { addMonths, dayOfMonth, isDay, type Day } from '../calendar/day';
 import { withoutGuard } from '../csv/formulaGuard';
 import { ImportError, type Cause, type RowProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
@@ -13,7 +13,15 @@ import { cleanText, foldForSearch, isBlank, lengthOf } from '../text/text';
 import type { Column } from './columns';
 import { MATCHABLE, type ListKind, type Matchable } from './columnScores';
 import { canMean } from './currencySpellings';
-import { readDate, readDateWithoutYear, readYearFirst, type DateOrder } from './dateSpellings';
+import {
+  isDayAndMonth,
+  nearestOf,
+  readDate,
+  readDateWithoutYear,
+  readYearFirst,
+  withYear,
+  type DateOrder,
+} from './dateSpellings';
 import type { Layout } from './matchColumns';
 import { readFigureCell, takeApart, type Notation, type Price } from './numberSpellings';
 import type { Asking, Questions, Subject } from './questions';
@@ -222,10 +230,12 @@ export class Row implements CellSource {
   /** A typed row's free text: its notes, its name, and the cells of the spare columns. */
   remarks(): Remark[] {
     if (this.isExported) return [];
-    const { table, spare } = this.reader;
+    const { table, spare, words } = this.reader;
     const inSpare = spare.flatMap((position) => {
+      const header = table.headers[position] ?? '';
       const text = this.source.cells[position]?.trim().slice(0, MAX_CELL_LENGTH);
-      return text ? { header: table.headers[position] ?? '', text } : [];
+      const saysNothingOwed = words.wholeFit(header, 'identifier') || words.wholeFit(header, 'reminders');
+      return text && !saysNothingOwed ? { header, text } : [];
     });
     return [...this.remarkIn('notes'), ...this.remarkIn('name'), ...inSpare];
   }
@@ -265,12 +275,18 @@ export class Row implements CellSource {
     return readField({ column, kind: nullable(count(1, max)), default: null }, this) ?? undefined;
   }
 
-  /** With `near`, a date that has no year is taken in the one that brings it nearest. */
-  date(column: Column, near?: Day): Day | undefined {
+  /** A date that has no year, in the one that brings it nearest to `near`. Undefined for any other cell. */
+  dateWithoutYear(column: Column, near: Day): Day | undefined {
+    const cell = this.isExported ? undefined : this.cell(column);
+    if (cell === undefined) return undefined;
+    if (!isDayAndMonth(cell)) return readDateWithoutYear(cell, near);
+    const day = this.spelledDate(withYear(cell, near), column);
+    return nearestOf(Number(day.slice(5, 7)), dayOfMonth(day), near);
+  }
+
+  date(column: Column): Day | undefined {
     const cell = this.cell(column);
     if (cell === undefined) return undefined;
-    const placed = near && !this.isExported && readDateWithoutYear(cell, near);
-    if (placed) return placed;
     const { days } = this.reader;
     if (!days.has(cell)) days.set(cell, isDay(cell) ? cell : this.spelledDate(cell, column));
     return days.get(cell);
@@ -279,7 +295,7 @@ export class Row implements CellSource {
   /** An export can hold one that was paid on a clock that ran fast. */
   paidDate(): Day | undefined {
     const { today } = this.reader;
-    const day = this.date('paid_date', addMonths(today, -6));
+    const day = this.dateWithoutYear('paid_date', addMonths(today, -6)) ?? this.date('paid_date');
     return day && day > today && !this.isExported ? this.fail('paidInFuture', 'paid_date') : day;
   }
 

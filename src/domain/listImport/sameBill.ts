@@ -77,6 +77,6 @@ export function billOfRun(run: Run, endsWithIt: boolean): BillRecord {
     dateAmounts: Object.fromEntries(ownAmounts.filter(([, own]) => own !== amount)),
     movedDates: Object.fromEntries(moves.filter(([from, to]) => from !== to)),
     pausedOn: last.bill.pausedOn,
-    endsOn: endsWithIt ? last.seriesDate : last.bill.endsOn,
+    endsOn: endsWithIt ? last.seriesDate : (run.flatMap((row) => row.bill.endsOn ?? []).at(-1) ?? null),
   };
 }

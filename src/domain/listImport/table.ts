@@ -52,7 +52,10 @@ interface Start {
   score: number;
 }
 
-/** The header is the first row with three known words, or else with two. In another language, it is the first row wide enough. */
+/**
+ * The header is the first row with three known words, or with two and a bill under it, or else with two.
+ * In another language, it is the first row wide enough.
+ */
 function findStart(rows: string[][], words: Vocabulary): Start | undefined {
   const top = rows
     .slice(0, ROWS_SEARCHED_FOR_HEADER)
@@ -72,13 +75,15 @@ function findStart(rows: string[][], words: Vocabulary): Start | undefined {
     count >= 3
       ? valuesIn(top[index] ?? []) < 2 || count * 2 > (top[index]?.length ?? 0)
       : count === 2 && (firstData < 0 || index < firstData);
+  const headsABill = (index: number): boolean => {
+    const [own = [], below = []] = top.slice(index, index + 2);
+    const values = valuesIn(below);
+    return own.length >= 3 && valuesIn(own) === 0 && below.length >= 3 && values > 0 && values < below.length;
+  };
   const most = Math.max(0, ...known.filter(isEligible));
-  if (most > 0)
-    return {
-      index: known.findIndex((count, index) => count >= Math.min(most, 3) && isEligible(count, index)),
-      isHeader: true,
-      score: most,
-    };
+  const isHeaderRow = (count: number, index: number): boolean =>
+    (count >= Math.min(most, 3) && isEligible(count, index)) || (count === 2 && headsABill(index));
+  if (most > 0) return { index: known.findIndex(isHeaderRow), isHeader: true, score: most };
   if (firstData < 0) return undefined;
   const above = top[firstData - 1] ?? [];
   const isHeader = above.length >= 3 && valuesIn(above) === 0;
@@ -97,33 +102,60 @@ function findDelimiter(file: NamedBytes, words: Vocabulary): string {
   return best.delimiter || failFile(file.name, 'noHeader');
 }
 
-/** A heading is a row of one text with rows of the list below it. `title` then heads the first of them. */
-function splitHeadings(all: SourceRow[], title: string, words: Vocabulary): Pick<Table, 'rows' | 'headings'> {
+/** The text of a row that has nothing else. */
+function headingIn({ cells, hasOpenQuote }: SourceRow, words: Vocabulary): string | undefined {
+  const [text, other] = cells.filter(isFilled);
+  return text && !other && !hasOpenQuote && !isValue(text, words) ? text.trim() : undefined;
+}
+
+/** A heading has rows of the list below it. `title` then heads the first of them, as it does if it `isAsked` about. */
+function splitHeadings(
+  all: SourceRow[],
+  title: string,
+  isAsked: boolean,
+  words: Vocabulary,
+): Pick<Table, 'rows' | 'headings'> {
   const [rows, headings] = [[] as SourceRow[], new Map<SourceRow, string>()];
-  const headingOf = ({ cells, hasOpenQuote }: SourceRow): string | undefined => {
-    const [text, other] = cells.filter(isFilled);
-    return text && !other && !hasOpenQuote && !isValue(text, words) ? text.trim() : undefined;
-  };
   let heading = title;
   all.forEach((row, index) => {
     const next = all[index + 1];
-    const text = next && !headingOf(next) ? headingOf(row) : undefined;
+    const text = next && !headingIn(next, words) ? headingIn(row, words) : undefined;
     if (text) heading = text;
     else if (rows.push(row) && heading) headings.set(row, heading);
   });
-  // A title alone is asked about only if it says that the bills have stopped, or are income.
-  const isTelling = (['finished', 'paused', 'income'] as const).some((term) => words.fit(title, term));
-  return { rows, headings: rows.length < all.length || isTelling ? headings : new Map() };
+  return { rows, headings: rows.length < all.length || isAsked ? headings : new Map() };
 }
 
-/** A row with no figure, and with two of the words that head columns. */
-const isAnotherHeader = ({ cells }: SourceRow, words: Vocabulary): boolean =>
-  !cells.some((cell) => /\d/.test(cell)) &&
-  cells.filter(isFilled).length >= 3 &&
-  cells.filter((cell) => HEADER_TERMS.some((term) => words.wholeFit(cell, term))).length >= 2;
+/** It says that the rows under it have stopped, or are income. "Income and expenses" does not. */
+const isTelling = (text: string | undefined, words: Vocabulary): boolean =>
+  text !== undefined &&
+  (words.fit(text, 'finished') > 0 ||
+    words.fit(text, 'paused') > 0 ||
+    (words.fit(text, 'income') > 0 && !words.fit(text, 'name')));
 
-/** One for each header, as a sheet may have several tables under each other. */
-function tablesIn(all: SourceRow[], source: Pick<Table, 'file' | 'delimiter'>, words: Vocabulary): Table[] {
+/** Cells with no figure, and with two of the words that head columns. */
+function isAnotherHeader(cells: string[], words: Vocabulary): boolean {
+  const filled = cells.filter(isFilled);
+  if (filled.length < 3 || filled.some((cell) => /\d/.test(cell))) return false;
+  const known = filled.filter((cell) => HEADER_TERMS.some((term) => words.wholeFit(cell, term))).length;
+  const headsAmounts = filled.some((cell) => words.fit(cell, 'amount') && !words.wholeFit(cell, 'name'));
+  // A bill that lacks its figures can have such words too, as "Gym, , , Monthly, Subscription, Due" has.
+  const width = cells.lastIndexOf(filled.at(-1) ?? '') + 1 - cells.findIndex(isFilled);
+  return known >= 2 && (headsAmounts || 2 * known >= width);
+}
+
+const inColumns = (rows: SourceRow[], from: number, to?: number): SourceRow[] =>
+  rows
+    .map((row) => ({ ...row, cells: row.cells.slice(from, to) }))
+    .filter(({ cells }) => cells.some(isFilled));
+
+/** One for each header, as a sheet may have several tables under or beside each other. */
+function tablesIn(
+  all: SourceRow[],
+  source: Pick<Table, 'file' | 'delimiter'>,
+  words: Vocabulary,
+  isOneOfSeveral = false,
+): Table[] {
   const top = all.slice(0, ROWS_SEARCHED_FOR_HEADER).map(({ cells }) => cells);
   const { index, isHeader } = findStart(top, words) ?? failFile(source.file, 'noHeader');
   const first = top[index]?.slice(0, MAX_COLUMNS) ?? [];
@@ -134,12 +166,34 @@ function tablesIn(all: SourceRow[], source: Pick<Table, 'file' | 'delimiter'>, w
   const [ownKind, rows] = [ownKindOf(headers), all.slice(index).filter(isData)];
   if (ownKind) return [{ ...source, headers, ownKind, title: '', rows, headings: new Map() }];
 
+  const gap = headers.findIndex(
+    (header, at) =>
+      header === '' &&
+      isAnotherHeader(headers.slice(0, at), words) &&
+      isAnotherHeader(headers.slice(at), words),
+  );
+  if (gap >= 0)
+    return [inColumns(all, 0, gap + 1), inColumns(all, gap + 1)].flatMap((side) =>
+      tablesIn(side, source, words, true),
+    );
+
+  const above = all.slice(0, index);
   const title = top.slice(0, index).flat().filter(isFilled).join(' ').slice(0, MAX_CELL_LENGTH);
-  const next = rows.findIndex((row, at) => at > 0 && isAnotherHeader(row, words));
-  const hasTitle = rows[next - 1]?.cells.filter(isFilled).length === 1;
-  const end = next < 0 ? rows.length : next - Number(hasTitle);
-  const table = { ...source, headers, title, ...splitHeadings(rows.slice(0, end), title, words) };
-  return next < 0 ? [table] : [table, ...tablesIn(rows.slice(end), source, words)];
+  const next = rows.findIndex(({ cells }, at) => at > 0 && isAnotherHeader(cells, words));
+  const nextHasTitle = rows[next - 1]?.cells.filter(isFilled).length === 1;
+  const end = next < 0 ? rows.length : next - Number(nextHasTitle);
+  // In "Cancelled, Amount, Due", the header of the names is a title too.
+  const telling = [...above.map((row) => headingIn(row, words)), headers.find(isFilled)].find((text) =>
+    isTelling(text, words),
+  );
+  const isAsked = isOneOfSeveral || telling !== undefined;
+  const table = {
+    ...source,
+    headers,
+    title,
+    ...splitHeadings(rows.slice(0, end), telling ?? title, isAsked, words),
+  };
+  return next < 0 ? [table] : [table, ...tablesIn(rows.slice(end), source, words, true)];
 }
 
 export async function readTables(

@@ -49,7 +49,7 @@ it('lists every row that it cannot read, with the cause, and keeps the rest', as
     'A,5,27-01-05': 'due badDate',
     'A,5,46392': 'due badDate',
     'A,5,May 2027': 'due badDate',
-    'A,5,3/15': 'due badDate',
+    'A,5,Jun-27,Yearly': 'due badDate',
     'A,5,15,Yearly': 'due badDate',
     'A,5,03/04/2027': 'due ambiguousDate',
     'A,0,2027-05-01': 'amount zero',
@@ -264,6 +264,21 @@ it.each([
     expect(ledger.dump()).toEqual(before);
   },
 );
+
+it.each([
+  ['Apr-Jan', 'months 1 4 5 6 7 8 9 10 11 12', 'in months 1 4 5 6 7 8 9 10 11 12'],
+  ['first Monday', 'weekday 1 1', 'on weekday 1 1'],
+  ['6 payments left', 'instalments 6', 'until 2027-09-05'],
+])('updates a stored bill with what "%s" was said to mean', async (remark, meaning, result) => {
+  const ledger = await openLedger(TODAY);
+  await importInto(ledger, { text: `${HEADER}\nTax,100,2027-04-05` }, MONTHLY);
+  const text = `${HEADER},repeat,info\nTax,100,2027-04-05,Monthly,${remark}`;
+  const answers: Record<string, string> = {};
+  for (const answer of [meaning, 'update'])
+    answers[(await review(ledger, { text }, answers)).questions.find((each) => !each.answer)!.key] = answer;
+  await importInto(ledger, { text }, answers);
+  expect((await ledger.listBills()).map(lineOf)).toEqual([expect.stringContaining(result)]);
+});
 
 it('joins rows whose day drifts from month to month, with their own days, amounts and payments', async () => {
   const ledger = await openLedger(TODAY);

@@ -9,22 +9,37 @@ import type { BillEdit } from '../editing/edit';
 import { editBill } from '../editing/editBill';
 import { amend, type BillLedger, type LedgerRule } from '../ledger/ledger';
 import { billOf } from '../ledger/standing';
+import { isSameValue } from '../shared/sameValue';
 
 const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
   [repeatUnit, repeatEvery, daysOfMonth?.length === 2 && daysOfMonth].join();
 
-function newTerms({ bill }: BillLedger, typed: BillRecord, today: Day): BillEdit {
+/** A list may count all of a bill's instalments, or those left. Where it agrees with neither, its last date decides. */
+function newEnd(stored: BillLedger, typed: BillRecord): BillEdit {
+  const { endsOn, instalments, lastInstalment } = billOf(stored);
+  const last =
+    typed.instalments === instalments ? null : billOf({ bill: typed, payments: [] }).lastInstalment;
+  if (last && last !== lastInstalment && last !== endsOn) return { endsOn: last, instalments: null };
+  return typed.endsOn !== null && typed.endsOn !== endsOn ? { endsOn: typed.endsOn } : {};
+}
+
+function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
+  const { bill } = stored;
   const [old, next] = [lastPeriod(bill), lastPeriod(typed)];
   const { amount, currency } = next;
   const coming = dateFrom(next, today);
   const isKnownDate =
     !isDay(coming) || Boolean(dueDateOn(endless(bill), coming) ?? dateUnmovedOn(bill, coming));
-  const hasNewRepeat = rhythmOf(old) !== rhythmOf(next);
+  // A row that says nothing of months or weekdays leaves the bill's as they are.
+  const hasNewRule = (['months', 'weekdayOfMonth'] as const).some(
+    (rule) => next[rule] && !isSameValue(next[rule], old[rule]),
+  );
+  const hasNewRepeat = hasNewRule || rhythmOf(old) !== rhythmOf(next);
   return {
     ...((old.amount !== amount || old.currency !== currency) && { amount: { amount, currency } }),
     ...(hasNewRepeat && { repeat: repeatOf(next) }),
     ...((hasNewRepeat || !isKnownDate) && isDay(coming) && { nextDate: coming }),
-    ...(typed.endsOn !== null && typed.endsOn !== bill.endsOn && { endsOn: typed.endsOn }),
+    ...newEnd(stored, typed),
   };
 }
 

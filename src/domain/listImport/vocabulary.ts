@@ -22,6 +22,7 @@ export type Term =
   | 'endsOn'
   | 'instalments'
   | 'ending'
+  | 'except'
   | 'identifier'
   | 'reminders'
   | 'yes'
@@ -135,7 +136,8 @@ export class Vocabulary {
   readonly scalesIn = memoize((header: string): number[] => {
     const [, unit] = /(?:[([]| (?:in|en|em|в) )(.*)/.exec(fold(header)) ?? [];
     if (unit === undefined) return [];
-    const parts = unit.split(/[\s!-/:-@[-`€£¥₹]+/);
+    // In "Cost (p/m)", the m is a month.
+    const parts = unit.replace(/\/.*/, '').split(/[\s!-/:-@[-`€£¥₹]+/);
     const isNamed = (word: string): boolean =>
       /[\u4e00-\u9fff]/.test(word)
         ? unit.includes(word)

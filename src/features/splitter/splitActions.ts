@@ -29,7 +29,7 @@ import { formOfBill } from './splitForm';
 import { debtSentence, personName, splitDay, splitTitle } from './splitText';
 
 /** It was saved by 1.1.0, which stored no date, or its date has since been moved or corrected. */
-function isForNoDate({ billId, dueDate, date }: Split): boolean {
+function isOffBillsDates({ billId, dueDate, date }: Split): boolean {
   const [bill, day] = [findBill(billId ?? ''), dueDate ?? date];
   return !(bill && day && dueDateOn(everyDateOf(bill), day));
 }
@@ -61,7 +61,7 @@ export async function splitBill(draft: SplitDraft, source: SplitSource): Promise
     showToast(currentLocale().t('split.splitBefore'));
     return same;
   }
-  const stray = near.find(isForNoDate);
+  const stray = near.find(isOffBillsDates);
   const isSame = stray !== undefined && (await isSplitOfThisDate(stray));
   if (isSame === false && (await draft.mayReplace())) draft.start(formOfBill(source, last, currentLocale()));
   return (isSame && stray) || null;
