@@ -65,6 +65,8 @@ export const canMean = (sign: string, currency: string): boolean =>
 /** The code or sign in a header such as "Amount (USD)". A code must stand out, as "all" and "ALL BILLS" have one. */
 export const signInHeader = (header: string): string | undefined =>
   toPlainDigits(header)
-    .match(/[A-Z]{0,2}\$|[€£¥₹₽₩]|\b[A-Z]{3}\b(?! [A-Z])|\([^()]{1,4}\)|_[A-Za-z]{3}$/g)
+    .match(
+      /[A-Z]{0,2}\$|[€£¥₹₽₩]|(?<= )(?:руб\.?|[Ee]uros?)$|\b[A-Z]{3}\b(?! [A-Z])|\([^()]{1,4}\)|_[A-Za-z]{3}$/g,
+    )
     ?.map((found) => found.replace(/[()_]/g, ''))
     .find((sign) => currenciesOf(sign).length > 0);

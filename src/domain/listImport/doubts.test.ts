@@ -141,7 +141,6 @@ it.each([
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'owed', 'due 2027-03-01'],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'paid', 'due 2027-04-01'],
   [`${HEADER}\nA,5,4/5,Monthly`, 'dayFirst', 'due 2027-05-04'],
-  ['Bill,Betrag Euro,Due,Repeat\nA,5,2027-04-05,Monthly', 'EUR', '5.00 EUR'],
 ])('asks about %j', async (text, answer, result) => {
   expect(await billAfter(text, answer)).toContain(result);
 });
@@ -155,6 +154,8 @@ it.each([
   [`${HEADER}\nA,5,4/5,Monthly\nB,5,3/15,Monthly`, 'due 2027-04-05'],
   [`${HEADER}\nA,5,01.06.,Yearly`, 'due 2027-06-01'],
   ['Bill,Amount,Due (MM/DD/YYYY),Repeat\nA,5,04/05/2027,Monthly', 'due 2027-04-05'],
+  ['Bill,Amount in euros,Due,Repeat\nA,5,2027-04-05,Monthly', '5.00 EUR'],
+  ['Bill;Сумма, руб.;Due;Repeat\nA;5;2027-04-05;Monthly', '5.00 RUB'],
   ['Bill,Cost (p/m),Due\nA,£9,2027-04-05', '9.00 GBP / 1 month'],
   ['Bill,Amount,Due\nA,£250 p.a.,2027-04-05', '250.00 GBP / 1 year'],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-25`, 'due 2027-04-01'],

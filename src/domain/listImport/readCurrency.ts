@@ -21,7 +21,7 @@ function readUnmarked(row: Row, usual: string, amountColumn: Column): string {
   if (kind !== 'bills' || row.isExported) return usual;
   const header = row.header(amountColumn);
   // "Amount Eur" may name one, though most such words are no currency's code.
-  const inHeader = currenciesOf(/ (\S{2,5})$/.exec(header)?.[1] ?? '');
+  const inHeader = currenciesOf(/ (\S{2,3})$/.exec(header)?.[1] ?? '');
   // As in "Rent (EUR)". It is asked for that row alone.
   for (const { text } of row.remarks()) {
     const sign = signInHeader(text);
