@@ -13,7 +13,7 @@ const NEAR_DAYS = 3 * 365;
 const TIME_OF_DAY =
   /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?( \((utc|\w{1,3}t)([+-][\d:]+)?\))?$/;
 const BRACKETS_AFTER = / ?\(([^\d()]+)\)$/;
-const DAY_AND_MONTH = /^\d\d?(?:([-/])\d\d?|(\.)\d\d?\.)$/;
+const DAY_AND_MONTH = /^\d\d?(?:(\/)\d\d?|\.\d\d?\.)$/;
 const MONTH_AND_SHORT_YEAR = /(?<![\d./-])(\d\d?(?=[/-])|\p{L}{3,})[ '/-]+(\d\d)(?![\d./-])/u;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
 // With dashes and a short year, 27-01-05 could as well start with its year.
@@ -81,13 +81,15 @@ const weekdayNames = memoize((width: 'long' | 'short') =>
 export const namesWeekday = (text: string, weekday: number): boolean =>
   weekdayNames('long')(weekday).some((name) => foldForSearch(text).includes(name));
 
-/** The whole text is a weekday's name, in full or short. */
-export const isWeekday = (text: string, among: readonly number[] = WEEKDAYS): boolean =>
-  among.some((weekday) =>
-    [...weekdayNames('long')(weekday), ...weekdayNames('short')(weekday)].some(
-      (name) => name.replace('.', '') === foldForSearch(text).replace('.', ''),
-    ),
+/** The whole text is a weekday's name, in full or as short as "Tues", "Mo." or 五. */
+export function isWeekday(text: string, among: readonly number[] = WEEKDAYS): boolean {
+  const word = foldForSearch(text).replace('.', '');
+  return among.some(
+    (weekday) =>
+      weekdayNames('long')(weekday).some((name) => word.length > 2 && name.startsWith(word)) ||
+      weekdayNames('short')(weekday).some((name) => [word, `${word}.`, `周${word}`].includes(name)),
   );
+}
 
 /** In French and Spanish, "mar. 5 janv." starts with a Tuesday. */
 const TUESDAY = /^mar\.?,? \d\d? [^\d,&]+(\d{4})?$/;
@@ -124,18 +126,19 @@ export function readDateWithoutYear(cell: string, near: Day): Day | undefined {
 }
 
 /** `3/15` or `01.06.`. Only a header can tell that these are dates. */
-export const isDayAndMonth = (cell: string): boolean => DAY_AND_MONTH.test(tidy(cell));
+export const isDayAndMonth = (cell: string): boolean =>
+  DAY_AND_MONTH.test(tidy(cell)) && readDate(withYear(cell, A_LEAP_DAY), []) !== null;
 
 /** Gives such a date the year of `near`, so that it reads like any other in numbers. */
 export const withYear = (cell: string, near: Day): string =>
   tidy(cell).replace(DAY_AND_MONTH, (date, separator = '') => date + separator + near.slice(0, 4));
 
-/** `Jun-27`, `Aug 28` or `06/28` as a month, if that is not before `from` and within ten years of it. */
-export function readShortMonth(text: string, from: Day): Month | undefined {
+/** `Jun-27`, `Aug 28` or `06/28` as a month, if that is not before `from` and within `years` of it. */
+export function readShortMonth(text: string, from: Day, years = 10): Month | undefined {
   const [, name = '', year] = MONTH_AND_SHORT_YEAR.exec(tidy(text)) ?? [];
   const day = year && toDay(year, String(Number(name) || monthNamed(name)), '1');
   const monthsAhead = day ? monthNumberOf(day) - monthNumberOf(from) : -1;
-  return day && monthsAhead >= 0 && monthsAhead <= 120 ? monthOf(day) : undefined;
+  return day && monthsAhead >= 0 && monthsAhead <= 12 * years ? monthOf(day) : undefined;
 }
 
 const A_LEAP_DAY = '2028-02-29';

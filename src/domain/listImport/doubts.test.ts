@@ -69,6 +69,7 @@ it.each([
   'since May 2020',
   'may go up',
   'Joint account',
+  'no contract since Jan',
   'Monthly pass',
   'Office shut on Fridays',
 ])('asks nothing about %s', async (remark) => {
@@ -107,6 +108,9 @@ it.each([
   ['Notes', 'ends Aug 28', ['until 2028-08-31'], 'until 2028-08-31'],
   ['Notes', 'ends Aug 28', ['until 2027-08-28'], 'until 2027-08-28'],
   ['Notes', 'about $30 a month', [], '/ 1 month, due 2027-04-05'],
+  ['Notes', '"payment 3 of 12, no interest"', ['instalments 10'], '10 instalments'],
+  ['Account', 'Closed', ['finished'], 'finished'],
+  ['Notifications', 'Disabled', [], 'due 2027-04-05$'],
   ['Notice period', '3 months', [], 'due 2027-04-05$'],
   ['Income/Expense', 'Income', [], '- A: income'],
   ['Category', 'Wages', ['bill'], 'due 2027-04-05$'],
@@ -156,6 +160,12 @@ it.each([
   ['Bill,Amount,Due (MM/DD/YYYY),Repeat\nA,5,04/05/2027,Monthly', 'due 2027-04-05'],
   ['Bill,Amount in euros,Due,Repeat\nA,5,2027-04-05,Monthly', '5.00 EUR'],
   ['Bill;Сумма, руб.;Due;Repeat\nA;5;2027-04-05;Monthly', '5.00 RUB'],
+  [`${HEADER}\nA,5,4/30,Quarterly`, 'due 2027-04-30'],
+  ['Bill,Amount,Month,Day,Repeat\nA,5,June,15,Yearly', 'due 2027-06-15'],
+  ['Bill,Amount,Due,,Repeat,Autopay,Notes\nA,5,2027-04-05,,Yearly,No,', '/ 1 year'],
+  [`${HEADER},,Paid,Date paid,Notes\nA,5,2027-03-01,Monthly,,Yes,2027-03-01,`, 'due 2027-04-01'],
+  [`${HEADER},Status,Date paid\nA,5,2027-03-08,Monthly,Paid,2027-02-19`, 'due 2027-04-08'],
+  [`${HEADER},Instalments,Amount paid\nA,10,2027-03-05,Monthly,12,10`, 'due 2027-04-05'],
   ['Bill,Cost (p/m),Due\nA,£9,2027-04-05', '9.00 GBP / 1 month'],
   ['Bill,Amount,Due\nA,£250 p.a.,2027-04-05', '250.00 GBP / 1 year'],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-25`, 'due 2027-04-01'],
@@ -197,6 +207,7 @@ it.each([
   '2027年8月',
   '1st and 3rd Friday',
   'Friday 2nd',
+  '10-15',
   '2027-04-05 (cancelled)',
   '5 April 2027 (paid)',
 ])('refuses %s as a due date, since it is not one day', async (due) => {
@@ -209,12 +220,15 @@ it('does not take an account number for an amount that it cannot read', async ()
   ]);
 });
 
-it.each(['mar. 6 avr. 2027', 'Tue 6 April 2027', 'Apr 6 (Tue)', '"April 6, 2027 11:00 PM (PST)"'])(
-  'reads %s as one day',
-  async (due) => {
-    expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
-  },
-);
+it.each([
+  'mar. 6 avr. 2027',
+  'Tue 6 April 2027',
+  'Apr 6 (Tue)',
+  '2027-04-06 (Tues)',
+  '"April 6, 2027 11:00 PM (PST)"',
+])('reads %s as one day', async (due) => {
+  expect(await understood(`${HEADER}\nA,5,${due},Yearly`)).toEqual(['A 5.00 USD / 1 year, due 2027-04-06']);
+});
 
 it.each([
   ['Instalments,Paid', '2027-04-05,12,4', ['instalments 8'], 8],
@@ -253,6 +267,27 @@ it('keeps an end that the first of one bill’s rows gives', async () => {
   expect(await billAfter(text, 'until 2027-12-31', 'one')).toContain('until 2027-12-31');
 });
 
+describe('a sheet with a row for each month', () => {
+  const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+  it.each<[string, (month: string, index: number) => string]>([
+    [HEADER, (month) => `A,5,${month} 15,Monthly`],
+    [HEADER, (_, index) => `A,5,${index + 1}/15,Monthly`],
+    [`Month,${HEADER}`, (month) => `${month},A,5,15,Monthly`],
+  ])('is one bill within one year, under %s (%#)', async (header, rowOf) => {
+    for (const rows of [MONTHS.map(rowOf), MONTHS.map(rowOf).reverse()]) {
+      const { listed } = await reviewAfter([header, ...rows].join('\n'), ['ends', 'track']);
+      expect(listed).toMatchObject([{ nextDueDate: '2027-01-15', endsOn: '2027-12-15' }]);
+    }
+  });
+
+  it('is not what two yearly bills of one name are', async () => {
+    expect(await billAfter(`${HEADER}\nA,5,Mar 1,Yearly\nA,7,Aug 1,Yearly`, 'next')).toBe(
+      'A 5.00 USD / 1 year, due 2028-03-01 | A 7.00 USD / 1 year, due 2027-08-01',
+    );
+  });
+});
+
 describe('a sheet with several tables', () => {
   const A = 'A,5,2027-04-05,Monthly';
   const SECOND = 'Due,Bill,Amount,Repeat\n2027-04-05,B,7,Yearly';
@@ -271,6 +306,11 @@ describe('a sheet with several tables', () => {
     expect(await billAfter(`Bills (EUR)\n${HEADER}\n${A}\n${SECOND}`, 'EUR')).toBe(
       BOTH.replaceAll('USD', 'EUR'),
     );
+  });
+
+  it('asks what one is that is headed by a word of its own', async () => {
+    const text = `Source,Amount,Date,Repeat\nAcme,9,2027-04-05,Monthly\n${HEADER}\n${A}`;
+    expect(await billAfter(text, 'income')).toBe('A 5.00 USD / 1 month, due 2027-04-05 | - Acme: income');
   });
 
   it('asks about the second one’s own columns', async () => {

@@ -1,8 +1,10 @@
 import type { BillRecord } from '../bills/bill';
 import { lastPeriod } from '../bills/timeline';
+import type { SourceRow } from '../csv/rows';
 import { groupBy } from '../shared/groupBy';
 import { foldForSearch } from '../text/text';
 import type { Row } from './row';
+import type { Table } from './table';
 
 // How an import knows what it has already. A typed row has no id, or only a row number, so it is known by what it says.
 
@@ -17,14 +19,23 @@ function fingerprint(text: string): string {
   return [high, low].map((half) => (half >>> 0).toString(16).padStart(8, '0')).join('');
 }
 
+const printOf = ({ headers }: Table, { cells }: SourceRow): string =>
+  `row-${fingerprint([...headers, ...cells].join('\0'))}`;
+
+/** Whether one of these bills was made from one of the table's rows. */
+export function gaveAnyOf(table: Table, bills: readonly BillRecord[]): boolean {
+  const ids = new Set(bills.map(({ id }) => id));
+  return table.rows.some((row) => ids.has(`${printOf(table, row)}-1`));
+}
+
 /** Makes the ids of one file's rows. A typed row gets the same id at every import, and its twin gets another. */
 export function createIdMaker(): (row: Row) => string {
   const seen = new Map<string, number>();
   return (row) => {
     if (row.isExported) return row.text('id') ?? row.fail('missing', 'id');
-    const print = fingerprint([...row.reader.table.headers, ...row.source.cells].join('\0'));
+    const print = printOf(row.reader.table, row.source);
     seen.set(print, (seen.get(print) ?? 0) + 1);
-    return `row-${print}-${seen.get(print)}`;
+    return `${print}-${seen.get(print)}`;
   };
 }
 

@@ -20,7 +20,7 @@ const LONGEST_AMOUNT = 60;
 
 /** "3/10" or "3rd of 10", alone or among words, but not within a date. */
 export const PART_OF_WHOLE =
-  /(?<![\d/]|\d[.,])(\d{1,3})(?:st|nd|rd|th)? ?(?:\/|of|de|von|sur|из) ?(\d{1,3})(?:$|[\s)])/;
+  /(?<![\d/]|\d[.,])(\d{1,3})(?:st|nd|rd|th)? ?(?:\/|of|de|von|sur|из) ?(\d{1,3})(?![\d/]|[.,]\d)/;
 
 /** 1,200 and 1.250 are the only shapes whose mark can either group or start the decimals. */
 const EITHER_WAY = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;

@@ -42,11 +42,11 @@ function isTotal(row: Row): boolean {
   return isBareSum || filled.some((cell) => words.fit(cell, 'total') > 0);
 }
 
-/** "Income tax" and "Income insurance" are not. */
+/** "Income tax" and "Income insurance" are not, but "Income after tax" is. */
 function isNamedLikeIncome({ words, suggestCategory }: Reader, name: string): boolean {
   if (!words.fit(name, 'income')) return false;
   const { key } = categoryOf(suggestCategory(name) ?? OTHER_CATEGORY.id);
-  return key !== 'taxes' && key !== 'insurance';
+  return (key !== 'taxes' && key !== 'insurance') || (name.match(/\S{3,}/g) ?? []).length > 2;
 }
 
 function isIncome(row: Row): boolean {
@@ -77,10 +77,11 @@ function isFirstDatePaid(row: Row, period: Period): boolean {
   if (words.fit(row.header('first_due_date'), 'next') > 0) return false;
   const options = ['owed', 'paid'];
   if (period.firstDueDate > today) return row.ask('paidAhead', { topic: 'paidAhead' }, options) === 'paid';
-  if (!isPaidLongBefore(row, period)) return true;
+  const isMarkedPaid = says(row, 'status', 'paid') || row.cell('paid') !== undefined;
+  if (isMarkedPaid || !isPaidLongBefore(row, period)) return true;
   const quote = (column: Column): string => `${row.header(column)}: ${row.cell(column)}`;
   const subject = { topic: 'word' as const, word: quote('paid_date'), header: quote('first_due_date') };
-  return row.ask('paidLongBefore', subject, options) === 'paid';
+  return row.ask(`${subject.word} ${subject.header}`, subject, options) === 'paid';
 }
 
 /** It ends before its first date, so that it owes nothing. */

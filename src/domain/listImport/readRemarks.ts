@@ -30,7 +30,7 @@ import { PART_OF_WHOLE } from './numberSpellings';
 import { NONE } from './questions';
 import { readCycle, TIMES } from './repeatSpellings';
 import type { Remark, Row } from './row';
-import type { Term, Vocabulary } from './vocabulary';
+import { FIT, type Term, type Vocabulary } from './vocabulary';
 
 type MeantTerms = Partial<
   Pick<BillRecord, 'endsOn' | 'instalments'> & Pick<Repeat, 'repeatEvery' | 'months' | 'weekdayOfMonth'>
@@ -109,7 +109,7 @@ function readingsOfMonths(text: string, period: Period, words: Vocabulary): stri
   const named = monthsIn(text);
   const [first = 0, last, third] = named;
   // One month alone is more often a name, or a day that is past.
-  if (last === undefined && !words.fit(text, 'except')) return [];
+  if (last === undefined && !(words.fit(text, 'except') && text.split(' ').length <= 3)) return [];
   const span = last && !third ? [monthsFrom(first, ((last - first + 12) % 12) + 1)] : [];
   const those = (areNamed: boolean): number[] =>
     ALL_MONTHS.filter((month) => named.includes(month) === areNamed);
@@ -193,7 +193,8 @@ export function withRemarks(row: Row, bill: BillRecord): BillRecord {
 /** Beside 12 instalments, "Paid: 4" is a count and not money. */
 export function instalmentsPaid(row: Row, { instalments }: BillRecord): number | undefined {
   const count = parseWholeNumber(row.cell('amount_paid') ?? '');
-  return count && instalments && count <= instalments ? count : undefined;
+  const isMoney = row.reader.words.fit(row.header('amount_paid'), 'amount') >= FIT.likely;
+  return !isMoney && count && instalments && count <= instalments ? count : undefined;
 }
 
 /** How many instalments are owed, where the row counts those left or paid, and its dates come to `byDates`. */

@@ -6,25 +6,22 @@ import {
   addMonths,
   clampedDay,
   dayOfMonth,
+  daysBetween,
+  earlierOf,
+  laterOf,
   monthNumberOf,
   weekdayOf,
   type Day,
 } from '../calendar/day';
 import { LAST, WEEKDAYS } from '../calendar/weekend';
 import { toPlainDigits } from '../text/digits';
-import {
-  isDayAndMonth,
-  isWeekday,
-  looksLikeDate,
-  monthsIn,
-  namesWeekday,
-  readShortMonth,
-} from './dateSpellings';
+import { isDayAndMonth, isWeekday, looksLikeDate, monthsIn, namesWeekday, nearestOf } from './dateSpellings';
 import { termsOfReading } from './readRemarks';
 import { askBothDays, readRepeat } from './readRepeat';
 import type { Status } from './readStatus';
 import { readDaysOfMonth, toDaysOfMonth } from './repeatSpellings';
-import type { Row } from './row';
+import { Row } from './row';
+import { dateMeantBy } from './sameBill';
 
 export type ListedSeries = Pick<Series, 'firstDueDate' | 'repeatUnit' | 'repeatEvery' | 'daysOfMonth'> &
   Partial<Pick<Series, 'weekdayOfMonth'>>;
@@ -35,6 +32,39 @@ function dateOnDays(days: number[], status: Status | undefined, today: Day): Day
     days.map((day) => clampedDay(monthNumberOf(today) + months, day));
   const passed = [...(status === 'overdue' ? datesIn(-1) : []), ...datesIn(0)].filter((day) => day < today);
   return passed.pop() ?? datesIn(0)[0] ?? today;
+}
+
+/** What a column headed "Month" says, or a heading that is only a month. */
+function monthTextOf(row: Row): string | undefined {
+  const { words, table } = row.reader;
+  const inColumn = row.remarks().find(({ column, header }) => !column && words.means(header, 'month'));
+  return [inColumn?.text, table.headings.get(row.source)].find(
+    (text) => text && /^(\S+|\S+ \d{4})$/.test(text) && monthsIn(text).length === 1,
+  );
+}
+
+/** For a row whose date is not whole: it has no year, or is a day of the month that the row names elsewhere. */
+function placedDate(row: Row, near: Day): Day | undefined {
+  const [day, second] = readDaysOfMonth(row.cell('first_due_date') ?? '', row.reader.words) ?? [];
+  const text = day && !second ? monthTextOf(row) : undefined;
+  if (!day || !text) return row.dateWithoutYear('first_due_date', near);
+  const [year] = /\d{4}/.exec(text) ?? [];
+  const first = nearestOf(monthsIn(text)[0] ?? 1, 1, year ? `${year}-07-01` : addDays(near, 1 - day));
+  return first && clampedDay(monthNumberOf(first), day);
+}
+
+/** In a sheet with a row for each month, the middle of a bill's rows. Its dates then keep to one year. */
+function middleOfRows(row: Row, interval: Interval): Day | undefined {
+  const rows = row.namesakes();
+  const dateAt = (index: number, near: Day): Day | undefined =>
+    rows[index] && placedDate(new Row(row.reader, rows[index]), near);
+  const earlier = rows.length > 1 ? dateAt(Math.floor(rows.length / 2) - 1, row.reader.today) : undefined;
+  const later = earlier && dateAt(Math.floor(rows.length / 2), earlier);
+  if (!earlier || !later) return undefined;
+  // Off each other's repeat, they are two bills of one name.
+  const series = seriesOf(repeatOf(interval), earlierOf(earlier, later));
+  if (!dateMeantBy(series, laterOf(earlier, later))) return undefined;
+  return rows.length % 2 === 1 ? later : addDays(earlier, Math.floor(daysBetween(earlier, later) / 2));
 }
 
 /** The row gives no year or no month, and the date nearest today is past. It may as well mean the next one. */
@@ -95,30 +125,32 @@ export function readSeries(row: Row, status: Status | undefined): ListedSeries {
     isTwiceMonthly || status === 'overdue' ? undefined : readWeekdaySeries(row, cell, interval);
   if (onWeekday) return onWeekday;
   const typedDays = readDaysOfMonth(cell, words);
+  const middle = middleOfRows(row, interval);
+  const inYear = placedDate(row, middle ?? today);
   const isMonthly = unit === 'month' && every === 1 && !isOnce;
   // A day of the month says nothing of the month or the week in which another repeat starts.
-  const lacksMonth = typedDays && !isMonthly;
+  const lacksMonth = typedDays && !inYear && !isMonthly;
   // "Jun-27" is how a spreadsheet writes June 2027, and twice a month "1/15" may be both days.
   const mayBeMonth =
-    !isMonthly && countsInMonths(interval) && /[-/]/.test(cell) && readShortMonth(cell, today);
+    inYear && !typedDays && !isMonthly && countsInMonths(interval) && row.reader.mayGiveMonths();
   if (lacksMonth || mayBeMonth || (isTwiceMonthly && isDayAndMonth(cell)))
     row.fail('badDate', 'first_due_date');
-  const placed = typedDays
-    ? dateOnDays(typedDays, status, today)
-    : row.dateWithoutYear('first_due_date', today);
+  const placed = inYear ?? (typedDays && dateOnDays(typedDays, status, today));
   const date =
     placed ??
     row.date('first_due_date') ??
     (status === 'finished' ? today : row.fail('missing', 'first_due_date'));
 
-  const given = daysOfRepeat ?? typedDays ?? toDaysOfMonth(row.cell('days_of_month')?.split(' ') ?? []);
+  const given =
+    daysOfRepeat ??
+    (isMonthly ? typedDays : null) ??
+    toDaysOfMonth(row.cell('days_of_month')?.split(' ') ?? []);
   const days = isTwiceMonthly && given?.length !== 2 ? askBothDays(row, dayOfMonth(date)) : given;
   const repeat: Repeat = repeatOf({ ...interval, daysOfMonth: days });
   if (!keepsOwnDay(repeat) && !canStartOn(repeat, date)) row.fail('offDays', 'first_due_date');
   const series = seriesOf(repeat, date);
-  const { firstDueDate, daysOfMonth } = placed
-    ? withMeantStart(row, series, status, typedDays !== null)
-    : series;
+  const { firstDueDate, daysOfMonth } =
+    placed && !middle ? withMeantStart(row, series, status, !inYear) : series;
   const isOwnDay = daysOfMonth?.length === 1 && daysOfMonth[0] === dayOfMonth(firstDueDate);
   return { ...interval, firstDueDate, daysOfMonth: isOwnDay ? null : daysOfMonth };
 }

@@ -3,16 +3,28 @@ import { failFile, problemOf, type ImportProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
 import { isFilled } from '../csv/rows';
 import { MAX_BILLS } from '../ledger/ledger';
+import { groupBy } from '../shared/groupBy';
 import { memoize } from '../shared/memoize';
 import { foldForSearch } from '../text/text';
 import { DATE_COLUMNS, NUMBER_COLUMNS, type Column } from './columns';
 import type { ListKind } from './columnScores';
 import { currenciesOf, signInHeader } from './currencySpellings';
-import { looksLikeDate, provenOrders, readDate, readYearFirst, type DateOrder } from './dateSpellings';
+import {
+  isDayAndMonth,
+  looksLikeDate,
+  provenOrders,
+  readDate,
+  readDateWithoutYear,
+  readShortMonth,
+  readYearFirst,
+  type DateOrder,
+} from './dateSpellings';
+import { gaveAnyOf } from './identity';
 import { listLayout, ownLayout, type Layout } from './matchColumns';
 import { looksLikeAmount, provenMarks, takeApart } from './numberSpellings';
 import { isMissing, proposeColumns, REQUIRED } from './proposeColumns';
 import { kindKey, type Questions } from './questions';
+import { readDaysOfMonth } from './repeatSpellings';
 import type { ImportContext, Reader } from './row';
 import { cellsIn, type Table } from './table';
 
@@ -23,6 +35,8 @@ export interface ListSource extends ImportContext {
 
 /** Room for totals and income among the most bills that can be stored. */
 const MAX_BILL_ROWS = 2 * MAX_BILLS;
+
+const YEARS_TO_A_DUE_DATE = 3;
 
 const cellsOf = ({ table, positions }: Layout, columns: Column[]): Set<string> =>
   cellsIn(
@@ -39,6 +53,18 @@ function knownNames(table: Table, { tables, stored, words }: ListSource): Set<st
   return new Set([...stored.bills.map(({ name }) => name), ...listed].map(foldForSearch));
 }
 
+/** It has repeats, gives dates as "next" or as days of the month, or has been imported as bills before. */
+function speaksOfBills(table: Table, { words, stored }: ListSource): boolean {
+  if (table.rows.length > MAX_BILL_ROWS) return false;
+  const { repeat_unit: repeat, first_due_date: due = -1 } = proposeColumns(table, 'bills', words).positions;
+  return (
+    repeat !== undefined ||
+    words.fit(table.headers[due] ?? '', 'next') > 0 ||
+    [...cellsIn(table, [due])].some((cell) => readDaysOfMonth(cell, words)) ||
+    gaveAnyOf(table, stored.bills)
+  );
+}
+
 /** A list of bills can have a paid date too. It is payments when all of it is paid, and it is of bills that are known. */
 function likelyKind(table: Table, source: ListSource): ListKind {
   const { positions } = proposeColumns(table, 'payments', source.words);
@@ -49,7 +75,7 @@ function likelyKind(table: Table, source: ListSource): ListKind {
     ({ cells }) => isFilled(cells[paid]) || source.words.means(cells[state ?? -1] ?? '', 'skipped'),
   );
   if (name === undefined || (amount === undefined && settled.length > 0)) return 'payments';
-  if (settled.length < dated.length) return 'bills';
+  if (settled.length < dated.length || speaksOfBills(table, source)) return 'bills';
   const isAhead = (cell: string): boolean => /^\d/.test(cell) && cell > source.today;
   if ([...cellsIn(table, [paid])].some((cell) => isAhead(readDate(cell, []) ?? ''))) return 'bills';
   const known = knownNames(table, source);
@@ -131,6 +157,16 @@ export function createReaders(
         [...cellsOf(layout, DATE_COLUMNS)]
           .filter(looksLikeDate)
           .every((cell) => readYearFirst(cell, source.today)),
+      ),
+      mayGiveMonths: memoize(() =>
+        [...cellsOf(layout, ['first_due_date'])]
+          .filter((cell) => isDayAndMonth(cell) || readDateWithoutYear(cell, source.today))
+          .every((cell) => /[-/]/.test(cell) && readShortMonth(cell, source.today, YEARS_TO_A_DUE_DATE)),
+      ),
+      rowsByName: memoize(() =>
+        groupBy(layout.table.rows, ({ cells }) =>
+          foldForSearch(cells[layout.positions.name ?? -1] ?? '').trim(),
+        ),
       ),
       holdsText: memoize((position: number) => holdsText(layout, position, source)),
       days: new Map(),

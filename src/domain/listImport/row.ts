@@ -1,5 +1,5 @@
 import type { ReminderOffset } from '../bills/bill';
-import { addMonths, dayOfMonth, isDay, type Day } from '../calendar/day';
+import { addMonths, dayOfMonth, earlierOf, isDay, type Day } from '../calendar/day';
 import { withoutGuard } from '../csv/formulaGuard';
 import { ImportError, type Cause, type RowProblem } from '../csv/importError';
 import { MAX_CELL_LENGTH } from '../csv/limits';
@@ -45,6 +45,9 @@ export interface Reader extends Layout, ImportContext {
   orders: () => DateOrder[];
   /** Whether all of its dates could be like `27/04/28`, with a short year first. */
   mayStartWithYear: () => boolean;
+  /** Whether each of its due dates with no full year could be like `Jun-27`, a month and a year. */
+  mayGiveMonths: () => boolean;
+  rowsByName: () => Map<string, SourceRow[]>;
   /** The codes and signs of currencies that the file has. */
   signs: () => string[];
   /** Whether a column of the file is of words, and not of numbers. */
@@ -98,6 +101,11 @@ export class Row implements CellSource {
 
   name(): string | undefined {
     return this.whole('name') ?? this.whole('bill_name');
+  }
+
+  /** The table's rows with this one's name, itself among them. */
+  namesakes(): SourceRow[] {
+    return this.reader.rowsByName().get(foldForSearch(this.name() ?? '')) ?? [];
   }
 
   /** `failed` is a column that could not be read. */
@@ -233,9 +241,12 @@ export class Row implements CellSource {
     const { table, spare, words } = this.reader;
     const inSpare = spare.flatMap((position) => {
       const header = table.headers[position] ?? '';
-      const text = this.source.cells[position]?.trim().slice(0, MAX_CELL_LENGTH);
-      const saysNothingOwed = words.wholeFit(header, 'identifier') || words.wholeFit(header, 'reminders');
-      return text && !saysNothingOwed ? { header, text } : [];
+      const text = this.source.cells[position]?.trim().slice(0, MAX_CELL_LENGTH) ?? '';
+      // A notice period of "3 months" is no end, and notifications that are "disabled" are no pause.
+      const isAside = words.wholeFit(header, 'noticePeriod')
+        ? /^\d/.test(text)
+        : words.wholeFit(header, 'reminders') && words.means(text, 'no');
+      return text && !isAside ? { header, text } : [];
     });
     return [...this.remarkIn('notes'), ...this.remarkIn('name'), ...inSpare];
   }
@@ -295,7 +306,9 @@ export class Row implements CellSource {
   /** An export can hold one that was paid on a clock that ran fast. */
   paidDate(): Day | undefined {
     const { today } = this.reader;
-    const day = this.dateWithoutYear('paid_date', addMonths(today, -6)) ?? this.date('paid_date');
+    const due = readDate(this.cell('due_date') ?? this.cell('first_due_date') ?? '', ['dayFirst']) ?? today;
+    const near = earlierOf(addMonths(today, -6), due);
+    const day = this.dateWithoutYear('paid_date', near) ?? this.date('paid_date');
     return day && day > today && !this.isExported ? this.fail('paidInFuture', 'paid_date') : day;
   }
 

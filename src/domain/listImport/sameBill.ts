@@ -2,7 +2,7 @@
 import type { BillRecord } from '../bills/bill';
 import { withGap } from '../bills/periods';
 import { countsInMonths, isSameRepeat } from '../bills/repeat';
-import { dateFrom } from '../bills/series';
+import { dateFrom, type Series } from '../bills/series';
 import { countDueDates, lastPeriod } from '../bills/timeline';
 import { addDays, daysBetween, type Day } from '../calendar/day';
 import { compareText, foldForSearch } from '../text/text';
@@ -22,15 +22,21 @@ const lastOf = (run: Run): RunRow => run[run.length - 1] ?? run[0];
 
 export const runOfOne = (listed: ListedBill): Run => [{ ...listed, seriesDate: dateOf(listed) }];
 
+/** The series' date after its first that a row's day stands for, if any. */
+export function dateMeantBy(series: Series, day: Day): Day | undefined {
+  const drift = countsInMonths(series) && !series.daysOfMonth ? DAYS_A_MONTHLY_DATE_MAY_DRIFT : 0;
+  const date = dateFrom(series, addDays(day, -drift));
+  return daysBetween(day, date) <= drift && date > series.firstDueDate ? date : undefined;
+}
+
 /** The later date of the run that the row stands for, if any. Rows with the same date are twins, not a run. */
 function placeIn(run: Run, listed: ListedBill): Day | undefined {
   if (dateOf(listed) === dateOf(lastOf(run))) return undefined;
   const [series, own] = [lastPeriod(run[0].bill), lastPeriod(listed.bill)];
   const isAlike = series.currency === own.currency && isSameRepeat(series, own) && own.repeatUnit !== 'once';
   if (!isAlike || listed.status === 'finished' || run[0].status === 'finished') return undefined;
-  const drift = countsInMonths(series) && !series.daysOfMonth ? DAYS_A_MONTHLY_DATE_MAY_DRIFT : 0;
-  const date = dateFrom(series, addDays(own.firstDueDate, -drift));
-  return daysBetween(own.firstDueDate, date) <= drift && date > lastOf(run).seriesDate ? date : undefined;
+  const date = dateMeantBy(series, own.firstDueDate);
+  return date && date > lastOf(run).seriesDate ? date : undefined;
 }
 
 /** Every row is in one, and they are in the order of the file. */

@@ -3,9 +3,17 @@ import { failFile } from '../csv/importError';
 import { MAX_CELL_LENGTH, MAX_COLUMNS } from '../csv/limits';
 import { isFilled, rowsOf, sampleOf, type CellBudget, type NamedBytes, type SourceRow } from '../csv/rows';
 import { memoize } from '../shared/memoize';
-import { OWN_HEADERS, type FileKind, type Positions } from './columns';
-import { looksLikeDate } from './dateSpellings';
-import { looksLikeAmount } from './numberSpellings';
+import type { FileKind, Positions } from './columns';
+import {
+  findStart,
+  headsBills,
+  isAnotherHeader,
+  isTelling,
+  isValue,
+  ownKindOf,
+  ownTitleIn,
+  ROWS_SEARCHED_FOR_HEADER,
+} from './headerRows';
 import { toWord, type Vocabulary } from './vocabulary';
 
 export interface Table {
@@ -24,71 +32,6 @@ export interface Table {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const ROWS_SEARCHED_FOR_HEADER = 50;
-const HEADER_TERMS = [
-  'name',
-  'amount',
-  'dueDate',
-  'paidDate',
-  'repeat',
-  'currency',
-  'category',
-  'notes',
-] as const;
-
-function ownKindOf(cells: string[]): FileKind | undefined {
-  const words = new Set(cells.slice(0, MAX_COLUMNS).map(toWord));
-  return OWN_HEADERS.find(([, columns]) => columns.every((column) => words.has(toWord(column))))?.[0];
-}
-
-const isValue = (cell: string, words: Vocabulary): boolean =>
-  looksLikeAmount(cell.trim(), words) || looksLikeDate(cell.trim());
-
-interface Start {
-  /** Of the table's first row, which is its header unless it holds values. */
-  index: number;
-  isHeader: boolean;
-  /** The higher, the surer. */
-  score: number;
-}
-
-/**
- * The header is the first row with three known words, or with two and a bill under it, or else with two.
- * In another language, it is the first row wide enough.
- */
-function findStart(rows: string[][], words: Vocabulary): Start | undefined {
-  const top = rows
-    .slice(0, ROWS_SEARCHED_FOR_HEADER)
-    .map((cells) => cells.slice(0, MAX_COLUMNS).filter(isFilled));
-  const own = top.findIndex(ownKindOf);
-  if (own >= 0) return { index: own, isHeader: true, score: Infinity };
-
-  const valuesIn = (cells: string[]): number => cells.filter((cell) => isValue(cell, words)).length;
-  const known = top.map((cells) =>
-    valuesIn(cells) * 2 > cells.length
-      ? 0
-      : cells.filter((cell) => !/\d/.test(cell) && HEADER_TERMS.some((term) => words.fit(cell, term))).length,
-  );
-  const firstData = top.findIndex((cells) => cells.length >= 3 && valuesIn(cells) >= 2);
-  // A summary above the table may look like data, but three known words are a header wherever they stand.
-  const isEligible = (count: number, index: number): boolean =>
-    count >= 3
-      ? valuesIn(top[index] ?? []) < 2 || count * 2 > (top[index]?.length ?? 0)
-      : count === 2 && (firstData < 0 || index < firstData);
-  const headsABill = (index: number): boolean => {
-    const [own = [], below = []] = top.slice(index, index + 2);
-    const values = valuesIn(below);
-    return own.length >= 3 && valuesIn(own) === 0 && below.length >= 3 && values > 0 && values < below.length;
-  };
-  const most = Math.max(0, ...known.filter(isEligible));
-  const isHeaderRow = (count: number, index: number): boolean =>
-    (count >= Math.min(most, 3) && isEligible(count, index)) || (count === 2 && headsABill(index));
-  if (most > 0) return { index: known.findIndex(isHeaderRow), isHeader: true, score: most };
-  if (firstData < 0) return undefined;
-  const above = top[firstData - 1] ?? [];
-  const isHeader = above.length >= 3 && valuesIn(above) === 0;
-  return { index: isHeader ? firstData - 1 : firstData, isHeader, score: 1 };
-}
 
 /** The delimiter is the one under which a table appears, since a title row misleads a guess by counting. */
 function findDelimiter(file: NamedBytes, words: Vocabulary): string {
@@ -126,24 +69,6 @@ function splitHeadings(
   return { rows, headings: rows.length < all.length || isAsked ? headings : new Map() };
 }
 
-/** It says that the rows under it have stopped, or are income. "Income and expenses" does not. */
-const isTelling = (text: string | undefined, words: Vocabulary): boolean =>
-  text !== undefined &&
-  (words.fit(text, 'finished') > 0 ||
-    words.fit(text, 'paused') > 0 ||
-    (words.fit(text, 'income') > 0 && !words.fit(text, 'name')));
-
-/** Cells with no figure, and with two of the words that head columns. */
-function isAnotherHeader(cells: string[], words: Vocabulary): boolean {
-  const filled = cells.filter(isFilled);
-  if (filled.length < 3 || filled.some((cell) => /\d/.test(cell))) return false;
-  const known = filled.filter((cell) => HEADER_TERMS.some((term) => words.wholeFit(cell, term))).length;
-  const headsAmounts = filled.some((cell) => words.fit(cell, 'amount') && !words.wholeFit(cell, 'name'));
-  // A bill that lacks its figures can have such words too, as "Gym, , , Monthly, Subscription, Due" has.
-  const width = cells.lastIndexOf(filled.at(-1) ?? '') + 1 - cells.findIndex(isFilled);
-  return known >= 2 && (headsAmounts || 2 * known >= width);
-}
-
 const inColumns = (rows: SourceRow[], from: number, to?: number): SourceRow[] =>
   rows
     .map((row) => ({ ...row, cells: row.cells.slice(from, to) }))
@@ -168,9 +93,7 @@ function tablesIn(
 
   const gap = headers.findIndex(
     (header, at) =>
-      header === '' &&
-      isAnotherHeader(headers.slice(0, at), words) &&
-      isAnotherHeader(headers.slice(at), words),
+      header === '' && headsBills(headers.slice(0, at), words) && headsBills(headers.slice(at), words),
   );
   if (gap >= 0)
     return [inColumns(all, 0, gap + 1), inColumns(all, gap + 1)].flatMap((side) =>
@@ -182,16 +105,18 @@ function tablesIn(
   const next = rows.findIndex(({ cells }, at) => at > 0 && isAnotherHeader(cells, words));
   const nextHasTitle = rows[next - 1]?.cells.filter(isFilled).length === 1;
   const end = next < 0 ? rows.length : next - Number(nextHasTitle);
-  // In "Cancelled, Amount, Due", the header of the names is a title too.
-  const telling = [...above.map((row) => headingIn(row, words)), headers.find(isFilled)].find((text) =>
+  const ownTitle = ownTitleIn(headers, words);
+  const telling = [...above.map((row) => headingIn(row, words)), ownTitle].find((text) =>
     isTelling(text, words),
   );
-  const isAsked = isOneOfSeveral || telling !== undefined;
+  // The title above all the tables is the sheet's, and says nothing that sets one apart.
+  const setsApart = (isOneOfSeveral && title) || ownTitle;
+  const asked = telling ?? (isOneOfSeveral || next >= 0 ? setsApart : undefined);
   const table = {
     ...source,
     headers,
     title,
-    ...splitHeadings(rows.slice(0, end), telling ?? title, isAsked, words),
+    ...splitHeadings(rows.slice(0, end), asked ?? title, asked !== undefined, words),
   };
   return next < 0 ? [table] : [table, ...tablesIn(rows.slice(end), source, words, true)];
 }

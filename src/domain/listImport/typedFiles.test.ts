@@ -280,6 +280,39 @@ it.each([
   expect((await ledger.listBills()).map(lineOf)).toEqual([expect.stringContaining(result)]);
 });
 
+it.each([
+  'Bill,Amount,Next due,Last paid\nPhone,40,2027-03-20,2027-02-20',
+  'Bill,Amount,Due,Last paid\nPhone,40,2027-03-20,2027-02-20',
+  'Bill,Amount,Due day,Last paid\nPhone,40,20,2027-02-20',
+])('does not take %j for payments when it is imported again', async (text) => {
+  const ledger = await openLedger(TODAY);
+  const answers = { ...MONTHLY, paidAhead: 'owed' };
+  await importInto(ledger, { text }, answers);
+  const before = ledger.dump();
+  await importInto(ledger, { text }, answers);
+  expect(ledger.dump()).toEqual(before);
+});
+
+it('keeps a count of instalments that was confirmed, when the row comes again with a new price', async () => {
+  const ledger = await openLedger(TODAY);
+  for (const [amount, answer] of [
+    [50, 'instalments 6'],
+    [55, 'update'],
+  ] as const) {
+    const text = `${HEADER},repeat,payments left,status\nSofa,${amount},2027-03-05,Monthly,6,Paid`;
+    const { key } = (await review(ledger, { text })).questions.find((each) => !each.answer)!;
+    await importInto(ledger, { text }, { [key]: answer });
+  }
+  expect((await ledger.listBills()).map((bill) => openDates(bill, {}).length)).toEqual([6]);
+});
+
+it('takes the year of a paid date from its due date', async () => {
+  const ledger = await openLedger(TODAY);
+  const text = `${HEADER},paid date\nRent,900,2026-01-01,Jan 2`;
+  await importInto(ledger, { text }, { ...MONTHLY, pastDates: 'track' });
+  expect((await ledger.readEverything()).payments).toMatchObject([{ paidDate: '2026-01-02' }]);
+});
+
 it('joins rows whose day drifts from month to month, with their own days, amounts and payments', async () => {
   const ledger = await openLedger(TODAY);
   const text = `${HEADER},paid date\nGas,40,2027-01-05,2027-01-04\nGas,55,2027-02-07,2027-02-07\nGas,48,2027-03-04,`;

@@ -15,10 +15,12 @@ const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
   [repeatUnit, repeatEvery, daysOfMonth?.length === 2 && daysOfMonth].join();
 
 /** A list may count all of a bill's instalments, or those left. Where it agrees with neither, its last date decides. */
-function newEnd(stored: BillLedger, typed: BillRecord): BillEdit {
+function newEnd(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
   const { endsOn, instalments, lastInstalment } = billOf(stored);
-  const last =
-    typed.instalments === instalments ? null : billOf({ bill: typed, payments: [] }).lastInstalment;
+  // Beside a date that has passed, the count may or may not include it, which was settled when it was stored.
+  const isSettled =
+    instalments !== null && (typed.instalments === instalments || lastPeriod(typed).firstDueDate <= today);
+  const last = isSettled ? null : billOf({ bill: typed, payments: [] }).lastInstalment;
   if (last && last !== lastInstalment && last !== endsOn) return { endsOn: last, instalments: null };
   return typed.endsOn !== null && typed.endsOn !== endsOn ? { endsOn: typed.endsOn } : {};
 }
@@ -39,7 +41,7 @@ function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
     ...((old.amount !== amount || old.currency !== currency) && { amount: { amount, currency } }),
     ...(hasNewRepeat && { repeat: repeatOf(next) }),
     ...((hasNewRepeat || !isKnownDate) && isDay(coming) && { nextDate: coming }),
-    ...newEnd(stored, typed),
+    ...newEnd(stored, typed, today),
   };
 }
 

@@ -24,6 +24,7 @@ export type Term =
   | 'ending'
   | 'except'
   | 'identifier'
+  | 'noticePeriod'
   | 'reminders'
   | 'yes'
   | 'no'
