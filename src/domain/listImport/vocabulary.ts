@@ -68,12 +68,14 @@ export const FIT = { whole: 4, likely: 3, loose: 2, none: 0 };
 const fold = (text: string): string => toPlainDigits(foldForSearch(text.slice(0, MAX_CELL_LENGTH)));
 
 /** "First Due Date", "first_due_date" and "firstDueDate" are one word. */
-export const toWord = (text: string): string => fold(text).replace(/[\s_\-.:*?/'()]/g, '');
+export const toWord = memoize((text: string): string => fold(text).replace(/[\s_\-.:*?/'()]/g, ''));
 
-const spaced = (text: string): string =>
-  ` ${fold(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/[\s!-/:-@[-`]+/g, ' ')
-    .trim()} `;
+const spaced = memoize(
+  (text: string): string =>
+    ` ${fold(text.replace(/([a-z])([A-Z])/g, '$1 $2'))
+      .replace(/[\s!-/:-@[-`]+/g, ' ')
+      .trim()} `,
+);
 
 /** German joins its words, and Chinese and Japanese put no space between theirs. */
 const isFoundInsideWords = (word: string): boolean => word.length >= 6 || /[\u3040-\u9fff]{2}/.test(word);
@@ -119,7 +121,7 @@ export class Vocabulary {
 
   /** Counts a header that is one of the term's words, but for anything in brackets. */
   wholeFit(header: string, term: Term): number {
-    const word = toWord(fold(header).replace(/[([].*/, ''));
+    const word = toWord(header.replace(/[([（［].*/s, ''));
     const entries = this.entriesOf(term).filter((entry) => entry.word === word);
     if (entries.length === 0) return FIT.none;
     return entries.some(({ isSure }) => isSure) ? FIT.whole : FIT.likely;
