@@ -14,7 +14,7 @@ const TIME_OF_DAY =
   /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?( \((utc|\w{1,3}t)([+-][\d:]+)?\))?$/;
 const BRACKETS_AFTER = / ?\(([^\d()]+)\)$/;
 const DAY_AND_MONTH = /^\d\d?(?:(\/)\d\d?|\.\d\d?\.)$/;
-const MONTH_AND_SHORT_YEAR = /(?<![\d./-])(\d\d?(?=[/-])|\p{L}{3,})[ '/-]+(\d\d)(?![\d./-])/u;
+const MONTH_AND_SHORT_YEAR = /(?<![\d./-])(\d\d?(?=[/-])|[^\d\s.,'/-]{3,})[ '/-]+(\d\d)(?![\d./-])/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
 // With dashes and a short year, 27-01-05 could as well start with its year.
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|(?<!-)\d\d)$/;
