@@ -154,11 +154,11 @@ async function selectRecent(sql: SqlConnection): Promise<RecentSplit[]> {
 export const createSplitRepository = ({ read, write }: Database, stamps: Stamps): SplitRepository => ({
   getSplitBook: () => read(selectBook),
   getSplitsOfBill: (source) =>
-    read(async (sql) => ({
-      same: await selectNewest(sql, isSplitOf(source)),
-      near: await selectNear(sql, source),
-      last: await selectNewest(sql, clause`bill_id = ${source.billId}`),
-    })),
+    read(async (sql) => {
+      const last = await selectNewest(sql, clause`bill_id = ${source.billId}`);
+      if (!last) return { same: null, near: [], last };
+      return { same: await selectNewest(sql, isSplitOf(source)), near: await selectNear(sql, source), last };
+    }),
   listRecentSplits: () => read(selectRecent),
   saveSplit: (input) =>
     write(async (sql) => {

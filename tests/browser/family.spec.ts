@@ -141,6 +141,7 @@ test('a household whose dates move, slip, pause and end is right for five months
   // Ada pays the rent, and Bo pays back 500 of his half.
   await app.openBill('Rent');
   await app.tap('split-this');
+  await expect(app.id('split-total')).not.toHaveValue('');
   await fillEach(app, 'split-person-name', ['Ada', 'Bo']);
   await app.tap('split-form-payer-0');
   await app.tap('split-calculate');
