@@ -42,6 +42,8 @@ test('bad input gets a message at its field, and nothing typed is lost', async (
   await app.id('bill-name').fill('Rent');
   await app.tap('bill-save');
   await expect(app.id('bill-amount')).toBeFocused();
+  // react-hook-form focuses the field again from a timer, which would take the next text that is typed.
+  await app.page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 
   await app.fillBill({ name: `<b>'); DROP TABLE bills;--`, amount: '12.50', currency: 'JPY' });
   await expect(errors).toHaveText(['This currency has no decimals.']);
