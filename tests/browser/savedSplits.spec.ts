@@ -284,3 +284,14 @@ test('a bill’s split is used again on that bill’s next date', async ({ app }
   await app.tap('split-use-again');
   await expect(app.id('split-date')).toHaveValue('2027-03-31');
 });
+
+test('a split on the 31st is used again on the 31st after a short month', async ({ app }) => {
+  const splits = ['2027-02-28', '2027-01-31'].map((date) => splitAmong(['Ada', 'Bo'], { id: date, date }));
+  await app.openAt(NOON);
+  await app.importBackup({ splits });
+  await app.tap('tab-splitter');
+  await app.tap('open-saved-splits');
+  await app.id('saved-split').filter({ hasText: 'Feb 28' }).click();
+  await app.tap('split-use-again');
+  await expect(app.id('split-date')).toHaveValue('2027-03-31');
+});

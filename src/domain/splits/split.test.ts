@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { anySplit } from '../../../tests/support/splits';
+import { addDays, addMonths } from '../calendar/day';
 import { axisMaximum } from '../history/spending';
 import { apportion, sumOf } from '../money/rounding';
-import { breakDown, findSplitProblem, lacksOnlyTax, scaleAmounts } from './split';
+import { breakDown, dayOfNextSplit, findSplitProblem, lacksOnlyTax, scaleAmounts } from './split';
 
 const weights = fc.array(fc.nat(1000), { minLength: 2, maxLength: 20 }).filter((list) => sumOf(list) > 0);
 
@@ -70,4 +71,18 @@ it('tops a chart axis with a round amount', () => {
   expect([axisMaximum(0, 'USD'), axisMaximum(487_312, 'USD'), axisMaximum(1001, 'JPY')]).toEqual([
     200, 600_000, 2000,
   ]);
+});
+
+it('keeps its day of the month when it is used again month after month', () => {
+  expect(dayOfNextSplit('2027-02-28', ['2027-01-31'])).toBe('2027-03-31');
+  expect(dayOfNextSplit('2027-02-28', [])).toBe('2027-03-28');
+  fc.assert(
+    fc.property(fc.nat(1500), (offset) => {
+      const days = [addDays('2027-01-01', offset)];
+      for (let month = 1; month <= 14; month++) {
+        days.push(dayOfNextSplit(days[month - 1], days));
+        expect(days[month]).toBe(addMonths(days[0], month));
+      }
+    }),
+  );
 });

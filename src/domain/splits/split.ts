@@ -1,4 +1,4 @@
-import type { Day } from '../calendar/day';
+import { addMonths, type Day } from '../calendar/day';
 import { apportion, divideHalfUp, sumOf } from '../money/rounding';
 
 export const SPLIT_METHODS = ['equal', 'percent', 'custom'] as const;
@@ -167,3 +167,9 @@ const termsOf = (split: SplitInput): string =>
 
 /** Compares what the form can change. */
 export const haveSameTerms = (a: SplitInput, b: SplitInput): boolean => termsOf(a) === termsOf(b);
+
+/** A month after `day`. After 31 January and 28 February among a split's `earlier` days, that is 31 March. */
+export function dayOfNextSplit(day: Day, earlier: readonly Day[]): Day {
+  const before = earlier.find((other) => addMonths(other, 1) === day);
+  return before ? addMonths(before, 2) : addMonths(day, 1);
+}

@@ -12,7 +12,7 @@ import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { findSplit } from '@/domain/splits/changes';
 import { sharesOf } from '@/domain/splits/debts';
-import { haveSameTerms } from '@/domain/splits/split';
+import { haveSameTerms, type Split } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
 import { useSplitBook } from '@/state/splits';
@@ -54,6 +54,11 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
     if (!reopened) return navigation.popTo('Splitter');
     const stored = saved ?? reopened;
     return fillForm(formOfSplit({ ...stored, date: dayOf(stored) }, locale), stored.id);
+  }
+
+  function startNextMonth(last: Split): Promise<void> {
+    const alike = book?.splits.filter(({ title, group }) => title === last.title && group === last.group);
+    return fillForm(formOfNextMonth(last, dayOf(last), alike?.map(dayOf) ?? [], locale));
   }
 
   async function startNew(): Promise<void> {
@@ -140,7 +145,7 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
               title={t('split.useAgain')}
               kind="link"
               icon="autorenew"
-              onPress={() => fillForm(formOfNextMonth(saved, dayOf(saved), locale))}
+              onPress={() => startNextMonth(saved)}
               testID="split-use-again"
             />
           )}

@@ -1,8 +1,9 @@
 import type { UseFormReturn } from 'react-hook-form';
 import type { SplitSource } from '@/components/splitterRoutes';
 import { dateInNextMonth } from '@/domain/bills/periods';
-import { addMonths, type Day } from '@/domain/calendar/day';
+import type { Day } from '@/domain/calendar/day';
 import {
+  dayOfNextSplit,
   MIN_PEOPLE,
   scaleAmounts,
   TIP_PRESETS,
@@ -133,8 +134,8 @@ export function formOfBill(bill: SplitSource, last: SplitInput | null, locale: L
 }
 
 /** The same split a month after `day`, with nothing paid back. One for a bill follows that bill's dates. */
-export function formOfNextMonth(split: SplitInput, day: Day, locale: Locale): SplitForm {
+export function formOfNextMonth(split: SplitInput, day: Day, earlier: Day[], locale: Locale): SplitForm {
   const bill = findBill(split.billId ?? '');
-  const date = (bill && dateInNextMonth(bill, day)) ?? addMonths(day, 1);
+  const date = (bill && dateInNextMonth(bill, day)) ?? dayOfNextSplit(day, earlier);
   return formOfSplit({ ...split, date, dueDate: null, paymentId: null }, locale);
 }
