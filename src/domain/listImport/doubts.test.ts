@@ -327,3 +327,33 @@ describe('a sheet with several tables', () => {
     expect(await billAfter(text)).toBe(`! 3 Amount missing | ${BOTH}`);
   });
 });
+
+describe('a list’s only figures', () => {
+  const under = (header: string) => understood(`Bill,${header},Due,Repeat\nA,4200,2027-04-05,Monthly`);
+
+  it.each(['Balance', 'Limit', 'Amount left', 'Restschuld'])('are asked about under "%s"', async (header) => {
+    expect(await under(header)).toContain('? 0-bills-amount: 1');
+  });
+
+  it.each(['$', 'USD', 'Monthly', 'EMI', 'Bill amount'])('are the amounts under "%s"', async (header) => {
+    expect(await under(header)).toEqual(['A 4200.00 USD / 1 month, due 2027-04-05']);
+  });
+});
+
+describe('autopay that has no column of its own', () => {
+  const BILL = 'A 5.00 USD / 1 month, due 2027-04-05';
+  const paidBy = (method: string) => `${HEADER},Payment method\nA,5,2027-04-05,Monthly,${method}`;
+
+  it.each(['Autopay', 'direct debit', 'Lastschrift', '口座振替'])('is read from "%s"', async (method) => {
+    expect(await billAfter(paidBy(method))).toBe(`${BILL}, autopay`);
+  });
+
+  it('is asked about among other words', async () => {
+    expect(await billAfter(paidBy('Autopay (Visa)'), 'autopay')).toBe(`${BILL}, autopay`);
+    expect(await billAfter(paidBy('not on autopay'), 'none')).toBe(BILL);
+  });
+
+  it('gives way to a column of its own', async () => {
+    expect(await billAfter(`${HEADER},Autopay,Method\nA,5,2027-04-05,Monthly,No,Direct debit`)).toBe(BILL);
+  });
+});

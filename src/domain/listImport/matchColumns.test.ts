@@ -20,14 +20,18 @@ it.each([
   'बिल,राशि,मुद्रा,देय तिथि,आवृत्ति\nFlat,240,EUR,2027-04-01,सालाना',
   '项目,金额,币种,到期日,周期\nFlat,240,EUR,2027年4月1日,每年',
   '項目,料金,通貨,支払日,頻度\nFlat,240,EUR,2027/4/1,年払い',
-  'Naam,Bedrag,Munt,Vervalt,Herhaling\nFlat,240,EUR,2027-04-01,Yearly',
   'Flat,240,EUR,2027-04-01,Yearly',
   'name,amount_cents,currency,due,repeat\nFlat,24000,EUR,2027-04-01,Yearly',
   'My bills, 2027\n\nService,Annual cost (EUR),Renews\nFlat,240,2027-04-01',
   'name,price,currency_code,cycle,frequency,next_payment\nFlat,240,EUR,Years,1,2027-04-01',
   'Payee,Cost,Interval (years),Start date,Next payment\nFlat,€240,1,2020-04-01,2027-04-01',
-])('finds a yearly bill in pesos from the headers and the values of %s', async (text) => {
+])('finds a yearly bill from the headers and the values of %s', async (text) => {
   expect(await understood(text)).toEqual([YEARLY]);
+});
+
+it('asks only which is the amount under headers in another language', async () => {
+  const text = 'Naam,Bedrag,Munt,Vervalt,Herhaling\nFlat,240,EUR,2027-04-01,Yearly';
+  expect(await understood(text)).toEqual(['? 0-bills-amount: 1', YEARLY]);
 });
 
 it.each(LANGUAGE_TAGS)('understands a list typed in the words of its own screens in %s', async (language) => {

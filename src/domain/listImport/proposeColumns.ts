@@ -8,6 +8,7 @@ import {
   type ListKind,
   type Matchable,
 } from './columnScores';
+import { currenciesOf } from './currencySpellings';
 import { cycleInHeader } from './repeatSpellings';
 import { cellsIn, namedPositions, type Table } from './table';
 import { FIT, type Vocabulary } from './vocabulary';
@@ -95,6 +96,12 @@ function assign(file: FileColumn[], matches: Match[], positions: Positions): Ass
   return { positions, doubts };
 }
 
+/** "Balance" and "Amount left" may be a whole debt, even over a list's only figures. "EUR" and "Monthly" may not. */
+function mayBeOtherMoney(header: string, words: Vocabulary): boolean {
+  if (header === '' || words.wholeFit(header, 'amount') || cycleInHeader(header, words)) return false;
+  return words.fit(header, 'amount') ? words.fit(header, 'ending') > 0 : currenciesOf(header).length === 0;
+}
+
 /** Adds the doubts that no tie shows. */
 function addDoubts(
   { positions, doubts }: Assignment,
@@ -133,10 +140,11 @@ function addDoubts(
   // Under "Item" or "Description", the same few words on every row are more likely a group than names.
   const hasBetterNames = rivalsOf(name).some((at) => !hasTwins(at));
   if (fit < FIT.whole && hasTwins(positions.name) && hasBetterNames) doubt(name, rivalsOf(name));
+  const header = headerOf('amount');
   // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
-  const isWorkedOut = 'repeat_unit' in positions && cycleInHeader(headerOf('amount'), words);
-  if ((isWorkedOut || !words.wholeFit(headerOf('amount'), 'amount')) && rivalsOf('amount').length > 1)
-    doubt('amount', rivalsOf('amount'));
+  const isWorkedOut = 'repeat_unit' in positions && cycleInHeader(header, words);
+  const hasRivals = (isWorkedOut || !words.wholeFit(header, 'amount')) && rivalsOf('amount').length > 1;
+  if (hasRivals || mayBeOtherMoney(header, words)) doubt('amount', rivalsOf('amount'));
 }
 
 /** Gives each column of a list to what its header and its values fit best. */

@@ -12,7 +12,7 @@ import { readLooseBill } from './readBill';
 import { readHeading } from './readHeading';
 import { withMeantPrice } from './readPrice';
 import { instalmentsPaid, withRemarks } from './readRemarks';
-import { readStatus, statedStatus, type Status } from './readStatus';
+import { isOnAutopay, readStatus, type Status } from './readStatus';
 import type { Reader, Row } from './row';
 import type { Term } from './vocabulary';
 
@@ -132,12 +132,10 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
 
   const status = readStatus(row);
   const read = readLooseBill(row, id, { ignoresSign, status });
-  const isAutopay =
-    statedStatus(row) === 'autopay' || says(row, 'autopay', 'autopay') || row.isYes('autopay');
   const bill = {
     ...(status === 'finished' ? read : withMeantPrice(row, withRemarks(row, read))),
     varies: read.varies || Boolean(price?.isRough),
-    autopayFrom: read.autopayFrom ?? (isAutopay ? today : null),
+    autopayFrom: read.autopayFrom ?? (isOnAutopay(row) ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),
   };
   if (status === 'finished') return { row, bill: finished(bill, today), status };

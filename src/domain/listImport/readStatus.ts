@@ -1,4 +1,5 @@
 import { STATUS_TERMS } from './columnScores';
+import { NONE } from './questions';
 import { readHeading } from './readHeading';
 import type { Row } from './row';
 
@@ -33,4 +34,17 @@ export function readStatus(row: Row): Status | undefined {
   const ticked = answer ? (answer === 'yes' ? 'paid' : 'unpaid') : row.meaning('paid', PAID_TERMS);
   if (ticked) return ticked;
   return stated !== 'unpaid' && row.cell('paid_date') !== undefined ? 'paid' : stated;
+}
+
+/** Its own column decides. Any other cell may say so, as "Payment method: Direct debit" does. */
+export function isOnAutopay(row: Row): boolean {
+  const { words } = row.reader;
+  const own = row.cell('autopay');
+  if (statedStatus(row) === 'autopay') return true;
+  if (own !== undefined) return words.means(own, 'autopay') || row.isYes('autopay') === true;
+  const mentions = row.remarks().filter(({ text }) => words.fit(text, 'autopay') > 0);
+  // Among other words, it may be "not on autopay".
+  return mentions.some(
+    ({ text }) => words.means(text, 'autopay') || row.askWord('autopay', text, [NONE, 'autopay']) !== NONE,
+  );
 }
