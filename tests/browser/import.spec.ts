@@ -85,3 +85,33 @@ test('an export that is cut off is refused', async ({ app }) => {
   await expect(app.id('import-problem')).toContainText(/stops in the middle of a row.*bills\.csv · Row 11/);
   await expect(app.id('import-confirm')).toBeHidden();
 });
+
+test('a list that now says "paid" of a stored date needs the day, and takes it in the review', async ({
+  app,
+}) => {
+  const list = (paid: string) => ({
+    'mine.csv': `Bill,Amount,Due,Repeat,Paid\nPhone,80,2027-03-08,Monthly,${paid}`,
+  });
+  await app.openAt(NOON);
+  await app.importFiles(list('No'));
+  await app.pickFiles(list('Yes'));
+  await expect(app.id('import-problem')).toContainText(/Phone.*missing.*Row 2 · Paid on/);
+  await app.id('import-problem').getByTestId('import-correct').click();
+  await app.id('correct-paid_date').fill('Mar 9');
+  await app.tap('correct-done');
+  await expect(app.id('import-problem')).toBeHidden();
+  await app.tap('import-confirm');
+  await expect(app.id('sheet')).toBeHidden();
+  expect(await firstRowOf(app.page, 'SELECT due_date, paid_date FROM payments')).toEqual([
+    '2027-03-08',
+    '2027-03-09',
+  ]);
+});
+
+test('a renewal date that is months away is asked about', async ({ app }) => {
+  await app.openAt(NOON);
+  await app.pickFiles({ 'mine.csv': 'Bill,Amount,Repeat,Renewal date\nCover,$45,Monthly,2027-08-14' });
+  await expect(app.id('import-confirm')).toBeDisabled();
+  await app.id('import-question').getByText('Until Aug 14, 2027').click();
+  await expect(app.id('import-bill')).toContainText(/Due Mar 14, 2027/);
+});

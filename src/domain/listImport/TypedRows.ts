@@ -2,7 +2,7 @@ import { inSteps, type ReportProgress } from '../backup/backup';
 import type { Bill, BillRecord } from '../bills/bill';
 import { doubtsAboutPastDates, PAST_DATES_ANSWERS } from '../bills/pastDates';
 import { fromToday } from '../bills/periods';
-import { overdueWindow, owedIn } from '../bills/schedule';
+import { openDateOn, overdueWindow, owedIn } from '../bills/schedule';
 import { dueDateOn, MAX_INSTALMENTS } from '../bills/timeline';
 import type { Day } from '../calendar/day';
 import type { BillLedger } from '../ledger/ledger';
@@ -57,6 +57,11 @@ export class TypedRows {
     return new Map([...this.ledgers].map(([id, { bill }]) => [id, bill]));
   }
 
+  private isOpen(billId: string, day: Day): boolean {
+    const ledger = this.ledgers.get(billId);
+    return ledger !== undefined && openDateOn(billOf(ledger), day) !== undefined;
+  }
+
   private addPayment(payment: Payment, row: Row): void {
     const ledger = this.ledgers.get(payment.billId) ?? row.fail('unknownBill');
     if (!dueDateOn(ledger.bill, payment.dueDate) && !ledger.payments.some(({ id }) => id === payment.id))
@@ -91,7 +96,8 @@ export class TypedRows {
     const { today, timestamp } = row.reader;
     const stored = match && this.ledgers.get(match.id);
     // A row that was imported before is as it was then, so it is the stored bill that has changed.
-    const update = stored && match.id !== bill.id ? updateFor(stored, bill, today) : undefined;
+    const saysManual = bill.autopayFrom === null && row.cell('autopay') !== undefined;
+    const update = stored && match.id !== bill.id ? updateFor(stored, bill, today, saysManual) : undefined;
     if (stored && !update) {
       this.draft.alreadyStored += 1;
       this.log.leaveOut(row, 'known');
@@ -131,11 +137,14 @@ export class TypedRows {
       this.log.attempt(run[0].row, () => {
         const bill = this.addRun(typed, run, known.get(typed));
         if (!bill) return;
-        for (const { row, payment } of run) {
+        for (const { row, payment, status, seriesDate } of run) {
           const listedId = row.whole('id');
           if (listedId)
             this.billsByListedId.set(listedId, this.billsByListedId.has(listedId) ? 'several' : bill);
           if (payment) this.log.attempt(row, () => this.addPayment({ ...payment, billId: bill.id }, row));
+          // A stored date is only settled by a payment, and that needs its day.
+          else if (status === 'paid' && bill.id !== typed.id && this.isOpen(bill.id, seriesDate))
+            this.log.attempt(row, () => row.fail('missing', 'paid_date'));
           else if (row !== run[0].row) this.log.leaveOut(row, 'sameBill');
         }
       });

@@ -133,6 +133,7 @@ const KEPT_BY_HEADER: Column[] = [
   'status',
   'state',
   'paid',
+  'autopay',
   'ends_on',
   'instalments',
 ];
@@ -163,7 +164,10 @@ export function possibleMeanings(file: FileColumn, kind: ListKind, words: Vocabu
     [cells.some((cell) => /^\d+ /.test(cell) && readCycle(cell, words)), ['instalments']],
     [isNamed('currency'), ['currency']],
     [isNamed('endsOn'), ['ends_on']],
-    [mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid')) && !mostly(isOneOf('no')), ['status']],
+    [
+      mostly(isOneOf('finished', 'paused', 'overdue', 'unpaid', 'paid')) && !mostly(isOneOf('no')),
+      ['status'],
+    ],
     [
       shareOf(cells, isOneOf('yes', 'no'), words) === 1 && !isNamed('reminders'),
       ['active', 'archived', 'paid', 'autopay'],
@@ -191,6 +195,10 @@ export function scoreOf(
     const hasIncome = allValues().some((cell) => words.meaningOf(cell, ['income', 'credit']));
     return isNamed && hasIncome ? SCORE.ownName : 0;
   }
+  // "Auto-renew" says that a contract goes on, and nothing of how it is paid.
+  if (column === 'autopay' && words.fit(header, 'renewal')) return 0;
+  if (column === 'paid_date' && words.means(header, 'paid') && shareOf(cells, mayBeDate, words) === 1)
+    return FIT.likely;
   if (fit === FIT.none && term !== 'name' && words.wholeFit(header, 'identifier')) return 0;
   if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
   if (cells.length === 0) return column === 'paid_date' ? fit : 0;

@@ -13,6 +13,7 @@ const NEAR_DAYS = 3 * 365;
 const TIME_OF_DAY =
   /[t ,]{1,5}\d\d?:\d\d(:\d\d(\.\d+)?)? ?([ap]m|z|[+-]\d\d:?\d\d)?( \((utc|\w{1,3}t)([+-][\d:]+)?\))?$/;
 const BRACKETS_AFTER = / ?\(([^\d()]+)\)$/;
+const WORD_AND_NUMBERED_DATE = /^([^\d\s,]+),? (\d+([-/.])\d+\3\d+)$/;
 const DAY_AND_MONTH = /^\d\d?(?:(\/)\d\d?|\.\d\d?\.)$/;
 const MONTH_AND_SHORT_YEAR = /(?<![\d./-])(\d\d?(?=[/-])|[^\d\s.,'/-]{3,})[ '/-]+(\d\d)(?![\d./-])/;
 const YEAR_FIRST = /^(\d{4}) ?[-/.年] ?(\d\d?) ?[-/.月] ?(\d\d?)[日.]?$|^(\d{4})(\d\d)(\d\d)$/;
@@ -47,7 +48,9 @@ function tidy(cell: string): string {
   const text =
     spaced.length > LONGEST_DATE ? '' : toPlainDigits(foldForSearch(spaced)).replace(TIME_OF_DAY, '');
   const [, remark] = BRACKETS_AFTER.exec(text) ?? [];
-  return remark && !isWeekday(remark) ? '' : text.replace(BRACKETS_AFTER, '');
+  if (remark && !isWeekday(remark)) return '';
+  const [, word = '', numbers] = WORD_AND_NUMBERED_DATE.exec(text) ?? [];
+  return numbers && isWeekday(word) ? numbers : text.replace(BRACKETS_AFTER, '');
 }
 
 function toDay(year = '', month = '', date = ''): Day | null {

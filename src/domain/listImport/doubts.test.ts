@@ -340,7 +340,7 @@ describe('a list’s only figures', () => {
   });
 });
 
-describe('autopay that has no column of its own', () => {
+describe('autopay', () => {
   const BILL = 'A 5.00 USD / 1 month, due 2027-04-05';
   const paidBy = (method: string) => `${HEADER},Payment method\nA,5,2027-04-05,Monthly,${method}`;
 
@@ -353,7 +353,106 @@ describe('autopay that has no column of its own', () => {
     expect(await billAfter(paidBy('not on autopay'), 'none')).toBe(BILL);
   });
 
+  it.each(['Auto/Manual', 'Auto?', 'DD/SO', 'Auto draft'])('is read under "%s"', async (header) => {
+    expect(await billAfter(`${HEADER},${header}\nA,5,2027-04-05,Monthly,Auto`)).toBe(`${BILL}, autopay`);
+  });
+
+  it('is not read from a renewal, or from a car', async () => {
+    expect(await billAfter(`${HEADER},Renewal\nA,5,2027-04-05,Monthly,Automatic`)).toBe(BILL);
+    expect(await billAfter(`${HEADER},Auto-renew\nA,5,2027-04-05,Monthly,Yes`, 'none')).toBe(BILL);
+    expect(await billAfter(`${HEADER}\nAuto,5,2027-04-05,Monthly`)).not.toContain('autopay');
+  });
+
+  it('is asked about where its column names a card', async () => {
+    expect(await billAfter(`${HEADER},Autopay\nA,5,2027-04-05,Monthly,Visa`, 'yes')).toBe(`${BILL}, autopay`);
+  });
+
   it('gives way to a column of its own', async () => {
     expect(await billAfter(`${HEADER},Autopay,Method\nA,5,2027-04-05,Monthly,No,Direct debit`)).toBe(BILL);
   });
+});
+
+describe('a date that may not be the next payment’s', () => {
+  const BILL = 'A 5.00 USD / 1 month';
+
+  it.each(['Renewal date', 'Expires', 'Gültig bis', '更新日'])(
+    'is asked about under "%s"',
+    async (header) => {
+      const text = `Bill,Amount,Repeat,${header}\nA,5,Monthly,2027-08-14`;
+      expect(await billAfter(text, 'due 2027-03-14')).toBe(`${BILL}, due 2027-03-14`);
+      expect(await billAfter(text, 'due 2027-03-14 2027-08-14')).toBe(
+        `${BILL}, due 2027-03-14, until 2027-08-14`,
+      );
+      expect(await billAfter(text, 'due 2027-08-14')).toBe(`${BILL}, due 2027-08-14`);
+    },
+  );
+
+  it('is not asked about when it is the repeat’s next date, or is headed as due', async () => {
+    expect(await billAfter('Bill,Amount,Repeat,Renews\nA,5,Yearly,2027-08-14')).toContain('due 2027-08-14');
+    expect(await billAfter('Bill,Amount,Repeat,Renews\nA,5,Monthly,2027-04-02')).toContain('due 2027-04-02');
+    expect(await billAfter(`${HEADER}\nA,5,2027-08-14,Monthly`)).toContain('due 2027-08-14');
+  });
+
+  it('keeps the 31st when it starts in a short month', async () => {
+    const { listed } = await reviewAfter(`${HEADER},Notes\nA,5,31st,Monthly,starts in June`, [
+      'due 2027-06-30',
+    ]);
+    expect(openDates(listed[0], { max: 2 }).map(({ dueDate }) => dueDate)).toEqual([
+      '2027-06-30',
+      '2027-07-31',
+    ]);
+  });
+
+  it('does not win unasked over a column of days', async () => {
+    const text = 'Bill,Amount,Repeat,Day,Renewal date\nA,5,Monthly,14th,2027-08-20';
+    expect(await billAfter(text, '3', 'none')).toBe(`${BILL}, due 2027-03-14`);
+  });
+
+  it('is asked about where the title names a later month', async () => {
+    const under = (title: string) => `${title}\n${HEADER}\nA,5,20th,Monthly`;
+    expect(await billAfter(under('April 2027 bills'), 'due 2027-04-20')).toBe(`${BILL}, due 2027-04-20`);
+    expect(await billAfter(under('March 2027 bills'))).toBe(`${BILL}, due 2027-03-20`);
+  });
+});
+
+it.each(['Term', 'Contract period', 'Laufzeit'])(
+  'asks whether "24 months" under "%s" is the repeat',
+  async (header) => {
+    const text = `Bill,Amount,Due,${header}\nA,5,2027-04-05,24 months`;
+    expect(await billAfter(text, '3')).toBe('A 5.00 USD / 24 month, due 2027-04-05');
+    expect(await billAfter(text, 'none', 'instalments', '1 month', 'instalments 24')).toBe(
+      'A 5.00 USD / 1 month, due 2027-04-05, 24 instalments',
+    );
+  },
+);
+
+it('asks about an end on the first date of a bill that repeats', async () => {
+  const text = `${HEADER},End date\nA,5,2027-04-05,Monthly,2027-04-05`;
+  expect(await billAfter(text, 'none')).toBe('A 5.00 USD / 1 month, due 2027-04-05');
+});
+
+it.each([
+  ['March', 'status'],
+  ['Notes', 'paid'],
+])('asks about "Paid" under "%s"', async (header, answer) => {
+  expect(await billAfter(`${HEADER},${header}\nA,5,2027-03-01,Monthly,Paid`, answer)).toContain(
+    'due 2027-04-01',
+  );
+});
+
+it('takes dates under "Paid" for the days of payments', async () => {
+  const text = `${HEADER},Paid\nA,5,2027-03-01,Monthly,2027-02-27`;
+  expect(await billAfter(text)).toBe('A 5.00 USD / 1 month, due 2027-04-01');
+  expect((await reviewOf(text)).additions.payments).toMatchObject([
+    { dueDate: '2027-03-01', paidDate: '2027-02-27' },
+  ]);
+});
+
+it.each([
+  [`${HEADER}\nA,$5 USD,Mon 4/5/2027,Monthly\nB,1,4/20/2027,Monthly`, 'A 5.00 USD / 1 month, due 2027-04-05'],
+  [`${HEADER}\nA,89.900,2027-04-05,Monthly\nB,1.200.000,2027-04-05,Monthly`, 'A 89900.00 USD'],
+  ['Concepto,Importe,Día de pago,Frecuencia\nA,5,20,Mensual', 'A 5.00 USD / 1 month, due 2027-03-20'],
+  [`${HEADER},Account #,Last 4\nA,5,2027-04-05,Monthly,123456,4421`, 'A 5.00 USD / 1 month, due 2027-04-05'],
+])('reads %j with no question', async (text, bill) => {
+  expect(await billAfter(text)).toContain(bill);
 });

@@ -1,7 +1,7 @@
 import { parseAmount, type Reading } from '../money/amount';
-import { decimalsOf } from '../money/currency';
+import { decimalsOf, isCurrency } from '../money/currency';
 import { toPlainDigits } from '../text/digits';
-import { currenciesOf } from './currencySpellings';
+import { canMean, currenciesOf } from './currencySpellings';
 import { namedCycle, type Cycle } from './repeatSpellings';
 import type { Vocabulary } from './vocabulary';
 
@@ -30,7 +30,9 @@ export function provenMarks(cells: Iterable<string>): DecimalMark[] {
   for (const cell of cells) {
     if (cell.length > LONGEST_AMOUNT) continue;
     const mark = /\d([.,])\d+\D*$/.exec(cell)?.[1] as DecimalMark | undefined;
-    if (mark && !EITHER_WAY.test(cell) && cell.indexOf(mark) === cell.lastIndexOf(mark)) marks.add(mark);
+    if (!mark || EITHER_WAY.test(cell)) continue;
+    if (cell.indexOf(mark) === cell.lastIndexOf(mark)) marks.add(mark);
+    else if (/\d([.,])\d{3}\1\d{3}\D*$/.test(cell)) marks.add(mark === '.' ? ',' : '.');
   }
   return [...marks];
 }
@@ -91,7 +93,9 @@ export function takeApart(cell: string, words: Vocabulary): Price | undefined {
   const signs = parts.filter((part) => !words.means(part, 'varies'));
   const isRough = signs.length < parts.length || /[~≈]/.test(start);
   const isNegative = /[−–-]/.test(start + end) || (!isRough && /^\(|^\D*\(.*\)$/.test(text));
-  return { figure, sign: signs.join(' ') || undefined, isNegative, isRough, cycle };
+  // In "$5 USD", the code says which dollar.
+  const code = signs.find((part) => isCurrency(part) && signs.every((other) => canMean(other, part)));
+  return { figure, sign: code ?? (signs.join(' ') || undefined), isNegative, isRough, cycle };
 }
 
 export function looksLikeAmount(cell: string, words: Vocabulary): boolean {

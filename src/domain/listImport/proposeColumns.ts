@@ -9,7 +9,7 @@ import {
   type Matchable,
 } from './columnScores';
 import { currenciesOf } from './currencySpellings';
-import { cycleInHeader } from './repeatSpellings';
+import { cycleInHeader, readDaysOfMonth } from './repeatSpellings';
 import { cellsIn, namedPositions, type Table } from './table';
 import { FIT, type Vocabulary } from './vocabulary';
 
@@ -102,6 +102,48 @@ function mayBeOtherMoney(header: string, words: Vocabulary): boolean {
   return words.fit(header, 'amount') ? words.fit(header, 'ending') > 0 : currenciesOf(header).length === 0;
 }
 
+/** In a list of bills, the columns whose best match could well mean something else. */
+function unsureMatches(
+  positions: Positions,
+  file: FileColumn[],
+  rivalsOf: (column: Matchable) => number[],
+  words: Vocabulary,
+): Matchable[] {
+  const headerOf = (column: Column): string => file[positions[column] ?? -1]?.header ?? '';
+  const cellsAt = (at = -1): string[] => file[at]?.cells ?? [];
+  const othersFor = (column: Matchable): number[] =>
+    rivalsOf(column).filter((at) => at !== positions[column]);
+  const hasTwins = (at?: number): boolean => new Set(cellsAt(at)).size < cellsAt(at).length;
+  const holdsDays = (at: number): boolean => cellsAt(at).every((cell) => readDaysOfMonth(cell, words));
+  const amount = headerOf('amount');
+  // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
+  const isWorkedOut = 'repeat_unit' in positions && cycleInHeader(amount, words);
+
+  const signs: [Matchable, unknown][] = [
+    // Under "Item" or "Description", the same few words on every row are more likely a group than names.
+    [
+      'name',
+      words.wholeFit(headerOf('name'), 'name') < FIT.whole &&
+        hasTwins(positions.name) &&
+        !rivalsOf('name').every(hasTwins),
+    ],
+    // "24 months" under "Term" or "Period" may be how long the bill lasts.
+    [
+      'repeat_unit',
+      words.wholeFit(headerOf('repeat_unit'), 'repeat') < FIT.whole &&
+        cellsAt(positions.repeat_unit).some((cell) => /^\d+ ?[^\dx×/]+$/.test(cell)),
+    ],
+    // Beside days of the month, a "Renewal date" may be the contract's.
+    [
+      'first_due_date',
+      words.fit(headerOf('first_due_date'), 'renewal') && othersFor('first_due_date').some(holdsDays),
+    ],
+    ['amount', (isWorkedOut || !words.wholeFit(amount, 'amount')) && rivalsOf('amount').length > 1],
+    ['amount', mayBeOtherMoney(amount, words)],
+  ];
+  return signs.flatMap(([column, isFound]) => (isFound ? column : []));
+}
+
 /** Adds the doubts that no tie shows. */
 function addDoubts(
   { positions, doubts }: Assignment,
@@ -115,10 +157,14 @@ function addDoubts(
   const doubt = (column: Matchable, among = candidates(column)): unknown =>
     among.length > 0 && !doubts.has(column) && doubts.set(column, among);
 
+  const [name] = REQUIRED[kind];
   const isFree = (at: number): boolean => !Object.values(positions).includes(at);
-  const hasTwins = (at = -1): boolean => new Set(file[at]?.cells).size < (file[at]?.cells.length ?? 0);
+  // "Account" may hold names, but no figure under it is an amount or a date.
+  const isAside = (at: number): boolean => words.wholeFit(file[at]?.header ?? '', 'identifier') > 0;
   const rivalsOf = (column: Matchable): number[] =>
-    candidates(column).filter((at) => isFree(at) || at === positions[column]);
+    candidates(column).filter(
+      (at) => (isFree(at) && (column === name || !isAside(at))) || at === positions[column],
+    );
 
   // As a list's only date, "Fecha de pago" is when to pay.
   if (
@@ -130,21 +176,13 @@ function addDoubts(
     delete positions.paid_date;
   }
 
-  const [name] = REQUIRED[kind];
   for (const column of REQUIRED[kind])
     if (isMissing(column, positions)) doubt(column, column === name ? candidates(name) : rivalsOf(column));
   const fit = words.wholeFit(headerOf(name), 'name');
   // Text that is merely left over, such as "Account", is taken for the name only where a name would stand.
   if (name in positions && fit === FIT.none && candidates(name)[0] !== positions[name]) doubt(name);
-  if (kind === 'payments') return;
-  // Under "Item" or "Description", the same few words on every row are more likely a group than names.
-  const hasBetterNames = rivalsOf(name).some((at) => !hasTwins(at));
-  if (fit < FIT.whole && hasTwins(positions.name) && hasBetterNames) doubt(name, rivalsOf(name));
-  const header = headerOf('amount');
-  // Beside a column of repeats, "Monthly cost" may be a yearly price divided by twelve.
-  const isWorkedOut = 'repeat_unit' in positions && cycleInHeader(header, words);
-  const hasRivals = (isWorkedOut || !words.wholeFit(header, 'amount')) && rivalsOf('amount').length > 1;
-  if (hasRivals || mayBeOtherMoney(header, words)) doubt('amount', rivalsOf('amount'));
+  if (kind === 'bills')
+    for (const column of unsureMatches(positions, file, rivalsOf, words)) doubt(column, rivalsOf(column));
 }
 
 /** Gives each column of a list to what its header and its values fit best. */

@@ -6,7 +6,7 @@ import { toPlainDigits } from '../text/digits';
 import { readDate } from './dateSpellings';
 import { PART_OF_WHOLE } from './numberSpellings';
 import { readCurrency } from './readCurrency';
-import { readSeries } from './readSeries';
+import { readSeries, type ListedSeries } from './readSeries';
 import { statedStatus, type Status } from './readStatus';
 import type { Row } from './row';
 
@@ -50,10 +50,12 @@ function readInstalmentNumber(row: Row): Partial<BillRecord> {
   return !row.isExported && total === 0 && /\p{L}/u.test(cell) ? { instalments: null } : {};
 }
 
-/** Such as "Dec 2027" or "Ongoing", which are left to `withRemarks` too. */
-function hasEndInWords(row: Row): boolean {
+/** Such as "Dec 2027", "Ongoing", or the first date again, as a calendar has it. These are left to `withRemarks` too. */
+function hasUnclearEnd(row: Row, { firstDueDate, repeatUnit }: ListedSeries): boolean {
   const cell = row.cell('ends_on') ?? '';
-  return !row.isExported && /\p{L}/u.test(cell) && readDate(cell, []) === null;
+  if (row.isExported) return false;
+  if (/\p{L}/u.test(cell) && readDate(cell, []) === null) return true;
+  return repeatUnit !== 'once' && row.date('ends_on') === firstDueDate;
 }
 
 /**
@@ -83,7 +85,7 @@ export function readLooseBill(
     createdAt,
     updatedAt: row.timestamp('updated_at') ?? createdAt,
     ...readInstalmentNumber(row),
-    ...(hasEndInWords(row) && { endsOn: null }),
+    ...(hasUnclearEnd(row, series) && { endsOn: null }),
   };
   return readBill(row, known, { ...series, amount, currency });
 }

@@ -9,6 +9,7 @@ import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
 import { readLooseBill } from './readBill';
+import { withMeantFirstDate } from './readFirstDate';
 import { readHeading } from './readHeading';
 import { withMeantPrice } from './readPrice';
 import { instalmentsPaid, withRemarks } from './readRemarks';
@@ -133,7 +134,7 @@ export function readListedBill(row: Row, id: string, hasNegatives: boolean): Lis
   const status = readStatus(row);
   const read = readLooseBill(row, id, { ignoresSign, status });
   const bill = {
-    ...(status === 'finished' ? read : withMeantPrice(row, withRemarks(row, read))),
+    ...(status === 'finished' ? read : withMeantPrice(row, withRemarks(row, withMeantFirstDate(row, read)))),
     varies: read.varies || Boolean(price?.isRough),
     autopayFrom: read.autopayFrom ?? (isOnAutopay(row) ? today : null),
     pausedOn: read.pausedOn ?? (row.isYes('active') === false ? today : null),

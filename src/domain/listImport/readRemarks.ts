@@ -2,15 +2,8 @@
 // "first Monday". None of it is taken as read. The person is shown what it could mean, and chooses.
 import type { BillRecord } from '../bills/bill';
 import { withLastPeriod } from '../bills/periods';
-import {
-  countsInMonths,
-  keepsOwnDay,
-  LAST_OF_MONTH,
-  MAX_NTH_WEEKDAY,
-  stepOf,
-  type Repeat,
-} from '../bills/repeat';
-import { canStartOn } from '../bills/series';
+import { countsInMonths, keepsOwnDay, LAST_OF_MONTH, MAX_NTH_WEEKDAY, stepOf } from '../bills/repeat';
+import { canStartOn, type Series } from '../bills/series';
 import { lastPeriod, MAX_INSTALMENTS, type Period } from '../bills/timeline';
 import {
   addMonths,
@@ -33,13 +26,18 @@ import type { Remark, Row } from './row';
 import { FIT, type Term, type Vocabulary } from './vocabulary';
 
 type MeantTerms = Partial<
-  Pick<BillRecord, 'endsOn' | 'instalments'> & Pick<Repeat, 'repeatEvery' | 'months' | 'weekdayOfMonth'>
+  Pick<BillRecord, 'endsOn' | 'instalments'> &
+    Pick<Series, 'firstDueDate' | 'repeatEvery' | 'months' | 'weekdayOfMonth'>
 >;
 
-/** A reading is `until 2027-06-30`, `instalments 6`, `months 2 5 8 11`, or `weekday 1 5` for the first Friday. */
+/**
+ * A reading is `until 2027-06-30`, `instalments 6`, `months 2 5 8 11`, `weekday 1 5` for the first Friday,
+ * or `due 2027-03-14`, which a last day may follow.
+ */
 export function termsOfReading(reading: string): MeantTerms {
   const [kind, ...values] = reading.split(' ');
   const [first = 0, second = 0] = values.map(Number);
+  if (kind === 'due') return { firstDueDate: values[0], endsOn: values[1] };
   if (kind === 'until') return { endsOn: values[0] };
   if (kind === 'instalments') return { instalments: first };
   if (kind === 'months') return { repeatEvery: 1, months: values.map(Number) };

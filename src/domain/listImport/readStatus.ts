@@ -2,6 +2,7 @@ import { STATUS_TERMS } from './columnScores';
 import { NONE } from './questions';
 import { readHeading } from './readHeading';
 import type { Row } from './row';
+import { FIT } from './vocabulary';
 
 export type Status = (typeof STATUS_TERMS)[number];
 
@@ -25,6 +26,14 @@ export function statedStatus(row: Row): Status | undefined {
   return (hasStopped ? undefined : mentionedStop(row)) ?? stated;
 }
 
+const isNotedAsPaid = (row: Row): boolean =>
+  row
+    .remarks()
+    .some(
+      ({ text }) =>
+        row.reader.words.means(text, 'paid') && row.askWord('notes', text, [NONE, 'paid']) !== NONE,
+    );
+
 /** All that a typed row says of where its bill stands, of which the weightiest counts. */
 export function readStatus(row: Row): Status | undefined {
   const stated = statedStatus(row);
@@ -33,7 +42,8 @@ export function readStatus(row: Row): Status | undefined {
   const answer = row.reader.words.meaningOf(row.cell('paid') ?? '', ['yes', 'no']);
   const ticked = answer ? (answer === 'yes' ? 'paid' : 'unpaid') : row.meaning('paid', PAID_TERMS);
   if (ticked) return ticked;
-  return stated !== 'unpaid' && row.cell('paid_date') !== undefined ? 'paid' : stated;
+  if (stated !== 'unpaid' && row.cell('paid_date') !== undefined) return 'paid';
+  return stated ?? (isNotedAsPaid(row) ? 'paid' : undefined);
 }
 
 /** Its own column decides. Any other cell may say so, as "Payment method: Direct debit" does. */
@@ -42,9 +52,18 @@ export function isOnAutopay(row: Row): boolean {
   const own = row.cell('autopay');
   if (statedStatus(row) === 'autopay') return true;
   if (own !== undefined) return words.means(own, 'autopay') || row.isYes('autopay') === true;
-  const mentions = row.remarks().filter(({ text }) => words.fit(text, 'autopay') > 0);
+  // A bill named "Auto" is for a car, and a renewal that is "Automatic" may be paid by hand.
+  const mentions = row
+    .remarks()
+    .filter(
+      ({ column, header, text }) =>
+        words.fit(text, 'autopay') >= FIT.likely &&
+        !words.fit(header, 'renewal') &&
+        !(column === 'name' && words.means(text, 'autopay')),
+    );
   // Among other words, it may be "not on autopay".
   return mentions.some(
-    ({ text }) => words.means(text, 'autopay') || row.askWord('autopay', text, [NONE, 'autopay']) !== NONE,
+    ({ text }) =>
+      words.sureMeaningOf(text, ['autopay']) || row.askWord('autopay', text, [NONE, 'autopay']) !== NONE,
   );
 }

@@ -408,3 +408,17 @@ describe('payments', () => {
     expect(additions.payments).toHaveLength(1);
   });
 });
+
+it.each([
+  ['No', 'Yes', true],
+  ['Yes', 'No', false],
+])('updates a stored bill whose autopay went from %s to %s', async (before, after, isOn) => {
+  const ledger = await openLedger(TODAY);
+  const text = (cell: string) => `${HEADER},autopay\nPhone,80,2027-03-20,${cell}`;
+  await importInto(ledger, { text: text(before) }, MONTHLY);
+  const { key } = (await review(ledger, { text: text(after) }, MONTHLY)).questions.find(
+    (each) => !each.answer,
+  )!;
+  await importInto(ledger, { text: text(after) }, { ...MONTHLY, [key]: 'update' });
+  expect((await ledger.listBills()).map(({ autopayFrom }) => autopayFrom !== null)).toEqual([isOn]);
+});

@@ -42,16 +42,23 @@ function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
     ...(hasNewRepeat && { repeat: repeatOf(next) }),
     ...((hasNewRepeat || !isKnownDate) && isDay(coming) && { nextDate: coming }),
     ...newEnd(stored, typed, today),
+    ...(typed.autopayFrom !== null && bill.autopayFrom === null && { autopay: 'fromToday' }),
   };
 }
 
 /** Undefined when the row says nothing new. */
-export function updateFor(stored: BillLedger, typed: BillRecord, today: Day): LedgerRule | undefined {
+export function updateFor(
+  stored: BillLedger,
+  typed: BillRecord,
+  today: Day,
+  saysManual: boolean,
+): LedgerRule | undefined {
   const { bill } = stored;
   if (isFinished(billOf({ bill: typed, payments: [] }), today) && lastPeriod(typed).repeatUnit !== 'once')
     return isFinished(billOf(stored), today) ? undefined : editBill({ endsOn: today });
 
   const terms = newTerms(stored, typed, today);
+  if (saysManual && bill.autopayFrom !== null) terms.autopay = 'off';
   const pauses = typed.pausedOn !== null && bill.pausedOn === null;
   const hasOtherNotes = typed.notes !== '' && bill.notes !== '' && typed.notes !== bill.notes;
   if (Object.keys(terms).length === 0 && !pauses && !hasOtherNotes) return undefined;

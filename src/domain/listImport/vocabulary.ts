@@ -22,6 +22,8 @@ export type Term =
   | 'endsOn'
   | 'instalments'
   | 'ending'
+  | 'renewal'
+  | 'starting'
   | 'except'
   | 'identifier'
   | 'noticePeriod'

@@ -7,7 +7,8 @@ import { SheetInput } from '@/components/overlay/SheetInput';
 import { Text } from '@/components/Text';
 import type { Question } from '@/domain/listImport/questions';
 import { useLocale } from '@/i18n/LocaleProvider';
-import { causeText, excerpt } from './importProblemText';
+import { excerpt } from './columnNames';
+import { causeText } from './importProblemText';
 import { firstFew, wordingOf } from './questionWording';
 
 interface QuestionProps {

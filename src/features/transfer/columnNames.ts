@@ -1,7 +1,12 @@
 import type { Matchable } from '@/domain/listImport/columnScores';
 import type { Table } from '@/domain/listImport/table';
 import type { Locale } from '@/i18n/locale';
-import { excerpt } from './importProblemText';
+
+const VALUE_SHOWN = 60;
+
+/** Enough of a cell to find it by. */
+export const excerpt = (cell: string): string =>
+  cell.length > VALUE_SHOWN ? `${[...cell.slice(0, VALUE_SHOWN + 1)].slice(0, -1).join('')}…` : cell;
 
 const KEYS = {
   name: 'field.name',
@@ -29,6 +34,8 @@ const KEYS = {
   instalments: 'importField.instalments',
   reminder_days: 'reminders.title',
 } as const satisfies Record<Matchable, string>;
+
+export const isMatchable = (column?: string): column is Matchable => column !== undefined && column in KEYS;
 
 /** What the app uses a column for. */
 export const meaningName = ({ t }: Locale, column: Matchable): string => t(KEYS[column]);

@@ -12,7 +12,7 @@ import type { Repayment } from '@/domain/splits/repayment';
 import { breakDown, type Split } from '@/domain/splits/split';
 import type { Locale } from '@/i18n/locale';
 import { categoryName, nameOrNumber } from '@/i18n/phrases';
-import { excerpt } from './importProblemText';
+import { excerpt } from './columnNames';
 import { firstFew } from './questionWording';
 
 const present = (lines: (string | false | null)[]): string[] => lines.flatMap((line) => line || []);

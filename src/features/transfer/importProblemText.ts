@@ -2,12 +2,7 @@ import type { Cause, ImportProblem } from '@/domain/csv/importError';
 import { MAX_IMPORT_MEGABYTES } from '@/domain/csv/limits';
 import type { Locale } from '@/i18n/locale';
 import { amountProblemText, refusalText } from '@/i18n/phrases';
-
-const VALUE_SHOWN = 60;
-
-/** Enough of a cell to find it by. */
-export const excerpt = (cell: string): string =>
-  cell.length > VALUE_SHOWN ? `${[...cell.slice(0, VALUE_SHOWN + 1)].slice(0, -1).join('')}…` : cell;
+import { excerpt, isMatchable, meaningName } from './columnNames';
 
 export function causeText(locale: Locale, cause: Cause): string {
   const { t, format } = locale;
@@ -44,10 +39,12 @@ export function causeText(locale: Locale, cause: Cause): string {
 /** Where the problem is, and what would be accepted. */
 export function importProblemText(
   locale: Locale,
-  { file, row, column, value, cause }: ImportProblem,
+  { file, row, column, field, value, cause }: ImportProblem,
 ): { place: string; cause: string } {
   const { t, format } = locale;
-  const [name, shown] = [column && excerpt(column), value && excerpt(value)];
+  // Where the file has no header for it, the app's own name says which value is meant.
+  const ownName = isMatchable(field) ? meaningName(locale, field) : undefined;
+  const [name, shown] = [column ? excerpt(column) : ownName, value && excerpt(value)];
   const cell = name && shown ? t('common.nameAndValue', { name, value: shown }) : (name ?? shown);
   const parts = [file, row === undefined ? undefined : t('transfer.row', { number: row }), cell];
   return { place: format.facts(...parts), cause: causeText(locale, cause) };

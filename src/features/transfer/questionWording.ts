@@ -10,8 +10,7 @@ import { importWords } from '@/i18n/importWords';
 import type { Locale } from '@/i18n/locale';
 import { pastDatesWording } from '@/i18n/pastDatesWording';
 import { offsetName } from '@/i18n/phrases';
-import { firstValue, headerName, meaningName } from './columnNames';
-import { excerpt } from './importProblemText';
+import { excerpt, firstValue, headerName, meaningName } from './columnNames';
 
 export interface Wording {
   title: string;
@@ -45,12 +44,16 @@ const ANSWERS = {
   settles: 'payment.rest.settles',
 } as const;
 
-/** One of those, an end, a rule for dates, a repeat, or days of reminders. */
+/** One of those, a first date, an end, a rule for dates, a repeat, or days of reminders. */
 function answerName(locale: Locale, option: string): string {
   const { t, format } = locale;
   if (option in ANSWERS) return t(ANSWERS[option as keyof typeof ANSWERS]);
-  const { endsOn, instalments, ...rules } = termsOfReading(option);
-  if (endsOn) return t('schedule.until', { date: format.dayWithYear(endsOn) });
+  const { firstDueDate, endsOn, instalments, ...rules } = termsOfReading(option);
+  const due =
+    firstDueDate &&
+    t('common.nameAndValue', { name: t('field.nextDueDate'), value: format.dayWithYear(firstDueDate) });
+  const until = endsOn && t('schedule.until', { date: format.dayWithYear(endsOn) });
+  if (due ?? until) return format.facts(due, until);
   if (instalments) return t('schedule.instalments', { count: instalments });
   if (rules.months ?? rules.weekdayOfMonth)
     return repeatParts(locale, repeatOf({ repeatUnit: 'month', repeatEvery: 1, ...rules })).at(-1) ?? '';
