@@ -17,9 +17,9 @@ import { readListedBill, type LeftOutReason, type ListedBill } from './readListe
 import { createBillFinder, readLoosePayment } from './readPayment';
 import { askInstalmentsLeft } from './readRemarks';
 import type { Row } from './row';
-import { billOfRun, findRuns, runOfOne, type Run } from './sameBill';
+import { billOfRun, findRuns, runOfOne, type Run, type RunRow } from './sameBill';
 import { TypedPayments } from './TypedPayments';
-import { updateFor } from './updateBill';
+import { startsAgain, updateFor } from './updateBill';
 import { FIT } from './vocabulary';
 
 /** Where the rows that are not imported are accounted for. */
@@ -57,9 +57,12 @@ export class TypedRows {
     return new Map([...this.ledgers].map(([id, { bill }]) => [id, bill]));
   }
 
-  private isOpen(billId: string, day: Day): boolean {
-    const ledger = this.ledgers.get(billId);
-    return ledger !== undefined && openDateOn(billOf(ledger), day) !== undefined;
+  /** Refuses what a row says of a stored date but cannot bring about. Only a payment, with its day, settles one. */
+  private checkStatus(billId: string, { row, status, seriesDate }: RunRow): void {
+    const ledger = this.ledgers.get(billId) ?? row.fail('unknownBill');
+    if (status === 'paid' && openDateOn(billOf(ledger), seriesDate)) row.fail('missing', 'paid_date');
+    if (status === 'overdue' && !dueDateOn(ledger.bill, seriesDate))
+      row.fail('notADueDate', 'first_due_date');
   }
 
   private addPayment(payment: Payment, row: Row): void {
@@ -96,15 +99,16 @@ export class TypedRows {
     const { today, timestamp } = row.reader;
     const stored = match && this.ledgers.get(match.id);
     // A row that was imported before is as it was then, so it is the stored bill that has changed.
-    const saysManual = bill.autopayFrom === null && row.cell('autopay') !== undefined;
-    const update = stored && match.id !== bill.id ? updateFor(stored, bill, today, saysManual) : undefined;
-    if (stored && !update) {
+    const changed = match?.id === bill.id ? undefined : stored;
+    const isRestart = changed && startsAgain(changed, bill, today);
+    const update = changed && !isRestart ? updateFor(changed, bill, run[0]) : undefined;
+    if (stored && !update && !isRestart) {
       this.draft.alreadyStored += 1;
       this.log.leaveOut(row, 'known');
       return stored.bill;
     }
 
-    const options = ['update', 'separate', 'leaveOut'];
+    const options = [...(update ? ['update'] : []), 'separate', 'leaveOut'];
     const answer = stored && row.ask(`update-${bill.id}`, { topic: 'update', stored: stored.bill }, options);
     if (answer === 'leaveOut') return void this.log.leaveOut(row, 'chosen');
     const ledger =
@@ -137,15 +141,15 @@ export class TypedRows {
       this.log.attempt(run[0].row, () => {
         const bill = this.addRun(typed, run, known.get(typed));
         if (!bill) return;
-        for (const { row, payment, status, seriesDate } of run) {
+        for (const listedRow of run) {
+          const { row, payment } = listedRow;
           const listedId = row.whole('id');
           if (listedId)
             this.billsByListedId.set(listedId, this.billsByListedId.has(listedId) ? 'several' : bill);
           if (payment) this.log.attempt(row, () => this.addPayment({ ...payment, billId: bill.id }, row));
-          // A stored date is only settled by a payment, and that needs its day.
-          else if (status === 'paid' && bill.id !== typed.id && this.isOpen(bill.id, seriesDate))
-            this.log.attempt(row, () => row.fail('missing', 'paid_date'));
           else if (row !== run[0].row) this.log.leaveOut(row, 'sameBill');
+          if (!payment && bill.id !== typed.id)
+            this.log.attempt(row, () => this.checkStatus(bill.id, listedRow));
         }
       });
     this.putPayments();

@@ -37,6 +37,7 @@ it.each([
   ['premier lundi du mois', 'weekday 1 1', 'on weekday 1 1'],
   ['6 payments left', 'instalments 6', '6 instalments'],
   ['for 2 years', 'instalments 24', '24 instalments'],
+  ['ends 8/31', 'until 2027-08-31', 'until 2027-08-31'],
   ['ends Dec', 'until 2027-12-31', 'until 2027-12-31'],
   ['until Feb', 'until 2028-02-29', 'until 2028-02-29'],
   ['until June 2029', 'until 2029-06-30', 'until 2029-06-30'],
@@ -331,9 +332,12 @@ describe('a sheet with several tables', () => {
 describe('a list’s only figures', () => {
   const under = (header: string) => understood(`Bill,${header},Due,Repeat\nA,4200,2027-04-05,Monthly`);
 
-  it.each(['Balance', 'Limit', 'Amount left', 'Restschuld'])('are asked about under "%s"', async (header) => {
-    expect(await under(header)).toContain('? 0-bills-amount: 1');
-  });
+  it.each(['Balance', 'Limit', 'Amount left', 'Restschuld', 'Total owed', 'Loan amount', 'Amount to save'])(
+    'are asked about under "%s"',
+    async (header) => {
+      expect(await under(header)).toContain('? 0-bills-amount: 1');
+    },
+  );
 
   it.each(['$', 'USD', 'Monthly', 'EMI', 'Bill amount'])('are the amounts under "%s"', async (header) => {
     expect(await under(header)).toEqual(['A 4200.00 USD / 1 month, due 2027-04-05']);
@@ -365,6 +369,15 @@ describe('autopay', () => {
 
   it('is asked about where its column names a card', async () => {
     expect(await billAfter(`${HEADER},Autopay\nA,5,2027-04-05,Monthly,Visa`, 'yes')).toBe(`${BILL}, autopay`);
+  });
+
+  it.each([
+    `Direct debits\n${HEADER}\nA,5,2027-04-05,Monthly`,
+    'Bill,Amount,Direct debit date,Repeat\nA,5,2027-04-05,Monthly',
+    `${HEADER},Autopay account\nA,5,2027-04-05,Monthly,Checking`,
+    paidBy('autopay?'),
+  ])('is asked about in %j', async (text) => {
+    expect(await billAfter(text, 'autopay')).toBe(`${BILL}, autopay`);
   });
 
   it('gives way to a column of its own', async () => {

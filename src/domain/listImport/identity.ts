@@ -47,7 +47,7 @@ const hasTermsOf = ({ periods }: BillRecord, typed: BillRecord): boolean => {
   );
 };
 
-/** Pairs typed bills with known ones: by id, then by name, price and first date, then by name. No known bill stands for two. */
+/** Pairs typed bills with known ones: by id, by name, price and first date, by name, and last by a name's start with the price and date. No known bill stands for two. */
 export function findKnown(
   typed: readonly BillRecord[],
   known: ReadonlyMap<string, BillRecord>,
@@ -55,6 +55,8 @@ export function findKnown(
   const pairs = new Map<BillRecord, BillRecord>();
   const claimed = new Set<BillRecord>();
   const byName = groupBy(typed.length > 0 ? known.values() : [], ({ name }) => foldForSearch(name));
+  const startOf = ({ name }: BillRecord): string => foldForSearch(name).slice(0, 4);
+  const byStart = groupBy([...byName.values()].flat(), startOf);
 
   const namesake = (bill: BillRecord, fits: (other: BillRecord) => boolean): BillRecord | undefined =>
     byName.get(foldForSearch(bill.name))?.find((other) => !claimed.has(other) && fits(other));
@@ -65,6 +67,8 @@ export function findKnown(
     (bill) => namesake(bill, (other) => hasTermsOf(other, bill)),
     (bill) => namesake(bill, (other) => other.notes === bill.notes),
     (bill) => namesake(bill, () => true),
+    // "Electric" may have become "Electricity".
+    (bill) => byStart.get(startOf(bill))?.find((other) => !claimed.has(other) && hasTermsOf(other, bill)),
   ];
   for (const find of ways)
     for (const bill of typed) {

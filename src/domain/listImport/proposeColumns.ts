@@ -11,7 +11,7 @@ import {
 import { currenciesOf } from './currencySpellings';
 import { cycleInHeader, readDaysOfMonth } from './repeatSpellings';
 import { cellsIn, namedPositions, type Table } from './table';
-import { FIT, type Vocabulary } from './vocabulary';
+import { FIT, wordsOfHeader, type Vocabulary } from './vocabulary';
 
 export interface Proposal {
   positions: Positions;
@@ -96,10 +96,17 @@ function assign(file: FileColumn[], matches: Match[], positions: Positions): Ass
   return { positions, doubts };
 }
 
-/** "Balance" and "Amount left" may be a whole debt, even over a list's only figures. "EUR" and "Monthly" may not. */
+/** What may stand in a header over plain amounts, as in "Est. bill amount due". */
+const AROUND_AMOUNT = ['amount', 'name', 'dueDate', 'next', 'varies', 'paid', 'each'] as const;
+
+/** With a word that is not known, as in "Balance", "Total owed" or "Amount to save", the figures may be no payment's. */
 function mayBeOtherMoney(header: string, words: Vocabulary): boolean {
-  if (header === '' || words.wholeFit(header, 'amount') || cycleInHeader(header, words)) return false;
-  return words.fit(header, 'amount') ? words.fit(header, 'ending') > 0 : currenciesOf(header).length === 0;
+  if (words.wholeFit(header, 'amount') || cycleInHeader(header, words)) return false;
+  const isKnown = (word: string): boolean =>
+    AROUND_AMOUNT.some((term) => words.fit(word, term)) ||
+    currenciesOf(word).length > 0 ||
+    /^cents?$/.test(word);
+  return !wordsOfHeader(header).every(isKnown);
 }
 
 /** In a list of bills, the columns whose best match could well mean something else. */
@@ -140,6 +147,8 @@ function unsureMatches(
     ],
     ['amount', (isWorkedOut || !words.wholeFit(amount, 'amount')) && rivalsOf('amount').length > 1],
     ['amount', mayBeOtherMoney(amount, words)],
+    // Such as "Autopay available".
+    ['autopay', 'autopay' in positions && !words.wholeFit(headerOf('autopay'), 'autopay')],
   ];
   return signs.flatMap(([column, isFound]) => (isFound ? column : []));
 }

@@ -3,7 +3,7 @@ import { NONE } from './questions';
 import { cycleInHeader, spellCycle, USUAL_REPEATS } from './repeatSpellings';
 import type { Row } from './row';
 
-const OTHER_MEANINGS = ['paid', 'overdue', 'paused', 'finished', 'income'];
+const OTHER_MEANINGS = ['paid', 'overdue', 'paused', 'finished', 'autopay', 'income'];
 
 /** What the person says that the heading above a row means: a repeat, a status, income or nothing. */
 export function readHeading(row: Row): string | undefined {

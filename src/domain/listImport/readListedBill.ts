@@ -8,12 +8,13 @@ import { isFilled } from '../csv/rows';
 import { outcomeOf, type Payment } from '../payments/payment';
 import { PAYMENT_DEFAULTS } from '../records/paymentFields';
 import type { Column } from './columns';
+import { isOnAutopay } from './readAutopay';
 import { readLooseBill } from './readBill';
 import { withMeantFirstDate } from './readFirstDate';
 import { readHeading } from './readHeading';
 import { withMeantPrice } from './readPrice';
 import { instalmentsPaid, withRemarks } from './readRemarks';
-import { isOnAutopay, readStatus, type Status } from './readStatus';
+import { readStatus, type Status } from './readStatus';
 import type { Reader, Row } from './row';
 import type { Term } from './vocabulary';
 

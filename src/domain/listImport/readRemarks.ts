@@ -18,7 +18,14 @@ import {
 import { LAST } from '../calendar/weekend';
 import { parseWholeNumber, toPlainDigits } from '../text/digits';
 import { foldForSearch } from '../text/text';
-import { monthsIn, namesWeekday, readDate, readDateWithoutYear, readShortMonth } from './dateSpellings';
+import {
+  monthsIn,
+  namesWeekday,
+  readDate,
+  readDateWithoutYear,
+  readShortMonth,
+  withYear,
+} from './dateSpellings';
 import { PART_OF_WHOLE } from './numberSpellings';
 import { NONE } from './questions';
 import { readCycle, TIMES } from './repeatSpellings';
@@ -59,11 +66,11 @@ const NUMBERED_DATE = /\d\d?[./-]\d\d?[./-]\d{2,4}|\d{4}[./年-]\d\d?[./月-]\d\
 function lastDaysIn(text: string, from: Day): Day[] {
   // From the word before its first number on, which may be the month.
   const spelled = NUMBERED_DATE.exec(text)?.[0] ?? text.replace(/^\D*?(?=\S+ \d|\d)/, '');
+  const dated = withYear(/(?<![\d/])\d\d?\/\d\d?$/.exec(spelled)?.[0] ?? spelled, from);
   const month = readShortMonth(text, from);
   const dates = [
     month && lastDayOf(month),
-    readDate(spelled, ['dayFirst']),
-    readDate(spelled, ['monthFirst']),
+    ...(['dayFirst', 'monthFirst'] as const).map((order) => readDate(dated, [order])),
     readDateWithoutYear(spelled, addMonths(from, 6)),
   ];
   const days = dates.filter((date): date is Day => isDay(date ?? ''));

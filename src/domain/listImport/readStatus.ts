@@ -2,7 +2,6 @@ import { STATUS_TERMS } from './columnScores';
 import { NONE } from './questions';
 import { readHeading } from './readHeading';
 import type { Row } from './row';
-import { FIT } from './vocabulary';
 
 export type Status = (typeof STATUS_TERMS)[number];
 
@@ -44,26 +43,4 @@ export function readStatus(row: Row): Status | undefined {
   if (ticked) return ticked;
   if (stated !== 'unpaid' && row.cell('paid_date') !== undefined) return 'paid';
   return stated ?? (isNotedAsPaid(row) ? 'paid' : undefined);
-}
-
-/** Its own column decides. Any other cell may say so, as "Payment method: Direct debit" does. */
-export function isOnAutopay(row: Row): boolean {
-  const { words } = row.reader;
-  const own = row.cell('autopay');
-  if (statedStatus(row) === 'autopay') return true;
-  if (own !== undefined) return words.means(own, 'autopay') || row.isYes('autopay') === true;
-  // A bill named "Auto" is for a car, and a renewal that is "Automatic" may be paid by hand.
-  const mentions = row
-    .remarks()
-    .filter(
-      ({ column, header, text }) =>
-        words.fit(text, 'autopay') >= FIT.likely &&
-        !words.fit(header, 'renewal') &&
-        !(column === 'name' && words.means(text, 'autopay')),
-    );
-  // Among other words, it may be "not on autopay".
-  return mentions.some(
-    ({ text }) =>
-      words.sureMeaningOf(text, ['autopay']) || row.askWord('autopay', text, [NONE, 'autopay']) !== NONE,
-  );
 }

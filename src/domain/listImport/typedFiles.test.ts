@@ -422,3 +422,78 @@ it.each([
   await importInto(ledger, { text: text(after) }, { ...MONTHLY, [key]: 'update' });
   expect((await ledger.listBills()).map(({ autopayFrom }) => autopayFrom !== null)).toEqual([isOn]);
 });
+
+describe('a sheet that is imported again with a change', () => {
+  const TOP = 'Bill,Amount,Due,Repeat,Status,Autopay';
+
+  async function reviewChange(before: string, after: string) {
+    const ledger = await openLedger(TODAY);
+    await importInto(ledger, { text: `${TOP}\n${before}` });
+    const texts = { text: `${TOP}\n${after}` };
+    return { ledger, texts, ...(await review(ledger, texts)) };
+  }
+
+  it.each([
+    [
+      'Zed,40,2027-03-15,Monthly,,',
+      'Zed,40,2027-06-15,Monthly,,',
+      'update',
+      ['Zed 40.00 USD / 1 month, due 2027-06-15'],
+    ],
+    [
+      'Zed,40,2027-03-15,Monthly,,',
+      'Zed,40,2027-06-20,Monthly,,',
+      'update',
+      ['Zed 40.00 USD / 1 month, due 2027-06-20'],
+    ],
+    [
+      'Zeds,40,15,Monthly,,',
+      'Zeds Plus,40,15,Monthly,,',
+      'update',
+      ['Zeds Plus 40.00 USD / 1 month, due 2027-03-15'],
+    ],
+    [
+      'Zed,40,15,Monthly,,x',
+      'Zed,40,15,Monthly,,\nOther,1,15,Monthly,Cancelled,x',
+      'update',
+      ['Zed 40.00 USD / 1 month, due 2027-03-15'],
+    ],
+    [
+      'Zed,40,15,Monthly,Paused,',
+      'Zed,40,15,Monthly,Active,',
+      'update',
+      ['Zed 40.00 USD / 1 month, due 2027-03-15'],
+    ],
+    [
+      'Zed,40,15,Monthly,Cancelled,',
+      'Zed,40,15,Monthly,Active,',
+      'separate',
+      ['Zed 40.00 USD / 1 month, due 2027-03-15'],
+    ],
+  ])('asks when %j becomes %j', async (before, after, answer, bills) => {
+    const { ledger, texts, questions } = await reviewChange(before, after);
+    await importInto(ledger, texts, { [questions.find((each) => !each.answer)!.key]: answer });
+    expect((await ledger.listBills()).filter(({ nextDueDate }) => nextDueDate).map(lineOf)).toEqual(bills);
+  });
+
+  it.each([
+    ['Zed,40,2027-03-08,Monthly,Unpaid,', 'Zed,40,2027-03-08,Monthly,Paid,', 'paid_date'],
+    ['Zed,40,5,Monthly,,', 'Zed,40,5,Monthly,Overdue,', 'first_due_date'],
+  ])('names the row when %j becomes %j', async (before, after, field) => {
+    expect((await reviewChange(before, after)).problems).toMatchObject([{ name: 'Zed', field }]);
+  });
+});
+
+it.each([
+  ['10', '9'],
+  ['3/12', '4/12'],
+])('owes one instalment less when a sheet moves on a month from "%s" to "%s"', async (before, after) => {
+  const ledger = await openLedger(TODAY);
+  const texts = (row: string) => ({ text: `${HEADER},instalments\nSofa,80,${row}` });
+  await importInto(ledger, texts(`2027-03-15,${before}`), MONTHLY);
+  const later = texts(`2027-04-15,${after}`);
+  const { key } = (await review(ledger, later, MONTHLY)).questions.find((each) => !each.answer)!;
+  await importInto(ledger, later, { ...MONTHLY, [key]: 'update' });
+  const dates = openDates((await ledger.listBills())[0], {}).map(({ dueDate }) => dueDate);
+  expect([dates.length, dates[0], dates.at(-1)]).toEqual([9, '2027-04-15', '2027-12-15']);
+});

@@ -2,25 +2,32 @@
 import type { BillRecord } from '../bills/bill';
 import { isFinished } from '../bills/present';
 import { repeatOf, type Repeat } from '../bills/repeat';
+import { openDates } from '../bills/schedule';
 import { dateFrom } from '../bills/series';
-import { dateUnmovedOn, dueDateOn, endless, lastPeriod } from '../bills/timeline';
-import { isDay, type Day } from '../calendar/day';
+import { dateUnmovedOn, dueDateOn, endless, lastPeriod, unmovedDateOf } from '../bills/timeline';
+import { isDay, laterOf, type Day } from '../calendar/day';
 import type { BillEdit } from '../editing/edit';
 import { editBill } from '../editing/editBill';
 import { amend, type BillLedger, type LedgerRule } from '../ledger/ledger';
+import { resumeBill } from '../ledger/lifecycle';
 import { billOf } from '../ledger/standing';
 import { isSameValue } from '../shared/sameValue';
+import { foldForSearch } from '../text/text';
+import type { ListedBill } from './readListedBill';
 
 const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
   [repeatUnit, repeatEvery, daysOfMonth?.length === 2 && daysOfMonth].join();
 
 /** A list may count all of a bill's instalments, or those left. Where it agrees with neither, its last date decides. */
-function newEnd(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
+function newEnd(stored: BillLedger, typed: BillRecord, today: Day, isPutOff: boolean): BillEdit {
+  const typedLast = billOf({ bill: typed, payments: [] }).lastInstalment;
+  // The dates passed over may have been paid, so the stored count would run too long.
+  if (isPutOff && typedLast) return { endsOn: typedLast, instalments: null };
   const { endsOn, instalments, lastInstalment } = billOf(stored);
   // Beside a date that has passed, the count may or may not include it, which was settled when it was stored.
   const isSettled =
     instalments !== null && (typed.instalments === instalments || lastPeriod(typed).firstDueDate <= today);
-  const last = isSettled ? null : billOf({ bill: typed, payments: [] }).lastInstalment;
+  const last = isSettled ? null : typedLast;
   if (last && last !== lastInstalment && last !== endsOn) return { endsOn: last, instalments: null };
   return typed.endsOn !== null && typed.endsOn !== endsOn ? { endsOn: typed.endsOn } : {};
 }
@@ -29,9 +36,11 @@ function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
   const { bill } = stored;
   const [old, next] = [lastPeriod(bill), lastPeriod(typed)];
   const { amount, currency } = next;
-  const coming = dateFrom(next, today);
+  const coming = dateFrom(next, laterOf(today, next.firstDueDate));
   const isKnownDate =
     !isDay(coming) || Boolean(dueDateOn(endless(bill), coming) ?? dateUnmovedOn(bill, coming));
+  const [open] = openDates(billOf(stored), { from: today, max: 1 });
+  const isPutOff = open !== undefined && unmovedDateOf(open) >= today && unmovedDateOf(open) < coming;
   // A row that says nothing of months or weekdays leaves the bill's as they are.
   const hasNewRule = (['months', 'weekdayOfMonth'] as const).some(
     (rule) => next[rule] && !isSameValue(next[rule], old[rule]),
@@ -40,28 +49,51 @@ function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
   return {
     ...((old.amount !== amount || old.currency !== currency) && { amount: { amount, currency } }),
     ...(hasNewRepeat && { repeat: repeatOf(next) }),
-    ...((hasNewRepeat || !isKnownDate) && isDay(coming) && { nextDate: coming }),
-    ...newEnd(stored, typed, today),
+    ...((hasNewRepeat || isPutOff || !isKnownDate) && isDay(coming) && { nextDate: coming }),
+    ...newEnd(stored, typed, today, isPutOff),
     ...(typed.autopayFrom !== null && bill.autopayFrom === null && { autopay: 'fromToday' }),
   };
 }
 
+/** What only the row's own cells can say, since a bill that is read from it looks the same when they are silent. */
+function switchesIn({ row, bill, status }: ListedBill): { isManual: boolean; isActive: boolean } {
+  return {
+    isManual: bill.autopayFrom === null && 'autopay' in row.reader.positions,
+    isActive: bill.pausedOn === null && (status === 'active' || row.isYes('active') === true),
+  };
+}
+
 /** Undefined when the row says nothing new. */
-export function updateFor(
-  stored: BillLedger,
-  typed: BillRecord,
-  today: Day,
-  saysManual: boolean,
-): LedgerRule | undefined {
-  const { bill } = stored;
+export function updateFor(stored: BillLedger, typed: BillRecord, listed: ListedBill): LedgerRule | undefined {
+  const [{ bill }, { today }] = [stored, listed.row.reader];
   if (isFinished(billOf({ bill: typed, payments: [] }), today) && lastPeriod(typed).repeatUnit !== 'once')
     return isFinished(billOf(stored), today) ? undefined : editBill({ endsOn: today });
 
+  const { isManual, isActive } = switchesIn(listed);
   const terms = newTerms(stored, typed, today);
-  if (saysManual && bill.autopayFrom !== null) terms.autopay = 'off';
+  if (isManual && bill.autopayFrom !== null) terms.autopay = 'off';
   const pauses = typed.pausedOn !== null && bill.pausedOn === null;
+  const resumes = isActive && bill.pausedOn !== null;
+  const isRenamed = foldForSearch(typed.name) !== foldForSearch(bill.name);
   const hasOtherNotes = typed.notes !== '' && bill.notes !== '' && typed.notes !== bill.notes;
-  if (Object.keys(terms).length === 0 && !pauses && !hasOtherNotes) return undefined;
-  const edit = editBill({ ...terms, startsLater: true, details: { notes: typed.notes || bill.notes } });
-  return (ledger, context) => amend(edit(ledger, context), pauses ? { pausedOn: today } : {}, context);
+  if (Object.keys(terms).length === 0 && !pauses && !resumes && !isRenamed && !hasOtherNotes)
+    return undefined;
+  const details = { name: isRenamed ? typed.name : bill.name, notes: typed.notes || bill.notes };
+  const edit = editBill({ ...terms, startsLater: true, details });
+  return (ledger, context) =>
+    amend(
+      edit(resumes ? resumeBill(ledger, context) : ledger, context),
+      pauses ? { pausedOn: today } : {},
+      context,
+    );
+}
+
+/** The stored bill has finished, and the row goes on past it. That is a new start, and no change to the old bill. */
+export function startsAgain(stored: BillLedger, typed: BillRecord, today: Day): boolean {
+  const [coming] = openDates(billOf({ bill: typed, payments: [] }), { from: today, max: 1 });
+  return (
+    coming !== undefined &&
+    isFinished(billOf(stored), today) &&
+    !stored.payments.some(({ dueDate }) => dueDate === coming.dueDate)
+  );
 }

@@ -67,6 +67,8 @@ export interface WordLists {
 /** How well a header fits a term. */
 export const FIT = { whole: 4, likely: 3, loose: 2, none: 0 };
 
+const IN_BRACKETS = /[([（［].*/s;
+
 const fold = (text: string): string => toPlainDigits(foldForSearch(text.slice(0, MAX_CELL_LENGTH)));
 
 /** "First Due Date", "first_due_date" and "firstDueDate" are one word. */
@@ -78,6 +80,10 @@ const spaced = memoize(
       .replace(/[\s!-/:-@[-`]+/g, ' ')
       .trim()} `,
 );
+
+/** Those before any bracket, and of three letters or more. */
+export const wordsOfHeader = (header: string): string[] =>
+  spaced(header.replace(IN_BRACKETS, '')).match(/\S{3,}|[\u3040-\u9fff]+/g) ?? [];
 
 /** German joins its words, and Chinese and Japanese put no space between theirs. */
 const isFoundInsideWords = (word: string): boolean => word.length >= 6 || /[\u3040-\u9fff]{2}/.test(word);
@@ -123,7 +129,7 @@ export class Vocabulary {
 
   /** Counts a header that is one of the term's words, but for anything in brackets. */
   wholeFit(header: string, term: Term): number {
-    const word = toWord(header.replace(/[([（［].*/s, ''));
+    const word = toWord(header.replace(IN_BRACKETS, ''));
     const entries = this.entriesOf(term).filter((entry) => entry.word === word);
     if (entries.length === 0) return FIT.none;
     return entries.some(({ isSure }) => isSure) ? FIT.whole : FIT.likely;
