@@ -47,7 +47,7 @@ const hasTermsOf = ({ periods }: BillRecord, typed: BillRecord): boolean => {
   );
 };
 
-/** Pairs typed bills with known ones: by id, by name, price and first date, by name, and last by a name's start with the price and date. No known bill stands for two. */
+/** Pairs typed bills with known ones, the surest way first. No known bill stands for two. */
 export function findKnown(
   typed: readonly BillRecord[],
   known: ReadonlyMap<string, BillRecord>,

@@ -15,7 +15,7 @@ function mentionsAbove(row: Row): string[] {
   );
 }
 
-/** Its own column decides. Without one, any other cell may say so, as "Payment method: Direct debit" does. */
+/** Its own column decides. Where that is empty, any other cell may say so, as "Payment method: Direct debit" does. */
 export function isOnAutopay(row: Row): boolean {
   const { words, positions } = row.reader;
   const own = row.cell('autopay');

@@ -137,11 +137,18 @@ export class Vocabulary {
 
   /** Also counts a header that has one of the words in it. */
   fit(header: string, term: Term): number {
-    const words = spaced(header);
-    const entries = this.entriesOf(term).filter(({ part }) => words.includes(part));
-    const inPart = entries.some(({ isSure }) => isSure) ? FIT.likely : FIT.loose;
-    return this.wholeFit(header, term) || (entries.length > 0 ? inPart : FIT.none);
+    return this.fitOf(term)(header);
   }
+
+  // Every row asks about the same headers.
+  private readonly fitOf = memoize((term: Term) =>
+    memoize((header: string): number => {
+      const words = spaced(header);
+      const entries = this.entriesOf(term).filter(({ part }) => words.includes(part));
+      const inPart = entries.some(({ isSure }) => isSure) ? FIT.likely : FIT.loose;
+      return this.wholeFit(header, term) || (entries.length > 0 ? inPart : FIT.none);
+    }),
+  );
 
   /** The thousands or millions that a header names after a bracket or "in", as "Amount (k)" and 金额(万元) do. */
   readonly scalesIn = memoize((header: string): number[] => {
