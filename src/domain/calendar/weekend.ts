@@ -31,6 +31,11 @@ export function workingDayFrom(day: Day, direction: 1 | -1, weekend: Weekend): D
 /** As `nth`, the last one of the month. */
 export const LAST = -1;
 
+export const firstToLast = (count: number): number[] => [
+  ...Array.from({ length: count }, (_, index) => index + 1),
+  LAST,
+];
+
 /** The `nth` of a month's days that fall on these weekdays. A month with too few gives its last such day. */
 export function nthDayOfMonth(monthNumber: number, nth: number, weekdays: readonly number[]): Day {
   const first = firstDayNumberOf(monthNumber);

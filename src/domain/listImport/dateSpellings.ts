@@ -120,6 +120,10 @@ export function nearestOf(month: number, date: number, near: Day): Day | undefin
     .sort((a, b) => distance(a) - distance(b))[0];
 }
 
+/** The first of a month, in its year if that is given, and else nearest to `near`. */
+export const firstOfMonth = (month: number, year: string | undefined, near: Day): Day | undefined =>
+  nearestOf(month, 1, year ? `${year}-07-01` : near);
+
 /** `Feb 1`, `15-Jan` or `3月15日`. */
 export function readDateWithoutYear(cell: string, near: Day): Day | undefined {
   const text = isDay(cell) ? '' : tidy(cell);

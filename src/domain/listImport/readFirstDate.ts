@@ -4,7 +4,7 @@ import { withLastPeriod } from '../bills/periods';
 import { dateFrom, datesFromFirst, startingOn } from '../bills/series';
 import { lastPeriod, type Period } from '../bills/timeline';
 import { addMonths, isDay, monthOf, type Day } from '../calendar/day';
-import { monthsIn, nearestOf } from './dateSpellings';
+import { firstOfMonth, monthsIn } from './dateSpellings';
 import { termsOfReading } from './readRemarks';
 import { readDaysOfMonth } from './repeatSpellings';
 import type { Remark, Row } from './row';
@@ -16,13 +16,11 @@ interface Doubt extends Remark {
 /** Under "Renewal date" or "Expires", with other dates of the repeat still to come before it. */
 function doubtAsRenewal(row: Row, period: Period): Doubt[] {
   const { words, today } = row.reader;
-  const { dateAt, indexFrom } = datesFromFirst(period);
-  const [sooner, stated] = [dateAt(indexFrom(today)), period.firstDueDate];
+  const [remark] = row.remarkIn('first_due_date');
+  if (!remark || !(words.fit(remark.header, 'renewal') || words.fit(remark.header, 'endsOn'))) return [];
+  const [sooner, stated] = [dateFrom(period, today), period.firstDueDate];
   const readings = [`due ${sooner}`, `due ${sooner} ${stated}`, `due ${stated}`];
-  return row
-    .remarkIn('first_due_date')
-    .filter(({ header }) => words.fit(header, 'renewal') || words.fit(header, 'endsOn'))
-    .flatMap((remark) => (sooner < stated && dateAt(-1) > today ? { ...remark, readings } : []));
+  return sooner < stated && datesFromFirst(period).dateAt(-1) > today ? [{ ...remark, readings }] : [];
 }
 
 /** A bare day of the month, under a title such as "April 2027" or beside "starts in September". */
@@ -31,10 +29,10 @@ function doubtAsLaterStart(row: Row, period: Period): Doubt[] {
   if (!readDaysOfMonth(row.cell('first_due_date') ?? '', words)) return [];
   const inMonthOf = (text: string, near: Day): Day | undefined => {
     const [[month, other], year] = [monthsIn(text), /\b2\d{3}\b/.exec(text)?.[0]];
-    const first = month && !other ? nearestOf(month, 1, year ? `${year}-07-01` : near) : undefined;
+    const first = month && !other ? firstOfMonth(month, year, near) : undefined;
     return first && monthOf(first) > monthOf(period.firstDueDate) ? dateFrom(period, first) : undefined;
   };
-  const remarks = row.remarks().filter(({ text }) => words.fit(text.replace(/\d+/g, ' '), 'starting'));
+  const remarks = row.remarks().filter(({ text }) => words.mentions(text, 'starting'));
   return [
     ...remarks.map((remark) => ({ ...remark, later: inMonthOf(remark.text, addMonths(today, 5)) })),
     { header: '', text: table.title, later: inMonthOf(table.title, today) },

@@ -145,9 +145,7 @@ function readingsOfWeekday(text: string, period: Period): string[] {
 
 function readingsAsEnd({ column, text }: Remark, period: Period, words: Vocabulary): string[] {
   const plain = toPlainDigits(text);
-  // Without its number, "残り6回" or "(10x)" is words that can be looked up.
-  const has = (...terms: Term[]): boolean =>
-    terms.some((term) => words.fit(plain.replace(/\d+/g, ' '), term));
+  const has = (...terms: Term[]): boolean => terms.some((term) => words.mentions(plain, term));
   const hasEndWord = column === 'ends_on' || has('endsOn', 'ending', 'finished');
   // In any language, a later month with its year may be the last.
   const hasMonthAndYear = YEAR.test(plain) && (monthsIn(text).length > 0 || /\d[./-]\d/.test(plain));
@@ -206,7 +204,7 @@ export function instalmentsPaid(row: Row, { instalments }: BillRecord): number |
 export function askInstalmentsLeft(row: Row, typed: BillRecord, byDates: number): number {
   const [stated, paid] = [typed.instalments ?? 0, instalmentsPaid(row, typed)];
   const saysLeft = ({ header, text }: Remark): boolean =>
-    row.reader.words.fit(`${header} ${text}`.replace(/\d+/g, ' '), 'ending') > 0;
+    row.reader.words.mentions(`${header} ${text}`, 'ending');
   const [remark] = paid
     ? row.remarkIn('amount_paid')
     : [...row.remarkIn('instalments'), ...row.remarks()].filter(saysLeft);

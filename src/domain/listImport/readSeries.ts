@@ -1,5 +1,12 @@
 // A row's first date and repeat. A date with no year, or only a day of the month or the week, has to be placed in time.
-import { countsInMonths, keepsOwnDay, repeatOf, type Interval, type Repeat } from '../bills/repeat';
+import {
+  countsInMonths,
+  keepsOwnDay,
+  MAX_NTH_WEEKDAY,
+  repeatOf,
+  type Interval,
+  type Repeat,
+} from '../bills/repeat';
 import { canStartOn, dateFrom, seriesOf, startingOn, type Series } from '../bills/series';
 import {
   addDays,
@@ -13,9 +20,16 @@ import {
   weekdayOf,
   type Day,
 } from '../calendar/day';
-import { LAST, WEEKDAYS } from '../calendar/weekend';
+import { firstToLast, WEEKDAYS } from '../calendar/weekend';
 import { toPlainDigits } from '../text/digits';
-import { isDayAndMonth, isWeekday, looksLikeDate, monthsIn, namesWeekday, nearestOf } from './dateSpellings';
+import {
+  firstOfMonth,
+  isDayAndMonth,
+  isWeekday,
+  looksLikeDate,
+  monthsIn,
+  namesWeekday,
+} from './dateSpellings';
 import { termsOfReading } from './readRemarks';
 import { askBothDays, readRepeat } from './readRepeat';
 import type { Status } from './readStatus';
@@ -49,7 +63,7 @@ function placedDate(row: Row, near: Day): Day | undefined {
   const text = day && !second ? monthTextOf(row) : undefined;
   if (!day || !text) return row.dateWithoutYear('first_due_date', near);
   const [year] = /\d{4}/.exec(text) ?? [];
-  const first = nearestOf(monthsIn(text)[0] ?? 1, 1, year ? `${year}-07-01` : addDays(near, 1 - day));
+  const first = firstOfMonth(monthsIn(text)[0] ?? 1, year, addDays(near, 1 - day));
   return first && clampedDay(monthNumberOf(first), day);
 }
 
@@ -101,7 +115,7 @@ function readWeekdaySeries(row: Row, cell: string, interval: Interval): ListedSe
     };
   if (interval.repeatUnit !== 'month' || figures.length > 1) return undefined;
 
-  const readings = [1, 2, 3, 4, LAST].map((nth) => `weekday ${nth} ${weekday}`);
+  const readings = firstToLast(MAX_NTH_WEEKDAY).map((nth) => `weekday ${nth} ${weekday}`);
   const stated = readings.find((reading) => reading === `weekday ${figures[0]} ${weekday}`);
   const rule = { ...interval, ...termsOfReading(stated ?? row.askWord('first_due_date', cell, readings)) };
   return { ...repeatOf(rule), firstDueDate: dateFrom(seriesOf(repeatOf(rule), today), today) };

@@ -1,5 +1,5 @@
 // A typed row that names a stored bill. What it says anew applies from now on, as a change from a date does in the editor.
-import type { BillRecord } from '../bills/bill';
+import type { Bill, BillRecord } from '../bills/bill';
 import { isFinished } from '../bills/present';
 import { repeatOf, type Repeat } from '../bills/repeat';
 import { openDates } from '../bills/schedule';
@@ -14,16 +14,17 @@ import { billOf } from '../ledger/standing';
 import { isSameValue } from '../shared/sameValue';
 import { foldForSearch } from '../text/text';
 import type { ListedBill } from './readListedBill';
+import type { Row } from './row';
 
 const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
   [repeatUnit, repeatEvery, daysOfMonth?.length === 2 && daysOfMonth].join();
 
 /** A list may count all of a bill's instalments, or those left. Where it agrees with neither, its last date decides. */
-function newEnd(stored: BillLedger, typed: BillRecord, today: Day, isPutOff: boolean): BillEdit {
-  const typedLast = billOf({ bill: typed, payments: [] }).lastInstalment;
+function newEnd(stored: Bill, typed: Bill, today: Day, isPutOff: boolean): BillEdit {
+  const typedLast = typed.lastInstalment;
   // The dates passed over may have been paid, so the stored count would run too long.
   if (isPutOff && typedLast) return { endsOn: typedLast, instalments: null };
-  const { endsOn, instalments, lastInstalment } = billOf(stored);
+  const { endsOn, instalments, lastInstalment } = stored;
   // Beside a date that has passed, the count may or may not include it, which was settled when it was stored.
   const isSettled =
     instalments !== null && (typed.instalments === instalments || lastPeriod(typed).firstDueDate <= today);
@@ -32,14 +33,13 @@ function newEnd(stored: BillLedger, typed: BillRecord, today: Day, isPutOff: boo
   return typed.endsOn !== null && typed.endsOn !== endsOn ? { endsOn: typed.endsOn } : {};
 }
 
-function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
-  const { bill } = stored;
+function newTerms(bill: Bill, typed: Bill, today: Day): BillEdit {
   const [old, next] = [lastPeriod(bill), lastPeriod(typed)];
   const { amount, currency } = next;
   const coming = dateFrom(next, laterOf(today, next.firstDueDate));
   const isKnownDate =
     !isDay(coming) || Boolean(dueDateOn(endless(bill), coming) ?? dateUnmovedOn(bill, coming));
-  const [open] = openDates(billOf(stored), { from: today, max: 1 });
+  const [open] = openDates(bill, { from: today, max: 1 });
   const isPutOff = open !== undefined && unmovedDateOf(open) >= today && unmovedDateOf(open) < coming;
   // A row that says nothing of months or weekdays leaves the bill's as they are.
   const hasNewRule = (['months', 'weekdayOfMonth'] as const).some(
@@ -50,30 +50,33 @@ function newTerms(stored: BillLedger, typed: BillRecord, today: Day): BillEdit {
     ...((old.amount !== amount || old.currency !== currency) && { amount: { amount, currency } }),
     ...(hasNewRepeat && { repeat: repeatOf(next) }),
     ...((hasNewRepeat || isPutOff || !isKnownDate) && isDay(coming) && { nextDate: coming }),
-    ...newEnd(stored, typed, today, isPutOff),
-    ...(typed.autopayFrom !== null && bill.autopayFrom === null && { autopay: 'fromToday' }),
+    ...newEnd(bill, typed, today, isPutOff),
   };
 }
 
-/** What only the row's own cells can say, since a bill that is read from it looks the same when they are silent. */
-function switchesIn({ row, bill, status }: ListedBill): { isManual: boolean; isActive: boolean } {
-  return {
-    isManual: bill.autopayFrom === null && 'autopay' in row.reader.positions,
-    isActive: bill.pausedOn === null && (status === 'active' || row.isYes('active') === true),
-  };
+/** Only a list with a column for autopay can switch it off. Any other may just not say. */
+function newAutopay(stored: Bill, typed: Bill, { reader }: Row): BillEdit {
+  if (stored.autopayFrom === null) return typed.autopayFrom === null ? {} : { autopay: 'fromToday' };
+  return typed.autopayFrom === null && 'autopay' in reader.positions ? { autopay: 'off' } : {};
 }
+
+const saysActive = ({ row, bill, status }: ListedBill): boolean =>
+  bill.pausedOn === null && (status === 'active' || row.isYes('active') === true);
 
 /** Undefined when the row says nothing new. */
-export function updateFor(stored: BillLedger, typed: BillRecord, listed: ListedBill): LedgerRule | undefined {
-  const [{ bill }, { today }] = [stored, listed.row.reader];
-  if (isFinished(billOf({ bill: typed, payments: [] }), today) && lastPeriod(typed).repeatUnit !== 'once')
-    return isFinished(billOf(stored), today) ? undefined : editBill({ endsOn: today });
+export function updateFor(
+  stored: BillLedger,
+  record: BillRecord,
+  listed: ListedBill,
+): LedgerRule | undefined {
+  const { today } = listed.row.reader;
+  const [bill, typed] = [billOf(stored), billOf({ bill: record, payments: [] })];
+  if (isFinished(typed, today) && lastPeriod(typed).repeatUnit !== 'once')
+    return isFinished(bill, today) ? undefined : editBill({ endsOn: today });
 
-  const { isManual, isActive } = switchesIn(listed);
-  const terms = newTerms(stored, typed, today);
-  if (isManual && bill.autopayFrom !== null) terms.autopay = 'off';
+  const terms = { ...newTerms(bill, typed, today), ...newAutopay(bill, typed, listed.row) };
   const pauses = typed.pausedOn !== null && bill.pausedOn === null;
-  const resumes = isActive && bill.pausedOn !== null;
+  const resumes = saysActive(listed) && bill.pausedOn !== null;
   const isRenamed = foldForSearch(typed.name) !== foldForSearch(bill.name);
   const hasOtherNotes = typed.notes !== '' && bill.notes !== '' && typed.notes !== bill.notes;
   if (Object.keys(terms).length === 0 && !pauses && !resumes && !isRenamed && !hasOtherNotes)
@@ -90,10 +93,7 @@ export function updateFor(stored: BillLedger, typed: BillRecord, listed: ListedB
 
 /** The stored bill has finished, and the row goes on past it. That is a new start, and no change to the old bill. */
 export function startsAgain(stored: BillLedger, typed: BillRecord, today: Day): boolean {
+  if (!isFinished(billOf(stored), today)) return false;
   const [coming] = openDates(billOf({ bill: typed, payments: [] }), { from: today, max: 1 });
-  return (
-    coming !== undefined &&
-    isFinished(billOf(stored), today) &&
-    !stored.payments.some(({ dueDate }) => dueDate === coming.dueDate)
-  );
+  return coming !== undefined && !stored.payments.some(({ dueDate }) => dueDate === coming.dueDate);
 }

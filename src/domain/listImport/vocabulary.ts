@@ -140,6 +140,11 @@ export class Vocabulary {
     return this.fitOf(term)(header);
   }
 
+  /** Without its number, "残り6回" or "(10x)" is words that can be looked up. */
+  mentions(text: string, term: Term): boolean {
+    return this.fit(text.replace(/\d+/g, ' '), term) > 0;
+  }
+
   // Every row asks about the same headers.
   private readonly fitOf = memoize((term: Term) =>
     memoize((header: string): number => {

@@ -14,7 +14,7 @@ import {
   MAX_NTH_WORKING_DAY,
   WEEKEND_MOVES,
 } from '@/domain/bills/repeat';
-import { LAST, WEEKDAYS, weekendOfRegion } from '@/domain/calendar/weekend';
+import { firstToLast, WEEKDAYS, weekendOfRegion } from '@/domain/calendar/weekend';
 import { capitalize } from '@/i18n/dateFormat';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { readDeviceLocale } from '@/platform/deviceLocale';
@@ -28,11 +28,6 @@ interface RuleProps {
 }
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
-
-const firstToLast = (count: number): number[] => [
-  ...Array.from({ length: count }, (_, index) => index + 1),
-  LAST,
-];
 
 const toggled = (chosen: number[], value: number): number[] =>
   chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value];
