@@ -119,6 +119,20 @@ test('a pending Undo outlasts a sheet, and keeps clear of its buttons and of a f
   await expect(app.id('row-overdue')).toHaveCount(1);
 });
 
+test('Undo never passes over the tabs, where it would take a tap meant for them', async ({ app, page }) => {
+  const tab = (await app.id('tab-settings').boundingBox())!;
+  await page.clock.fastForward(20_000);
+  await expect(app.id('toast')).toBeHidden();
+  await app.id('pay-urgent').click({ trial: true });
+  await page.clock.pauseAt(Date.parse(NOON) + 600_000);
+  await app.tap('pay-urgent');
+  for (let frame = 0; frame < 15; frame += 1) {
+    const undo = (await app.id('undo').boundingBox())!;
+    expect(undo.y + undo.height).toBeLessThan(tab.y);
+    await page.clock.runFor(16);
+  }
+});
+
 test('a new language leaves no toast or list of options in the old one, and keeps a pending Undo', async ({
   app,
   page,

@@ -77,8 +77,8 @@ const CONFIG: ToastConfig = {
     isVisible && <ToastCard text={text1} isAtTop={position === 'top'} {...(props as ToastOptions)} />,
 };
 
-// Android and browsers draw each frame of it in JavaScript, and the library's spring goes on for a second.
-const SLIDE = { enter: { type: 'timing', duration: 160 }, exit: { type: 'timing', duration: 0 } } as const;
+// Sliding in, Undo would cross the tabs and the footer, and take a tap that was meant for them.
+const IN_PLACE = { type: 'timing', duration: 0 } as const;
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -89,7 +89,7 @@ export function ToastHost(): ReactElement {
       topOffset={top + SPACE.xs}
       bottomOffset={barHeight + SPACE.xs}
       swipeable={false}
-      animationConfig={SLIDE}
+      animationConfig={IN_PLACE}
     />
   );
 }
