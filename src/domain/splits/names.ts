@@ -26,6 +26,15 @@ export function namesToOffer(known: readonly string[], inUse: readonly string[],
   return known.filter((name) => !taken.has(nameKey(name)) && foldForSearch(name).startsWith(start));
 }
 
+/** The splits with this one's title and group, such as each month's rent. */
+export const namedLike = <Named extends { title: string; group: string }>(
+  split: Named,
+  all: readonly Named[],
+): Named[] =>
+  all.filter(
+    ({ title, group }) => nameKey(title) === nameKey(split.title) && nameKey(group) === nameKey(split.group),
+  );
+
 /** What the form offers from a saved split. Lists of them are newest first. */
 export interface RecentSplit {
   people: { name: string }[];

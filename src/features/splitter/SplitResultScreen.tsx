@@ -12,6 +12,7 @@ import { useTheme } from '@/design/theme';
 import { SPACE } from '@/design/tokens';
 import { findSplit } from '@/domain/splits/changes';
 import { sharesOf } from '@/domain/splits/debts';
+import { namedLike } from '@/domain/splits/names';
 import { haveSameTerms, type Split } from '@/domain/splits/split';
 import { useLocale } from '@/i18n/LocaleProvider';
 import { useToday } from '@/platform/clock';
@@ -57,8 +58,8 @@ export function SplitResultScreen({ navigation, route }: ScreenProps<'SplitResul
   }
 
   function startNextMonth(last: Split): Promise<void> {
-    const alike = book?.splits.filter(({ title, group }) => title === last.title && group === last.group);
-    return fillForm(formOfNextMonth(last, dayOf(last), alike?.map(dayOf) ?? [], locale));
+    const days = namedLike(last, book?.splits ?? []).map(dayOf);
+    return fillForm(formOfNextMonth(last, dayOf(last), days, locale));
   }
 
   async function startNew(): Promise<void> {
