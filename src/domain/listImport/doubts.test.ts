@@ -51,6 +51,9 @@ it.each([
   ['till December', 'until 2027-12-31', 'until 2027-12-31'],
   ['ends 06/28', 'until 2028-06-30', 'until 2028-06-30'],
   ['except August', 'months 1 2 3 4 5 6 7 9 10 11 12', 'in months 1 2 3 4 5 6 7 9 10'],
+  ['summer only', 'months 4 5 6 7 8 9', 'in months 4 5 6 7 8 9,'],
+  ['nur im Sommer', 'months 4 5 6', 'in months 4 5 6,'],
+  ['term time', `months ${APRIL_TO_JANUARY}`, `in months ${APRIL_TO_JANUARY}`],
   ['paid yearly', '1 year', '/ 1 year'],
   ['cancelled in May', 'finished', 'finished'],
 ])('asks what %s means, in the notes or in a spare column', async (remark, answer, result) => {
@@ -145,6 +148,7 @@ it.each([
   ],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'owed', 'due 2027-03-01'],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-03`, 'paid', 'due 2027-04-01'],
+  [`${HEADER},Notes\nA,5,2027-04-05,Weekly,seasonal`, 'until 2027-09-30', 'until 2027-09-30'],
   [`${HEADER}\nA,5,4/5,Monthly`, 'dayFirst', 'due 2027-05-04'],
 ])('asks about %j', async (text, answer, result) => {
   expect(await billAfter(text, answer)).toContain(result);
@@ -167,6 +171,7 @@ it.each([
   [`${HEADER},,Paid,Date paid,Notes\nA,5,2027-03-01,Monthly,,Yes,2027-03-01,`, 'due 2027-04-01'],
   [`${HEADER},Status,Date paid\nA,5,2027-03-08,Monthly,Paid,2027-02-19`, 'due 2027-04-08'],
   [`${HEADER},Instalments,Amount paid\nA,10,2027-03-05,Monthly,12,10`, 'due 2027-04-05'],
+  [`${HEADER}\nSeason ticket,5,2027-04-05,Yearly`, '/ 1 year'],
   ['Bill,Cost (p/m),Due\nA,£9,2027-04-05', '9.00 GBP / 1 month'],
   ['Bill,Amount,Due\nA,£250 p.a.,2027-04-05', '250.00 GBP / 1 year'],
   [`${HEADER},Last paid\nA,5,2027-03-01,Monthly,2027-02-25`, 'due 2027-04-01'],
@@ -376,6 +381,9 @@ describe('autopay', () => {
     'Bill,Amount,Direct debit date,Repeat\nA,5,2027-04-05,Monthly',
     `${HEADER},Autopay account\nA,5,2027-04-05,Monthly,Checking`,
     paidBy('autopay?'),
+    paidBy('SO'),
+    paidBy('Auto - Visa'),
+    `${HEADER},To do\nA,5,2027-04-05,Monthly,Autopay`,
   ])('is asked about in %j', async (text) => {
     expect(await billAfter(text, 'autopay')).toBe(`${BILL}, autopay`);
   });

@@ -15,6 +15,12 @@ function mentionsAbove(row: Row): string[] {
   );
 }
 
+const isMethod = ({ reader }: Row, { column, header }: Remark): boolean =>
+  !column && reader.words.fit(header, 'method') >= FIT.likely;
+
+const askIfAutopay = (row: Row, text: string): boolean =>
+  row.askWord('autopay', text, [NONE, 'autopay']) !== NONE;
+
 /** Its own column decides. Where that is empty, any other cell may say so, as "Payment method: Direct debit" does. */
 export function isOnAutopay(row: Row): boolean {
   const { words, positions } = row.reader;
@@ -22,17 +28,23 @@ export function isOnAutopay(row: Row): boolean {
   if (statedStatus(row) === 'autopay') return true;
   if (own !== undefined) return words.means(own, 'autopay') || row.isYes('autopay') === true;
   // A bill named "Auto" is for a car, and a renewal that is "Automatic" may be paid by hand.
-  const isMention = ({ column, header, text }: Remark): boolean =>
-    words.fit(text, 'autopay') >= FIT.likely &&
-    !words.fit(header, 'renewal') &&
-    !(column === 'name' && words.means(text, 'autopay'));
-  const inCells = row
-    .remarks()
-    .filter(isMention)
-    .map(({ text }) => text);
-  if (inCells.some((text) => words.sureMeaningOf(text, ['autopay']) && !text.includes('?'))) return true;
-  // Among other words, it may be "not on autopay".
-  return [...inCells, ...('autopay' in positions ? [] : mentionsAbove(row))].some(
-    (text) => row.askWord('autopay', text, [NONE, 'autopay']) !== NONE,
+  const isMention = (remark: Remark): boolean =>
+    words.fit(remark.text, 'autopay') >= (isMethod(row, remark) ? FIT.loose : FIT.likely) &&
+    !words.fit(remark.header, 'renewal') &&
+    !(remark.column === 'name' && words.means(remark.text, 'autopay'));
+  // Among other words it may be "not on autopay", and under another header, such as "To do", only a plan.
+  const isSure = (remark: Remark): boolean =>
+    words.sureMeaningOf(remark.text, ['autopay']) !== undefined &&
+    !remark.text.includes('?') &&
+    (isMethod(row, remark) || words.meaningOf(remark.header, ['notes', 'type']) !== undefined);
+  const inCells = row.remarks().filter(isMention);
+  if (inCells.some(isSure)) return true;
+  return [...inCells.map(({ text }) => text), ...('autopay' in positions ? [] : mentionsAbove(row))].some(
+    (text) => askIfAutopay(row, text),
   );
 }
+
+/** For a stored bill on autopay, whose row is not. A list may just not say, and a card may be charged by itself. */
+export const hasLeftAutopay = (row: Row): boolean =>
+  'autopay' in row.reader.positions ||
+  row.remarks().some((remark) => isMethod(row, remark) && !askIfAutopay(row, remark.text));

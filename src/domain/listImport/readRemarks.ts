@@ -134,6 +134,20 @@ function readingsOfLength(text: string, period: Period, words: Vocabulary): stri
   return [...(dates > 1 ? asInstalments(dates) : []), ...(unit === 'month' ? eachYear : [])];
 }
 
+const MONTHS_IN_A_SEASON = [3, 6, 10];
+
+/** "Summer only" names no months, so some spans from the row's own date are offered. A weekly bill can only end. */
+function readingsOfSeason(text: string, period: Period, words: Vocabulary): string[] {
+  const isFrequent = !countsInMonths(period) || stepOf(period) === 1;
+  if (!isFrequent || period.months || !words.mentions(text, 'season')) return [];
+  const first = monthNumberOf(period.firstDueDate);
+  return MONTHS_IN_A_SEASON.flatMap((count) =>
+    countsInMonths(period)
+      ? asMonths([monthsFrom((first % 12) + 1, count)], period)
+      : `until ${clampedDay(first + count - 1, LAST_OF_MONTH)}`,
+  );
+}
+
 /** The row's own date says which of the month's Mondays is meant. */
 function readingsOfWeekday(text: string, period: Period): string[] {
   const weekday = weekdayOf(period.firstDueDate);
@@ -165,11 +179,13 @@ function askAbout(row: Row, remark: Remark, bill: BillRecord): MeantTerms {
   const { column, header, text } = remark;
   const period = lastPeriod(bill);
   const hasEnd = (bill.endsOn ?? bill.instalments) !== null || period.repeatUnit === 'once';
-  const readings = new Set([
-    ...(hasEnd ? [] : readingsAsEnd(remark, period, row.reader.words)),
-    ...readingsOfMonths(text, period, row.reader.words),
+  const { words } = row.reader;
+  const stated = [
+    ...(hasEnd ? [] : readingsAsEnd(remark, period, words)),
+    ...readingsOfMonths(text, period, words),
     ...readingsOfWeekday(text, period),
-  ]);
+  ];
+  const readings = new Set(stated.length > 0 || hasEnd ? stated : readingsOfSeason(text, period, words));
   if (readings.size === 0 && column !== 'ends_on' && column !== 'instalments') return {};
   // The readings depend on the row's date, so the same words can be another question in another row.
   const key = [column ?? 'spare', foldForSearch(text), ...readings].join('-');

@@ -423,6 +423,26 @@ it.each([
   expect((await ledger.listBills()).map(({ autopayFrom }) => autopayFrom !== null)).toEqual([isOn]);
 });
 
+it.each([
+  ['Payment method', 'Direct debit', 'Card', 'none', ''],
+  ['Payment method', 'Direct debit', 'Card', 'autopay', ', autopay'],
+  ['End date', '2027-09-30', '', 'none', ''],
+  ['End date', '2027-09-30', 'Ongoing', 'none', ''],
+  ['End date', '2027-09-30', '', 'until 2027-09-30', ', until 2027-09-30'],
+])('asks when %s goes from "%s" to "%s", and takes "%s"', async (header, before, after, answer, result) => {
+  const ledger = await openLedger(TODAY);
+  const texts = (cells: string) => ({
+    text: `${HEADER},${header}\nZed,${cells}\nOther,1,2027-03-20,${before}`,
+  });
+  await importInto(ledger, texts(`80,2027-03-20,${before}`), MONTHLY);
+  const later = texts(`90,2027-03-20,${after}`);
+  const [meaning, update] = (await review(ledger, later, MONTHLY)).questions.filter((each) => !each.answer);
+  await importInto(ledger, later, { ...MONTHLY, [meaning.key]: answer, [update.key]: 'update' });
+  expect((await ledger.listBills()).map(lineOf)).toContain(
+    `Zed 90.00 USD / 1 month, due 2027-03-20${result}`,
+  );
+});
+
 describe('a sheet that is imported again with a change', () => {
   const TOP = 'Bill,Amount,Due,Repeat,Status,Autopay';
 

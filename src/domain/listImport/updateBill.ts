@@ -13,6 +13,8 @@ import { resumeBill } from '../ledger/lifecycle';
 import { billOf } from '../ledger/standing';
 import { isSameValue } from '../shared/sameValue';
 import { foldForSearch } from '../text/text';
+import { NONE } from './questions';
+import { hasLeftAutopay } from './readAutopay';
 import type { ListedBill } from './readListedBill';
 import type { Row } from './row';
 
@@ -54,10 +56,17 @@ function newTerms(bill: Bill, typed: Bill, today: Day): BillEdit {
   };
 }
 
-/** Only a list with a column for autopay can switch it off. Any other may just not say. */
-function newAutopay(stored: Bill, typed: Bill, { reader }: Row): BillEdit {
+/** An empty end may have been cleared in the list, or the end may have been set only in the app. */
+function clearedEnd({ endsOn }: Bill, typed: Bill, row: Row): BillEdit {
+  const isEndless = (typed.endsOn ?? typed.instalments) === null && lastPeriod(typed).repeatUnit !== 'once';
+  if (endsOn === null || !isEndless || !row.hasColumn('ends_on')) return {};
+  const subject = { topic: 'word' as const, word: row.cell('ends_on') ?? '—', header: row.header('ends_on') };
+  return row.ask(`cleared-${typed.id}`, subject, [`until ${endsOn}`, NONE]) === NONE ? { endsOn: null } : {};
+}
+
+function newAutopay(stored: Bill, typed: Bill, row: Row): BillEdit {
   if (stored.autopayFrom === null) return typed.autopayFrom === null ? {} : { autopay: 'fromToday' };
-  return typed.autopayFrom === null && 'autopay' in reader.positions ? { autopay: 'off' } : {};
+  return typed.autopayFrom === null && hasLeftAutopay(row) ? { autopay: 'off' } : {};
 }
 
 const saysActive = ({ row, bill, status }: ListedBill): boolean =>
@@ -74,7 +83,11 @@ export function updateFor(
   if (isFinished(typed, today) && lastPeriod(typed).repeatUnit !== 'once')
     return isFinished(bill, today) ? undefined : editBill({ endsOn: today });
 
-  const terms = { ...newTerms(bill, typed, today), ...newAutopay(bill, typed, listed.row) };
+  const terms = {
+    ...newTerms(bill, typed, today),
+    ...clearedEnd(bill, typed, listed.row),
+    ...newAutopay(bill, typed, listed.row),
+  };
   const pauses = typed.pausedOn !== null && bill.pausedOn === null;
   const resumes = saysActive(listed) && bill.pausedOn !== null;
   const isRenamed = foldForSearch(typed.name) !== foldForSearch(bill.name);
