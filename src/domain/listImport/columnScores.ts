@@ -138,6 +138,9 @@ const KEPT_BY_HEADER: Column[] = [
   'instalments',
 ];
 
+/** With no cell filled they still say something: nothing is paid, ends or is on autopay. */
+const KEPT_WHEN_EMPTY: Column[] = ['paid_date', 'ends_on', 'autopay'];
+
 const shareOf = (cells: string[], check: Check, words: Vocabulary): number =>
   cells.length === 0 ? 0 : cells.filter((cell) => check(cell, words)).length / cells.length;
 
@@ -201,7 +204,7 @@ export function scoreOf(
     return FIT.likely;
   if (fit === FIT.none && term !== 'name' && words.wholeFit(header, 'identifier')) return 0;
   if (fit === FIT.none) return shows && shareOf(cells, shows, words) >= 0.5 ? SCORE.valuesAlone : 0;
-  if (cells.length === 0) return column === 'paid_date' ? fit : 0;
+  if (cells.length === 0) return KEPT_WHEN_EMPTY.includes(column) ? words.wholeFit(header, term) : 0;
   if (!holds || shareOf(cells, holds, words) >= 0.5) return fit;
   const isKept = KEPT_BY_HEADER.includes(column) || shareOf(cells, holds, words) > 0;
   // "Payee" is French for "paid", once its accent is gone.

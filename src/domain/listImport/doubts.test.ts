@@ -359,7 +359,7 @@ describe('autopay', () => {
 
   it('is asked about among other words', async () => {
     expect(await billAfter(paidBy('Autopay (Visa)'), 'autopay')).toBe(`${BILL}, autopay`);
-    expect(await billAfter(paidBy('not on autopay'), 'none')).toBe(BILL);
+    expect(await billAfter(paidBy('not on autopay'), 'manual')).toBe(BILL);
   });
 
   it.each(['Auto/Manual', 'Auto?', 'DD/SO', 'Auto draft'])('is read under "%s"', async (header) => {
@@ -378,6 +378,7 @@ describe('autopay', () => {
 
   it.each([
     `Direct debits\n${HEADER}\nA,5,2027-04-05,Monthly`,
+    `Direct debits\n${HEADER},Autopay\nA,5,2027-04-05,Monthly,`,
     'Bill,Amount,Direct debit date,Repeat\nA,5,2027-04-05,Monthly',
     `${HEADER},Autopay account\nA,5,2027-04-05,Monthly,Checking`,
     paidBy('autopay?'),

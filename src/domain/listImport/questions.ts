@@ -14,6 +14,9 @@ export function withAnswer(answers: Answers, key: string, answer: string): Answe
 /** The answer that leaves a column unused, or gives a heading no meaning. */
 export const NONE = 'none';
 
+/** How a question quotes a cell with nothing in it. */
+export const EMPTY_CELL = '—';
+
 export const kindKey = (table: number): string => `${table}-kind`;
 
 export type Subject =

@@ -1,4 +1,4 @@
-import { NONE } from './questions';
+import { EMPTY_CELL } from './questions';
 import { statedStatus } from './readStatus';
 import type { Remark, Row } from './row';
 import { FIT } from './vocabulary';
@@ -19,11 +19,11 @@ const isMethod = ({ reader }: Row, { column, header }: Remark): boolean =>
   !column && reader.words.fit(header, 'method') >= FIT.likely;
 
 const askIfAutopay = (row: Row, text: string): boolean =>
-  row.askWord('autopay', text, [NONE, 'autopay']) !== NONE;
+  row.askWord('autopay', text, ['manual', 'autopay']) === 'autopay';
 
 /** Its own column decides. Where that is empty, any other cell may say so, as "Payment method: Direct debit" does. */
 export function isOnAutopay(row: Row): boolean {
-  const { words, positions } = row.reader;
+  const { words } = row.reader;
   const own = row.cell('autopay');
   if (statedStatus(row) === 'autopay') return true;
   if (own !== undefined) return words.means(own, 'autopay') || row.isYes('autopay') === true;
@@ -39,12 +39,13 @@ export function isOnAutopay(row: Row): boolean {
     (isMethod(row, remark) || words.meaningOf(remark.header, ['notes', 'type']) !== undefined);
   const inCells = row.remarks().filter(isMention);
   if (inCells.some(isSure)) return true;
-  return [...inCells.map(({ text }) => text), ...('autopay' in positions ? [] : mentionsAbove(row))].some(
-    (text) => askIfAutopay(row, text),
-  );
+  return [...inCells.map(({ text }) => text), ...mentionsAbove(row)].some((text) => askIfAutopay(row, text));
 }
 
 /** For a stored bill on autopay, whose row is not. A list may just not say, and a card may be charged by itself. */
-export const hasLeftAutopay = (row: Row): boolean =>
-  'autopay' in row.reader.positions ||
-  row.remarks().some((remark) => isMethod(row, remark) && !askIfAutopay(row, remark.text));
+export function hasLeftAutopay(row: Row): boolean {
+  if (row.cell('autopay') !== undefined) return true;
+  const method = row.remarks().find((remark) => isMethod(row, remark));
+  const text = method?.text ?? (row.hasColumn('autopay') ? EMPTY_CELL : undefined);
+  return text !== undefined && !askIfAutopay(row, text);
+}

@@ -424,15 +424,17 @@ it.each([
 });
 
 it.each([
-  ['Payment method', 'Direct debit', 'Card', 'none', ''],
+  ['Payment method', 'Direct debit', 'Card', 'manual', ''],
   ['Payment method', 'Direct debit', 'Card', 'autopay', ', autopay'],
-  ['End date', '2027-09-30', '', 'none', ''],
-  ['End date', '2027-09-30', 'Ongoing', 'none', ''],
+  ['Autopay', 'x', '', 'manual', ''],
+  ['Autopay', 'x', '', 'autopay', ', autopay'],
+  ['End date', '2027-09-30', '', 'endless', ''],
+  ['End date', '2027-09-30', 'Ongoing', 'endless', ''],
   ['End date', '2027-09-30', '', 'until 2027-09-30', ', until 2027-09-30'],
 ])('asks when %s goes from "%s" to "%s", and takes "%s"', async (header, before, after, answer, result) => {
   const ledger = await openLedger(TODAY);
   const texts = (cells: string) => ({
-    text: `${HEADER},${header}\nZed,${cells}\nOther,1,2027-03-20,${before}`,
+    text: `${HEADER},${header}\nZed,${cells}`,
   });
   await importInto(ledger, texts(`80,2027-03-20,${before}`), MONTHLY);
   const later = texts(`90,2027-03-20,${after}`);
@@ -471,12 +473,6 @@ describe('a sheet that is imported again with a change', () => {
       'Zeds Plus,40,15,Monthly,,',
       'update',
       ['Zeds Plus 40.00 USD / 1 month, due 2027-03-15'],
-    ],
-    [
-      'Zed,40,15,Monthly,,x',
-      'Zed,40,15,Monthly,,\nOther,1,15,Monthly,Cancelled,x',
-      'update',
-      ['Zed 40.00 USD / 1 month, due 2027-03-15'],
     ],
     [
       'Zed,40,15,Monthly,Paused,',

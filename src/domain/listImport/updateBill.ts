@@ -13,7 +13,7 @@ import { resumeBill } from '../ledger/lifecycle';
 import { billOf } from '../ledger/standing';
 import { isSameValue } from '../shared/sameValue';
 import { foldForSearch } from '../text/text';
-import { NONE } from './questions';
+import { EMPTY_CELL } from './questions';
 import { hasLeftAutopay } from './readAutopay';
 import type { ListedBill } from './readListedBill';
 import type { Row } from './row';
@@ -60,8 +60,13 @@ function newTerms(bill: Bill, typed: Bill, today: Day): BillEdit {
 function clearedEnd({ endsOn }: Bill, typed: Bill, row: Row): BillEdit {
   const isEndless = (typed.endsOn ?? typed.instalments) === null && lastPeriod(typed).repeatUnit !== 'once';
   if (endsOn === null || !isEndless || !row.hasColumn('ends_on')) return {};
-  const subject = { topic: 'word' as const, word: row.cell('ends_on') ?? '—', header: row.header('ends_on') };
-  return row.ask(`cleared-${typed.id}`, subject, [`until ${endsOn}`, NONE]) === NONE ? { endsOn: null } : {};
+  const subject = {
+    topic: 'word' as const,
+    word: row.cell('ends_on') ?? EMPTY_CELL,
+    header: row.header('ends_on'),
+  };
+  const answer = row.ask(`cleared-${typed.id}`, subject, [`until ${endsOn}`, 'endless']);
+  return answer === 'endless' ? { endsOn: null } : {};
 }
 
 function newAutopay(stored: Bill, typed: Bill, row: Row): BillEdit {

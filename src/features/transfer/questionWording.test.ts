@@ -7,6 +7,7 @@ it.each([
   ['Amount', 'Apr/Jun/Oct', ['None', 'Only in Apr · Jun · Oct']],
   ['Amount', 'first Monday', ['None', 'on the first Monday']],
   ['Amount', 'until June', ['None', 'until Jun 30, 2027']],
+  ['Amount', 'autopay?', ['Paid manually', 'Autopay']],
   ['Amount (k)', '', ['× 1,000', '× 1']],
 ])('words the answers for %s and the note "%s"', async (amount, note, titles) => {
   const text = `Bill,${amount},Currency,Due,Repeat,Notes\nA,5,USD,2027-04-05,Monthly,${note}`;

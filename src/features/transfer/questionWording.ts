@@ -40,6 +40,8 @@ const ANSWERS = {
   paused: 'bill.paused',
   finished: 'bill.finished',
   autopay: 'bill.autopay',
+  manual: 'filter.byHand',
+  endless: 'editor.end.never',
   partial: 'payment.rest.partial',
   settles: 'payment.rest.settles',
 } as const;
