@@ -1,7 +1,7 @@
 import { addDays, type Day } from '../calendar/day';
 import { totalsByCurrency, type Money } from '../money/money';
 import { divideHalfUp } from '../money/rounding';
-import type { Bill } from './bill';
+import type { Bill, BillRecord } from './bill';
 import { billStatus, instalmentsPutOff, isOnce, presentTerms, usualAmount } from './present';
 import type { RepeatUnit } from './repeat';
 import { owedIn } from './schedule';
@@ -13,7 +13,8 @@ export const instalmentNumber = (bill: Bill, dueDate: Day): number =>
   owedIn(bill, { to: addDays(dueDate, -1) }).count +
   1;
 
-export const hasEnd = ({ instalments, endsOn }: Bill): boolean => instalments !== null || endsOn !== null;
+export const hasEnd = ({ instalments, endsOn }: BillRecord): boolean =>
+  instalments !== null || endsOn !== null;
 
 /** All that a bill with an end has yet to be paid. A pause only puts it off. */
 export function leftToPay(bill: Bill, today: Day, defaultCurrency: string): Money[] {

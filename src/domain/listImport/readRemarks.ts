@@ -1,6 +1,7 @@
 // What a row says only in passing of its end or its dates: "6 payments left", "until June", "Apr-Jan only" or
 // "first Monday". None of it is taken as read. The person is shown what it could mean, and chooses.
 import type { BillRecord } from '../bills/bill';
+import { hasEnd } from '../bills/cost';
 import { withLastPeriod } from '../bills/periods';
 import { countsInMonths, keepsOwnDay, LAST_OF_MONTH, MAX_NTH_WEEKDAY, stepOf } from '../bills/repeat';
 import { canStartOn, type Series } from '../bills/series';
@@ -109,6 +110,10 @@ function asMonths(choices: number[][], period: Period): string[] {
     .map((months) => `months ${months.join(' ')}`);
 }
 
+/** So many months of each year, from that of the bill's first date. */
+const asMonthsFromStart = (count: number, period: Period): string[] =>
+  asMonths([monthsFrom((monthNumberOf(period.firstDueDate) % 12) + 1, count)], period);
+
 /** "Apr-Jan" is a span, "Jun, Aug, Oct" a list, and "not Feb or Mar" all the others. */
 function readingsOfMonths(text: string, period: Period, words: Vocabulary): string[] {
   const named = monthsIn(text);
@@ -128,7 +133,7 @@ function readingsOfLength(text: string, period: Period, words: Vocabulary): stri
   const { unit } = rest.split(/[\s)/]+/).flatMap((word) => readCycle(`1 ${word}`, words) ?? [])[0] ?? {};
   const length = unit && { repeatUnit: unit, repeatEvery: count };
   if (!length || unit === 'day' || countsInMonths(length) !== countsInMonths(period)) return [];
-  const eachYear = asMonths([monthsFrom((monthNumberOf(period.firstDueDate) % 12) + 1, count)], period);
+  const eachYear = asMonthsFromStart(count, period);
   if (TIMES.test(rest)) return unit === 'year' ? eachYear : [];
   const dates = stepOf(length) / stepOf(period);
   return [...(dates > 1 ? asInstalments(dates) : []), ...(unit === 'month' ? eachYear : [])];
@@ -140,11 +145,10 @@ const MONTHS_IN_A_SEASON = [3, 6, 10];
 function readingsOfSeason(text: string, period: Period, words: Vocabulary): string[] {
   const isFrequent = !countsInMonths(period) || stepOf(period) === 1;
   if (!isFrequent || period.months || !words.mentions(text, 'season')) return [];
-  const first = monthNumberOf(period.firstDueDate);
   return MONTHS_IN_A_SEASON.flatMap((count) =>
     countsInMonths(period)
-      ? asMonths([monthsFrom((first % 12) + 1, count)], period)
-      : `until ${clampedDay(first + count - 1, LAST_OF_MONTH)}`,
+      ? asMonthsFromStart(count, period)
+      : `until ${clampedDay(monthNumberOf(period.firstDueDate) + count - 1, LAST_OF_MONTH)}`,
   );
 }
 
@@ -175,17 +179,20 @@ function readingsAsEnd({ column, text }: Remark, period: Period, words: Vocabula
   ];
 }
 
+export const repeatsForever = (bill: BillRecord): boolean =>
+  !hasEnd(bill) && lastPeriod(bill).repeatUnit !== 'once';
+
 function askAbout(row: Row, remark: Remark, bill: BillRecord): MeantTerms {
   const { column, header, text } = remark;
   const period = lastPeriod(bill);
-  const hasEnd = (bill.endsOn ?? bill.instalments) !== null || period.repeatUnit === 'once';
+  const isEndless = repeatsForever(bill);
   const { words } = row.reader;
   const stated = [
-    ...(hasEnd ? [] : readingsAsEnd(remark, period, words)),
+    ...(isEndless ? readingsAsEnd(remark, period, words) : []),
     ...readingsOfMonths(text, period, words),
     ...readingsOfWeekday(text, period),
   ];
-  const readings = new Set(stated.length > 0 || hasEnd ? stated : readingsOfSeason(text, period, words));
+  const readings = new Set(isEndless && stated.length === 0 ? readingsOfSeason(text, period, words) : stated);
   if (readings.size === 0 && column !== 'ends_on' && column !== 'instalments') return {};
   // The readings depend on the row's date, so the same words can be another question in another row.
   const key = [column ?? 'spare', foldForSearch(text), ...readings].join('-');

@@ -16,6 +16,7 @@ import { foldForSearch } from '../text/text';
 import { EMPTY_CELL } from './questions';
 import { hasLeftAutopay } from './readAutopay';
 import type { ListedBill } from './readListedBill';
+import { repeatsForever } from './readRemarks';
 import type { Row } from './row';
 
 const rhythmOf = ({ repeatUnit, repeatEvery, daysOfMonth }: Repeat): string =>
@@ -58,8 +59,7 @@ function newTerms(bill: Bill, typed: Bill, today: Day): BillEdit {
 
 /** An empty end may have been cleared in the list, or the end may have been set only in the app. */
 function clearedEnd({ endsOn }: Bill, typed: Bill, row: Row): BillEdit {
-  const isEndless = (typed.endsOn ?? typed.instalments) === null && lastPeriod(typed).repeatUnit !== 'once';
-  if (endsOn === null || !isEndless || !row.hasColumn('ends_on')) return {};
+  if (endsOn === null || !repeatsForever(typed) || !row.hasColumn('ends_on')) return {};
   const subject = {
     topic: 'word' as const,
     word: row.cell('ends_on') ?? EMPTY_CELL,

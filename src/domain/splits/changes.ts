@@ -3,7 +3,7 @@ import type { WriteContext } from '../ledger/ledger';
 import { REPAYMENT_DEFAULTS } from '../records/repaymentFields';
 import { isSameValue } from '../shared/sameValue';
 import { debtsOf, sharesOf, type Debt } from './debts';
-import { nameKey, payToOf } from './names';
+import { isInGroupOf, nameKey, payToOf } from './names';
 import { partiesOf, partyOf, SIDES, type Party } from './parties';
 import type { Repayment, SplitBook } from './repayment';
 import type { Split, SplitInput } from './split';
@@ -97,9 +97,6 @@ export const deleteSplit =
     ...removeRepayments(book, ({ splitId }) => splitId === id),
     splits: book.splits.filter((split) => split.id !== id),
   });
-
-const isInGroupOf = (split: Split, { group }: { group: string }): boolean =>
-  nameKey(group) === nameKey(split.group);
 
 export const setPayer =
   (id: string, paidBy: number | null): SplitRule =>

@@ -26,14 +26,15 @@ export function namesToOffer(known: readonly string[], inUse: readonly string[],
   return known.filter((name) => !taken.has(nameKey(name)) && foldForSearch(name).startsWith(start));
 }
 
+export const isInGroupOf = (split: { group: string }, { group }: { group: string }): boolean =>
+  nameKey(group) === nameKey(split.group);
+
 /** The splits with this one's title and group, such as each month's rent. */
 export const namedLike = <Named extends { title: string; group: string }>(
   split: Named,
   all: readonly Named[],
 ): Named[] =>
-  all.filter(
-    ({ title, group }) => nameKey(title) === nameKey(split.title) && nameKey(group) === nameKey(split.group),
-  );
+  all.filter((other) => nameKey(other.title) === nameKey(split.title) && isInGroupOf(split, other));
 
 /** What the form offers from a saved split. Lists of them are newest first. */
 export interface RecentSplit {
@@ -48,7 +49,7 @@ export const namesIn = (splits: readonly Pick<RecentSplit, 'people'>[]): string[
 
 /** Everyone who has been in one of the group's splits, in the order in which they joined. */
 export const membersOf = (splits: readonly RecentSplit[], group: string): string[] =>
-  namesIn(splits.filter((split) => nameKey(split.group) === nameKey(group)).reverse());
+  namesIn(splits.filter((split) => isInGroupOf(split, { group })).reverse());
 
 /** The payment details that someone last gave as a payer. */
 export function payToOf(splits: readonly RecentSplit[], name: string): string {
