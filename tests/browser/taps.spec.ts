@@ -133,6 +133,21 @@ test('Undo never passes over the tabs, where it would take a tap meant for them'
   }
 });
 
+test('a field that gets the focus does not pull a sheet out of its place', async ({ app, page }) => {
+  await app.openBill('Gym');
+  await app.id('mark-paid').click({ trial: true });
+  await page.clock.pauseAt(Date.parse(NOON) + 600_000);
+  await app.tap('mark-paid');
+  await expect(async () => {
+    await page.clock.runFor(16);
+    await expect(app.id('paid-amount')).toBeAttached({ timeout: 100 });
+  }).toPass();
+  await expect(app.id('paid-amount')).not.toBeInViewport();
+  const before = await app.id('sheet-close').boundingBox();
+  await app.id('paid-amount').focus();
+  expect(await app.id('sheet-close').boundingBox()).toEqual(before);
+});
+
 test('a new language leaves no toast or list of options in the old one, and keeps a pending Undo', async ({
   app,
   page,

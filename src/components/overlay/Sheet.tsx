@@ -16,8 +16,9 @@ import { closeSheet, toastReach } from './sheets';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 200 };
-// With `overflow: hidden`, a browser would still scroll this frame to show a focused field, and shift the sheet.
-const CLIPPED = Platform.OS === 'web' ? ({ overflow: 'clip' } as unknown as ViewStyle) : undefined;
+// With the library's `overflow: hidden`, a browser would still scroll this frame to show a focused field, and shift
+// the sheet. Only a value for each axis outranks it.
+const CLIPPED = Platform.OS === 'web' ? ({ overflowX: 'clip', overflowY: 'clip' } as ViewStyle) : undefined;
 
 interface FrameProps {
   title: string;
