@@ -148,6 +148,23 @@ test('a field that gets the focus does not pull a sheet out of its place', async
   expect(await app.id('sheet-close').boundingBox()).toEqual(before);
 });
 
+test('a sheet that loses room moves up, so that its last button can still be reached', async ({
+  app,
+  page,
+}) => {
+  await app.openBill('Gym');
+  await app.tap('mark-paid');
+  // The title gets the focus once the sheet has come to rest.
+  await expect(app.id('sheet').getByRole('heading').first()).toBeFocused();
+  await page.setViewportSize({ width: 390, height: 360 });
+  await expect(async () => {
+    await app.id('payment-save').scrollIntoViewIfNeeded();
+    await expect(app.id('payment-save')).toBeInViewport({ ratio: 1, timeout: 200 });
+    await app.id('sheet-close').scrollIntoViewIfNeeded();
+    await expect(app.id('sheet-close')).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ timeout: 15_000 });
+});
+
 test('a new language leaves no toast or list of options in the old one, and keeps a pending Undo', async ({
   app,
   page,

@@ -38,9 +38,9 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   const { t } = useLocale();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const sideMargin = Math.max(0, (useWindowDimensions().width - CONTENT_WIDTH) / 2);
-
-  const roomForToast = useStore(toastReach) + SPACE.xs;
+  const { width, height } = useWindowDimensions();
+  const sideMargin = Math.max(0, (width - CONTENT_WIDTH) / 2);
+  const topInset = top + Math.max(SPACE.xxl, useStore(toastReach) + SPACE.xs);
   const heading = useRef<View>(null);
 
   async function dismiss(): Promise<void> {
@@ -88,7 +88,9 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
         handleComponent={Handle}
         backgroundComponent={null}
         style={[styles.sheet, { marginHorizontal: sideMargin }]}
-        topInset={top + Math.max(SPACE.xxl, roomForToast)}
+        topInset={topInset}
+        // When its room shrinks, the library does not move a sheet to the very top, and its end stays out of reach.
+        maxDynamicContentSize={height - topInset - 1}
         snapPoints={isTall ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!isTall}
         enablePanDownToClose={!hasChanges && !isLocked}
