@@ -25,6 +25,8 @@ async function doubleTap({ page }: App, [x, y]: [number, number], firstHasActed:
   await page.clock.resume();
 }
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test.beforeEach(async ({ app }) => {
   await app.openAt(NOON);
   await app.importFiles({ 'bills.csv': BILLS });
@@ -146,6 +148,21 @@ test('a field that gets the focus does not pull a sheet out of its place', async
   const before = await app.id('sheet-close').boundingBox();
   await app.id('paid-amount').focus();
   expect(await app.id('sheet-close').boundingBox()).toEqual(before);
+});
+
+test('a sheet that opens under a toast only rises, and never jumps down', async ({ app, page }) => {
+  await app.openBill('Gym');
+  await app.markPaid();
+  await app.id('mark-paid').click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await expect(app.id('toast')).toBeVisible();
+  await app.tap('mark-paid');
+  const tops: number[] = [];
+  do {
+    tops.push((await app.id('sheet-close').boundingBox())!.y);
+    await page.clock.runFor(16);
+  } while (tops.at(-1)! > 600);
+  expect(tops).toEqual(tops.toSorted((a, b) => b - a));
 });
 
 test('a sheet that loses room moves up, so that its last button can still be reached', async ({

@@ -12,7 +12,8 @@ import { IconButton } from '../IconButton';
 import { guardTap } from '../tapGuard';
 import { Text } from '../Text';
 import { confirmDiscard } from './confirm';
-import { closeSheet, toastReach } from './sheets';
+import { closeSheet } from './sheets';
+import { roomForToast } from './toast';
 
 const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 200 };
@@ -40,7 +41,7 @@ export function SheetFrame({ title, hasChanges, isLocked, isTall, children }: La
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sideMargin = Math.max(0, (width - CONTENT_WIDTH) / 2);
-  const topInset = top + Math.max(SPACE.xxl, useStore(toastReach) + SPACE.xs);
+  const topInset = top + Math.max(SPACE.xxl, useStore(roomForToast) + 2 * SPACE.xs);
   const heading = useRef<View>(null);
 
   async function dismiss(): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, View, type LayoutChangeEvent } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { useStore } from 'zustand';
@@ -10,11 +10,7 @@ import { useLocale } from '@/i18n/LocaleProvider';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { toastReach } from './sheets';
-import { footerHeight, type ToastAction, type ToastOptions } from './toast';
-
-const keepSheetBelow = ({ nativeEvent }: LayoutChangeEvent): void =>
-  toastReach.setState((reach) => Math.max(reach, SPACE.xs + nativeEvent.layout.height));
+import { footerHeight, measureToast, type ToastAction, type ToastOptions } from './toast';
 
 function ToastButton({ title, onPress, testID }: ToastAction): ReactElement {
   const styles = useStyles();
@@ -45,7 +41,7 @@ function ToastCard({
   return (
     <View
       key={String(isAtTop)}
-      onLayout={isAtTop ? keepSheetBelow : undefined}
+      onLayout={measureToast}
       style={[layout.column, styles.passThrough, !isAtTop && { marginBottom: footer }]}
     >
       <View
