@@ -15,7 +15,6 @@ for (const [colorScheme, locale, width] of [
       locale,
       viewport: { width, height: 844 },
       permissions: ['notifications'],
-      contextOptions: { reducedMotion: 'reduce' },
     });
     test('no screen has a serious or critical violation, or a control too small for a thumb', async ({
       app,

@@ -15,7 +15,7 @@ test.use({ permissions: ['notifications'] });
 
 for (const locale of LANGUAGE_TAGS) {
   test.describe(locale, () => {
-    test.use({ locale, viewport: { width: 320, height: 640 }, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ locale, viewport: { width: 320, height: 640 } });
     for (const scale of [1, 2]) {
       test(`every screen fits 320 wide with text at ${scale * 100}%`, async ({ app, page, context }) => {
         await (
