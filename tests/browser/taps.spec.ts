@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { CATALOGUES } from '@/i18n/catalogues';
 import type { App } from './support/App';
 import { expect, NOON, test } from './support/test';
@@ -16,9 +16,12 @@ async function centreOf(target: Locator): Promise<[number, number]> {
   return [x + width / 2, y + height / 2];
 }
 
+/** A running clock can only be stopped ahead of its time. A toast outlasts the jump. */
+const stopClock = async (page: Page) => page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+
 /** The clock stands between the halves, so that the second is soon after the first however slow the machine is. */
 async function doubleTap({ page }: App, [x, y]: [number, number], firstHasActed: () => Promise<void>) {
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await stopClock(page);
   await page.mouse.click(x, y);
   await firstHasActed();
   await page.mouse.click(x + 6, y - 4);
@@ -154,7 +157,7 @@ test('a sheet that opens under a toast only rises, and never jumps down', async 
   await app.openBill('Gym');
   await app.markPaid();
   await app.id('mark-paid').click({ trial: true });
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await stopClock(page);
   await expect(app.id('toast')).toBeVisible();
   await app.tap('mark-paid');
   const tops: number[] = [];

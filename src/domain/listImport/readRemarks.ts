@@ -13,6 +13,8 @@ import {
   isDay,
   lastDayOf,
   monthNumberOf,
+  monthOf,
+  shiftMonth,
   weekdayOf,
   type Day,
 } from '../calendar/day';
@@ -148,7 +150,7 @@ function readingsOfSeason(text: string, period: Period, words: Vocabulary): stri
   return MONTHS_IN_A_SEASON.flatMap((count) =>
     countsInMonths(period)
       ? asMonthsFromStart(count, period)
-      : `until ${clampedDay(monthNumberOf(period.firstDueDate) + count - 1, LAST_OF_MONTH)}`,
+      : `until ${lastDayOf(shiftMonth(monthOf(period.firstDueDate), count - 1))}`,
   );
 }
 
